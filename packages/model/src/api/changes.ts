@@ -1,0 +1,75 @@
+import type { CollectionName, PersonalDocument } from '../documents';
+
+export interface ApiErrorBody {
+  code: string;
+  message: string;
+}
+
+export interface Op {
+  opId: string;
+  collection: CollectionName;
+  docId: string;
+  op: 'upsert' | 'delete';
+  baseRev: string | null;
+  payload: PersonalDocument | null;
+}
+
+export interface Refusal extends ApiErrorBody {
+  status: number;
+  /** With `name-taken`: the tag or speaker that has the name. */
+  existingId?: string;
+}
+
+export interface OpResult {
+  opId: string;
+  applied: boolean;
+  rev: string | null;
+  /** The document as it now stands: null once deleted, left out when it is what was sent. */
+  doc?: PersonalDocument | null;
+  refusal?: Refusal;
+}
+
+export interface PushRequest {
+  head: string | null;
+  ops: Op[];
+}
+
+export interface PushReply {
+  results: OpResult[];
+  head: string | null;
+}
+
+export interface Change {
+  collection: CollectionName;
+  docId: string;
+  rev: string;
+  doc: PersonalDocument | null;
+}
+
+export interface ChangesPage {
+  changes: Change[];
+  cursor: string;
+  more: boolean;
+  head: string | null;
+}
+
+/** Asked after `unknown-head`: which of a device's revisions and ops survived the restore. */
+export interface KnownRequest {
+  revs: string[];
+  opIds: string[];
+}
+
+export interface KnownReply extends KnownRequest {
+  head: string | null;
+}
+
+export interface Page<T> {
+  items: T[];
+  next: string | null;
+}
+
+/** All that `/api/live` ever says. Content comes by REST, where access is checked each time. */
+export type LiveMessage =
+  { type: 'ready' } | { type: 'account' } | { type: 'social' } | { type: 'group'; groupId: string };
+
+export const batchLimits = { ops: 500, bytes: 1_000_000 } as const;

@@ -1,0 +1,3 @@
+export * from './label';
+export * from './note';
+export * from './noteVersion';

@@ -1,0 +1,44 @@
+import Joi from 'joi';
+import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
+import { textSchema } from '../text';
+
+/** A tag or a speaker: a name that notes point to by id. */
+export interface Label extends PersonalDocument {
+  name: string;
+  /** Readers follow this pointer, so merging two labels rewrites no notes. */
+  mergedInto: string | null;
+}
+
+export type Speaker = Label;
+
+export interface Tag extends Label {
+  color: string;
+}
+
+export const nameLimits = { tags: 40, speakers: 80 } as const;
+
+export const tagColors = [
+  '#2F7D68',
+  '#B3791B',
+  '#5B6ABF',
+  '#B5485D',
+  '#2C7FA3',
+  '#8A5CA8',
+  '#6E8B2E',
+  '#7A7468',
+] as const;
+
+const mergedInto = idSchema.allow(null).default(null);
+
+export const speakerSchema = documentSchema<Speaker>({
+  name: textSchema(nameLimits.speakers).trim().required(),
+  mergedInto,
+});
+
+export const tagSchema = documentSchema<Tag>({
+  name: textSchema(nameLimits.tags).trim().required(),
+  color: Joi.string()
+    .pattern(/^#(?:[\da-f]{3}){1,2}$/i)
+    .default(tagColors[0]),
+  mergedInto,
+});

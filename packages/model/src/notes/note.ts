@@ -1,0 +1,62 @@
+import Joi from 'joi';
+import {
+  calendarDateSchema,
+  timestampSchema,
+  type CalendarDate,
+  type Timestamp,
+} from '../calendar';
+import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
+import { referenceSchema, type Reference } from '../scripture';
+import { languageSchema, textSchema, type Language } from '../text';
+
+export const noteLimits = {
+  title: 200,
+  body: 100_000,
+  references: 100,
+  dismissedReferences: 1000,
+  tags: 200,
+  speakers: 200,
+} as const;
+
+export type NoteTheme = 'auto' | 'light';
+
+export interface Note extends PersonalDocument {
+  title: string;
+  body: string;
+  /** Decides what the abbreviations in the text mean, whatever the interface language. */
+  language: Language;
+  studyDate: CalendarDate;
+  speakerIds: string[];
+  tagIds: string[];
+  /** The picked references. Typed ones are derived from the title and body. */
+  references: Reference[];
+  /** `referenceKey`s of typed references that the writer said are none. */
+  dismissedReferences: string[];
+  theme: NoteTheme;
+  pinned: boolean;
+  /** A read-only view of the server's share rows. Writing it shares nothing. */
+  sharedGroupIds: string[];
+  createdAt: Timestamp;
+  deletedAt: Timestamp | null;
+}
+
+export const noteThemeSchema = Joi.string().valid('auto', 'light').default('auto');
+
+export const noteSchema = documentSchema<Note>({
+  title: textSchema(noteLimits.title).allow('').default(''),
+  body: textSchema(noteLimits.body).allow('').default(''),
+  language: languageSchema.default('en'),
+  studyDate: calendarDateSchema.default(Joi.ref('createdAt', { adjust: (at) => at.slice(0, 10) })),
+  speakerIds: Joi.array().items(idSchema).max(noteLimits.speakers).default([]),
+  tagIds: Joi.array().items(idSchema).max(noteLimits.tags).default([]),
+  references: Joi.array().items(referenceSchema).max(noteLimits.references).default([]),
+  dismissedReferences: Joi.array()
+    .items(textSchema(40))
+    .max(noteLimits.dismissedReferences)
+    .default([]),
+  theme: noteThemeSchema,
+  pinned: Joi.boolean().default(false),
+  sharedGroupIds: Joi.array().items(idSchema).default([]),
+  createdAt: timestampSchema.default(Joi.ref('updatedAt')),
+  deletedAt: timestampSchema.allow(null).default(null),
+});

@@ -1,0 +1,2 @@
+export * from './customPlan';
+export * from './planProgress';

@@ -1,0 +1,3 @@
+export * from './canon';
+export * from './reference';
+export * from './referenceLabel';

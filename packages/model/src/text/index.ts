@@ -1,0 +1,4 @@
+export * from './cleanText';
+export * from './foldText';
+export * from './language';
+export * from './nameKey';
