@@ -1,0 +1,27 @@
+import { account } from './account';
+import { common } from './common';
+import { editor } from './editor';
+import { groups } from './groups';
+import { lists } from './lists';
+import { notebook } from './notebook';
+import { reading } from './reading';
+import { scripture } from './scripture';
+import { sync } from './sync';
+import { themes } from './themes';
+import { tools } from './tools';
+import { transfer } from './transfer';
+
+export const en = {
+  account,
+  common,
+  editor,
+  groups,
+  lists,
+  notebook,
+  reading,
+  scripture,
+  sync,
+  themes,
+  tools,
+  transfer,
+};

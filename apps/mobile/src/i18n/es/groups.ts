@@ -1,0 +1,4 @@
+import type { groups as english } from '../en/groups';
+import type { Translation } from '../Translation';
+
+export const groups: Translation<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { transfer as english } from '../en/transfer';
+import type { Translation } from '../Translation';
+
+export const transfer: Translation<typeof english> = {};

@@ -1,0 +1,35 @@
+import type { Language } from '@notebook/model';
+import type { AuthService } from './AuthService';
+import type { CatalogueService } from './CatalogueService';
+import type { Clock } from './Clock';
+import type { GroupService } from './GroupService';
+import type { Lifecycle } from './Lifecycle';
+import type { Links } from './Links';
+import type { Reminders } from './Reminders';
+import type { Secrets, Storage } from './Storage';
+import type { SyncService } from './SyncService';
+
+/** The current session token. It changes when someone signs in again after a 401. */
+export type TokenSource = () => string | null;
+
+export interface Services {
+  auth: AuthService;
+  catalogue: CatalogueService;
+  sync(token: TokenSource): SyncService;
+  /** Null in the local build: group rules are written once, on the server. */
+  groups(token: TokenSource): GroupService | null;
+}
+
+/** Everything the client needs from the device, handed over in one call. */
+export interface Ports {
+  services: Services;
+  storage: Storage;
+  secrets: Secrets;
+  clock: Clock;
+  newId(): string;
+  lifecycle: Lifecycle;
+  links: Links;
+  /** Null where the device has no local notifications. */
+  reminders: Reminders | null;
+  deviceLanguage(): Language;
+}

@@ -1,0 +1,28 @@
+export type StoredEntry = readonly [key: string, value: string];
+
+/** A null value removes the key. */
+export type StorageWrite = readonly [key: string, value: string | null];
+
+export interface StorageArea {
+  read(keys: readonly string[]): Promise<(string | undefined)[]>;
+  /** Up to `limit` entries whose keys start with `prefix` and sort after `after`, in key order. */
+  scan(prefix: string, page?: { after?: string; limit?: number }): Promise<StoredEntry[]>;
+  /**
+   * Writes land in the order given, across calls too, and each is atomic. A batch is not:
+   * MMKV has no transactions. Rejects when the device is full or failing.
+   */
+  write(writes: readonly StorageWrite[]): Promise<void>;
+  /** Leaves the area empty and usable, with nothing of it readable on the device. */
+  erase(): Promise<void>;
+}
+
+/** Each account has an area of its own. */
+export interface Storage {
+  open(name: string): Promise<StorageArea>;
+}
+
+/** The keychain on phones. */
+export interface Secrets {
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string | null): Promise<void>;
+}

@@ -1,0 +1,79 @@
+import type { ApiErrorBody } from '@notebook/model';
+import { RefusedError, UnreachableError, type Clock, type TokenSource } from '../../ports';
+
+export interface Network {
+  /** Without `/api` and without a trailing slash. */
+  serverUrl: string;
+  fetch: typeof fetch;
+  WebSocket: typeof WebSocket;
+  clock: Clock;
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface RequestOptions {
+  body?: unknown;
+  query?: Record<string, string | number | null | undefined>;
+}
+
+const timeoutMs = 10_000;
+
+/** Every request to the backend goes through here. Throws `RefusedError` or `UnreachableError`. */
+export class HttpApi {
+  constructor(
+    readonly network: Network,
+    readonly token: TokenSource = () => null,
+  ) {}
+
+  async request<T>(method: Method, path: string, options: RequestOptions = {}): Promise<T> {
+    const { status, text } = await this.exchange(method, path, options);
+    if (status === 204) return undefined as T;
+    const reply = parseReply(text);
+    if (status < 300) return reply as T;
+    if (isErrorBody(reply)) throw new RefusedError(status, reply);
+    throw new UnreachableError('foreign-reply');
+  }
+
+  private async exchange(method: Method, path: string, { body, query }: RequestOptions) {
+    const { serverUrl, fetch, clock } = this.network;
+    const token = this.token();
+    const abort = new AbortController();
+    const cancelTimeout = clock.after(timeoutMs, () => abort.abort());
+    try {
+      const response = await fetch(`${serverUrl}/api${path}${queryString(query)}`, {
+        method,
+        headers: {
+          ...(token !== null && { authorization: `Bearer ${token}` }),
+          ...(body !== undefined && { 'content-type': 'application/json' }),
+        },
+        body: JSON.stringify(body),
+        signal: abort.signal,
+      });
+      return { status: response.status, text: await response.text() };
+    } catch {
+      throw new UnreachableError(abort.signal.aborted ? 'timeout' : 'network');
+    } finally {
+      cancelTimeout();
+    }
+  }
+}
+
+function queryString(query: RequestOptions['query'] = {}): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value == null ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
+
+function parseReply(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new UnreachableError('foreign-reply');
+  }
+}
+
+function isErrorBody(reply: unknown): reply is ApiErrorBody {
+  const { code, message } = (reply ?? {}) as Partial<ApiErrorBody>;
+  return typeof code === 'string' && typeof message === 'string';
+}

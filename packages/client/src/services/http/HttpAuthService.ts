@@ -1,0 +1,5 @@
+import type { HttpApi } from './HttpApi';
+
+export class HttpAuthService {
+  constructor(readonly api: HttpApi) {}
+}

@@ -1,0 +1,5 @@
+import type { HttpApi } from './HttpApi';
+
+export class HttpCatalogueService {
+  constructor(readonly api: HttpApi) {}
+}

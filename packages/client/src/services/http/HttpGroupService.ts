@@ -1,0 +1,5 @@
+import type { HttpApi } from './HttpApi';
+
+export class HttpGroupService {
+  constructor(readonly api: HttpApi) {}
+}

@@ -1,0 +1,125 @@
+import {
+  cleanText,
+  foldText,
+  nameKey,
+  nameLimits,
+  tagColors,
+  timestampOf,
+  type Documents,
+} from '@notebook/model';
+import { computed, makeObservable } from 'mobx';
+import type { Ports } from '../../ports';
+import type { Replica } from '../../replica';
+
+export type LabelCollection = 'tags' | 'speakers';
+export type NameProblem = 'empty' | 'too-long' | 'taken';
+
+/** The tags or the speakers. Notes point to them by id, so nothing here rewrites a note. */
+export class LabelStore<C extends LabelCollection> {
+  constructor(
+    readonly collection: C,
+    private readonly replica: Replica,
+    private readonly ports: Pick<Ports, 'clock' | 'newId'>,
+  ) {
+    makeObservable<this, 'byNameKey'>(this, {
+      all: computed,
+      byNameKey: computed({ keepAlive: true }),
+    });
+  }
+
+  get nameLimit(): number {
+    return nameLimits[this.collection];
+  }
+
+  /** Sorted by name, without those merged into another. */
+  get all(): Documents[C][] {
+    return this.replica
+      .all(this.collection)
+      .filter((label) => this.resolve(label.id) === label)
+      .sort((a, b) => a.name.localeCompare(b.name));
+  }
+
+  /** Follows `mergedInto`. Undefined for a deleted label. */
+  resolve(id: string): Documents[C] | undefined {
+    const visited: string[] = [];
+    let label = this.replica.get(this.collection, id);
+    while (label?.mergedInto) {
+      // Two devices can merge two labels into each other; the lowest id of the ring then stands.
+      const ringStart = visited.indexOf(label.id);
+      if (ringStart >= 0) {
+        return this.replica.get(this.collection, visited.slice(ringStart).sort()[0]!);
+      }
+      visited.push(label.id);
+      label = this.replica.get(this.collection, label.mergedInto);
+    }
+    return label;
+  }
+
+  /** What a note's `tagIds` or `speakerIds` stand for today, each once. */
+  resolveAll(ids: readonly string[]): Documents[C][] {
+    return [...new Set(ids.flatMap((id) => this.resolve(id) ?? []))];
+  }
+
+  named(name: string): Documents[C] | undefined {
+    return this.byNameKey.get(nameKey(name));
+  }
+
+  /** Earlier names that contain what was typed, those that start with it first. */
+  suggest(typed: string): Documents[C][] {
+    const wanted = foldText(typed.trim());
+    return this.all
+      .map((label) => ({ label, at: foldText(label.name).indexOf(wanted) }))
+      .filter(({ at }) => at >= 0)
+      .sort((a, b) => Math.sign(a.at) - Math.sign(b.at))
+      .map(({ label }) => label);
+  }
+
+  /** `ownId` is the label being renamed, which may keep its name. */
+  nameProblem(name: string, ownId?: string): NameProblem | null {
+    if (name.trim() === '') return 'empty';
+    if (name.trim().length > this.nameLimit) return 'too-long';
+    const holder = this.named(name);
+    return holder && holder.id !== ownId ? 'taken' : null;
+  }
+
+  /** The label with this name, made now if there is none. */
+  ensure(name: string): Documents[C] {
+    const existing = this.named(name);
+    if (existing) return existing;
+    const label = {
+      id: this.ports.newId(),
+      name: cleanText(name.trim()),
+      mergedInto: null,
+      updatedAt: timestampOf(this.ports.clock.now()),
+      ...(this.collection === 'tags' && { color: tagColors[this.all.length % tagColors.length] }),
+    } as Documents[C];
+    this.replica.save(this.collection, label);
+    return this.replica.get(this.collection, label.id)!;
+  }
+
+  update(id: string, changes: Partial<Documents[C]>): void {
+    const label = this.replica.get(this.collection, id);
+    if (label) this.replica.save(this.collection, { ...label, ...changes });
+  }
+
+  rename(id: string, name: string): void {
+    this.update(id, { name: cleanText(name.trim()) } as Partial<Documents[C]>);
+  }
+
+  /** Returns the way to undo. */
+  merge(id: string, intoId: string): () => void {
+    this.update(id, { mergedInto: intoId } as Partial<Documents[C]>);
+    return () => this.update(id, { mergedInto: null } as Partial<Documents[C]>);
+  }
+
+  /** Returns the way to undo. */
+  remove(id: string): () => void {
+    const label = this.replica.get(this.collection, id);
+    this.replica.remove(this.collection, id);
+    return () => label && this.replica.save(this.collection, label);
+  }
+
+  private get byNameKey(): Map<string, Documents[C]> {
+    return new Map(this.all.map((label) => [nameKey(label.name), label]));
+  }
+}

@@ -1,0 +1,62 @@
+import { isLanguage, type Language } from '@notebook/model';
+import { observable, runInAction } from 'mobx';
+import type { Ports, StorageArea } from '../../ports';
+
+export interface DeviceValues {
+  /** The last language chosen here, for the screens before sign-in. */
+  language: Language | null;
+  /** Overrides the account's Bible app on a device that lacks it. */
+  bibleAppId: string | null;
+  readingTextSize: number;
+  columnsCollapsed: boolean;
+}
+
+const defaults: DeviceValues = {
+  language: null,
+  bibleAppId: null,
+  readingTextSize: 19,
+  columnsCollapsed: false,
+};
+
+const storageKey = 'settings';
+
+/** Choices that belong to this device: they outlive sign-out and never sync. */
+export class DeviceSettings {
+  private readonly values: DeviceValues;
+
+  private constructor(
+    private readonly area: StorageArea,
+    private readonly deviceLanguage: () => Language,
+    stored: Partial<DeviceValues>,
+  ) {
+    this.values = observable({ ...defaults, ...stored });
+  }
+
+  static async open(ports: Pick<Ports, 'storage' | 'deviceLanguage'>): Promise<DeviceSettings> {
+    const area = await ports.storage.open('device');
+    const [stored = '{}'] = await area.read([storageKey]);
+    return new DeviceSettings(area, ports.deviceLanguage, parseSettings(stored));
+  }
+
+  get language(): Language {
+    return isLanguage(this.values.language) ? this.values.language : this.deviceLanguage();
+  }
+
+  get<K extends keyof DeviceValues>(key: K): DeviceValues[K] {
+    return this.values[key];
+  }
+
+  set<K extends keyof DeviceValues>(key: K, value: DeviceValues[K]): void {
+    runInAction(() => (this.values[key] = value));
+    // The choice holds until the app closes; a failing store is reported where writing is at stake.
+    this.area.write([[storageKey, JSON.stringify(this.values)]]).catch(() => {});
+  }
+}
+
+function parseSettings(stored: string): Partial<DeviceValues> {
+  try {
+    return JSON.parse(stored);
+  } catch {
+    return {};
+  }
+}

@@ -1,0 +1,2 @@
+export * from './DeviceSettings';
+export * from './PreferencesStore';

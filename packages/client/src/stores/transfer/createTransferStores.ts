@@ -1,0 +1,7 @@
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+
+export type TransferStores = object;
+
+export function createTransferStores(_workspace: WorkspaceCore): TransferStores {
+  return {};
+}

@@ -1,0 +1,2 @@
+export * from './createTestPorts';
+export * from './MemoryStorage';

@@ -1,0 +1,2 @@
+export * from './openWorkspace';
+export * from './WorkspaceCore';

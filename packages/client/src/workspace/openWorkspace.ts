@@ -1,0 +1,64 @@
+import type { Ports } from '../ports';
+import { Replica } from '../replica';
+import { createGroupStores, type GroupStores } from '../stores/groups';
+import { LabelStore } from '../stores/labels';
+import { createNoteStores, type NoteStores } from '../stores/notes';
+import { PreferencesStore, type DeviceSettings } from '../stores/preferences';
+import { createReadingStores, type ReadingStores } from '../stores/reading';
+import { BibleLinks } from '../stores/scripture';
+import { createSearchStores, type SearchStores } from '../stores/search';
+import { createTransferStores, type TransferStores } from '../stores/transfer';
+import { SyncEngine } from '../sync';
+import type { Owner, WorkspaceCore } from './WorkspaceCore';
+
+/** All that one owner has on this device. */
+export type Workspace = WorkspaceCore &
+  NoteStores &
+  GroupStores &
+  SearchStores &
+  ReadingStores &
+  TransferStores & { close(): Promise<void> };
+
+export function areaNameOf(userId: string | null): string {
+  return userId === null ? 'no-account' : `user-${userId}`;
+}
+
+export async function openWorkspace(
+  ports: Ports,
+  device: DeviceSettings,
+  owner: Owner,
+): Promise<Workspace> {
+  const area = await ports.storage.open(areaNameOf(owner.userId));
+  const replica = await Replica.open(area, ports);
+  const service = owner.userId === null ? null : ports.services.sync(owner.token);
+  const sync = new SyncEngine(replica, service, ports);
+  const preferences = new PreferencesStore(replica, device);
+  const releases: (() => void | Promise<void>)[] = [];
+  const core: WorkspaceCore = {
+    ...owner,
+    ports,
+    area,
+    replica,
+    sync,
+    device,
+    preferences,
+    tags: new LabelStore('tags', replica, ports),
+    speakers: new LabelStore('speakers', replica, ports),
+    bibleLinks: new BibleLinks(ports.links, preferences, device),
+    onClose: (release) => releases.push(release),
+  };
+  const notes = createNoteStores(core);
+  const groups = createGroupStores({ ...core, ...notes });
+  const search = createSearchStores({ ...core, ...groups });
+  const reading = createReadingStores({ ...core, ...search });
+  const transfer = createTransferStores(core);
+  sync.start();
+
+  async function close() {
+    sync.stop();
+    for (const release of releases.splice(0)) await release();
+    await replica.close();
+  }
+
+  return { ...core, ...notes, ...groups, ...search, ...reading, ...transfer, close };
+}
