@@ -2,19 +2,36 @@ import Joi from 'joi';
 import { documentSchema, type PersonalDocument } from '../documents/personalDocument';
 import { books } from '../scripture';
 import { textSchema } from '../text';
+import { balanceDays } from './balanceDays';
+import { divideIntoDays, verseCountsOf, type Plan } from './plan';
 
+export const planLimits = { title: 80, chapters: 1400 } as const;
+
+/** Never edited once made, so its days are the same on every device. */
 export interface CustomPlan extends PersonalDocument {
   title: string;
   bookCodes: string[];
+  /** With 73, Daniel has its fourteen chapters. */
+  canonSize: 66 | 73;
   dayCount: number;
 }
 
 export const customPlanSchema = documentSchema<CustomPlan>({
-  title: textSchema(80).trim().required(),
+  title: textSchema(planLimits.title).trim().required(),
   bookCodes: Joi.array()
     .items(Joi.string().valid(...books.map((book) => book.code)))
     .min(1)
     .unique()
     .required(),
-  dayCount: Joi.number().integer().min(1).max(1400).required(),
+  canonSize: Joi.number().valid(66, 73).default(66),
+  dayCount: Joi.number().integer().min(1).max(planLimits.chapters).required(),
 });
+
+export function planOfCustom(custom: CustomPlan): Plan {
+  const { id, title, dayCount } = custom;
+  return {
+    id,
+    title: { en: title, pt: title, es: title },
+    days: divideIntoDays(custom, balanceDays(verseCountsOf(custom), dayCount)),
+  };
+}

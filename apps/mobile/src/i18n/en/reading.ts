@@ -1,1 +1,1 @@
-export const reading = {};
+export const reading = { alert: { title: 'Your daily reading' } };

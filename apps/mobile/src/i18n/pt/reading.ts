@@ -1,4 +1,4 @@
 import type { reading as english } from '../en/reading';
 import type { Translation } from '../Translation';
 
-export const reading: Translation<typeof english> = {};
+export const reading: Translation<typeof english> = { alert: { title: 'Sua leitura diária' } };
