@@ -1,1 +1,64 @@
-export type GroupService = object;
+import type {
+  Community,
+  FeedChanges,
+  FeedPage,
+  FriendAddress,
+  FriendRequestOutcome,
+  Group,
+  GroupPlan,
+  GroupPreview,
+  NewReply,
+  Page,
+  ReadMark,
+  Reply,
+  Report,
+  Roster,
+} from '@notebook/model';
+
+export interface SharePlace {
+  groupId: string;
+  shareId: string;
+}
+
+/** Sharing one's own note is not here: it waits in the sync queue, behind the note itself. */
+export interface GroupService {
+  community(): Promise<Community>;
+
+  create(name: string): Promise<Group>;
+  preview(inviteCode: string): Promise<GroupPreview>;
+  join(inviteCode: string): Promise<Group>;
+  rename(groupId: string, name: string): Promise<void>;
+  renewInviteCode(groupId: string): Promise<void>;
+  handOver(groupId: string, userId: string): Promise<void>;
+  delete(groupId: string): Promise<void>;
+
+  roster(groupId: string): Promise<Roster>;
+  /** With one's own id, this is leaving. */
+  removeMember(groupId: string, userId: string): Promise<void>;
+  invite(groupId: string, userId: string): Promise<void>;
+  acceptInvitation(groupId: string): Promise<Group>;
+  /** With one's own id, this is declining. */
+  removeInvitation(groupId: string, userId: string): Promise<void>;
+
+  feed(groupId: string, after: string | null): Promise<FeedPage>;
+  feedChanges(groupId: string, cursor: string): Promise<FeedChanges>;
+  markRead(groupId: string, marks: ReadMark[]): Promise<void>;
+  removeNote(groupId: string, noteId: string, authorId: string): Promise<void>;
+
+  replies(place: SharePlace, after: string | null): Promise<Page<Reply>>;
+  sendReply(place: SharePlace, replyId: string, reply: NewReply): Promise<void>;
+  deleteReply(place: SharePlace, replyId: string): Promise<void>;
+
+  setPlan(groupId: string, plan: GroupPlan | null): Promise<void>;
+  followPlan(groupId: string, planId: string): Promise<void>;
+  unfollowPlan(groupId: string): Promise<void>;
+
+  askFriend(address: FriendAddress): Promise<FriendRequestOutcome>;
+  answerRequest(requestId: string, answer: 'accept' | 'decline'): Promise<void>;
+  withdrawRequest(requestId: string): Promise<void>;
+  removeFriend(userId: string): Promise<void>;
+  renewFriendCode(): Promise<void>;
+
+  setBlocked(userId: string, blocked: boolean): Promise<void>;
+  report(report: Report): Promise<void>;
+}

@@ -1,0 +1,38 @@
+import type { Friend, IncomingRequest, OutgoingRequest } from './friend';
+import type { Group, Invitation, Person } from './group';
+
+/** Everyone a person is connected to, in one reply, so that polling costs one request. */
+export interface Community {
+  /** Groups and friends' pairs alike. */
+  groups: Group[];
+  invitations: Invitation[];
+  friends: Friend[];
+  incoming: IncomingRequest[];
+  outgoing: OutgoingRequest[];
+  blocked: Person[];
+  friendCode: string;
+  /** How to reach whoever runs the server. */
+  contact: string | null;
+}
+
+/** The refusals that the app has words for, with their HTTP status. */
+export const communityRefusals = {
+  'no-access': 403,
+  'owner-only': 403,
+  'author-only': 403,
+  'not-a-friend': 403,
+  'unknown-code': 404,
+  'not-found': 404,
+  'own-address': 422,
+  'already-friends': 409,
+  'already-asked': 409,
+  'blocked-by-you': 409,
+  'group-full': 409,
+  'too-many-groups': 409,
+  'too-many-friends': 409,
+  'too-many-replies': 409,
+  'no-plan': 409,
+  'too-many-guesses': 429,
+} as const;
+
+export type CommunityRefusal = keyof typeof communityRefusals;

@@ -1,0 +1,30 @@
+import type { Timestamp } from '../calendar';
+import type { Person } from './group';
+
+export const friendLimits = { friends: 500, openRequests: 100 } as const;
+
+export interface Friend extends Person {
+  /** The `pair` group through which the two share notes. */
+  groupId: string;
+}
+
+export type FriendAddress = { code: string } | { email: string };
+
+export interface IncomingRequest {
+  id: string;
+  from: Person;
+  createdAt: Timestamp;
+}
+
+/** A declined request still looks like this to its sender. */
+export interface OutgoingRequest {
+  id: string;
+  /** The address as typed, or the name behind the code. */
+  to: string;
+  createdAt: Timestamp;
+}
+
+/** `accepted` when the other person had already asked. */
+export interface FriendRequestOutcome {
+  status: 'pending' | 'accepted';
+}
