@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { findBook } from './canon';
+import { findBook, versesIn } from './canon';
 
 export interface Reference {
   bookCode: string;
@@ -30,13 +30,40 @@ export function referenceKey(reference: Reference): string {
   return `${reference.bookCode} ${passageNumbers(reference, '-')}`;
 }
 
+const keyPattern = /^(\w{3}) (\d+)(?::(\d+))?(?:-(\d+)(?::(\d+))?)?$/;
+
+/** Null for anything but the key of a valid reference, since keys arrive in links. */
+export function parseReferenceKey(key: string): Reference | null {
+  const [, bookCode, chapter, verse, end, endVerse] = keyPattern.exec(key) ?? [];
+  if (!bookCode) return null;
+  const reference = chapterReference(bookCode, Number(chapter));
+  if (verse) reference.verseStart = Number(verse);
+  if (verse && end && !endVerse) reference.verseEnd = Number(end);
+  else if (end) reference.chapterEnd = Number(end);
+  if (endVerse) reference.verseEnd = Number(endVerse);
+  return referenceProblem(reference) ? null : reference;
+}
+
+export function chapterReference(bookCode: string, chapter: number): Reference {
+  return { bookCode, chapter, verseStart: null, verseEnd: null };
+}
+
+export function bookReference(bookCode: string): Reference {
+  const chapterEnd = findBook(bookCode)?.maxChapters ?? 1;
+  return { ...chapterReference(bookCode, 1), ...(chapterEnd > 1 && { chapterEnd }) };
+}
+
 export function passageNumbers(reference: Reference, dash: string): string {
-  const { chapter, verseStart, verseEnd, chapterEnd = chapter } = reference;
-  const start = verseStart === null ? `${chapter}` : `${chapter}:${verseStart}`;
-  if (chapterEnd !== chapter) {
-    return `${start}${dash}${chapterEnd}${verseEnd === null ? '' : `:${verseEnd}`}`;
+  const { bookCode, chapter, verseStart, verseEnd, chapterEnd = chapter } = reference;
+  if (chapterEnd === chapter) {
+    if (verseStart === null) return `${chapter}`;
+    const single = verseEnd === null || verseEnd === verseStart;
+    return `${chapter}:${verseStart}${single ? '' : dash + verseEnd}`;
   }
-  return verseEnd === null || verseEnd === verseStart ? start : `${start}${dash}${verseEnd}`;
+  if (verseStart === null && verseEnd === null) return `${chapter}${dash}${chapterEnd}`;
+  // Both ends name a verse, or "1:5–7" could also mean "to the end of chapter 7".
+  const lastVerse = verseEnd ?? versesIn(bookCode, chapterEnd) ?? 1;
+  return `${chapter}:${verseStart ?? 1}${dash}${chapterEnd}:${lastVerse}`;
 }
 
 const whole = Joi.number().integer();
