@@ -1,1 +1,49 @@
-export type AuthService = object;
+import type {
+  AttemptRequest,
+  Credentials,
+  EmailChange,
+  MailToken,
+  NameChange,
+  PasswordChange,
+  PasswordReset,
+  ProviderAttempt,
+  ProviderOffer,
+  ProviderProof,
+  ProviderSignIn,
+  ResetRequest,
+  Session,
+  SignInMethod,
+  SignUp,
+  User,
+} from '@notebook/model';
+
+/** Every call throws `RefusedError` or `UnreachableError`. */
+export interface AuthService {
+  signUp(form: SignUp): Promise<Session>;
+  signIn(credentials: Credentials): Promise<Session>;
+  offeredProviders(): Promise<ProviderOffer[]>;
+  beginAttempt(request: AttemptRequest): Promise<ProviderAttempt>;
+  /** Makes an account for an identity that has none. */
+  signInWithProvider(proof: ProviderSignIn): Promise<Session>;
+  /** Answers alike whether or not the address has an account. */
+  requestPasswordReset(request: ResetRequest): Promise<void>;
+  /** Ends every earlier session. */
+  resetPassword(reset: PasswordReset): Promise<Session>;
+  verifyEmail(link: MailToken): Promise<void>;
+  account(token: string | null): AccountService;
+}
+
+/** What the holder of one session can do. Each change answers with the user as it now stands. */
+export interface AccountService {
+  currentUser(): Promise<User>;
+  rename(change: NameChange): Promise<User>;
+  changeEmail(change: EmailChange): Promise<User>;
+  resendVerification(): Promise<void>;
+  /** Changes the password or adds one. A change ends the other sessions. */
+  setPassword(change: PasswordChange): Promise<User>;
+  link(proof: ProviderProof): Promise<User>;
+  unlink(method: SignInMethod): Promise<User>;
+  signOut(): Promise<void>;
+  signOutOthers(): Promise<void>;
+  delete(): Promise<void>;
+}

@@ -1,5 +1,91 @@
-import type { HttpApi } from './HttpApi';
+import type {
+  AttemptRequest,
+  Credentials,
+  MailToken,
+  Page,
+  PasswordReset,
+  ProviderAttempt,
+  ProviderOffer,
+  ProviderSignIn,
+  ResetRequest,
+  Session,
+  SignUp,
+  User,
+} from '@notebook/model';
+import { UnreachableError, type AccountService, type AuthService } from '../../ports';
+import { HttpApi } from './HttpApi';
 
-export class HttpAuthService {
-  constructor(readonly api: HttpApi) {}
+export class HttpAuthService implements AuthService {
+  constructor(private readonly api: HttpApi) {}
+
+  signUp(body: SignUp): Promise<Session> {
+    return this.openSession('/auth/sign-up', body);
+  }
+
+  signIn(body: Credentials): Promise<Session> {
+    return this.openSession('/auth/sign-in', body);
+  }
+
+  async offeredProviders(): Promise<ProviderOffer[]> {
+    const page = await this.api.request<Page<ProviderOffer>>('GET', '/auth/providers');
+    return ours(page, Array.isArray(page?.items)).items;
+  }
+
+  beginAttempt(body: AttemptRequest): Promise<ProviderAttempt> {
+    return this.api.request('POST', '/auth/attempts', { body });
+  }
+
+  signInWithProvider(body: ProviderSignIn): Promise<Session> {
+    return this.openSession('/auth/provider-sign-in', body);
+  }
+
+  requestPasswordReset(body: ResetRequest): Promise<void> {
+    return this.api.request('POST', '/auth/request-password-reset', { body });
+  }
+
+  resetPassword(body: PasswordReset): Promise<Session> {
+    return this.openSession('/auth/reset-password', body);
+  }
+
+  verifyEmail(body: MailToken): Promise<void> {
+    return this.api.request('POST', '/auth/verify-email', { body });
+  }
+
+  account(token: string | null): AccountService {
+    const api = new HttpApi(this.api.network, () => token);
+    const userFrom = async (...request: Parameters<HttpApi['request']>) => {
+      const user = await api.request<User>(...request);
+      return ours(user, isUser(user));
+    };
+    return {
+      currentUser: () => userFrom('GET', '/auth/session'),
+      rename: (body) => userFrom('PATCH', '/account', { body }),
+      changeEmail: (body) => userFrom('PUT', '/account/email', { body }),
+      resendVerification: () => api.request('POST', '/account/email/resend'),
+      setPassword: (body) => userFrom('PUT', '/account/password', { body }),
+      link: (body) => userFrom('POST', '/account/methods', { body }),
+      unlink: (method) => userFrom('DELETE', `/account/methods/${method}`),
+      signOut: () => api.request('POST', '/auth/sign-out'),
+      signOutOthers: () => api.request('POST', '/auth/sign-out-others'),
+      async delete() {
+        const reply = await api.request('DELETE', '/account');
+        ours(reply, reply === undefined);
+      },
+    };
+  }
+
+  private async openSession(path: string, body: object): Promise<Session> {
+    const session = await this.api.request<Session>('POST', path, { body });
+    return ours(session, typeof session?.token === 'string' && isUser(session.user));
+  }
+}
+
+/** A captive portal can answer 200 with JSON of its own. */
+function ours<T>(reply: T, hasOurShape: boolean): T {
+  if (!hasOurShape) throw new UnreachableError('foreign-reply');
+  return reply;
+}
+
+function isUser(user: User | undefined): boolean {
+  return typeof user?.id === 'string' && Array.isArray(user.providers);
 }

@@ -1,10 +1,112 @@
-import type { Ports, StorageArea } from '../../ports';
+import {
+  passwordResetSchema,
+  resetRequestSchema,
+  signInSchema,
+  signUpSchema,
+  timestampOf,
+  userOf,
+  type Credentials,
+  type MailToken,
+  type PasswordReset,
+  type ProviderAttempt,
+  type ProviderOffer,
+  type ResetRequest,
+  type Session,
+  type SignUp,
+} from '@notebook/model';
+import type { AccountService, AuthService, StorageArea } from '../../ports';
+import { acceptForm } from './acceptForm';
+import { hashLocalPassword, LocalAccounts, refusal } from './LocalAccounts';
+import type { LinkDelivery, LocalAccount, LocalPorts } from './LocalAccounts';
+import { LocalAccountService } from './LocalAccountService';
 
-export class LocalAuthService {
-  constructor(readonly ports: Pick<Ports, 'storage' | 'clock' | 'newId'>) {}
+/** Accounts without a server. It offers no provider, since only a server can verify one. */
+export class LocalAuthService implements AuthService {
+  private opened?: Promise<LocalAccounts>;
+
+  constructor(
+    private readonly ports: LocalPorts,
+    private readonly deliver: LinkDelivery = (_email, path) => console.info(`Mail link: ${path}`),
+  ) {}
+
+  async signUp(form: SignUp): Promise<Session> {
+    const { email, password, displayName = '', locale = 'en' } = acceptForm(signUpSchema, form);
+    const accounts = await this.accounts;
+    if (accounts.withEmail(email)) throw refusal('email-in-use');
+    const id = this.ports.newId();
+    const createdAt = timestampOf(this.ports.clock.now());
+    const profile = { id, displayName, email, emailVerified: false, locale, createdAt };
+    const account: LocalAccount = {
+      profile: { ...profile, providers: ['password'] },
+      passwordHash: hashLocalPassword(password, id),
+      tokens: [],
+      links: {},
+    };
+    accounts.add(account);
+    accounts.sendLink(account, 'verify-email');
+    return this.openSession(account);
+  }
+
+  async signIn(credentials: Credentials): Promise<Session> {
+    const { email, password } = acceptForm<Credentials>(signInSchema, credentials);
+    const account = (await this.accounts).withEmail(email);
+    if (!account || account.passwordHash !== hashLocalPassword(password, account.profile.id)) {
+      throw refusal('wrong-credentials');
+    }
+    return this.openSession(account);
+  }
+
+  async offeredProviders(): Promise<ProviderOffer[]> {
+    return [];
+  }
+
+  async beginAttempt(): Promise<ProviderAttempt> {
+    throw refusal('provider-not-offered');
+  }
+
+  async signInWithProvider(): Promise<Session> {
+    throw refusal('provider-not-offered');
+  }
+
+  async requestPasswordReset(request: ResetRequest): Promise<void> {
+    const accounts = await this.accounts;
+    const account = accounts.withEmail(acceptForm(resetRequestSchema, request).email);
+    if (account) accounts.sendLink(account, 'reset-password');
+    await accounts.save();
+  }
+
+  async resetPassword(reset: PasswordReset): Promise<Session> {
+    const { token, password } = acceptForm(passwordResetSchema, reset);
+    const account = (await this.accounts).followLink('reset-password', token);
+    account.passwordHash = hashLocalPassword(password, account.profile.id);
+    account.tokens = [];
+    return this.openSession(account);
+  }
+
+  async verifyEmail({ token }: MailToken): Promise<void> {
+    const accounts = await this.accounts;
+    accounts.followLink('verify-email', token);
+    await accounts.save();
+  }
+
+  account(token: string | null): AccountService {
+    return new LocalAccountService(this.accounts, token);
+  }
 
   /** Where the token's account keeps its documents. Throws a 401 for an unknown token. */
-  areaOf(token: string | null): Promise<StorageArea> {
-    return this.ports.storage.open(`local-server-${token}`);
+  async areaOf(token: string | null): Promise<StorageArea> {
+    const accounts = await this.accounts;
+    return accounts.documentsOf(accounts.withToken(token));
+  }
+
+  private get accounts() {
+    return (this.opened ??= LocalAccounts.open(this.ports, this.deliver));
+  }
+
+  private async openSession(account: LocalAccount) {
+    const token = this.ports.newId();
+    account.tokens.push(token);
+    await (await this.accounts).save();
+    return { token, user: userOf(account.profile) };
   }
 }

@@ -1,0 +1,8 @@
+import { checkForm } from '@notebook/model';
+import { RefusedError } from '../../ports';
+
+export function acceptForm<T>(schema: Parameters<typeof checkForm<T>>[0], input: T): T {
+  const form = checkForm(schema, input);
+  if (form.problems === null) return form.value;
+  throw new RefusedError(400, { code: 'invalid', message: JSON.stringify(form.problems) });
+}

@@ -1,0 +1,93 @@
+import Joi from 'joi';
+import { languageSchema, textSchema, type Language } from '../text';
+
+export const accountLimits = {
+  displayName: 80,
+  email: 254,
+  shortestPassword: 8,
+  longestPassword: 256,
+} as const;
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface SignUp extends Credentials {
+  displayName?: string;
+  locale?: Language;
+}
+
+export interface NameChange {
+  displayName: string;
+}
+
+/** `currentPassword` is needed where the account has one. */
+export interface EmailChange {
+  email: string;
+  currentPassword?: string;
+}
+
+export interface PasswordChange {
+  password: string;
+  currentPassword?: string;
+}
+
+export interface ResetRequest {
+  email: string;
+}
+
+export interface MailToken {
+  token: string;
+}
+
+export interface PasswordReset extends MailToken {
+  password: string;
+}
+
+/** Converts to the one form in which addresses are stored and compared. */
+export const emailSchema = textSchema(accountLimits.email)
+  .trim()
+  .normalize('NFC')
+  .pattern(/[\s\ufffd]/, { invert: true })
+  .email({ tlds: false })
+  // Joi's own `lowercase` follows the locale, and a Turkish phone would lose the dot of "i".
+  .custom((email: string) => email.toLowerCase());
+
+export const displayNameSchema = textSchema(accountLimits.displayName).trim().replace(/\s+/g, ' ');
+
+// Keyboards differ in how they compose "ã"; the password must not.
+const password = textSchema(accountLimits.longestPassword).normalize('NFC');
+const newPassword = password.min(accountLimits.shortestPassword).required();
+const email = emailSchema.required();
+const token = textSchema(200).required();
+
+export const signInSchema = Joi.object<SignUp>({
+  email,
+  password: password.required(),
+  displayName: Joi.any().strip(),
+});
+
+export const signUpSchema = Joi.object<SignUp>({
+  email,
+  password: newPassword,
+  displayName: displayNameSchema.empty(['', null]),
+  locale: languageSchema,
+});
+
+export const nameChangeSchema = Joi.object<NameChange>({
+  displayName: displayNameSchema.required(),
+});
+
+export const emailChangeSchema = Joi.object<EmailChange>({ email, currentPassword: password });
+
+export const passwordChangeSchema = Joi.object<PasswordChange>({
+  password: newPassword,
+  currentPassword: password,
+});
+
+export const resetRequestSchema = Joi.object<ResetRequest>({ email });
+
+export const mailTokenSchema = Joi.object<MailToken>({ token });
+
+export const passwordResetSchema = Joi.object<PasswordReset>({ token, password: newPassword });

@@ -1,0 +1,19 @@
+/** Why an account call can be refused. The app words each code; `message` is for developers. */
+export const accountRefusals = {
+  'wrong-credentials': { status: 401, message: 'The email or the password is wrong.' },
+  'account-gone': { status: 401, message: 'This account was deleted.' },
+  'email-in-use': { status: 409, message: 'That email is already in use.' },
+  // Not a 401, which would tell the app that its session has ended.
+  'wrong-password': { status: 403, message: 'The current password is wrong.' },
+  'email-needed': { status: 409, message: 'The account has no email address.' },
+  'link-expired': { status: 400, message: 'The link has expired or was already used.' },
+  'provider-not-offered': { status: 404, message: 'This server does not offer that provider.' },
+  'provider-unreachable': { status: 503, message: 'The identity provider did not answer.' },
+  'identity-refused': { status: 403, message: 'The identity token was not accepted.' },
+  'identity-unknown': { status: 403, message: 'That identity is linked to no account.' },
+  'identity-in-use': { status: 409, message: 'That identity is linked to another account.' },
+  'already-linked': { status: 409, message: 'The account has an identity of that provider.' },
+  'last-method': { status: 409, message: 'The last sign-in method cannot be unlinked.' },
+} as const;
+
+export type AccountRefusal = keyof typeof accountRefusals;

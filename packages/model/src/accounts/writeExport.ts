@@ -1,0 +1,52 @@
+import type { Timestamp } from '../calendar';
+import { collectionNames, collections } from '../documents';
+import type { CollectionName, Documents, PersonalDocument } from '../documents';
+import type { User } from './user';
+
+export const exportFormat = { format: 'bible-study-notebook', version: 1 } as const;
+
+export type ExportedCollection = Exclude<CollectionName, 'noteVersions'>;
+
+export const exportedCollections = collectionNames.filter(
+  (name): name is ExportedCollection => !collections[name].history,
+);
+
+export type NotebookExport = typeof exportFormat & { exportedAt: Timestamp; user: User | null } & {
+  [C in ExportedCollection]: (Documents[C] & { ownerId: string | null })[];
+};
+
+type Pages = Iterable<readonly PersonalDocument[]> | AsyncIterable<readonly PersonalDocument[]>;
+
+export interface ExportSource {
+  /** Null for work done without an account. */
+  user: User | null;
+  exportedAt: Timestamp;
+  pagesOf(collection: ExportedCollection): Pages;
+}
+
+/** The JSON text of a `NotebookExport`, a page at a time, so that nobody has to hold it whole. */
+export async function* writeExport(source: ExportSource): AsyncGenerator<string> {
+  const { user, exportedAt } = source;
+  const ownerId = user?.id ?? null;
+  yield JSON.stringify({ ...exportFormat, exportedAt, user }).slice(0, -1);
+  for (const collection of exportedCollections) {
+    yield `,\n"${collection}":[`;
+    let separator = '\n';
+    for await (const page of source.pagesOf(collection)) {
+      const lines = page.filter(isKept).map((doc) => JSON.stringify({ ...doc, ownerId }));
+      if (lines.length === 0) continue;
+      yield separator + lines.join(',\n');
+      separator = ',\n';
+    }
+    yield ']';
+  }
+  yield '}\n';
+}
+
+export function exportFileName(date: string): string {
+  return `${exportFormat.format}-${date}.json`;
+}
+
+function isKept(doc: PersonalDocument): boolean {
+  return !('deletedAt' in doc && doc.deletedAt);
+}
