@@ -3,6 +3,6 @@ import { RefusedError } from '../../ports';
 
 export function acceptForm<T>(schema: Parameters<typeof checkForm<T>>[0], input: T): T {
   const form = checkForm(schema, input);
-  if (form.problems === null) return form.value;
+  if ('value' in form) return form.value;
   throw new RefusedError(400, { code: 'invalid', message: JSON.stringify(form.problems) });
 }
