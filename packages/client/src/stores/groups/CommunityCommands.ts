@@ -1,0 +1,92 @@
+import {
+  cleanText,
+  readInviteCode,
+  type CalendarDate,
+  type FriendRequestOutcome,
+  type Group,
+  type GroupNote,
+  type GroupPlan,
+  type GroupPreview,
+  type Report,
+} from '@notebook/model';
+import type { GroupService } from '../../ports';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { CommunityStore } from './CommunityStore';
+
+interface PlanStarter {
+  start(planId: string, startedAt: CalendarDate): void;
+}
+
+/**
+ * These need the server, so each rejects with a `RefusedError` or an `UnreachableError`,
+ * and resolves once the community shows the result.
+ */
+export class CommunityCommands {
+  constructor(
+    private readonly community: CommunityStore,
+    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'userId'>,
+  ) {}
+
+  createGroup = (name: string): Promise<Group> => this.run((s) => s.create(cleanText(name)));
+  preview = (code: string): Promise<GroupPreview> =>
+    this.community.link.call((s) => s.preview(code));
+  join = (code: string): Promise<Group> => this.run((s) => s.join(code));
+  rename = (id: string, name: string) => this.run((s) => s.rename(id, cleanText(name)));
+  renewInviteCode = (id: string) => this.run((s) => s.renewInviteCode(id));
+  handOver = (id: string, userId: string) => this.run((s) => s.handOver(id, userId));
+  removeMember = (id: string, userId: string) => this.run((s) => s.removeMember(id, userId));
+  leave = (id: string) => this.end(id, (s) => s.removeMember(id, this.workspace.userId!));
+  deleteGroup = (id: string) => this.end(id, (s) => s.delete(id));
+
+  invite = (id: string, userId: string) => this.run((s) => s.invite(id, userId));
+  uninvite = (id: string, userId: string) => this.run((s) => s.removeInvitation(id, userId));
+  acceptInvitation = (id: string): Promise<Group> => this.run((s) => s.acceptInvitation(id));
+  declineInvitation = (id: string) => this.uninvite(id, this.workspace.userId!);
+
+  removeNote = ({ groupId, id, author }: GroupNote) =>
+    this.run((s) => s.removeNote(groupId, id, author.id));
+
+  setPlan = (id: string, plan: GroupPlan | null) => this.run((s) => s.setPlan(id, plan));
+  leavePlan = (id: string) => this.run((s) => s.unfollowPlan(id));
+
+  /** The group then sees the count of the member's ordinary progress, whose ticks all stay. */
+  async joinPlan(id: string, plan: GroupPlan, reading: PlanStarter): Promise<void> {
+    const { replica } = this.workspace;
+    await this.run((s) => s.followPlan(id, plan.planId));
+    if (plan.custom && !replica.get('customPlans', plan.planId)) {
+      replica.save('customPlans', plan.custom);
+    }
+    reading.start(plan.planId, plan.startDate);
+  }
+
+  /** Takes an invite code, a link that holds one, or an email address. */
+  askFriend(typed: string): Promise<FriendRequestOutcome> {
+    const isEmail = typed.includes('@') && readInviteCode(typed) === null;
+    return this.run((s) => s.askFriend(isEmail ? { email: typed.trim() } : { code: typed }));
+  }
+
+  acceptRequest = (id: string) => this.run((s) => s.answerRequest(id, 'accept'));
+  declineRequest = (id: string) => this.run((s) => s.answerRequest(id, 'decline'));
+  withdrawRequest = (id: string) => this.run((s) => s.withdrawRequest(id));
+  removeFriend = (userId: string) => this.run((s) => s.removeFriend(userId));
+  renewFriendCode = () => this.run((s) => s.renewFriendCode());
+
+  setBlocked = (userId: string, blocked: boolean) => this.run((s) => s.setBlocked(userId, blocked));
+  report = (report: Report): Promise<void> => this.community.link.call((s) => s.report(report));
+
+  private end(groupId: string, command: (service: GroupService) => Promise<void>) {
+    return this.run(async (service) => {
+      await command(service);
+      await this.community.forget(groupId);
+    });
+  }
+
+  private async run<T>(command: (service: GroupService) => Promise<T>): Promise<T> {
+    try {
+      return await this.community.link.call(command);
+    } finally {
+      // A refusal often means that the view was stale, so it is refreshed then too.
+      if (this.community.link.state === 'online') await this.community.refresh();
+    }
+  }
+}

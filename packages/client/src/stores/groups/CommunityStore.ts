@@ -1,0 +1,137 @@
+import type { Community, Friend, GroupNote } from '@notebook/model';
+import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { coalesce } from './coalesce';
+import { GroupCache } from './GroupCache';
+import { GroupLink, ignoreServiceError } from './GroupLink';
+import { GroupStore } from './GroupStore';
+
+export type Availability = 'ready' | 'needs-account' | 'needs-server';
+
+type Owner = Pick<WorkspaceCore, 'userId' | 'token' | 'ports' | 'area'>;
+
+/** One person's groups and friends, as the server last told them. */
+export class CommunityStore {
+  readonly availability: Availability;
+  readonly link: GroupLink;
+  /** Null until the cache or the server has answered. */
+  overview: Omit<Community, 'groups'> | null = null;
+  private readonly stores = observable.map<string, GroupStore>([], { deep: false });
+  private readonly cache: GroupCache;
+  private readonly whenLoaded: Promise<void>;
+
+  constructor(private readonly owner: Owner) {
+    const service = owner.ports.services.groups(owner.token);
+    this.availability = !service ? 'needs-server' : owner.userId ? 'ready' : 'needs-account';
+    this.link = new GroupLink(service);
+    this.cache = new GroupCache(owner.area);
+    makeObservable(this, { overview: observableRef, groups: computed, groupNotes: computed });
+    this.whenLoaded = this.cache.read<Community>('community').then(async (cached) => {
+      if (cached) await this.show(cached);
+    });
+  }
+
+  /** By name, without friends' pairs. */
+  get groups(): GroupStore[] {
+    return [...this.stores.values()]
+      .filter((group) => group.details.kind === 'group')
+      .sort((a, b) => a.details.name.localeCompare(b.details.name));
+  }
+
+  find(groupId: string): GroupStore | undefined {
+    return this.stores.get(groupId);
+  }
+
+  friendIn(groupId: string): Friend | undefined {
+    return this.overview?.friends.find((friend) => friend.groupId === groupId);
+  }
+
+  /** A group's name, or a friend's. Empty when it is unknown, or the friend has chosen none. */
+  nameOf(groupId: string): string {
+    return this.friendIn(groupId)?.displayName ?? this.find(groupId)?.details.name ?? '';
+  }
+
+  /** Other people's notes, each once however many groups it is in. */
+  get groupNotes(): readonly GroupNote[] {
+    const notes = new Map<string, GroupNote>();
+    for (const note of [...this.stores.values()].flatMap((group) => group.feed.notes)) {
+      if (note.author.id !== this.owner.userId) notes.set(`${note.author.id} ${note.id}`, note);
+    }
+    return [...notes.values()];
+  }
+
+  /** The group with which the user reads this plan. */
+  groupReading(planId: string): { id: string; name: string } | undefined {
+    return this.groups
+      .map((group) => group.details)
+      .find(({ plan, followsPlan }) => followsPlan && plan?.planId === planId);
+  }
+
+  /** Unread notes, and invitations and requests that wait for an answer. */
+  get attention(): number {
+    const { invitations = [], incoming = [] } = this.overview ?? {};
+    const waiting = invitations.length + incoming.length;
+    return [...this.stores.values()].reduce((sum, group) => sum + group.feed.unreadCount, waiting);
+  }
+
+  /** Resolves once the list of groups and friends is fresh. Feeds follow in the background. */
+  readonly refresh = coalesce(async () => {
+    await this.whenLoaded;
+    if (this.availability !== 'ready' || this.cache.isClosed) return;
+    const community = await this.link
+      .call((groups) => groups.community())
+      .catch(ignoreServiceError);
+    if (!community || this.cache.isClosed) return;
+    await this.show(community);
+    await this.store();
+    void this.catchUpFeeds();
+  });
+
+  readonly catchUpFeeds = coalesce(async () => {
+    for (const group of [...this.stores.values()]) {
+      await group.whenLoaded;
+      if (group.isBehind && !this.cache.isClosed) await group.catchUp();
+    }
+  });
+
+  /** Keeps what arrived with a group's changes, such as a new name, for the next launch. */
+  async store(): Promise<void> {
+    if (!this.overview) return;
+    const groups = [...this.stores.values()].map((group) => group.details);
+    await this.cache.write([['community', { ...this.overview, groups }]]);
+  }
+
+  /** Erases a group from this device. It leaves the stored list last, so a crash hides nothing. */
+  async forget(groupId: string): Promise<void> {
+    const group = this.find(groupId);
+    runInAction(() => this.stores.delete(groupId));
+    await group?.erase();
+    await this.store();
+  }
+
+  close(): void {
+    this.cache.close();
+  }
+
+  private async show({ groups, ...overview }: Community) {
+    const kept = new Set(groups.map((group) => group.id));
+    for (const id of [...this.stores.keys()]) if (!kept.has(id)) await this.forget(id);
+    runInAction(() => {
+      this.overview = overview;
+      for (const details of groups) {
+        const known = this.find(details.id);
+        if (known) known.setDetails(details);
+        else this.stores.set(details.id, new GroupStore(details, this.sourceOf(details.id)));
+      }
+    });
+  }
+
+  private sourceOf(groupId: string) {
+    return {
+      link: this.link,
+      cache: this.cache.section(groupId),
+      ports: this.owner.ports,
+      onAccessEnded: () => this.forget(groupId),
+    };
+  }
+}

@@ -1,0 +1,92 @@
+import { isUnread, type GroupNote, type ReadMark } from '@notebook/model';
+import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { yieldToScreen, type Clock } from '../../ports';
+import type { GroupCache } from './GroupCache';
+
+export interface FeedPosition {
+  /** Where changes carry on. Null until the first page has come. */
+  cursor: string | null;
+  /** The next page of older notes. Null once the device holds them all. */
+  next: string | null;
+  unsentMarks: ReadMark[];
+}
+
+interface FeedUpdate extends Partial<FeedPosition> {
+  items?: GroupNote[];
+  removedShareIds?: string[];
+  reads?: ReadMark[];
+}
+
+const start: FeedPosition = { cursor: null, next: null, unsentMarks: [] };
+
+/** One group's notes on this device: all of them, so that search and Passages work offline. */
+export class Feed {
+  position = start;
+  private readonly byShareId = observable.map<string, GroupNote>([], { deep: false });
+
+  constructor(private readonly cache: GroupCache) {
+    makeObservable(this, { position: observableRef, notes: computed, unreadCount: computed });
+  }
+
+  /** The latest share or reply first. */
+  get notes(): GroupNote[] {
+    return [...this.byShareId.values()].sort((a, b) => b.activity - a.activity);
+  }
+
+  get unreadCount(): number {
+    return this.notes.filter(isUnread).length;
+  }
+
+  /** False while notes that exist may still be missing here. */
+  get isWhole(): boolean {
+    return this.position.cursor !== null && this.position.next === null;
+  }
+
+  find(shareId: string): GroupNote | undefined {
+    return this.byShareId.get(shareId);
+  }
+
+  async load(clock: Clock): Promise<void> {
+    const position = await this.cache.read<FeedPosition>('position');
+    if (!position) return this.clear();
+    for await (const page of this.cache.pages<GroupNote>('note/')) {
+      if (page.includes(null)) return this.clear();
+      runInAction(() => page.forEach((note) => this.byShareId.set(note!.shareId, note!)));
+      await yieldToScreen(clock);
+    }
+    runInAction(() => (this.position = position));
+  }
+
+  /** The position is stored last, so an interrupted update is fetched again. */
+  update({ items = [], removedShareIds = [], reads = [], ...moved }: FeedUpdate): Promise<void> {
+    const writes: [string, unknown][] = [];
+    const keep = (note: GroupNote | undefined, seen: number) => {
+      if (!note) return;
+      const kept = { ...note, seen: Math.max(note.seen, seen) };
+      this.byShareId.set(note.shareId, kept);
+      writes.push([`note/${note.shareId}`, kept]);
+    };
+    runInAction(() => {
+      for (const shareId of removedShareIds) {
+        this.byShareId.delete(shareId);
+        writes.push([`note/${shareId}`, null], [`replies/${shareId}`, null]);
+      }
+      for (const note of items) keep(note, this.find(note.shareId)?.seen ?? 0);
+      for (const { shareId, seen } of reads) {
+        if (seen > (this.find(shareId)?.seen ?? seen)) keep(this.find(shareId), seen);
+      }
+      this.position = { ...this.position, ...moved };
+    });
+    return this.cache.write([...writes, ['position', this.position]]);
+  }
+
+  async clear(): Promise<void> {
+    runInAction(() => {
+      this.byShareId.clear();
+      this.position = { ...start, unsentMarks: this.position.unsentMarks };
+    });
+    await this.cache.write([['position', null]]);
+    await this.cache.erase('note/');
+    await this.cache.erase('replies/');
+  }
+}

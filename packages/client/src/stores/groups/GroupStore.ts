@@ -1,0 +1,119 @@
+import {
+  isUnread,
+  readMarksPerRequest,
+  type Group,
+  type GroupNote,
+  type Roster,
+} from '@notebook/model';
+import { action, makeObservable, observableRef } from 'mobx';
+import type { Ports } from '../../ports';
+import { coalesce } from './coalesce';
+import { Feed } from './Feed';
+import type { GroupCache } from './GroupCache';
+import { endsAccess, ignoreServiceError, type GroupLink } from './GroupLink';
+import { RemoteView } from './RemoteView';
+import { Thread } from './Thread';
+
+export interface GroupSource {
+  link: GroupLink;
+  cache: GroupCache;
+  ports: Pick<Ports, 'clock' | 'newId'>;
+  onAccessEnded(): Promise<void>;
+}
+
+/** One group, or the notes between two friends, kept in step with the server. */
+export class GroupStore {
+  readonly id: string;
+  readonly feed: Feed;
+  readonly roster: RemoteView<Roster>;
+  readonly whenLoaded: Promise<void>;
+  private readonly threads = new Map<string, Thread>();
+
+  constructor(
+    public details: Group,
+    private readonly source: GroupSource,
+  ) {
+    const { link, cache, ports } = source;
+    this.id = details.id;
+    this.feed = new Feed(cache);
+    this.whenLoaded = this.feed.load(ports.clock).catch(() => this.feed.clear());
+    this.roster = new RemoteView({
+      link,
+      cache,
+      key: 'roster',
+      version: () => this.details.cursor,
+      fetch: () => link.call((service) => service.roster(this.id)),
+    });
+    makeObservable(this, { details: observableRef, setDetails: action });
+  }
+
+  setDetails(details: Group): void {
+    this.details = details;
+  }
+
+  thread(shareId: string): Thread {
+    const { source, feed, catchUp, threads } = this;
+    if (!threads.has(shareId)) {
+      const parts = { ...source, feed, catchUp, newId: () => source.ports.newId() };
+      threads.set(shareId, new Thread({ groupId: this.id, shareId }, parts));
+    }
+    return threads.get(shareId)!;
+  }
+
+  /** Shows at once, also offline. The reader's other devices hear of it from the server. */
+  async markRead(notes: readonly GroupNote[]): Promise<void> {
+    const reads = notes
+      .filter(isUnread)
+      .map(({ shareId, activity }) => ({ shareId, seen: activity }));
+    if (reads.length === 0) return;
+    await this.whenLoaded;
+    await this.feed.update({ reads, unsentMarks: [...this.feed.position.unsentMarks, ...reads] });
+    await this.catchUp();
+  }
+
+  get isBehind(): boolean {
+    const { cursor, unsentMarks } = this.feed.position;
+    return cursor !== this.details.cursor || !this.feed.isWhole || unsentMarks.length > 0;
+  }
+
+  readonly catchUp = coalesce(async () => {
+    await this.whenLoaded;
+    try {
+      await this.sendMarks();
+      if (this.feed.position.cursor !== null) await this.pullChanges();
+      while (!this.feed.isWhole && !this.source.cache.isClosed) await this.pullPage();
+    } catch (error) {
+      if (endsAccess(error)) await this.source.onAccessEnded();
+      else ignoreServiceError(error);
+    }
+  });
+
+  async erase(): Promise<void> {
+    this.source.cache.close();
+    await this.source.cache.erase();
+  }
+
+  private async sendMarks() {
+    while (this.feed.position.unsentMarks.length > 0) {
+      const marks = this.feed.position.unsentMarks.slice(0, readMarksPerRequest);
+      await this.source.link.call((service) => service.markRead(this.id, marks));
+      await this.feed.update({ unsentMarks: this.feed.position.unsentMarks.slice(marks.length) });
+    }
+  }
+
+  private async pullChanges(): Promise<void> {
+    const cursor = this.feed.position.cursor!;
+    const { group, reset, more, ...changes } = await this.source.link.call((service) =>
+      service.feedChanges(this.id, cursor),
+    );
+    this.setDetails(group);
+    await (reset ? this.feed.clear() : this.feed.update(changes));
+    if (more) await this.pullChanges();
+  }
+
+  private async pullPage() {
+    const { cursor, next } = this.feed.position;
+    const page = await this.source.link.call((service) => service.feed(this.id, next));
+    await this.feed.update({ items: page.items, next: page.next, cursor: cursor ?? page.cursor });
+  }
+}
