@@ -73,15 +73,8 @@ export class Thread {
     await Promise.all([this.replies.refresh(), this.source.catchUp()]);
   }
 
-  private async fetchReplies() {
-    const replies: Reply[] = [];
-    let after: string | null = null;
-    do {
-      const from: string | null = after;
-      const page = await this.source.link.call((service) => service.replies(this.place, from));
-      replies.push(...page.items);
-      after = page.next;
-    } while (after !== null);
-    return replies;
+  private async fetchReplies(after: string | null = null): Promise<Reply[]> {
+    const { items, next } = await this.source.link.call((s) => s.replies(this.place, after));
+    return next === null ? items : [...items, ...(await this.fetchReplies(next))];
   }
 }
