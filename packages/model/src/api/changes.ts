@@ -73,3 +73,11 @@ export type LiveMessage =
   { type: 'ready' } | { type: 'account' } | { type: 'social' } | { type: 'group'; groupId: string };
 
 export const batchLimits = { ops: 500, bytes: 1_000_000 } as const;
+
+export const liveCloseCodes = { unauthorized: 4401, tryAgain: 1013 } as const;
+
+/** For a whole document, the fields that the server does not know included. */
+export const documentLimits = { bytes: 2_000_000, nesting: 16 } as const;
+
+/** The most revisions, and the most ops, that one `KnownRequest` may ask about. */
+export const knownLimit = 100_000;

@@ -1,0 +1,24 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { DatabaseKind, Db, Transaction } from './db';
+import type { RateLimits } from './limits';
+import type { LiveHub } from './live';
+import type { Settings } from './settings';
+
+export interface Clock {
+  now(): number;
+}
+
+export interface Context {
+  /** Never use it inside a transaction: a write would wait for that transaction forever. */
+  db: Db;
+  databaseKind: DatabaseKind;
+  transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  clock: Clock;
+  settings: Settings;
+  live: LiveHub;
+  limits: RateLimits;
+  /** Ids only: never text, emails or tokens. */
+  log: FastifyBaseLogger;
+  /** Where people reach this server, without a trailing slash. Links are built from it. */
+  publicUrl(): string;
+}

@@ -1,0 +1,23 @@
+import type { Context } from './Context';
+import type { Db, Transaction } from './db';
+import type { Api } from './http';
+import type { Settings } from './settings';
+
+export type Migration = (db: Db) => Promise<void>;
+
+/** One part of the server, with its own tables and routes. */
+export interface Subject {
+  name: string;
+  /** Two digits. A subject's tables may refer to those of a lower order. */
+  order: number;
+  /** Numbered by position: once released, only append. */
+  migrations: Migration[];
+  /** Mounted under `/api`. A route needs a session unless it has `config: { public: true }`. */
+  routes?(api: Api, context: Context): void | Promise<void>;
+  /** Withdraws what a backup may have revived, such as sessions and shares. */
+  afterRestore?(tx: Transaction): Promise<void>;
+  /** Removes what has expired. Every instance runs it hourly. */
+  sweep?(context: Context): Promise<void>;
+  /** What the web app's content security policy must also allow, as in `{ 'script-src': [url] }`. */
+  contentSources?(settings: Settings): Record<string, string[]>;
+}

@@ -1,0 +1,5 @@
+import type Joi from 'joi';
+
+export type AccountSettings = object;
+
+export const accountSettings: Joi.SchemaMap<AccountSettings> = {};

@@ -1,0 +1,3 @@
+import type { Subject } from '../Subject';
+
+export const catalogue: Subject = { name: 'catalogue', order: 50, migrations: [] };

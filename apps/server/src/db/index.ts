@@ -1,0 +1,4 @@
+export * from './openDatabase';
+export * from './runTransaction';
+export * from './Tables';
+export * from './violations';

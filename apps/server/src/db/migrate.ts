@@ -1,0 +1,23 @@
+import { Migrator } from 'kysely';
+import type { Subject } from '../Subject';
+import type { Db } from './Tables';
+
+/** Runs in one transaction under a lock, so any number of instances can start at once. */
+export async function migrate(db: Db, subjects: Subject[]): Promise<void> {
+  const migrations = Object.fromEntries(
+    subjects.flatMap(({ name, order, migrations }) =>
+      migrations.map((up, index) => [
+        `${order}-${name}-${String(index + 1).padStart(3, '0')}`,
+        { up },
+      ]),
+    ),
+  );
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+    // Each subject numbers its own, so a new one may sort before one that has already run.
+    allowUnorderedMigrations: true,
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

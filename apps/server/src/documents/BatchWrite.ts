@@ -1,0 +1,83 @@
+import { collections, type Note, type OpResult, type Refusal } from '@notebook/model';
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError } from '../http';
+import type { CheckedOp } from './checkOp';
+import type { WrittenDocument } from './NoteSharing';
+import type { StagedDocuments } from './StagedDocuments';
+import type { WriteLog } from './WriteLog';
+
+const largestReply = 32_000_000;
+
+/** Decides a batch's ops in order, each seeing what those before it did. */
+export class BatchWrite {
+  readonly written: WrittenDocument[] = [];
+  private replySize = 0;
+
+  constructor(
+    private readonly log: WriteLog,
+    private readonly staged: StagedDocuments,
+    private readonly appliedOps: Map<string, string>,
+    private readonly shares: Map<string, string[]>,
+  ) {}
+
+  async decide(op: CheckedOp): Promise<OpResult> {
+    const appliedTo = this.appliedOps.get(op.opId);
+    if (appliedTo === op.target) return this.asItStands(op, true);
+    if (appliedTo) {
+      const message = 'This opId was already used for another document';
+      return this.refuse(op, { status: 422, code: 'op-reused', message });
+    }
+    if (op.refusal) return this.refuse(op, op.refusal);
+    // Devices do not pull history, so they have no revision of it to name.
+    const stale = op.baseRev !== this.staged.revOf(op.target);
+    if (stale && !collections[op.collection].history) return this.asItStands(op, false);
+
+    const name = op.content.lookup_key;
+    const existingId = name && this.staged.holderOfName(op.collection, name);
+    if (existingId && existingId !== op.docId) {
+      const message = 'Another one has that name';
+      return this.refuse(op, { status: 409, code: 'name-taken', message, existingId });
+    }
+    return this.apply(op);
+  }
+
+  private apply(op: CheckedOp & { refusal?: undefined }): OpResult {
+    const { opId, collection, docId: id, target } = op;
+    const { owner_id, rev, seq } = this.log.append(opId, target);
+    this.staged.put({ owner_id, collection, id, rev, seq, ...op.content });
+    this.appliedOps.set(opId, target);
+
+    let { doc, asSent } = op;
+    this.written.push({ collection, id, doc });
+    if (collection === 'notes') {
+      const note = doc as Note | null;
+      const sharedGroupIds = this.groupIdsOf(id);
+      // A deleted note that comes back, even within this batch, comes back unshared.
+      if (!note) this.shares.delete(id);
+      if (note && !isDeepStrictEqual(note.sharedGroupIds, sharedGroupIds)) {
+        doc = { ...note, sharedGroupIds } as Note;
+        asSent = false;
+      }
+    }
+    return asSent && doc ? { opId, applied: true, rev } : { opId, applied: true, rev, doc };
+  }
+
+  private async refuse(op: CheckedOp, refusal: Refusal): Promise<OpResult> {
+    return { ...(await this.asItStands(op, false)), refusal };
+  }
+
+  private async asItStands(op: CheckedOp, applied: boolean): Promise<OpResult> {
+    const body = await this.staged.bodyOf(op);
+    this.replySize += body?.length ?? 0;
+    if (this.replySize > largestReply) {
+      throw new ApiError(413, 'too-large', 'The reply would be too large; send fewer ops');
+    }
+    const doc = body && JSON.parse(body);
+    if (doc && op.collection === 'notes') doc.sharedGroupIds = this.groupIdsOf(op.docId);
+    return { opId: op.opId, applied, rev: this.staged.revOf(op.target), doc };
+  }
+
+  private groupIdsOf(noteId: string): string[] {
+    return this.shares.get(noteId) ?? [];
+  }
+}

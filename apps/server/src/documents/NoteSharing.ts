@@ -1,0 +1,35 @@
+import type { CollectionName, PersonalDocument } from '@notebook/model';
+import type { Context } from '../Context';
+import type { Db, Transaction } from '../db';
+
+export interface WrittenDocument {
+  collection: CollectionName;
+  id: string;
+  /** Null for a deletion. */
+  doc: PersonalDocument | null;
+}
+
+/** All that personal documents need to know about groups. */
+export interface NoteSharing {
+  /** For at most 1,000 notes. A note that is not shared has no entry. */
+  groupIdsOf(db: Db, ownerId: string, noteIds: string[]): Promise<Map<string, string[]>>;
+  /** Called inside the write, after storing, with a batch's applied ops in their order. */
+  documentsWritten(
+    context: Context,
+    tx: Transaction,
+    ownerId: string,
+    written: WrittenDocument[],
+  ): Promise<void>;
+  /** The members' shape of someone else's note. Null is a 404; it may also throw a refusal. */
+  readAsMember(context: Context, readerId: string, noteId: string): Promise<object | null>;
+}
+
+export async function groupIdsAmong(
+  sharing: NoteSharing,
+  db: Db,
+  ownerId: string,
+  documents: { collection: CollectionName; docId: string }[],
+): Promise<Map<string, string[]>> {
+  const noteIds = documents.filter((doc) => doc.collection === 'notes').map((doc) => doc.docId);
+  return noteIds.length > 0 ? sharing.groupIdsOf(db, ownerId, noteIds) : new Map();
+}

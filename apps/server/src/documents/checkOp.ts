@@ -1,0 +1,63 @@
+import { collections, documentLimits, nameKey } from '@notebook/model';
+import type {
+  CollectionName,
+  Label,
+  NoteVersion,
+  Op,
+  PersonalDocument,
+  Refusal,
+} from '@notebook/model';
+import { isDeepStrictEqual } from 'node:util';
+import { storageProblem } from '../http';
+import type { DocumentRow } from './DocumentTables';
+
+export type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
+
+/** An op after all the checks that need no database, so that they hold no lock. */
+export type CheckedOp = Op & { target: string } & (
+    | { refusal: Refusal }
+    | { refusal?: undefined; doc: PersonalDocument | null; content: Content; asSent: boolean }
+  );
+
+export const noContent: Content = { updated_at: '', lookup_key: null, size: 0, body: null };
+
+export function targetOf(collection: CollectionName, id: string): string {
+  return `${collection}/${id}`;
+}
+
+export function checkOp(op: Op): CheckedOp {
+  const { collection, docId, payload } = op;
+  const target = targetOf(collection, docId);
+  const refuse = (message: string, status = 422, code = 'invalid-document') => ({
+    ...op,
+    target,
+    refusal: { status, code, message: message.slice(0, 300) },
+  });
+  if (op.op === 'delete') return { ...op, target, doc: null, content: noContent, asSent: true };
+
+  if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
+    return refuse('"payload" must be an object');
+  }
+  const named = payload.id === undefined ? { ...payload, id: docId } : payload;
+  if (named.id !== docId) return refuse('"payload.id" is not the id of the document');
+  const { value: doc, error } = collections[collection].schema.validate(named);
+  if (error) return refuse(error.message);
+  // The schema has cleaned the text that it knows. This covers the fields that it does not.
+  const problem = storageProblem(doc);
+  if (problem) return refuse(`The document ${problem}`);
+
+  const body = JSON.stringify(collection === 'notes' ? { ...doc, sharedGroupIds: undefined } : doc);
+  const size = Buffer.byteLength(body);
+  if (size > documentLimits.bytes) {
+    return refuse(`A document holds at most ${documentLimits.bytes} bytes`, 413, 'too-large');
+  }
+  const content = { updated_at: doc.updatedAt, lookup_key: lookupKey(collection, doc), size, body };
+  return { ...op, target, doc, content, asSent: isDeepStrictEqual(doc, payload) };
+}
+
+function lookupKey(collection: CollectionName, doc: PersonalDocument): string | null {
+  const { uniqueNames, history } = collections[collection];
+  if (history) return (doc as NoteVersion).noteId;
+  const { name, mergedInto } = doc as Label;
+  return uniqueNames && !mergedInto ? nameKey(name) : null;
+}

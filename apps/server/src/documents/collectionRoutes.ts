@@ -1,0 +1,83 @@
+import { collections, type CollectionName, type PersonalDocument } from '@notebook/model';
+import type { Context } from '../Context';
+import { ApiError, forbidden, notFound, type Api } from '../http';
+import { readDocuments } from './documentQueries';
+import { listDocuments } from './listDocuments';
+import { groupIdsAmong, type NoteSharing } from './NoteSharing';
+import {
+  documentParams as params,
+  largestWriteRequest,
+  listQuerySchema,
+  singleWriteSchema,
+} from './requestSchemas';
+import { writeDocuments } from './writeDocuments';
+
+export function collectionRoutes(
+  api: Api,
+  context: Context,
+  sharing: NoteSharing,
+  collection: CollectionName,
+): void {
+  const { db } = context;
+  const isNotes = collection === 'notes';
+
+  async function present(ownerId: string, docs: PersonalDocument[]): Promise<object[]> {
+    const named = docs.map(({ id }) => ({ collection, docId: id }));
+    const shares = await groupIdsAmong(sharing, db, ownerId, named);
+    return docs.map((doc) => ({
+      ...doc,
+      ownerId,
+      ...(isNotes && { sharedGroupIds: shares.get(doc.id) ?? [] }),
+    }));
+  }
+
+  const isHistory = collections[collection].history;
+  api.get(
+    isHistory ? '/notes/:id/versions' : `/${collection}`,
+    {
+      schema: {
+        summary: isHistory ? "List a note's earlier versions" : `List your ${collection}`,
+        querystring: listQuerySchema,
+        ...(isHistory && { params }),
+      },
+    },
+    async ({ session: { userId }, query, params }) => {
+      if ((query.ownerId ?? userId) !== userId) throw forbidden();
+      const noteId = (params as { id?: string }).id;
+      const { items, next } = await listDocuments(db, userId, collection, { ...query, noteId });
+      return { items: await present(userId, items), next };
+    },
+  );
+
+  api.get(
+    `/${collection}/:id`,
+    { schema: { summary: `Read one of ${collection}`, params } },
+    async ({ session: { userId }, params: { id } }) => {
+      const [own] = await present(userId, await readDocuments(db, userId, collection, [id]));
+      const doc = own ?? (isNotes && (await sharing.readAsMember(context, userId, id)));
+      if (!doc) throw notFound();
+      return doc;
+    },
+  );
+
+  for (const [method, op, verb] of [
+    ['PUT', 'upsert', 'Write'],
+    ['DELETE', 'delete', 'Delete'],
+  ] as const) {
+    api.route({
+      method,
+      url: `/${collection}/:id`,
+      bodyLimit: largestWriteRequest,
+      config: { screensOwnBody: true },
+      schema: { summary: `${verb} one of ${collection}`, params, body: singleWriteSchema },
+      async handler({ session, params, body: { opId, baseRev, payload, head } }) {
+        const ops = [{ opId, collection, docId: params.id, op, baseRev, payload }];
+        const reply = await writeDocuments(context, sharing, session.userId, { head, ops });
+        const result = reply.results[0]!;
+        if (!result.refusal) return { ...result, head: reply.head };
+        const { status, code, message, ...details } = result.refusal;
+        throw new ApiError(status, code, message, details);
+      },
+    });
+  }
+}

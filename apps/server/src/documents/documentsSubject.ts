@@ -1,0 +1,18 @@
+import { collectionNames } from '@notebook/model';
+import type { Subject } from '../Subject';
+import { changeRoutes } from './changeRoutes';
+import { collectionRoutes } from './collectionRoutes';
+import { createDocumentTables } from './createDocumentTables';
+import type { NoteSharing } from './NoteSharing';
+
+export function documentsSubject(sharing: NoteSharing): Subject {
+  return {
+    name: 'documents',
+    order: 40,
+    migrations: [createDocumentTables],
+    routes(api, context) {
+      changeRoutes(api, context, sharing);
+      for (const collection of collectionNames) collectionRoutes(api, context, sharing, collection);
+    },
+  };
+}

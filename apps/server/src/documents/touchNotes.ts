@@ -1,0 +1,33 @@
+import type { Context } from '../Context';
+import type { Transaction } from '../db';
+import { WriteLog } from './WriteLog';
+
+/** Makes the owner's writes wait for `tx`. Take it before reading a note in order to share it. */
+export async function lockDocuments(tx: Transaction, ownerId: string): Promise<void> {
+  await WriteLog.open(tx, ownerId);
+}
+
+/**
+ * Puts notes whose shares changed into their owner's change feed again. Their revisions stay,
+ * so an edit on its way is still applied.
+ */
+export async function touchNotes(
+  { live }: Pick<Context, 'live'>,
+  tx: Transaction,
+  ownerId: string,
+  noteIds: string[],
+): Promise<void> {
+  if (noteIds.length === 0) return;
+  const log = await WriteLog.open(tx, ownerId);
+  for (const id of noteIds) {
+    await tx
+      .updateTable('documents')
+      .set({ seq: log.append(null, null).seq })
+      .where('owner_id', '=', ownerId)
+      .where('collection', '=', 'notes')
+      .where('id', '=', id)
+      .execute();
+    await log.save();
+  }
+  live.publish(tx, [ownerId], { type: 'account' });
+}

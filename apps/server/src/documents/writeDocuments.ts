@@ -1,0 +1,47 @@
+import { collections, type PushReply, type PushRequest } from '@notebook/model';
+import type { Context } from '../Context';
+import { BatchWrite } from './BatchWrite';
+import { checkOp } from './checkOp';
+import { groupIdsAmong, type NoteSharing } from './NoteSharing';
+import { pruneHistory } from './pruneHistory';
+import { StagedDocuments } from './StagedDocuments';
+import { knownOps, requireKnownHead, WriteLog } from './WriteLog';
+
+/** The one way in for personal documents. It resolves only once the writes are on disk. */
+export function writeDocuments(
+  context: Context,
+  sharing: NoteSharing,
+  ownerId: string,
+  request: PushRequest,
+): Promise<PushReply> {
+  const ops = request.ops.map(checkOp);
+  return context.transaction(async (tx) => {
+    const log = await WriteLog.open(tx, ownerId);
+    await requireKnownHead(tx, ownerId, log, request.head);
+    const staged = new StagedDocuments(tx, ownerId);
+    await staged.load(ops);
+    const appliedOps = await knownOps(
+      tx,
+      ownerId,
+      ops.map(({ opId }) => opId),
+    );
+    const shares = await groupIdsAmong(sharing, tx, ownerId, ops);
+    const batch = new BatchWrite(log, staged, appliedOps, shares);
+
+    const results = [];
+    for (const op of ops) results.push(await batch.decide(op));
+
+    const changed = [...staged.changed.values()];
+    if (changed.length > 0) {
+      await staged.save();
+      await log.save();
+      await pruneHistory(tx, ownerId, changed);
+      await sharing.documentsWritten(context, tx, ownerId, batch.written);
+    }
+    // A resent op counts too: the instance that applied it may have died before saying so.
+    if (results.some(({ applied }, at) => applied && !collections[ops[at]!.collection].history)) {
+      context.live.publish(tx, [ownerId], { type: 'account' });
+    }
+    return { results, head: log.head };
+  });
+}

@@ -1,0 +1,40 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyTypeProvider,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type Joi from 'joi';
+import type { Session } from '../auth';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    session: Session;
+  }
+
+  interface FastifyContextConfig {
+    public?: boolean;
+    /** The handler checks the body's text and nesting itself. */
+    screensOwnBody?: boolean;
+  }
+
+  interface FastifySchema {
+    summary?: string;
+  }
+}
+
+/** Gives a handler's `body`, `params` and `query` the types of the route's joi schemas. */
+interface JoiTypes extends FastifyTypeProvider {
+  validator: this['schema'] extends Joi.ObjectSchema<infer T> ? T : unknown;
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  JoiTypes
+>;

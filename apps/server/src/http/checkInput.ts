@@ -1,0 +1,29 @@
+import type { FastifyInstance } from 'fastify';
+import type Joi from 'joi';
+import { invalidRequest } from './ApiError';
+import { storageProblem } from './storageProblem';
+
+/** No handler sees input that its joi schemas refuse or that a database would. */
+export function checkInput(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'ignore');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    // Many HTTP clients name a content type even when they send nothing.
+    (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)),
+  );
+
+  api.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
+    // Proxies and caches add parameters of their own.
+    const preferences = httpPart === 'querystring' ? { stripUnknown: true } : undefined;
+    return (input) => schema.validate(input, preferences);
+  });
+
+  api.addHook('preHandler', (request, _reply, done) => {
+    const body = request.routeOptions.config.screensOwnBody ? null : request.body;
+    const problem =
+      storageProblem(request.params) ?? storageProblem(request.query) ?? storageProblem(body);
+    done(problem ? invalidRequest(`The request ${problem}`) : undefined);
+  });
+}

@@ -1,0 +1,4 @@
+export * from './Api';
+export * from './ApiError';
+export * from './paging';
+export * from './storageProblem';

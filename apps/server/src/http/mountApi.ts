@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { authenticate } from '../auth';
+import type { Context } from '../Context';
+import { liveRoute } from '../live/liveRoute';
+import type { Subject } from '../Subject';
+import type { Api } from './Api';
+import { ApiError, unauthorized } from './ApiError';
+import { checkInput } from './checkInput';
+
+export async function mountApi(
+  api: FastifyInstance,
+  context: Context,
+  subjects: Subject[],
+): Promise<void> {
+  checkInput(api);
+  api.decorateRequest('session');
+
+  // Before the body is read, so that a stranger cannot make the server parse a large one.
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    if (request.routeOptions.config.public) return;
+    const token = /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
+    const session = token && (await authenticate(context, token));
+    if (!session) throw unauthorized();
+    request.session = session;
+  });
+
+  api.get(
+    '/health',
+    { config: { public: true }, schema: { summary: 'Answers 200 when the database does' } },
+    async () => {
+      await sql`select 1`.execute(context.db).catch(() => {
+        throw new ApiError(503, 'database-unavailable', 'The database does not answer');
+      });
+      return { status: 'ok' };
+    },
+  );
+
+  await api.register(async (scope) => liveRoute(scope, context));
+  for (const subject of subjects) {
+    await api.register(async (scope) => subject.routes?.(scope as Api, context));
+  }
+}

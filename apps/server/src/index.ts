@@ -1,0 +1,2 @@
+export * from './createServer';
+export { readSettings, type Settings } from './settings';

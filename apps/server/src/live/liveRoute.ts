@@ -1,0 +1,84 @@
+import websocket, { type WebSocket } from '@fastify/websocket';
+import { liveCloseCodes } from '@notebook/model';
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from '../auth';
+import type { Context } from '../Context';
+import { ApiError } from '../http';
+import type { Signal } from './LiveHub';
+
+const greetingTimeoutMs = 10_000;
+const heartbeatMs = 30_000;
+
+export async function liveRoute(api: FastifyInstance, context: Context): Promise<void> {
+  await api.register(websocket, {
+    options: { maxPayload: 1024 },
+    errorHandler: (_error, socket) => socket.terminate(),
+    // Without waiting for a goodbye, which a phone that lost its signal never sends.
+    async preClose() {
+      for (const socket of api.websocketServer.clients) socket.terminate();
+      api.websocketServer.close();
+    },
+  });
+
+  // Pings keep proxies from closing a quiet socket, and find devices that are gone.
+  const silent = new WeakSet<WebSocket>();
+  const heartbeat = setInterval(() => {
+    for (const socket of api.websocketServer.clients) {
+      if (silent.has(socket)) socket.terminate();
+      else socket.ping();
+      silent.add(socket);
+    }
+  }, heartbeatMs).unref();
+  api.addHook('onClose', async () => clearInterval(heartbeat));
+
+  api.route({
+    method: 'GET',
+    url: '/live',
+    config: { public: true },
+    schema: { summary: 'A WebSocket that says when to ask again. Send { token } first' },
+    handler() {
+      throw new ApiError(426, 'upgrade-required', 'This address is a WebSocket');
+    },
+    wsHandler(socket) {
+      const timeout = setTimeout(() => socket.terminate(), greetingTimeoutMs);
+      socket.on('pong', () => silent.delete(socket));
+      socket.once('close', () => clearTimeout(timeout));
+      socket.once('message', (greeting) => {
+        clearTimeout(timeout);
+        void serve(context, socket, tokenIn(String(greeting)));
+      });
+    },
+  });
+}
+
+async function serve(context: Context, socket: WebSocket, token: string): Promise<void> {
+  const checkSession = async () => {
+    try {
+      const session = await authenticate(context, token);
+      if (session) return session;
+      socket.close(liveCloseCodes.unauthorized);
+    } catch {
+      socket.close(liveCloseCodes.tryAgain);
+    }
+  };
+  const forward = (signal: Signal) => {
+    if (signal.type === 'sessions') void checkSession();
+    // A device asks for everything again when it reconnects.
+    else if (signal.type === 'missed') socket.close(liveCloseCodes.tryAgain);
+    else socket.send(JSON.stringify(signal));
+  };
+
+  const session = await checkSession();
+  if (!session || socket.readyState !== socket.OPEN) return;
+  socket.once('close', context.live.subscribe(session.userId, forward));
+  forward({ type: 'ready' });
+}
+
+function tokenIn(greeting: string): string {
+  try {
+    const { token } = JSON.parse(greeting);
+    return typeof token === 'string' ? token : '';
+  } catch {
+    return '';
+  }
+}

@@ -1,0 +1,51 @@
+import type { FastifyInstance } from 'fastify';
+import type { AddressInfo } from 'node:net';
+import type { Clock, Context } from './Context';
+import { openPostgres, openSqlite, runTransaction, sqliteFileIn } from './db';
+import { migrate } from './db/migrate';
+import { RateLimits } from './limits';
+import { LiveHub } from './live';
+import { PostgresRelay } from './live/PostgresRelay';
+import type { Settings } from './settings';
+import { subjects } from './subjects';
+
+/** Opens and migrates the database. Closing `app` closes all that this opens. */
+export async function openContext(
+  app: FastifyInstance,
+  settings: Settings,
+  clock: Clock,
+): Promise<Context> {
+  const url = settings.DATABASE_URL;
+  const db = url ? openPostgres(url) : openSqlite(sqliteFileIn(settings.DATA_DIR));
+  const live = new LiveHub((announcement) => relay?.send(announcement));
+  const relay: PostgresRelay | null = url
+    ? new PostgresRelay(url, app.log, {
+        onAnnouncement: (announcement) => live.deliver(announcement),
+        onReconnect: () => live.deliverToAll({ type: 'missed' }),
+      })
+    : null;
+  app.addHook('onClose', async () => {
+    await relay?.close();
+    await db.destroy();
+  });
+  await migrate(db, subjects);
+  await relay?.connect();
+
+  return {
+    db,
+    databaseKind: url ? 'postgres' : 'sqlite',
+    transaction: (work) => runTransaction(db, work),
+    clock,
+    settings,
+    live,
+    limits: new RateLimits(db, clock, settings.RATE_LIMIT === 'on'),
+    log: app.log,
+    publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
+  };
+}
+
+export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string {
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  const port = (app.server.address() as AddressInfo | null)?.port ?? PORT;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}

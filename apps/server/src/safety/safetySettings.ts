@@ -1,0 +1,5 @@
+import type Joi from 'joi';
+
+export type SafetySettings = object;
+
+export const safetySettings: Joi.SchemaMap<SafetySettings> = {};

@@ -1,0 +1,52 @@
+import envPaths from 'env-paths';
+import Joi from 'joi';
+
+export interface ServerSettings {
+  PORT: number;
+  HOST: string;
+  DATA_DIR: string;
+  DATABASE_URL?: string;
+  PUBLIC_URL?: string;
+  TRUST_PROXY?: string;
+  RATE_LIMIT: 'on' | 'off';
+  LOG_LEVEL: string;
+  WEB_DIR?: string;
+  CORS_ORIGINS?: string;
+  IOS_APP_ID?: string;
+  ANDROID_PACKAGE?: string;
+  ANDROID_CERT_SHA256?: string;
+}
+
+export const serverSettings: Joi.SchemaMap<ServerSettings> = {
+  PORT: Joi.number().port().default(3000).description('The port to listen on'),
+  HOST: Joi.string()
+    .hostname()
+    .default('127.0.0.1')
+    .description('The address to listen on; 0.0.0.0 for all'),
+  DATA_DIR: Joi.string()
+    .default(() => envPaths('bible-study-notebook', { suffix: '' }).data)
+    .description("Where the SQLite file is kept; the user's data folder by default"),
+  DATABASE_URL: Joi.string()
+    .pattern(/^postgres(ql)?:\/\//)
+    .message('{{#label}} must start with postgres://')
+    .description('A PostgreSQL database to use instead of SQLite'),
+  PUBLIC_URL: Joi.string()
+    .uri({ scheme: ['http', 'https'] })
+    .replace(/\/+$/, '')
+    .description('The address people use, for links in mail'),
+  TRUST_PROXY: Joi.string().description('Addresses or ranges of your proxies, comma-separated'),
+  RATE_LIMIT: Joi.string().valid('on', 'off').default('on').description('Turn off for benchmarks'),
+  LOG_LEVEL: Joi.string()
+    .valid('debug', 'info', 'warn', 'error', 'silent')
+    .default('info')
+    .description('debug also logs every request'),
+  WEB_DIR: Joi.string().description('Another build of the web app to serve'),
+  CORS_ORIGINS: Joi.string().description(
+    'Origins of development web servers, comma-separated, or *',
+  ),
+  IOS_APP_ID: Joi.string().description('TEAMID.bundle.id, so that links open the iOS app'),
+  ANDROID_PACKAGE: Joi.string().description('The package name, so that links open the Android app'),
+  ANDROID_CERT_SHA256: Joi.string().description(
+    "Fingerprints of the Android app's signing certificates, comma-separated",
+  ),
+};

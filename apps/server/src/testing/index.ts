@@ -1,0 +1,5 @@
+export * from './describeServer';
+export * from './postgresCluster';
+export * from './startTestServer';
+export * from './TestCaller';
+export * from './testDatabases';
