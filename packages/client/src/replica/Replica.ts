@@ -1,67 +1,222 @@
-import { timestampOf, type CollectionName, type Documents } from '@notebook/model';
-import { observable, runInAction, type ObservableMap } from 'mobx';
+import {
+  collectionNames,
+  timestampOf,
+  type CollectionName,
+  type Documents,
+  type Note,
+} from '@notebook/model';
+import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import type { Ports, StorageArea } from '../ports';
+import { FirstNotes } from './FirstNotes';
+import { inSlices } from './inSlices';
+import { Reconciler } from './Reconciler';
+import { RecordLoader } from './RecordLoader';
+import { RecordStore, type ChangeListener } from './RecordStore';
+import { copyIn, withCopy, type Notice } from './ReplicaRecord';
+import { decode, formatVersion, keys, NewerFormatError } from './storedFormat';
+import { StoredMap } from './StoredMap';
+import { SyncPosition } from './SyncPosition';
+import { WriteQueue } from './WriteQueue';
 
 export interface SaveOptions {
   /** For imports: old notes keep their old dates. */
   keepUpdatedAt?: boolean;
 }
 
-export type ChangeListener = (collection: CollectionName, id: string) => void;
+type ReplicaPorts = Pick<Ports, 'clock' | 'newId'>;
+
+const readRetryMs = 2000;
 
 /** The only writer of personal data. */
 export class Replica {
   /** False while older notes are still being read from storage. Observable. */
-  loaded = true;
-  private readonly maps = new Map<CollectionName, ObservableMap<string, unknown>>();
-  private readonly listeners = new Set<ChangeListener>();
+  loaded = false;
+  /** The deleted notes that this device keeps, by id. */
+  readonly trash: StoredMap<Note>;
+  /** Share commands that wait to be sent: by note id, then by group id, whether to share. */
+  readonly shares: StoredMap<Record<string, boolean>>;
+  /** These three are for sync. Stores use the methods below. */
+  readonly records: RecordStore;
+  readonly reconciler: Reconciler;
+  readonly position: SyncPosition;
+  private readonly writes: WriteQueue;
+  private readonly loader: RecordLoader;
+  private readonly lookups = new Set<Promise<void>>();
+  private readFailure: Error | null = null;
+  private isClosed = false;
 
-  private constructor(private readonly ports: Pick<Ports, 'clock' | 'newId'>) {}
+  private constructor(
+    area: StorageArea,
+    private readonly ports: ReplicaPorts,
+    stored: { head?: string; cursor?: string },
+  ) {
+    this.writes = new WriteQueue(area, ports.clock);
+    this.trash = new StoredMap(keys.trash, this.writes);
+    this.shares = new StoredMap(keys.shares, this.writes);
+    this.position = new SyncPosition(this.writes, stored);
+    this.records = new RecordStore(this.writes);
+    this.reconciler = new Reconciler(this.records, ports);
+    this.loader = new RecordLoader(area, ports.clock, this.writes, this);
+    makeObservable<this, 'readFailure'>(this, { loaded: observable, readFailure: observableRef });
+  }
 
-  static async open(_area: StorageArea, ports: Pick<Ports, 'clock' | 'newId'>): Promise<Replica> {
-    return new Replica(ports);
+  /** Resolves with the small collections and the notes that top the list; the rest follows. */
+  static async open(area: StorageArea, ports: ReplicaPorts): Promise<Replica> {
+    const [[format, head, cursor, hint], shares] = await Promise.all([
+      area.read([keys.format, keys.head, keys.cursor, keys.firstNotes]),
+      area.scan(keys.shares),
+    ]);
+    if (Number(format) > formatVersion) throw new NewerFormatError(Number(format));
+    const replica = new Replica(area, ports, { head, cursor });
+    if (format === undefined) replica.writes.set(keys.format, 'head', () => `${formatVersion}`);
+    for (const entry of shares) replica.shares.load(entry);
+
+    const hinted = decode<unknown>(hint);
+    const firstIds: string[] = Array.isArray(hinted) ? hinted : [];
+    const firstNotes = new FirstNotes(replica.writes, new Set(firstIds));
+    replica.onChange((collection, id) => {
+      if (collection === 'notes') firstNotes.update(id, replica.get('notes', id));
+    });
+    if (await replica.loader.loadFirst(firstIds)) replica.finishLoading();
+    else void replica.loadRest();
+    return replica;
+  }
+
+  /** Why the device's store is not working, while it is not. All stays in memory. Observable. */
+  get storageFailure(): Error | null {
+    return this.writes.failure ?? this.readFailure;
   }
 
   /** Observable for this one document. Documents are plain and never changed in place. */
   get<C extends CollectionName>(collection: C, id: string): Documents[C] | undefined {
-    return this.map(collection).get(id) as Documents[C] | undefined;
+    return this.records.tables[collection].doc(id);
   }
 
   /** Observable for the whole collection. */
   all<C extends CollectionName>(collection: C): readonly Documents[C][] {
-    return [...this.map(collection).values()] as Documents[C][];
+    return this.records.tables[collection].docs();
+  }
+
+  /** As `get`, but does not wait its turn while the notebook is loading. */
+  async fetch<C extends CollectionName>(
+    collection: C,
+    id: string,
+  ): Promise<Documents[C] | undefined> {
+    await this.loader.fetch(collection, [id]);
+    return this.get(collection, id);
   }
 
   save<C extends CollectionName>(collection: C, doc: Documents[C], options?: SaveOptions): void {
     const updatedAt = options?.keepUpdatedAt ? doc.updatedAt : timestampOf(this.ports.clock.now());
-    runInAction(() => {
-      this.map(collection).set(doc.id, { ...doc, updatedAt });
-      this.listeners.forEach((listener) => listener(collection, doc.id));
-    });
+    this.change(collection, doc.id, { ...doc, updatedAt });
   }
 
   remove(collection: CollectionName, id: string): void {
-    runInAction(() => {
-      this.map(collection).delete(id);
-      this.listeners.forEach((listener) => listener(collection, id));
-    });
+    if (copyIn(this.records.get(collection, id))) this.change(collection, id, null);
+  }
+
+  /** Lets the screen paint on the way. */
+  async saveMany<C extends CollectionName>(
+    collection: C,
+    docs: readonly Documents[C][],
+    options?: SaveOptions,
+  ): Promise<void> {
+    if (!this.loaded) await this.whenLoaded();
+    await inSlices(docs, this.ports.clock, (doc) => this.save(collection, doc, options));
+  }
+
+  async removeMany(collection: CollectionName, ids: readonly string[]): Promise<void> {
+    if (!this.loaded) await this.whenLoaded();
+    await inSlices(ids, this.ports.clock, (id) => this.remove(collection, id));
+  }
+
+  /**
+   * Takes in the work done without an account. Resolves once it is stored here, so that the
+   * other storage can then be erased. Doing it twice, as after a kill, doubles nothing.
+   */
+  async adopt(other: Replica): Promise<void> {
+    await Promise.all([this.whenLoaded(), other.whenLoaded()]);
+    other.flushDrafts();
+    for (const collection of collectionNames) {
+      // Dated before all else, the newcomer's preferences lose to any that the account chose.
+      const date = collection === 'preferences' && { updatedAt: timestampOf(0) };
+      await inSlices(other.all(collection), this.ports.clock, (doc) =>
+        this.reconciler.join(collection, { ...doc, ...date }),
+      );
+    }
+    for (const [id, note] of other.trash.entries()) this.trash.set(id, note);
+    await this.flush();
+  }
+
+  /** What a merge has to tell the user about this document. Observable. */
+  noticeOf(collection: CollectionName, id: string): Notice | undefined {
+    return this.records.get(collection, id).notice;
+  }
+
+  setNotice(collection: CollectionName, id: string, notice: Notice | undefined): void {
+    const record = this.records.get(collection, id);
+    if (record.notice === notice || this.loader.isUnread(collection, id)) return;
+    this.records.put(collection, id, { ...record, notice });
   }
 
   /** Hears of every document that is loaded, saved, pulled or removed. */
   onChange(listener: ChangeListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    this.records.changeListeners.add(listener);
+    return () => this.records.changeListeners.delete(listener);
   }
 
-  async whenLoaded(): Promise<void> {}
+  whenLoaded(): Promise<void> {
+    return when(() => this.loaded);
+  }
 
-  /** Resolves once all that was saved, open drafts included, is in storage. */
-  async flush(): Promise<void> {}
+  flushDrafts(): void {
+    this.reconciler.drafts.forEach((flush) => flush());
+  }
 
-  async close(): Promise<void> {}
+  /** Resolves once all that was saved, open drafts included, is in storage. Rejects if it is not. */
+  async flush(): Promise<void> {
+    this.flushDrafts();
+    await this.stored();
+  }
 
-  private map(collection: CollectionName) {
-    if (!this.maps.has(collection)) this.maps.set(collection, observable.map([], { deep: false }));
-    return this.maps.get(collection)!;
+  /** As `flush`, leaving open drafts to their own timing. */
+  async stored(): Promise<void> {
+    if (this.lookups.size > 0) await Promise.all(this.lookups);
+    await this.writes.flush();
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.flush().catch(() => {});
+    await this.writes.close();
+  }
+
+  private change<C extends CollectionName>(collection: C, id: string, copy: Documents[C] | null) {
+    const record = withCopy(collection, this.records.get(collection, id), copy);
+    if (!this.loader.isUnread(collection, id)) return this.records.put(collection, id, record);
+    // Storage may hold this id already. The loader stores the copy once it has looked.
+    this.records.show(collection, id, record);
+    const lookup = this.loader.fetch(collection, [id]);
+    const forget = () => this.lookups.delete(lookup);
+    this.lookups.add(lookup);
+    lookup.then(forget, forget);
+  }
+
+  private async loadRest() {
+    try {
+      await this.loader.loadRest(() => !this.isClosed);
+      if (!this.isClosed) this.finishLoading();
+    } catch (error) {
+      runInAction(() => (this.readFailure = error as Error));
+      if (!this.isClosed) this.ports.clock.after(readRetryMs, () => void this.loadRest());
+    }
+  }
+
+  private finishLoading() {
+    this.loader.finish();
+    runInAction(() => {
+      this.loaded = true;
+      this.readFailure = null;
+    });
   }
 }

@@ -1,9 +1,11 @@
 import type Joi from 'joi';
 import { listSchema, type List } from '../lists';
-import { noteSchema, noteVersionSchema, speakerSchema, tagSchema } from '../notes';
+import { mergeListItems, mergeSet, type FieldRules } from '../merge';
+import { noteMergeRules, noteSchema, noteVersionSchema, speakerSchema, tagSchema } from '../notes';
 import type { Note, NoteVersion, Speaker, Tag } from '../notes';
-import { customPlanSchema, planProgressSchema, type CustomPlan, type PlanProgress } from '../plans';
-import { preferencesSchema, type Preferences } from '../preferences';
+import { customPlanSchema, planProgressSchema, settleProgress } from '../plans';
+import type { CustomPlan, PlanProgress } from '../plans';
+import { preferencesId, preferencesSchema, type Preferences } from '../preferences';
 import { savedThemeSchema, type SavedTheme } from '../themes';
 
 export interface Documents {
@@ -20,25 +22,50 @@ export interface Documents {
 
 export type CollectionName = keyof Documents;
 
+export type FindDocument = <C extends CollectionName>(
+  collection: C,
+  id: string,
+) => Documents[C] | undefined;
+
 export interface Collection<T> {
   schema: Joi.ObjectSchema<T>;
+  merge?: FieldRules<T>;
+  /** Works out again what follows from the merged fields. */
+  afterMerge?(merged: T, find: FindDocument): T;
+  /** What every device starts from, so that a default is never taken for a choice. */
+  blank?(): T;
+  /** Fields that only the server sets, with their values before it has. */
+  serverFields?: Partial<T>;
   /** The server refuses a second document with the same `nameKey`. */
   uniqueNames?: true;
   /** Uploaded like the rest, but left out of the change feed and the export. */
   history?: true;
 }
 
-/** Sync, storage, routes and export all read this one table. */
+/** Sync, storage, routes and export all read this one table. Uploads go in its order. */
 export const collections: { [C in CollectionName]: Collection<Documents[C]> } = {
   tags: { schema: tagSchema, uniqueNames: true },
   speakers: { schema: speakerSchema, uniqueNames: true },
-  notes: { schema: noteSchema },
+  notes: {
+    schema: noteSchema,
+    merge: noteMergeRules,
+    // Both sides changed it, so whoever deleted it had not seen the other's edit.
+    afterMerge: (note) => ({ ...note, deletedAt: null }),
+    serverFields: { sharedGroupIds: [] },
+  },
   noteVersions: { schema: noteVersionSchema, history: true },
-  lists: { schema: listSchema },
+  lists: { schema: listSchema, merge: { items: mergeListItems } },
   customPlans: { schema: customPlanSchema },
-  planProgress: { schema: planProgressSchema },
+  planProgress: {
+    schema: planProgressSchema,
+    merge: { readKeys: mergeSet },
+    afterMerge: (progress, find) => settleProgress(progress, find('customPlans', progress.planId)),
+  },
   savedThemes: { schema: savedThemeSchema },
-  preferences: { schema: preferencesSchema },
+  preferences: {
+    schema: preferencesSchema,
+    blank: () => preferencesSchema.validate({ id: preferencesId }).value,
+  },
 };
 
 export const collectionNames = Object.keys(collections) as CollectionName[];

@@ -1,3 +1,5 @@
+export * from './fitNoteText';
 export * from './label';
 export * from './note';
+export * from './noteMergeRules';
 export * from './noteVersion';

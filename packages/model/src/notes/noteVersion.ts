@@ -1,7 +1,9 @@
 import Joi from 'joi';
+import type { Timestamp } from '../calendar';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
 import { textSchema } from '../text';
-import { noteLimits } from './note';
+import { fitNoteText } from './fitNoteText';
+import { noteLimits, type Note } from './note';
 
 export const versionsKeptPerNote = 50;
 
@@ -23,3 +25,22 @@ export const noteVersionSchema = documentSchema<NoteVersion>({
     .valid(...versionReasons)
     .required(),
 });
+
+/** One version, unless the text is past the limit and needs more. None for an empty note. */
+export function newVersions(
+  note: Pick<Note, 'id' | 'title' | 'body'>,
+  reason: NoteVersion['reason'],
+  now: Timestamp,
+  newId: () => string,
+): NoteVersion[] {
+  if (note.title === '' && note.body === '') return [];
+  const { title, bodies } = fitNoteText(note.title, note.body);
+  return bodies.map((body) => ({
+    id: newId(),
+    noteId: note.id,
+    title,
+    body,
+    reason,
+    updatedAt: now,
+  }));
+}

@@ -1,0 +1,149 @@
+import {
+  collections,
+  mergeDocuments,
+  newVersions,
+  timestampOf,
+  type CollectionName,
+  type Documents,
+  type DocumentVersions,
+  type FindDocument,
+  type Note,
+} from '@notebook/model';
+import isEqual from 'fast-deep-equal';
+import type { Ports } from '../ports';
+import { isAncestor, withAncestor } from './lineage';
+import type { RecordStore } from './RecordStore';
+import { copyIn, emptyRecord, withCopy, type Notice, type RecordOf } from './ReplicaRecord';
+
+/** A document as the server has it now. A null `rev` is one that it never had. */
+export interface ServerCopy<T> {
+  rev: string | null;
+  doc: T | null;
+}
+
+/** Merges that follow each other this closely are one run, and keep one pair of versions. */
+const mergeRunMs = 5 * 60_000;
+
+/** Every merge goes through here. Nothing in it awaits, so no keystroke can fall in between. */
+export class Reconciler {
+  /** By note id: the way to put an open editor's text into its record. */
+  readonly drafts = new Map<string, () => void>();
+  private readonly lastCombinedAt = new Map<string, number>();
+
+  constructor(
+    private readonly records: RecordStore,
+    private readonly ports: Pick<Ports, 'clock' | 'newId'>,
+  ) {}
+
+  pulled<C extends CollectionName>(collection: C, id: string, current: ServerCopy<Documents[C]>) {
+    const { pending, base, baseRev } = this.records.get(collection, id);
+    // The answer to a pending op will bring the current copy, and say what to merge it against.
+    if (pending || (baseRev === current.rev && isEqual(base, current.doc))) return;
+    this.takeIn(collection, id, current);
+  }
+
+  answered<C extends CollectionName>(
+    collection: C,
+    id: string,
+    current: ServerCopy<Documents[C]>,
+    applied: boolean,
+  ): void {
+    // History is fetched when it is opened, so what the server has is not kept here too.
+    if (collections[collection].history) this.records.put(collection, id, emptyRecord);
+    else this.takeIn(collection, id, current, applied);
+  }
+
+  /** Adds a copy that has no past in common with the one here. */
+  join<C extends CollectionName>(collection: C, doc: Documents[C]): void {
+    const record = this.freshRecord(collection, doc.id);
+    const versions = { base: null, local: doc, remote: copyIn(record) };
+    this.storeMerge(collection, doc.id, record, versions);
+  }
+
+  /** For a copy that was saved before storage had been searched for its id. */
+  joinStored<C extends CollectionName>(collection: C, id: string, stored: RecordOf<C>): void {
+    const local = copyIn(this.freshRecord(collection, id));
+    this.storeMerge(collection, id, stored, { base: null, local, remote: copyIn(stored) });
+  }
+
+  /** For a base that a restored server no longer has: the device's copy will refill it. */
+  forgetBase<C extends CollectionName>(collection: C, id: string): void {
+    const { pending: _, ...record } = this.records.get(collection, id);
+    const lineage = withAncestor(record.lineage, record.baseRev!, Infinity);
+    const baseless = { ...record, base: null, baseRev: null, lineage };
+    this.records.put(collection, id, withCopy(collection, baseless, copyIn(record)));
+  }
+
+  private takeIn<C extends CollectionName>(
+    collection: C,
+    id: string,
+    { rev, doc }: ServerCopy<Documents[C]>,
+    applied = false,
+  ) {
+    const { pending, ...record } = this.freshRecord(collection, id);
+    let base = applied && pending ? pending.payload : record.base;
+    if (rev === null || isAncestor(record.lineage, rev)) base = doc;
+    const lineage = rev === null ? undefined : lineageAfter(record, { rev, doc });
+    const agreed = { ...record, base: doc, baseRev: rev, lineage };
+    this.storeMerge(collection, id, agreed, { base, local: copyIn(record), remote: doc });
+  }
+
+  private freshRecord<C extends CollectionName>(collection: C, id: string) {
+    if (collection === 'notes') this.drafts.get(id)?.();
+    return this.records.get(collection, id);
+  }
+
+  private storeMerge<C extends CollectionName>(
+    collection: C,
+    id: string,
+    record: RecordOf<C>,
+    versions: DocumentVersions<Documents[C]>,
+  ) {
+    const find: FindDocument = (name, wanted) => this.records.tables[name].doc(wanted);
+    const { doc, outcome } = mergeDocuments(collection, versions, find);
+    let notice: Notice | undefined = doc ? record.notice : undefined;
+    if (outcome !== 'plain' && outcome !== 'overflow' && collection === 'notes') {
+      if (this.keepOriginals(versions as DocumentVersions<Note>)) notice = { kind: 'combined' };
+    }
+    if (outcome === 'returned') notice = { kind: 'returned' };
+    if (outcome === 'overflow') {
+      const second = { ...versions.local!, id: this.ports.newId() };
+      const fresh = { ...emptyRecord, notice: { kind: 'split', otherId: id } as const };
+      this.records.put(collection, second.id, withCopy(collection, fresh, second));
+      notice = { kind: 'split', otherId: second.id };
+    }
+    this.records.put(collection, id, withCopy(collection, { ...record, notice }, doc));
+  }
+
+  /** Says whether both sides had changed the note's text. */
+  private keepOriginals({ base, local, remote }: DocumentVersions<Note>): boolean {
+    if (!local || !remote) return false;
+    if ([base, remote].some((other) => isSameText(local, other)) || isSameText(remote, base)) {
+      return false;
+    }
+    const { clock, newId } = this.ports;
+    const isInRun = clock.now() - (this.lastCombinedAt.get(local.id) ?? -Infinity) < mergeRunMs;
+    this.lastCombinedAt.set(local.id, clock.now());
+    const losesTitle = new Set([base?.title, local.title, remote.title]).size === 3;
+    if (isInRun && !losesTitle) return true;
+    for (const original of [remote, local]) {
+      for (const version of newVersions(original, 'merge', timestampOf(clock.now()), newId)) {
+        this.records.put('noteVersions', version.id, { ...emptyRecord, local: version });
+      }
+    }
+    return true;
+  }
+}
+
+function isSameText(a: Note, b: Note | null): boolean {
+  return a.title === b?.title && a.body === b.body;
+}
+
+function lineageAfter<C extends CollectionName>(
+  { base, baseRev, lineage }: RecordOf<C>,
+  { rev, doc }: ServerCopy<Documents[C]>,
+) {
+  if (baseRev === null || baseRev === rev) return lineage;
+  const stoodMs = base && doc ? Date.parse(doc.updatedAt) - Date.parse(base.updatedAt) : Infinity;
+  return withAncestor(lineage, baseRev, stoodMs);
+}

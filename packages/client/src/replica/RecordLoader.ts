@@ -1,0 +1,136 @@
+import { collectionNames, type CollectionName, type Note } from '@notebook/model';
+import { yieldToScreen, type Clock, type StorageArea, type StoredEntry } from '../ports';
+import { inSlices } from './inSlices';
+import type { RecordStore } from './RecordStore';
+import { emptyRecord, type RecordOf } from './ReplicaRecord';
+import type { Reconciler } from './Reconciler';
+import { decodeRecord, keys } from './storedFormat';
+import type { StoredMap } from './StoredMap';
+import type { SyncPosition } from './SyncPosition';
+import type { WriteQueue } from './WriteQueue';
+
+/** These grow with the notebook, so they are read after the first screen is up. */
+const largeCollections: readonly CollectionName[] = ['notes', 'noteVersions'];
+
+const firstPageSize = 20;
+const pageSize = 200;
+
+interface Shelf {
+  prefix: string;
+  load(entry: StoredEntry): void;
+  after?: string;
+  isRead?: boolean;
+}
+
+interface Destination {
+  records: RecordStore;
+  reconciler: Reconciler;
+  position: SyncPosition;
+  trash: StoredMap<Note>;
+}
+
+/** Brings the stored records into memory. */
+export class RecordLoader {
+  /** The keys of large collections that were looked up in storage, until all have been. */
+  private lookedUp: Set<string> | null = new Set();
+  private readonly shelves: Shelf[];
+  private readonly records: RecordStore;
+  private readonly reconciler: Reconciler;
+  private readonly position: SyncPosition;
+
+  constructor(
+    private readonly area: StorageArea,
+    private readonly clock: Clock,
+    private readonly writes: WriteQueue,
+    { records, reconciler, trash, position }: Destination,
+  ) {
+    this.records = records;
+    this.reconciler = reconciler;
+    this.position = position;
+    this.shelves = [
+      { prefix: trash.prefix, load: (entry) => trash.load(entry) },
+      ...largeCollections.map((collection) => this.shelfOf(collection)),
+    ];
+  }
+
+  /** True when storage may hold a record for this id that memory does not. */
+  isUnread(collection: CollectionName, id: string): boolean {
+    if (!this.lookedUp || !largeCollections.includes(collection)) return false;
+    return !this.lookedUp.has(keys.records(collection) + id);
+  }
+
+  /** Takes as long for any notebook. Says whether that was all of it. */
+  async loadFirst(noteIds: readonly string[]): Promise<boolean> {
+    const small = collectionNames.filter((name) => !largeCollections.includes(name));
+    await Promise.all([
+      this.fetch('notes', noteIds),
+      ...small.map((collection) => this.loadPage(this.shelfOf(collection))),
+      ...this.shelves.map((shelf) => this.loadPage(shelf, firstPageSize)),
+    ]);
+    return this.shelves.every((shelf) => shelf.isRead);
+  }
+
+  /** After a failure, calling it again carries on from where it was. */
+  async loadRest(isWanted: () => boolean): Promise<void> {
+    for (const shelf of this.shelves) {
+      while (!shelf.isRead && isWanted()) {
+        await yieldToScreen(this.clock);
+        await this.loadPage(shelf, pageSize);
+      }
+    }
+  }
+
+  /** Stores whatever was saved under an id that storage turned out not to hold. */
+  finish(): void {
+    for (const collection of largeCollections) {
+      const { waiting } = this.records.tables[collection];
+      for (const id of [...waiting]) if (this.isUnread(collection, id)) this.load(collection, id);
+    }
+    this.lookedUp = null;
+    // A record that is gone never means "delete": the server is asked for everything again.
+    if (this.position.expectsMoreThan(this.records.agreedCount)) this.position.rewind();
+  }
+
+  async fetch(collection: CollectionName, ids: readonly string[]): Promise<void> {
+    const unread = ids.filter((id) => this.isUnread(collection, id));
+    if (unread.length === 0) return;
+    const values = await this.area.read(unread.map((id) => keys.records(collection) + id));
+    unread.forEach((id, index) => this.load(collection, id, values[index]));
+  }
+
+  private shelfOf(collection: CollectionName): Shelf {
+    const prefix = keys.records(collection);
+    return {
+      prefix,
+      load: ([key, value]) => this.load(collection, key.slice(prefix.length), value),
+    };
+  }
+
+  private async loadPage(shelf: Shelf, limit?: number) {
+    const entries = await this.area.scan(shelf.prefix, { after: shelf.after, limit });
+    if (limit === pageSize) await inSlices(entries, this.clock, shelf.load);
+    else entries.forEach(shelf.load);
+    shelf.after = entries.at(-1)?.[0];
+    shelf.isRead = entries.length !== limit;
+  }
+
+  private load(collection: CollectionName, id: string, value?: string) {
+    const key = keys.records(collection) + id;
+    if (largeCollections.includes(collection)) {
+      if (!this.isUnread(collection, id)) return;
+      this.lookedUp?.add(key);
+    }
+    const decoded = value === undefined ? emptyRecord : decodeRecord(id, value);
+    if (!decoded) this.setAside(collection, id, value!);
+    const stored = (decoded ?? emptyRecord) as RecordOf<CollectionName>;
+    if (this.records.get(collection, id) === emptyRecord) this.records.show(collection, id, stored);
+    else this.reconciler.joinStored(collection, id, stored);
+  }
+
+  /** What is left of its text stays on the device, and the server's copy is pulled again. */
+  private setAside(collection: CollectionName, id: string, value: string) {
+    this.writes.set(`${keys.damaged}${collection}/${id}`, 'keepsake', () => value);
+    this.position.rewind();
+    this.writes.set(keys.records(collection) + id, 'last', null);
+  }
+}

@@ -1,0 +1,77 @@
+import { isDeleted, type PersonalDocument } from '@notebook/model';
+import { _isComputingDerivation, createAtom, type IAtom } from 'mobx';
+import { copyIn, emptyRecord, isEmpty, isWaiting, type ReplicaRecord } from './ReplicaRecord';
+
+/** One collection in memory. Only records that something watches have an observable of their own. */
+export class RecordTable<T extends PersonalDocument> {
+  /** How many records the server is known to hold. */
+  agreedCount = 0;
+  private readonly records = new Map<string, ReplicaRecord<T>>();
+  private readonly waitingIds = new Set<string>();
+  private shownDocs: readonly T[] | null = null;
+  private readonly watched = new Map<string, IAtom>();
+  private readonly docsAtom = createAtom('documents');
+  private readonly waitingAtom = createAtom('waiting');
+
+  record(id: string): ReplicaRecord<T> {
+    if (_isComputingDerivation()) this.atomOf(id).reportObserved();
+    return this.records.get(id) ?? emptyRecord;
+  }
+
+  doc(id: string): T | undefined {
+    return shownIn(this.record(id));
+  }
+
+  docs(): readonly T[] {
+    this.docsAtom.reportObserved();
+    if (this.shownDocs) return this.shownDocs;
+    const docs: T[] = [];
+    this.records.forEach((record) => {
+      const doc = shownIn(record);
+      if (doc) docs.push(doc);
+    });
+    return (this.shownDocs = docs);
+  }
+
+  ids(): string[] {
+    return [...this.records.keys()];
+  }
+
+  /** The records that the server has yet to hear of, oldest first. */
+  get waiting(): ReadonlySet<string> {
+    this.waitingAtom.reportObserved();
+    return this.waitingIds;
+  }
+
+  /** Says whether the document that readers see has changed. */
+  set(id: string, record: ReplicaRecord<T>): boolean {
+    const before = this.records.get(id) ?? emptyRecord;
+    if (isEmpty(record)) this.records.delete(id);
+    else this.records.set(id, record);
+    this.agreedCount += Number(record.baseRev !== null) - Number(before.baseRev !== null);
+    this.watched.get(id)?.reportChanged();
+    if (isWaiting(record) !== isWaiting(before)) {
+      if (isWaiting(record)) this.waitingIds.add(id);
+      else this.waitingIds.delete(id);
+      this.waitingAtom.reportChanged();
+    }
+    if (shownIn(record) === shownIn(before)) return false;
+    this.shownDocs = null;
+    this.docsAtom.reportChanged();
+    return true;
+  }
+
+  private atomOf(id: string): IAtom {
+    let atom = this.watched.get(id);
+    if (!atom) {
+      atom = createAtom(id, undefined, () => this.watched.delete(id));
+      this.watched.set(id, atom);
+    }
+    return atom;
+  }
+}
+
+function shownIn<T extends PersonalDocument>(record: ReplicaRecord<T>): T | undefined {
+  const copy = copyIn(record);
+  return isDeleted(copy) ? undefined : copy!;
+}

@@ -1,0 +1,50 @@
+import type { CollectionName } from '@notebook/model';
+import type { ReplicaRecord } from './ReplicaRecord';
+
+export const formatVersion = 1;
+
+export const keys = {
+  format: 'replica/format',
+  head: 'replica/head',
+  cursor: 'replica/cursor',
+  firstNotes: 'replica/first-notes',
+  trash: 'replica/trash/',
+  shares: 'replica/shares/',
+  damaged: 'replica/damaged/',
+  records: (collection: CollectionName) => `replica/records/${collection}/`,
+};
+
+/** A newer app wrote this storage. It is left as it is, since this one could only spoil it. */
+export class NewerFormatError extends Error {
+  constructor(readonly found: number) {
+    super(`The stored notebook has format ${found}; this app reads format ${formatVersion}.`);
+  }
+}
+
+export function encodeRecord(record: ReplicaRecord): string {
+  const { pending, local } = record;
+  const isSameCopy = pending && pending.payload === local;
+  return JSON.stringify(
+    isSameCopy ? { ...record, pending: { ...pending, payload: undefined } } : record,
+  );
+}
+
+/** Undefined for a damaged value. */
+export function decodeRecord(id: string, value: string): ReplicaRecord | undefined {
+  const record = decode<ReplicaRecord>(value);
+  if (!record || (record.baseRev !== null && typeof record.baseRev !== 'string')) return undefined;
+  const { base, local = null, pending } = record;
+  if (![base, local].every((copy) => copy === null || copy?.id === id)) return undefined;
+  return pending && pending.payload === undefined
+    ? { ...record, pending: { ...pending, payload: local } }
+    : record;
+}
+
+/** Undefined for a missing or damaged value. */
+export function decode<T>(value: string | undefined): T | undefined {
+  try {
+    return value === undefined ? undefined : JSON.parse(value);
+  } catch {
+    return undefined;
+  }
+}
