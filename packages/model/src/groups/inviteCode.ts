@@ -15,7 +15,7 @@ const lookAlikes: Record<string, string> = {
   U: 'V',
 };
 
-const codeInLink = /(?:\/join\/|[?&]code=)([\w-]+)/;
+const codeInLink = /\/join\/([\w-]+)/;
 const wholeCode = new RegExp(`^[${inviteCodeAlphabet}]{${inviteCodeLength}}$`);
 
 /** Reads a code as people type or paste it, also from an invite link. Null when it is none. */
