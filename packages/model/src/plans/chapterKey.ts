@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import type { Reference } from '../scripture';
+import { chapterReference, type Reference } from '../scripture';
 
 /** A whole chapter as `BOOK.chapter`, such as `MAT.4`. */
 export type ChapterKey = string;
@@ -11,10 +11,5 @@ export function chapterKeyOf({ bookCode, chapter }: Reference): ChapterKey {
 }
 
 export function chapterOfKey(key: ChapterKey): Reference {
-  return {
-    bookCode: key.slice(0, 3),
-    chapter: Number(key.slice(4)),
-    verseStart: null,
-    verseEnd: null,
-  };
+  return chapterReference(key.slice(0, 3), Number(key.slice(4)));
 }

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { documentSchema, type PersonalDocument } from '../documents/personalDocument';
-import { books } from '../scripture';
+import { books, type CanonSize } from '../scripture';
 import { textSchema } from '../text';
 import { balanceDays } from './balanceDays';
 import { divideIntoDays, verseCountsOf, type Plan } from './plan';
@@ -11,8 +11,8 @@ export const planLimits = { title: 80, chapters: 1400 } as const;
 export interface CustomPlan extends PersonalDocument {
   title: string;
   bookCodes: string[];
-  /** With 73, Daniel has its fourteen chapters. */
-  canonSize: 66 | 73;
+  /** The two canons divide Daniel, Joel and Malachi differently. */
+  canonSize: CanonSize;
   dayCount: number;
 }
 

@@ -1,4 +1,10 @@
-import { findBook, type Reference } from '../scripture';
+import {
+  booksOfCanon,
+  chapterReference,
+  findBook,
+  type CanonSize,
+  type Reference,
+} from '../scripture';
 import type { Localized } from '../text';
 
 export interface PlanDay {
@@ -16,15 +22,12 @@ export interface Plan {
 /** The books that a plan reads, in the order it reads them. */
 export interface PlanBooks {
   bookCodes: readonly string[];
-  canonSize: 66 | 73;
+  canonSize: CanonSize;
 }
 
-// Every Catholic edition has Daniel 13 and 14, unlike the other chapters on which editions differ.
-const danielAdditionVerses = [64, 42];
-
-function versesOfBook(bookCode: string, canonSize: 66 | 73): number[] {
-  const verses = findBook(bookCode)?.verses ?? [];
-  return bookCode === 'DAN' && canonSize === 73 ? [...verses, ...danielAdditionVerses] : verses;
+function versesOfBook(bookCode: string, canonSize: CanonSize): number[] {
+  const book = booksOfCanon(canonSize).find(({ code }) => code === bookCode) ?? findBook(bookCode);
+  return book?.verses ?? [];
 }
 
 /** One number for each chapter of the books, in reading order. */
@@ -34,12 +37,9 @@ export function verseCountsOf({ bookCodes, canonSize }: PlanBooks): number[] {
 
 export function divideIntoDays(books: PlanBooks, chaptersPerDay: readonly number[]): PlanDay[] {
   const chapters = books.bookCodes.flatMap((bookCode) =>
-    versesOfBook(bookCode, books.canonSize).map((_, index) => ({
-      bookCode,
-      chapter: index + 1,
-      verseStart: null,
-      verseEnd: null,
-    })),
+    versesOfBook(bookCode, books.canonSize).map((_, index) =>
+      chapterReference(bookCode, index + 1),
+    ),
   );
   let read = 0;
   return chaptersPerDay.map((count, index) => ({

@@ -1,1 +1,3 @@
 export * from './savedTheme';
+export * from './starterThemes';
+export * from './theme';

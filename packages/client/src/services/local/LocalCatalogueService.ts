@@ -1,1 +1,8 @@
-export class LocalCatalogueService {}
+import { starterThemes, type Theme } from '@notebook/model';
+import type { CatalogueService } from '../../ports';
+
+export class LocalCatalogueService implements CatalogueService {
+  async themes(): Promise<Theme[]> {
+    return starterThemes();
+  }
+}

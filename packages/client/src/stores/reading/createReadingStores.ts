@@ -1,8 +1,28 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { SearchStores } from '../search';
+import { ListStore } from '../lists';
+import { ThemeStore } from '../themes';
+import { AlertStore } from './AlertStore';
+import { PlanLibrary } from './PlanLibrary';
+import { ReadingPrompt } from './ReadingPrompt';
+import { ReadingStore } from './ReadingStore';
 
-export type ReadingStores = object;
+export interface ReadingStores {
+  reading: ReadingStore;
+  readingPrompt: ReadingPrompt;
+  alerts: AlertStore;
+  themes: ThemeStore;
+  lists: ListStore;
+}
 
-export function createReadingStores(_workspace: WorkspaceCore & SearchStores): ReadingStores {
-  return {};
+export function createReadingStores(workspace: WorkspaceCore): ReadingStores {
+  const { replica, ports } = workspace;
+  const reading = new ReadingStore(new PlanLibrary(replica, ports), replica, ports);
+  const lists = new ListStore(replica, ports);
+  return {
+    reading,
+    readingPrompt: new ReadingPrompt(workspace, reading),
+    alerts: new AlertStore(workspace, reading),
+    themes: new ThemeStore(workspace, lists),
+    lists,
+  };
 }

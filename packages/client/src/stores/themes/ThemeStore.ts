@@ -1,0 +1,137 @@
+import {
+  foldText,
+  newSavedTheme,
+  referenceLabel,
+  starterThemes,
+  timestampOf,
+  type List,
+  type Theme,
+} from '@notebook/model';
+import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { ListStore } from '../lists';
+
+const cacheKey = 'catalogue/themes';
+
+type Dependencies = Pick<WorkspaceCore, 'ports' | 'area' | 'replica' | 'preferences' | 'onClose'>;
+
+/** The catalogue: the server's latest word, else the one cached, else the starter themes. */
+export class ThemeStore {
+  /** How the last attempt to reach the server ended. Null until one has. */
+  freshness: 'current' | 'offline' | null = null;
+  private catalogue: Theme[] | null = null;
+  private refreshing: Promise<void> | null = null;
+  private closed = false;
+
+  constructor(
+    private readonly workspace: Dependencies,
+    private readonly lists: ListStore,
+  ) {
+    makeObservable<this, 'catalogue' | 'savedIds'>(this, {
+      freshness: observable,
+      catalogue: observableRef,
+      all: computed,
+      savedIds: computed,
+    });
+    const unsubscribe = workspace.ports.lifecycle.subscribe((event) => {
+      if (event === 'online' && this.freshness === 'offline') void this.refresh();
+    });
+    workspace.onClose(() => {
+      this.closed = true;
+      unsubscribe();
+    });
+  }
+
+  /** False until the first `refresh` has read the device's copy. */
+  get loaded(): boolean {
+    return this.catalogue !== null;
+  }
+
+  /** By title, in the interface language. */
+  get all(): Theme[] {
+    const { language } = this.workspace.preferences;
+    return [...(this.catalogue ?? [])].sort((a, b) =>
+      a.title[language].localeCompare(b.title[language], language),
+    );
+  }
+
+  find(id: string): Theme | undefined {
+    return this.catalogue?.find((theme) => theme.id === id);
+  }
+
+  /** Themes with every word of the query in their title, description or passages; titles first. */
+  search(query: string): Theme[] {
+    const { language } = this.workspace.preferences;
+    const words = foldText(query).split(/\s+/).filter(Boolean);
+    if (words.length === 0) return this.all;
+    const matches = (...texts: string[]) => {
+      const folded = foldText(texts.join(' '));
+      return words.every((word) => folded.includes(word));
+    };
+    const byTitle = this.all.filter((theme) => matches(theme.title[language]));
+    const byRest = this.all.filter(
+      ({ title, description, references }) =>
+        matches(title[language], description[language]) ||
+        references.some((reference) => matches(referenceLabel(reference, language))),
+    );
+    return [...new Set([...byTitle, ...byRest])];
+  }
+
+  isSaved(themeId: string): boolean {
+    return this.savedIds.has(themeId);
+  }
+
+  save(themeId: string): void {
+    if (this.isSaved(themeId)) return;
+    const { replica, ports } = this.workspace;
+    replica.save('savedThemes', newSavedTheme(themeId, timestampOf(ports.clock.now())));
+  }
+
+  unsave(themeId: string): void {
+    const { replica } = this.workspace;
+    for (const saved of replica.all('savedThemes')) {
+      if (saved.themeId === themeId) replica.remove('savedThemes', saved.id);
+    }
+  }
+
+  /** The list is the user's own: nothing that later happens to the theme changes it. */
+  copy(theme: Theme): List {
+    const name = theme.title[this.workspace.preferences.language];
+    return this.lists.create(name, theme.references, theme.id);
+  }
+
+  /** Shows the device's copy at once, then asks the server. Never rejects. */
+  refresh(): Promise<void> {
+    return (this.refreshing ??= this.load().finally(() => (this.refreshing = null)));
+  }
+
+  private get savedIds(): Set<string> {
+    return new Set(this.workspace.replica.all('savedThemes').map((saved) => saved.themeId));
+  }
+
+  private async load() {
+    if (!this.loaded) {
+      const cached = await this.readCache();
+      runInAction(() => (this.catalogue = cached ?? starterThemes()));
+    }
+    const themes = await this.workspace.ports.services.catalogue.themes().catch(() => null);
+    runInAction(() => {
+      this.freshness = themes ? 'current' : 'offline';
+      this.catalogue = themes ?? this.catalogue;
+    });
+    // A late reply must not write to storage that sign-out has erased.
+    if (!themes || this.closed) return;
+    await this.workspace.area.write([[cacheKey, JSON.stringify(themes)]]).catch(() => {
+      // The catalogue can be fetched again; a failing store is reported where writing is at stake.
+    });
+  }
+
+  private async readCache(): Promise<Theme[] | null> {
+    try {
+      const [stored = 'null'] = await this.workspace.area.read([cacheKey]);
+      return JSON.parse(stored);
+    } catch {
+      return null;
+    }
+  }
+}
