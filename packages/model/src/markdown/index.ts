@@ -1,1 +1,10 @@
-export {};
+export * from './changesBetween';
+export * from './inlineCommands';
+export type { StyledSpan, SpanStyle } from './inlineSpans';
+export * from './lineCommands';
+export * from './lineShape';
+export * from './parseMarkdown';
+export * from './plainText';
+export * from './styleLine';
+export * from './textChange';
+export * from './UndoHistory';

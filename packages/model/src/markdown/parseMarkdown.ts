@@ -1,0 +1,58 @@
+import type { SpanStyle } from './inlineSpans';
+import { isListItem, type LineKind } from './lineShape';
+import { styleLine, type ReferenceReading, type StyledLine } from './styleLine';
+
+/** Text as it is read: without its markup, and never HTML. */
+export interface TextRun extends Omit<SpanStyle, 'mark'> {
+  text: string;
+}
+
+/** One line of a note. A run of empty lines is one `blank` block. */
+export interface MarkdownBlock {
+  kind: LineKind;
+  /** The line's offset in the text. */
+  start: number;
+  quoted: boolean;
+  /** How many list items it is nested under, up to `deepestNesting`. */
+  depth: number;
+  /** A heading's level, or a numbered item's number as written. */
+  level: number;
+  checked: boolean;
+  runs: TextRun[];
+}
+
+const deepestNesting = 6;
+
+export function parseMarkdown(text: string, reading?: ReferenceReading): MarkdownBlock[] {
+  const blocks: MarkdownBlock[] = [];
+  const openIndents: number[] = [];
+  let start = 0;
+  for (const line of text.split('\n')) {
+    const styled = styleLine(line.endsWith('\r') ? line.slice(0, -1) : line, reading);
+    const { kind, quoted, level, checked, indent } = styled;
+    if (kind !== 'blank') {
+      while (openIndents.length > 0 && openIndents.at(-1)! >= indent) openIndents.pop();
+    }
+    if (kind !== 'blank' || (blocks.at(-1)?.kind ?? 'blank') !== 'blank') {
+      const depth = Math.min(openIndents.length, deepestNesting);
+      blocks.push({ kind, start, quoted, depth, level, checked, runs: runsOf(line, styled) });
+    }
+    if (isListItem(styled)) openIndents.push(indent);
+    start += line.length + 1;
+  }
+  if (blocks.at(-1)?.kind === 'blank') blocks.pop();
+  return blocks;
+}
+
+function runsOf(line: string, { spans }: StyledLine): TextRun[] {
+  return spans
+    .filter((span) => !span.mark)
+    .map(({ start, end, ...style }) => ({ ...style, text: line.slice(start, end) }));
+}
+
+/** What stands before a list item when it is read. Empty for any other block. */
+export function listMarker({ kind, level, checked }: MarkdownBlock): string {
+  if (kind === 'numbered') return `${level}.`;
+  if (kind === 'task') return checked ? '☑' : '☐';
+  return kind === 'bullet' ? '•' : '';
+}
