@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { timestampSchema, type Timestamp } from '../calendar';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
 import { noteThemeSchema, type NoteTheme } from '../notes';
 import { languageSchema, textSchema, type Language } from '../text';
@@ -17,6 +18,7 @@ export interface Preferences extends PersonalDocument {
   noteThemeDefault: NoteTheme;
   /** `HH:mm` on the device's own clock, or null for no alert. */
   alertTime: string | null;
+  communityRulesAcceptedAt: Timestamp | null;
 }
 
 export const preferencesSchema = documentSchema<Preferences>({
@@ -31,4 +33,5 @@ export const preferencesSchema = documentSchema<Preferences>({
     .pattern(/^([01]\d|2[0-3]):[0-5]\d$/)
     .allow(null)
     .default(null),
+  communityRulesAcceptedAt: timestampSchema.allow(null).default(null),
 });

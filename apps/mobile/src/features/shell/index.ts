@@ -1,1 +1,4 @@
-export {};
+export { NotFoundScreen } from './NotFoundScreen';
+export { RootLayout } from './RootLayout';
+export { TabsLayout } from './TabsLayout';
+export { WorkspaceLayout } from './WorkspaceLayout';

@@ -1,4 +1,67 @@
 import type { common as english } from '../en/common';
 import type { Translation } from '../Translation';
 
-export const common: Translation<typeof english> = {};
+export const common: Translation<typeof english> = {
+  appName: 'Cuaderno de Estudio Bíblico',
+  add: 'Añadir',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clear: 'Borrar',
+  close: 'Cerrar',
+  copied: 'Copiado',
+  copy: 'Copiar',
+  delete: 'Eliminar',
+  dismiss: 'Descartar',
+  done: 'Listo',
+  loading: 'Cargando…',
+  more: 'Más',
+  notNow: 'Ahora no',
+  offline: 'Sin conexión',
+  open: 'Abrir',
+  remove: 'Quitar',
+  rename: 'Renombrar',
+  save: 'Guardar',
+  today: 'Hoy',
+  tryAgain: 'Reintentar',
+  undo: 'Deshacer',
+  untitled: 'Sin título',
+  yesterday: 'Ayer',
+  notes_one: '{{count, number}} nota',
+  notes_other: '{{count, number}} notas',
+  notes_zero: 'Ninguna nota',
+  tooLong_one: 'Sobra {{count, number}} carácter',
+  tooLong_other: 'Sobran {{count, number}} caracteres',
+  places: {
+    label: 'Secciones',
+    notes: 'Cuaderno',
+    reading: 'Lectura',
+    themes: 'Temas',
+    lists: 'Listas',
+    groups: 'Grupos',
+    tools: 'Herramientas',
+    profile: 'Perfil',
+    waiting_one: '{{place}}, {{count}} novedad',
+    waiting_other: '{{place}}, {{count}} novedades',
+  },
+  notFound: {
+    title: 'Esta página no existe',
+    message: 'Puede que el enlace esté incompleto. Tus notas siguen donde las dejaste.',
+    action: 'Abrir el Cuaderno',
+  },
+  otherTab: {
+    title: 'Abierto en otra pestaña',
+    message: 'El cuaderno funciona en una pestaña a la vez, para que ninguna sobrescriba a otra.',
+    action: 'Usar aquí',
+  },
+  cannotOpen: {
+    title: 'No se pudo abrir el cuaderno',
+    message:
+      'El almacenamiento de este dispositivo está lleno o bloqueado, o lo escribió una versión más nueva de la app. No se borró nada. Libera espacio, permite los datos del sitio o actualiza la app y vuelve a intentarlo.',
+  },
+  needsHttps:
+    'Aquí puedes escribir y sincronizar, pero abrir el cuaderno sin conexión requiere HTTPS.',
+  update: {
+    message: 'Hay una nueva versión lista.',
+    action: 'Actualizar',
+  },
+};

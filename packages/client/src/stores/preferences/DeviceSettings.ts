@@ -9,6 +9,7 @@ export interface DeviceValues {
   bibleAppId: string | null;
   readingTextSize: number;
   columnsCollapsed: boolean;
+  httpsNoticeSeen: boolean;
 }
 
 const defaults: DeviceValues = {
@@ -16,6 +17,7 @@ const defaults: DeviceValues = {
   bibleAppId: null,
   readingTextSize: 19,
   columnsCollapsed: false,
+  httpsNoticeSeen: false,
 };
 
 const storageKey = 'settings';

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { WorkspaceLayout } from '@/features/shell';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function Layout(): ReactNode {
+  return <WorkspaceLayout />;
+}

@@ -1,0 +1,87 @@
+import { router, Stack, usePathname } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Screen, useColors, useWide } from '@/ui';
+import { useColumnsCollapsed } from './useColumnsCollapsed';
+
+interface Panes {
+  list: ReactNode;
+  /** Fills the detail pane of a tablet while nothing is open. */
+  placeholder: ReactNode;
+}
+
+const PanesContext = createContext<Panes | null>(null);
+const OpenDetailContext = createContext<(path: string) => void>(router.push);
+
+/**
+ * A tab's layout: its list beside its other routes on a tablet, one after the other on a phone.
+ * The navigator is the same at every width, so rotating keeps the place.
+ */
+export const SplitView = observer(function SplitView({ list, placeholder }: Panes): ReactNode {
+  const colors = useColors();
+  const wide = useWide();
+  const roomy = useWindowDimensions().width >= 1000;
+  const collapsed = useColumnsCollapsed();
+  const panes = useMemo(() => ({ list, placeholder }), [list, placeholder]);
+  return (
+    <OpenDetailContext value={useDetailOpener()}>
+      <View style={styles.columns}>
+        {wide && (
+          <View
+            style={[
+              styles.list,
+              { width: roomy ? 340 : 300, borderColor: colors.line },
+              collapsed && styles.hidden,
+            ]}
+          >
+            {list}
+          </View>
+        )}
+        <View style={styles.detail}>
+          <PanesContext value={panes}>
+            <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+          </PanesContext>
+        </View>
+      </View>
+    </OpenDetailContext>
+  );
+});
+
+/** The index route of a `SplitView`. */
+export function SplitIndex(): ReactNode {
+  const panes = useContext(PanesContext);
+  return useWide() ? <Screen>{panes?.placeholder}</Screen> : panes?.list;
+}
+
+/** Opens a row of the list. The function never changes, so rows need not re-render. */
+export function useOpenDetail(): (path: string) => void {
+  return useContext(OpenDetailContext);
+}
+
+function useDetailOpener(): (path: string) => void {
+  const pathname = usePathname();
+  const current = useRef(pathname);
+  useEffect(() => void (current.current = pathname), [pathname]);
+  // Beside its list a detail is swapped, so that Back does not walk through every row tapped.
+  return useCallback((path) => {
+    if (path === current.current) return;
+    if (current.current.split('/').length > 2) router.replace(path);
+    else router.push(path);
+  }, []);
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  list: { borderRightWidth: 1 },
+  hidden: { display: 'none' },
+  detail: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to `parent` when the screen was opened by a link or a reload. */
+export function goBack(parent: string = '/notes'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+/** Opens a place in any tab, from any other tab or from a panel, with that tab's list behind it. */
+export function goTo(path: string): void {
+  router.navigate(path, { withAnchor: true });
+}

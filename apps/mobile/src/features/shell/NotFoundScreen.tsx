@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen } from '@/ui';
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        icon={Compass}
+        title={t('common.notFound.title')}
+        message={t('common.notFound.message')}
+      >
+        <Button label={t('common.notFound.action')} onPress={() => router.replace('/notes')} />
+      </EmptyState>
+    </Screen>
+  );
+}

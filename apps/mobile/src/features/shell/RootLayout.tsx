@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { ClientContext } from '@/components/client';
+import { deviceLanguage } from '@/platform/deviceLocale';
+import {
+  AppearanceProvider,
+  KeyboardProvider,
+  palettes,
+  ToastProvider,
+  useBundledFonts,
+  type Appearance,
+} from '@/ui';
+import { LaunchProblem } from './LaunchProblem';
+import { useClientLaunch } from './useClientLaunch';
+import { WebAppNotices } from './WebAppNotices';
+import { Words } from './Words';
+
+void SplashScreen.preventAutoHideAsync();
+// In a browser this takes the tabs that are not showing out of the focus order.
+enableScreens();
+
+export const RootLayout = observer(function RootLayout(): ReactNode {
+  const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const navigationTheme = useMemo(() => navigationThemeFor(appearance), [appearance]);
+  const fontsReady = useBundledFonts();
+  const [launch, retry] = useClientLaunch();
+  const ready = fontsReady && launch.state !== 'opening';
+  useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
+  if (!fontsReady || launch.state === 'opening') return null;
+
+  const client = launch.state === 'open' ? launch.client : null;
+  const language =
+    client?.session.workspace?.preferences.language ?? client?.device.language ?? deviceLanguage();
+  return (
+    <AppearanceProvider value={appearance}>
+      <ThemeProvider value={navigationTheme}>
+        <Words language={language}>
+          <StatusBar style="auto" />
+          {launch.state === 'open' ? (
+            <ClientContext value={client}>
+              <KeyboardProvider>
+                <ToastProvider>
+                  <Stack screenOptions={{ headerShown: false }} />
+                  <WebAppNotices />
+                </ToastProvider>
+              </KeyboardProvider>
+            </ClientContext>
+          ) : (
+            <LaunchProblem problem={launch.state} onRetry={retry} />
+          )}
+        </Words>
+      </ThemeProvider>
+    </AppearanceProvider>
+  );
+});
+
+function navigationThemeFor(appearance: Appearance): typeof DefaultTheme {
+  const theme = appearance === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...theme, colors: { ...theme.colors, background: palettes[appearance].background } };
+}

@@ -1,0 +1,38 @@
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useClient, WorkspaceContext } from '@/components/client';
+import { eraseSharedFiles } from '@/platform/shareSheet';
+
+const panel = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+/** Everything behind Sign-in. `children` are the features' prompts, which float above any screen. */
+export const WorkspaceLayout = observer(function WorkspaceLayout({
+  children,
+}: PropsWithChildren): ReactNode {
+  const { workspace } = useClient().session;
+  useEffect(() => eraseSharedFiles, [workspace]);
+  if (!workspace) return <ToSignIn />;
+  return (
+    <WorkspaceContext key={workspace.userId} value={workspace}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          ...(/^(profile|tools)\b/.test(route.name) && panel),
+        })}
+      />
+      {children}
+    </WorkspaceContext>
+  );
+});
+
+function ToSignIn(): ReactNode {
+  const [asked] = useState(usePathname());
+  // Signing out happens in Profile, which is no place to come back to.
+  const params = /^\/(notes|profile.*)?$/.test(asked) ? {} : { next: asked };
+  return <Redirect href={{ pathname: '/sign-in', params }} />;
+}

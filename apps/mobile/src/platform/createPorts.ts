@@ -1,0 +1,38 @@
+import { createHttpServices, createLocalServices, systemClock, type Ports } from '@notebook/client';
+import { getRandomValues } from 'expo-crypto';
+import { deviceLanguage } from './deviceLocale';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { reminders } from './reminders';
+import { createSecrets } from './secrets';
+import { serverUrl } from './serverUrl';
+import { createStorage } from './storage';
+
+// `randomUUID` is missing on plain HTTP.
+function newId(): string {
+  return Array.from(getRandomValues(new Uint8Array(12)), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+}
+
+export function createPorts(): Ports {
+  const basics = { storage: createStorage(), clock: systemClock, newId };
+  const services =
+    process.env.EXPO_PUBLIC_SERVICES === 'local'
+      ? createLocalServices(basics)
+      : createHttpServices({
+          serverUrl,
+          fetch: (url, init) => fetch(url, init),
+          WebSocket,
+          clock: systemClock,
+        });
+  return {
+    ...basics,
+    services,
+    secrets: createSecrets(basics.storage),
+    lifecycle,
+    links,
+    reminders,
+    deviceLanguage,
+  };
+}

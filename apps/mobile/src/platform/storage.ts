@@ -1,0 +1,50 @@
+import type { Storage, StorageArea, StorageWrite, StoredEntry } from '@notebook/client';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
+
+class MmkvArea implements StorageArea {
+  /** MMKV lists keys unordered, and a launch scans page after page. */
+  private sortedKeys: string[] | null = null;
+
+  constructor(private readonly mmkv: MMKV) {}
+
+  async read(keys: readonly string[]): Promise<(string | undefined)[]> {
+    return keys.map((key) => this.mmkv.getString(key));
+  }
+
+  async scan(prefix: string, { after = '', limit = Infinity } = {}): Promise<StoredEntry[]> {
+    this.sortedKeys ??= this.mmkv.getAllKeys().sort();
+    const entries: StoredEntry[] = [];
+    for (const key of this.sortedKeys) {
+      if (entries.length >= limit) break;
+      if (key > after && key.startsWith(prefix))
+        entries.push([key, this.mmkv.getString(key) ?? '']);
+    }
+    return entries;
+  }
+
+  async write(writes: readonly StorageWrite[]): Promise<void> {
+    for (const [key, value] of writes) {
+      if (value === null || !this.mmkv.contains(key)) this.sortedKeys = null;
+      if (value === null) this.mmkv.remove(key);
+      else this.mmkv.set(key, value);
+    }
+  }
+
+  async erase(): Promise<void> {
+    this.sortedKeys = null;
+    this.mmkv.clearAll();
+  }
+}
+
+export function createStorage(): Storage {
+  const areas = new Map<string, StorageArea>();
+  return {
+    async open(id) {
+      if (!areas.has(id)) {
+        // By default one bad checksum makes MMKV discard the whole file.
+        areas.set(id, new MmkvArea(createMMKV({ id, recoveryStrategy: 'recover-on-error' })));
+      }
+      return areas.get(id)!;
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import type { Storage, StorageArea, StorageWrite, StoredEntry } from '@notebook/client';
+import { openDB, unwrap, type IDBPDatabase } from 'idb';
+import { assertActiveTab } from './activeTab.web';
+
+const table = 'values';
+
+type Connect = () => Promise<IDBPDatabase>;
+
+/** All areas share one table, so an erased account leaves not even a database name behind. */
+class IndexedDbArea implements StorageArea {
+  constructor(
+    private readonly connect: Connect,
+    private readonly name: string,
+  ) {}
+
+  async read(keys: readonly string[]): Promise<(string | undefined)[]> {
+    const { store } = (await this.connect()).transaction(table);
+    return Promise.all(keys.map((key) => store.get(this.keyOf(key))));
+  }
+
+  async scan(prefix: string, { after = '', limit = Infinity } = {}): Promise<StoredEntry[]> {
+    const end = `${prefix}\uffff`;
+    if (after >= end || limit === 0) return [];
+    const resumes = after >= prefix && after !== '';
+    const range = IDBKeyRange.bound(this.keyOf(resumes ? after : prefix), this.keyOf(end), resumes);
+    const count = Number.isFinite(limit) ? limit : undefined;
+    const { store } = (await this.connect()).transaction(table);
+    const [keys, values] = await Promise.all([
+      store.getAllKeys(range, count),
+      store.getAll(range, count),
+    ]);
+    return keys.map((key, index) => [(key as string).slice(this.name.length + 1), values[index]]);
+  }
+
+  write(writes: readonly StorageWrite[]): Promise<void> {
+    return this.change((store) => {
+      for (const [key, value] of writes) {
+        if (value === null) store.delete(this.keyOf(key));
+        else store.put(value, this.keyOf(key));
+      }
+    });
+  }
+
+  erase(): Promise<void> {
+    return this.change((store) =>
+      store.delete(IDBKeyRange.bound(this.keyOf(''), this.keyOf('\uffff'))),
+    );
+  }
+
+  private async change(apply: (store: IDBObjectStore) => void): Promise<void> {
+    assertActiveTab();
+    const transaction = (await this.connect()).transaction(table, 'readwrite', {
+      durability: 'strict',
+    });
+    apply(unwrap(transaction.store));
+    // Without this, a write made as the page closes waits for a reply that never comes.
+    transaction.commit();
+    await transaction.done;
+  }
+
+  private keyOf(key: string): string {
+    return `${this.name}/${key}`;
+  }
+}
+
+export function createStorage(): Storage {
+  let connection: Promise<IDBPDatabase> | null = null;
+  const connect: Connect = () =>
+    (connection ??= openDB('bible-study-notebook', 1, {
+      upgrade: (database) => database.createObjectStore(table),
+      // Safari drops connections while the page is in the background.
+      terminated: () => (connection = null),
+    }));
+  // Asks the browser not to evict the notes when the disk runs low.
+  void navigator.storage?.persist?.();
+  return { open: async (name) => new IndexedDbArea(connect, name) };
+}

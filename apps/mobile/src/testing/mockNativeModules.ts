@@ -1,0 +1,11 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// MMKV notices jest and keeps its values in memory, but still imports the native bridge.
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,81 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { announce } from './announce';
+import { useColors } from './appearance';
+import { Button } from './Button';
+import { Icon, type IconSource } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const grounds = { neutral: 'sunken', accent: 'accentSoft', danger: 'dangerSoft' } as const;
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof grounds;
+  icon?: IconSource;
+  action?: { label: string; onPress(): void };
+  onDismiss?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A notice that stays in the page, and is announced when it appears. */
+export function Banner({
+  message,
+  tone = 'neutral',
+  icon,
+  action,
+  onDismiss,
+  style,
+}: BannerProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const ink = tone === 'danger' ? 'danger' : 'ink';
+  useEffect(() => announce(message), [message]);
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[grounds[tone]] }, style]}
+    >
+      {icon && <Icon icon={icon} size={18} color={ink} />}
+      <View style={styles.content}>
+        <Text variant="small" color={ink} style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button variant="text" {...action} />}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          size={18}
+          color="muted"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderRadius: 12,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 10 },
+  dismiss: { marginHorizontal: -8 },
+});

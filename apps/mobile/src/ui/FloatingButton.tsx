@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+
+/** The padding a list needs at its end, so that its last row clears the button. */
+export const floatingButtonClearance = 88;
+
+export function FloatingButton(props: ButtonProps): ReactNode {
+  return <Button {...props} style={styles.floating} />;
+}
+
+const styles = StyleSheet.create({
+  floating: {
+    position: 'absolute',
+    right: 16,
+    bottom: 20,
+    minHeight: 48,
+    borderRadius: 24,
+    paddingHorizontal: 18,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.22)',
+  },
+});

@@ -1,0 +1,68 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconSource } from './Icon';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { afterOverlayCloses } from './Overlay';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  label: string;
+  detail?: string;
+  icon?: IconSource;
+  danger?: boolean;
+  disabled?: boolean;
+  /** Makes the menu a choice of one, with this item ticked or not. */
+  selected?: boolean;
+  onPress(): void;
+}
+
+interface MenuProps {
+  title: string;
+  /** Falsy items are left out. */
+  items: (MenuItem | false | null | undefined)[];
+  onClose(): void;
+}
+
+/** Open while it is mounted. Choosing an item closes it. */
+export function Menu({ title, items, onClose }: MenuProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View style={{ marginHorizontal: -16 }}>
+        {items
+          .filter((item) => !!item)
+          .map(({ onPress, ...item }, index) => (
+            <Row
+              key={index}
+              {...item}
+              onPress={() => {
+                onClose();
+                afterOverlayCloses(onPress);
+              }}
+            />
+          ))}
+      </View>
+    </Sheet>
+  );
+}
+
+type MenuButtonProps = Omit<MenuProps, 'onClose'> &
+  Partial<Pick<IconButtonProps, 'icon' | 'label' | 'color'>>;
+
+export function MenuButton({ title, items, ...button }: MenuButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.more')}
+        {...button}
+        onPress={() => setOpen(true)}
+      />
+      {open && <Menu title={title} items={items} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useColors } from './appearance';
+import { AboveKeyboard } from './keyboard';
+import { ToastHost } from './Toast';
+
+interface OverlayProps {
+  label: string;
+  onClose(): void;
+  /** Places the content on the screen. */
+  style: StyleProp<ViewStyle>;
+  dim?: boolean;
+  /** Set by a route that the navigator already presents above the page. */
+  presented?: boolean;
+  children: ReactNode;
+}
+
+/** Holds focus, and closes on Escape, on Back and on a tap outside. Open while it is mounted. */
+export function Overlay({
+  label,
+  onClose,
+  style,
+  dim = true,
+  presented,
+  children,
+}: OverlayProps): ReactNode {
+  const colors = useColors();
+  const content = (
+    <View style={[styles.fill, dim && { backgroundColor: colors.scrim }]}>
+      <AboveKeyboard style={styles.fill}>
+        <View style={[styles.fill, style]}>
+          {children}
+          <ToastHost />
+          {/* Last, so that focus starts on the content. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        </View>
+      </AboveKeyboard>
+    </View>
+  );
+  // iOS presents one modal at a time, and a prompt may have to open over a presented route.
+  if (presented && Platform.OS !== 'web') return content;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+/** iOS cannot present the next overlay in the frame in which the last one is dismissed. */
+export function afterOverlayCloses(run: () => void): void {
+  if (Platform.OS === 'ios') setTimeout(run, 120);
+  else run();
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  outside: { position: 'absolute', inset: 0, zIndex: -1, cursor: 'auto' },
+});

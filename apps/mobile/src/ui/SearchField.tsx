@@ -1,0 +1,48 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
+
+interface SearchFieldProps extends InputProps {
+  /** Its name, shown as the placeholder. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, trailing, ...props }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon icon={Search} size={18} color="muted" />}
+      trailing={
+        <>
+          {props.value !== '' && (
+            <IconButton
+              icon={X}
+              size={18}
+              color="muted"
+              label={t('common.clear')}
+              onPress={() => props.onChangeText('')}
+              style={styles.clear}
+            />
+          )}
+          {trailing}
+        </>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ clear: { marginVertical: -2 } });

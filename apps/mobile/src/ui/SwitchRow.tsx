@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { useColors } from './appearance';
+import { Row, type RowProps } from './Row';
+
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'icon' | 'disabled'> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Row
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.label}
+          value={value}
+          disabled={Boolean(disabled)}
+          onValueChange={onChange}
+          trackColor={{ false: colors.muted, true: colors.accent }}
+          thumbColor={colors.surface}
+          // react-native-web's own name for the thumb of a switch that is on.
+          {...{ activeThumbColor: colors.surface }}
+          style={{ marginRight: 8 }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from './announce';
+import { AppearanceProvider, useAppearance } from './appearance';
+import { Button } from './Button';
+import { palettes } from './colors';
+import { Text } from './Text';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress(): void };
+  durationMs?: number;
+}
+
+interface Shown {
+  toast: Toast | null;
+  hosts: string[];
+  setHosts(update: (hosts: string[]) => string[]): void;
+}
+
+const ShowContext = createContext<(toast: Toast | null) => void>(() => {});
+const ShownContext = createContext<Shown>({ toast: null, hosts: [], setHosts() {} });
+
+export function useToast(): (toast: Toast) => void {
+  return useContext(ShowContext);
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const [hosts, setHosts] = useState<string[]>([]);
+  useEffect(() => {
+    if (!toast) return;
+    announce(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.durationMs ?? 5000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return (
+    <ShowContext value={setToast}>
+      <ShownContext value={{ toast, hosts, setHosts }}>
+        {children}
+        <ToastHost root />
+      </ShownContext>
+    </ShowContext>
+  );
+}
+
+/** A modal covers the whole app, so each has a host, and the topmost one shows the toast. */
+export function ToastHost({ root = false }: { root?: boolean }): ReactNode {
+  const id = useId();
+  const { toast, hosts, setHosts } = useContext(ShownContext);
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (root) return;
+    setHosts((others) => [...others, id]);
+    return () => setHosts((all) => all.filter((host) => host !== id));
+  }, [id, root, setHosts]);
+  const topmost = root ? hosts.length === 0 : hosts.at(-1) === id;
+  return (
+    <View aria-live="polite" style={[styles.host, { bottom: bottom + 72 }]}>
+      {toast && topmost && <ToastBar toast={toast} />}
+    </View>
+  );
+}
+
+function ToastBar({ toast: { message, action } }: { toast: Toast }): ReactNode {
+  const show = useContext(ShowContext);
+  const inverse = useAppearance() === 'dark' ? 'light' : 'dark';
+  const act = useCallback(() => {
+    show(null);
+    action?.onPress();
+  }, [action, show]);
+  return (
+    <AppearanceProvider value={inverse}>
+      <View style={[styles.bar, { backgroundColor: palettes[inverse].sunken }]}>
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button variant="text" label={action.label} onPress={act} />}
+      </View>
+    </AppearanceProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 440,
+    minHeight: 48,
+    paddingLeft: 16,
+    paddingRight: 8,
+    borderRadius: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flex: 1, paddingVertical: 12 },
+});

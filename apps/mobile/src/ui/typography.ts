@@ -1,0 +1,38 @@
+import { Platform, type TextStyle } from 'react-native';
+
+const onWeb = Platform.OS === 'web';
+
+function serif(face: string): string {
+  return onWeb ? `${face}, Georgia, serif` : face;
+}
+
+/** Each weight of Literata is a family of its own, so never set `fontWeight` beside these. */
+export const fonts = {
+  regular: serif('Literata_400Regular'),
+  italic: serif('Literata_400Regular_Italic'),
+  bold: serif('Literata_600SemiBold'),
+  boldItalic: serif('Literata_600SemiBold_Italic'),
+  system: onWeb
+    ? '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, Helvetica, Arial, sans-serif'
+    : undefined,
+};
+
+/** Follows the user's text size: phones scale points themselves, a browser scales only rem. */
+export function textSize(fontSize: number, lineHeight: number): TextStyle {
+  if (!onWeb) return { fontSize, lineHeight };
+  return { fontSize: `${fontSize / 16}rem`, lineHeight: `${lineHeight / 16}rem` } as object;
+}
+
+export const typography = {
+  display: { fontFamily: fonts.bold, ...textSize(29, 38) },
+  title: { fontFamily: fonts.bold, ...textSize(22, 30) },
+  heading: { fontFamily: fonts.bold, ...textSize(18, 24) },
+  writing: { fontFamily: fonts.regular, ...textSize(17, 28) },
+  body: { fontFamily: fonts.system, ...textSize(16, 22) },
+  label: { fontFamily: fonts.system, fontWeight: '600', ...textSize(15, 20) },
+  small: { fontFamily: fonts.system, ...textSize(14, 20) },
+  caption: { fontFamily: fonts.system, ...textSize(13, 18) },
+  chip: { fontFamily: fonts.system, fontWeight: '500', ...textSize(13, 18) },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

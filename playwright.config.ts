@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/steps/findChromium.js';
+
+export default defineConfig({
+  testDir: 'tests/acceptance',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: process.env.CI === 'true',
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // Storing the offline copy takes time; the tests of it allow service workers themselves.
+    serviceWorkers: 'block',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--host-resolver-rules=MAP notebook.test 127.0.0.1'],
+    },
+  },
+});

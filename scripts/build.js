@@ -1,0 +1,5 @@
+import { buildServer } from './steps/buildServer.js';
+import { buildWeb } from './steps/buildWeb.js';
+
+await buildServer();
+await buildWeb();

@@ -1,0 +1,5 @@
+import { install } from './steps/install.js';
+
+install();
+await import('./build.js');
+await import('../dist/cli.js');

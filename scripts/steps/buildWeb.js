@@ -1,0 +1,56 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { expoEnv, mobile, root, runOrExit } from './run.js';
+import { unlessCurrent } from './unlessCurrent.js';
+
+const inputs = ['apps/mobile', 'packages', 'package-lock.json', 'scripts/steps'];
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+const output = join(root, 'dist/web');
+
+export function buildWeb() {
+  return unlessCurrent({ stamp: 'dist/web.stamp', inputs, settings }, async () => {
+    console.log('Building the web app…');
+    rmSync(output, { recursive: true, force: true });
+    runOrExit('npx expo export --platform web --output-dir ../../dist/web', {
+      cwd: mobile,
+      env: { ...expoEnv, CI: '1' },
+    });
+    await writeServiceWorker();
+    await compress();
+  });
+}
+
+/** Stores every file on the first visit, so that the app and its importers open offline. */
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: output,
+    globPatterns: ['**/*.{html,js,css,ttf,svg,png,webmanifest}'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 16_000_000,
+    dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
+    swDest: join(output, 'sw.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//, /^\/\.well-known\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
+async function compress() {
+  const files = readdirSync(output, { recursive: true }).filter((name) =>
+    /\.(js|css|ttf)$/.test(name),
+  );
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
+  await Promise.all(
+    files.map(async (name) => {
+      const path = join(output, name);
+      const content = readFileSync(path);
+      writeFileSync(`${path}.br`, await promisify(brotliCompress)(content, { params }));
+      writeFileSync(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
+    }),
+  );
+}

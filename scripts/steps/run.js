@@ -1,0 +1,23 @@
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const root = fileURLToPath(new URL('../..', import.meta.url));
+export const mobile = join(root, 'apps/mobile');
+
+export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs a command line in the open, and returns whether it succeeded. */
+export function run(command, { cwd = root, env = {} } = {}) {
+  const options = { cwd, env: { ...process.env, ...env }, shell: true, stdio: 'inherit' };
+  return spawnSync(command, options).status === 0;
+}
+
+export function runOrExit(command, options) {
+  if (!run(command, options)) fail(`Stopped, because this failed: ${command}`);
+}
+
+export function fail(message) {
+  console.error(message);
+  process.exit(1);
+}

@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from './expectAccessible';
+export * from './RunningServer';
+export * from './test';
