@@ -1,3 +1,10 @@
 import type { Subject } from '../Subject';
+import { catalogueRoutes } from './catalogueRoutes';
+import { createThemesTable } from './createThemesTable';
 
-export const catalogue: Subject = { name: 'catalogue', order: 50, migrations: [] };
+export const catalogue: Subject = {
+  name: 'catalogue',
+  order: 50,
+  migrations: [createThemesTable],
+  routes: catalogueRoutes,
+};

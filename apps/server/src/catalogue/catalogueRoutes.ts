@@ -1,0 +1,38 @@
+import { bundledPlans, idSchema } from '@notebook/model';
+import Joi from 'joi';
+import type { Context } from '../Context';
+import { notFound, pageOf, pageQuerySchema, readPosition, type Api } from '../http';
+import { PublishedThemes } from './PublishedThemes';
+
+const params = Joi.object<{ id: string }>({ id: idSchema.required() });
+const querystring = pageQuerySchema(100).unknown();
+const config = { public: true };
+
+export function catalogueRoutes(api: Api, context: Context): void {
+  const themes = new PublishedThemes(context);
+  readOnlyRoutes(api, 'themes', () => themes.all());
+  readOnlyRoutes(api, 'plans', async () => bundledPlans);
+}
+
+function readOnlyRoutes(api: Api, name: string, readAll: () => Promise<readonly { id: string }[]>) {
+  api.get(
+    `/${name}`,
+    { config, schema: { summary: `List the published ${name}`, querystring } },
+    async ({ query: { after, limit } }) => {
+      const [lastId] = after ? readPosition<[string]>(after, idSchema) : [''];
+      const rest = (await readAll()).filter(({ id }) => id > lastId);
+      rest.sort((a, b) => (a.id < b.id ? -1 : 1));
+      return pageOf(rest, limit, ({ id }) => [id]);
+    },
+  );
+
+  api.get(
+    `/${name}/:id`,
+    { config, schema: { summary: `Read one of the published ${name}`, params } },
+    async ({ params }) => {
+      const found = (await readAll()).find(({ id }) => id === params.id);
+      if (!found) throw notFound();
+      return found;
+    },
+  );
+}
