@@ -1,13 +1,15 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
-import { createServer } from './createServer';
-import { localUrl } from './openContext';
-import { readSettings } from './settings';
+import { runCommand } from './command/runCommand';
+import { OperatorError } from './OperatorError';
 
-const settings = readSettings({
-  WEB_DIR: fileURLToPath(new URL('web', import.meta.url)),
-  ...process.env,
-});
-const { app } = await createServer({ settings });
-await app.listen({ port: settings.PORT, host: settings.HOST });
-console.log(`Bible Study Notebook is at ${localUrl(app, settings)}`);
+const WEB_DIR = process.env.WEB_DIR || fileURLToPath(new URL('web', import.meta.url));
+
+try {
+  console.log(await runCommand(process.argv.slice(2), { ...process.env, WEB_DIR }));
+} catch (error) {
+  // An error with a code comes from the system or a database. Any other is a bug, shown whole.
+  const expected = error instanceof OperatorError || (error instanceof Error && 'code' in error);
+  console.error(expected ? error.message : error);
+  process.exitCode = 1;
+}

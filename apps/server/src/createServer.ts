@@ -1,8 +1,12 @@
-import Fastify, { LogController, type FastifyInstance, type RouteOptions } from 'fastify';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
 import type { Clock, Context } from './Context';
-import { notFound } from './http';
+import type { ApiRoute } from './http';
+import { answerBrokenRequest } from './http/answerBrokenRequest';
 import { answerError } from './http/answerError';
 import { mountApi } from './http/mountApi';
+import { acceptSockets } from './live/acceptSockets';
+import { logOptions, type LogStream } from './logOptions';
 import { openContext } from './openContext';
 import type { Settings } from './settings';
 import { subjects } from './subjects';
@@ -11,15 +15,7 @@ import { serveWebApp } from './web/serveWebApp';
 export interface ServerOptions {
   settings: Settings;
   clock?: Clock;
-  logStream?: { write(line: string): void };
-}
-
-export interface ApiRoute {
-  method: string;
-  /** As in `/api/groups/:id/feed`. */
-  url: string;
-  public: boolean;
-  schema: RouteOptions['schema'];
+  logStream?: LogStream;
 }
 
 export interface Server {
@@ -32,31 +28,39 @@ export interface Server {
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { settings, clock = Date, logStream } = options;
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL, stream: logStream },
-    logController: new LogController({ disableRequestLogging: true }),
+    ...logOptions(settings.LOG_LEVEL, logStream),
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: 100_000,
+    requestTimeout: 300_000,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenRequest,
   });
   app.setErrorHandler(answerError);
-
-  const routes: ApiRoute[] = [];
-  app.addHook('onRoute', ({ method, url, config, schema }) => {
-    if (!url.startsWith('/api/') || method === 'HEAD') return;
-    routes.push({ method: String(method), url, public: config?.public ?? false, schema });
-  });
+  closeConnectionsOnceIdle(app);
 
   try {
     const context = await openContext(app, settings, clock);
-    await app.register((api) => mountApi(api, context, subjects), { prefix: '/api' });
-    app.setNotFoundHandler(() => {
-      throw notFound();
-    });
-    await app.register((web) => serveWebApp(web, settings));
+    const routes: ApiRoute[] = [];
+    await acceptSockets(app);
+    if (settings.CORS_ORIGINS) {
+      const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
+      await app.register(cors, { origin: settings.CORS_ORIGINS.split(','), methods, maxAge: 600 });
+    }
+    await app.register((api) => mountApi(api, context, subjects, routes), { prefix: '/api' });
+    await app.register((web) => serveWebApp(web, settings, subjects));
     return { app, context, routes };
   } catch (error) {
     await app.close();
     throw error;
   }
+}
+
+// Node closes idle connections once. One that was busy then would hold up the shutdown.
+function closeConnectionsOnceIdle(app: FastifyInstance): void {
+  let closer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    closer = setInterval(() => app.server.closeIdleConnections(), 50);
+  });
+  app.addHook('onClose', async () => clearInterval(closer));
 }

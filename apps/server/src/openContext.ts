@@ -1,11 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import type { Clock, Context } from './Context';
-import { openPostgres, openSqlite, runTransaction, sqliteFileIn } from './db';
+import { openPostgres, openSqlite, runTransaction, sqliteFileIn, type Db } from './db';
 import { migrate } from './db/migrate';
 import { RateLimits } from './limits';
 import { LiveHub } from './live';
 import { PostgresRelay } from './live/PostgresRelay';
+import { OperatorError } from './OperatorError';
 import type { Settings } from './settings';
 import { subjects } from './subjects';
 
@@ -16,7 +17,7 @@ export async function openContext(
   clock: Clock,
 ): Promise<Context> {
   const url = settings.DATABASE_URL;
-  const db = url ? openPostgres(url) : openSqlite(sqliteFileIn(settings.DATA_DIR));
+  const db = await openMigrated(settings);
   const live = new LiveHub((announcement) => relay?.send(announcement));
   const relay: PostgresRelay | null = url
     ? new PostgresRelay(url, app.log, {
@@ -28,7 +29,7 @@ export async function openContext(
     await relay?.close();
     await db.destroy();
   });
-  await migrate(db, subjects);
+
   await relay?.connect();
 
   return {
@@ -42,6 +43,22 @@ export async function openContext(
     log: app.log,
     publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
   };
+}
+
+async function openMigrated({ DATABASE_URL, DATA_DIR }: Settings): Promise<Db> {
+  let db: Db | undefined;
+  try {
+    db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(sqliteFileIn(DATA_DIR));
+    await migrate(db, subjects);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    const place = DATABASE_URL ? 'at DATABASE_URL' : `in DATA_DIR (${DATA_DIR})`;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot use the database ${place}: ${message || code}`, {
+      cause: error,
+    });
+  }
 }
 
 export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string {

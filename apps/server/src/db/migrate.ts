@@ -1,4 +1,5 @@
 import { Migrator } from 'kysely';
+import { OperatorError } from '../OperatorError';
 import type { Subject } from '../Subject';
 import type { Db } from './Tables';
 
@@ -19,5 +20,11 @@ export async function migrate(db: Db, subjects: Subject[]): Promise<void> {
     allowUnorderedMigrations: true,
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  if (String(error).includes('corrupted migrations')) {
+    throw new OperatorError(
+      'A newer version has used this database. Upgrade, or restore a backup.',
+    );
+  }
+  throw error;
 }

@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
 import { sqliteDialect } from './sqlite/sqliteDialect';
@@ -13,6 +13,8 @@ export function sqliteFileIn(dataDir: string): string {
 
 export function openSqlite(file: string): Db {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  // SQLite would make it readable by every user of the machine.
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
   return new Kysely({ dialect: sqliteDialect(file) });
 }
 

@@ -1,9 +1,10 @@
-import type { KnownReply, KnownRequest } from '@notebook/model';
+import { batchLimits, type KnownReply, type KnownRequest } from '@notebook/model';
 import type { Context } from '../Context';
 import type { Db } from '../db';
-import type { Api } from '../http';
+import { ApiError, type Api } from '../http';
 import type { NoteSharing } from './NoteSharing';
 import { readChanges } from './readChanges';
+import { changesReply, knownReply, pushReply } from './replySchemas';
 import { changesQuerySchema, knownSchema, largestWriteRequest, pushSchema } from './requestSchemas';
 import { writeDocuments } from './writeDocuments';
 import { knownOps, knownRevs, positionOf } from './WriteLog';
@@ -16,14 +17,21 @@ export function changeRoutes(api: Api, context: Context, sharing: NoteSharing): 
     {
       bodyLimit: largestWriteRequest,
       config: { screensOwnBody: true },
-      schema: { summary: 'Write a batch of documents', body: pushSchema },
+      schema: { summary: 'Write a batch of documents', body: pushSchema, reply: pushReply },
+      preValidation: refuseLongBatch,
     },
     ({ session, body }) => writeDocuments(context, sharing, session.userId, body),
   );
 
   api.get(
     '/changes',
-    { schema: { summary: 'Read what changed after a cursor', querystring: changesQuerySchema } },
+    {
+      schema: {
+        summary: 'Read what changed after a cursor',
+        querystring: changesQuerySchema,
+        reply: changesReply,
+      },
+    },
     async ({ session, query }, reply) => {
       const page = await readChanges(context.db, sharing, session.userId, query);
       return reply.type('application/json').send(page);
@@ -34,10 +42,22 @@ export function changeRoutes(api: Api, context: Context, sharing: NoteSharing): 
     '/changes/known',
     {
       bodyLimit: largestWriteRequest,
-      schema: { summary: 'Ask which revisions and ops survived a restore', body: knownSchema },
+      schema: {
+        summary: 'Ask which revisions and ops survived a restore',
+        body: knownSchema,
+        reply: knownReply,
+      },
     },
     ({ session, body }) => findKnown(context.db, session.userId, body),
   );
+}
+
+// Before the schema, which would check every op before counting them.
+async function refuseLongBatch({ body }: { body: unknown }): Promise<void> {
+  const { ops } = (body ?? {}) as { ops?: unknown };
+  if (Array.isArray(ops) && ops.length > batchLimits.ops) {
+    throw new ApiError(413, 'too-large', `A batch holds at most ${batchLimits.ops} ops`);
+  }
 }
 
 async function findKnown(db: Db, ownerId: string, asked: KnownRequest): Promise<KnownReply> {

@@ -10,6 +10,7 @@ import type {
 import { isDeepStrictEqual } from 'node:util';
 import { storageProblem } from '../http';
 import type { DocumentRow } from './DocumentTables';
+import { hasTooManyValues } from './hasTooManyValues';
 
 export type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
 
@@ -37,6 +38,9 @@ export function checkOp(op: Op): CheckedOp {
 
   if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
     return refuse('"payload" must be an object');
+  }
+  if (hasTooManyValues(payload)) {
+    return refuse(`A document holds at most ${documentLimits.values} values`, 413, 'too-large');
   }
   const named = payload.id === undefined ? { ...payload, id: docId } : payload;
   if (named.id !== docId) return refuse('"payload.id" is not the id of the document');

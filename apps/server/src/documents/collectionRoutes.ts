@@ -1,9 +1,11 @@
 import { collections, type CollectionName, type PersonalDocument } from '@notebook/model';
+import Joi from 'joi';
 import type { Context } from '../Context';
 import { ApiError, forbidden, notFound, type Api } from '../http';
 import { readDocuments } from './documentQueries';
 import { listDocuments } from './listDocuments';
 import { groupIdsAmong, type NoteSharing } from './NoteSharing';
+import { listReply, singleWriteReply } from './replySchemas';
 import {
   documentParams as params,
   largestWriteRequest,
@@ -19,6 +21,7 @@ export function collectionRoutes(
   collection: CollectionName,
 ): void {
   const { db } = context;
+  const { schema, history: isHistory } = collections[collection];
   const isNotes = collection === 'notes';
 
   async function present(ownerId: string, docs: PersonalDocument[]): Promise<object[]> {
@@ -31,13 +34,13 @@ export function collectionRoutes(
     }));
   }
 
-  const isHistory = collections[collection].history;
   api.get(
     isHistory ? '/notes/:id/versions' : `/${collection}`,
     {
       schema: {
         summary: isHistory ? "List a note's earlier versions" : `List your ${collection}`,
         querystring: listQuerySchema,
+        reply: listReply(collection),
         ...(isHistory && { params }),
       },
     },
@@ -51,7 +54,7 @@ export function collectionRoutes(
 
   api.get(
     `/${collection}/:id`,
-    { schema: { summary: `Read one of ${collection}`, params } },
+    { schema: { summary: `Read one of ${collection}`, params, reply: schema } },
     async ({ session: { userId }, params: { id } }) => {
       const [own] = await present(userId, await readDocuments(db, userId, collection, [id]));
       const doc = own ?? (isNotes && (await sharing.readAsMember(context, userId, id)));
@@ -60,16 +63,22 @@ export function collectionRoutes(
     },
   );
 
-  for (const [method, op, verb] of [
-    ['PUT', 'upsert', 'Write'],
-    ['DELETE', 'delete', 'Delete'],
+  for (const [method, op, verb, payload] of [
+    ['PUT', 'upsert', 'Write', schema.fork('id', (id) => id.optional()).required()],
+    ['DELETE', 'delete', 'Delete', Joi.valid(null)],
   ] as const) {
     api.route({
       method,
       url: `/${collection}/:id`,
       bodyLimit: largestWriteRequest,
       config: { screensOwnBody: true },
-      schema: { summary: `${verb} one of ${collection}`, params, body: singleWriteSchema },
+      schema: {
+        summary: `${verb} one of ${collection}`,
+        params,
+        body: singleWriteSchema,
+        wholeBody: singleWriteSchema.keys({ payload }),
+        reply: singleWriteReply,
+      },
       async handler({ session, params, body: { opId, baseRev, payload, head } }) {
         const ops = [{ opId, collection, docId: params.id, op, baseRev, payload }];
         const reply = await writeDocuments(context, sharing, session.userId, { head, ops });

@@ -1,6 +1,7 @@
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifySchema,
   FastifyTypeProvider,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
@@ -23,12 +24,24 @@ declare module 'fastify' {
 
   interface FastifySchema {
     summary?: string;
+    /** For OpenAPI only: the body with the parts that the handler checks itself. */
+    wholeBody?: Joi.Schema;
+    /** For OpenAPI only. */
+    reply?: Joi.Schema;
   }
 }
 
 /** Gives a handler's `body`, `params` and `query` the types of the route's joi schemas. */
 interface JoiTypes extends FastifyTypeProvider {
   validator: this['schema'] extends Joi.ObjectSchema<infer T> ? T : unknown;
+}
+
+export interface ApiRoute {
+  method: string;
+  /** As in `/api/groups/:id/feed`. */
+  url: string;
+  public: boolean;
+  schema?: FastifySchema;
 }
 
 export type Api = FastifyInstance<

@@ -2,3 +2,4 @@ export * from './Api';
 export * from './ApiError';
 export * from './paging';
 export * from './storageProblem';
+export * from './errorSchema';

@@ -3,17 +3,26 @@ import { sql } from 'kysely';
 import { authenticate } from '../auth';
 import type { Context } from '../Context';
 import { liveRoute } from '../live/liveRoute';
+import { openApiDocument } from '../openapi/openApiDocument';
 import type { Subject } from '../Subject';
-import type { Api } from './Api';
-import { ApiError, unauthorized } from './ApiError';
+import type { Api, ApiRoute } from './Api';
+import { ApiError, notFound, unauthorized } from './ApiError';
 import { checkInput } from './checkInput';
+import { compressReplies } from './compressReplies';
 
+/** Adds each route to `routes` as it is mounted. */
 export async function mountApi(
   api: FastifyInstance,
   context: Context,
   subjects: Subject[],
+  routes: ApiRoute[],
 ): Promise<void> {
+  api.addHook('onRoute', ({ method, url, config, schema }) => {
+    if (method === 'HEAD' || url.endsWith('*')) return;
+    routes.push({ method: String(method), url, public: config?.public ?? false, schema });
+  });
   checkInput(api);
+  await compressReplies(api);
   api.decorateRequest('session');
 
   // Before the body is read, so that a stranger cannot make the server parse a large one.
@@ -37,7 +46,22 @@ export async function mountApi(
     },
   );
 
-  await api.register(async (scope) => liveRoute(scope, context));
+  let description: string | undefined;
+  api.get(
+    '/openapi.json',
+    { config: { public: true }, schema: { summary: 'This API as OpenAPI' } },
+    (_request, reply) =>
+      reply
+        .type('application/json')
+        .send((description ??= JSON.stringify(openApiDocument(routes)))),
+  );
+
+  // Otherwise the web app would answer for an unknown address under /api.
+  api.all('/*', { config: { public: true } }, () => {
+    throw notFound();
+  });
+
+  liveRoute(api, context);
   for (const subject of subjects) {
     await api.register(async (scope) => subject.routes?.(scope as Api, context));
   }

@@ -1,4 +1,4 @@
-import websocket, { type WebSocket } from '@fastify/websocket';
+import type { WebSocket } from '@fastify/websocket';
 import { liveCloseCodes } from '@notebook/model';
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../auth';
@@ -7,30 +7,8 @@ import { ApiError } from '../http';
 import type { Signal } from './LiveHub';
 
 const greetingTimeoutMs = 10_000;
-const heartbeatMs = 30_000;
 
-export async function liveRoute(api: FastifyInstance, context: Context): Promise<void> {
-  await api.register(websocket, {
-    options: { maxPayload: 1024 },
-    errorHandler: (_error, socket) => socket.terminate(),
-    // Without waiting for a goodbye, which a phone that lost its signal never sends.
-    async preClose() {
-      for (const socket of api.websocketServer.clients) socket.terminate();
-      api.websocketServer.close();
-    },
-  });
-
-  // Pings keep proxies from closing a quiet socket, and find devices that are gone.
-  const silent = new WeakSet<WebSocket>();
-  const heartbeat = setInterval(() => {
-    for (const socket of api.websocketServer.clients) {
-      if (silent.has(socket)) socket.terminate();
-      else socket.ping();
-      silent.add(socket);
-    }
-  }, heartbeatMs).unref();
-  api.addHook('onClose', async () => clearInterval(heartbeat));
-
+export function liveRoute(api: FastifyInstance, context: Context): void {
   api.route({
     method: 'GET',
     url: '/live',
@@ -41,7 +19,6 @@ export async function liveRoute(api: FastifyInstance, context: Context): Promise
     },
     wsHandler(socket) {
       const timeout = setTimeout(() => socket.terminate(), greetingTimeoutMs);
-      socket.on('pong', () => silent.delete(socket));
       socket.once('close', () => clearTimeout(timeout));
       socket.once('message', (greeting) => {
         clearTimeout(timeout);

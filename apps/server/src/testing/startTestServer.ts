@@ -2,6 +2,7 @@ import { createServer } from '../createServer';
 import type { Clock } from '../Context';
 import type { DatabaseKind } from '../db';
 import { readSettings, type Environment } from '../settings';
+import { restoreSnapshot, takeSnapshot, type Snapshot } from './snapshots';
 import { TestCaller } from './TestCaller';
 import { createTestDatabase } from './testDatabases';
 
@@ -25,8 +26,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
     return instance;
   }
 
-  return Object.assign(await startInstance(), {
+  const first = await startInstance();
+  return Object.assign(first, {
     startInstance,
+    environment,
+    backUp: () => takeSnapshot(first.context),
+    restore: (snapshot: Snapshot) => restoreSnapshot(first.context, snapshot),
     async close() {
       await Promise.all(instances.map(({ app }) => app.close()));
       await database.remove();

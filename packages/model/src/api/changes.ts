@@ -77,7 +77,7 @@ export const batchLimits = { ops: 500, bytes: 1_000_000 } as const;
 export const liveCloseCodes = { unauthorized: 4401, tryAgain: 1013 } as const;
 
 /** For a whole document, the fields that the server does not know included. */
-export const documentLimits = { bytes: 2_000_000, nesting: 16 } as const;
+export const documentLimits = { bytes: 2_000_000, values: 20_000, nesting: 16 } as const;
 
 /** The most revisions, and the most ops, that one `KnownRequest` may ask about. */
 export const knownLimit = 100_000;

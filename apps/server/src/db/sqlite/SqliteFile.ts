@@ -14,6 +14,8 @@ export class SqliteFile {
     // With less, WAL mode acknowledges writes that a power cut would lose.
     this.connection.pragma('synchronous = FULL');
     this.connection.pragma('foreign_keys = ON');
+    // Deleted text is overwritten, not left in the file's free pages.
+    this.connection.pragma('secure_delete = ON');
   }
 
   prepare(sql: string): Sqlite.Statement {

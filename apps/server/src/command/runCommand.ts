@@ -1,0 +1,26 @@
+import { parseArgs } from 'node:util';
+import { OperatorError } from '../OperatorError';
+import { readSettings, type Environment } from '../settings';
+import { version } from '../version';
+import { commands } from './commands';
+import { helpText, usageOf } from './helpText';
+
+export async function runCommand(args: string[], environment: Environment): Promise<string> {
+  const { values, positionals } = parseArgs({
+    args,
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+    strict: false,
+  });
+  if (values.help) return helpText();
+  if (values.version) return version;
+  const [option] = Object.keys(values);
+  if (option) throw new OperatorError(`There is no option "${option}". See --help.`);
+
+  const [name = 'serve', ...files] = positionals;
+  const command = commands.find((command) => command.name === name);
+  if (!command) throw new OperatorError(`There is no command "${name}". See --help.`);
+  if (files.length !== (command.takesFile ? 1 : 0)) {
+    throw new OperatorError(`Usage: bible-study-notebook ${usageOf(command)}`);
+  }
+  return command.run(readSettings(environment), files[0] ?? '');
+}
