@@ -1,6 +1,8 @@
 import type { Language } from '../text';
-import type { Reference, ReferenceProblem } from './reference';
-import { findReferences } from './scanner/findReferences';
+import { widerLexiconOf } from './names/lexicon';
+import { referenceProblem, type Reference, type ReferenceProblem } from './reference';
+import { scanText, type FoundReference } from './scanner/scanText';
+import { suggestBooks } from './suggestBooks';
 
 export type PassageReading =
   | { kind: 'references'; references: Reference[] }
@@ -8,14 +10,67 @@ export type PassageReading =
   | { kind: 'problem'; bookCode: string; problem: ReferenceProblem }
   | { kind: 'none' };
 
-export function readPassage(text: string, language: Language): PassageReading {
-  const { references } = readReferenceList(text, language);
-  return references.length > 0 ? { kind: 'references', references } : { kind: 'none' };
+/** What may stand around references: marks, joining words, "São", a translation such as NVI. */
+const filler = /^(?:[^\p{L}\p{N}]|and|e|y|s[aã]o|san|st|[A-Z]{3,5}\d{0,4}(?![A-Z\d]))*$/u;
+const nameAndNumbers = /^(\d?\D{3,}?) ?(\d[^a-z]*)$/i;
+const longestPassage = 200;
+
+/**
+ * For a search box or the picker, where the whole input is meant as a passage: "rm 8",
+ * "jo 3 16", "filip 4", or a book alone. Other languages' abbreviations are understood too.
+ */
+export function readPassage(typed: string, language: Language): PassageReading {
+  const text = typed.trim();
+  if (text.length > longestPassage) return { kind: 'none' };
+  const references = readWhole(text, language) ?? readWhole(withFullName(text, language), language);
+  if (!references) {
+    const [book] = /\d\W*$/.test(text) ? [] : (readWhole(`${text} 1`, language) ?? []);
+    return book ? { kind: 'book', bookCode: book.bookCode } : { kind: 'none' };
+  }
+  for (const reference of references) {
+    const problem = referenceProblem(reference);
+    if (problem) return { kind: 'problem', bookCode: reference.bookCode, problem };
+  }
+  return { kind: 'references', references };
 }
 
-export function readReferenceList(
-  text: string,
-  language: Language,
-): { references: Reference[]; unread: string[] } {
-  return { references: findReferences(text, language).map((found) => found.reference), unread: [] };
+export interface ReferenceList {
+  references: Reference[];
+  /** The pieces between semicolons or line breaks that hold no reference, or an impossible one. */
+  unread: string[];
+}
+
+/** For a pasted list, read as leniently as `readPassage` reads. */
+export function readReferenceList(text: string, language: Language): ReferenceList {
+  const found = scanLeniently(text, language);
+  const list: ReferenceList = { references: [], unread: [] };
+  let next = 0;
+  for (const { 0: piece, index } of text.matchAll(/[^;\r\n]+/g)) {
+    const inPiece = [];
+    while (found[next] && found[next]!.start < index + piece.length)
+      inPiece.push(found[next++]!.reference);
+    const valid = inPiece.filter((reference) => !referenceProblem(reference));
+    for (const reference of valid) list.references.push(reference);
+    const isRead = valid.length > 0 && valid.length === inPiece.length;
+    if (!isRead && piece.trim() !== '') list.unread.push(piece.trim());
+  }
+  return list;
+}
+
+function scanLeniently(text: string, language: Language): FoundReference[] {
+  return scanText({ text, language, lexicon: widerLexiconOf(language), floor: 0, lenient: true });
+}
+
+function readWhole(text: string, language: Language): Reference[] | null {
+  const found = scanLeniently(text, language);
+  const gaps = [...found, null].map((next, at) => text.slice(found[at - 1]?.end, next?.start));
+  const isWhole = found.length > 0 && gaps.every((gap) => gap.length <= 20 && filler.test(gap));
+  return isWhole ? found.map(({ reference }) => reference) : null;
+}
+
+/** The start of a name is enough where only one book starts so. */
+function withFullName(text: string, language: Language): string {
+  const [, name, numbers] = nameAndNumbers.exec(text) ?? [];
+  const books = name ? suggestBooks(name, language, 73) : [];
+  return books.length === 1 ? `${books[0]!.names[language]} ${numbers}` : text;
 }

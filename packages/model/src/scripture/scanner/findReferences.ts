@@ -1,19 +1,13 @@
 import type { Language } from '../../text';
-import { books } from '../canon';
-import { parseReferenceKey, type Reference } from '../reference';
+import { lexiconOf } from '../names/lexicon';
+import { scanText, type FoundReference } from './scanText';
 
-export interface FoundReference {
-  start: number;
-  end: number;
-  reference: Reference;
-}
+export type { FoundReference };
 
+/**
+ * The references typed in a text, in order, with offsets into it. Full names are read in every
+ * language and abbreviations in `language`. No reference spans a line break.
+ */
 export function findReferences(text: string, language: Language): FoundReference[] {
-  return [...text.matchAll(/((?:[123] )?[A-ZÀ-Ú][a-zà-ú]{1,20}) (\d+(?::\d+)?(?:-\d+)?)/g)].flatMap(
-    (match) => {
-      const book = books.find(({ names }) => names[language].startsWith(match[1]!));
-      const reference = parseReferenceKey(`${book?.code} ${match[2]}`);
-      return reference ? { start: match.index, end: match.index + match[0].length, reference } : [];
-    },
-  );
+  return scanText({ text, language, lexicon: lexiconOf(language), floor: 0, lenient: false });
 }

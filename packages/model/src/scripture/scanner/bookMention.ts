@@ -1,0 +1,120 @@
+import type { Language } from '../../text';
+import { findBook, type Book } from '../canon';
+import type { Ambiguity } from '../names/ambiguity';
+import type { Entry, Lexicon } from '../names/lexicon';
+import { anchored, foldWord, letter, letters, someSpace, space, spaces } from './characters';
+import { ordinal, titleWord } from './connectives';
+import { countingLabels, months } from './words';
+
+/** A book as the text names it. */
+export interface BookMention {
+  book: Book;
+  /** The other book that the same letters stand for. */
+  rival: Book | undefined;
+  /** Where the name starts, with its ordinal. */
+  start: number;
+  /** The last word of the name, as typed. */
+  word: string;
+  isAbbreviation: boolean;
+  ambiguity: Ambiguity;
+}
+
+export interface Scan {
+  text: string;
+  language: Language;
+  lexicon: Lexicon;
+  /** The end of the last reference. What lies before it is taken. */
+  floor: number;
+  /** The whole text is meant as references, so none of it is prose. */
+  lenient: boolean;
+}
+
+export const wordBefore = anchored(`(?<=(${letter}{1,20})(\\.?${space}))`);
+
+const ordinalBefore = anchored(
+  `(?<=(?<![${letters}\\d]|\\d[:./])((?:${ordinal})([.${spaces}]{0,4})((?:(?:${titleWord})${space}){0,7})))`,
+  'i',
+);
+const gluedNumeral = /^(I{1,3})([A-Z][a-zà-ú].*)/;
+const letterOfJohn = new RegExp(`^(?:de${someSpace}|.*(?:carta|ep[ií]st|letter).*|)$`, 'i');
+const jobWithAccent = /^j(?:ó|o\u0301)$/i;
+const job = findBook('JOB')!;
+const john = findBook('JHN')!;
+const rivals: Record<string, Book> = { 'jo JHN': job, 'jn JON': john };
+
+/** The book whose name ends with `word`, which stands at `wordStart`. */
+export function bookNamedBy(scan: Scan, word: string, wordStart: number): BookMention | null {
+  const folded = foldWord(word);
+  const last = scan.lexicon.get(folded);
+  if (!last) {
+    if (word[0] === 'I') return bookAfterNumeral(scan, word, wordStart);
+    return folded === 'jo' ? jobAt(word, wordStart) : null;
+  }
+  const { entry, start } = longestName(scan, last, wordStart);
+  const { books, isAbbreviation, ambiguity } = entry;
+  const number = books.length > 1 ? ordinalAt(scan, entry, start) : null;
+  if (number) {
+    const book = books[number.value];
+    const doubt = books[0] ? 'none' : ambiguity;
+    return book
+      ? { book, rival: undefined, start: number.start, word, isAbbreviation, ambiguity: doubt }
+      : null;
+  }
+  if (folded === 'jo' && jobWithAccent.test(word)) return jobAt(word, start);
+  const book = books[0];
+  // With its accent, "Sáb" is Saturday.
+  if (!book || (ambiguity === 'calendar' && folded !== word.toLowerCase())) return null;
+  const rival = isAbbreviation ? rivals[`${folded} ${book.code}`] : undefined;
+  return { book, rival, start, word, isAbbreviation, ambiguity };
+}
+
+function jobAt(word: string, start: number): BookMention | null {
+  if (!jobWithAccent.test(word)) return null;
+  return { book: job, rival: undefined, start, word, isAbbreviation: false, ambiguity: 'person' };
+}
+
+/** "IICoríntios" */
+function bookAfterNumeral(scan: Scan, word: string, start: number): BookMention | null {
+  const [, numeral, name] = gluedNumeral.exec(word) ?? [];
+  const book = name && scan.lexicon.get(foldWord(name))?.books[numeral!.length];
+  return book
+    ? { book, rival: undefined, start, word, isAbbreviation: true, ambiguity: 'none' }
+    : null;
+}
+
+function longestName(scan: Scan, entry: Entry, start: number): { entry: Entry; start: number } {
+  const before = entry.longer && wordBefore(scan.text, start);
+  const longer = before && entry.longer!.get(foldWord(before[1]!));
+  if (longer) {
+    const name = longestName(scan, longer, start - before[1]!.length - before[2]!.length);
+    if (name.entry.books.length > 0) return name;
+  }
+  return { entry, start };
+}
+
+function ordinalAt(
+  scan: Scan,
+  entry: Entry,
+  nameStart: number,
+): { value: number; start: number } | null {
+  const match = ordinalBefore(scan.text, nameStart);
+  if (!match) return null;
+  const typed = (match[2] ?? match[3] ?? match[4])!;
+  const start = nameStart - match[1]!.length;
+  const gap = match[5]!;
+  if (start < scan.floor || (gap === '' && /^[a-z]+$/i.test(typed))) return null;
+  const value = match[2] ? 1 : match[3] ? 2 : 3;
+  const isBareDigit = typed.length === 1 && typed <= '3';
+  const needsNone = entry.books[0] !== undefined;
+  if (needsNone) {
+    // "1. João 15:5" is an item of a list, and "segundo João" is "according to John".
+    if (isBareDigit && gap.length > 1 && gap[0] === '.') return null;
+    if (typed.toLowerCase() === 'segundo' && entry.books[3]) return null;
+    if (isBareDigit && !letterOfJohn.test(match[6]!)) return null;
+  }
+  if (isBareDigit && gap !== '' && (needsNone || entry.ambiguity === 'word')) {
+    const label = foldWord(wordBefore(scan.text, start)?.[1] ?? '');
+    if (countingLabels.has(label) || months.has(label)) return null;
+  }
+  return { value, start };
+}

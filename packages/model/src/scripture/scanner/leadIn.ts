@@ -1,0 +1,57 @@
+import type { Scan } from './bookMention';
+import { anchored, foldWord, letter, letters, spaces } from './characters';
+import { andWord } from './connectives';
+import {
+  determiners,
+  linkingWords,
+  personCues,
+  placeCues,
+  pointers,
+  readingVerbs,
+  studyNouns,
+} from './words';
+
+/** What the words before a name make of it. */
+export type LeadIn =
+  /** It opens a line, a sentence or a bracket. */
+  | 'opening'
+  /** "read", "cf.", or another reference just before. */
+  | 'reading'
+  | 'study'
+  | 'pointer'
+  | 'person'
+  | 'place'
+  | 'determiner'
+  | 'number'
+  | 'other';
+
+const tokenBefore = anchored(`(?<=(${letter}{1,20}|\\d)([.:,]?[${spaces}*_]{1,4}))`);
+const listGap = new RegExp(`^[^${letters}\\d\\n\\r.]*(?:(?:${andWord})[${spaces}]+)?$`, 'i');
+
+export function leadInOf({ text, floor }: Scan, nameStart: number): LeadIn {
+  if (floor > 0 && nameStart - floor < 8 && listGap.test(text.slice(floor, nameStart)))
+    return 'reading';
+  let at = nameStart;
+  for (let skipped = 0; skipped < 3; skipped++) {
+    const match = tokenBefore(text, at);
+    if (!match) return skipped === 0 ? 'opening' : 'other';
+    const word = foldWord(match[1]!);
+    const mark = match[2]![0]!;
+    // A full stop after a short word may only abbreviate it: "cf.", "Av.".
+    if (mark === '.' && word.length > 4) return 'opening';
+    if (readingVerbs.has(word)) return 'reading';
+    if (studyNouns.has(word)) return 'study';
+    if (mark === ':') return 'opening';
+    if (placeCues.has(word)) return 'place';
+    if (mark === ',') return word <= '9' ? 'number' : 'other';
+    if (personCues.has(word)) return 'person';
+    if (skipped === 0 && pointers.has(word)) return 'pointer';
+    if (!linkingWords.has(word)) {
+      if (mark === '.') return 'opening';
+      if (skipped > 0) return 'other';
+      return word <= '9' ? 'number' : determiners.has(word) ? 'determiner' : 'other';
+    }
+    at -= match[1]!.length + match[2]!.length;
+  }
+  return 'other';
+}

@@ -1,0 +1,27 @@
+import type { Scan } from './bookMention';
+import { anchored, letters } from './characters';
+
+const runBefore = anchored('(?<=([^\\s[<>"“«]{1,200}))');
+const addressMark =
+  /:\/\/|www\.|@|\\|^[~.]*\/|\w\.[a-z]{2,4}\/|[?&]\w+=|\w_$|\w\/\w+\/|^[\w+/=-]{24}/i;
+const fileOrHostAt = anchored(
+  '[\\w-]{0,40}(?:@\\w|\\.(?:jpe?g|png|gif|heic|svg|pdf|docx?|pptx?|xlsx?|odt|txt|md|csv|zip|' +
+    'mp[34]|m4a|wav|mov|html?|php|com|org|net)\\b)',
+  'i',
+);
+const codeBefore = anchored(`(?<=[\\d+/=]|[${letters}\\d][_.-]|[@$])`);
+const codeAfter = anchored(`[+/_=-][${letters}=]|=|\\+\\d`);
+
+/** Whether the stretch is part of a link, an email address, a file name or encoded data. */
+export function isMachineText(scan: Scan, start: number, end: number): boolean {
+  const { text, floor } = scan;
+  if (fileOrHostAt(text, end)) return true;
+  if (start === 0 || text[start - 1] === ' ') return false;
+  const run = runBefore(text, start)?.[1];
+  return run !== undefined && addressMark.test(run.slice(Math.max(0, floor - start + run.length)));
+}
+
+/** A name stuck to a bare number, as in "Ps23", is a code when more is stuck to either side. */
+export function isWithinCode(text: string, start: number, end: number): boolean {
+  return codeBefore(text, start) !== null || codeAfter(text, end) !== null;
+}
