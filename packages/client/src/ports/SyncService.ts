@@ -1,1 +1,35 @@
-export type SyncService = object;
+import type {
+  ChangesPage,
+  KnownReply,
+  KnownRequest,
+  LiveMessage,
+  NoteVersion,
+  PushReply,
+  PushRequest,
+} from '@notebook/model';
+
+export const requestTimeoutMs = 10_000;
+
+export interface PullRequest {
+  after: string | null;
+  head: string | null;
+  limit: number;
+}
+
+export interface LiveListener {
+  onMessage(message: LiveMessage): void;
+  onClose(): void;
+}
+
+/** One account's documents on the server. Calls throw `RefusedError` or `UnreachableError`. */
+export interface SyncService {
+  /** Answers each op, in order. An op that was applied before is not applied again. */
+  push(request: PushRequest, timeoutMs?: number): Promise<PushReply>;
+  pull(request: PullRequest, timeoutMs?: number): Promise<ChangesPage>;
+  known(request: KnownRequest, timeoutMs?: number): Promise<KnownReply>;
+  /** Newest first. */
+  versions(noteId: string): Promise<NoteVersion[]>;
+  setShared(noteId: string, groupId: string, shared: boolean): Promise<void>;
+  /** One connection, which says `ready` first. Returns the way to close it unheard. */
+  listen(listener: LiveListener): () => void;
+}

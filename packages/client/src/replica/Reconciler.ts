@@ -53,6 +53,17 @@ export class Reconciler {
     else this.takeIn(collection, id, current, applied);
   }
 
+  freeze<C extends CollectionName>(collection: C, id: string, payload: Documents[C] | null): void {
+    const record = this.records.get(collection, id);
+    const pending = { opId: this.ports.newId(), baseRev: record.baseRev, payload };
+    this.records.put(collection, id, { ...record, pending });
+  }
+
+  refused(collection: CollectionName, id: string): void {
+    const { pending: _, ...record } = this.records.get(collection, id);
+    this.records.put(collection, id, withCopy(collection, record, copyIn(record)));
+  }
+
   /** Adds a copy that has no past in common with the one here. */
   join<C extends CollectionName>(collection: C, doc: Documents[C]): void {
     const record = this.freshRecord(collection, doc.id);

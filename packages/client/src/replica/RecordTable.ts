@@ -50,6 +50,8 @@ export class RecordTable<T extends PersonalDocument> {
     else this.records.set(id, record);
     this.agreedCount += Number(record.baseRev !== null) - Number(before.baseRev !== null);
     this.watched.get(id)?.reportChanged();
+    // Once answered, a record that still waits goes to the back, so that none holds up the rest.
+    if (before.pending && !record.pending && this.waitingIds.delete(id)) this.waitingIds.add(id);
     if (isWaiting(record) !== isWaiting(before)) {
       if (isWaiting(record)) this.waitingIds.add(id);
       else this.waitingIds.delete(id);

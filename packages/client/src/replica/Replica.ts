@@ -31,6 +31,7 @@ const readRetryMs = 2000;
 export class Replica {
   /** False while older notes are still being read from storage. Observable. */
   loaded = false;
+  isClosed = false;
   /** The deleted notes that this device keeps, by id. */
   readonly trash: StoredMap<Note>;
   /** Share commands that wait to be sent: by note id, then by group id, whether to share. */
@@ -43,7 +44,6 @@ export class Replica {
   private readonly loader: RecordLoader;
   private readonly lookups = new Set<Promise<void>>();
   private readFailure: Error | null = null;
-  private isClosed = false;
 
   private constructor(
     area: StorageArea,
@@ -112,7 +112,12 @@ export class Replica {
   }
 
   remove(collection: CollectionName, id: string): void {
-    if (copyIn(this.records.get(collection, id))) this.change(collection, id, null);
+    if (this.hasCopy(collection, id)) this.change(collection, id, null);
+  }
+
+  /** True also for a deleted note during its undo, which `get` and `all` leave out. */
+  hasCopy(collection: CollectionName, id: string): boolean {
+    return copyIn(this.records.get(collection, id)) !== null;
   }
 
   /** Lets the screen paint on the way. */
@@ -176,13 +181,16 @@ export class Replica {
   /** Resolves once all that was saved, open drafts included, is in storage. Rejects if it is not. */
   async flush(): Promise<void> {
     this.flushDrafts();
-    await this.stored();
-  }
-
-  /** As `flush`, leaving open drafts to their own timing. */
-  async stored(): Promise<void> {
     if (this.lookups.size > 0) await Promise.all(this.lookups);
     await this.writes.flush();
+  }
+
+  /** Waits for the writes made so far, and says whether they are in storage. */
+  isStored(): Promise<boolean> {
+    return this.writes.flush().then(
+      () => !this.isClosed,
+      () => false,
+    );
   }
 
   async close(): Promise<void> {

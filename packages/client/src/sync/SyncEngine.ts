@@ -1,15 +1,211 @@
-import type { Ports, SyncService } from '../ports';
+import type { LiveMessage } from '@notebook/model';
+import { computed, makeObservable, observable, runInAction } from 'mobx';
+import { RefusedError, UnreachableError } from '../ports';
+import type { LifecycleEvent, Ports, SyncService } from '../ports';
 import type { Replica } from '../replica';
+import { Backoff } from './Backoff';
+import { LiveChannel } from './LiveChannel';
+import { Outbox } from './Outbox';
+import { StorageNeededError } from './RestoreRecovery';
+import { ShareQueue } from './ShareQueue';
+import { SyncSteps } from './SyncSteps';
 
+export type SyncStatus = 'idle' | 'sending' | 'offline' | 'needs-sign-in' | 'storage-failure';
+
+/** `server` is an answer such as 429 or 503. */
+export type SyncObstacle = UnreachableError['reason'] | 'server' | 'unauthorized';
+
+const pollMs = { withoutSocket: 5000, otherwise: 60_000 };
+
+/** Decides when to sync. It makes one request at a time, and never discards anything. */
 export class SyncEngine {
+  readonly outbox: Outbox;
+  readonly shares: ShareQueue;
+  /** What stopped the last request, until one succeeds. Observable. */
+  obstacle: SyncObstacle | null = null;
+  private readonly steps: SyncSteps;
+  private readonly backoff: Backoff;
+  private readonly live: LiveChannel | null;
+  private readonly liveListeners = new Set<(message: LiveMessage) => void>();
+  private round: Promise<void> | null = null;
+  /** Why another round must follow the one that is running. */
+  private wokenBy: 'work' | 'retry' | null = null;
+  private isInBackground = false;
+  private stopListening: (() => void) | null = null;
+  private cancelPoll?: () => void;
+
   /** `service` is null without an account: work is then stored and never sent. */
   constructor(
-    readonly replica: Replica,
+    private readonly replica: Replica,
     readonly service: SyncService | null,
-    readonly ports: Pick<Ports, 'clock' | 'newId' | 'lifecycle'>,
-  ) {}
+    private readonly ports: Pick<Ports, 'clock' | 'lifecycle'>,
+  ) {
+    this.outbox = new Outbox(replica);
+    this.shares = new ShareQueue(replica, () => this.wake());
+    this.steps = new SyncSteps(replica, this.outbox, this.shares, ports.clock);
+    this.backoff = new Backoff(ports.clock);
+    const listener = { onMessage: this.hear.bind(this), onDrop: () => this.pullSoon() };
+    this.live = service && new LiveChannel(service, ports.clock, listener);
+    makeObservable(this, { obstacle: observable, status: computed, unsentCount: computed });
+  }
 
-  start(): void {}
+  /** Observable, like every getter here. */
+  get status(): SyncStatus {
+    if (this.replica.storageFailure) return 'storage-failure';
+    if (this.obstacle) return this.obstacle === 'unauthorized' ? 'needs-sign-in' : 'offline';
+    return this.service && this.unsentCount > this.outbox.refused.length ? 'sending' : 'idle';
+  }
 
-  stop(): void {}
+  /** Waiting and refused documents, and share commands. Whole once the replica has loaded. */
+  get unsentCount(): number {
+    return this.outbox.count + this.shares.pending.length;
+  }
+
+  /** Until then an empty notebook may only be one that has not arrived. */
+  get firstPullDone(): boolean {
+    return !this.service || this.replica.position.caughtUp;
+  }
+
+  get liveConnected(): boolean {
+    return this.live?.connected ?? false;
+  }
+
+  start(): void {
+    if (!this.service || this.stopListening) return;
+    const wake = () => this.wake();
+    const unsubscribe = this.ports.lifecycle.subscribe((event) => this.onLifecycle(event));
+    this.replica.records.waitingListeners.add(wake);
+    this.stopListening = () => {
+      unsubscribe();
+      this.replica.records.waitingListeners.delete(wake);
+    };
+    this.live?.open();
+    this.wake();
+  }
+
+  stop(): void {
+    this.stopListening?.();
+    this.stopListening = null;
+    this.pause();
+  }
+
+  /** Tries everything at once, refused documents too. Resolves when done or stopped by a failure. */
+  async syncNow(): Promise<void> {
+    this.replica.flushDrafts();
+    this.outbox.releaseAll();
+    this.outbox.unparkAll();
+    this.retry();
+    while (this.round) await this.round;
+  }
+
+  /** After the same user has signed in again. */
+  resume(): void {
+    if (!this.stopListening) return;
+    this.setObstacle(null);
+    this.live?.open();
+    this.retry();
+  }
+
+  /** Keeps a note's edits on the device until `release`. */
+  hold(noteId: string): void {
+    this.outbox.hold(noteId);
+  }
+
+  release(noteId: string): void {
+    this.outbox.release(noteId);
+    this.wake();
+  }
+
+  /** Hears all that the socket says. `ready` comes after each reconnection, when news was missed. */
+  onLive(listener: (message: LiveMessage) => void): () => void {
+    this.liveListeners.add(listener);
+    return () => this.liveListeners.delete(listener);
+  }
+
+  private get isActive() {
+    return this.stopListening !== null && this.obstacle !== 'unauthorized';
+  }
+
+  private wake() {
+    if (!this.isActive || this.backoff.isWaiting) return;
+    this.wokenBy ??= 'work';
+    this.round ??= this.runRound();
+  }
+
+  private pullSoon() {
+    this.steps.isPullDue = true;
+    this.wake();
+  }
+
+  private retry() {
+    this.backoff.reset();
+    this.wokenBy = 'retry';
+    this.pullSoon();
+  }
+
+  private async runRound() {
+    await this.replica.whenLoaded();
+    while (this.isActive && this.wokenBy && !this.backoff.isWaiting) {
+      this.wokenBy = null;
+      try {
+        if (!(await this.steps.takeNext(this.service!))) continue;
+        this.backoff.reset();
+        this.setObstacle(null);
+        this.schedulePoll();
+        this.wokenBy ??= 'work';
+      } catch (error) {
+        this.fail(error);
+      }
+    }
+    this.round = null;
+  }
+
+  private fail(error: unknown) {
+    // The request began before a reconnection or a new sign-in, so its failure says nothing.
+    if (!this.isActive || this.wokenBy === 'retry') return;
+    if (error instanceof RefusedError && error.status === 401) {
+      this.setObstacle('unauthorized');
+      return this.pause();
+    }
+    this.backoff.wait(() => this.wake());
+    if (error instanceof UnreachableError) this.setObstacle(error.reason);
+    else if (error instanceof RefusedError) this.setObstacle('server');
+    // A fault of the app's own is left unhandled, so that it reaches the crash log.
+    else if (!(error instanceof StorageNeededError)) void Promise.reject(error);
+  }
+
+  private pause() {
+    this.backoff.reset();
+    this.cancelPoll?.();
+    this.live?.close();
+  }
+
+  private schedulePoll() {
+    this.cancelPoll?.();
+    if (!this.isActive) return;
+    const isEager = !this.liveConnected && !this.isInBackground;
+    const delay = isEager ? pollMs.withoutSocket : pollMs.otherwise;
+    this.cancelPoll = this.ports.clock.after(delay, () => this.pullSoon());
+  }
+
+  private hear(message: LiveMessage) {
+    if (message.type === 'ready') this.retry();
+    if (message.type === 'account') this.pullSoon();
+    this.liveListeners.forEach((listener) => listener(message));
+  }
+
+  private onLifecycle(event: LifecycleEvent) {
+    if (event === 'background' || event === 'foreground') {
+      this.isInBackground = event === 'background';
+    }
+    if (!this.isActive || event === 'background') return;
+    // A server on the same machine still answers, so only a failed request proves "offline".
+    if (event === 'offline') return this.pullSoon();
+    if (event === 'online' || !this.liveConnected) this.live?.open();
+    this.retry();
+  }
+
+  private setObstacle(obstacle: SyncObstacle | null) {
+    runInAction(() => (this.obstacle = obstacle));
+  }
 }

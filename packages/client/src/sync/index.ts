@@ -1,1 +1,3 @@
+export type { UnsentDocument } from './Outbox';
+export type { RefusedShare, ShareCommand } from './ShareQueue';
 export * from './SyncEngine';

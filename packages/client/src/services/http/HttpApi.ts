@@ -1,5 +1,6 @@
 import type { ApiErrorBody } from '@notebook/model';
-import { RefusedError, UnreachableError, type Clock, type TokenSource } from '../../ports';
+import { RefusedError, requestTimeoutMs, UnreachableError } from '../../ports';
+import type { Clock, TokenSource } from '../../ports';
 
 export interface Network {
   /** Without `/api` and without a trailing slash. */
@@ -14,9 +15,8 @@ type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 interface RequestOptions {
   body?: unknown;
   query?: Record<string, string | number | null | undefined>;
+  timeoutMs?: number;
 }
-
-const timeoutMs = 10_000;
 
 /** Every request to the backend goes through here. Throws `RefusedError` or `UnreachableError`. */
 export class HttpApi {
@@ -28,13 +28,16 @@ export class HttpApi {
   async request<T>(method: Method, path: string, options: RequestOptions = {}): Promise<T> {
     const { status, text } = await this.exchange(method, path, options);
     if (status === 204) return undefined as T;
+    // A proxy in front of the server says this with a page of its own.
+    if (status === 413) throw new RefusedError(status, { code: 'too-large', message: 'Too large' });
     const reply = parseReply(text);
     if (status < 300) return reply as T;
     if (isErrorBody(reply)) throw new RefusedError(status, reply);
     throw new UnreachableError('foreign-reply');
   }
 
-  private async exchange(method: Method, path: string, { body, query }: RequestOptions) {
+  private async exchange(method: Method, path: string, options: RequestOptions) {
+    const { body, query, timeoutMs = requestTimeoutMs } = options;
     const { serverUrl, fetch, clock } = this.network;
     const token = this.token();
     const abort = new AbortController();

@@ -1,5 +1,82 @@
+import type {
+  ChangesPage,
+  KnownReply,
+  KnownRequest,
+  NoteVersion,
+  Page,
+  PushReply,
+  PushRequest,
+} from '@notebook/model';
+import { UnreachableError } from '../../ports';
+import type { LiveListener, PullRequest, SyncService } from '../../ports';
 import type { HttpApi } from './HttpApi';
 
-export class HttpSyncService {
-  constructor(readonly api: HttpApi) {}
+export class HttpSyncService implements SyncService {
+  constructor(private readonly api: HttpApi) {}
+
+  async push(body: PushRequest, timeoutMs?: number): Promise<PushReply> {
+    const reply = await this.api.request<PushReply>('POST', '/changes', { body, timeoutMs });
+    const answersAll = body.ops.every(({ opId }, index) => reply?.results?.[index]?.opId === opId);
+    return ours(reply, answersAll);
+  }
+
+  async pull(request: PullRequest, timeoutMs?: number): Promise<ChangesPage> {
+    const query = { ...request };
+    const page = await this.api.request<ChangesPage>('GET', '/changes', { query, timeoutMs });
+    return ours(page, Array.isArray(page?.changes) && typeof page.cursor === 'string');
+  }
+
+  async known(body: KnownRequest, timeoutMs?: number): Promise<KnownReply> {
+    const reply = await this.api.request<KnownReply>('POST', '/changes/known', { body, timeoutMs });
+    return ours(reply, Array.isArray(reply?.revs));
+  }
+
+  async versions(noteId: string): Promise<NoteVersion[]> {
+    const path = `/notes/${encodeURIComponent(noteId)}/versions`;
+    const versions: NoteVersion[] = [];
+    let after: string | null = null;
+    do {
+      const page: Page<NoteVersion> = await this.api.request('GET', path, { query: { after } });
+      versions.push(...ours(page, Array.isArray(page?.items)).items);
+      after = page.next;
+    } while (after);
+    return versions;
+  }
+
+  async setShared(noteId: string, groupId: string, shared: boolean): Promise<void> {
+    const path = `/groups/${encodeURIComponent(groupId)}/notes/${encodeURIComponent(noteId)}`;
+    const reply = await this.api.request(shared ? 'PUT' : 'DELETE', path);
+    ours(reply, reply === undefined);
+  }
+
+  listen(listener: LiveListener): () => void {
+    const { serverUrl, WebSocket } = this.api.network;
+    const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/live`);
+    socket.onopen = () => socket.send(JSON.stringify({ token: this.api.token() }));
+    socket.onmessage = ({ data }) => {
+      const message = parseMessage(data);
+      if (message) listener.onMessage(message);
+    };
+    // A close follows every error.
+    socket.onerror = () => {};
+    socket.onclose = () => listener.onClose();
+    return () => {
+      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.close();
+    };
+  }
+}
+
+/** A captive portal can answer 200 with JSON of its own. */
+function ours<T>(reply: T, hasOurShape: boolean): T {
+  if (!hasOurShape) throw new UnreachableError('foreign-reply');
+  return reply;
+}
+
+function parseMessage(data: string) {
+  try {
+    return JSON.parse(data);
+  } catch {
+    return null;
+  }
 }

@@ -1,8 +1,100 @@
-import type { Ports, StorageArea } from '../../ports';
+import { collections } from '@notebook/model';
+import type {
+  ChangesPage,
+  KnownReply,
+  KnownRequest,
+  Label,
+  NoteVersion,
+  Op,
+  OpResult,
+  PushReply,
+  PushRequest,
+} from '@notebook/model';
+import { RefusedError } from '../../ports';
+import type { LiveListener, Ports, PullRequest, StorageArea, SyncService } from '../../ports';
+import { LocalDocuments } from './LocalDocuments';
 
-export class LocalSyncService {
+/** Plays the server's part on the device itself, for development and tests. */
+export class LocalSyncService implements SyncService {
   constructor(
-    readonly ports: Pick<Ports, 'clock' | 'newId'>,
-    readonly openArea: () => Promise<StorageArea>,
+    private readonly ports: Pick<Ports, 'clock' | 'newId'>,
+    private readonly openArea: () => Promise<StorageArea>,
   ) {}
+
+  async push({ head, ops }: PushRequest): Promise<PushReply> {
+    const documents = await this.open(head);
+    const results: OpResult[] = [];
+    for (const op of ops) results.push(await this.decide(documents, op));
+    return { results, head: (await documents.position()).head };
+  }
+
+  async pull({ after, head, limit }: PullRequest): Promise<ChangesPage> {
+    const documents = await this.open(head);
+    const position = await documents.position();
+    const found = await documents.changesAfter(Number(after), limit + 1);
+    const more = found.length > limit;
+    return {
+      changes: found.slice(0, limit).map(({ seq: _, ...change }) => change),
+      cursor: `${more ? found[limit - 1]!.seq : position.seq}`,
+      more,
+      head: position.head,
+    };
+  }
+
+  async known({ revs, opIds }: KnownRequest): Promise<KnownReply> {
+    const documents = await this.open();
+    return {
+      revs: await documents.known('revs', revs),
+      opIds: await documents.known('ops', opIds),
+      head: (await documents.position()).head,
+    };
+  }
+
+  async versions(noteId: string): Promise<NoteVersion[]> {
+    return (await this.open()).versionsOf(noteId);
+  }
+
+  async setShared(): Promise<void> {
+    throw new RefusedError(403, { code: 'no-access', message: 'Groups need a server' });
+  }
+
+  /** No other device can write here, so there is never more to say. */
+  listen(listener: LiveListener): () => void {
+    return this.ports.clock.after(0, () => listener.onMessage({ type: 'ready' }));
+  }
+
+  private async open(head: string | null = null) {
+    const documents = new LocalDocuments(await this.openArea());
+    if (head !== null && (await documents.known('revs', [head])).length === 0) {
+      throw new RefusedError(409, { code: 'unknown-head', message: 'That revision is unknown' });
+    }
+    return documents;
+  }
+
+  private async decide(documents: LocalDocuments, op: Op): Promise<OpResult> {
+    const { opId, collection, docId } = op;
+    const { schema, history, uniqueNames, serverFields } = collections[collection];
+    const { rev = null, doc: current = null } = (await documents.find(collection, docId)) ?? {};
+    const unchanged = { opId, applied: false, rev, doc: current };
+    if ((await documents.known('ops', [opId])).length > 0) return { ...unchanged, applied: true };
+
+    const checked = op.op === 'delete' ? null : schema.validate({ ...op.payload, id: docId });
+    if (checked?.error) {
+      const { message } = checked.error;
+      return { ...unchanged, refusal: { status: 422, code: 'invalid-document', message } };
+    }
+    if (op.baseRev !== rev && !history) return unchanged;
+
+    const doc = checked && { ...checked.value, ...serverFields };
+    const label = uniqueNames && (doc as Label | null);
+    const existingId =
+      label && !label.mergedInto && (await documents.holderOfName(collection, label.name));
+    if (existingId && existingId !== docId) {
+      const message = 'Another one has that name';
+      return { ...unchanged, refusal: { status: 409, code: 'name-taken', message, existingId } };
+    }
+    const change = { collection, docId, rev: this.ports.newId(), doc };
+    await documents.write(opId, change);
+    return { opId, applied: true, rev: change.rev, doc };
+  }
 }

@@ -1,7 +1,22 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { HistoryStore } from './HistoryStore';
+import { NoteStore } from './NoteStore';
+import { Trash } from './Trash';
 
-export type NoteStores = object;
+export interface NoteStores {
+  notes: NoteStore;
+  trash: Trash;
+  history: HistoryStore;
+}
 
-export function createNoteStores(_workspace: WorkspaceCore): NoteStores {
-  return {};
+export function createNoteStores(workspace: WorkspaceCore): NoteStores {
+  const history = new HistoryStore(workspace);
+  const trash = new Trash(workspace, history);
+  const notes = new NoteStore(workspace, history, trash);
+  workspace.onClose(() => {
+    notes.close();
+    trash.close();
+    history.close();
+  });
+  return { notes, trash, history };
 }

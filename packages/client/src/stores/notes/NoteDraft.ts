@@ -1,0 +1,166 @@
+import { cleanText, mergeText, noteLimits, type Note } from '@notebook/model';
+import { action, makeObservable, observable, observableRef } from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { continueElsewhere } from './continueElsewhere';
+import type { HistoryStore } from './HistoryStore';
+import { Sitting } from './Sitting';
+
+/** `missing` is a note that never was, or that has been deleted, here or on another device. */
+export type DraftState = 'loading' | 'ready' | 'missing';
+
+export type NoteFields = Partial<Omit<Note, 'id' | 'updatedAt' | 'sharedGroupIds' | 'deletedAt'>>;
+
+const storeEveryMs = 300;
+const uploadAfterMs = 1000;
+
+/** An open note. It takes every keystroke, and decides when to store and when to upload. */
+export class NoteDraft {
+  state: DraftState = 'loading';
+  /** A merge can change these two while the note is open. */
+  title = '';
+  body = '';
+  /** As last stored, so its text may be a moment behind. Blank until the state is `ready`. */
+  note: Note;
+  /** Nothing has been entered yet. Closed now, the note is not kept. */
+  isNew: boolean;
+  private hasUnstoredText = false;
+  private isStoring = false;
+  private wasReady = false;
+  private cancelStore: (() => void) | null = null;
+  private cancelUpload: (() => void) | null = null;
+  private readonly sitting: Sitting;
+
+  constructor(
+    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'sync' | 'ports'>,
+    history: HistoryStore,
+    start: { note: Note; isNew: boolean },
+    /** To be called once for each `open`. */
+    readonly close: () => void,
+  ) {
+    this.note = start.note;
+    this.isNew = start.isNew;
+    this.sitting = new Sitting(history, workspace.ports.clock);
+    if (start.isNew) this.show(start.note);
+    makeObservable<this, 'type'>(this, {
+      state: observable,
+      title: observable,
+      body: observable,
+      note: observableRef,
+      isNew: observable,
+      type: action,
+      update: action,
+      store: action,
+      refresh: action,
+      continueInNewNote: action,
+    });
+  }
+
+  get id(): string {
+    return this.note.id;
+  }
+
+  /** How many characters are past each limit. They are kept, but cannot be uploaded. */
+  get overflow(): { title: number; body: number } {
+    return {
+      title: Math.max(0, this.title.length - noteLimits.title),
+      body: Math.max(0, this.body.length - noteLimits.body),
+    };
+  }
+
+  setTitle(title: string): void {
+    this.type('title', title);
+  }
+
+  setBody(body: string): void {
+    this.type('body', body);
+  }
+
+  /** Stored at once, with whatever was typed. */
+  update({ title, body, ...fields }: NoteFields): void {
+    if (this.state !== 'ready') return;
+    if (title !== undefined) this.setTitle(title);
+    if (body !== undefined) this.setBody(body);
+    this.note = { ...this.note, ...fields };
+    const isEntry = Object.values(fields).some((value) => Array.isArray(value) && value.length > 0);
+    if (!this.isNew || isEntry || this.hasUnstoredText) this.save();
+  }
+
+  /** For blur, background and navigation: stores now, and lets the note go up. */
+  flush(): void {
+    this.store();
+    if (!this.cancelUpload) return;
+    this.cancelUpload();
+    this.cancelUpload = null;
+    this.workspace.sync.release(this.id);
+  }
+
+  /** Moves what is past the limits on: the title's to the body, the body's to new notes. */
+  continueInNewNote(): string | undefined {
+    const { title, body } = this.overflow;
+    if (title + body === 0 || this.state !== 'ready') return undefined;
+    this.flush();
+    return continueElsewhere(this.workspace, this.note);
+  }
+
+  /** Puts what was typed into the note's record. */
+  store(): void {
+    if (this.hasUnstoredText) this.save();
+  }
+
+  /** Takes over what the replica has, after a merge or a change made outside the editor. */
+  refresh(): void {
+    if (this.isStoring) return;
+    const stored = this.workspace.replica.get('notes', this.id);
+    if (!stored) {
+      if (!this.isNew) this.state = 'missing';
+      return;
+    }
+    if (stored === this.note && this.state === 'ready') return;
+    this.isNew = false;
+    this.show(stored);
+  }
+
+  private show(note: Note) {
+    const isFirst = this.state !== 'ready';
+    if (isFirst || note.title !== this.note.title) this.title = note.title;
+    if (isFirst || note.body !== this.note.body) {
+      // Sync stores the draft before it merges, but another store may write without asking.
+      const local = this.hasUnstoredText ? this.body : this.note.body;
+      this.body = mergeText({ base: this.note.body, local, remote: note.body });
+    }
+    this.note = note;
+    this.state = 'ready';
+    this.wasReady = true;
+  }
+
+  private type(field: 'title' | 'body', text: string) {
+    if (!this.wasReady || text === this[field]) return;
+    const { sync, ports } = this.workspace;
+    this[field] = text;
+    this.hasUnstoredText = true;
+    sync.hold(this.id);
+    this.cancelStore ??= ports.clock.after(storeEveryMs, () => this.store());
+    this.cancelUpload?.();
+    this.cancelUpload = ports.clock.after(uploadAfterMs, () => this.flush());
+  }
+
+  private save() {
+    const { replica } = this.workspace;
+    this.cancelStore?.();
+    this.cancelStore = null;
+    const edited = { ...this.note, title: cleanText(this.title), body: cleanText(this.body) };
+    if (this.isNew) this.sitting.begin();
+    else if (this.hasUnstoredText) this.sitting.beforeStoring(this.note, edited);
+    this.hasUnstoredText = false;
+    this.isStoring = true;
+    try {
+      replica.save('notes', edited);
+    } finally {
+      this.isStoring = false;
+    }
+    this.note = replica.get('notes', this.id)!;
+    this.isNew = false;
+    // A keystroke that was already on its way when the note was deleted brings it back.
+    this.state = 'ready';
+  }
+}

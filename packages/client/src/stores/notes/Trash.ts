@@ -1,0 +1,140 @@
+import { isDeleted, timestampOf, type Note } from '@notebook/model';
+import { action, computed, makeObservable, observable } from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { HistoryStore } from './HistoryStore';
+
+export const undoMs = 5000;
+export const daysInTrash = 30;
+
+const dayMs = 86_400_000;
+
+/**
+ * "Recently deleted". A deleted note first only gets a `deletedAt`, which hides it and keeps it
+ * from being uploaded. Once the undo has passed it is removed, and only the copy here is left.
+ */
+export class Trash {
+  /** By note id, oldest first: the way to cancel the removal that ends the undo. */
+  private readonly undoTimers = observable.map<string, () => void>([], { deep: false });
+  private readonly stopListening: (() => void)[];
+
+  constructor(
+    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'ports'>,
+    private readonly history: HistoryStore,
+  ) {
+    makeObservable<this, 'review' | 'finishDeleting'>(this, {
+      notes: computed,
+      undoable: computed,
+      add: action,
+      restore: action,
+      erase: action,
+      eraseAll: action,
+      review: action,
+      finishDeleting: action,
+    });
+    const { replica, ports } = workspace;
+    this.stopListening = [
+      replica.onChange((collection, id) => collection === 'notes' && this.review(id)),
+      ports.lifecycle.subscribe((event) => event === 'foreground' && this.reviewAll()),
+    ];
+    if (replica.loaded) this.reviewAll();
+    else void replica.whenLoaded().then(() => this.reviewAll());
+  }
+
+  /** The latest deletion first. Observable. */
+  get notes(): Note[] {
+    return this.workspace.replica.trash
+      .entries()
+      .map(([, note]) => note)
+      .sort((a, b) => b.deletedAt!.localeCompare(a.deletedAt!));
+  }
+
+  /** The note deleted last, while its undo lasts, across a restart too. Observable. */
+  get undoable(): Note | null {
+    const id = [...this.undoTimers.keys()].at(-1);
+    return (id && this.workspace.replica.trash.get(id)) || null;
+  }
+
+  daysLeft(note: Note): number {
+    const left = Math.ceil(daysInTrash - this.ageOf(note) / dayMs);
+    return Math.max(0, Math.min(daysInTrash, left));
+  }
+
+  add(id: string): void {
+    const { replica, ports } = this.workspace;
+    const note = replica.get('notes', id);
+    if (!note) return;
+    const deleted = { ...note, deletedAt: timestampOf(ports.clock.now()) };
+    replica.trash.set(id, deleted);
+    replica.save('notes', deleted, { keepUpdatedAt: true });
+  }
+
+  /** Undoes too. During the undo the server has heard nothing, so the note keeps its shares. */
+  restore(id: string): void {
+    const { replica } = this.workspace;
+    const note = replica.trash.get(id);
+    if (note) replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
+  }
+
+  erase(id: string): void {
+    this.finishDeleting(id);
+    this.workspace.replica.trash.delete(id);
+  }
+
+  eraseAll(): void {
+    for (const { id } of this.notes) this.erase(id);
+  }
+
+  close(): void {
+    for (const stop of this.stopListening) stop();
+    this.undoTimers.forEach((cancel) => cancel());
+  }
+
+  private reviewAll() {
+    const { records, trash } = this.workspace.replica;
+    for (const id of records.tables.notes.waiting) {
+      if (this.isHidden(id) && !trash.get(id)) trash.set(id, records.get('notes', id).local!);
+    }
+    for (const { id } of this.notes) this.review(id);
+  }
+
+  /** Works from what is stored alone, so it picks up wherever a kill left off. */
+  private review(id: string) {
+    const { replica, ports } = this.workspace;
+    const deleted = replica.trash.get(id);
+    if (!deleted) return;
+    const returned = replica.get('notes', id);
+    if (returned) {
+      // Another device's edit brought it back, perhaps without words that were only here.
+      if (!returned.body.includes(deleted.body)) this.history.keep(deleted, 'deletion');
+      this.endUndo(id);
+      replica.trash.delete(id);
+    } else if (this.daysLeft(deleted) === 0) {
+      this.erase(id);
+    } else if (this.isHidden(id) && !this.undoTimers.has(id)) {
+      const left = Math.min(undoMs, undoMs - this.ageOf(deleted));
+      if (left <= 0) return this.finishDeleting(id);
+      const cancel = ports.clock.after(left, () => this.finishDeleting(id));
+      this.undoTimers.set(id, cancel);
+    }
+  }
+
+  private finishDeleting(id: string) {
+    this.endUndo(id);
+    if (this.isHidden(id)) this.workspace.replica.remove('notes', id);
+    if (this.workspace.replica.loaded) this.history.forgetIfGone(id);
+  }
+
+  private isHidden(id: string): boolean {
+    const { local } = this.workspace.replica.records.get('notes', id);
+    return Boolean(local) && isDeleted(local);
+  }
+
+  private endUndo(id: string) {
+    this.undoTimers.get(id)?.();
+    this.undoTimers.delete(id);
+  }
+
+  private ageOf(note: Note): number {
+    return this.workspace.ports.clock.now() - Date.parse(note.deletedAt!);
+  }
+}

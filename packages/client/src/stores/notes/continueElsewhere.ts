@@ -1,0 +1,22 @@
+import { fitNoteText, timestampOf, titleOfPart, type Note } from '@notebook/model';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+
+/** Brings a note within its limits without losing a character. Returns the second note, if any. */
+export function continueElsewhere(
+  { replica, ports }: Pick<WorkspaceCore, 'replica' | 'ports'>,
+  note: Note,
+): string | undefined {
+  const { title, bodies } = fitNoteText(note.title, note.body);
+  const [body, ...rest] = bodies;
+  const createdAt = timestampOf(ports.clock.now());
+  const [secondId] = rest.map((text, index) => {
+    const id = ports.newId();
+    const part = { id, title: titleOfPart(title, index + 2), body: text, createdAt, pinned: false };
+    replica.save('notes', { ...note, ...part });
+    replica.setNotice('notes', id, { kind: 'split', otherId: note.id });
+    return id;
+  });
+  replica.save('notes', { ...note, title, body });
+  if (secondId) replica.setNotice('notes', note.id, { kind: 'split', otherId: secondId });
+  return secondId;
+}

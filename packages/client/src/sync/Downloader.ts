@@ -1,0 +1,37 @@
+import { collections, type Documents, type CollectionName } from '@notebook/model';
+import type { Clock, SyncService } from '../ports';
+import { inSlices, type Replica } from '../replica';
+import { Pace } from './Pace';
+
+const pageSizes = { first: 100, largest: 500 };
+const longestPageMs = 160_000;
+
+export class Downloader {
+  private readonly pace: Pace;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly clock: Clock,
+  ) {
+    this.pace = new Pace(pageSizes.first, pageSizes.largest, clock);
+  }
+
+  /** Says whether there is more. */
+  async pullPage(service: SyncService): Promise<boolean> {
+    const { position, reconciler, records } = this.replica;
+    const { after, head } = position;
+    const limit = this.pace.size;
+    const load = { size: limit, canShrink: limit > 1, longestMs: longestPageMs };
+    const page = await this.pace.run(load, (timeoutMs) =>
+      service.pull({ after, head, limit }, timeoutMs),
+    );
+    position.setHead(page.head);
+    await inSlices(page.changes, this.clock, ({ collection, docId, rev, doc }) => {
+      // A newer server may have collections that this app has not.
+      if (!Object.hasOwn(collections, collection)) return;
+      reconciler.pulled(collection, docId, { rev, doc: doc as Documents[CollectionName] | null });
+    });
+    position.advance(page.cursor, records.agreedCount, !page.more);
+    return page.more;
+  }
+}

@@ -1,0 +1,109 @@
+import { collectionNames, collections, isDeleted } from '@notebook/model';
+import type { CollectionName, NoteVersion, PersonalDocument, Refusal } from '@notebook/model';
+import { computed, makeObservable, observable, runInAction } from 'mobx';
+import type { Replica } from '../replica';
+
+export interface UnsentDocument {
+  collection: CollectionName;
+  id: string;
+  /** What it says, or for a deletion what it said. */
+  doc: PersonalDocument | null;
+  isDeletion: boolean;
+  refusal?: Refusal;
+}
+
+/** History is a safety net, not work that the user is waiting for. */
+const workCollections = collectionNames.filter((name) => !collections[name].history);
+
+/** The documents that the server lacks, and which of them may be sent now. Observable. */
+export class Outbox {
+  /** Not stored, so every launch tries a refused document once more. */
+  private readonly parked = observable.map<string, { copy: unknown; refusal: Refusal }>([], {
+    deep: false,
+  });
+  private readonly heldNotes = new Set<string>();
+
+  constructor(private readonly replica: Replica) {
+    makeObservable(this, { count: computed, documents: computed, refused: computed });
+  }
+
+  get count(): number {
+    const { tables } = this.replica.records;
+    return workCollections.reduce((sum, name) => sum + tables[name].waiting.size, 0);
+  }
+
+  get documents(): UnsentDocument[] {
+    return workCollections.flatMap((collection) =>
+      [...this.replica.records.tables[collection].waiting].map((id) =>
+        this.describe(collection, id),
+      ),
+    );
+  }
+
+  get refused(): UnsentDocument[] {
+    return [...this.parked.keys()].flatMap((key) => {
+      const [collection, id] = JSON.parse(key) as [CollectionName, string];
+      const isShown = !collections[collection].history && this.refusalOf(collection, id);
+      return isShown ? this.describe(collection, id) : [];
+    });
+  }
+
+  /** A refusal lasts until the document is edited. */
+  refusalOf(collection: CollectionName, id: string): Refusal | undefined {
+    const parked = this.parked.get(keyOf(collection, id));
+    const { local } = this.replica.records.get(collection, id);
+    return parked && parked.copy === local ? parked.refusal : undefined;
+  }
+
+  park(collection: CollectionName, id: string, copy: unknown, refusal: Refusal): void {
+    runInAction(() => this.parked.set(keyOf(collection, id), { copy, refusal }));
+  }
+
+  unparkAll(): void {
+    runInAction(() => this.parked.clear());
+  }
+
+  hold(noteId: string): void {
+    this.heldNotes.add(noteId);
+  }
+
+  release(noteId: string): void {
+    this.heldNotes.delete(noteId);
+  }
+
+  releaseAll(): void {
+    this.heldNotes.clear();
+  }
+
+  /** Tags and speakers first, and a note before its history. */
+  *due(): Generator<[CollectionName, string]> {
+    for (const collection of collectionNames) {
+      for (const id of this.replica.records.tables[collection].waiting) {
+        if (this.isDue(collection, id)) yield [collection, id];
+      }
+    }
+  }
+
+  private isDue(collection: CollectionName, id: string): boolean {
+    const { records } = this.replica;
+    const { local, pending } = records.get(collection, id);
+    if (pending) return true;
+    if (this.parked.size > 0 && this.refusalOf(collection, id)) return false;
+    if (!local) return true;
+    if (collections[collection].history) {
+      return records.get('notes', (local as NoteVersion).noteId).base !== null;
+    }
+    // A note stays here while it is being typed, and while its deletion can be undone.
+    return collection !== 'notes' || !(this.heldNotes.has(id) || isDeleted(local));
+  }
+
+  private describe(collection: CollectionName, id: string): UnsentDocument {
+    const { local, base } = this.replica.records.get(collection, id);
+    const refusal = this.refusalOf(collection, id);
+    return { collection, id, doc: local ?? base, isDeletion: isDeleted(local), refusal };
+  }
+}
+
+function keyOf(collection: CollectionName, id: string): string {
+  return JSON.stringify([collection, id]);
+}
