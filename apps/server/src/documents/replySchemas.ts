@@ -17,6 +17,7 @@ export const pushReply = Joi.object({
   results: Joi.array()
     .items(resultSchema.keys({ refusal: errorSchema }))
     .required(),
+  cursor: Joi.string(),
   head: textOrNull,
 });
 

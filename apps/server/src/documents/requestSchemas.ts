@@ -21,6 +21,7 @@ export const singleWriteSchema = Joi.object<
 
 export const pushSchema = Joi.object<PushRequest>({
   head: rev,
+  after: token.allow(null),
   ops: Joi.array()
     .min(1)
     .max(batchLimits.ops)

@@ -18,6 +18,7 @@ export function writeDocuments(
   return context.transaction(async (tx) => {
     const log = await WriteLog.open(tx, ownerId);
     await requireKnownHead(tx, ownerId, log, request.head);
+    const caughtUp = request.after !== undefined && (request.after ?? '0') === String(log.seq);
     const staged = new StagedDocuments(tx, ownerId);
     await staged.load(ops);
     const appliedOps = await knownOps(
@@ -42,6 +43,6 @@ export function writeDocuments(
     if (results.some(({ applied }, at) => applied && !collections[ops[at]!.collection].history)) {
       context.live.publish(tx, [ownerId], { type: 'account' });
     }
-    return { results, head: log.head };
+    return { results, head: log.head, ...(caughtUp && { cursor: String(log.seq) }) };
   });
 }

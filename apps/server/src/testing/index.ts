@@ -3,3 +3,4 @@ export * from './postgresCluster';
 export * from './startTestServer';
 export * from './TestCaller';
 export * from './testDatabases';
+export * from './ops';

@@ -32,10 +32,14 @@ export interface OpResult {
 export interface PushRequest {
   head: string | null;
   ops: Op[];
+  /** The device's cursor; null before its first pull. */
+  after?: string | null;
 }
 
 export interface PushReply {
   results: OpResult[];
+  /** Given when `after` was the end of the feed, so the device need not pull its own writes. */
+  cursor?: string;
   head: string | null;
 }
 
