@@ -1,15 +1,66 @@
+import { mailLinkLifetimesMs } from '@notebook/model';
+import { MailFolder } from '../mail';
 import type { Subject } from '../Subject';
-import { authRoutes } from './authRoutes';
+import { AccountMail } from './AccountMail';
 import { createAuthTables } from './createAuthTables';
+import { emailRoutes } from './emailRoutes';
+import { Errands } from './Errands';
+import { PasswordChecks } from './PasswordChecks';
+import { passwordRoutes } from './passwordRoutes';
+import { identityRoutes } from './providers/identityRoutes';
+import { Providers } from './providers/Providers';
+import { revokeWaiting } from './providers/revocations';
+import { webFlowRoutes } from './providers/webFlowRoutes';
+import { sessionRoutes } from './sessionRoutes';
 
-export { authenticate, type Session } from './sessions';
+export { changeAccount, lockSignedInUser } from './changeAccount';
+export { Errands } from './Errands';
+export { removeUser } from './removeUser';
+export { authenticate, bearerToken, startSession, type Session } from './sessions';
+export { readUser, updateUser } from './userQueries';
+
+const expiringTables = [
+  'sessions',
+  'mail_tokens',
+  'provider_attempts',
+  'spent_tokens',
+  'revocations',
+] as const;
 
 export const auth: Subject = {
   name: 'auth',
   order: 20,
   migrations: [createAuthTables],
-  routes: authRoutes,
+
+  async routes(api, serverContext) {
+    const errands = new Errands(api, serverContext.log);
+    const context = {
+      ...serverContext,
+      errands,
+      passwords: new PasswordChecks(serverContext),
+      providers: new Providers(serverContext),
+      mail: new AccountMail(serverContext, errands),
+    };
+    sessionRoutes(api, context);
+    passwordRoutes(api, context);
+    emailRoutes(api, context);
+    identityRoutes(api, context);
+    await api.register((scope) => webFlowRoutes(scope, context));
+  },
+
   async afterRestore(tx) {
     await tx.deleteFrom('sessions').execute();
+    await tx.deleteFrom('mail_tokens').execute();
+    await tx.deleteFrom('provider_attempts').execute();
+  },
+
+  async sweep(context) {
+    const { db, clock, settings } = context;
+    for (const table of expiringTables) {
+      await db.deleteFrom(table).where('expires_at', '<', clock.now()).execute();
+    }
+    const longestLink = Math.max(...Object.values(mailLinkLifetimesMs));
+    await new MailFolder(settings.DATA_DIR).removeBefore(clock.now() - longestLink);
+    await revokeWaiting(context);
   },
 };

@@ -1,16 +1,21 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { Context } from '../Context';
-import type { Db } from '../db';
+import type { Db, Transaction } from '../db';
+import { hashToken, newToken } from './tokens';
 
 export interface Session {
   userId: string;
   tokenHash: string;
 }
 
-const lifetimeMs = 90 * 86_400_000;
+const dayInMs = 86_400_000;
+const lifetimeMs = 90 * dayInMs;
+
+export function bearerToken(authorization = ''): string | undefined {
+  return /^Bearer (\S{1,200})$/i.exec(authorization)?.[1];
+}
 
 export async function startSession(db: Db, userId: string, now: number): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({ token_hash: hashToken(token), user_id: userId, expires_at: now + lifetimeMs })
@@ -18,17 +23,62 @@ export async function startSession(db: Db, userId: string, now: number): Promise
   return token;
 }
 
-/** Runs on every request, so it is one look-up by primary key. */
+/** Runs on every request, so it is one look-up by primary key, and one write a day. */
 export async function authenticate({ db, clock }: Context, token: string): Promise<Session | null> {
   const tokenHash = hashToken(token);
-  const row = await db
+  const now = clock.now();
+  const row = await findSession(db, tokenHash);
+  if (!row || row.expires_at <= now) return null;
+  if (row.expires_at < now + lifetimeMs - dayInMs) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: now + lifetimeMs })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return { userId: row.user_id, tokenHash };
+}
+
+export function findSession(
+  db: Db,
+  tokenHash: string,
+): Promise<{ user_id: string; expires_at: number } | undefined> {
+  return db
     .selectFrom('sessions')
     .select(['user_id', 'expires_at'])
     .where('token_hash', '=', tokenHash)
     .executeTakeFirst();
-  return row && row.expires_at > clock.now() ? { userId: row.user_id, tokenHash } : null;
 }
 
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+/** Ends all of a user's sessions, `only` one, or all `but` one. Their sockets close too. */
+export async function endSessions(
+  { live }: Context,
+  tx: Transaction,
+  userId: string,
+  { only, but }: { only?: Session; but?: Session } = {},
+): Promise<void> {
+  let query = tx.deleteFrom('sessions').where('user_id', '=', userId);
+  if (only) query = query.where('token_hash', '=', only.tokenHash);
+  if (but) query = query.where('token_hash', '!=', but.tokenHash);
+  await query.execute();
+  live.sessionsEnded(tx, userId);
+}
+
+/** Lets the user's other devices, and nobody else, learn that the account is gone. */
+export async function markSessionsDeleted(tx: Transaction, userId: string): Promise<void> {
+  const columns = ['token_hash', 'expires_at'] as const;
+  await tx
+    .insertInto('spent_tokens')
+    .columns(columns)
+    .expression(tx.selectFrom('sessions').select(columns).where('user_id', '=', userId))
+    .execute();
+}
+
+export async function wasOfDeletedAccount(db: Db, token: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('spent_tokens')
+    .select('token_hash')
+    .where('token_hash', '=', hashToken(token))
+    .executeTakeFirst();
+  return row !== undefined;
 }

@@ -15,6 +15,8 @@ import type {
 import { UnreachableError, type AccountService, type AuthService } from '../../ports';
 import { HttpApi } from './HttpApi';
 
+const deletionTimeoutMs = 60_000;
+
 export class HttpAuthService implements AuthService {
   constructor(private readonly api: HttpApi) {}
 
@@ -68,7 +70,7 @@ export class HttpAuthService implements AuthService {
       signOut: () => api.request('POST', '/auth/sign-out'),
       signOutOthers: () => api.request('POST', '/auth/sign-out-others'),
       async delete() {
-        const reply = await api.request('DELETE', '/account');
+        const reply = await api.request('DELETE', '/account', { timeoutMs: deletionTimeoutMs });
         ours(reply, reply === undefined);
       },
     };

@@ -1,0 +1,59 @@
+import { exportFileName, nameChangeSchema, timestampOf, writeExport } from '@notebook/model';
+import { Readable } from 'node:stream';
+import {
+  changeAccount,
+  Errands,
+  lockSignedInUser,
+  readUser,
+  removeUser,
+  updateUser,
+} from '../auth';
+import type { Context } from '../Context';
+import { lockDocuments } from '../documents';
+import type { Api } from '../http';
+import { exportPages } from './exportPages';
+
+export function accountRoutes(api: Api, context: Context): void {
+  const { db, clock } = context;
+  const errands = new Errands(api, context.log);
+
+  api.patch(
+    '/account',
+    { schema: { summary: 'Changes the display name', body: nameChangeSchema } },
+    ({ session, body }) =>
+      changeAccount(context, session, async (tx, { id }) => {
+        await updateUser(tx, id, { display_name: body.displayName });
+      }),
+  );
+
+  api.get(
+    '/account/export',
+    { schema: { summary: 'All personal data, as one JSON file' } },
+    async ({ session: { userId } }, reply) => {
+      const exportedAt = timestampOf(clock.now());
+      const text = writeExport({
+        user: await readUser(db, userId),
+        exportedAt,
+        pagesOf: (collection) => exportPages(db, userId, collection),
+      });
+      const name = exportFileName(exportedAt.slice(0, 10));
+      return reply
+        .type('application/json; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}"`)
+        .send(Readable.from(text, { objectMode: false }));
+    },
+  );
+
+  api.delete(
+    '/account',
+    { schema: { summary: 'Deletes the account and all that it owns' } },
+    async ({ session }, reply) => {
+      await context.transaction(async (tx) => {
+        const { id } = await lockSignedInUser(tx, session);
+        await lockDocuments(tx, id);
+        await removeUser({ ...context, errands }, tx, id);
+      });
+      return reply.status(204).send();
+    },
+  );
+}

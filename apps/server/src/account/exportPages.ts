@@ -1,0 +1,31 @@
+import type { ExportedCollection, PersonalDocument } from '@notebook/model';
+import type { Db } from '../db';
+import { documentsIn } from '../documents/documentQueries';
+import { noteSharing } from '../groups';
+
+const pageSize = 100;
+
+/** In order of id, so that an edit made meanwhile neither drops nor repeats a document. */
+export async function* exportPages(
+  db: Db,
+  ownerId: string,
+  collection: ExportedCollection,
+): AsyncGenerator<PersonalDocument[]> {
+  for (let after = ''; ;) {
+    const rows = await documentsIn(db, ownerId, collection)
+      .select(['id', 'body'])
+      .where('id', '>', after)
+      .where('body', 'is not', null)
+      .orderBy('id')
+      .limit(pageSize)
+      .execute();
+    if (rows.length === 0) return;
+    const ids = rows.map(({ id }) => id);
+    const shares = collection === 'notes' && (await noteSharing.groupIdsOf(db, ownerId, ids));
+    yield rows.map(({ id, body }) => ({
+      ...JSON.parse(body!),
+      ...(shares && { sharedGroupIds: shares.get(id) ?? [] }),
+    }));
+    after = ids.at(-1)!;
+  }
+}

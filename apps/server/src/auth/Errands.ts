@@ -1,0 +1,27 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Context } from '../Context';
+import type { Api } from '../http';
+
+/** Work that a reply does not wait for. Closing the server does wait for it. */
+export class Errands {
+  private readonly running = new Set<Promise<void>>();
+
+  constructor(
+    api: Api,
+    private readonly log: Context['log'],
+  ) {
+    api.addHook('onClose', async () => {
+      while (this.running.size > 0) await Promise.all(this.running);
+    });
+  }
+
+  run(name: string, errand: () => Promise<void>): void {
+    // After the reply is written: SQLite would otherwise run the errand's queries first.
+    const done = setImmediate()
+      .then(errand)
+      // Only the code: a mail server's message repeats the address.
+      .catch((error) => this.log.warn({ code: error?.code ?? error?.name }, `${name} failed`))
+      .finally(() => this.running.delete(done));
+    this.running.add(done);
+  }
+}

@@ -1,0 +1,63 @@
+import { emailChangeSchema, mailTokenSchema } from '@notebook/model';
+import type { Api } from '../http';
+import type { AuthContext } from './AuthContext';
+import { authLimits } from './authLimits';
+import type { UserRow } from './AuthTables';
+import { changeAccount } from './changeAccount';
+import { spendMailToken, voidMailTokens } from './mailTokenQueries';
+import { networkOf } from './networkOf';
+import { refusal, refuseDuplicateAs } from './refusal';
+import { readUser, updateUser } from './userQueries';
+
+export function emailRoutes(api: Api, context: AuthContext): void {
+  const { db, clock, live, limits, passwords, mail } = context;
+
+  api.post(
+    '/auth/verify-email',
+    {
+      config: { public: true },
+      schema: { summary: 'Confirms an address from a link', body: mailTokenSchema },
+    },
+    async (request, reply) => {
+      await limits.take(authLimits.linkRequestsByNetwork, networkOf(request));
+      await context.transaction(async (tx) => {
+        const user = await spendMailToken(tx, 'verify-email', request.body.token, clock.now());
+        await updateUser(tx, user.id, { email_verified: 1 });
+        // Friend requests that waited for this address now reach it.
+        live.publish(tx, [user.id], { type: 'social' });
+      });
+      return reply.status(204).send();
+    },
+  );
+
+  api.put(
+    '/account/email',
+    { schema: { summary: 'Changes the address, or adds one', body: emailChangeSchema } },
+    async ({ session, body: { email, currentPassword } }) => {
+      const confirmed = await passwords.confirm(session, currentPassword);
+      await limits.take(authLimits.emailChangesByUser, session.userId);
+      let before!: UserRow;
+      const user = await changeAccount(context, session, async (tx, row) => {
+        before = row;
+        if (row.password_hash !== confirmed) throw refusal('wrong-password');
+        if (row.email === email) return;
+        await updateUser(tx, row.id, { email, email_verified: 0 });
+        await voidMailTokens(tx, row.id);
+      }).catch(refuseDuplicateAs('email-in-use'));
+      // An address that was never confirmed may be a stranger's, and hears nothing more.
+      if (before.email !== email) {
+        mail.announceAddress(user, before.email_verified ? before.email : null);
+      }
+      return user;
+    },
+  );
+
+  api.post(
+    '/account/email/resend',
+    { schema: { summary: 'Mails a new link to confirm the address' } },
+    async ({ session }, reply) => {
+      await mail.sendVerification(await readUser(db, session.userId));
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,40 @@
+import type { Language } from '@notebook/model';
+import { createTransport } from 'nodemailer';
+import type { Context } from '../Context';
+import { MailFolder } from './MailFolder';
+import { mailWords, senderNames, type MailKind } from './mailWords';
+
+export interface Recipient {
+  id: string;
+  email: string;
+  locale: Language;
+}
+
+const timeoutMs = 15_000;
+
+export class Mailer {
+  private readonly smtp;
+
+  constructor(private readonly context: Context) {
+    const url = context.settings.SMTP_URL;
+    const timeouts = { connectionTimeout: timeoutMs, socketTimeout: timeoutMs };
+    this.smtp = url ? createTransport({ url, greetingTimeout: timeoutMs, ...timeouts }) : null;
+  }
+
+  /** `path` becomes a link under the server's public address, which no request can change. */
+  async send({ id, email, locale }: Recipient, kind: MailKind, path?: string): Promise<void> {
+    const { settings, clock, log, publicUrl } = this.context;
+    const { subject, opening, closing } = mailWords[kind][locale];
+    const name = senderNames[locale];
+    const paragraphs = [opening, path && publicUrl() + path, closing, name];
+    const letter = { to: email, subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };
+    if (this.smtp) {
+      const address = settings.MAIL_FROM ?? `no-reply@${new URL(publicUrl()).hostname}`;
+      const to = { name: '', address: email };
+      await this.smtp.sendMail({ ...letter, to, from: { name, address } });
+    } else {
+      const file = await new MailFolder(settings.DATA_DIR).write(id, clock.now(), letter);
+      log.info({ kind, file }, 'SMTP_URL is not set, so a mail was written to a file');
+    }
+  }
+}

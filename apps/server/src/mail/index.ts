@@ -1,0 +1,3 @@
+export * from './Mailer';
+export * from './MailFolder';
+export type { MailKind } from './mailWords';
