@@ -59,6 +59,8 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          // Keys, routes and punctuation are no words.
+          words: { exclude: [/^[a-z/][\w./?=-]*$/, /^\P{L}*$/u] },
           'jsx-attributes': { include: ['label', 'title', 'message', 'placeholder', 'aria-label'] },
         },
       ],

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './api';
+export * from './bibleApps';
 export * from './calendar';
 export * from './documents';
 export * from './groups';

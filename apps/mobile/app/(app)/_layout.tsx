@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
+import { MissingAppPrompt } from '@/components/bibleApp';
 import { WorkspaceLayout } from '@/features/shell';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function Layout(): ReactNode {
-  return <WorkspaceLayout />;
+  return (
+    <WorkspaceLayout>
+      <MissingAppPrompt />
+    </WorkspaceLayout>
+  );
 }

@@ -1,6 +1,7 @@
 import type { Links } from '@notebook/client';
 import * as Linking from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 export const links: Links = {
   // `canOpenURL` knows only declared schemes, and a custom template's cannot be declared.
@@ -14,4 +15,5 @@ export const links: Links = {
     openBrowserAsync(url).catch(() => links.open(url));
   },
   isInstalled: (url) => Linking.canOpenURL(url).catch(() => false),
+  onAndroid: Platform.OS === 'android',
 };

@@ -6,6 +6,7 @@ export const links: Links = {
   open: async (url) => (/^https?:/i.test(url) ? openTab(url) : openApp(url)),
   openInBrowser: async (url) => void openTab(url),
   isInstalled: async () => false,
+  onAndroid: navigator.userAgent.includes('Android'),
 };
 
 function openTab(url: string): boolean {

@@ -30,13 +30,11 @@ export function NumberCell({
 }: NumberCellProps): ReactNode {
   const colors = useColors();
   const backgroundColor = ground ?? (props.selected ? colors.accent : colors.sunken);
+  const outline = backgroundColor === colors.accent ? colors.ink : colors.accent;
   return (
     <Touchable {...props} style={styles.target}>
       <View
-        style={[
-          styles.cell,
-          { backgroundColor, borderColor: outlined ? colors.accent : 'transparent' },
-        ]}
+        style={[styles.cell, { backgroundColor, borderColor: outlined ? outline : 'transparent' }]}
       >
         <Text
           variant="chip"

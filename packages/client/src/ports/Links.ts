@@ -5,4 +5,6 @@ export interface Links {
   openInBrowser(url: string): Promise<void>;
   /** A hint only: a browser cannot know, and says false. */
   isInstalled(url: string): Promise<boolean>;
+  /** Some apps exist only there, or take another link there. */
+  onAndroid: boolean;
 }

@@ -27,6 +27,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
       open: async (url) => openedLinks.push(url) > 0,
       openInBrowser: async (url) => void openedLinks.push(url),
       isInstalled: async () => false,
+      onAndroid: false,
     },
     reminders: null,
     deviceLanguage: () => 'en',

@@ -53,6 +53,7 @@ export async function openWorkspace(
   const reading = createReadingStores({ ...core, ...search });
   const transfer = createTransferStores(core);
   sync.start();
+  void core.bibleLinks.findInstalledApps();
 
   async function close() {
     sync.stop();

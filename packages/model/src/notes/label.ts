@@ -42,3 +42,20 @@ export const tagSchema = documentSchema<Tag>({
     .default(tagColors[0]),
   mergedInto,
 });
+
+/** The label that `id` stands for today. Undefined for a deleted one. */
+export function followMerges<L extends Label>(
+  id: string,
+  find: (id: string) => L | undefined,
+): L | undefined {
+  const visited: string[] = [];
+  let label = find(id);
+  while (label?.mergedInto) {
+    // Two devices can merge two labels into each other; the lowest id of the ring then stands.
+    const ringStart = visited.indexOf(label.id);
+    if (ringStart >= 0) return find(visited.slice(ringStart).sort()[0]!);
+    visited.push(label.id);
+    label = find(label.mergedInto);
+  }
+  return label;
+}

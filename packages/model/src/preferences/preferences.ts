@@ -5,6 +5,7 @@ import { noteThemeSchema, type NoteTheme } from '../notes';
 import { languageSchema, textSchema, type Language } from '../text';
 
 export const preferencesId = 'me';
+export const templateLimit = 500;
 
 export interface Preferences extends PersonalDocument {
   /** Null follows the device. */
@@ -26,7 +27,7 @@ export const preferencesSchema = documentSchema<Preferences>({
   locale: languageSchema.allow(null).default(null),
   bibleAppId: idSchema.allow(null).default(null),
   translationId: idSchema.allow(null).default(null),
-  customUrlTemplate: textSchema(500).allow(null).default(null),
+  customUrlTemplate: textSchema(templateLimit).allow(null).default(null),
   canonSize: Joi.number().valid(66, 73).default(66),
   noteThemeDefault: noteThemeSchema,
   alertTime: Joi.string()

@@ -60,4 +60,9 @@ export const common = {
     message: 'A new version is ready.',
     action: 'Update',
   },
+  languages: {
+    en: 'English',
+    pt: 'Português',
+    es: 'Español',
+  },
 };

@@ -64,4 +64,9 @@ export const common: Translation<typeof english> = {
     message: 'Hay una nueva versión lista.',
     action: 'Actualizar',
   },
+  languages: {
+    en: 'English',
+    pt: 'Português',
+    es: 'Español',
+  },
 };

@@ -1,4 +1,63 @@
 import type { scripture as english } from '../en/scripture';
 import type { Translation } from '../Translation';
 
-export const scripture: Translation<typeof english> = {};
+export const scripture: Translation<typeof english> = {
+  chip: {
+    open: 'Abrir {{passage}}',
+    options: 'Opciones de {{passage}}',
+    notes: 'Notas sobre este pasaje',
+    addToList: 'Añadir a una lista',
+  },
+  picker: {
+    title: 'Elige un pasaje',
+    search: 'Libro o referencia, como Ro 8:28',
+    old: 'Antiguo Testamento',
+    new: 'Nuevo Testamento',
+    noBook: 'Ningún libro se llama así. Prueba con las primeras letras.',
+    otherBook: 'Elegir otro libro',
+    otherChapter: 'Elegir otro capítulo',
+    chapter: 'Capítulo',
+    verseStart: 'Del versículo',
+    verseEnd: 'Al versículo',
+    chapterNumber: 'Capítulo {{number}}',
+    verseNumber: 'Versículo {{number}}',
+    chooseChapter: 'Elige el capítulo',
+    chooseVerses: 'Los versículos son opcionales: toca el primero y luego el último',
+  },
+  problem: {
+    chapters_one: '{{book}} solo tiene {{count}} capítulo.',
+    chapters_other: '{{book}} solo tiene {{count}} capítulos.',
+    fromOne: 'Los capítulos y versículos son números enteros, desde 1.',
+    backwards: 'El pasaje termina antes de empezar.',
+  },
+  missing: {
+    title: 'Tu app de la Biblia no está instalada',
+    message: 'Nada en este dispositivo abrió {{passage}}.',
+    web: 'Abrir en un lector web',
+    choose: 'Elegir otra app',
+  },
+  app: {
+    title: 'App de la Biblia',
+    apps: 'Apps',
+    readers: 'Lectores web',
+    installed: 'Instalada',
+    translation: 'Traducción',
+    catholic: 'Incluye los libros deuterocanónicos',
+    thisDevice: 'Solo en este dispositivo',
+    thisDeviceDetail: 'Tus otros dispositivos conservan su elección',
+  },
+  custom: {
+    title: 'Enlace personalizado',
+    detail: 'Para cualquier otra app o sitio',
+    label: 'Plantilla de enlace',
+    hint: 'Usa {book} (el nombre en inglés) o {code} (como JHN), {chapter} y {verse}.',
+    example: 'https://example.org/{book}/{chapter}/{verse}',
+    try: 'Probar',
+    didNotOpen: 'Nada en este dispositivo abrió ese enlace.',
+    'no-scheme': 'Empieza con https:// o con el esquema de la app.',
+    'forbidden-scheme':
+      'Ese tipo de enlace no está permitido. Usa https:// o el esquema de una app de la Biblia.',
+    'no-book': 'Pon {book} o {code} donde va el libro.',
+    'unknown-placeholder': 'Solo se pueden rellenar {book}, {code}, {chapter} y {verse}.',
+  },
+};

@@ -65,4 +65,9 @@ export const common: Translation<typeof english> = {
     message: 'Há uma nova versão pronta.',
     action: 'Atualizar',
   },
+  languages: {
+    en: 'English',
+    pt: 'Português',
+    es: 'Español',
+  },
 };

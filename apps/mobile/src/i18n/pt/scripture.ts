@@ -1,4 +1,63 @@
 import type { scripture as english } from '../en/scripture';
 import type { Translation } from '../Translation';
 
-export const scripture: Translation<typeof english> = {};
+export const scripture: Translation<typeof english> = {
+  chip: {
+    open: 'Abrir {{passage}}',
+    options: 'Opções de {{passage}}',
+    notes: 'Notas sobre esta passagem',
+    addToList: 'Adicionar a uma lista',
+  },
+  picker: {
+    title: 'Escolha uma passagem',
+    search: 'Livro ou referência, como Rm 8.28',
+    old: 'Antigo Testamento',
+    new: 'Novo Testamento',
+    noBook: 'Nenhum livro tem esse nome. Tente as primeiras letras.',
+    otherBook: 'Escolher outro livro',
+    otherChapter: 'Escolher outro capítulo',
+    chapter: 'Capítulo',
+    verseStart: 'Do versículo',
+    verseEnd: 'Ao versículo',
+    chapterNumber: 'Capítulo {{number}}',
+    verseNumber: 'Versículo {{number}}',
+    chooseChapter: 'Escolha o capítulo',
+    chooseVerses: 'Os versículos são opcionais: toque no primeiro e depois no último',
+  },
+  problem: {
+    chapters_one: '{{book}} tem apenas {{count}} capítulo.',
+    chapters_other: '{{book}} tem apenas {{count}} capítulos.',
+    fromOne: 'Capítulos e versículos são números inteiros, a partir de 1.',
+    backwards: 'A passagem termina antes de começar.',
+  },
+  missing: {
+    title: 'Seu app da Bíblia não está instalado',
+    message: 'Nada neste aparelho abriu {{passage}}.',
+    web: 'Abrir em um leitor na web',
+    choose: 'Escolher outro app',
+  },
+  app: {
+    title: 'App da Bíblia',
+    apps: 'Apps',
+    readers: 'Leitores na web',
+    installed: 'Instalado',
+    translation: 'Tradução',
+    catholic: 'Inclui os livros deuterocanônicos',
+    thisDevice: 'Só neste aparelho',
+    thisDeviceDetail: 'Seus outros aparelhos mantêm a escolha deles',
+  },
+  custom: {
+    title: 'Link personalizado',
+    detail: 'Para qualquer outro app ou site',
+    label: 'Modelo de link',
+    hint: 'Use {book} (o nome em inglês) ou {code} (como JHN), {chapter} e {verse}.',
+    example: 'https://example.org/{book}/{chapter}/{verse}',
+    try: 'Testar',
+    didNotOpen: 'Nada neste aparelho abriu esse link.',
+    'no-scheme': 'Comece com https:// ou com o esquema do próprio app.',
+    'forbidden-scheme':
+      'Esse tipo de link não é permitido. Use https:// ou o esquema de um app da Bíblia.',
+    'no-book': 'Ponha {book} ou {code} no lugar do livro.',
+    'unknown-placeholder': 'Só {book}, {code}, {chapter} e {verse} podem ser preenchidos.',
+  },
+};

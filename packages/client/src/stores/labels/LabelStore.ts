@@ -1,6 +1,7 @@
 import {
   cleanText,
   foldText,
+  followMerges,
   nameKey,
   nameLimits,
   tagColors,
@@ -39,20 +40,8 @@ export class LabelStore<C extends LabelCollection> {
       .sort((a, b) => a.name.localeCompare(b.name));
   }
 
-  /** Follows `mergedInto`. Undefined for a deleted label. */
   resolve(id: string): Documents[C] | undefined {
-    const visited: string[] = [];
-    let label = this.replica.get(this.collection, id);
-    while (label?.mergedInto) {
-      // Two devices can merge two labels into each other; the lowest id of the ring then stands.
-      const ringStart = visited.indexOf(label.id);
-      if (ringStart >= 0) {
-        return this.replica.get(this.collection, visited.slice(ringStart).sort()[0]!);
-      }
-      visited.push(label.id);
-      label = this.replica.get(this.collection, label.mergedInto);
-    }
-    return label;
+    return followMerges(id, (next) => this.replica.get(this.collection, next));
   }
 
   /** What a note's `tagIds` or `speakerIds` stand for today, each once. */

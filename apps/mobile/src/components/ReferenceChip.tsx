@@ -1,0 +1,60 @@
+import { referenceLabel, type Reference } from '@notebook/model';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Touchable, touchTarget, type MenuItem } from '@/ui';
+import { useWorkspace } from './client';
+import { ReferenceLabel } from './ReferenceLabel';
+import { ReferenceMenu } from './ReferenceMenu';
+import { useLanguage } from './useLanguage';
+
+interface ReferenceChipProps {
+  reference: Reference;
+  /** Added to the end of its menu, as "Remove" is. */
+  menuItems?: MenuItem[];
+}
+
+/** A tap opens the passage in the Bible app. Its arrow, or a long press, opens its menu. */
+export function ReferenceChip({ reference, menuItems }: ReferenceChipProps): ReactNode {
+  const { t } = useTranslation();
+  const { bibleLinks } = useWorkspace();
+  const passage = referenceLabel(reference, useLanguage());
+  const [menuOpen, setMenuOpen] = useState(false);
+  return (
+    <View style={styles.chip}>
+      <Touchable
+        onPress={() => void bibleLinks.open(reference)}
+        onLongPress={() => setMenuOpen(true)}
+        style={styles.target}
+      >
+        <ReferenceLabel label={passage} trailing={<View style={styles.roomForArrow} />} />
+      </Touchable>
+      <Touchable
+        aria-label={t('scripture.chip.options', { passage })}
+        onPress={() => setMenuOpen(true)}
+        style={styles.arrow}
+      >
+        <Icon icon={ChevronDown} size={14} color="reference" />
+      </Touchable>
+      {menuOpen && (
+        <ReferenceMenu reference={reference} items={menuItems} onClose={() => setMenuOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: '100%', alignSelf: 'flex-start' },
+  target: { minHeight: touchTarget, paddingVertical: 4, justifyContent: 'center' },
+  roomForArrow: { width: 14 },
+  arrow: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: -6,
+    width: 30,
+    paddingLeft: 3,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,48 @@
+import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Copy from 'lucide-react-native/icons/copy';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { copyText } from '@/platform/clipboard';
+import { Menu, useToast, type MenuItem } from '@/ui';
+import { useWorkspace } from './client';
+import { goTo } from './navigation';
+import { useLanguage } from './useLanguage';
+
+interface ReferenceMenuProps {
+  reference: Reference;
+  items?: MenuItem[];
+  onClose(): void;
+}
+
+export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { bibleLinks } = useWorkspace();
+  const toast = useToast();
+  const passage = referenceLabel(reference, useLanguage());
+  return (
+    <Menu
+      title={passage}
+      onClose={onClose}
+      items={[
+        {
+          icon: ArrowUpRight,
+          label: t('common.open'),
+          onPress: () => void bibleLinks.open(reference),
+        },
+        {
+          icon: NotebookText,
+          label: t('scripture.chip.notes'),
+          onPress: () => goTo(`/notes?passage=${encodeURIComponent(referenceKey(reference))}`),
+        },
+        {
+          icon: Copy,
+          label: t('common.copy'),
+          onPress: () => copyText(passage).then(() => toast({ message: t('common.copied') })),
+        },
+        ...items,
+      ]}
+    />
+  );
+}

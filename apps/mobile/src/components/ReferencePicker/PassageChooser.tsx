@@ -1,0 +1,122 @@
+import {
+  readPassage,
+  referenceLabel,
+  suggestBooks,
+  type Book,
+  type Reference,
+} from '@notebook/model';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner, Button, SearchField, Text } from '@/ui';
+import { useWorkspace } from '../client';
+import { useLanguage } from '../useLanguage';
+import { BookList } from './BookList';
+import { describeProblem } from './describeProblem';
+import { NumbersStep } from './NumbersStep';
+import { blankNumbers, readNumbers, type TypedNumbers } from './typedNumbers';
+
+export interface PassageAction {
+  label: string;
+  onPress(references: Reference[]): void;
+}
+
+interface PassageChooserProps {
+  /** The first is the main one, which Enter takes. */
+  actions: [PassageAction, ...PassageAction[]];
+  autoFocus?: boolean;
+}
+
+/** Book, chapter and optional verses by tapping, or the whole reference by typing. */
+export const PassageChooser = observer(function PassageChooser({
+  actions,
+  autoFocus,
+}: PassageChooserProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { canonSize } = useWorkspace().preferences.values;
+  const [typed, setTyped] = useState('');
+  const [book, setBook] = useState<Book | null>(null);
+  const [numbers, setNumbers] = useState<TypedNumbers>(blankNumbers);
+
+  const reading = book ? readNumbers(book, numbers) : readPassage(typed, language);
+  const references = reading.kind === 'references' ? reading.references : [];
+  const problem =
+    reading.kind === 'problem' ? describeProblem(reading, { t, language, canonSize }) : null;
+  const books = references.length > 0 || problem ? null : suggestBooks(typed, language, canonSize);
+
+  function chooseBook(chosen: Book | null) {
+    setBook(chosen);
+    setNumbers(chosen?.chapters === 1 ? { ...blankNumbers, chapter: '1' } : blankNumbers);
+  }
+
+  function submit() {
+    if (references.length > 0) actions[0].onPress(references);
+    else if (!book && typed.trim() !== '' && books?.[0]) chooseBook(books[0]);
+  }
+
+  return (
+    <>
+      {book ? (
+        <NumbersStep
+          book={book}
+          numbers={numbers}
+          problem={problem}
+          onChange={setNumbers}
+          onSubmit={submit}
+          onBack={() => chooseBook(null)}
+        />
+      ) : (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              autoFocus={autoFocus}
+              label={t('scripture.picker.search')}
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={submit}
+            />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.books}
+          >
+            {problem && <Banner tone="danger" message={problem} />}
+            {books && (
+              <BookList books={books} grouped={typed.trim() === ''} onChoose={chooseBook} />
+            )}
+          </ScrollView>
+        </>
+      )}
+      {(book || references.length > 0) && (
+        <View style={styles.footer}>
+          <Text role="status" variant="heading" color="reference" numberOfLines={3}>
+            {references.map((reference) => referenceLabel(reference, language)).join('; ')}
+          </Text>
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }, index) => (
+              <Button
+                key={label}
+                label={label}
+                variant={index === 0 ? 'primary' : 'secondary'}
+                disabled={references.length === 0}
+                onPress={() => onPress(references)}
+                style={styles.action}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: 16, paddingVertical: 4 },
+  books: { padding: 16, paddingTop: 8, gap: 8 },
+  footer: { padding: 16, paddingTop: 8, gap: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,2 @@
+export { PassageChooser, type PassageAction } from './PassageChooser';
+export { ReferencePicker } from './ReferencePicker';

@@ -1,0 +1,41 @@
+import { referenceLabel, type Reference } from '@notebook/model';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/ui';
+import { useWorkspace } from '../client';
+import { useLanguage } from '../useLanguage';
+import { BibleAppSheet } from './BibleAppSheet';
+
+/** Mounted once: it answers for every reference that no app opened. */
+export const MissingAppPrompt = observer(function MissingAppPrompt(): ReactNode {
+  const { missed } = useWorkspace().bibleLinks;
+  return missed && <Prompt reference={missed.reference} />;
+});
+
+function Prompt({ reference }: { reference: Reference }): ReactNode {
+  const { t } = useTranslation();
+  const { bibleLinks } = useWorkspace();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Dialog
+      title={t('scripture.missing.title')}
+      message={t('scripture.missing.message', {
+        passage: referenceLabel(reference, useLanguage()),
+      })}
+      actions={[
+        { label: t('scripture.missing.web'), onPress: () => void bibleLinks.openMissedOnWeb() },
+        { label: t('scripture.missing.choose'), onPress: () => setChoosing(true) },
+      ]}
+      onClose={() => bibleLinks.giveUp()}
+    >
+      {choosing && (
+        <BibleAppSheet
+          forThisDevice
+          onChosen={() => bibleLinks.retryMissed()}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,2 @@
+export { BibleAppSetting } from './BibleAppSetting';
+export { MissingAppPrompt } from './MissingAppPrompt';

@@ -1,0 +1,38 @@
+import type { Language, Localized } from '../text';
+
+export interface Translation {
+  /** As the link takes it. */
+  id: string;
+  name: string;
+  language: Language;
+  /** Has the deuterocanonical books. */
+  catholic?: true;
+}
+
+/**
+ * Link templates. `{c}` is the chapter, `{v}` and `{w}` the first and last verse, `{ver}` the
+ * translation and `{lang}` the language. Any other name is a column of `bookIds.json`.
+ * A number after a colon pads with zeros.
+ */
+export interface LinkForms {
+  chapter: string;
+  verse: string;
+  /** Without it a range opens at its first verse. */
+  range?: string;
+}
+
+export interface BibleApp extends LinkForms {
+  id: string;
+  name: string;
+  /** A `web` link always opens; an `app` link only where the app is installed. */
+  kind: 'app' | 'web';
+  /** The languages it is offered in. Left out for all three. */
+  languages?: Language[];
+  onlyOn?: 'android';
+  onAndroid?: LinkForms;
+  languageCodes?: Localized;
+  /** The first of each language is that language's default. */
+  translations?: Translation[];
+  /** It has the deuterocanonical books whichever translation is chosen. */
+  catholic?: true;
+}

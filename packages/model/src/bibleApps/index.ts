@@ -1,0 +1,4 @@
+export * from './bibleApp';
+export * from './bibleApps';
+export * from './bibleLink';
+export * from './customLink';
