@@ -1,3 +1,10 @@
 import type { Subject } from '../Subject';
+import { createSafetyTables } from './createSafetyTables';
+import { safetyRoutes } from './safetyRoutes';
 
-export const safety: Subject = { name: 'safety', order: 80, migrations: [] };
+export const safety: Subject = {
+  name: 'safety',
+  order: 80,
+  migrations: [createSafetyTables],
+  routes: safetyRoutes,
+};

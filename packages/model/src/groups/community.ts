@@ -32,7 +32,6 @@ export const communityRefusals = {
   'too-many-friends': 409,
   'too-many-replies': 409,
   'no-plan': 409,
-  'too-many-guesses': 429,
 } as const;
 
 export type CommunityRefusal = keyof typeof communityRefusals;

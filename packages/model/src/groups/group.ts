@@ -70,6 +70,10 @@ export const groupNameSchema = textSchema(groupLimits.name).trim();
 export const groupPlanSchema = Joi.object<GroupPlan>({
   planId: idSchema.required(),
   startDate: calendarDateSchema.required(),
-  // Members are sent these fields, so nothing else that the owner's document holds is let in.
-  custom: customPlanSchema.unknown(false).prefs({ stripUnknown: true }).allow(null).default(null),
+  custom: customPlanSchema.custom(barePlan).allow(null).default(null),
 });
+
+/** Members are sent the plan, so nothing else that the owner's document holds is let in. */
+function barePlan({ id, updatedAt, title, bookCodes, canonSize, dayCount }: CustomPlan) {
+  return { id, updatedAt, title, bookCodes, canonSize, dayCount };
+}

@@ -1,0 +1,35 @@
+import type { Friend } from '@notebook/model';
+import type { Db, Transaction } from '../db';
+
+/** Whatever changes between two people holds their locks, taken in one order. */
+export async function lockPeople(tx: Transaction, userIds: string[]): Promise<boolean> {
+  for (const id of [...userIds].sort()) {
+    const user = await tx
+      .updateTable('users')
+      .set((eb) => ({ display_name: eb.ref('display_name') }))
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst();
+    if (!user) return false;
+  }
+  return true;
+}
+
+export function findFriendship(db: Db, userId: string, friendId: string) {
+  return db
+    .selectFrom('friendships')
+    .select('group_id')
+    .where('user_id', '=', userId)
+    .where('friend_id', '=', friendId)
+    .executeTakeFirst();
+}
+
+export function friendsOf(db: Db, userId: string): Promise<Friend[]> {
+  return db
+    .selectFrom('friendships')
+    .innerJoin('users', 'users.id', 'friendships.friend_id')
+    .select(['users.id', 'display_name as displayName', 'group_id as groupId'])
+    .where('user_id', '=', userId)
+    .orderBy('display_name')
+    .execute();
+}

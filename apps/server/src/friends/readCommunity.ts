@@ -1,0 +1,22 @@
+import type { Community } from '@notebook/model';
+import type { Context } from '../Context';
+import { groupsOf } from '../groups/groupQueries';
+import { invitationsTo } from '../groups/invitations';
+import { blockedPeople } from '../safety/blockQueries';
+import { friendCodeOf } from './friendCodes';
+import { friendsOf } from './friendshipQueries';
+import { incomingRequests, outgoingRequests } from './requestQueries';
+
+export async function readCommunity(context: Context, userId: string): Promise<Community> {
+  const { db, settings } = context;
+  return {
+    friends: await friendsOf(db, userId),
+    groups: await groupsOf(db, userId),
+    invitations: await invitationsTo(db, userId),
+    incoming: await incomingRequests(db, userId),
+    outgoing: await outgoingRequests(db, userId),
+    blocked: await blockedPeople(db, userId),
+    friendCode: await friendCodeOf(context, userId),
+    contact: settings.OPERATOR_CONTACT ?? null,
+  };
+}

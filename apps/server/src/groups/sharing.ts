@@ -1,0 +1,128 @@
+import { timestampOf, type Note } from '@notebook/model';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../Context';
+import type { Db, Transaction } from '../db';
+import { lockDocuments, readDocuments, touchNotes } from '../documents';
+import { lockSeat, type Seat } from './access';
+import { announceChange } from './announceChange';
+import type { ShareRow } from './GroupTables';
+import { refusal } from './refusal';
+import { removeShares } from './shareRemoval';
+import { speakerNames } from './speakerNames';
+
+export interface NoteInGroup {
+  userId: string;
+  groupId: string;
+  noteId: string;
+}
+
+/** The columns of a share that follow its note. */
+export async function shareFieldsOf(
+  db: Db,
+  ownerId: string,
+  note: Note,
+): Promise<Pick<ShareRow, 'speaker_ids' | 'speakers' | 'hidden'>> {
+  return {
+    speaker_ids: JSON.stringify(note.speakerIds),
+    speakers: JSON.stringify(await speakerNames(db, ownerId, note.speakerIds)),
+    hidden: note.deletedAt === null ? 0 : 1,
+  };
+}
+
+export function shareNote(context: Context, target: NoteInGroup): Promise<void> {
+  const { userId, groupId, noteId } = target;
+  return withNoteAndSeat(context, target, async (tx) => {
+    const [note] = await readDocuments(tx, userId, 'notes', [noteId]);
+    if (!note) throw refusal('not-found');
+    if ((await sharesOfNote(tx, target)).some((share) => share.owner_id === userId)) return;
+    const seq = await announceChange(context, tx, groupId);
+    await tx
+      .insertInto('shares')
+      .values({
+        id: randomUUID(),
+        group_id: groupId,
+        owner_id: userId,
+        note_id: noteId,
+        ...(await shareFieldsOf(tx, userId, note)),
+        shared_at: timestampOf(context.clock.now()),
+        shared_seq: seq,
+        seq,
+      })
+      .execute();
+    await touchNotes(context, tx, userId, [noteId]);
+  });
+}
+
+/**
+ * Two members can hold notes with one id. Without `authorId` the caller's own note is meant,
+ * unless they never had one with this id.
+ */
+export function unshareNote(
+  context: Context,
+  target: NoteInGroup,
+  authorId?: string,
+): Promise<void> {
+  return withNoteAndSeat(context, target, async (tx, seat) => {
+    const meant = authorId ?? ((await hasHeldNote(tx, target)) ? target.userId : undefined);
+    const shares = await sharesOfNote(tx, target);
+    const share = shares.find(({ owner_id }) => owner_id === (meant ?? owner_id));
+    if (!share) return;
+    if (![share.owner_id, seat.owner_id].includes(target.userId)) throw refusal('author-only');
+    await removeShares(tx, seat.id, await announceChange(context, tx, seat.id), { id: share.id });
+    await touchNotes(context, tx, share.owner_id, [target.noteId]);
+  });
+}
+
+// The account is locked before the group, as when a shared note is written.
+function withNoteAndSeat(
+  context: Context,
+  { userId, groupId }: NoteInGroup,
+  change: (tx: Transaction, seat: Seat) => Promise<void>,
+) {
+  return context.transaction(async (tx) => {
+    await lockDocuments(tx, userId);
+    await change(tx, await lockSeat(tx, groupId, userId));
+  });
+}
+
+function sharesOfNote(db: Db, { groupId, noteId }: NoteInGroup) {
+  return db
+    .selectFrom('shares')
+    .select(['id', 'owner_id'])
+    .where('note_id', '=', noteId)
+    .where('group_id', '=', groupId)
+    .orderBy('shared_seq')
+    .execute();
+}
+
+function hasHeldNote(db: Db, { userId, noteId }: NoteInGroup) {
+  return db
+    .selectFrom('documents')
+    .select('id')
+    .where((eb) => eb.and({ owner_id: userId, collection: 'notes', id: noteId }))
+    .executeTakeFirst();
+}
+
+export async function groupIdsOf(
+  db: Db,
+  ownerId: string,
+  noteIds: string[],
+): Promise<Map<string, string[]>> {
+  const byNote = new Map<string, string[]>();
+  for (const { note_id, group_id } of await sharesOfNotes(db, ownerId, noteIds)) {
+    byNote.set(note_id, [...(byNote.get(note_id) ?? []), group_id]);
+  }
+  return byNote;
+}
+
+export async function sharesOfNotes(db: Db, ownerId: string, noteIds: string[]) {
+  if (noteIds.length === 0) return [];
+  return db
+    .selectFrom('shares')
+    .select(['id', 'note_id', 'group_id'])
+    .where('owner_id', '=', ownerId)
+    .where('note_id', 'in', noteIds)
+    .orderBy('note_id')
+    .orderBy('group_id')
+    .execute();
+}
