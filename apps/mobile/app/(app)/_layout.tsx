@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { MissingAppPrompt } from '@/components/bibleApp';
+import { UndoDeletion } from '@/features/history';
 import { WorkspaceLayout } from '@/features/shell';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,6 +9,7 @@ export default function Layout(): ReactNode {
   return (
     <WorkspaceLayout>
       <MissingAppPrompt />
+      <UndoDeletion />
     </WorkspaceLayout>
   );
 }

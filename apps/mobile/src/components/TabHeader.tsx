@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text, useWide } from '@/ui';
+import { SyncAlert } from './SyncMark';
 
 export const panels = [
   { name: 'tools', icon: Wrench },
@@ -26,6 +27,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
         {title}
       </Text>
       <View style={styles.actions}>
+        <SyncAlert />
         {children}
         {!wide &&
           panels.map(({ name, icon }) => (

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 
 /** Goes back, or to `parent` when the screen was opened by a link or a reload. */
 export function goBack(parent: string = '/notes'): void {
@@ -9,4 +9,8 @@ export function goBack(parent: string = '/notes'): void {
 /** Opens a place in any tab, from any other tab or from a panel, with that tab's list behind it. */
 export function goTo(path: string): void {
   router.navigate(path, { withAnchor: true });
+}
+
+export function useOpenNoteId(): string | undefined {
+  return /^\/notes\/([^/]+)$/.exec(usePathname())?.[1];
 }

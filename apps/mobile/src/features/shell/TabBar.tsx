@@ -10,6 +10,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useOpenNoteId } from '@/components/navigation';
 import { panels } from '@/components/TabHeader';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
 import { useColors, useWide } from '@/ui';
@@ -33,6 +34,7 @@ export const TabBar = observer(function TabBar({
   const colors = useColors();
   const wide = useWide();
   const collapsed = useColumnsCollapsed();
+  const note = useOpenNoteId();
   const current = state.routes[state.index]!;
   const showsDetail = (getFocusedRouteNameFromRoute(current) ?? 'index') !== 'index';
   if (wide ? collapsed : showsDetail) return null;
@@ -86,7 +88,12 @@ export const TabBar = observer(function TabBar({
               key={name}
               icon={icon}
               label={t(`common.places.${name}`)}
-              onPress={() => router.push(`/${name}`)}
+              onPress={() =>
+                router.push({
+                  pathname: `/${name}`,
+                  params: name === 'tools' && note ? { note } : {},
+                })
+              }
             />
           ))}
         </View>

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
 import { eraseSharedFiles } from '@/platform/shareSheet';
+import { StorageFailureBanner } from './StorageFailureBanner';
 
 const panel = {
   presentation: 'containedTransparentModal',
@@ -19,6 +20,7 @@ export const WorkspaceLayout = observer(function WorkspaceLayout({
   if (!workspace) return <ToSignIn />;
   return (
     <WorkspaceContext key={workspace.userId} value={workspace}>
+      <StorageFailureBanner />
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,

@@ -1,1 +1,37 @@
-export const tools = {};
+export const tools = {
+  passage: 'Passage',
+  addToNote: 'Add to the open note',
+  newNote: 'New note on it',
+  tooManyReferences: 'A note holds up to {{limit}} picked references. Type more in its text.',
+  name: 'Name',
+  search: 'Find a name',
+  noMatch: 'No name matches.',
+  color: 'Colour',
+  colors: {
+    '0': 'Green',
+    '1': 'Amber',
+    '2': 'Indigo',
+    '3': 'Rose',
+    '4': 'Blue',
+    '5': 'Violet',
+    '6': 'Olive',
+    '7': 'Grey',
+  },
+  merge: 'Merge into…',
+  mergeTitle: 'Merge “{{name}}” into',
+  merged: '“{{name}}” is now “{{into}}”',
+  deleted: '“{{name}}” deleted. Its notes stay.',
+  taken: 'That name is in use. To make the two one, merge them.',
+  tags: {
+    title: 'Tags',
+    add: 'New tag',
+    empty: 'No tags yet',
+    explanation: 'Tags sort notes your own way: sermons, studies, a series.',
+  },
+  speakers: {
+    title: 'Speakers',
+    add: 'New speaker',
+    empty: 'No speakers yet',
+    explanation: 'Name who spoke in a note, and find all that they said.',
+  },
+};

@@ -1,4 +1,95 @@
 import type { sync as english } from '../en/sync';
 import type { Translation } from '../Translation';
 
-export const sync: Translation<typeof english> = {};
+export const sync: Translation<typeof english> = {
+  title: 'Sincronización',
+  mark: {
+    saved: 'Guardado',
+    'on-device': 'Guardado en este dispositivo',
+    refused: 'Sin sincronizar',
+    'storage-failing': 'No se guardó',
+    label: 'Sincronización: {{state}}',
+  },
+  state: {
+    idle: 'Todo está guardado en tu cuenta.',
+    sending: 'Enviando tus últimos cambios.',
+    refused: 'El servidor rechazó algunos cambios. Siguen en este dispositivo.',
+    'no-account': 'No tienes cuenta, así que tu trabajo está solo en este dispositivo.',
+    network:
+      'Sin conexión. Sigue escribiendo: tu trabajo está a salvo en este dispositivo y se enviará solo.',
+    timeout:
+      'La conexión es muy lenta. Tu trabajo está a salvo en este dispositivo y se enviará por partes.',
+    'foreign-reply':
+      'Respondió algo que no es el servidor. Puede que esta red wifi pida iniciar sesión. Tu trabajo está a salvo en este dispositivo.',
+    server:
+      'El servidor está ocupado o caído. Tu trabajo está a salvo en este dispositivo y se enviará solo.',
+    unauthorized: 'Tu sesión terminó. Sigue escribiendo e inicia sesión de nuevo para sincronizar.',
+    storage:
+      'Este dispositivo no puede guardar: su almacenamiento está lleno o falla. Copia tu texto a un lugar seguro y libera espacio antes de cerrar la app.',
+  },
+  syncNow: 'Sincronizar ahora',
+  signIn: 'Iniciar sesión',
+  waiting: 'Pendiente de envío',
+  refused: 'Rechazado',
+  more_one: 'y {{count, number}} más',
+  more_other: 'y {{count, number}} más',
+  deletion: '{{kind}} · eliminación',
+  share: 'Compartir con un grupo',
+  unshare: 'Dejar de compartir',
+  kinds: {
+    notes: 'Nota',
+    noteVersions: 'Historial',
+    tags: 'Etiqueta',
+    speakers: 'Predicador',
+    lists: 'Lista',
+    customPlans: 'Plan de lectura',
+    planProgress: 'Progreso de lectura',
+    savedThemes: 'Tema guardado',
+    preferences: 'Preferencias',
+  },
+  refusal: {
+    tooLarge: 'Es demasiado grande para enviarlo. Acórtalo o mueve una parte a otro lugar.',
+    noAccess: 'Ya no tienes acceso',
+    invalid: 'Una parte es demasiado larga o no es válida. Edítalo y se enviará de nuevo.',
+  },
+  history: {
+    title: 'Historial',
+    empty: 'Aún no hay versiones anteriores',
+    explanation:
+      'Se guarda una versión antes de cada sesión de escritura, de cada borrado grande y de cada combinación. Quedan las 50 más recientes.',
+    offline: 'Sin conexión. Solo se muestran las versiones de este dispositivo.',
+    gone: 'Esta nota ya no está aquí',
+    reasons: {
+      sitting: 'Antes de una sesión de escritura',
+      deletion: 'Antes de un borrado grande',
+      merge: 'Antes de combinar dos dispositivos',
+      restore: 'Antes de restaurar una versión',
+    },
+    changes: 'Qué cambió después',
+    text: 'Texto completo',
+    view: 'Vista',
+    same: 'La nota dice lo mismo hoy.',
+    removed: 'Quitado después',
+    added: 'Añadido después',
+    unchanged_one: '{{count, number}} línea sin cambios',
+    unchanged_other: '{{count, number}} líneas sin cambios',
+    restore: 'Restaurar esta versión',
+    restored: 'Versión restaurada. El texto anterior está en el historial.',
+  },
+  trash: {
+    title: 'Eliminadas recientemente',
+    deleted: 'Nota eliminada',
+    empty: 'No has eliminado nada últimamente',
+    explanation: 'Las notas que eliminas quedan en este dispositivo durante 30 días.',
+    daysLeft_one: 'Queda {{count}} día',
+    daysLeft_other: 'Quedan {{count}} días',
+    restore: 'Restaurar',
+    restoreNote: 'Restaurar {{title}}',
+    restored: 'De vuelta en tu Cuaderno',
+    erase: 'Borrar',
+    eraseAll: 'Borrar todo',
+    eraseTitle_one: '¿Borrar esta nota para siempre?',
+    eraseTitle_other: '¿Borrar {{count, number}} notas para siempre?',
+    eraseMessage: 'No se puede deshacer.',
+  },
+};

@@ -1,4 +1,95 @@
 import type { sync as english } from '../en/sync';
 import type { Translation } from '../Translation';
 
-export const sync: Translation<typeof english> = {};
+export const sync: Translation<typeof english> = {
+  title: 'Sincronização',
+  mark: {
+    saved: 'Salvo',
+    'on-device': 'Salvo neste aparelho',
+    refused: 'Não sincronizado',
+    'storage-failing': 'Não foi salvo',
+    label: 'Sincronização: {{state}}',
+  },
+  state: {
+    idle: 'Tudo está salvo na sua conta.',
+    sending: 'Enviando suas últimas alterações.',
+    refused: 'O servidor recusou algumas alterações. Elas continuam neste aparelho.',
+    'no-account': 'Você está sem conta, então o que você escreve fica só neste aparelho.',
+    network:
+      'Sem conexão. Continue escrevendo: tudo fica salvo neste aparelho e será enviado automaticamente.',
+    timeout:
+      'A conexão está muito lenta. Tudo fica salvo neste aparelho e será enviado aos poucos.',
+    'foreign-reply':
+      'Quem respondeu não foi o servidor. Talvez este Wi-Fi peça um login. Tudo fica salvo neste aparelho.',
+    server:
+      'O servidor está ocupado ou fora do ar. Tudo fica salvo neste aparelho e será enviado automaticamente.',
+    unauthorized: 'Sua sessão terminou. Continue escrevendo e entre de novo para sincronizar.',
+    storage:
+      'Este aparelho não consegue salvar: o armazenamento está cheio ou com falha. Copie seu texto para um lugar seguro e libere espaço antes de fechar o app.',
+  },
+  syncNow: 'Sincronizar agora',
+  signIn: 'Entrar',
+  waiting: 'Aguardando envio',
+  refused: 'Recusado',
+  more_one: 'e mais {{count, number}}',
+  more_other: 'e mais {{count, number}}',
+  deletion: '{{kind}} · exclusão',
+  share: 'Compartilhar com um grupo',
+  unshare: 'Parar de compartilhar',
+  kinds: {
+    notes: 'Nota',
+    noteVersions: 'Histórico',
+    tags: 'Etiqueta',
+    speakers: 'Pregador',
+    lists: 'Lista',
+    customPlans: 'Plano de leitura',
+    planProgress: 'Progresso de leitura',
+    savedThemes: 'Tema salvo',
+    preferences: 'Preferências',
+  },
+  refusal: {
+    tooLarge: 'É grande demais para enviar. Encurte ou mova uma parte para outro lugar.',
+    noAccess: 'Você não tem mais acesso',
+    invalid: 'Uma parte é longa demais ou inválida. Edite, e o envio é refeito.',
+  },
+  history: {
+    title: 'Histórico',
+    empty: 'Ainda não há versões anteriores',
+    explanation:
+      'Uma versão é guardada antes de cada sessão de escrita, de cada grande exclusão e de cada junção. Ficam as 50 mais recentes.',
+    offline: 'Sem conexão. Só aparecem as versões deste aparelho.',
+    gone: 'Esta nota não está mais aqui',
+    reasons: {
+      sitting: 'Antes de uma sessão de escrita',
+      deletion: 'Antes de uma grande exclusão',
+      merge: 'Antes de juntar dois aparelhos',
+      restore: 'Antes de restaurar uma versão',
+    },
+    changes: 'O que mudou depois',
+    text: 'Texto completo',
+    view: 'Visualização',
+    same: 'A nota diz o mesmo hoje.',
+    removed: 'Removido depois',
+    added: 'Acrescentado depois',
+    unchanged_one: '{{count, number}} linha sem alteração',
+    unchanged_other: '{{count, number}} linhas sem alteração',
+    restore: 'Restaurar esta versão',
+    restored: 'Versão restaurada. O texto anterior está no histórico.',
+  },
+  trash: {
+    title: 'Excluídas recentemente',
+    deleted: 'Nota excluída',
+    empty: 'Nada foi excluído recentemente',
+    explanation: 'As notas que você exclui ficam neste aparelho por 30 dias.',
+    daysLeft_one: 'Resta {{count}} dia',
+    daysLeft_other: 'Restam {{count}} dias',
+    restore: 'Restaurar',
+    restoreNote: 'Restaurar {{title}}',
+    restored: 'De volta ao seu Caderno',
+    erase: 'Apagar',
+    eraseAll: 'Apagar tudo',
+    eraseTitle_one: 'Apagar esta nota para sempre?',
+    eraseTitle_other: 'Apagar {{count, number}} notas para sempre?',
+    eraseMessage: 'Não é possível desfazer.',
+  },
+};

@@ -1,0 +1,39 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/ui';
+import { useWorkspace } from '../client';
+import { SyncSheet } from './SyncSheet';
+import { isFault, syncState } from './syncState';
+
+// Fewer than this go up in a moment, and a mark for them would only flicker.
+const backlog = 10;
+
+/** The mark outside the editor. It shows only while work is held up. */
+export const SyncAlert = observer(function SyncAlert(): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const [open, setOpen] = useState(false);
+  const state = syncState(workspace);
+  const quiet =
+    state === 'idle' ||
+    state === 'no-account' ||
+    (state === 'sending' && workspace.sync.unsentCount < backlog);
+  return (
+    <>
+      {!quiet && (
+        <IconButton
+          icon={isFault(state) ? CloudAlert : state === 'sending' ? CloudUpload : CloudOff}
+          color={isFault(state) ? 'danger' : 'muted'}
+          size={20}
+          label={t('sync.mark.label', { state: t(`sync.state.${state}`) })}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {open && <SyncSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+});

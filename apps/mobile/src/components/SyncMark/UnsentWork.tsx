@@ -1,0 +1,101 @@
+import type { ShareCommand, UnsentDocument } from '@notebook/client';
+import type { Refusal } from '@notebook/model';
+import type { TFunction } from 'i18next';
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Row, Section } from '@/ui';
+import { useWorkspace } from '../client';
+import { goTo } from '../navigation';
+
+const mostShown = 20;
+
+/** What the server turned down, with the reasons, and what is still waiting. */
+export const UnsentWork = observer(function UnsentWork({
+  onLeave,
+}: {
+  onLeave(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { sync, replica } = useWorkspace();
+  const waiting = sync.outbox.documents.filter(({ refusal }) => !refusal);
+
+  function documentRow(unsent: UnsentDocument) {
+    const { collection, id, isDeletion, refusal } = unsent;
+    const kind = t(`sync.kinds.${collection}`);
+    const opens = !isDeletion && (collection === 'notes' || collection === 'lists');
+    const open = () => {
+      onLeave();
+      goTo(`/${collection}/${id}`);
+    };
+    const detail = refusal
+      ? reasonOf(refusal, t)
+      : isDeletion
+        ? t('sync.deletion', { kind })
+        : kind;
+    const label = nameOf(unsent, t) ?? kind;
+    return (
+      <Row
+        key={`${collection}/${id}`}
+        label={label}
+        detail={detail === label ? undefined : detail}
+        chevron={opens}
+        onPress={opens ? open : undefined}
+      />
+    );
+  }
+
+  function shareRow(command: ShareCommand & { refusal?: Refusal }) {
+    const { noteId, groupId, shared, refusal } = command;
+    return (
+      <Row
+        key={`${noteId}/${groupId}`}
+        label={replica.get('notes', noteId)?.title || t('common.untitled')}
+        detail={[t(shared ? 'sync.share' : 'sync.unshare'), refusal && reasonOf(refusal, t)]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          refusal && (
+            <IconButton
+              icon={X}
+              label={t('common.dismiss')}
+              onPress={() => sync.shares.dismiss(command)}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  const refusedRows = [
+    ...sync.outbox.refused.map(documentRow),
+    ...sync.shares.refused.map(shareRow),
+  ];
+  const waitingRows = [
+    ...sync.shares.pending.map(shareRow),
+    ...waiting.slice(0, mostShown).map(documentRow),
+  ];
+  const more =
+    waiting.length > mostShown ? t('sync.more', { count: waiting.length - mostShown }) : undefined;
+  return (
+    <>
+      {refusedRows.length > 0 && <Section title={t('sync.refused')}>{refusedRows}</Section>}
+      {waitingRows.length > 0 && (
+        <Section title={t('sync.waiting')} footer={more}>
+          {waitingRows}
+        </Section>
+      )}
+    </>
+  );
+});
+
+function nameOf({ collection, doc }: UnsentDocument, t: TFunction): string | undefined {
+  const { title, name } = (doc ?? {}) as { title?: string; name?: string };
+  return collection === 'notes' ? title || t('common.untitled') : (title ?? name);
+}
+
+function reasonOf({ status }: Refusal, t: TFunction): string {
+  if (status === 413) return t('sync.refusal.tooLarge');
+  return t(status === 403 || status === 404 ? 'sync.refusal.noAccess' : 'sync.refusal.invalid');
+}

@@ -1,0 +1,2 @@
+export { SyncAlert } from './SyncAlert';
+export { SyncMark } from './SyncMark';

@@ -1,0 +1,67 @@
+import { diffLines, type LineRun } from '@notebook/model';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, useColors } from '@/ui';
+
+const looks = {
+  removed: { ink: 'danger', ground: 'dangerSoft' },
+  added: { ink: 'accent', ground: 'accentSoft' },
+} as const;
+
+const contextLines = 2;
+
+export function Changes({ before, after }: { before: string; after: string }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const runs = useMemo(() => diffLines(before, after), [before, after]);
+  if (before === after) return <Text color="muted">{t('sync.history.same')}</Text>;
+  return (
+    <View style={styles.runs}>
+      {runs.map(({ kind, lines }, index) =>
+        kind === 'same' ? (
+          <Unchanged key={index} lines={lines} />
+        ) : (
+          <View
+            key={index}
+            style={[styles.changed, { backgroundColor: colors[looks[kind].ground] }]}
+          >
+            <Text variant="chip" color={looks[kind].ink}>
+              {t(`sync.history.${kind}`)}
+            </Text>
+            <Text selectable variant="writing">
+              {lines.join('\n')}
+            </Text>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+/** A long stretch keeps only its ends, so that the changes are in sight. */
+function Unchanged({ lines }: Pick<LineRun, 'lines'>): ReactNode {
+  const { t } = useTranslation();
+  const hidden = lines.length - 2 * contextLines;
+  const paragraph = (shown: string[]) => (
+    <Text variant="writing" color="muted" style={styles.same}>
+      {shown.join('\n')}
+    </Text>
+  );
+  if (hidden < 2) return paragraph(lines);
+  return (
+    <>
+      {paragraph(lines.slice(0, contextLines))}
+      <Text variant="caption" color="muted" center>
+        {t('sync.history.unchanged', { count: hidden })}
+      </Text>
+      {paragraph(lines.slice(-contextLines))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  runs: { gap: 4 },
+  changed: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 8 },
+  same: { paddingHorizontal: 12 },
+});

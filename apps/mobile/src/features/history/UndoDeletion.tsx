@@ -1,0 +1,20 @@
+import { undoMs } from '@notebook/client';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { useToast } from '@/ui';
+
+/** Offers the undo for as long as the store holds it open, after a restart too. */
+export const UndoDeletion = observer(function UndoDeletion(): ReactNode {
+  const { t } = useTranslation();
+  const { trash } = useWorkspace();
+  const toast = useToast();
+  const id = trash.undoable?.id;
+  useEffect(() => {
+    if (id === undefined) return;
+    const action = { label: t('common.undo'), onPress: () => trash.restore(id) };
+    toast({ message: t('sync.trash.deleted'), action, durationMs: undoMs });
+  }, [id, t, toast, trash]);
+  return null;
+});

@@ -1,0 +1,3 @@
+export { HistoryScreen } from './HistoryScreen';
+export { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+export { UndoDeletion } from './UndoDeletion';
