@@ -34,8 +34,7 @@ export const lists = {
     action: 'See your lists',
   },
   item: {
-    options: 'Options for {{passage}}',
-    reorder: 'Reorder {{passage}}',
+    options: 'Change {{passage}} in this list',
     note: 'Note',
     addNote: 'Add a note',
     editNote: 'Edit note',

@@ -1,5 +1,6 @@
 export const reading = {
   browse: 'Browse plans',
+  plans: 'Reading plans',
   continue: 'Continue',
   next: 'Next',
   withGroup: 'With {{name}}',
@@ -88,6 +89,7 @@ export const reading = {
     selectAll: 'Select all',
     length: 'Length',
     dayCount: 'Number of days',
+    days: 'Days',
     endDate: 'End date',
     chooseBooks: 'Choose at least one book.',
     badDayCount: 'Enter a whole number of days, 1 or more.',

@@ -37,8 +37,7 @@ export const lists: Translation<typeof english> = {
     action: 'Ver tus listas',
   },
   item: {
-    options: 'Opciones de {{passage}}',
-    reorder: 'Reordenar {{passage}}',
+    options: 'Cambiar {{passage}} en esta lista',
     note: 'Nota',
     addNote: 'Añadir una nota',
     editNote: 'Editar nota',

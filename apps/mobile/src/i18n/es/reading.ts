@@ -3,6 +3,7 @@ import type { Translation } from '../Translation';
 
 export const reading: Translation<typeof english> = {
   browse: 'Ver planes',
+  plans: 'Planes de lectura',
   continue: 'Continuar',
   next: 'A continuación',
   withGroup: 'Con {{name}}',
@@ -90,6 +91,7 @@ export const reading: Translation<typeof english> = {
     selectAll: 'Marcar todos',
     length: 'Duración',
     dayCount: 'Número de días',
+    days: 'Días',
     endDate: 'Fecha final',
     chooseBooks: 'Elige al menos un libro.',
     badDayCount: 'Escribe un número entero de días, 1 o más.',

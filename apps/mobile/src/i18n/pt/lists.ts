@@ -37,8 +37,7 @@ export const lists: Translation<typeof english> = {
     action: 'Ver suas listas',
   },
   item: {
-    options: 'Opções de {{passage}}',
-    reorder: 'Reordenar {{passage}}',
+    options: 'Alterar {{passage}} nesta lista',
     note: 'Nota',
     addNote: 'Adicionar nota',
     editNote: 'Editar nota',

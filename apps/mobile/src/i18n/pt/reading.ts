@@ -3,6 +3,7 @@ import type { Translation } from '../Translation';
 
 export const reading: Translation<typeof english> = {
   browse: 'Ver planos',
+  plans: 'Planos de leitura',
   continue: 'Continuar',
   next: 'A seguir',
   withGroup: 'Com {{name}}',
@@ -91,6 +92,7 @@ export const reading: Translation<typeof english> = {
     selectAll: 'Marcar todos',
     length: 'Duração',
     dayCount: 'Número de dias',
+    days: 'Dias',
     endDate: 'Data final',
     chooseBooks: 'Escolha pelo menos um livro.',
     badDayCount: 'Digite um número inteiro de dias, 1 ou mais.',

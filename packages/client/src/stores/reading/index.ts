@@ -2,6 +2,7 @@ export * from '../lists';
 export * from '../themes';
 export * from './AlertStore';
 export * from './createReadingStores';
+export * from './PlanForm';
 export * from './PlanLibrary';
 export * from './PlanReading';
 export * from './ReadingPrompt';

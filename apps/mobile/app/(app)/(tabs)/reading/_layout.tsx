@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { SplitView } from '@/components/SplitView';
+export { ReadingLayout as default } from '@/features/reading';
 
 export const unstable_settings = { anchor: 'index' };
-
-export default function Layout(): ReactNode {
-  return <SplitView list={null} placeholder={null} />;
-}

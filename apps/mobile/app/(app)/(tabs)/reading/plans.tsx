@@ -1,0 +1,1 @@
+export { PlanBrowserScreen as default } from '@/features/reading';

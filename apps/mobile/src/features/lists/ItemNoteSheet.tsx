@@ -1,0 +1,59 @@
+import { listLimits, referenceLabel, type ListItem } from '@notebook/model';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { goTo } from '@/components/navigation';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, Dialog, Sheet, TextField, typography } from '@/ui';
+
+interface ItemNoteSheetProps {
+  listId: string;
+  item: ListItem;
+  onClose(): void;
+}
+
+/** Saves as it is typed. Text past the limit stays in the field, and is never dropped unasked. */
+export function ItemNoteSheet({ listId, item, onClose }: ItemNoteSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { lists, notes } = useWorkspace();
+  const passage = referenceLabel(item.reference, useLanguage());
+  const [unsaved, setUnsaved] = useState<string | null>(null);
+  const [asking, setAsking] = useState(false);
+  const close = () => (unsaved === null ? onClose() : setAsking(true));
+
+  function keepInNotebook(body: string) {
+    onClose();
+    goTo(`/notes/${notes.create({ title: passage, body, references: [item.reference] })}`);
+  }
+
+  return (
+    <Sheet
+      title={passage}
+      onClose={close}
+      footer={<Button label={t('common.done')} onPress={close} />}
+    >
+      <TextField
+        autoFocus
+        multiline
+        numberOfLines={5}
+        label={t('lists.item.note')}
+        limit={listLimits.itemNote}
+        value={unsaved ?? item.note}
+        onChangeText={(text) => setUnsaved(lists.setNote(listId, item.id, text) ? null : text)}
+        style={typography.writing}
+      />
+      {asking && unsaved !== null && (
+        <Dialog
+          title={t('lists.item.tooLong')}
+          message={t('lists.item.tooLongMessage', { limit: listLimits.itemNote })}
+          actions={[
+            { label: t('lists.item.keepInNotebook'), onPress: () => keepInNotebook(unsaved) },
+            { label: t('lists.item.discard'), variant: 'dangerText', onPress: onClose },
+          ]}
+          closeLabel={t('lists.item.keepEditing')}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import { createContext, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { ItemRow, itemListProps, type ItemsViewProps } from './ItemRow';
+
+/** Everything but dragging, for which the menu's "Move up" and "Move down" stand in. */
+function StillItems({ items, actions }: ItemsViewProps): ReactNode {
+  return (
+    <FlatList
+      {...itemListProps}
+      data={items}
+      renderItem={({ item }) => <ItemRow item={item} actions={actions} />}
+    />
+  );
+}
+
+export const ItemsViewContext = createContext<ComponentType<ItemsViewProps>>(StillItems);
+
+/** The animation libraries that dragging needs are large, so a browser fetches them on demand. */
+export function useLoadedItemsView(): ComponentType<ItemsViewProps> {
+  const [view, setView] = useState<ComponentType<ItemsViewProps>>(() => StillItems);
+  useEffect(() => {
+    import('./DraggableItems').then(
+      ({ DraggableItems }) => setView(() => DraggableItems),
+      () => {
+        // Offline before the app was stored on the device.
+      },
+    );
+  }, []);
+  return view;
+}

@@ -1,0 +1,41 @@
+import type { List } from '@notebook/model';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { ListNameDialog } from '@/components/ListNameDialog';
+import { useUndoToast } from '@/components/useUndoToast';
+import { MenuButton } from '@/ui';
+
+export function ListMenu({ list }: { list: List }): ReactNode {
+  const { t } = useTranslation();
+  const { lists } = useWorkspace();
+  const offerUndo = useUndoToast();
+  const [renaming, setRenaming] = useState(false);
+
+  function remove() {
+    router.dismissTo('/lists');
+    offerUndo(t('lists.deleted'), lists.remove(list.id));
+  }
+
+  return (
+    <>
+      <MenuButton
+        title={list.name}
+        items={[
+          { label: t('lists.rename'), icon: Pencil, onPress: () => setRenaming(true) },
+          { label: t('lists.delete'), icon: Trash, danger: true, onPress: remove },
+        ]}
+      />
+      {renaming && (
+        <ListNameDialog
+          current={list.name}
+          onSubmit={(name) => lists.rename(list.id, name)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

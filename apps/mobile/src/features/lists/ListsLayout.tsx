@@ -1,0 +1,25 @@
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SplitView } from '@/components/SplitView';
+import { EmptyState } from '@/ui';
+import { ItemsViewContext, useLoadedItemsView } from './ItemsView';
+import { ListsScreen } from './ListsScreen';
+
+export function ListsLayout(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ItemsViewContext value={useLoadedItemsView()}>
+      <SplitView
+        list={<ListsScreen />}
+        placeholder={
+          <EmptyState
+            icon={ListOrdered}
+            title={t('lists.choose.title')}
+            message={t('lists.choose.message')}
+          />
+        }
+      />
+    </ItemsViewContext>
+  );
+}

@@ -1,0 +1,97 @@
+import { orderedItems, referenceLabel, type List } from '@notebook/model';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { ListNameDialog } from '@/components/ListNameDialog';
+import { goTo } from '@/components/navigation';
+import { SplitRow } from '@/components/SplitRow';
+import { useOpenDetail } from '@/components/SplitView';
+import { TabHeader } from '@/components/TabHeader';
+import { useLanguage } from '@/components/useLanguage';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  FloatingButton,
+  floatingButtonClearance,
+  Loading,
+  Screen,
+  Text,
+  useWide,
+} from '@/ui';
+
+const passagesPreviewed = 5;
+
+export const ListsScreen = observer(function ListsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { lists, sync } = useWorkspace();
+  const openDetail = useOpenDetail();
+  const wide = useWide();
+  const [naming, setNaming] = useState(false);
+  const newList = { label: t('lists.new'), icon: Plus, onPress: () => setNaming(true) };
+  const isEmpty = lists.all.length === 0 && sync.firstPullDone;
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.places.lists')}>
+        {wide && !isEmpty && <Button {...newList} />}
+      </TabHeader>
+      {isEmpty ? (
+        <EmptyState
+          icon={ListOrdered}
+          title={t('lists.empty.title')}
+          message={t('lists.empty.message')}
+        >
+          <Button {...newList} />
+          <Button
+            variant="text"
+            label={t('lists.empty.fromTheme')}
+            onPress={() => goTo('/themes')}
+          />
+        </EmptyState>
+      ) : (
+        <FlatList
+          data={lists.all}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ListRow list={item} />}
+          ListHeaderComponent={Divider}
+          ListEmptyComponent={<Loading />}
+          style={{ marginTop: 8 }}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: floatingButtonClearance }}
+        />
+      )}
+      {!wide && !isEmpty && <FloatingButton {...newList} />}
+      {naming && (
+        <ListNameDialog
+          onSubmit={(name) => openDetail(`/lists/${lists.create(name).id}`)}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </Screen>
+  );
+});
+
+const ListRow = memo(function ListRow({ list }: { list: List }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const preview = orderedItems(list)
+    .slice(0, passagesPreviewed)
+    .map((item) => referenceLabel(item.reference, language));
+  return (
+    <SplitRow path={`/lists/${list.id}`}>
+      <Text variant="heading">{list.name}</Text>
+      {preview.length > 0 && (
+        <Text variant="small" color="reference" numberOfLines={1}>
+          {preview.join(' · ')}
+        </Text>
+      )}
+      <Text variant="chip" color="muted">
+        {t('lists.passages', { count: list.items.length })}
+      </Text>
+    </SplitRow>
+  );
+});

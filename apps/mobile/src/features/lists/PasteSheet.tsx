@@ -1,0 +1,88 @@
+import {
+  admitReferences,
+  listLimits,
+  noteLimits,
+  readReferenceList,
+  referenceLabel,
+  type List,
+  type Reference,
+} from '@notebook/model';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, Sheet, Text, TextField } from '@/ui';
+
+// Room for a whole note to be pasted.
+const longestPaste = noteLimits.body;
+
+interface PasteSheetProps {
+  list: List;
+  onAdd(references: Reference[]): void;
+  onClose(): void;
+}
+
+/** Reads many references at once, and says what it will do with each before adding any. */
+export function PasteSheet({ list, onAdd, onClose }: PasteSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [text, setText] = useState('');
+  const { references, unread } = useMemo(
+    () => readReferenceList(text.length > longestPaste ? '' : text, language),
+    [text, language],
+  );
+  const { fresh, present, overflow } = admitReferences(list.items, references);
+  const remarks = [
+    present > 0 && t('lists.paste.present', { count: present }),
+    overflow > 0 && t('lists.paste.overflow', { count: overflow, limit: listLimits.items }),
+    references.length === 0 && unread.length > 0 && t('lists.paste.none'),
+    references.length > 0 &&
+      unread.length > 0 &&
+      t('lists.paste.unread', { text: unread.join('; ') }),
+  ].filter((remark) => remark !== false);
+
+  function add() {
+    onAdd(references);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('lists.paste.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('lists.paste.add', { count: fresh.length })}
+          disabled={fresh.length === 0}
+          onPress={add}
+        />
+      }
+    >
+      <TextField
+        autoFocus
+        multiline
+        numberOfLines={5}
+        autoCorrect={false}
+        label={t('lists.paste.field')}
+        placeholder={t('lists.paste.example')}
+        hint={t('lists.paste.hint')}
+        limit={longestPaste}
+        value={text}
+        onChangeText={setText}
+        style={{ maxHeight: 200 }}
+      />
+      <View aria-live="polite" style={{ gap: 8 }}>
+        {fresh.length > 0 && (
+          <Text variant="small" color="reference" numberOfLines={6}>
+            {fresh.map((reference) => referenceLabel(reference, language)).join(' · ')}
+          </Text>
+        )}
+        {remarks.map((remark) => (
+          <Text key={remark} variant="small" color="muted" numberOfLines={4}>
+            {remark}
+          </Text>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

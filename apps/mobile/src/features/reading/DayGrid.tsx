@@ -1,0 +1,102 @@
+import type { PlanReading } from '@notebook/client';
+import { referenceLabel, type Plan, type PlanDay } from '@notebook/model';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, centeredColumn, Text } from '@/ui';
+import { DayCells } from './DayCells';
+import { DaySheet } from './DaySheet';
+
+const daysPerBlock = 35;
+
+interface DayGridProps {
+  plan: Plan;
+  reading?: PlanReading;
+  header: ReactElement;
+}
+
+/** Every day of a plan, five weeks to a block. Blocks are drawn as they come near the screen. */
+export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
+  const { t } = useTranslation();
+  const [openDay, setOpenDay] = useState<number | null>(null);
+  // Finished blocks start folded, so that the grid opens where the reader is. Ticking never folds more.
+  const finished = Math.floor((firstDayToShow(reading) - 1) / daysPerBlock);
+  const [foldLimit, setFoldLimit] = useState(finished);
+  if (finished < foldLimit) setFoldLimit(finished);
+  const blocks = useMemo(() => blocksOf(plan.days).slice(foldLimit), [plan, foldLimit]);
+
+  return (
+    <>
+      <FlatList
+        data={blocks}
+        extraData={reading}
+        keyExtractor={(days) => `${days[0]!.day}`}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        contentContainerStyle={[centeredColumn, styles.content]}
+        ListHeaderComponent={
+          <>
+            {header}
+            {foldLimit > 0 && (
+              <Button
+                variant="text"
+                label={t('reading.grid.showEarlier', { last: foldLimit * daysPerBlock })}
+                onPress={() => setFoldLimit(0)}
+                style={styles.unfold}
+              />
+            )}
+          </>
+        }
+        renderItem={({ item: days }) => (
+          <View style={styles.block}>
+            <BlockCaption days={days} />
+            <DayCells days={days} reading={reading} onOpen={setOpenDay} />
+          </View>
+        )}
+      />
+      {openDay !== null && <DaySheet plan={plan} day={openDay} onClose={() => setOpenDay(null)} />}
+    </>
+  );
+}
+
+function BlockCaption({ days }: { days: PlanDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [first, last] = [days[0]!, days.at(-1)!];
+  const ends = new Set([first.chapters[0]!, last.chapters.at(-1)!]);
+  return (
+    <View style={styles.caption}>
+      <Text role="heading" variant="chip">
+        {first === last
+          ? t('reading.grid.day', { day: first.day })
+          : t('reading.grid.range', { first: first.day, last: last.day })}
+      </Text>
+      <Text variant="caption" color="muted">
+        {[...ends].map((chapter) => referenceLabel(chapter, language)).join(' – ')}
+      </Text>
+    </View>
+  );
+}
+
+function firstDayToShow(reading: PlanReading | undefined): number {
+  return reading?.standing.next?.day ?? 1;
+}
+
+function blocksOf(days: PlanDay[]): PlanDay[][] {
+  return Array.from({ length: Math.ceil(days.length / daysPerBlock) }, (_, index) =>
+    days.slice(index * daysPerBlock, (index + 1) * daysPerBlock),
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 32 },
+  unfold: { marginTop: 12, marginBottom: -8 },
+  block: { paddingTop: 20, gap: 10 },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,158 @@
+import {
+  chapterKeyOf,
+  dateOfDay,
+  referenceLabel,
+  type Plan,
+  type Reference,
+} from '@notebook/model';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useDateFormats } from '@/components/dateFormats';
+import { useLanguage } from '@/components/useLanguage';
+import { useUndoToast } from '@/components/useUndoToast';
+import { afterOverlayCloses, Button, Icon, IconButton, Sheet, Text, Touchable } from '@/ui';
+
+interface DaySheetProps {
+  plan: Plan;
+  day: number;
+  onClose(): void;
+}
+
+/** One day's chapters, to open or to tick. Before the plan is started they can only be opened. */
+export const DaySheet = observer(function DaySheet({
+  plan,
+  day,
+  onClose,
+}: DaySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateFormats();
+  const { reading: store, readingPrompt } = useWorkspace();
+  const reading = store.find(plan.id);
+  const { chapters } = plan.days[day - 1]!;
+  const date = reading?.status === 'active' && dateOfDay(reading.progress.startedAt, day);
+  const title = [t('reading.grid.day', { day }), date && dates.near(date)];
+
+  function open(chapter: Reference) {
+    onClose();
+    afterOverlayCloses(() => void readingPrompt.open(plan.id, chapter));
+  }
+
+  return (
+    <Sheet
+      title={title.filter(Boolean).join(' · ')}
+      onClose={onClose}
+      scroll={false}
+      footer={reading && <DayActions plan={plan} day={day} onClose={onClose} />}
+    >
+      {/* A short plan of one's own can put hundreds of chapters in a day. */}
+      <FlatList
+        data={chapters}
+        extraData={reading}
+        keyExtractor={chapterKeyOf}
+        initialNumToRender={16}
+        contentContainerStyle={styles.chapters}
+        renderItem={({ item }) => (
+          <ChapterRow
+            chapter={item}
+            read={reading?.isRead(chapterKeyOf(item))}
+            onMark={(read) => store.mark(plan.id, [chapterKeyOf(item)], read)}
+            onOpen={() => open(item)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+});
+
+interface ChapterRowProps {
+  chapter: Reference;
+  read: boolean | undefined;
+  onMark(read: boolean): void;
+  onOpen(): void;
+}
+
+function ChapterRow({ chapter, read, onMark, onOpen }: ChapterRowProps): ReactNode {
+  const { t } = useTranslation();
+  const label = referenceLabel(chapter, useLanguage());
+  return (
+    <View style={styles.row}>
+      {read === undefined ? (
+        <View style={styles.chapter}>
+          <Text>{label}</Text>
+        </View>
+      ) : (
+        <Touchable
+          role="checkbox"
+          selected={read}
+          onPress={() => onMark(!read)}
+          style={styles.chapter}
+        >
+          <Icon icon={read ? CircleCheck : Circle} size={24} color={read ? 'accent' : 'muted'} />
+          <Text style={styles.label}>{label}</Text>
+        </Touchable>
+      )}
+      <IconButton
+        icon={ArrowUpRight}
+        color="accent"
+        label={t('reading.grid.openChapter', { chapter: label })}
+        onPress={onOpen}
+      />
+    </View>
+  );
+}
+
+const DayActions = observer(function DayActions({ plan, day, onClose }: DaySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const store = useWorkspace().reading;
+  const offerUndo = useUndoToast();
+  const standing = store.find(plan.id)?.standing;
+  const { chapters } = plan.days[day - 1]!;
+  const dayRead = standing?.readPerDay[day - 1] === chapters.length;
+
+  function markDay() {
+    const undo = store.mark(plan.id, chapters.map(chapterKeyOf), !dayRead);
+    onClose();
+    offerUndo(t(dayRead ? 'reading.grid.unmarkedDay' : 'reading.grid.markedDay', { day }), undo);
+  }
+
+  function markUpToHere() {
+    const last = chapters.at(-1)!;
+    const undo = store.markUpTo(plan.id, chapterKeyOf(last));
+    onClose();
+    offerUndo(t('reading.grid.markedUpTo', { chapter: referenceLabel(last, language) }), undo);
+  }
+
+  return (
+    <>
+      <Button
+        variant={dayRead ? 'secondary' : 'primary'}
+        label={t(dayRead ? 'reading.grid.unmarkDay' : 'reading.grid.markDay')}
+        onPress={markDay}
+      />
+      {standing?.next && standing.next.day < day && (
+        <Button variant="secondary" label={t('reading.grid.markUpTo')} onPress={markUpToHere} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  chapters: { paddingBottom: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
+  chapter: {
+    flex: 1,
+    minHeight: 48,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  label: { flex: 1 },
+});

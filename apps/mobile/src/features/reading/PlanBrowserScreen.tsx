@@ -1,0 +1,48 @@
+import { bundledPlans } from '@notebook/model';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { DetailHeader } from '@/components/DetailHeader';
+import { useOpenDetail } from '@/components/SplitView';
+import { Row, Screen, ScreenContent, Section } from '@/ui';
+import { PlanRow } from './PlanRow';
+
+export function PlanBrowserScreen(): ReactNode {
+  return (
+    <Screen>
+      <PlanBrowser />
+    </Screen>
+  );
+}
+
+export const PlanBrowser = observer(function PlanBrowser(): ReactNode {
+  const { t } = useTranslation();
+  const { own } = useWorkspace().reading.library;
+  const openDetail = useOpenDetail();
+  return (
+    <>
+      <DetailHeader title={t('reading.plans')} parent="/reading" besideList />
+      <ScreenContent>
+        <Section>
+          {bundledPlans.map((plan) => (
+            <PlanRow key={plan.id} plan={plan} />
+          ))}
+        </Section>
+        <Section title={t('reading.own.heading')}>
+          {own.map((plan) => (
+            <PlanRow key={plan.id} plan={plan} />
+          ))}
+          <Row
+            icon={Plus}
+            label={t('reading.own.make')}
+            detail={t('reading.own.makeDetail')}
+            chevron
+            onPress={() => openDetail('/reading/new')}
+          />
+        </Section>
+      </ScreenContent>
+    </>
+  );
+});

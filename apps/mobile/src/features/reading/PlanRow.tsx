@@ -1,0 +1,52 @@
+import {
+  chapterCountOf,
+  chapterOfKey,
+  findBundledPlan,
+  referenceLabel,
+  type Plan,
+} from '@notebook/model';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useOpenDetail } from '@/components/SplitView';
+import { useLanguage } from '@/components/useLanguage';
+import { Icon, Text, Touchable } from '@/ui';
+import { planFacts } from './planFacts';
+
+/** A plan in a list: what it is until it is started, then how far the reader has come. */
+export const PlanRow = observer(function PlanRow({ plan }: { plan: Plan }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openDetail = useOpenDetail();
+  const reading = useWorkspace().reading.find(plan.id);
+  const lastKey = reading?.status === 'stopped' && reading.progress.lastKey;
+  const detail = lastKey
+    ? t('reading.leftOff', { chapter: referenceLabel(chapterOfKey(lastKey), language) })
+    : findBundledPlan(plan.id)?.description[language];
+  return (
+    <Touchable onPress={() => openDetail(`/reading/${plan.id}`)} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="heading">{plan.title[language]}</Text>
+        {detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+        <Text variant="chip" color={reading ? 'accent' : 'muted'}>
+          {reading
+            ? `${t(`reading.status.${reading.status}`)} · ${reading.standing.read}/${reading.standing.total}`
+            : planFacts(t, chapterCountOf(plan), plan.days.length)}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={18} color="muted" />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16, paddingVertical: 14 },
+  words: { flex: 1, gap: 4 },
+});

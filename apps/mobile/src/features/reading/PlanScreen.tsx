@@ -1,0 +1,52 @@
+import type { Plan } from '@notebook/model';
+import { router, useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { DetailHeader } from '@/components/DetailHeader';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, EmptyState, Screen } from '@/ui';
+import { DayGrid } from './DayGrid';
+import { PlanMenu } from './PlanMenu';
+import { PlanSummary } from './PlanSummary';
+
+export const PlanScreen = observer(function PlanScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const plan = useWorkspace().reading.library.find(id);
+  return <Screen>{plan ? <PlanDetail key={id} plan={plan} /> : <MissingPlan />}</Screen>;
+});
+
+export const PlanDetail = observer(function PlanDetail({ plan }: { plan: Plan }): ReactNode {
+  const language = useLanguage();
+  const reading = useWorkspace().reading.find(plan.id);
+  return (
+    <>
+      <DetailHeader title={plan.title[language]} parent="/reading" besideList>
+        <PlanMenu plan={plan} reading={reading} />
+      </DetailHeader>
+      <DayGrid
+        plan={plan}
+        reading={reading}
+        header={<PlanSummary plan={plan} reading={reading} />}
+      />
+    </>
+  );
+});
+
+function MissingPlan(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DetailHeader parent="/reading" besideList />
+      <EmptyState
+        icon={BookOpen}
+        title={t('reading.plan.missing')}
+        message={t('reading.plan.missingMessage')}
+      >
+        <Button label={t('reading.browse')} onPress={() => router.replace('/reading/plans')} />
+      </EmptyState>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useOpenDetail } from '@/components/SplitView';
+import { TabHeader } from '@/components/TabHeader';
+import { Button, EmptyState, Loading, Screen, ScreenContent, Section, useWide } from '@/ui';
+import { CompactPlanCard, FeaturedPlanCard } from './PlanCard';
+import { PlanRow } from './PlanRow';
+
+export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { reading, sync } = useWorkspace();
+  const openDetail = useOpenDetail();
+  const wide = useWide();
+  const earlier = reading.all.filter(({ status }) => status !== 'active');
+  const browse = { label: t('reading.browse'), onPress: () => openDetail('/reading/plans') };
+  const awaitingPlans = reading.all.length === 0 && !sync.firstPullDone;
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.places.reading')} />
+      <ScreenContent>
+        {reading.active.map((active, index) => {
+          // A tablet shows the days beside the list instead.
+          const PlanCard = index === 0 && !wide ? FeaturedPlanCard : CompactPlanCard;
+          return <PlanCard key={active.plan.id} reading={active} />;
+        })}
+        {awaitingPlans && <Loading />}
+        {reading.active.length > 0 || awaitingPlans ? (
+          <Button {...browse} variant="text" icon={Plus} style={styles.browse} />
+        ) : (
+          <EmptyState
+            icon={BookOpen}
+            title={t('reading.empty.title')}
+            message={t('reading.empty.message')}
+          >
+            <Button {...browse} />
+          </EmptyState>
+        )}
+        {earlier.length > 0 && (
+          <Section title={t('reading.earlier')}>
+            {earlier.map(({ plan }) => (
+              <PlanRow key={plan.id} plan={plan} />
+            ))}
+          </Section>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({ browse: { alignSelf: 'flex-start', marginLeft: -8 } });

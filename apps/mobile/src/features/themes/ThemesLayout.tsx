@@ -1,0 +1,26 @@
+import { useFocusEffect } from 'expo-router';
+import Library from 'lucide-react-native/icons/library';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { SplitView } from '@/components/SplitView';
+import { EmptyState } from '@/ui';
+import { ThemesScreen } from './ThemesScreen';
+
+export function ThemesLayout(): ReactNode {
+  const { t } = useTranslation();
+  const { themes } = useWorkspace();
+  useFocusEffect(useCallback(() => void themes.refresh(), [themes]));
+  return (
+    <SplitView
+      list={<ThemesScreen />}
+      placeholder={
+        <EmptyState
+          icon={Library}
+          title={t('themes.choose.title')}
+          message={t('themes.choose.message')}
+        />
+      }
+    />
+  );
+}

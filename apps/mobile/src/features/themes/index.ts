@@ -1,0 +1,2 @@
+export * from './ThemeScreen';
+export * from './ThemesLayout';
