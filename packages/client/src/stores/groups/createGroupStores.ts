@@ -2,14 +2,25 @@ import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { NoteStores } from '../notes';
 import { CommunityCommands } from './CommunityCommands';
 import { CommunityStore } from './CommunityStore';
+import { LiveUpdates } from './LiveUpdates';
+import { NoteSharing } from './NoteSharing';
 
 export interface GroupStores {
   community: CommunityStore;
   communityCommands: CommunityCommands;
+  communityUpdates: LiveUpdates;
+  sharing: NoteSharing;
 }
 
 export function createGroupStores(workspace: WorkspaceCore & NoteStores): GroupStores {
   const community = new CommunityStore(workspace);
+  const communityUpdates = new LiveUpdates(community, workspace);
   workspace.onClose(() => community.close());
-  return { community, communityCommands: new CommunityCommands(community, workspace) };
+  if (community.availability === 'ready') workspace.onClose(communityUpdates.start());
+  return {
+    community,
+    communityCommands: new CommunityCommands(community, workspace),
+    communityUpdates,
+    sharing: new NoteSharing(community, workspace),
+  };
 }

@@ -3,3 +3,4 @@ export * from './createGroupStores';
 export type { GroupStore } from './GroupStore';
 export * from './PendingInvite';
 export type { Thread } from './Thread';
+export type { ShareState } from './NoteSharing';

@@ -1,0 +1,57 @@
+import type { ShareState } from '@notebook/client';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, Text, Touchable, touchTarget } from '@/ui';
+import { useWorkspace } from './client';
+import { useNames } from './community';
+
+const states: ShareState[] = ['shared', 'sharing', 'unsharing'];
+
+interface NoteAudienceProps {
+  noteId: string;
+  onPress(): void;
+}
+
+/** Says who can see a note, and what of that has yet to reach the server. */
+export const NoteAudience = observer(function NoteAudience({
+  noteId,
+  onPress,
+}: NoteAudienceProps): ReactNode {
+  const { t } = useTranslation();
+  const { ofGroup } = useNames();
+  const audience = [...useWorkspace().sharing.audienceOf(noteId)];
+  const phrases = states.flatMap((wanted) => {
+    const names = audience.flatMap(([groupId, state]) =>
+      state === wanted ? ofGroup(groupId) : [],
+    );
+    return names.length > 0 ? t(`groups.share.${wanted}`, { names: names.join(', ') }) : [];
+  });
+  const isPrivate = audience.length === 0;
+  const isPending = audience.some(([, state]) => state !== 'shared');
+  const color = isPrivate ? 'muted' : 'accent';
+  return (
+    <Touchable onPress={onPress} style={styles.line}>
+      <Icon icon={isPrivate ? Lock : isPending ? Clock : Users} size={15} color={color} />
+      <Text aria-live="polite" variant="chip" color={color} style={styles.words}>
+        {isPrivate ? t('groups.share.onlyYou') : phrases.join(' · ')}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: touchTarget,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  words: { flexShrink: 1 },
+});

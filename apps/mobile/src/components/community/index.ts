@@ -1,0 +1,6 @@
+export * from './Avatar';
+export * from './CommunityGate';
+export * from './RulesList';
+export * from './useCommunity';
+export * from './useNames';
+export * from './useRules';
