@@ -10,8 +10,9 @@ export type PassageReading =
   | { kind: 'problem'; bookCode: string; problem: ReferenceProblem }
   | { kind: 'none' };
 
-/** What may stand around references: marks, joining words, "São", a translation such as NVI. */
-const filler = /^(?:[^\p{L}\p{N}]|and|e|y|s[aã]o|san|st|[A-Z]{3,5}\d{0,4}(?![A-Z\d]))*$/u;
+/** What may stand around references: marks, joining words, "São", and a translation after them. */
+const filler = /^[\s.,;:()&–-]*(?:(?:and|e|y|s[aã]o|san|st)[\s.]+)?$/i;
+const translation = /(?<=[a-z].*\d \(?)[A-Z]{3,5}\d{0,4}\)?$/;
 const nameAndNumbers = /^(\d?\D{3,}?) ?(\d[^a-z]*)$/i;
 const longestPassage = 200;
 
@@ -20,8 +21,8 @@ const longestPassage = 200;
  * "jo 3 16", "filip 4", or a book alone. Other languages' abbreviations are understood too.
  */
 export function readPassage(typed: string, language: Language): PassageReading {
-  const text = typed.trim();
-  if (text.length > longestPassage) return { kind: 'none' };
+  if (typed.length > longestPassage) return { kind: 'none' };
+  const text = typed.trim().replace(translation, '');
   const references = readWhole(text, language) ?? readWhole(withFullName(text, language), language);
   if (!references) {
     const [book] = /\d\W*$/.test(text) ? [] : (readWhole(`${text} 1`, language) ?? []);
@@ -64,7 +65,7 @@ function scanLeniently(text: string, language: Language): FoundReference[] {
 function readWhole(text: string, language: Language): Reference[] | null {
   const found = scanLeniently(text, language);
   const gaps = [...found, null].map((next, at) => text.slice(found[at - 1]?.end, next?.start));
-  const isWhole = found.length > 0 && gaps.every((gap) => gap.length <= 20 && filler.test(gap));
+  const isWhole = found.length > 0 && gaps.every((gap) => filler.test(gap));
   return isWhole ? found.map(({ reference }) => reference) : null;
 }
 

@@ -32,7 +32,7 @@ export interface Scan {
 export const wordBefore = anchored(`(?<=(${letter}{1,20})(\\.?${space}))`);
 
 const ordinalBefore = anchored(
-  `(?<=(?<![${letters}\\d]|\\d[:./])((?:${ordinal})([.${spaces}]{0,4})((?:(?:${titleWord})${space}){0,7})))`,
+  `(?<=(?<![${letters}\\d]|\\d[:./])((?:${ordinal})([.${spaces}]{0,4})((?:(?<![${letters}\\d])(?:${titleWord})${space}){0,7})))`,
   'i',
 );
 const gluedNumeral = /^(I{1,3})([A-Z][a-zà-ú].*)/;

@@ -2,7 +2,7 @@ import type { Scan } from './bookMention';
 import { anchored, dashes, foldWord, letter, someSpace, space, wordEnd } from './characters';
 import { chapterWord, titleWord } from './connectives';
 import type { Step } from './steps';
-import { countedWords, followers, months, objectWords, units } from './words';
+import { countedWords, documents, followers, months, objectWords, units } from './words';
 
 /** What the words after a number make of it. */
 export type Following =
@@ -12,17 +12,20 @@ export type Following =
   | 'unit'
   /** "2 boxes", "12 discípulos", "3 of us" */
   | 'things'
+  /** An English word in "s" that may be a plural or a verb. */
+  | 'unsure'
   /** The sentence goes on as it would after a reference. */
   | 'sentence';
 
 const wordsAt = anchored(
-  `(?:${someSpace}([%€$£])|(?:${space}|-)(${letter}{1,20})(?:${space}(${letter}{1,20}|\\d))?)`,
+  `(?:${someSpace}([%€$£])|(?:${space}|-)(${letter}{1,20})(?:${space}(${letter}{1,20}|\\d{1,4}))?)`,
 );
+const numbersNext = /^(?:pag|vers|cap|chap)/;
 const plural = /[^su']s$/;
 const verbForm = /(?:[aei]mos|ly|ed)$/;
 const partOfMany = /^(?:l[oa]s|ell[oa]s|nos|nosotros|sus|seus|suas|mis|cada)$/;
 
-export function followingOf(text: string, step: Step): Following {
+export function followingOf({ text, language }: Scan, step: Step): Following {
   const match = wordsAt(text, step.end);
   if (!match) return 'nothing';
   if (match[1]) return 'unit';
@@ -31,7 +34,12 @@ export function followingOf(text: string, step: Step): Following {
   const second = match[3] ? foldWord(match[3]) : '';
   const isCapital = typed[0] !== typed[0]!.toLowerCase();
   // In "John 3 verses 1 to 8" and "Psalm 23 page 4" the word belongs to the next number.
-  if (second !== '' && second <= '9') return word === 'x' ? 'unit' : 'nothing';
+  if (second !== '' && second[0]! <= '9') {
+    const isDate = second.length === 4 && (months.has(word) || word === 'mar');
+    return isDate || word === 'x' || (units.has(word) && !numbersNext.test(word))
+      ? 'unit'
+      : 'nothing';
+  }
   if (units.has(word) || months.has(word) || typed === 'May') return 'unit';
   if (word === 'de' || word === 'of') {
     if (months.has(second)) return 'unit';
@@ -41,8 +49,22 @@ export function followingOf(text: string, step: Step): Following {
   if (isCapital) return 'nothing';
   if (countedWords.has(word)) return 'things';
   if (step.value === 1) return 'sentence';
-  if (plural.test(word)) return objectWords.has(second) ? 'sentence' : 'things';
-  return units.has(second) || countedWords.has(second) ? 'things' : 'sentence';
+  if (!plural.test(word)) return 'sentence';
+  if (
+    language !== 'en' ||
+    second === '' ||
+    countedWords.has(word.replace(/(?<=x|[cs]h)es$|s$/, ''))
+  )
+    return 'things';
+  return objectWords.has(second) ? 'sentence' : 'unsure';
+}
+
+const laterWordsAt = anchored(`,?(?:${space}(?:${letter}{1,20}|\\d{1,3})){1,6}`);
+
+/** "Ex. 4 on the worksheet", "Numbers 4 and 5 on the list" */
+export function namesDocument(text: string, step: Step): boolean {
+  const later = laterWordsAt(text, step.end)?.[0] ?? '';
+  return later.split(' ').some((word) => documents.has(foldWord(word)));
 }
 
 const bookAt = anchored(

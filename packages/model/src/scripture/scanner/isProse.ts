@@ -1,12 +1,12 @@
 import type { BookMention, Scan } from './bookMention';
 import { anchored, dashes, letter, someSpace, space, wordEnd } from './characters';
-import { closesPhrase, followingOf, opensNextBook } from './following';
+import { closesPhrase, followingOf, namesDocument, opensNextBook } from './following';
 import { leadInOf, type LeadIn } from './leadIn';
 import { isMachineText, isWithinCode } from './machineText';
 import { isTranslationAt, type Passage } from './readNumbers';
 import { stepAfter, type Step } from './steps';
 
-const untilHour = `(?:${someSpace}(?:[${dashes}]|to|until|a|às|até)${someSpace}\\d\\d?(?:[:.h]\\d\\d)?)?`;
+const untilHour = `(?:(?:[${dashes}]|(?<=[:.]\\d[05])${someSpace}(?:[${dashes}]|to|until|a|às|até)${someSpace})\\d\\d?(?:[:.h]\\d\\d)?)?`;
 const clockSuffixAt = anchored(
   `${untilHour}${someSpace}(?:a\\.? ?m(?! I\\b)|p\\.? ?m|h(?:rs?|s|oras?)?|o['’]clock)${wordEnd}|:\\d\\d(?!\\d|:)`,
   'i',
@@ -17,7 +17,7 @@ const timeOfDayAt = anchored(
 );
 const longerNumberAt = anchored(`[.${dashes}]\\d{4}|\\.\\d+\\.\\d{4}`);
 const moreDigitsAt = anchored(
-  `${someSpace}[x×${dashes}]${someSpace}\\d|${space}\\d{3}|,? (?:19|20)\\d\\d(?!\\d)`,
+  `${someSpace}[x×${dashes}]${someSpace}\\d|${space}(?:\\d{3}|\\(\\d{2,3}\\) ?\\d)|(?:${space}\\d+){2}|,? (?:19|20)\\d\\d(?!\\d)`,
 );
 const questionAt = anchored(`(?:${space}${letter}{1,20}){0,8}\\?`);
 const shouted = /^(?:[A-Z]{2,3})$/;
@@ -51,7 +51,7 @@ function isProseWithVerse(
   if (verse.glued && !isTranslationAt(text, verse) && (isDecimal || ambiguity !== 'none'))
     return true;
   if (isDecimal && !verse.loose && passage.last === verse) {
-    if (followingOf(text, verse) === 'unit' || longerNumberAt(text, verse.end)) return true;
+    if (followingOf(scan, verse) === 'unit' || longerNumberAt(text, verse.end)) return true;
   }
   if (ambiguity === 'none') return false;
 
@@ -75,7 +75,14 @@ function isProseWithVerse(
     case 'noun':
       if (!isLowerCase || isCue(leadIn)) return false;
       if (leadIn === 'determiner') return isDecimal || isRoundTime;
-      return isDecimal && ambiguity !== 'noun' && hour <= 12 && passage.last === verse;
+      // "rev 2.1", "sal 2,5"
+      return (
+        isDecimal &&
+        ambiguity !== 'noun' &&
+        hour <= 12 &&
+        verse.value < 10 &&
+        passage.last === verse
+      );
     default:
       return false;
   }
@@ -89,7 +96,7 @@ function isProseWithoutVerse(scan: Scan, mention: BookMention, { first, last }: 
     first.end > first.digitsEnd && !/f|ss/.test(text.slice(first.digitsEnd, first.end));
   if (first.glued || (hasSuffix && !isVerse)) return true;
   if (clockSuffixAt(text, first.end) || longerNumberAt(text, last.end)) return true;
-  const following = followingOf(text, lastOfAmount(scan, last));
+  const following = followingOf(scan, lastOfAmount(scan, last));
   if (following === 'unit') return true;
 
   const leadIn = leadInOf(scan, mention.start);
@@ -101,14 +108,19 @@ function isProseWithoutVerse(scan: Scan, mention: BookMention, { first, last }: 
     if ((isHandle || shouted.test(word)) && first.value < 20 && !isCue(leadIn)) return true;
   }
   if (ambiguity === 'none') {
-    // "PS 2 more things", and "Genesis 12 copies" stays a reference only with a full name.
-    return (
-      isAbbreviation && (isLowerCase || word === 'PS') && following === 'things' && !isCue(leadIn)
-    );
+    // "PS 2 more things", "os romanos 3 legiões"
+    const isDoubtful = isLowerCase ? isAbbreviation || leadIn === 'determiner' : word === 'PS';
+    return isDoubtful && following === 'things' && !isCue(leadIn);
   }
 
   if (ambiguity === 'particle') {
-    if (isLowerCase || following === 'things' || questionAt(text, last.end)) return true;
+    if (
+      isLowerCase ||
+      following === 'things' ||
+      following === 'unsure' ||
+      questionAt(text, last.end)
+    )
+      return true;
     // Where a sentence starts, the capital says nothing.
     const isInside = leadIn !== 'opening' && !shouted.test(word);
     return !isInside && first.value <= 12
@@ -119,7 +131,15 @@ function isProseWithoutVerse(scan: Scan, mention: BookMention, { first, last }: 
   if (ambiguity === 'calendar') return true;
   if (leadIn === 'study' && !isLowerCase) return false;
   if (leadIn === 'pointer' && !isAbbreviation && !isLowerCase) return false;
-  if (ambiguity === 'label' || leadIn === 'person' || following === 'things') return true;
+  if (ambiguity === 'label' || leadIn === 'person') return true;
+  // A heading's words may be plural too, and few amounts are a wide range or follow an abbreviation.
+  const isHeading =
+    !isLowerCase &&
+    (last.value - first.value > 2 || (isAbbreviation && ambiguity === 'word' && first.value > 12));
+  if (following === 'things' && !isHeading) return true;
+  // A name that opens a clause is its subject, so a verb follows. But "Mark" may be the verb.
+  if (following === 'unsure' && (leadIn !== 'opening' || ambiguity === 'word')) return true;
+  if (ambiguity !== 'person' && namesDocument(text, last)) return true;
   if (moreDigitsAt(text, last.end) && !startsTitle(scan, last)) return true;
   if (timeOfDayAt(text, last.end)) return true;
   if (!isLowerCase || ambiguity === 'person') return false;
@@ -146,6 +166,6 @@ function startsTitle(scan: Scan, step: Step): boolean {
   return (
     next !== null &&
     next.loose &&
-    (opensNextBook(scan, next) || followingOf(scan.text, next) === 'things')
+    (opensNextBook(scan, next) || followingOf(scan, next) !== 'nothing')
   );
 }

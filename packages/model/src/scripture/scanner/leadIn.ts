@@ -3,12 +3,13 @@ import { anchored, foldWord, letter, letters, spaces } from './characters';
 import { andWord } from './connectives';
 import {
   determiners,
-  linkingWords,
   personCues,
+  personLinks,
   placeCues,
   pointers,
   readingVerbs,
   studyNouns,
+  topicLinks,
 } from './words';
 
 /** What the words before a name make of it. */
@@ -25,13 +26,15 @@ export type LeadIn =
   | 'number'
   | 'other';
 
-const tokenBefore = anchored(`(?<=(${letter}{1,20}|\\d)([.:,]?[${spaces}*_]{1,4}))`);
+const tokenBefore = anchored(`(?<=(${letter}{1,20}|\\d)([.:,/]?[${spaces}*_]{1,4}))`);
 const listGap = new RegExp(`^[^${letters}\\d\\n\\r.]*(?:(?:${andWord})[${spaces}]+)?$`, 'i');
 
 export function leadInOf({ text, floor }: Scan, nameStart: number): LeadIn {
   if (floor > 0 && nameStart - floor < 8 && listGap.test(text.slice(floor, nameStart)))
     return 'reading';
   let at = nameStart;
+  // A gift goes "to" a person, but "the son of Luke 15" and "a meeting on John 4" name books.
+  let mayBePerson = true;
   for (let skipped = 0; skipped < 3; skipped++) {
     const match = tokenBefore(text, at);
     if (!match) return skipped === 0 ? 'opening' : 'other';
@@ -39,14 +42,16 @@ export function leadInOf({ text, floor }: Scan, nameStart: number): LeadIn {
     const mark = match[2]![0]!;
     // A full stop after a short word may only abbreviate it: "cf.", "Av.".
     if (mark === '.' && word.length > 4) return 'opening';
-    if (readingVerbs.has(word)) return 'reading';
+    const isPersonCue = mayBePerson && mark !== ':' && mark !== ',' && personCues.has(word);
+    if (readingVerbs.has(word) && !(isPersonCue && skipped > 0)) return 'reading';
     if (studyNouns.has(word)) return 'study';
     if (mark === ':') return 'opening';
     if (placeCues.has(word)) return 'place';
     if (mark === ',') return word <= '9' ? 'number' : 'other';
-    if (personCues.has(word)) return 'person';
+    if (isPersonCue) return 'person';
     if (skipped === 0 && pointers.has(word)) return 'pointer';
-    if (!linkingWords.has(word)) {
+    mayBePerson &&= !topicLinks.has(word);
+    if (!personLinks.has(word) && !topicLinks.has(word)) {
       if (mark === '.') return 'opening';
       if (skipped > 0) return 'other';
       return word <= '9' ? 'number' : determiners.has(word) ? 'determiner' : 'other';

@@ -3,7 +3,7 @@ import { anchored, letters } from './characters';
 
 const runBefore = anchored('(?<=([^\\s[<>"“«]{1,200}))');
 const addressMark =
-  /:\/\/|www\.|@|\\|^[~.]*\/|\w\.[a-z]{2,4}\/|[?&]\w+=|\w_$|\w\/\w+\/|^[\w+/=-]{24}/i;
+  /:\/\/|www\.|@|\\|^[~.]*\/|\w\.[a-z]{2,4}\/|[?&]\w+=|[a-z\d]_$|\w\/\w+\/|^[\w+/=-]{24}/i;
 const fileOrHostAt = anchored(
   '[\\w-]{0,40}(?:@\\w|\\.(?:jpe?g|png|gif|heic|svg|pdf|docx?|pptx?|xlsx?|odt|txt|md|csv|zip|' +
     'mp[34]|m4a|wav|mov|html?|php|com|org|net)\\b)',
@@ -17,8 +17,9 @@ export function isMachineText(scan: Scan, start: number, end: number): boolean {
   const { text, floor } = scan;
   if (fileOrHostAt(text, end)) return true;
   if (start === 0 || text[start - 1] === ' ') return false;
-  const run = runBefore(text, start)?.[1];
-  return run !== undefined && addressMark.test(run.slice(Math.max(0, floor - start + run.length)));
+  const run = runBefore(text, start)?.[1] ?? '';
+  // What is stuck to the last reference, as in "Mt 4:1/Lc 4:1", is as much prose as that was.
+  return (floor === 0 || start - run.length > floor) && addressMark.test(run);
 }
 
 /** A name stuck to a bare number, as in "Ps23", is a code when more is stuck to either side. */

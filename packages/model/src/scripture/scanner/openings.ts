@@ -14,7 +14,7 @@ export interface Opening {
 }
 
 const isChapterWord = new RegExp(`^(?:${chapterWord})$`, 'i');
-const isUnitWord = new RegExp(`^(?:${chapterWord}|${verseWord}|n|no|nr)$`, 'i');
+const isUnitWord = new RegExp(`^(?:${chapterWord}|${verseWord}|n|no|nr|n[uú]mero|number)$`, 'i');
 const nameBeforeUnit = anchored(
   `(?<=(${letter}{1,20})([.,:*_(${spaces}\\-–—]{1,5}(?:(?:in|at|no|nos|en el|en|el|em seu|en su)${space})?))`,
   'i',
@@ -24,6 +24,7 @@ const nameAfter = anchored(
     `(?:(?:${ordinal})\\.?${someSpace}(?:(?:${titleWord})${space}){0,7})?(${letter}{2,20})(?![${letters}]|\\.?${someSpace}\\d)`,
   'i',
 );
+const nthPsalmAt = anchored(`\\d{1,3}(?:st|nd|rd|th)${space}(Psalm)(?![${letters}])`);
 const plainGap = new RegExp(`^[${spaces}*_]*$`);
 const psalms = findBook('PSA')!;
 
@@ -31,6 +32,7 @@ const psalms = findBook('PSA')!;
 export function openingAt(scan: Scan, word: string, gap: string, at: number): Opening | null {
   const wordStart = at - gap.length - word.length;
   if (wordStart < scan.floor) return null;
+  if (word === 'the' || word === 'The') return numberedPsalmAt(scan, at);
   const mention = bookNamedBy(scan, word, wordStart);
   if (!mention) return isUnitWord.test(word) ? spelledOutAt(scan, word, wordStart, at) : null;
   const step = firstStep(scan.text, at);
@@ -40,6 +42,19 @@ export function openingAt(scan: Scan, word: string, gap: string, at: number): Op
     step.value <= 3 &&
     opensNextBook(scan, step, mention.ambiguity === 'none' || mention.ambiguity === 'person');
   return isShared ? null : { mention, step };
+}
+
+/** "the 23rd Psalm" */
+function numberedPsalmAt(scan: Scan, at: number): Opening | null {
+  const match = nthPsalmAt(scan.text, at);
+  if (!match) return null;
+  const nameEnd = at + match[0].length;
+  const mention = { ...bookNamedBy(scan, match[1]!, nameEnd - match[1]!.length)!, start: at };
+  return {
+    mention,
+    step: { ...firstStep(scan.text, at)!, unit: 'chapter', glued: false, next: null },
+    nameEnd,
+  };
 }
 
 /** A full stop may end a sentence, and a comma or a colon may follow anyone's name. */

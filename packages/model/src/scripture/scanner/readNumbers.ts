@@ -1,6 +1,7 @@
 import { versesIn, type Book } from '../canon';
 import type { Reference } from '../reference';
 import type { Scan } from './bookMention';
+import { anchored } from './characters';
 import { closesPhrase, followingOf, opensNextBook } from './following';
 import { stepAfter, type Step } from './steps';
 
@@ -23,7 +24,8 @@ export class NumberReader {
     private readonly book: Book,
   ) {}
 
-  first(step: Step): Passage {
+  first(typed: Step): Passage {
+    const step = this.book.code === 'PSA' ? inHebrewNumbering(this.scan.text, typed) : typed;
     const verse = this.verseAfter(step);
     if (verse) return this.passage(step.value, step, verse);
     const isVerse =
@@ -159,7 +161,9 @@ export class NumberReader {
 
   private isListed(step: Step, previous: Passage): boolean {
     if (step.joint === ',' || step.joint === ';' || step.joint === 'and') return true;
-    if (step.joint === '.') return !step.loose && previous.reference.verseStart !== null;
+    if (step.joint === '.' && previous.reference.verseStart !== null) {
+      return !step.loose || (this.verseMark === ',' && closesPhrase(this.scan.text, step));
+    }
     return (
       step.joint === 'space' &&
       (step.unit !== null || stepAfter(this.scan.text, step)?.joint === ':')
@@ -170,8 +174,8 @@ export class NumberReader {
   private standsAlone(step: Step): boolean {
     if (step.glued || opensNextBook(this.scan, step)) return false;
     if (step.unit || this.scan.lenient) return true;
-    const following = followingOf(this.scan.text, step);
-    return following !== 'unit' && following !== 'things';
+    const following = followingOf(this.scan, step);
+    return following === 'nothing' || following === 'sentence';
   }
 
   /** "Jude 1" is the whole letter, but "Jude 1-4" and "Jude 1, 3" are verses. */
@@ -183,6 +187,16 @@ export class NumberReader {
   private hasVerse(chapter: Step, verse: Step): boolean {
     return verse.value >= 1 && verse.value <= (versesIn(this.book.code, chapter.value) ?? 0);
   }
+}
+
+const otherNumberAt = anchored(` ?\\((\\d{1,3})\\)`);
+
+/** Missals give a psalm both its numbers, "Sl 22(23)". Bible apps go by the higher one. */
+function inHebrewNumbering(text: string, step: Step): Step {
+  const match = otherNumberAt(text, step.end);
+  if (!match || Math.abs(+match[1]! - step.value) !== 1) return step;
+  const end = step.end + match[0].length;
+  return { ...step, value: Math.max(+match[1]!, step.value), digitsEnd: end, end, next: undefined };
 }
 
 /** "Psalm 119:105-12" ends at verse 112. */

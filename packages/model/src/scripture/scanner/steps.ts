@@ -24,7 +24,7 @@ export interface Step {
 
 const suffix = `(?:(?:[a-e]{1,3}|${someSpace}(?:ff|ss|sgs?|sigs?)|[fs])(?![${letters}\\d]))?`;
 const inner = `(?:v{1,2}\\.?|a)\\d`;
-const glue = `(?=((?!${inner})${letter}|[%ªº°@€$]|/\\d|[.,]\\d{3}(?!\\d)(?<=[.,](?:0..|[2-9]..)))?)`;
+const glue = `(?=((?!${inner})${letter}|[%ªº°@€$]|[/'’]\\d|[.,]\\d{3}(?!\\d)(?<=[.,](?:0..|[2-9]..)))?)`;
 const number = `(\\d{1,3})(?!\\d)(${suffix})${glue}`;
 
 const numberAt = anchored(number, 'i');

@@ -24,10 +24,12 @@ export const studyNouns = wordSet(`
 export const pointers = wordSet('see in ver veja vejam vide vease vea em en');
 
 /** Skipped on the way back to a word that says something. */
-export const linkingWords = wordSet(`
-  to with up of on from for at about also through according st saint
-  a ao o com para pro pra de do da sobre tambem sao santo dom dr padre
-  al con del el tambien san don`);
+export const personLinks = wordSet(`
+  to with w up off for a ao o com c para pro pra dom dr padre al con el don`);
+
+export const topicLinks = wordSet(`
+  of on from at about also through according st saint
+  de do da sobre tambem sao santo del tambien san`);
 
 /** Before a name: it is a person. */
 export const personCues = wordSet(`
@@ -35,13 +37,13 @@ export const personCues = wordSet(`
   drop dropped collect visit visited give gave given giving owe owes owed pay paid lend lent loaned
   send sent ask asked tell told remind bring brought buy bought sold handed offer offered invite
   invited beat lunch dinner breakfast coffee appointment rehearsal practice ride shift interview
-  uncle aunt cousin brother sister mr mrs coach thanks dear little baby son
+  saw got made showed wrote thanked reminded uncle aunt cousin brother sister mr mrs coach thanks dear little baby son
   ligar liguei ligue telefonar buscar busquei pegar levar levei encontrar encontrei encontro
   visitar visitei dei deu dar devo deve pagar paguei pagou emprestei emprestar mandei mandar enviar
   enviei pedi pedir avisar entregar entreguei comprei comprar vendi reuniao almoco jantar cafe
   ensaio consulta carona tio tia primo irmao irma filho filha sr sra
   llamar llame llama recoger llevar lleve di dio debo debe pague pago preste prestar mande envie
-  entregue compre conoci reunion almuerzo cena desayuno ensayo hermano hermana hijo hija vuelo
+  entregue compre conoci cita reunion almuerzo cena desayuno ensayo hermano hermana hijo hija vuelo
   viaje autobus tren`);
 
 /** Before a name: it is a street, a building or a version of a document. */
@@ -51,6 +53,12 @@ export const placeCues = wordSet(`
   rua avenida av travessa alameda praca largo bairro edificio condominio residencial bloco torre
   colegio escola hospital tabela planilha apostila folha linha
   calle avda plaza paseo pasaje carrera colonia barrio bloque piso escuela tabla hoja fila`);
+
+/** Soon after a number: it counts something on paper. */
+export const documents = wordSet(`
+  worksheet workbook spreadsheet handout draft textbook form list play hymnal menu
+  apostila planilha tabela folha lista peca hinario bloco andar
+  hoja tabla cuaderno himnario piso bloque`);
 
 /** Before a noun: it is only a noun. */
 export const determiners = wordSet(`
@@ -69,21 +77,27 @@ export const months = wordSet(`
   january february march april june july august september october november december
   jan feb apr jun jul aug sep sept oct nov dec
   janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro fev
-  enero febrero marzo mayo junio julio septiembre octubre noviembre diciembre`);
+  enero febrero marzo mayo junio julio septiembre octubre noviembre diciembre
+  abr dez dic ene`);
 
 /** After a number: it is an amount, whatever name stands before it. */
 export const units = wordSet(`
   times seconds secs minute minutes min mins hour hours hr hrs days nights weeks months year years
   yrs yo chapters verses pages percent dollar dollars bucks cents pounds quid euro euros usd eur
-  miles mile feet ft inches km kg lb lbs oz cm mm ml mg kb mb gb gallons million thousand hundred
+  centuries decades miles mile foot feet ft inches km kg lb lbs oz cm mm ml mg kb mb gb gallons million thousand hundred
   vez vezes segundos minuto minutos hora horas hs dias noites semanas meses ano anos capitulos
-  versiculos versos paginas reais centavos mil milhoes quilos metros litros gramas
-  veces noches pesos dolares soles quetzales bolivares kilos gramos millones`);
+  versiculos versos paginas reais centavos mil milhoes seculos decadas quilos metros litros gramas
+  veces siglos noches pesos dolares soles quetzales bolivares kilos gramos millones`);
 
 /** Things that are counted but do not look plural. */
 export const countedWords = wordSet(`
-  people children men women folk staff sheep fish teeth more other extra dozen
-  page copy time day week night month book ticket box point goal chair
+  people children men women folk staff sheep fish teeth dozen
+  more other extra new old big small large spare free good different whole full separate empty
+  page copy copie time day week night month book ticket box point goal chair table seat kid boy
+  girl student adult guest friend sibling brother sister son daughter item thing question answer
+  sticker pencil pen sheet slide photo picture song hymn bible card letter email message text
+  spot space place slot line word task job bag bottle cup coffee pizza sandwich cookie loave apple
+  egg key shirt vote run win lap game lesson class classe session volunteer visitor member reason
   dia semana mes noite pagina copia livro caixa real ponto gol
   noche libro caja peso dolar punto`);
 
@@ -92,6 +106,7 @@ export const followers = wordSet(`
   is was has does as its this his us thus plus versus vs perhaps always sometimes besides
   afterwards towards across unless yes are were and but or in on at to for with from by about where
   when which that the a an we i you he she it they then also again today tomorrow tonight next
+  because since while whereas if so how why what there here these those
   says tells shows teaches speaks talks reads gives describes explains records reminds calls asks
   begins starts opens ends closes continues contains covers includes presents reveals declares
   states makes takes puts sets lists warns promises mentions follows comes goes deals focuses
@@ -101,7 +116,9 @@ export const followers = wordSet(`
   mirrors repeats retells reports relates summarizes summarises affirms confirms suggests argues
   insists stresses illustrates demonstrates proves brings keeps leads turns moves shifts builds
   stands fits applies belongs happens occurs appears remains becomes gets holds paints traces
-  unpacks expands fulfils fulfills predicts foretells announces proclaims celebrates notes
+  unpacks expands inspires prays sounds sings cries pleads comforts assures centers centres
+  revolves hinges marks pictures features concerns discusses explores examines outlines details
+  concludes finishes ties draws lays works runs needs deserves fulfils fulfills predicts foretells announces proclaims celebrates notes
   mais mas pois depois antes apos atras nos dos das aos os pelos pelas nas eles elas apenas jesus
   deus traz
   es los las les despues ademas entonces mientras pues tras nosotros ellos dios quizas lunes martes
@@ -109,4 +126,4 @@ export const followers = wordSet(`
 
 /** After a word that ends in "s": that word is a verb, since an object follows. */
 export const objectWords = wordSet(`
-  the a an us me how why what that this these our his her their every all jesus god christ`);
+  the a an us me everything nothing it them you him how why what that this these our his her their every all jesus god christ`);
