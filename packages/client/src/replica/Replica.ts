@@ -42,7 +42,6 @@ export class Replica {
   readonly position: SyncPosition;
   private readonly writes: WriteQueue;
   private readonly loader: RecordLoader;
-  private readonly lookups = new Set<Promise<void>>();
   private readFailure: Error | null = null;
 
   private constructor(
@@ -181,8 +180,8 @@ export class Replica {
   /** Resolves once all that was saved, open drafts included, is in storage. Rejects if it is not. */
   async flush(): Promise<void> {
     this.flushDrafts();
-    if (this.lookups.size > 0) await Promise.all(this.lookups);
     await this.writes.flush();
+    if (this.readFailure) throw this.readFailure;
   }
 
   /** Waits for the writes made so far, and says whether they are in storage. */
@@ -204,10 +203,7 @@ export class Replica {
     if (!this.loader.isUnread(collection, id)) return this.records.put(collection, id, record);
     // Storage may hold this id already. The loader stores the copy once it has looked.
     this.records.show(collection, id, record);
-    const lookup = this.loader.fetch(collection, [id]);
-    const forget = () => this.lookups.delete(lookup);
-    this.lookups.add(lookup);
-    lookup.then(forget, forget);
+    this.writes.waitFor(this.loader.fetch(collection, [id]).catch((error) => this.failRead(error)));
   }
 
   private async loadRest() {
@@ -215,9 +211,13 @@ export class Replica {
       await this.loader.loadRest(() => !this.isClosed);
       if (!this.isClosed) this.finishLoading();
     } catch (error) {
-      runInAction(() => (this.readFailure = error as Error));
+      this.failRead(error);
       if (!this.isClosed) this.ports.clock.after(readRetryMs, () => void this.loadRest());
     }
+  }
+
+  private failRead(error: unknown) {
+    if (!this.loaded) runInAction(() => (this.readFailure = error as Error));
   }
 
   private finishLoading() {

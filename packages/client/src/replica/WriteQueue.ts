@@ -23,6 +23,7 @@ export class WriteQueue {
   private waiting = new Map<string, WaitingWrite>();
   private running: Promise<void> = Promise.resolve();
   private next: Promise<void> | null = null;
+  private readonly blockers = new Set<Promise<void>>();
   private cancelRetry?: () => void;
   private isClosed = false;
   private readonly lastFailure = observable.box<Error | null>(null, { deep: false });
@@ -43,10 +44,17 @@ export class WriteQueue {
     void this.flush();
   }
 
+  /** Holds all writes back for `work`, which may add one that has to come first. */
+  waitFor(work: Promise<void>): void {
+    const blocker: Promise<void> = work.then(() => void this.blockers.delete(blocker));
+    this.blockers.add(blocker);
+  }
+
   /** Resolves once all that was set before is stored. */
   flush(): Promise<void> {
     if (this.next) return this.next;
-    const next = this.running.then(() => {
+    const next = this.running.then(async () => {
+      while (this.blockers.size > 0) await Promise.all(this.blockers);
       this.next = null;
       return this.writeWaiting();
     });

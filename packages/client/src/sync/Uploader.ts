@@ -33,17 +33,19 @@ export class Uploader {
     // place, and the worst that a kill can do is double a line.
     await this.replica.isStored();
     if (this.replica.isClosed) return false;
-    const { position } = this.replica;
+    const { position, records } = this.replica;
     const longestMs = size / slowestBytesPerMs;
     try {
       const reply = await this.pace.run(
         { size, canShrink: ops.length > 1, longestMs },
-        (timeoutMs) => service.push({ head: position.head, ops }, timeoutMs),
+        (timeoutMs) => service.push({ head: position.head, after: position.after, ops }, timeoutMs),
       );
       position.setHead(reply.head);
       await inSlices([...ops.entries()], this.clock, ([index, op]) =>
         this.settle(op, reply.results[index]!),
       );
+      // Given when nobody else wrote meanwhile, and saves pulling the batch straight back.
+      if (reply.cursor) position.advance(reply.cursor, records.agreedCount, true);
     } catch (error) {
       if (!isAboutContent(error)) throw error;
       // Ever smaller batches single out the op at fault.

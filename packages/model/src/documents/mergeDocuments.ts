@@ -37,7 +37,10 @@ export function mergeDocuments<C extends CollectionName>(
   const localIsLater = local.updatedAt > remote.updatedAt;
   const fields = mergeFields({ base: base ?? blank?.(), local, remote }, localIsLater, merge);
   const merged = afterMerge?.(fields, find) ?? fields;
-  if (sizeProblem(collection, merged)) return { doc: remote, outcome: 'overflow' };
+  // A copy that was too large already stays as it is, and is dealt with where it was made.
+  if (sizeProblem(collection, merged) && !sizeProblem(collection, local)) {
+    return { doc: remote, outcome: 'overflow' };
+  }
   return { doc: merged, outcome: isDeleted(local) || isDeleted(remote) ? 'returned' : 'merged' };
 }
 

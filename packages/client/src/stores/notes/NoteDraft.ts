@@ -96,10 +96,8 @@ export class NoteDraft {
 
   /** Moves what is past the limits on: the title's to the body, the body's to new notes. */
   continueInNewNote(): string | undefined {
-    const { title, body } = this.overflow;
-    if (title + body === 0 || this.state !== 'ready') return undefined;
     this.flush();
-    return continueElsewhere(this.workspace, this.note);
+    return this.state === 'ready' ? continueElsewhere(this.workspace, this.note) : undefined;
   }
 
   /** Puts what was typed into the note's record. */

@@ -1,6 +1,7 @@
 import { calendarDateOf, timestampOf, type Note, type Refusal } from '@notebook/model';
 import type { Notice } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { continueElsewhere } from './continueElsewhere';
 import type { HistoryStore } from './HistoryStore';
 import { NoteDraft, type NoteFields } from './NoteDraft';
 import type { Trash } from './Trash';
@@ -30,6 +31,7 @@ export class NoteStore {
         if (event === 'background') this.opened.forEach(({ draft }) => draft.flush());
       }),
     ];
+    void workspace.replica.whenLoaded().then(() => this.fitAbandonedNotes());
   }
 
   /** Returns its id. Without a body the note is only a start, and is kept once something is entered. */
@@ -86,6 +88,15 @@ export class NoteStore {
   close(): void {
     for (const stop of this.stopListening) stop();
     this.opened.forEach(({ draft }) => draft.flush());
+  }
+
+  /** Closing a draft brings its note within the limits, but a killed app closes nothing. */
+  private fitAbandonedNotes() {
+    const { replica } = this.workspace;
+    for (const id of [...replica.records.tables.notes.waiting]) {
+      const note = replica.get('notes', id);
+      if (note && !this.opened.has(id)) continueElsewhere(this.workspace, note);
+    }
   }
 
   private newDraft(id: string): NoteDraft {

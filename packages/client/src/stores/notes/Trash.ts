@@ -1,6 +1,7 @@
 import { isDeleted, timestampOf, type Note } from '@notebook/model';
 import { action, computed, makeObservable, observable } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { continueElsewhere } from './continueElsewhere';
 import type { HistoryStore } from './HistoryStore';
 
 export const undoMs = 5000;
@@ -72,7 +73,9 @@ export class Trash {
   restore(id: string): void {
     const { replica } = this.workspace;
     const note = replica.trash.get(id);
-    if (note) replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
+    if (!note) return;
+    replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
+    continueElsewhere(this.workspace, replica.get('notes', id)!);
   }
 
   erase(id: string): void {

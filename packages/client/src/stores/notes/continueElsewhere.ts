@@ -8,6 +8,7 @@ export function continueElsewhere(
 ): string | undefined {
   const { title, bodies } = fitNoteText(note.title, note.body);
   const [body, ...rest] = bodies;
+  if (title === note.title && body === note.body) return undefined;
   const createdAt = timestampOf(ports.clock.now());
   const [secondId] = rest.map((text, index) => {
     const id = ports.newId();

@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { Fuzzer } from './fuzzer/Fuzzer';
+
+const usage = `Usage: npm run fuzz -- [--runs N] [--from SEED] [--trace]
+
+  --runs   how many seeds to run (200)
+  --from   the first seed (1)
+  --trace  print every step`;
+
+const { runs, from, trace } = readOptions();
+
+// In memory the database waits for no disk, which is most of a run's time otherwise.
+if (existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
+
+const fuzzer = await Fuzzer.start();
+const failed: number[] = [];
+for (let seed = from; seed < from + runs; seed++) {
+  await fuzzer.run(seed, trace ? console.log : undefined).catch((error) => {
+    failed.push(seed);
+    console.error(`Seed ${seed}:`, trace ? error : error.message.split('\n')[0]);
+  });
+  const done = seed - from + 1;
+  if (done % 500 === 0 && done < runs) console.log(`${done} seeds, ${failed.length} failed`);
+}
+await fuzzer.close();
+
+console.log(`${runs} seeds from ${from}, ${failed.length} failed`);
+if (failed.length > 0) {
+  console.log(`To see one: npm run fuzz -- --from ${failed[0]} --runs 1 --trace`);
+  process.exitCode = 1;
+}
+
+function readOptions() {
+  try {
+    const { values } = parseArgs({
+      options: {
+        runs: { type: 'string', default: '200' },
+        from: { type: 'string', default: '1' },
+        trace: { type: 'boolean' },
+      },
+    });
+    if (![values.runs, values.from].every((text) => /^[1-9]\d*$/.test(text))) {
+      throw new Error('--runs and --from take a whole number from 1');
+    }
+    return { runs: Number(values.runs), from: Number(values.from), trace: values.trace };
+  } catch (error) {
+    console.error(`${(error as Error).message}\n\n${usage}`);
+    process.exit(2);
+  }
+}

@@ -1,0 +1,39 @@
+import { collections, takeLater } from '@notebook/model';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { Reconciler } from '../../packages/client/src/replica/Reconciler';
+import { Fuzzer } from './fuzzer/Fuzzer';
+
+let fuzzer;
+beforeAll(async () => void (fuzzer = await Fuzzer.start()));
+afterAll(() => fuzzer.close());
+
+test.each(Array.from({ length: 20 }, (_, index) => index + 1))(
+  'every promise holds with seed %i',
+  (seed) => fuzzer.run(seed),
+);
+
+describe('the fuzzer notices', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  async function runSeeds(step) {
+    for (let count = 1; count <= 40; count++) await fuzzer.run(count * step);
+  }
+
+  test('a merge in which the later body wins', async () => {
+    vi.spyOn(collections.notes.merge, 'body').mockImplementation(takeLater);
+    await expect(runSeeds(1)).rejects.toThrow(/^Lost/);
+  });
+
+  test("a merge in which the later list's items win", async () => {
+    vi.spyOn(collections.lists.merge, 'items').mockImplementation(takeLater);
+    await expect(runSeeds(1)).rejects.toThrow(/^Lost/);
+  });
+
+  test("a device that takes its own upload for someone else's", async () => {
+    const { answered } = Reconciler.prototype;
+    vi.spyOn(Reconciler.prototype, 'answered').mockImplementation(function (name, id, current) {
+      answered.call(this, name, id, current, false);
+    });
+    await expect(runSeeds(5)).rejects.toThrow(/^Doubled/);
+  });
+});

@@ -1,0 +1,81 @@
+import { startTestServer, type TestServer } from '@notebook/server/testing';
+import { World, type Account } from '../support/World';
+import type { User } from './Action';
+import { checkPromises } from './checkPromises';
+import { collectionActions } from './collectionActions';
+import { Dice } from './Dice';
+import { Ledger } from './Ledger';
+import { Mishaps } from './Mishaps';
+import { noteActions } from './noteActions';
+
+const stepsPerRun = 90;
+const pausesMs = [0, 0, 0, 40, 120, 120, 350, 350, 1100, 1100, 2500, 7000];
+const userActions = [...noteActions, ...collectionActions];
+
+/** Real clients against the real server code. A seed decides everything that happens in a run. */
+export class Fuzzer {
+  private constructor(
+    private readonly server: TestServer,
+    private readonly account: Account,
+    private readonly emptyAccount: Awaited<ReturnType<TestServer['backUp']>>,
+  ) {}
+
+  static async start() {
+    const server = await startTestServer({ settings: { LOG_LEVEL: 'error' } });
+    return new Fuzzer(server, await server.signUp(), await server.backUp());
+  }
+
+  /** Throws when a promise is broken. Every fifth seed has one device, and the rest have three. */
+  async run(seed: number, trace: (step: string) => void = () => {}) {
+    await this.server.restore(this.emptyAccount);
+    const world = new World(this.server, this.account);
+    for (const name of seed % 5 === 0 ? ['A'] : ['A', 'B', 'C']) world.addDevice(name);
+    const dice = new Dice(seed);
+    const ledger = new Ledger(world);
+    const mishaps = new Mishaps(world, dice, ledger);
+    const users = new Map<string, User>();
+    try {
+      await mishaps.backUp();
+      for (const device of world.devices) await device.launch();
+      for (let step = 0; step < stepsPerRun; step++) {
+        const device = dice.pick(world.devices)!;
+        if (!device.isRunning) await device.launch();
+        const { name, app } = device;
+        if (users.get(name)?.app !== app) users.set(name, { device, app, dice, ledger });
+        const isMishap = dice.chance(0.22);
+        const action = dice.weighted<any>(isMishap ? mishaps.actions : userActions);
+        trace(`${new Date(world.clock.now()).toISOString().slice(14, 23)} ${name} ${action.name}`);
+        await action.run(isMishap ? device : users.get(name));
+        await world.pass(dice.pick(pausesMs)!);
+      }
+      mishaps.end();
+      await settle(world, users);
+      await checkPromises(world, ledger);
+    } finally {
+      world.end();
+    }
+  }
+
+  close() {
+    return this.server.close();
+  }
+}
+
+/** The devices must get there by themselves, and what they stored must be all that they had. */
+async function settle(world: World, users: Map<string, User>) {
+  for (const { draft, device, app } of users.values()) {
+    if (device.isRunning && device.app === app) draft?.close();
+  }
+  for (const device of world.devices) {
+    if (!device.isRunning) await device.launch();
+    device.emit('foreground');
+    device.goOnline();
+    device.app.sync.resume();
+  }
+  await world.pass(45_000);
+  for (const device of world.devices) {
+    device.onKill = () => {};
+    device.link.isUp = false;
+    await device.relaunch();
+  }
+}

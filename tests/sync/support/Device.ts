@@ -1,0 +1,115 @@
+import { createHttpServices, DeviceSettings, openWorkspace } from '@notebook/client';
+import type { Clock, LifecycleEvent, Workspace } from '@notebook/client';
+import { createTestPorts, MemoryStorage } from '@notebook/client/testing';
+import { FaultyStorage } from '../../../packages/client/src/testing/FaultyStorage';
+import { Link } from './Link';
+import type { World } from './World';
+
+/** The real client on a simulated phone. Only `disk` outlives a kill. */
+export class Device {
+  app!: Workspace;
+  storage!: FaultyStorage;
+  isRunning = false;
+  clockSkewMs = 0;
+  storageDelayMs = 0;
+  onKill = () => {};
+  readonly disk = new MemoryStorage();
+  readonly link: Link;
+  emit: (event: LifecycleEvent) => void = () => {};
+  private idsMade = 0;
+
+  constructor(
+    readonly name: string,
+    private readonly world: World,
+  ) {
+    this.link = new Link(world);
+  }
+
+  async launch(userId: string | null = this.world.userId) {
+    const { world, link } = this;
+    let isAlive = true;
+    const clock: Clock = {
+      now: () => world.clock.now() + this.clockSkewMs,
+      after: (ms, run) => world.clock.after(ms, () => isAlive && run()),
+    };
+    const never = new Promise(() => {});
+    const services = createHttpServices({
+      serverUrl: 'http://server',
+      clock,
+      fetch: ((url: string, init: object) =>
+        isAlive ? link.fetch(url, init).finally(() => (isAlive ? null : never)) : never) as any,
+      WebSocket: function () {
+        return link.openSocket(() => isAlive);
+      } as any,
+    });
+    // The groups' own requests would make each seed depend on code that is not under test.
+    services.groups = () => null;
+    this.storage = new FaultyStorage(clock, this.disk);
+    this.storage.delayMs = this.storageDelayMs;
+    this.storage.onDeath = () => {
+      if (!isAlive) return;
+      isAlive = this.isRunning = false;
+      link.dropSockets();
+      this.onKill();
+    };
+    const newId = () => `${this.name}-${++this.idsMade}`;
+    const ports = createTestPorts({ services, storage: this.storage, clock, newId });
+    this.emit = (event) => isAlive && ports.emit(event);
+    const owner = { userId, token: () => world.token };
+    const opening = DeviceSettings.open(ports).then((device) =>
+      openWorkspace(ports, device, owner),
+    );
+    this.app = await world.clock.until(opening);
+    this.isRunning = true;
+    return this;
+  }
+
+  kill() {
+    this.storage.die();
+  }
+
+  async relaunch() {
+    this.kill();
+    await this.launch();
+  }
+
+  goOffline() {
+    this.link.isUp = false;
+    this.link.dropSockets();
+    this.emit('offline');
+  }
+
+  goOnline() {
+    this.link.isUp = true;
+    this.emit('online');
+  }
+
+  /** Comes online, and stays until all is sent and fetched. */
+  async sync() {
+    if (!this.link.isUp) this.goOnline();
+    await this.world.clock.until(this.app.sync.syncNow());
+  }
+
+  note(id: string) {
+    return this.app.replica.get('notes', id);
+  }
+
+  /** Opens the note, changes its body and leaves it. */
+  edit(id: string, change: (body: string) => string) {
+    const draft = this.app.notes.open(id);
+    draft.setBody(change(draft.body));
+    draft.close();
+  }
+
+  async historyOf(id: string) {
+    const history = this.app.history.of(id);
+    await this.world.clock.until(history.reload());
+    return history;
+  }
+
+  /** What is in storage under these keys, as text. */
+  storedUnder(keys = /^/) {
+    const entries = [...this.disk.areas.values()].flatMap((area) => [...area.values]);
+    return entries.flatMap(([key, value]) => (keys.test(key) ? value : [])).join('\n');
+  }
+}
