@@ -1,1 +1,11 @@
-export {};
+export type { ImportFile } from './files/ImportFile';
+export type { ImportContents, ReadOptions, RestoredDocument, SourceApp } from './Findings';
+export * from './importLimits';
+export { contentId } from './notes/fingerprint';
+export * from './notes/fitNote';
+export type { DateOrder } from './notes/readDate';
+export type { SourceNote } from './notes/SourceNote';
+export * from './readImport';
+export { skipScopes, type Skip, type SkipReason } from './Skip';
+export type { NamedNote } from './writers/markdownFile';
+export * from './writers/markdownZip';

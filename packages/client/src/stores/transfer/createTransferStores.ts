@@ -1,7 +1,11 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { ImportStore } from './ImportStore';
 
-export type TransferStores = object;
+export interface TransferStores {
+  importer: ImportStore;
+}
 
-export function createTransferStores(_workspace: WorkspaceCore): TransferStores {
-  return {};
+// The readers and writers are large, so this folder imports them only with `import()`.
+export function createTransferStores(workspace: WorkspaceCore): TransferStores {
+  return { importer: new ImportStore(workspace) };
 }

@@ -1,0 +1,63 @@
+import type { ImportOutcome } from '@notebook/client';
+import type { TFunction } from 'i18next';
+import FileText from 'lucide-react-native/icons/file-text';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Table from 'lucide-react-native/icons/table';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { Banner, Button, Card, Row, ScreenContent, Section, Text } from '@/ui';
+import { LastImport } from './LastImport';
+import { useChooseFiles } from './useChooseFiles';
+
+const sources = [
+  ['evernote', NotebookText],
+  ['keep', Lightbulb],
+  ['apple', StickyNote],
+  ['markdown', FileText],
+  ['oliveTree', Table],
+  ['notebook', NotebookPen],
+] as const;
+
+export const ChooseFiles = observer(function ChooseFiles(): ReactNode {
+  const { t } = useTranslation();
+  const { outcome } = useWorkspace().importer;
+  const failed = outcome?.kind === 'unreadable' || outcome?.kind === 'storage-full';
+  return (
+    <ScreenContent>
+      {outcome && <Banner tone={failed ? 'danger' : 'accent'} message={wordsFor(outcome, t)} />}
+      <Card>
+        <Text role="heading" variant="heading">
+          {t('transfer.choose.title')}
+        </Text>
+        <Text variant="small" color="muted">
+          {t('transfer.choose.message')}
+        </Text>
+        <Button icon={FolderInput} label={t('transfer.choose.action')} onPress={useChooseFiles()} />
+      </Card>
+      <LastImport />
+      <Section title={t('transfer.choose.sources')} footer={t('transfer.choose.limits')}>
+        {sources.map(([app, icon]) => (
+          <Row
+            key={app}
+            icon={icon}
+            label={t(`transfer.apps.${app}`)}
+            detail={t(`transfer.howTo.${app}`)}
+          />
+        ))}
+      </Section>
+    </ScreenContent>
+  );
+});
+
+function wordsFor(outcome: ImportOutcome, t: TFunction): string {
+  if (outcome.kind !== 'undone') return t(`transfer.outcomes.${outcome.kind}`);
+  const removed = t('transfer.undo.removed', { count: outcome.removed });
+  if (outcome.spared === 0) return removed;
+  return `${removed} ${t('transfer.undo.spared', { count: outcome.spared })}`;
+}

@@ -1,0 +1,85 @@
+import type { ImportPlan } from '@notebook/client';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWorkspace } from '@/components/client';
+import { Banner, Button, centeredColumn, ScreenContent, useColors } from '@/ui';
+import { DateOrderQuestion, LanguageQuestion } from './ImportQuestions';
+import { LeftOut } from './LeftOut';
+import { PlanSummary } from './PlanSummary';
+import { SampleNotes } from './SampleNotes';
+import { useChooseFiles } from './useChooseFiles';
+
+const mostFileProblems = 3;
+
+export const ImportPreview = observer(function ImportPreview({
+  plan,
+}: {
+  plan: ImportPlan;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { importer } = useWorkspace();
+  const { surface, line } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const chooseFiles = useChooseFiles();
+  const count = plan.notes.length;
+  const addsAnything = count + plan.documents.length > 0;
+  const awaitsDateOrder = importer.ambiguousDate !== undefined && !importer.dateOrder;
+  const fileProblems = plan.skipped.file.length <= mostFileProblems ? plan.skipped.file : [];
+  const others = [...plan.skipped.file.slice(fileProblems.length), ...plan.skipped.note];
+
+  return (
+    <>
+      <ScreenContent>
+        {!(awaitsDateOrder && !addsAnything) && <PlanSummary plan={plan} />}
+        {fileProblems.map(({ name, reason }, index) => (
+          <Banner
+            key={index}
+            tone="danger"
+            message={`${name}: ${t(`transfer.reasons.${reason}`)}`}
+          />
+        ))}
+        <DateOrderQuestion />
+        {plan.needsLanguage && <LanguageQuestion />}
+        <SampleNotes notes={plan.notes} />
+        <LeftOut skips={[...others, ...plan.skipped.part]} />
+      </ScreenContent>
+      <View
+        style={[styles.bar, { backgroundColor: surface, borderColor: line, paddingBottom: bottom }]}
+      >
+        <View style={[centeredColumn, styles.actions]}>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={() => importer.cancel()}
+          />
+          {addsAnything || awaitsDateOrder ? (
+            <Button
+              label={
+                count ? t('transfer.preview.confirm', { count }) : t('transfer.preview.confirmRest')
+              }
+              disabled={awaitsDateOrder}
+              busy={importer.step === 'recounting'}
+              onPress={() => importer.confirm()}
+              style={styles.main}
+            />
+          ) : (
+            <Button
+              label={t('transfer.preview.chooseOthers')}
+              onPress={chooseFiles}
+              style={styles.main}
+            />
+          )}
+        </View>
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: 12 },
+  main: { flexGrow: 1 },
+});

@@ -1,0 +1,23 @@
+import type { Skip, SourceApp } from '@notebook/formats';
+import type { CollectionName, Note, PersonalDocument } from '@notebook/model';
+
+export interface PlannedDocument {
+  collection: CollectionName;
+  doc: PersonalDocument;
+}
+
+/** What an import would add to this notebook. Nothing is saved until the user confirms it. */
+export interface ImportPlan {
+  apps: SourceApp[];
+  /** The newest first, so the top of the Notebook settles as soon as saving starts. */
+  notes: Note[];
+  /** Tags, speakers and the rest of our own export. They are saved before the notes. */
+  documents: PlannedDocument[];
+  references: number;
+  /** How many of `notes` hold the rest of an overlong one. */
+  continuations: number;
+  /** Whether any note takes the import's language. Our own files state theirs. */
+  needsLanguage: boolean;
+  /** Whole files, notes, and parts of notes that are otherwise imported. */
+  skipped: Record<'file' | 'note' | 'part', Skip[]>;
+}

@@ -1,0 +1,84 @@
+import { collectionNames, timestampOf } from '@notebook/model';
+import type { CollectionName, Documents, Preferences, Timestamp } from '@notebook/model';
+import { inSlices } from '../../replica';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { ImportPlan } from './ImportPlan';
+
+/** What one import added, stored so that it can be undone after a restart too. */
+export interface ImportReceipt {
+  at: Timestamp;
+  fileNames: string[];
+  /** By collection and id, the `updatedAt` that the document came with. Any edit changes it. */
+  added: Partial<Record<CollectionName, [id: string, updatedAt: Timestamp][]>>;
+  replacedPreferences?: Preferences;
+}
+
+export interface UndoResult {
+  removed: number;
+  spared: number;
+}
+
+export function receiptFor(
+  plan: ImportPlan,
+  fileNames: string[],
+  { replica, ports }: WorkspaceCore,
+): ImportReceipt {
+  const added: ImportReceipt['added'] = {
+    notes: plan.notes.map((note) => [note.id, note.updatedAt]),
+  };
+  for (const { collection, doc } of plan.documents) {
+    (added[collection] ??= []).push([doc.id, doc.updatedAt]);
+  }
+  const [replacedPreferences] = added.preferences ? replica.all('preferences') : [];
+  return { at: timestampOf(ports.clock.now()), fileNames, added, replacedPreferences };
+}
+
+/** Removes what the import added, but for what was edited, shared or put to use since. */
+export async function undoImport(
+  receipt: ImportReceipt,
+  workspace: WorkspaceCore,
+): Promise<UndoResult> {
+  const { replica, ports } = workspace;
+  await replica.whenLoaded();
+  replica.flushDrafts();
+  const result = { removed: 0, spared: 0 };
+
+  async function removeUntouched<C extends CollectionName>(
+    collection: C,
+    isNeeded: (doc: Documents[C]) => boolean,
+  ) {
+    await inSlices(receipt.added[collection] ?? [], ports.clock, ([id, updatedAt]) => {
+      const doc = replica.get(collection, id);
+      if (!doc) return;
+      const spared = doc.updatedAt !== updatedAt || isNeeded(doc);
+      if (collection === 'notes') result[spared ? 'spared' : 'removed']++;
+      if (spared) return;
+      const earlier = collection === 'preferences' && receipt.replacedPreferences;
+      if (earlier) replica.save('preferences', earlier);
+      else replica.remove(collection, id);
+    });
+  }
+
+  await removeUntouched(
+    'notes',
+    (note) => note.sharedGroupIds.length > 0 || !!replica.shares.get(note.id),
+  );
+  await removeUntouched('planProgress', () => false);
+  const inUse = idsInUse(workspace);
+  for (const collection of collectionNames) {
+    if (collection !== 'notes') await removeUntouched(collection, ({ id }) => inUse.has(id));
+  }
+  return result;
+}
+
+function idsInUse({ replica }: WorkspaceCore): Set<string> {
+  const notes = [...replica.all('notes'), ...[...replica.trash.entries()].map(([, note]) => note)];
+  const ids = new Set(notes.flatMap((note) => [...note.tagIds, ...note.speakerIds]));
+  // A set also visits what is added on the way, which follows merged labels to their end.
+  for (const id of ids) {
+    const target = (replica.get('tags', id) ?? replica.get('speakers', id))?.mergedInto;
+    if (target) ids.add(target);
+  }
+  for (const { planId } of replica.all('planProgress')) ids.add(planId);
+  return ids;
+}

@@ -1,0 +1,198 @@
+import type { DateOrder, ImportContents, ImportFile } from '@notebook/formats';
+import type { Language } from '@notebook/model';
+import { makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { ImportPlan } from './ImportPlan';
+import { receiptFor, undoImport, type ImportReceipt, type UndoResult } from './ImportReceipt';
+import { Job, JobCancelled } from './Job';
+import { planImport } from './planImport';
+import { saveImport } from './saveImport';
+
+export type ImportStep =
+  'choosing' | 'reading' | 'preview' | 'recounting' | 'saving' | 'done' | 'undoing';
+
+/** How the last attempt ended, when it added nothing. */
+export type ImportOutcome =
+  { kind: 'unreadable' | 'storage-full' | 'cancelled' } | ({ kind: 'undone' } & UndoResult);
+
+const receiptKey = 'transfer/last-import';
+/** Reading takes about this share of the time before the preview, and planning the rest. */
+const readingShare = 0.7;
+
+/** One import at a time: choose files, preview, save. */
+export class ImportStore {
+  step: ImportStep = 'choosing';
+  percent = 0;
+  plan: ImportPlan | null = null;
+  /** Decides what the abbreviations in the imported notes mean. */
+  language: Language = 'en';
+  dateOrder: DateOrder | undefined = undefined;
+  /** A date of these files that reads two ways, such as 01/02/2024. */
+  ambiguousDate: string | undefined = undefined;
+  outcome: ImportOutcome | null = null;
+  receipt: ImportReceipt | null = null;
+  private files: readonly ImportFile[] = [];
+  private contents: ImportContents | null = null;
+  private job?: Job;
+  private running: Promise<void> = Promise.resolve();
+
+  constructor(private readonly workspace: WorkspaceCore) {
+    makeObservable(this, {
+      step: observable,
+      percent: observable,
+      plan: observableRef,
+      language: observable,
+      dateOrder: observable,
+      ambiguousDate: observable,
+      outcome: observableRef,
+      receipt: observableRef,
+    });
+    workspace.onClose(() => this.cancel());
+  }
+
+  /** The receipt can be large, so it is read only when the screen opens. */
+  async enter(): Promise<void> {
+    if (this.receipt) return;
+    const stored = await this.workspace.area
+      .read([receiptKey])
+      .then(([json]) => JSON.parse(json ?? 'null'))
+      .catch(() => null);
+    this.set({ receipt: this.receipt ?? stored });
+  }
+
+  /** Saving and undoing carry on without the screen. Anything else ends with it. */
+  leave(): void {
+    if (this.step !== 'saving' && this.step !== 'undoing') void this.cancel();
+  }
+
+  /** The device would not hand the files over. */
+  giveUp(): void {
+    this.finish({ outcome: { kind: 'unreadable' } });
+  }
+
+  async choose(files: readonly ImportFile[]): Promise<void> {
+    if (files.length === 0) return;
+    const { language } = this.workspace.preferences;
+    this.hold(files);
+    this.set({ language, dateOrder: undefined, ambiguousDate: undefined, plan: null });
+    return this.preview('reading');
+  }
+
+  setLanguage(language: Language): Promise<void> {
+    this.set({ language });
+    return this.preview('recounting');
+  }
+
+  setDateOrder(dateOrder: DateOrder): Promise<void> {
+    this.set({ dateOrder });
+    return this.preview('reading');
+  }
+
+  /** All or nothing: an import that is cancelled, or fills the device, is taken back. */
+  async confirm(): Promise<void> {
+    const { plan, workspace } = this;
+    if (!plan || this.step !== 'preview') return;
+    await this.run('saving', async (job) => {
+      await this.enter();
+      const earlier = this.receipt;
+      const receipt = receiptFor(
+        plan,
+        this.files.map((file) => file.name),
+        workspace,
+      );
+      try {
+        // Stored first, so that what a kill leaves half done can be undone.
+        await this.storeReceipt(receipt);
+        await saveImport(plan, workspace, (fraction) => this.advance(fraction, job));
+        this.finish({ step: 'done', plan });
+      } catch (error) {
+        this.set({ step: 'undoing' });
+        await undoImport(receipt, workspace);
+        await this.storeReceipt(earlier).catch(() => {});
+        this.finish({
+          outcome: { kind: error instanceof JobCancelled ? 'cancelled' : 'storage-full' },
+        });
+      }
+    });
+  }
+
+  async undo(): Promise<void> {
+    const { receipt, workspace } = this;
+    if (!receipt || this.step === 'undoing') return;
+    await this.run('undoing', async () => {
+      const result = await undoImport(receipt, workspace);
+      // On a full device the receipt stays, and undoing again removes nothing more.
+      await workspace.replica
+        .flush()
+        .then(() => this.storeReceipt(null))
+        .catch(() => {});
+      this.finish({ outcome: { kind: 'undone', ...result } });
+    });
+  }
+
+  /** Stops whatever is going on, and returns to choosing files. */
+  async cancel(): Promise<void> {
+    this.job?.cancel();
+    const wasSaving = this.step === 'saving';
+    await this.running;
+    if (!wasSaving) this.finish({});
+  }
+
+  private preview(step: 'reading' | 'recounting'): Promise<void> {
+    if (step === 'reading') this.contents = null;
+    return this.run(step, async (job) => {
+      try {
+        const { readImport } = await import('@notebook/formats');
+        this.contents ??= await readImport(this.files, {
+          dateOrder: this.dateOrder,
+          pace: job.pace,
+          onProgress: (fraction) => this.setPercent(fraction * readingShare),
+        });
+        const plan = await planImport(this.contents, this.language, this.workspace, (fraction) =>
+          this.advance(readingShare + fraction * (1 - readingShare), job),
+        );
+        const ambiguous = plan.skipped.note.find(({ reason }) => reason === 'ambiguous-date');
+        this.set({ step: 'preview', plan, ambiguousDate: this.ambiguousDate ?? ambiguous?.detail });
+      } catch (error) {
+        if (!(error instanceof JobCancelled)) this.giveUp();
+      }
+    });
+  }
+
+  private run(step: ImportStep, work: (job: Job) => Promise<void>): Promise<void> {
+    this.job?.cancel();
+    const job = (this.job = new Job(this.workspace.ports.clock));
+    this.set({ step, percent: 0, outcome: null });
+    return (this.running = this.running.then(() => work(job)));
+  }
+
+  private advance(fraction: number, job: Job): Promise<void> {
+    this.setPercent(fraction);
+    return job.pace();
+  }
+
+  private setPercent(fraction: number) {
+    const percent = Math.floor(fraction * 100);
+    if (percent !== this.percent) this.set({ percent });
+  }
+
+  private async storeReceipt(receipt: ImportReceipt | null) {
+    await this.workspace.area.write([[receiptKey, receipt && JSON.stringify(receipt)]]);
+    this.set({ receipt });
+  }
+
+  private finish(changes: Partial<ImportStore>) {
+    this.hold([]);
+    this.set({ step: 'choosing', plan: null, outcome: null, ...changes });
+  }
+
+  private hold(files: readonly ImportFile[]) {
+    this.files.forEach((file) => file.release?.());
+    this.files = files;
+    this.contents = null;
+  }
+
+  private set(changes: Partial<ImportStore>) {
+    runInAction(() => Object.assign(this, changes));
+  }
+}

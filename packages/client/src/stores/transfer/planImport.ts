@@ -1,0 +1,99 @@
+import type { FittedNote, ImportContents, Skip, SourceNote } from '@notebook/formats';
+import { isSameContent, noteReferences, noteSchema } from '@notebook/model';
+import type { Label, Language, Note, Preferences } from '@notebook/model';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { ImportPlan, PlannedDocument } from './ImportPlan';
+import { PlannedLabels } from './PlannedLabels';
+
+type Labels = Record<'tags' | 'speakers', PlannedLabels>;
+
+/** An import only adds. `step` is awaited after each note, with the fraction that is done. */
+export async function planImport(
+  contents: ImportContents,
+  language: Language,
+  workspace: WorkspaceCore,
+  step: (fraction: number) => Promise<void>,
+): Promise<ImportPlan> {
+  const { contentId, fitNote, skipScopes } = await import('@notebook/formats');
+  const { replica, ports } = workspace;
+  await replica.whenLoaded();
+  const labels = {
+    tags: new PlannedLabels('tags', workspace),
+    speakers: new PlannedLabels('speakers', workspace),
+  };
+  const restored = restoreDocuments(contents, labels, workspace);
+  const planned = new Map<string, Note>();
+  const skipped: ImportPlan['skipped'] = { file: [], note: [], part: [] };
+  const skip = (each: Skip) => skipped[skipScopes[each.reason]].push(each);
+  const totals = { references: 0, continuations: 0, needsLanguage: false };
+  const holderOf = (id: string) => planned.get(id) ?? replica.get('notes', id);
+  contents.skipped.forEach(skip);
+
+  /** A later version of a note that is here goes beside it, since neither may be lost. */
+  function partsOf(source: SourceNote): FittedNote[] {
+    const parts = fitNote(source, language, ports.clock.now());
+    const [first] = parts as [FittedNote];
+    const holder = source.own?.id ? holderOf(first.id) : undefined;
+    const differs = holder && (holder.title !== first.title || holder.body !== first.body);
+    if (!differs || (!planned.has(first.id) && holder.updatedAt > first.updatedAt!)) return parts;
+    const own = { ...source.own, id: contentId(source) };
+    return fitNote({ ...source, own }, language, ports.clock.now());
+  }
+
+  for (const [index, source] of contents.notes.entries()) {
+    const parts = partsOf(source);
+    const { id, title, studyDate } = parts[0]!;
+    const name = title || studyDate;
+    const results = parts
+      .filter((part) => !holderOf(part.id))
+      .map((part) => noteSchema.validate(withLabelIds(part, labels)));
+    if (results.length === 0) skip({ name, reason: planned.has(id) ? 'repeated' : 'already-here' });
+    else if (results.some(({ error }) => error)) skip({ name, reason: 'broken' });
+    else {
+      totals.continuations += results.length - 1;
+      totals.needsLanguage ||= !source.own?.language;
+      for (const { value: note } of results) {
+        planned.set(note.id, note);
+        totals.references += noteReferences(note).length;
+        await step(index / contents.notes.length);
+      }
+    }
+    await step((index + 1) / contents.notes.length);
+  }
+
+  const documents = [...labels.tags.added, ...labels.speakers.added, ...restored];
+  const notes = [...planned.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+  return { apps: contents.apps, notes, documents, skipped, ...totals };
+}
+
+function withLabelIds({ tags, speakers, ...note }: FittedNote, labels: Labels): Partial<Note> {
+  return {
+    ...note,
+    tagIds: note.tagIds ?? tags.map((name) => labels.tags.idOf(name)),
+    speakerIds: note.speakerIds ?? speakers.map((name) => labels.speakers.idOf(name)),
+  };
+}
+
+function restoreDocuments(
+  { documents }: ImportContents,
+  labels: Labels,
+  { replica }: WorkspaceCore,
+): PlannedDocument[] {
+  const restored: PlannedDocument[] = [];
+  const seen = new Set<string>();
+  for (const { collection, doc } of documents) {
+    const key = `${collection}/${doc.id}`;
+    const here = replica.get(collection, doc.id);
+    // A new account may hold preferences already, from the language chosen at sign-up.
+    const replaces =
+      collection === 'preferences' &&
+      replica.all('notes').length === 0 &&
+      !isSameContent(collection, (here as Preferences) ?? null, doc as Preferences);
+    if (seen.has(key) || (here && !replaces)) continue;
+    seen.add(key);
+    if (collection === 'tags' || collection === 'speakers')
+      labels[collection].restore(doc as Label);
+    else restored.push({ collection, doc });
+  }
+  return restored;
+}

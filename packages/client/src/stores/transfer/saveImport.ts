@@ -1,0 +1,26 @@
+import type { Documents, CollectionName } from '@notebook/model';
+import { inSlices } from '../../replica';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { ImportPlan } from './ImportPlan';
+
+const batchSize = 200;
+
+/** Rejects when the device is full. `step` is awaited each time a batch is in storage. */
+export async function saveImport(
+  plan: ImportPlan,
+  { replica, ports }: WorkspaceCore,
+  step: (fraction: number) => Promise<void>,
+): Promise<void> {
+  const notes = plan.notes.map((doc) => ({ collection: 'notes' as const, doc }));
+  const all = [...plan.documents, ...notes];
+
+  for (let start = 0; start < all.length; start += batchSize) {
+    await inSlices(all.slice(start, start + batchSize), ports.clock, ({ collection, doc }) => {
+      // Sync may have brought it since the preview.
+      if (collection !== 'preferences' && replica.get(collection, doc.id)) return;
+      replica.save(collection, doc as Documents[CollectionName], { keepUpdatedAt: true });
+    });
+    await replica.flush();
+    await step(Math.min(1, (start + batchSize) / all.length));
+  }
+}

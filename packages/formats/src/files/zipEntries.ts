@@ -1,0 +1,84 @@
+import { crc32 } from '@exodus/bytes/crc.js';
+import { Inflate } from 'fflate';
+import { importLimits } from '../importLimits';
+import { Unreadable } from '../Skip';
+import type { Entry, ImportFile } from './ImportFile';
+import { viewOf, zipDirectory, type ZipRecord } from './zipDirectory';
+
+const methods = { stored: 0, deflated: 8 };
+/** Deflate expands up to a thousandfold, so this bounds what one step can produce. */
+const stepBytes = 16 * 1024;
+const windowBytes = 256 * 1024;
+
+export function isZip(head: Uint8Array): boolean {
+  return head[0] === 0x50 && head[1] === 0x4b && (head[2] === 3 || head[2] === 5);
+}
+
+/** Nothing is unpacked until an entry's chunks are asked for. */
+export async function zipEntries(zip: ImportFile, pace: () => Promise<void>): Promise<Entry[]> {
+  const file = readingAhead(zip);
+  const entries: Entry[] = [];
+  let room = Math.max(importLimits.zipBytes, zip.size * importLimits.zipRatio);
+  for await (const record of zipDirectory(file)) {
+    const { path, size, modifiedAt } = record;
+    room -= Math.max(size, record.packedSize);
+    if (room < 0) throw new Unreadable('zip-bomb');
+    if (record.locked) throw new Unreadable('locked-zip');
+    // Word, Excel and EPUB files are zips too.
+    if (path === '[Content_Types].xml' || path === 'mimetype') throw new Unreadable('unsupported');
+    if (!path.endsWith('/')) {
+      entries.push({ path, size, modifiedAt, zipped: true, chunks: () => unpack(file, record) });
+    }
+    await pace();
+  }
+  return entries;
+}
+
+async function* unpack(file: ImportFile, record: ZipRecord): AsyncGenerator<Uint8Array> {
+  const header = await viewOf(file, record.headerOffset, 30);
+  const start = record.headerOffset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
+  const expand = expanderFor(record.method);
+  let unpacked = 0;
+  for (let done = 0; done < record.packedSize; done += stepBytes) {
+    const last = done + stepBytes >= record.packedSize;
+    const packed = await file.read(start + done, Math.min(stepBytes, record.packedSize - done));
+    const chunk = expand(packed, last);
+    unpacked += chunk.length;
+    // The limits were checked against the sizes that the zip declares.
+    if (unpacked > record.size) throw new Unreadable('zip-bomb');
+    const corrupt = last && done === 0 && crc32(chunk) !== record.crc;
+    if (corrupt || (last && unpacked < record.size)) throw new Unreadable('damaged');
+    yield chunk;
+  }
+}
+
+function expanderFor(method: number): (packed: Uint8Array, last: boolean) => Uint8Array {
+  if (method === methods.stored) return (packed) => packed;
+  if (method !== methods.deflated) throw new Unreadable('locked-zip');
+  let output: Uint8Array;
+  const inflate = new Inflate((chunk) => (output = chunk));
+  return (packed, last) => {
+    try {
+      inflate.push(packed, last);
+    } catch {
+      throw new Unreadable('damaged');
+    }
+    return output;
+  };
+}
+
+/** A zip of notes is thousands of tiny reads in a row, and each trip to the device is slow. */
+function readingAhead(file: ImportFile): ImportFile {
+  let start = 0;
+  let window: Uint8Array = new Uint8Array();
+  return {
+    ...file,
+    async read(offset, length) {
+      if (offset < start || offset + length > start + window.length) {
+        window = await file.read(offset, Math.max(length, windowBytes));
+        start = offset;
+      }
+      return window.subarray(offset - start, offset - start + length);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { CalendarDate, Note, Timestamp } from '@notebook/model';
+
+export interface SourceDate {
+  day: CalendarDate;
+  at: Timestamp;
+  /** As the file spells it, which is the same in every time zone. Empty for a file's own date. */
+  text: string;
+}
+
+/** A note as another app had it: of any length, with names where we have ids. */
+export interface SourceNote {
+  title: string;
+  body: string;
+  studied?: SourceDate;
+  created?: SourceDate;
+  updated?: SourceDate;
+  tags: string[];
+  speakers: string[];
+  /** Passages listed apart from the text. What they mean waits for the import's language. */
+  passages: string[];
+  pinned: boolean;
+  /** The fields that only our own files hold. They are restored as they are. */
+  own?: Partial<Note>;
+}
+
+export function sourceNote(fields: Partial<SourceNote>): SourceNote {
+  return { title: '', body: '', tags: [], speakers: [], passages: [], pinned: false, ...fields };
+}

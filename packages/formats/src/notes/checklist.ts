@@ -1,0 +1,3 @@
+export function checklistLine(text: string, checked: boolean): string {
+  return `- [${checked ? 'x' : ' '}] ${text}`;
+}

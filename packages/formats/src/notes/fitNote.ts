@@ -1,0 +1,97 @@
+import {
+  cleanText,
+  fitNoteText,
+  readReferenceList,
+  titleOfPart,
+  languages,
+  nameKey,
+  nameLimits,
+  noteLimits,
+  referenceKey,
+  timestampOf,
+  type Language,
+  type Note,
+  type Reference,
+} from '@notebook/model';
+import { shorten } from './cutText';
+import { contentId } from './fingerprint';
+import { dateAt } from './readDate';
+import type { SourceNote } from './SourceNote';
+
+/** Within every limit of a note. Its tags and speakers are names, unless it has `tagIds`. */
+export interface FittedNote extends Partial<Note> {
+  id: string;
+  title: string;
+  body: string;
+  language: Language;
+  studyDate: string;
+  references: Reference[];
+  tags: string[];
+  speakers: string[];
+}
+
+/** Nothing is cut: what a field cannot hold goes to the body, and a long body to further notes. */
+export function fitNote(source: SourceNote, language: Language, now: number): FittedNote[] {
+  const { own } = source;
+  const id = own?.id ?? contentId(source);
+  const spill: string[] = [];
+  const fields = {
+    ...datesOf(source, now),
+    pinned: source.pinned,
+    references: fitPassages(source.passages, own?.language ?? language, spill),
+    tags: fitNames(source.tags, 'tags', spill),
+    speakers: fitNames(source.speakers, 'speakers', spill),
+    language,
+    ...own,
+  };
+  const writing = [source.body, spill.join('\n')].filter(Boolean).join('\n\n');
+  const { title, bodies } = fitNoteText(cleanText(source.title), cleanText(writing));
+
+  return bodies.map((body, index) => ({
+    ...fields,
+    id: index === 0 ? id : `${id.slice(0, 90)}-${index + 1}`,
+    title: index === 0 ? title : titleOfPart(title, index + 1),
+    body,
+  }));
+}
+
+function datesOf({ studied, created, updated }: SourceNote, now: number) {
+  const made = created ?? studied ?? updated ?? dateAt(now);
+  // A sermon planned for next month would otherwise stay above every note written until then.
+  const notLater = (at: string) => timestampOf(Math.min(Date.parse(at), now));
+  return {
+    studyDate: (studied ?? made).day,
+    createdAt: notLater(made.at),
+    updatedAt: notLater((updated ?? made).at),
+  };
+}
+
+function fitNames(names: string[], kind: 'tags' | 'speakers', spill: string[]): string[] {
+  const fitted = new Map<string, string>();
+  for (const name of names.map((each) => cleanText(each.trim())).filter(Boolean)) {
+    const short = shorten(name, nameLimits[kind]);
+    const key = nameKey(short);
+    if (!fitted.has(key) && fitted.size < noteLimits[kind]) fitted.set(key, short);
+    if (short !== name || !fitted.has(key)) spill.push(name);
+  }
+  return [...fitted.values()];
+}
+
+function fitPassages(passages: string[], language: Language, spill: string[]): Reference[] {
+  const fitted = new Map<string, Reference>();
+  for (const passage of passages) {
+    const { references, unread } = readInAnyLanguage(passage, language);
+    const fits = fitted.size + references.length <= noteLimits.references;
+    if (fits) references.forEach((reference) => fitted.set(referenceKey(reference), reference));
+    if (!fits || references.length === 0 || unread.length > 0) spill.push(passage);
+  }
+  return [...fitted.values()];
+}
+
+/** It is known to be a passage, so another language's abbreviation beats none. */
+function readInAnyLanguage(passage: string, language: Language) {
+  const reading = readReferenceList(passage, language);
+  if (reading.references.length > 0) return reading;
+  const others = languages.map((other) => readReferenceList(passage, other));
+  return others.find(({ references }) => references.length > 0) ?? reading;
+}

@@ -1,0 +1,53 @@
+import type { SpanStyle, TextRun } from '@notebook/model';
+import { markEmphasis } from '../../notes/markEmphasis';
+
+const marks = { bold: '**', italic: '*', struck: '~~' };
+
+/** Collects styled text into lines of Markdown. Emphasis never spans two of them. */
+export class MarkdownLines {
+  /** Goes before the next line that has text, once: a bullet, a box or a heading's marks. */
+  marker = '';
+  private readonly lines: string[] = [];
+  private runs: TextRun[] = [];
+  private lead = '';
+
+  get hasText(): boolean {
+    return this.runs.length > 0;
+  }
+
+  /** `margin` holds the quote marks and the indentation of the lists around the line. */
+  write(text: string, style: SpanStyle, margin: string): void {
+    const afterSpace = this.runs.at(-1)?.text.endsWith(' ') ?? true;
+    const words = afterSpace && text.startsWith(' ') ? text.slice(1) : text;
+    if (!words) return;
+    if (!this.hasText) {
+      this.lead = margin + this.marker;
+      this.marker = '';
+    }
+    this.runs.push({ ...style, text: words });
+  }
+
+  endLine(): void {
+    if (!this.hasText) return;
+    const marked = this.lead + markEmphasis(this.runs, marks, link);
+    const line = marked.replaceAll('\u00a0', ' ').trimEnd();
+    this.runs = [];
+    if (line) this.lines.push(line);
+    else this.endParagraph();
+  }
+
+  endParagraph(): void {
+    this.endLine();
+    if (this.lines.at(-1)) this.lines.push('');
+  }
+
+  toString(): string {
+    this.endLine();
+    return this.lines.join('\n').trimEnd();
+  }
+}
+
+function link(label: string, href: string): string {
+  const address = href.replaceAll(' ', '%20').replaceAll('(', '%28').replaceAll(')', '%29');
+  return `[${label}](${address})`;
+}

@@ -1,0 +1,111 @@
+import { foldText, isCalendarDate, isLanguage, plainExcerpt } from '@notebook/model';
+import { unixLines } from '../../files/EntryText';
+import { splitPath, type Entry } from '../../files/ImportFile';
+import type { Findings } from '../../Findings';
+import { titleFromFirstLine, trimLines } from '../../notes/cutText';
+import { dateAt, readDate } from '../../notes/readDate';
+import { sourceNote, type SourceNote } from '../../notes/SourceNote';
+import { Unreadable } from '../../Skip';
+import { splitFrontMatter, textsOf, type FrontMatter } from './frontMatter';
+import { readOwnMarkdown } from './ownFrontMatter';
+import { readVaultMarkup, withoutWikilinks } from './vaultMarkup';
+
+/** Each is matched against a key without its case, accents and punctuation. */
+const fieldKeys = {
+  title: /^(?:title|titulo)$/,
+  tags: /^(?:tags?|keywords|etiquetas?)$/,
+  studied: /^(?:date|studydate|data|fecha)$/,
+  created: /^(?:created(?:at|on|date)?|datecreated|creationdate|criado|creado)$/,
+  updated: /^(?:(?:date|last)?(?:updated|modified)(?:at|on|date)?|lastmod|modificado)$/,
+  speakers: /^(?:speakers?|preachers?|pregador|predicador|orador)$/,
+  passages: /^(?:references?|passages?|scriptures?|referencias?|passagem|pasaje)$/,
+  pinned: /^pinned$/,
+  language: /^language$/,
+  bookkeeping: /^(?:notebookid|dismissed|cssclass(?:es)?|latitude|longitude|altitude)$/,
+};
+
+type Field = keyof typeof fieldKeys;
+const fieldNames = Object.keys(fieldKeys) as Field[];
+
+export function readMarkdown(text: string, entry: Entry, findings: Findings): void {
+  findings.recognise('markdown');
+  findings.readNote(entry.path, () => {
+    if (/(?:^|\/)\.trash\//.test(entry.path)) throw new Unreadable('trashed');
+    // Our own files end their first line with LF, and any CR in them is the note's own.
+    const parts = splitFrontMatter(text.startsWith('---\n') ? text : unixLines(text));
+    if (!parts.fields) findings.skip(entry.path, 'front-matter');
+    return readOwnMarkdown(parts) ?? noteOf(parts.fields, unixLines(parts.body), entry, findings);
+  });
+}
+
+function noteOf(
+  frontMatter: FrontMatter | undefined,
+  text: string,
+  { path, modifiedAt }: Entry,
+  findings: Findings,
+): SourceNote {
+  const { fields, others } = sortFields(frontMatter);
+  const { body: writing, tags, attachments } = readVaultMarkup(trimLines(text));
+  const statedTitle = fields.title?.join(', ').trim();
+  const { title, body } = takeHeading(writing, statedTitle);
+  if (!title && !body && others.length === 0) throw new Unreadable('empty');
+
+  const { stem } = splitPath(path);
+  const dayInName = /^\d{4}-\d\d-\d\d/.exec(stem)?.[0] ?? '';
+  const [studied, created, updated] = (['studied', 'created', 'updated'] as const).map((field) => {
+    const written = fields[field]?.join(', ');
+    const date = findings.date(path, written);
+    if (written && !date) others.push(written);
+    return date;
+  });
+  const named = isCalendarDate(dayInName) ? readDate(dayInName) : undefined;
+  const undated = !(studied ?? created ?? updated ?? named);
+  const [language] = fields.language ?? [];
+  new Set(attachments).forEach((name) => findings.skip(name, 'attachment', title || stem));
+
+  return sourceNote({
+    // A name in a zip may be in an old code page, and is then no title.
+    title: title || (stem.includes('\ufffd') ? titleFromFirstLine(body) : stem),
+    body: [body, others.join('\n')].filter(Boolean).join('\n\n'),
+    studied: studied ?? named,
+    created: undated && modifiedAt ? dateAt(modifiedAt) : created,
+    updated,
+    tags: [...(fields.tags ?? []).flatMap(splitTags), ...tags],
+    speakers: fields.speakers ?? [],
+    passages: (fields.passages ?? []).map((passage) => passage.trim()),
+    pinned: /^(?:true|yes)$/i.test(fields.pinned?.[0] ?? ''),
+    ...(isLanguage(language) && { own: { language } }),
+  });
+}
+
+/** A field that we have no place for becomes a line of the note. */
+function sortFields(frontMatter: FrontMatter = new Map()) {
+  const fields: Partial<Record<Field, string[]>> = {};
+  const others: string[] = [];
+  for (const [key, value] of frontMatter) {
+    const plainKey = foldText(key).replace(/[^a-z]/g, '');
+    const field = fieldNames.find((name) => fieldKeys[name].test(plainKey));
+    const texts = textsOf(value).map(withoutWikilinks);
+    const isList = field === 'tags' || field === 'speakers' || field === 'passages';
+    if (texts.length === 0) continue;
+    if (field && (isList || !fields[field])) fields[field] = [...(fields[field] ?? []), ...texts];
+    else if (field !== 'bookkeeping') others.push(`${key}: ${texts.join(', ')}`);
+  }
+  return { fields, others };
+}
+
+/** An opening heading is the title, unless the front matter gives another. */
+function takeHeading(text: string, statedTitle = ''): { title: string; body: string } {
+  const [line = '', marked, underlined] =
+    /^ {0,3}#[ \t]+(.+)|^(.+)\n=+[ \t]*(?=\n|$)/.exec(text) ?? [];
+  const words = (marked ?? underlined ?? '').trim();
+  // Markup is dropped from a title, but the address of a link would be lost with it.
+  const heading = words.includes('](') ? words : plainExcerpt(words, words.length);
+  if (statedTitle && statedTitle !== heading) return { title: statedTitle, body: text };
+  return { title: heading, body: trimLines(text.slice(line.length)) };
+}
+
+function splitTags(text: string): string[] {
+  const names = text.replace(/^\[(.*)\]$/, '$1').split(/[,;]|\s(?=#)/);
+  return names.map((name) => name.trim().replace(/^#/, ''));
+}
