@@ -23,7 +23,7 @@ export function plainExcerpt(markdown: string, length = 200): string {
   return excerpt.slice(0, length).replace(/[\ud800-\udbff]$/, '');
 }
 
-function plainLine(block: MarkdownBlock): string {
+export function plainLine(block: MarkdownBlock): string {
   if (block.kind === 'blank') return '';
   if (block.kind === 'rule') return '———';
   const marker = listMarker(block);

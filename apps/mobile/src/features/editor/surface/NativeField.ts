@@ -23,7 +23,7 @@ export interface FieldView {
  * The field runs on another thread, so it may report a keystroke made before it got our last text.
  */
 export class NativeField {
-  selection = caretAt(0);
+  private selection: TextRange;
   private text: string;
   private enterAt: TextRange | null = null;
   /** What the field showed before our last change, until that change has surely arrived. */
@@ -35,10 +35,15 @@ export class NativeField {
     private readonly show: (view: FieldView) => void,
   ) {
     this.text = source.text;
+    this.selection = caretAt(this.text.length);
   }
 
   get canUndo(): boolean {
     return this.history.canUndo;
+  }
+
+  select(selection: TextRange): void {
+    this.selection = selection;
   }
 
   /** iOS moves the selection before it reports the new text, and Android after. */

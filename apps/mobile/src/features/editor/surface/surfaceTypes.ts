@@ -1,5 +1,5 @@
 import type { ReferenceReading, TextEdit, TextRange } from '@notebook/model';
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 
 export type Command = (text: string, selection: TextRange) => TextEdit | null;
 
@@ -10,17 +10,26 @@ export interface TextSource {
 }
 
 export interface SurfaceHandle {
-  focus(at?: 'end'): void;
+  focus(): void;
   run(command: Command): void;
   undo(): void;
 }
 
+/** `source` must not change while the surface is mounted. */
 export interface SurfaceProps {
   ref: Ref<SurfaceHandle>;
   source: TextSource;
   reading: ReferenceReading;
   label: string;
   placeholder: string;
+  autoFocus: boolean;
   onFocusChange(focused: boolean): void;
   onCanUndoChange(canUndo: boolean): void;
+}
+
+export interface WritingFrameProps {
+  /** Scrolls. */
+  children: ReactNode;
+  /** Stays at the bottom, and rides on the keyboard. */
+  bar: ReactNode;
 }

@@ -64,7 +64,7 @@ export const markdownStyling = ViewPlugin.fromClass(MarkdownStyling, {
 
 function spanClasses(span: StyledSpan, line: StyledLine): string {
   const classes = spanStyles.filter((style) => span[style]).map((style) => `md-${style}`);
-  if (span.start < line.contentStart) classes.push(line.kind === 'task' ? 'md-box' : 'md-marker');
+  if (line.kind === 'task' && span.start === 0) classes.push('md-box');
   return classes.join(' ');
 }
 

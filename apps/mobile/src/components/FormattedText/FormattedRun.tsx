@@ -1,0 +1,29 @@
+import type { TextRun } from '@notebook/model';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useColors } from '@/ui';
+import { useWorkspace } from '../client';
+import { spanStyle } from './spanStyle';
+
+export function FormattedRun({ run, heavy }: { run: TextRun; heavy: boolean }): ReactNode {
+  const { bibleLinks, ports } = useWorkspace();
+  const style = spanStyle(run, useColors(), heavy);
+  const { href, reference, text } = run;
+  if (!href && !reference) return <Text style={style}>{text}</Text>;
+
+  function open() {
+    if (href) void ports.links.open(href);
+    else if (reference) void bibleLinks.open(reference);
+  }
+  // A browser turns Enter into a click only on an anchor.
+  const keys = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && open() };
+  return (
+    <Text role="link" onPress={open} {...keys} style={[style, !href && styles.reference]}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  reference: { borderRadius: 5, paddingHorizontal: 3 },
+});

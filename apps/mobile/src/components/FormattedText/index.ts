@@ -1,0 +1,2 @@
+export * from './FormattedText';
+export * from './spanStyle';

@@ -1,0 +1,29 @@
+import type { SpanStyle } from '@notebook/model';
+import type { TextStyle } from 'react-native';
+import { fonts, type Colors } from '@/ui';
+
+/** How a stretch of a note looks, while writing and while reading. `heavy` is for a heading's. */
+export function spanStyle(span: SpanStyle, colors: Colors, heavy = false): TextStyle {
+  if (span.mark) return { color: colors.muted, fontFamily: fonts.regular };
+  const style: TextStyle = {};
+  if (span.bold || span.reference || heavy) {
+    style.fontFamily = span.italic ? fonts.boldItalic : fonts.bold;
+  } else if (span.italic) {
+    style.fontFamily = fonts.italic;
+  }
+  if (span.code) style.backgroundColor = colors.sunken;
+  if (span.href) {
+    style.color = colors.accent;
+    style.textDecorationLine = 'underline';
+  } else if (span.reference) {
+    style.color = colors.reference;
+    style.backgroundColor = colors.referenceGround;
+  }
+  if (span.struck) style.textDecorationLine = 'line-through';
+  return style;
+}
+
+/** A heading's size, as a multiple of the text's. */
+export function headingScale(level: number): number {
+  return [1.35, 1.18][level - 1] ?? 1.06;
+}

@@ -1,0 +1,41 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
+import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
+import { observer } from 'mobx-react-lite';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { goBack } from '@/components/navigation';
+import { IconButton, useWide } from '@/ui';
+
+/** The bar over a note. It leads back to the list on a phone, and hides the list on a tablet. */
+export const NoteHeader = observer(function NoteHeader({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useWorkspace();
+  const collapsed = device.get('columnsCollapsed');
+  return (
+    <View style={styles.header}>
+      {useWide() ? (
+        <IconButton
+          icon={collapsed ? PanelLeftOpen : PanelLeftClose}
+          label={t(collapsed ? 'editor.expand' : 'editor.collapse')}
+          onPress={() => device.set('columnsCollapsed', !collapsed)}
+        />
+      ) : (
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => goBack()} />
+      )}
+      {children}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingTop: 16,
+    paddingBottom: 4,
+  },
+});

@@ -1,0 +1,76 @@
+import type { NoteDraft } from '@notebook/client';
+import { languages, type Note } from '@notebook/model';
+import { router } from 'expo-router';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import History from 'lucide-react-native/icons/history';
+import Languages from 'lucide-react-native/icons/languages';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { Menu, MenuButton } from '@/ui';
+
+interface NoteMenuProps {
+  draft: NoteDraft;
+  onRead(): void;
+}
+
+export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { notes } = useWorkspace();
+  const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const { id, title, pinned, language } = draft.note;
+
+  /** An action that needs the note as it stands, and has nothing to work on in an empty one. */
+  function withNote(run: (note: Note) => unknown) {
+    return {
+      disabled: draft.isNew,
+      onPress() {
+        draft.flush();
+        void run(draft.note);
+      },
+    };
+  }
+
+  return (
+    <>
+      <MenuButton
+        title={title.trim() || t('common.untitled')}
+        items={[
+          { label: t('editor.menu.read'), icon: BookOpenText, ...withNote(onRead) },
+          {
+            label: t(pinned ? 'editor.menu.unpin' : 'editor.menu.pin'),
+            icon: pinned ? PinOff : Pin,
+            onPress: () => notes.setPinned(id, !pinned),
+          },
+          {
+            label: t('editor.menu.history'),
+            icon: History,
+            ...withNote(() => router.push(`/notes/${id}/history`)),
+          },
+          {
+            label: t('editor.menu.language'),
+            detail: t('editor.menu.languageDetail', {
+              language: t(`common.languages.${language}`),
+            }),
+            icon: Languages,
+            onPress: () => setChoosingLanguage(true),
+          },
+        ]}
+      />
+      {choosingLanguage && (
+        <Menu
+          title={t('editor.menu.language')}
+          items={languages.map((choice) => ({
+            label: t(`common.languages.${choice}`),
+            selected: choice === language,
+            onPress: () => draft.update({ language: choice }),
+          }))}
+          onClose={() => setChoosingLanguage(false)}
+        />
+      )}
+    </>
+  );
+});

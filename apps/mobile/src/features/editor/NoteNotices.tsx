@@ -1,0 +1,63 @@
+import type { NoteDraft } from '@notebook/client';
+import { router } from 'expo-router';
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { copyText } from '@/platform/clipboard';
+import { Banner, centeredColumn, useToast } from '@/ui';
+
+/** What happened to the note while nobody was typing, and a device that cannot store it. */
+export const NoteNotices = observer(function NoteNotices({
+  draft,
+}: {
+  draft: NoteDraft;
+}): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { notes } = useWorkspace();
+  const notice = notes.noticeOf(draft.id);
+  const notStored = notes.statusOf(draft.id).kind === 'storage-failing';
+  if (!notice && !notStored) return null;
+
+  async function copy() {
+    await copyText([draft.title, draft.body].filter(Boolean).join('\n\n'));
+    toast({ message: t('common.copied') });
+  }
+
+  function action() {
+    if (notice?.kind === 'split') {
+      const onPress = () => router.replace(`/notes/${notice.otherId}`);
+      return { label: t('editor.notice.openOther'), onPress };
+    }
+    const onPress = () => router.push(`/notes/${draft.id}/history`);
+    return notice?.kind === 'combined' ? { label: t('editor.menu.history'), onPress } : undefined;
+  }
+
+  return (
+    <View style={[centeredColumn, styles.notices]}>
+      {notStored ? (
+        <Banner
+          tone="danger"
+          icon={TriangleAlert}
+          message={t('editor.notice.notStored')}
+          action={{ label: t('editor.notice.copy'), onPress: () => void copy() }}
+        />
+      ) : (
+        <Banner
+          tone="accent"
+          icon={notice!.kind === 'combined' ? GitMerge : Info}
+          message={t(`editor.notice.${notice!.kind}`)}
+          action={action()}
+          onDismiss={() => notes.dismissNotice(draft.id)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ notices: { paddingVertical: 8 } });

@@ -1,0 +1,55 @@
+import type { NoteDraft } from '@notebook/client';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ShareSheet } from '@/components/ShareSheet';
+import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
+import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
+import { NoteToolbar } from './NoteToolbar';
+import { ReadingView } from './ReadingView';
+import { WritingView } from './WritingView';
+
+interface OpenNoteProps {
+  draft: NoteDraft;
+  onDelete(): void;
+}
+
+export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNoteProps): ReactNode {
+  const appAppearance = useAppearance();
+  const light = draft.note.theme === 'light';
+  const inFront = useIsFocused();
+  const collapsed = useColumnsCollapsed();
+  const fillsScreen = !useWide() || collapsed;
+  const [reading, setReading] = useState(false);
+  const [sharing, setSharing] = useState(false);
+
+  function read() {
+    draft.flush();
+    Keyboard.dismiss();
+    setReading(true);
+  }
+
+  function share() {
+    draft.flush();
+    setSharing(true);
+  }
+
+  return (
+    <AppearanceProvider value={light ? 'light' : appAppearance}>
+      <Screen testID="note" ground="surface">
+        {light && inFront && fillsScreen && <StatusBar style="dark" />}
+        {reading && <ReadingView draft={draft} awake={inFront} onEdit={() => setReading(false)} />}
+        {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}
+        <View style={reading ? styles.hidden : styles.shown}>
+          <NoteToolbar draft={draft} onShare={share} onRead={read} onDelete={onDelete} />
+          <WritingView draft={draft} onShare={share} />
+        </View>
+        {sharing && <ShareSheet noteId={draft.id} onClose={() => setSharing(false)} />}
+      </Screen>
+    </AppearanceProvider>
+  );
+});
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,71 @@
+import type { LabelCollection, NoteDraft } from '@notebook/client';
+import type { Tag } from '@notebook/model';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Mic from 'lucide-react-native/icons/mic';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { useDateFormats } from '@/components/dateFormats';
+import { DatePicker } from '@/components/DatePicker';
+import { Chip, ChipRow } from '@/ui';
+import { idsField, LabelSheet } from './LabelSheet';
+
+const collections = ['speakers', 'tags'] as const;
+
+/** The date, the speakers and the tags. `children` end the row. */
+export const DetailChips = observer(function DetailChips({
+  draft,
+  children,
+}: PropsWithChildren<{ draft: NoteDraft }>): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { note } = draft;
+  const date = useDateFormats().full(note.studyDate);
+  const [pickingDate, setPickingDate] = useState(false);
+  const [editing, setEditing] = useState<{ collection: LabelCollection; adding: boolean }>();
+  return (
+    <ChipRow>
+      <Chip
+        icon={Calendar}
+        label={date}
+        aria-label={t('editor.dateChip', { date })}
+        onPress={() => setPickingDate(true)}
+      />
+      {collections.map((collection) =>
+        workspace[collection]
+          .resolveAll(note[idsField[collection]])
+          .map((label) => (
+            <Chip
+              key={label.id}
+              label={label.name}
+              {...(collection === 'tags' ? { dot: (label as Tag).color } : { icon: Mic })}
+              aria-label={t(`editor.${collection}.named`, { name: label.name })}
+              onPress={() => setEditing({ collection, adding: false })}
+            />
+          )),
+      )}
+      {collections.map((collection) => (
+        <Chip
+          key={collection}
+          quiet
+          icon={Plus}
+          label={t(`editor.${collection}.chip`)}
+          aria-label={t(`editor.${collection}.add`)}
+          onPress={() => setEditing({ collection, adding: true })}
+        />
+      ))}
+      {children}
+      {pickingDate && (
+        <DatePicker
+          title={t('editor.date')}
+          value={note.studyDate}
+          onPick={(studyDate) => draft.update({ studyDate })}
+          onClose={() => setPickingDate(false)}
+        />
+      )}
+      {editing && <LabelSheet draft={draft} {...editing} onClose={() => setEditing(undefined)} />}
+    </ChipRow>
+  );
+});

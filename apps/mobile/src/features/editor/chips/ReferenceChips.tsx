@@ -1,0 +1,103 @@
+import type { NoteDraft } from '@notebook/client';
+import { referenceKey, referenceLabel } from '@notebook/model';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ReferenceChip } from '@/components/ReferenceChip';
+import { ReferenceLabel } from '@/components/ReferenceLabel';
+import { ReferencePicker } from '@/components/ReferencePicker';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, Chip, Sheet, Touchable, touchTarget } from '@/ui';
+import { chipGap } from './foldChips';
+import { useFoldedRows } from './useFoldedRows';
+import { useNoteReferences } from './useNoteReferences';
+import { useReferenceActions } from './useReferenceActions';
+
+interface ReferenceChipsProps {
+  draft: NoteDraft;
+  /** Set while the text below is being typed: new chips then fold instead of taking a row. */
+  holdHeight?: boolean;
+}
+
+export const ReferenceChips = observer(function ReferenceChips({
+  draft,
+  holdHeight = false,
+}: ReferenceChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const references = useNoteReferences(draft.note);
+  const { checkRoom, add, removalOf } = useReferenceActions(draft);
+  const [open, setOpen] = useState<'picker' | 'all'>();
+  const close = () => setOpen(undefined);
+  const addLabel = t('editor.references.chip');
+  const { rows, folded, frame } = useFoldedRows(references, {
+    labelOf: (reference) => referenceLabel(reference, language),
+    lastLabel: addLabel,
+    holdHeight,
+  });
+
+  return (
+    <View {...frame}>
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((reference) => (
+            <View key={referenceKey(reference)} style={styles.shrinking}>
+              <ReferenceChip reference={reference} menuItems={[removalOf(reference)]} />
+            </View>
+          ))}
+          {index === rows.length - 1 && folded > 0 && (
+            <Touchable
+              aria-label={t('editor.references.more', { count: folded })}
+              onPress={() => setOpen('all')}
+              style={styles.more}
+            >
+              <ReferenceLabel label={`+${folded}`} />
+            </Touchable>
+          )}
+          {index === rows.length - 1 && (
+            <Chip
+              quiet
+              icon={Plus}
+              label={addLabel}
+              aria-label={t('editor.references.add')}
+              onPress={() => checkRoom() && setOpen('picker')}
+              style={styles.add}
+            />
+          )}
+        </View>
+      ))}
+      {open === 'picker' && <ReferencePicker onPick={add} onClose={close} />}
+      {open === 'all' && (
+        <Sheet scroll={false} title={t('editor.references.title')} onClose={close}>
+          <FlatList
+            data={references}
+            keyExtractor={referenceKey}
+            initialNumToRender={16}
+            contentContainerStyle={styles.list}
+            renderItem={({ item }) => {
+              const { label, onPress } = removalOf(item);
+              return (
+                <View style={styles.listed}>
+                  <ReferenceChip reference={item} />
+                  <Button variant="text" label={label} onPress={onPress} />
+                </View>
+              );
+            }}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: chipGap },
+  shrinking: { flexShrink: 1 },
+  more: { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' },
+  // Where even one chip is too wide, this one gives way first.
+  add: { flexShrink: 1000, minWidth: touchTarget },
+  list: { paddingLeft: 16, paddingRight: 8, paddingBottom: 12 },
+  listed: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

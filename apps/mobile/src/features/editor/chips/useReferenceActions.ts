@@ -1,0 +1,69 @@
+import type { NoteDraft } from '@notebook/client';
+import { noteLimits, referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/components/useLanguage';
+import { useToast, type MenuItem } from '@/ui';
+
+const limit = noteLimits.references;
+const countedFrom = limit * 0.9;
+
+interface ReferenceActions {
+  /** False, after saying why, when no more can be picked. */
+  checkRoom(): boolean;
+  add(references: Reference[]): void;
+  /** "Remove" for a picked reference, "Not a reference" for a typed one. Both can be undone. */
+  removalOf(reference: Reference): MenuItem;
+}
+
+export function useReferenceActions(draft: NoteDraft): ReferenceActions {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const language = useLanguage();
+  const isPicked = (key: string) => draft.note.references.some((own) => referenceKey(own) === key);
+
+  function checkRoom() {
+    const hasRoom = draft.note.references.length < limit;
+    if (!hasRoom) toast({ message: t('editor.references.full', { limit }) });
+    return hasRoom;
+  }
+
+  function add(chosen: Reference[]) {
+    const all = [...draft.note.references, ...chosen];
+    const wanted = [...new Map(all.map((one) => [referenceKey(one), one])).values()];
+    draft.update({ references: wanted.slice(0, limit) });
+    const left = limit - wanted.length;
+    if (left < 0) toast({ message: t('editor.references.leftOut', { count: -left, limit }) });
+    else if (checkRoom() && wanted.length >= countedFrom) {
+      toast({ message: t('editor.references.left', { count: left }) });
+    }
+  }
+
+  function removalOf(reference: Reference): MenuItem {
+    const key = referenceKey(reference);
+    const picked = isPicked(key);
+    const otherDismissed = () => draft.note.dismissedReferences.filter((own) => own !== key);
+
+    function remove() {
+      const dismissedReferences = [...otherDismissed(), key].slice(-noteLimits.dismissedReferences);
+      const references = draft.note.references.filter((own) => referenceKey(own) !== key);
+      draft.update(picked ? { references } : { dismissedReferences });
+      toast({
+        message: t(picked ? 'editor.references.removed' : 'editor.references.dismissed', {
+          passage: referenceLabel(reference, language),
+        }),
+        action: { label: t('common.undo'), onPress: undo },
+      });
+    }
+
+    function undo() {
+      if (picked) add([reference]);
+      else draft.update({ dismissedReferences: otherDismissed() });
+    }
+
+    const label = t(picked ? 'editor.references.remove' : 'editor.references.dismiss');
+    return { label, icon: X, onPress: remove };
+  }
+
+  return { checkRoom, add, removalOf };
+}

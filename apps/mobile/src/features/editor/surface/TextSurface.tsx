@@ -1,0 +1,101 @@
+import { reaction } from 'mobx';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, Text, TextInput } from 'react-native';
+import { typography, useAppearance, useColors } from '@/ui';
+import { NativeField, type FieldView } from './NativeField';
+import { StyledLines } from './StyledLines';
+import type { SurfaceProps } from './surfaceTypes';
+
+/** A native field lays out all its spans again on each keystroke, so a longer text stays plain. */
+const longestStyled = 12_000;
+const settleMs = 250;
+
+export function TextSurface({
+  ref,
+  source,
+  reading,
+  label,
+  placeholder,
+  autoFocus,
+  onFocusChange,
+  onCanUndoChange,
+}: SurfaceProps): ReactNode {
+  const colors = useColors();
+  const input = useRef<TextInput>(null);
+  const [view, setView] = useState<FieldView>(() => ({ text: source.text }));
+  const [field] = useState(() => new NativeField(source, setView));
+
+  useLayoutEffect(
+    () =>
+      reaction(
+        () => source.text,
+        (text) => field.receive(text),
+        { fireImmediately: true },
+      ),
+    [source, field],
+  );
+
+  useEffect(() => {
+    onCanUndoChange(field.canUndo);
+    if (!view.selection) return;
+    input.current?.setSelection(view.selection.start, view.selection.end);
+    const timer = setTimeout(() => field.settle(), settleMs);
+    return () => clearTimeout(timer);
+  }, [view, field, onCanUndoChange]);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => input.current?.focus(),
+    run(command) {
+      input.current?.focus();
+      field.run(command);
+    },
+    undo: () => field.undo(),
+  }));
+
+  return (
+    <TextInput
+      ref={input}
+      multiline
+      scrollEnabled={false}
+      spellCheck
+      autoCapitalize="sentences"
+      autoFocus={autoFocus}
+      aria-label={label}
+      placeholder={placeholder}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
+      keyboardAppearance={useAppearance()}
+      onChangeText={(text) => field.typed(text, Date.now())}
+      onSelectionChange={({ nativeEvent }) => field.select(nativeEvent.selection)}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Enter' && field.enterPressed()}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
+      style={[typography.writing, styles.input, { color: colors.ink }]}
+    >
+      <Text>
+        {view.text.length > longestStyled ? (
+          view.text
+        ) : (
+          <StyledLines text={view.text} reading={reading} />
+        )}
+      </Text>
+    </TextInput>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flexGrow: 1,
+    paddingTop: 14,
+    paddingBottom: 96,
+    paddingHorizontal: 0,
+    textAlignVertical: 'top',
+  },
+});

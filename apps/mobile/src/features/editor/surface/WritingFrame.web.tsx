@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard, centeredColumn } from '@/ui';
+import type { WritingFrameProps } from './surfaceTypes';
+
+export function WritingFrame({ children, bar }: WritingFrameProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <AboveKeyboard style={[styles.frame, { paddingBottom: bottom }]}>
+      <ScrollView contentContainerStyle={[centeredColumn, styles.page]}>{children}</ScrollView>
+      {/* A press on the bar leaves the focus in the text, so the keyboard stays up. */}
+      <div onMouseDown={(event) => event.preventDefault()}>{bar}</div>
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, page: { flexGrow: 1 } });

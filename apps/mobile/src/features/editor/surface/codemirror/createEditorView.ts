@@ -1,0 +1,72 @@
+import { history, undoDepth } from '@codemirror/commands';
+import { Compartment } from '@codemirror/state';
+import { EditorView, placeholder, ViewPlugin } from '@codemirror/view';
+import type { SurfaceProps, TextSource } from '../surfaceTypes';
+import { bindSource } from './bindSource';
+import { editingKeys } from './editingKeys';
+import { markdownStyling, referenceReading } from './markdownStyling';
+import { notebookTheme } from './notebookTheme';
+
+type Settings = Pick<SurfaceProps, 'reading' | 'label' | 'placeholder'>;
+
+export function createEditorView(
+  parent: HTMLElement,
+  source: TextSource,
+  onCanUndoChange: (canUndo: boolean) => void,
+): { view: EditorView; configure(settings: Settings): void } {
+  const changeable = new Compartment();
+  const view = new EditorView({
+    parent,
+    doc: source.text,
+    selection: { anchor: source.text.length },
+    extensions: [
+      bindSource(source),
+      history(),
+      editingKeys,
+      markdownStyling,
+      notebookTheme,
+      followKeyboard,
+      EditorView.lineWrapping,
+      EditorView.cursorScrollMargin.of({ x: 0, y: 32 }),
+      EditorView.updateListener.of(({ state, startState }) => {
+        const canUndo = undoDepth(state) > 0;
+        if (canUndo !== undoDepth(startState) > 0) onCanUndoChange(canUndo);
+      }),
+      changeable.of([]),
+    ],
+  });
+
+  function configure(settings: Settings) {
+    const attributes = {
+      'aria-label': settings.label,
+      lang: settings.reading.language,
+      spellcheck: 'true',
+      autocorrect: 'on',
+      autocapitalize: 'sentences',
+    };
+    view.dispatch({
+      effects: changeable.reconfigure([
+        referenceReading.of(settings.reading),
+        placeholder(settings.placeholder),
+        EditorView.contentAttributes.of(attributes),
+      ]),
+    });
+  }
+
+  return { view, configure };
+}
+
+export function revealCaret(view: EditorView): void {
+  view.dispatch({ scrollIntoView: true });
+}
+
+/** The keyboard shrinks the visual viewport. The page follows by the next frame, and then the caret. */
+const followKeyboard = ViewPlugin.define((view) => {
+  const abort = new AbortController();
+  window.visualViewport?.addEventListener(
+    'resize',
+    () => requestAnimationFrame(() => view.hasFocus && revealCaret(view)),
+    abort,
+  );
+  return { destroy: () => abort.abort() };
+});
