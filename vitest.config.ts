@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,tests/sync,tests/contract}/**/*.test.ts'],
+    include: ['{packages,apps/server,tests}/**/*.test.ts'],
     globalSetup: 'apps/server/src/testing/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

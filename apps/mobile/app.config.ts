@@ -1,12 +1,127 @@
 import type { ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Bible Study Notebook',
-  slug: 'bible-study-notebook',
-  scheme: 'biblestudynotebook',
-  userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  plugins: ['expo-router'],
+const appId = process.env.APP_ID ?? 'org.biblestudynotebook.app';
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+if (process.env.EAS_BUILD_PROFILE === 'production' && !serverUrl?.startsWith('https://')) {
+  throw new Error('A store build needs EXPO_PUBLIC_SERVER_URL, the https address of its server.');
+}
+
+const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
+const linkPaths = ['/join/', '/friend/', '/reset-password', '/verify-email'];
+
+/** Declared so that the app can tell which of them is installed. */
+const bibleAppSchemes = [
+  'youversion',
+  'olivetree',
+  'logosref',
+  'blb',
+  'accord',
+  'jwlibrary',
+  'gospellibrary',
+];
+
+const names = { en: 'Study Notebook', pt: 'Caderno Bíblico', es: 'Cuaderno Bíblico' };
+const green = '#1F5C4D';
+
+const apiReasons = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
 };
+
+// Notes on Scripture reveal their writer's religion, which Apple counts as sensitive.
+const collectedData = ['EmailAddress', 'Name', 'UserID', 'OtherUserContent', 'SensitiveInfo'];
+
+const config: ExpoConfig = {
+  name: names.en,
+  slug: 'bible-study-notebook',
+  version: '0.1.0',
+  scheme: 'biblestudynotebook',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    Object.entries(names).map(([language, name]) => [
+      language,
+      { ios: { CFBundleDisplayName: name }, android: { app_name: name } },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { LSApplicationQueriesSchemes: bibleAppSchemes },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(apiReasons).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: collectedData.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/silhouette.png',
+      backgroundColor: green,
+    },
+    // Notes leave the device only for the user's own server.
+    allowBackup: false,
+    // The template and the libraries ask for these; the app uses none.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.VIBRATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkPaths.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { output: 'single' },
+  plugins: [
+    // First, because a plugin listed earlier has the last word.
+    './plugins/withoutPush',
+    ['./plugins/withQueriedSchemes', bibleAppSchemes],
+    ['expo-router', { sitemap: false }],
+    'expo-apple-authentication',
+    ['expo-localization', { supportedLocales: Object.keys(names) }],
+    ['expo-notifications', { icon: './assets/notification.png', color: green }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#F6F2EA',
+        dark: { backgroundColor: '#141614' },
+      },
+    ],
+  ],
+};
+
+// Without its options this plugin wants a Firebase configuration.
+if (googleIosClientId) {
+  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
+  config.plugins?.push(['@react-native-google-signin/google-signin', { iosUrlScheme }]);
+}
 
 export default config;

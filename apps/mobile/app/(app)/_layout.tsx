@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { MissingAppPrompt } from '@/components/bibleApp';
 import { UndoDeletion } from '@/features/history';
+import { ReadingCompanion } from '@/features/reading';
 import { WorkspaceLayout } from '@/features/shell';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +11,7 @@ export default function Layout(): ReactNode {
     <WorkspaceLayout>
       <MissingAppPrompt />
       <UndoDeletion />
+      <ReadingCompanion />
     </WorkspaceLayout>
   );
 }

@@ -1,11 +1,13 @@
 import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyText } from '@/platform/clipboard';
 import { Menu, useToast, type MenuItem } from '@/ui';
+import { AddToListSheet } from './AddToListSheet';
 import { useWorkspace } from './client';
 import { goTo } from './navigation';
 import { useLanguage } from './useLanguage';
@@ -21,6 +23,8 @@ export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuP
   const { bibleLinks } = useWorkspace();
   const toast = useToast();
   const passage = referenceLabel(reference, useLanguage());
+  const [choosingList, setChoosingList] = useState(false);
+  if (choosingList) return <AddToListSheet reference={reference} onClose={onClose} />;
   return (
     <Menu
       title={passage}
@@ -35,6 +39,12 @@ export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuP
           icon: NotebookText,
           label: t('scripture.chip.notes'),
           onPress: () => goTo(`/notes?passage=${encodeURIComponent(referenceKey(reference))}`),
+        },
+        {
+          icon: ListPlus,
+          label: t('scripture.chip.addToList'),
+          leadsOn: true,
+          onPress: () => setChoosingList(true),
         },
         {
           icon: Copy,

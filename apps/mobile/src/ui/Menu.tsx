@@ -16,6 +16,8 @@ export interface MenuItem {
   disabled?: boolean;
   /** Makes the menu a choice of one, with this item ticked or not. */
   selected?: boolean;
+  /** The item's own step replaces the menu, and closes it when done. */
+  leadsOn?: boolean;
   onPress(): void;
 }
 
@@ -33,11 +35,12 @@ export function Menu({ title, items, onClose }: MenuProps): ReactNode {
       <View style={{ marginHorizontal: -16 }}>
         {items
           .filter((item) => !!item)
-          .map(({ onPress, ...item }, index) => (
+          .map(({ onPress, leadsOn, ...item }, index) => (
             <Row
               key={index}
               {...item}
               onPress={() => {
+                if (leadsOn) return onPress();
                 onClose();
                 afterOverlayCloses(onPress);
               }}

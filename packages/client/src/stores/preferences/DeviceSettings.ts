@@ -7,6 +7,7 @@ export interface DeviceValues {
   language: Language | null;
   /** Overrides the account's Bible app on a device that lacks it. */
   bibleAppId: string | null;
+  noteSort: 'updated' | 'studyDate' | 'bible';
   readingTextSize: number;
   columnsCollapsed: boolean;
   httpsNoticeSeen: boolean;
@@ -15,6 +16,7 @@ export interface DeviceValues {
 const defaults: DeviceValues = {
   language: null,
   bibleAppId: null,
+  noteSort: 'updated',
   readingTextSize: 19,
   columnsCollapsed: false,
   httpsNoticeSeen: false,

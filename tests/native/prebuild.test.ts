@@ -1,0 +1,97 @@
+import { bibleApps } from '@notebook/model';
+import { execFile } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const read = (path) => readFileSync(join(project, path), 'utf8');
+const schemes = bibleApps
+  .map((app) => app.chapter.split(':')[0])
+  .filter((scheme) => scheme !== 'https');
+
+// In a copy, because prebuild writes into the project it is given.
+beforeAll(async () => {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+    cpSync(join('apps/mobile', name), join(project, name), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+  await promisify(execFile)(
+    process.execPath,
+    [resolve('node_modules/expo/bin/cli'), 'prebuild', '--no-install'],
+    {
+      cwd: project,
+      env: {
+        PATH: process.env.PATH,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_SERVER_URL: 'https://notes.example.org',
+        EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '123.apps.googleusercontent.com',
+      },
+    },
+  );
+}, 180_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('the iOS project', () => {
+  const info = () => read('ios/StudyNotebook/Info.plist');
+  const entitlements = () => read('ios/StudyNotebook/StudyNotebook.entitlements');
+
+  test("may ask after every Bible app, and takes Google's answer", () => {
+    for (const scheme of [...schemes, 'com.googleusercontent.apps.123']) {
+      expect(info()).toContain(`<string>${scheme}</string>`);
+    }
+  });
+
+  test('asks for no permission but the local network, which only the development client uses', () => {
+    expect(info().match(/\w+UsageDescription/g)).toEqual(['NSLocalNetworkUsageDescription']);
+    expect(entitlements()).not.toContain('aps-environment');
+  });
+
+  test("signs in with Apple and opens the server's links", () => {
+    expect(entitlements()).toContain('com.apple.developer.applesignin');
+    expect(entitlements()).toContain('applinks:notes.example.org');
+  });
+
+  test('runs on tablets, declares no tracking, and is named in Portuguese', () => {
+    expect(read('ios/StudyNotebook.xcodeproj/project.pbxproj')).toContain(
+      'TARGETED_DEVICE_FAMILY = "1,2"',
+    );
+    expect(read('ios/StudyNotebook/PrivacyInfo.xcprivacy')).toMatch(
+      /NSPrivacyTracking<\/key>\s*<false\/>/,
+    );
+    expect(read('ios/StudyNotebook/Supporting/pt.lproj/InfoPlist.strings')).toContain(
+      'Caderno Bíblico',
+    );
+  });
+});
+
+describe('the Android project', () => {
+  const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+
+  test('can see every Bible app, and still the browsers', () => {
+    const [queries] = /<queries>.*<\/queries>/s.exec(manifest());
+    for (const scheme of [...schemes, 'https'])
+      expect(queries).toContain(`android:scheme="${scheme}"`);
+  });
+
+  test('adds no permission but the network, and has push and backup off', () => {
+    const kept = manifest()
+      .match(/<uses-permission[^>]*>/g)
+      .filter((line) => !line.includes('tools:node="remove"'));
+    expect(kept).toEqual(['<uses-permission android:name="android.permission.INTERNET"/>']);
+    expect(manifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
+    expect(manifest()).toContain('android:allowBackup="false"');
+  });
+
+  test('opens invite and reset links, and is named in Spanish', () => {
+    for (const path of ['/join/', '/reset-password']) {
+      expect(manifest()).toContain(`android:host="notes.example.org" android:pathPrefix="${path}"`);
+    }
+    expect(read('android/app/src/main/res/values-b+es/strings.xml')).toContain('Cuaderno Bíblico');
+  });
+});
