@@ -1,1 +1,7 @@
 export * from './createSearchStores';
+export * from './highlight';
+export { noFilters, type NoteFilters } from './noteMatcher';
+export { noteSorts, type NoteSort } from './noteOrder';
+export type { ListedItem, OnPassage, Tally } from './PassageStore';
+export { parseQuery, type Query } from './query';
+export { Searchable } from './Searchable';

@@ -1,0 +1,95 @@
+import type { Note } from '@notebook/model';
+import { makeObservable, observable, when } from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { LabelCollection } from '../labels';
+import { ChapterIndex } from './ChapterIndex';
+import { sortKey } from './noteOrder';
+import { Searchable } from './Searchable';
+import type { Slicer } from './Slicer';
+import { SortedIds } from './SortedIds';
+
+type Source = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers' | 'onClose'>;
+
+const labelIdFields = { tags: 'tagIds', speakers: 'speakerIds' } as const;
+
+/** What is derived from the user's own notes, kept up to date one note at a time. */
+export class NoteIndex {
+  /** False until `chapters` covers every note. Observable. */
+  isComplete = false;
+  readonly chapters = new ChapterIndex();
+  /** Every note: pinned first, then the last updated. */
+  readonly recent = new SortedIds();
+  private readonly entries = new Map<string, Searchable<Note>>();
+  private readonly unindexed = new Set<string>();
+
+  constructor(
+    private readonly source: Source,
+    slicer: Slicer,
+  ) {
+    makeObservable(this, { isComplete: observable });
+    const { replica, onClose } = source;
+    for (const note of replica.all('notes')) this.update(note.id);
+    onClose(replica.onChange((collection, id) => collection === 'notes' && this.update(id)));
+    // Reading the notes from storage comes first. A search derives what it needs by itself.
+    onClose(
+      when(
+        () => replica.loaded,
+        () => this.catchUp(slicer),
+      ),
+    );
+  }
+
+  entry(id: string): Searchable<Note> | undefined {
+    return this.entries.get(id);
+  }
+
+  countOnChapter(bookCode: string, chapter: number): number {
+    return this.chapters.idsIn(bookCode, chapter).size;
+  }
+
+  /** How many notes each tag or speaker has. Observable. */
+  countsByLabel(collection: LabelCollection): Map<string, number> {
+    // Notes share few combinations of labels, so each combination is resolved once.
+    const combinations = new Map<string, number>();
+    for (const note of this.source.replica.all('notes')) {
+      const ids = note[labelIdFields[collection]].join();
+      combinations.set(ids, (combinations.get(ids) ?? 0) + 1);
+    }
+    const counts = new Map<string, number>();
+    for (const [ids, notes] of combinations) {
+      for (const { id } of this.source[collection].resolveAll(ids.split(',')))
+        counts.set(id, (counts.get(id) ?? 0) + notes);
+    }
+    return counts;
+  }
+
+  private update(id: string) {
+    const note = this.source.replica.get('notes', id);
+    const entry = note && new Searchable(note);
+    const isNew = !this.entries.has(id);
+    if (entry) this.entries.set(id, entry);
+    else this.entries.delete(id);
+    this.recent.set(id, entry ? sortKey(entry, 'updated') : null);
+    if (this.isComplete) this.index(id, isNew);
+    else this.unindexed.add(id);
+  }
+
+  private catchUp(slicer: Slicer) {
+    const waiting = this.unindexed.values();
+    const job = () => {
+      const { done, value: id } = waiting.next();
+      if (done) this.isComplete = true;
+      else if (this.unindexed.delete(id)) this.index(id, true);
+      return !done;
+    };
+    if (this.unindexed.size === 0) slicer.now(job);
+    else slicer.later(job);
+  }
+
+  /** A note being written changes too often for its text to be folded ahead of a search. */
+  private index(id: string, foldAhead: boolean) {
+    const entry = this.entries.get(id);
+    this.chapters.set(id, entry?.references ?? []);
+    if (foldAhead) void entry?.text;
+  }
+}

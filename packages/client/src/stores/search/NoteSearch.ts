@@ -1,0 +1,180 @@
+import type { Note } from '@notebook/model';
+import {
+  action,
+  computed,
+  computedStruct,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+  when,
+} from 'mobx';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { NoteIndex } from './NoteIndex';
+import { noFilters, noteMatcher, type NoteFilters, type NoteMatcher } from './noteMatcher';
+import { closestFirstKey, sortKey, type NoteSort } from './noteOrder';
+import { parseQuery, type Query } from './query';
+import { distanceBetween } from './Searchable';
+import type { Slicer } from './Slicer';
+import { SortedIds } from './SortedIds';
+
+interface Run {
+  query: Query;
+  sort: NoteSort;
+  matcher: NoteMatcher;
+  found: SortedIds;
+}
+
+const notesPerStep = 20;
+
+/**
+ * The Notebook's list. A search visits the newest notes first and in slices, so its first
+ * screenful comes as soon in a large notebook as in a small one.
+ */
+export class NoteSearch {
+  text = '';
+  /** True while more results may come. */
+  isRunning = false;
+  private chosenFilters = noFilters;
+  /** Null while the list is simply every note, the last updated first. */
+  private run: Run | null = null;
+
+  constructor(
+    private readonly workspace: WorkspaceCore,
+    private readonly index: NoteIndex,
+    private readonly slicer: Slicer,
+  ) {
+    makeObservable<this, 'chosenFilters' | 'run'>(this, {
+      text: observable,
+      isRunning: observable,
+      chosenFilters: observableRef,
+      run: observableRef,
+      query: computedStruct,
+      filters: computedStruct,
+      isNarrowed: computed,
+      setText: action,
+      setFilters: action,
+      clear: action,
+    });
+    const { replica, onClose } = workspace;
+    onClose(
+      reaction(
+        () => this.plan(),
+        (run) => this.start(run),
+        { fireImmediately: true },
+      ),
+    );
+    onClose(
+      replica.onChange(
+        (collection, id) => collection === 'notes' && this.run && this.judge(this.run, id),
+      ),
+    );
+  }
+
+  get query(): Query {
+    return parseQuery(this.text, this.workspace.preferences.language);
+  }
+
+  /** A chosen label that was merged stands for the one it became, and a deleted one for none. */
+  get filters(): NoteFilters {
+    const { tags, speakers } = this.workspace;
+    const { tagIds, speakerId } = this.chosenFilters;
+    return {
+      ...this.chosenFilters,
+      tagIds: tags.resolveAll(tagIds).map((tag) => tag.id),
+      speakerId: (speakerId && speakers.resolve(speakerId)?.id) ?? null,
+    };
+  }
+
+  get sort(): NoteSort {
+    return this.workspace.device.get('noteSort');
+  }
+
+  get isNarrowed(): boolean {
+    const { tagIds, speakerId, from, to } = this.filters;
+    const { terms, passages } = this.query;
+    return terms.length + passages.length + tagIds.length > 0 || (speakerId ?? from ?? to) !== null;
+  }
+
+  /** Note ids, in the order shown. */
+  get results(): readonly string[] {
+    return (this.run?.found ?? this.index.recent).ids;
+  }
+
+  setText(text: string): void {
+    this.text = text;
+  }
+
+  setFilters(changes: Partial<NoteFilters>): void {
+    this.chosenFilters = { ...this.filters, ...changes };
+  }
+
+  toggleTag(id: string): void {
+    const { tagIds } = this.filters;
+    this.setFilters({
+      tagIds: tagIds.includes(id) ? tagIds.filter((other) => other !== id) : [...tagIds, id],
+    });
+  }
+
+  setSort(sort: NoteSort): void {
+    this.workspace.device.set('noteSort', sort);
+  }
+
+  clear(): void {
+    this.text = '';
+    this.chosenFilters = noFilters;
+  }
+
+  /** The next or previous note in the list. From a note that is not in it, the first. */
+  neighbourOf(id: string | undefined, direction: 1 | -1): string | undefined {
+    const at = id === undefined ? -1 : this.results.indexOf(id);
+    return this.results[at < 0 ? 0 : at + direction];
+  }
+
+  /** Every note found, once the whole notebook has been searched. */
+  async allFound(): Promise<Note[]> {
+    await when(() => this.workspace.replica.loaded && !this.isRunning);
+    return this.results.map((id) => this.index.entry(id)!.note);
+  }
+
+  private plan(): Run | null {
+    const { query, filters, sort } = this;
+    if (!this.isNarrowed && sort === 'updated') return null;
+    return {
+      query,
+      sort,
+      matcher: noteMatcher(query, filters, this.workspace),
+      found: new SortedIds(),
+    };
+  }
+
+  private start(run: Run | null) {
+    this.run = run;
+    this.isRunning = run !== null;
+    if (!run) return;
+    const { passages } = run.query;
+    const { index } = this;
+    const ids =
+      passages.length > 0 && index.isComplete ? index.chapters.idsNear(passages) : index.recent.ids;
+    let next = 0;
+    this.slicer.now(() => {
+      if (this.run !== run) return false;
+      const end = Math.min(next + notesPerStep, ids.length);
+      while (next < end) this.judge(run, ids[next++]!);
+      if (next < ids.length) return true;
+      return (this.isRunning = false);
+    });
+  }
+
+  private judge({ query, sort, matcher, found }: Run, id: string) {
+    const entry = this.index.entry(id);
+    if (!entry || !matcher(entry)) return found.set(id, null);
+    const key = sortKey(entry, sort);
+    found.set(
+      id,
+      query.spans.length > 0
+        ? closestFirstKey(distanceBetween(query.spans, entry.spans), key)
+        : key,
+    );
+  }
+}

@@ -1,0 +1,68 @@
+import { createAtom } from 'mobx';
+
+/** Ids by a key of their own, highest first. Changes are merged in when the list is next read. */
+export class SortedIds {
+  private readonly keys = new Map<string, string>();
+  private readonly moved = new Set<string>();
+  private readonly atom = createAtom('SortedIds');
+  private order: readonly string[] = [];
+  private hasStale = false;
+
+  /** Observable. The same array for as long as the order is the same. */
+  get ids(): readonly string[] {
+    this.atom.reportObserved();
+    if (this.moved.size > 0) this.settle();
+    return this.order;
+  }
+
+  /** No two ids may share a key. Null removes the id. */
+  set(id: string, key: string | null): void {
+    const old = this.keys.get(id) ?? null;
+    if (key === old) return;
+    const staysPut = old !== null && key !== null && this.moved.size === 0 && this.fits(old, key);
+    if (key === null) this.keys.delete(id);
+    else this.keys.set(id, key);
+    if (staysPut) return;
+    this.hasStale ||= old !== null;
+    this.moved.add(id);
+    this.atom.reportChanged();
+  }
+
+  /** The note being written stays on top, so most saves disturb nobody. */
+  private fits(old: string, key: string): boolean {
+    const at = this.placeOf(old, this.order, 0);
+    const [above, below] = [this.order[at - 1], this.order[at + 1]];
+    return (!above || this.keyOf(above) > key) && (!below || this.keyOf(below) < key);
+  }
+
+  private settle() {
+    const { moved, keys } = this;
+    const kept = this.hasStale ? this.order.filter((id) => !moved.has(id)) : this.order;
+    const added = [...moved].filter((id) => keys.has(id));
+    added.sort((a, b) => (this.keyOf(a) < this.keyOf(b) ? 1 : -1));
+    const merged: string[] = [];
+    let next = 0;
+    for (const id of added) {
+      for (const at = this.placeOf(this.keyOf(id), kept, next); next < at; next++)
+        merged.push(kept[next]!);
+      merged.push(id);
+    }
+    this.order = merged.concat(kept.slice(next));
+    this.hasStale = false;
+    moved.clear();
+  }
+
+  private placeOf(key: string, ids: readonly string[], from: number): number {
+    let [low, high] = [from, ids.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.keyOf(ids[middle]!) > key) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private keyOf(id: string): string {
+    return this.keys.get(id)!;
+  }
+}

@@ -1,0 +1,57 @@
+import type { CalendarDate, Label, Note } from '@notebook/model';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { LabelCollection } from '../labels';
+import { foldForSearch, type Query } from './query';
+import type { Searchable } from './Searchable';
+
+export interface NoteFilters {
+  /** A note must have all of them. */
+  tagIds: readonly string[];
+  speakerId: string | null;
+  /** Study dates, both included. */
+  from: CalendarDate | null;
+  to: CalendarDate | null;
+}
+
+export const noFilters: NoteFilters = { tagIds: [], speakerId: null, from: null, to: null };
+
+export type NoteMatcher = (entry: Searchable<Note>) => boolean;
+
+type Labels = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers'>;
+
+/** Looks the labels up once, so that judging a note costs only set lookups and a text search. */
+export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels): NoteMatcher {
+  // A note may still point to a label that was since merged into the wanted one.
+  const idsOf = (collection: LabelCollection, isWanted: (label: Label) => boolean) => {
+    const wanted = labels.replica.all(collection).filter(({ id }) => {
+      const label = labels[collection].resolve(id);
+      return label && isWanted(label);
+    });
+    return new Set(wanted.map(({ id }) => id));
+  };
+  const tagSets = filters.tagIds.map((id) => idsOf('tags', (tag) => tag.id === id));
+  const speakers = filters.speakerId && idsOf('speakers', ({ id }) => id === filters.speakerId);
+  const namedBy = new Map(
+    query.terms.map((term) => {
+      const hasTerm = ({ name }: Label) => foldForSearch(name).includes(term);
+      return [term, new Set([...idsOf('tags', hasTerm), ...idsOf('speakers', hasTerm)])];
+    }),
+  );
+  const hasLabelNamed = (term: string, note: Note) => {
+    const ids = namedBy.get(term)!;
+    return ids.size > 0 && (hasAny(note.tagIds, ids) || hasAny(note.speakerIds, ids));
+  };
+  const { from, to } = filters;
+
+  return (entry) => {
+    const { studyDate, tagIds, speakerIds } = entry.note;
+    if ((from && studyDate < from) || (to && studyDate > to)) return false;
+    if (speakers && !hasAny(speakerIds, speakers)) return false;
+    for (const tags of tagSets) if (!hasAny(tagIds, tags)) return false;
+    return entry.matches(query, hasLabelNamed);
+  };
+}
+
+function hasAny(ids: readonly string[], wanted: ReadonlySet<string>): boolean {
+  return ids.some((id) => wanted.has(id));
+}
