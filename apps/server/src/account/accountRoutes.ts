@@ -10,6 +10,7 @@ import {
 } from '../auth';
 import type { Context } from '../Context';
 import { lockDocuments } from '../documents';
+import { authorRenamed, removeFromCommunity } from '../groups';
 import type { Api } from '../http';
 import { exportPages } from './exportPages';
 
@@ -23,6 +24,7 @@ export function accountRoutes(api: Api, context: Context): void {
     ({ session, body }) =>
       changeAccount(context, session, async (tx, { id }) => {
         await updateUser(tx, id, { display_name: body.displayName });
+        await authorRenamed(tx, context, id);
       }),
   );
 
@@ -51,6 +53,7 @@ export function accountRoutes(api: Api, context: Context): void {
       await context.transaction(async (tx) => {
         const { id } = await lockSignedInUser(tx, session);
         await lockDocuments(tx, id);
+        await removeFromCommunity(tx, context, id);
         await removeUser({ ...context, errands }, tx, id);
       });
       return reply.status(204).send();

@@ -1,22 +1,174 @@
-import type { User } from '@notebook/model';
-import type { Ports } from '../../ports';
+import type { Credentials, PasswordReset, Session, SignUp, User } from '@notebook/model';
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import { RefusedError, type Ports } from '../../ports';
 import { openWorkspace, type Workspace } from '../../workspace';
 import type { DeviceSettings } from '../preferences';
+import { AccountStore } from './AccountStore';
+import { JoinOffer, withNoAccountReplica } from './JoinOffer';
+import { ProviderFlow } from './ProviderFlow';
+import { SessionVault, type Occupant } from './SessionVault';
 
+/** Who is using the device, and every way in which that changes. */
 export class SessionStore {
-  /** Null when signed out, and when working without an account. Observable. */
-  user: User | null = null;
+  /** Null while Sign-in is showing. */
+  workspace: Workspace | null = null;
+  /** Null when signed out, and when working without an account. */
+  account: AccountStore | null = null;
+  /** Set while signed in. */
+  join: JoinOffer | null = null;
+  readonly providers: ProviderFlow;
+  private lastTurn: Promise<unknown> = Promise.resolve();
 
-  /** `workspace` is null while Sign-in is showing. Observable. */
-  private constructor(public workspace: Workspace | null) {}
-
-  static async open(ports: Ports, device: DeviceSettings): Promise<SessionStore> {
-    return new SessionStore(
-      await openWorkspace(ports, device, { userId: null, token: () => null }),
-    );
+  private constructor(
+    private readonly ports: Ports,
+    private readonly device: DeviceSettings,
+    private readonly vault: SessionVault,
+  ) {
+    makeObservable(this, { workspace: observableRef, account: observableRef, join: observableRef });
+    this.providers = new ProviderFlow(ports, {
+      link: async (proof) => this.account?.link(proof),
+      signIn: async (proof) => {
+        const request = { ...proof, locale: device.language, existingOnly: this.user !== null };
+        await this.enter(await this.auth.signInWithProvider(request));
+      },
+    });
   }
 
-  async close(): Promise<void> {
-    await this.workspace?.close();
+  /** Never waits for the network. */
+  static async open(ports: Ports, device: DeviceSettings): Promise<SessionStore> {
+    const session = new SessionStore(ports, device, await SessionVault.open(ports));
+    await session.showOccupant();
+    void session.account?.refresh();
+    return session;
+  }
+
+  get user(): User | null {
+    return this.account?.user ?? null;
+  }
+
+  async signUp(form: SignUp): Promise<void> {
+    await this.enter(await this.auth.signUp({ locale: this.device.language, ...form }));
+  }
+
+  /** While signed in, this renews an ended session, and refuses any other account. */
+  async signIn(credentials: Credentials): Promise<void> {
+    await this.enter(await this.auth.signIn(credentials));
+  }
+
+  requestPasswordReset(email: string): Promise<void> {
+    return this.auth.requestPasswordReset({ email });
+  }
+
+  async resetPassword(reset: PasswordReset): Promise<void> {
+    await this.enter(await this.auth.resetPassword(reset));
+  }
+
+  async verifyEmail(token: string): Promise<void> {
+    await this.auth.verifyEmail({ token });
+    await this.account?.refresh();
+  }
+
+  startWithoutAccount(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.workspace) return;
+      // A full device must still open: the workspace then says that it cannot store.
+      await this.vault.keep({ user: null }).catch(() => (this.vault.occupant = { user: null }));
+      await this.showOccupant();
+    });
+  }
+
+  /** Erases the account from the device, unsent work included: ask about that first. */
+  signOut(): Promise<void> {
+    return this.inTurn(() => this.leave(null));
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.account?.deleteOnServer();
+    await this.signOut();
+  }
+
+  /** For an account that is gone: its notes stay, as work done without an account. */
+  keepWithoutAccount(): Promise<void> {
+    return this.inTurn(async () => {
+      const { account, workspace } = this;
+      if (!account || !workspace) return;
+      await workspace.replica.flush();
+      await withNoAccountReplica(this.ports, async (replica) => {
+        await replica.adopt(workspace.replica);
+        await replica.flush();
+      });
+      await this.leave({ user: null });
+    });
+  }
+
+  close(): Promise<void> {
+    return this.inTurn(async () => this.workspace?.close());
+  }
+
+  private get auth() {
+    return this.ports.services.auth;
+  }
+
+  private enter(session: Session) {
+    return this.inTurn(async () => {
+      if (this.user && this.user.id !== session.user.id) {
+        this.endOnServer(session.token);
+        throw new RefusedError(409, { code: 'other-account', message: 'Sign out first.' });
+      }
+      await this.vault.keepSession(session);
+      if (this.account) this.account.resume(session.user);
+      else await this.showOccupant();
+    });
+  }
+
+  private async leave(next: Occupant) {
+    const { user, workspace } = this;
+    if (!user || !workspace) return;
+    const { token } = this.vault;
+    try {
+      await this.vault.erase(user.id, next, () => this.release(workspace));
+    } finally {
+      this.endOnServer(token);
+      await this.showOccupant();
+    }
+  }
+
+  /** What could not be stored is about to be erased, so a failure to store it is none. */
+  private release(workspace: Workspace) {
+    return workspace.close().catch(() => {});
+  }
+
+  /** Offline, the session ends by disuse: no device holds its token any more. */
+  private endOnServer(token: string | null) {
+    this.auth
+      .account(token)
+      .signOut()
+      .catch(() => {});
+  }
+
+  private async showOccupant() {
+    const { ports, vault, workspace: previous } = this;
+    const user = vault.occupant?.user ?? null;
+    // A request that outlives its workspace must never carry the next account's token.
+    const token = () => (user && vault.occupant?.user?.id === user.id ? vault.token : null);
+    const workspace =
+      vault.occupant &&
+      (await openWorkspace(ports, this.device, { userId: user?.id ?? null, token }));
+    const inTurn = (job: () => Promise<void>) =>
+      this.inTurn(async () => (this.workspace === workspace ? job() : undefined));
+    const remember = (changed: User) => inTurn(() => vault.keepUser(changed));
+    runInAction(() => {
+      this.workspace = workspace;
+      this.account = user && workspace && new AccountStore(user, workspace, remember);
+      this.join = user && workspace && new JoinOffer(workspace, vault, inTurn);
+    });
+    if (previous?.userId === null) await previous.close();
+    void this.join?.look();
+  }
+
+  private inTurn<T>(job: () => Promise<T>): Promise<T> {
+    const turn = this.lastTurn.then(job);
+    this.lastTurn = turn.catch(() => {});
+    return turn;
   }
 }

@@ -1,0 +1,1 @@
+export { ProviderReturnScreen as default } from '@/features/sign-in';

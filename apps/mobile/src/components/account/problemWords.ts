@@ -1,0 +1,19 @@
+import { RefusedError, UnreachableError } from '@notebook/client';
+import { accountRefusals, type AccountRefusal } from '@notebook/model';
+import type { TFunction } from 'i18next';
+
+const otherCodes = ['unauthorized', 'rate-limited', 'other-account'] as const;
+const wordedCodes = [...(Object.keys(accountRefusals) as AccountRefusal[]), ...otherCodes];
+
+export function refusalCodeOf(error: unknown): string | null {
+  return error instanceof RefusedError ? error.code : null;
+}
+
+/** What to tell the user about a failed account call. */
+export function problemWords(error: unknown, t: TFunction): string {
+  const code = wordedCodes.find((worded) => worded === refusalCodeOf(error));
+  if (code) return t(`account.problems.${code}`);
+  const unreachable =
+    error instanceof UnreachableError || (error instanceof RefusedError && error.status >= 500);
+  return t(unreachable ? 'account.problems.unreachable' : 'account.problems.failed');
+}

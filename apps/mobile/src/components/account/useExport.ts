@@ -1,0 +1,26 @@
+import { exportNotebook } from '@notebook/client';
+import { useTranslation } from 'react-i18next';
+import { shareFile } from '@/platform/shareSheet';
+import { useToast } from '@/ui';
+import { useClient } from '../client';
+import { useAccountAction } from './useAccountAction';
+
+/** Hands the JSON export to the share sheet. The result fits a `Button` as it is. */
+export function useExport(): { label: string; busy: boolean; onPress(): void } {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { session } = useClient();
+  const { busy, run } = useAccountAction();
+
+  async function share() {
+    const { workspace, user } = session;
+    if (!workspace) return;
+    const isPartial = () => user !== null && !workspace.sync.firstPullDone;
+    if (isPartial()) await workspace.sync.syncNow();
+    const { name, parts } = await exportNotebook(workspace, user);
+    await shareFile({ name, mimeType: 'application/json', content: parts.join('') });
+    if (isPartial()) toast({ message: t('account.export.partial'), durationMs: 10_000 });
+  }
+
+  return { label: t('account.export.action'), busy, onPress: () => void run(share) };
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { AppearanceProvider, fonts, palettes, Text, textSize, useAppearance } from '@/ui';
+import { SamplePage } from './SamplePage';
+
+/** The notebook's cloth cover, with its spine and ribbon. `open` has room to show a page. */
+export function Cover({ open = false }: { open?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const cloth = useAppearance() === 'dark' ? palettes.dark.accentSoft : palettes.light.accent;
+  return (
+    <View style={[styles.cover, open && styles.open, { backgroundColor: cloth }]}>
+      <View style={[styles.spine, open && styles.wideSpine]} />
+      <View aria-hidden style={[styles.ribbon, open && styles.wideRibbon]}>
+        <Svg width={open ? 28 : 20} height={open ? 84 : 60} viewBox="0 0 20 60">
+          <Path d="M0 0h20v60l-10-9-10 9z" fill={palettes.dark.reference} />
+        </Svg>
+      </View>
+      <AppearanceProvider value="dark">
+        <View style={styles.words}>
+          <Text role="heading" variant="display" style={[styles.name, open && styles.largeName]}>
+            {t('common.appName')}
+          </Text>
+          <Text style={open ? styles.largeTagline : styles.tagline}>
+            {t('account.welcome.tagline')}
+          </Text>
+        </View>
+        {open && <SamplePage />}
+        {open && <Text variant="small">{t('account.welcome.promise')}</Text>}
+      </AppearanceProvider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    paddingVertical: 28,
+    paddingLeft: 36,
+    paddingRight: 20,
+    borderRadius: 20,
+    borderTopLeftRadius: 8,
+    borderBottomLeftRadius: 8,
+    overflow: 'hidden',
+  },
+  open: { flexGrow: 1, justifyContent: 'center', gap: 36, paddingLeft: '14%', paddingRight: '10%' },
+  spine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 16,
+    backgroundColor: 'rgba(0, 0, 0, 0.2)',
+    borderRightWidth: 1,
+    borderRightColor: 'rgba(255, 255, 255, 0.16)',
+  },
+  wideSpine: { width: 24 },
+  ribbon: { position: 'absolute', top: 0, right: 24 },
+  wideRibbon: { right: 40 },
+  words: { gap: 10 },
+  name: { paddingRight: 36 },
+  largeName: textSize(38, 46),
+  tagline: { fontFamily: fonts.italic, ...textSize(16, 24) },
+  largeTagline: { fontFamily: fonts.italic, ...textSize(19, 28) },
+});

@@ -1,0 +1,64 @@
+import { accountLimits, signInSchema, signUpSchema } from '@notebook/model';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { EmailField, Fields, PasswordField } from '@/components/account/fields';
+import { useAccountForm } from '@/components/account/useAccountForm';
+import { useClient } from '@/components/client';
+import { Button, TextField } from '@/ui';
+
+interface CredentialsFormProps {
+  signingUp: boolean;
+  email: string;
+  onForgot(email: string): void;
+}
+
+/** One form for both jobs, so that what was typed survives a change of mind. */
+export function CredentialsForm({ signingUp, email, onForgot }: CredentialsFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useClient();
+  const emailInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const form = useAccountForm(
+    signingUp ? signUpSchema : signInSchema,
+    { email, password: '', displayName: '' },
+    (value) => (signingUp ? session.signUp(value) : session.signIn(value)),
+  );
+  return (
+    <Fields
+      form={form}
+      submitLabel={t(signingUp ? 'account.signIn.create' : 'account.signIn.action')}
+    >
+      {signingUp && (
+        <TextField
+          label={t('account.fields.optionalName')}
+          autoComplete="name"
+          autoCapitalize="words"
+          limit={accountLimits.displayName}
+          {...form.field('displayName')}
+          enterKeyHint="next"
+          onSubmitEditing={() => emailInput.current?.focus()}
+        />
+      )}
+      <EmailField
+        ref={emailInput}
+        {...form.field('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <PasswordField ref={passwordInput} isNew={signingUp} {...form.field('password')} />
+      {!signingUp && (
+        <Button
+          variant="text"
+          label={t('account.signIn.forgot')}
+          onPress={() => onForgot(form.field('email').value ?? '')}
+          style={styles.forgot}
+        />
+      )}
+    </Fields>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgot: { alignSelf: 'flex-end', marginVertical: -10, marginRight: -8 },
+});

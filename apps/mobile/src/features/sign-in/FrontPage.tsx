@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, FormScrollView, IconButton, Screen, Text, useWide } from '@/ui';
+import { Cover } from './Cover';
+import { LanguageButton } from './LanguageButton';
+
+interface FrontPageProps {
+  onBack?(): void;
+  children: ReactNode;
+}
+
+/** The frame of every screen before the notebook: its cover, above or beside one form. */
+export function FrontPage({ onBack, children }: FrontPageProps): ReactNode {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const paddingBottom = useSafeAreaInsets().bottom + (wide ? 16 : 8);
+  return (
+    <Screen>
+      <FormScrollView
+        contentContainerStyle={[styles.page, wide && styles.spread, { paddingBottom }]}
+      >
+        {wide && (
+          <View style={styles.half}>
+            <Cover open />
+          </View>
+        )}
+        <View style={wide ? styles.half : styles.whole}>
+          <View style={styles.bar}>
+            {onBack && (
+              <IconButton
+                icon={ChevronLeft}
+                label={t('common.back')}
+                onPress={onBack}
+                style={styles.back}
+              />
+            )}
+            <LanguageButton />
+          </View>
+          <View style={[styles.column, wide && styles.middle]}>
+            {!wide && <Cover />}
+            {children}
+          </View>
+          <Button
+            variant="text"
+            label={t('account.privacy.title')}
+            onPress={() => router.push('/privacy')}
+            style={styles.privacy}
+          />
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+export function Lead({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <View role="status" style={styles.lead}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingHorizontal: 16, paddingTop: 8 },
+  spread: { flexDirection: 'row', gap: 24, paddingTop: 16, paddingRight: 24 },
+  half: { flex: 1 },
+  whole: { flexGrow: 1 },
+  bar: { flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: 4 },
+  back: { marginLeft: -10, marginRight: 'auto' },
+  column: { flexGrow: 1, width: '100%', maxWidth: 400, alignSelf: 'center', gap: 12 },
+  middle: { justifyContent: 'center' },
+  privacy: { alignSelf: 'center' },
+  lead: { gap: 6, paddingTop: 12, paddingBottom: 4 },
+});

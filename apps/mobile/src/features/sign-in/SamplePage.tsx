@@ -1,0 +1,63 @@
+import { chapterReference, referenceLabel } from '@notebook/model';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '@/components/useLanguage';
+import { AppearanceProvider, Divider, fonts, palettes, Text } from '@/ui';
+
+const references = [
+  chapterReference('PSA', 23),
+  { bookCode: 'JHN', chapter: 10, verseStart: 11, verseEnd: null },
+];
+
+/** A picture of a note, which shows what the app does before anyone signs up. */
+export function SamplePage(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const labels = references.map((reference) => referenceLabel(reference, language));
+  return (
+    <AppearanceProvider value="light">
+      <View aria-hidden style={styles.page}>
+        <Text variant="title">{t('account.welcome.sampleTitle')}</Text>
+        <View style={styles.chips}>
+          {labels.map((label) => (
+            <Text key={label} variant="chip" color="reference" style={styles.chip}>
+              {label}
+            </Text>
+          ))}
+        </View>
+        <Divider />
+        <Text variant="writing">
+          {t('account.welcome.sampleBefore')}
+          <Text variant="writing" color="reference" style={styles.typed}>
+            {`\u00a0${t('account.welcome.sampleTyped').replace(' ', '\u00a0')}\u00a0`}
+          </Text>
+          {t('account.welcome.sampleAfter')}
+        </Text>
+      </View>
+    </AppearanceProvider>
+  );
+}
+
+const { surface, referenceGround } = palettes.light;
+
+const styles = StyleSheet.create({
+  page: {
+    maxWidth: 440,
+    padding: 24,
+    gap: 12,
+    borderRadius: 12,
+    backgroundColor: surface,
+    boxShadow: '0 12px 32px rgba(0, 0, 0, 0.28)',
+    transform: [{ rotate: '-1.5deg' }],
+  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: {
+    fontWeight: '600',
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: 8,
+    backgroundColor: referenceGround,
+  },
+  typed: { fontFamily: fonts.bold, borderRadius: 4, backgroundColor: referenceGround },
+});

@@ -1,0 +1,88 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountAction } from '@/components/account/useAccountAction';
+import { useClient } from '@/components/client';
+import { goBack } from '@/components/navigation';
+import { Button, Screen, Tabs } from '@/ui';
+import { CredentialsForm } from './CredentialsForm';
+import { enterApp, safeRoute } from './enterApp';
+import { ForgotPassword } from './ForgotPassword';
+import { FrontPage, Lead } from './FrontPage';
+import { LeftNotesDialog } from './LeftNotesDialog';
+import { OrRule, ProviderButtons } from './ProviderButtons';
+
+/** For someone signed out, someone without an account, and someone whose session has ended. */
+export const SignInScreen = observer(function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useClient();
+  const { account, workspace } = session;
+  const params = useLocalSearchParams<{ next?: string; mode?: 'sign-up' | 'forgot' }>();
+  const next = safeRoute(params.next);
+  const [signingUp, setSigningUp] = useState(params.mode === 'sign-up');
+  const [forgotFor, setForgotFor] = useState(params.mode === 'forgot' ? '' : null);
+  const [givingUp, setGivingUp] = useState(false);
+  const starting = useAccountAction();
+
+  const signedIn = account?.standing === 'valid';
+  const focused = useIsFocused();
+  const [resuming] = useState(account !== null && !params.next);
+  useEffect(() => {
+    if (!signedIn || !focused) return;
+    if (resuming) goBack();
+    else enterApp(next);
+  }, [signedIn, focused, resuming, next]);
+
+  if (signedIn) return <Screen />;
+  if (forgotFor !== null) {
+    return <ForgotPassword email={forgotFor} onBack={() => setForgotFor(null)} />;
+  }
+
+  const modes = [
+    { value: false, label: t('account.signIn.action') },
+    { value: true, label: t('account.signIn.create') },
+  ];
+  const startWithoutAccount = () => session.startWithoutAccount().then(() => enterApp(next));
+  return (
+    <FrontPage onBack={workspace && !starting.busy ? () => goBack() : undefined}>
+      {account ? (
+        <Lead title={t('account.expired.title')} message={t('account.expired.message')} />
+      ) : (
+        <Tabs
+          label={t('account.signIn.choice')}
+          options={modes}
+          value={signingUp}
+          onChange={setSigningUp}
+        />
+      )}
+      {(account?.user.providers.includes('password') ?? true) && (
+        <>
+          <CredentialsForm
+            signingUp={signingUp && !account}
+            email={account?.user.email ?? ''}
+            onForgot={setForgotFor}
+          />
+          <OrRule />
+        </>
+      )}
+      <ProviderButtons next={next} />
+      {account ? (
+        <Button
+          variant="secondary"
+          label={t('account.expired.cannot')}
+          onPress={() => setGivingUp(true)}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t(
+            workspace && !starting.busy ? 'common.notNow' : 'account.welcome.withoutAccount',
+          )}
+          onPress={() => (workspace ? goBack() : starting.run(startWithoutAccount))}
+        />
+      )}
+      {account && givingUp && <LeftNotesDialog onClose={() => setGivingUp(false)} />}
+    </FrontPage>
+  );
+});

@@ -1,0 +1,89 @@
+import { exportedCollections } from '@notebook/model';
+import { makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { Ports, StorageArea } from '../../ports';
+import { Replica } from '../../replica';
+import { areaNameOf, type WorkspaceCore } from '../../workspace';
+import type { JoinAnswer, SessionVault } from './SessionVault';
+
+export interface NoAccountWork {
+  notes: number;
+  lists: number;
+  plans: number;
+}
+
+export async function withNoAccountReplica<T>(
+  ports: Ports,
+  job: (replica: Replica, area: StorageArea) => Promise<T>,
+): Promise<T> {
+  const area = await ports.storage.open(areaNameOf(null));
+  const replica = await Replica.open(area, ports);
+  try {
+    await replica.whenLoaded();
+    return await job(replica, area);
+  } finally {
+    await replica.close();
+  }
+}
+
+/** Work done on this device without an account joins the signed-in one only after asking. */
+export class JoinOffer {
+  /** Null when there is none. */
+  work: NoAccountWork | null = null;
+  /** Declined work stays on the device, and can still be joined from Profile. */
+  declined = false;
+
+  constructor(
+    private readonly workspace: WorkspaceCore,
+    private readonly vault: SessionVault,
+    private readonly inTurn: (job: () => Promise<void>) => Promise<void>,
+  ) {
+    makeObservable(this, { work: observableRef, declined: observable });
+  }
+
+  /** Finds the work, and finishes a join that a kill cut short. */
+  async look(): Promise<void> {
+    const answer = this.vault.occupant?.joinAnswer;
+    // If the join fails again, the work is still there and is offered again.
+    if (answer === 'accepted') await this.accept().catch(() => {});
+    await this.inTurn(async () => {
+      const work = await withNoAccountReplica(this.workspace.ports, async (own) => workIn(own));
+      runInAction(() => {
+        this.work = work;
+        this.declined = answer === 'declined';
+      });
+    });
+  }
+
+  accept(): Promise<void> {
+    return this.inTurn(async () => {
+      const { ports, replica } = this.workspace;
+      await this.keepAnswer('accepted');
+      const oldArea = await withNoAccountReplica(ports, async (other, area) => {
+        await replica.adopt(other);
+        await replica.flush();
+        return area;
+      });
+      await oldArea.erase();
+      await this.keepAnswer(undefined);
+      runInAction(() => (this.work = null));
+    });
+  }
+
+  decline(): Promise<void> {
+    runInAction(() => (this.declined = true));
+    return this.inTurn(() => this.keepAnswer('declined'));
+  }
+
+  private keepAnswer(joinAnswer: JoinAnswer | undefined) {
+    return this.vault.keep({ user: this.vault.occupant?.user ?? null, joinAnswer });
+  }
+}
+
+function workIn(replica: Replica): NoAccountWork | null {
+  if (exportedCollections.every((collection) => replica.all(collection).length === 0)) return null;
+  return {
+    notes: replica.all('notes').filter((note) => !note.deletedAt).length,
+    lists: replica.all('lists').length,
+    plans: replica.all('planProgress').length,
+  };
+}

@@ -1,0 +1,36 @@
+import { calendarDateOf, exportFileName, timestampOf, userOf, writeExport } from '@notebook/model';
+import type { ExportedCollection, User } from '@notebook/model';
+import { yieldToScreen } from '../../ports';
+import type { WorkspaceCore } from '../../workspace';
+
+export interface ExportFile {
+  name: string;
+  /** The JSON text in pieces: one string of ten years' notes would stall the screen. */
+  parts: string[];
+}
+
+const documentsPerSlice = 500;
+
+/** Everything on the device, unsent edits included. It needs no network. */
+export async function exportNotebook(
+  { replica, preferences, ports }: WorkspaceCore,
+  user: User | null,
+): Promise<ExportFile> {
+  // Flushing moves open drafts into the replica. A full device is the best reason to go on.
+  await replica.flush().catch(() => {});
+  await replica.whenLoaded();
+
+  async function* pagesOf(collection: ExportedCollection) {
+    const documents = replica.all(collection);
+    for (let start = 0; start < documents.length; start += documentsPerSlice) {
+      if (start > 0) await yieldToScreen(ports.clock);
+      yield documents.slice(start, start + documentsPerSlice);
+    }
+  }
+
+  const now = ports.clock.now();
+  const parts: string[] = [];
+  const source = { user: user && userOf(user, preferences.values), exportedAt: timestampOf(now) };
+  for await (const part of writeExport({ ...source, pagesOf })) parts.push(part);
+  return { name: exportFileName(calendarDateOf(now)), parts };
+}

@@ -1,0 +1,43 @@
+import { expect, type Page } from '@playwright/test';
+import { password } from './RunningServer';
+
+// Each starts from Sign-in, opening the app first on a blank page, and needs it to be in English.
+
+export async function signUp(page: Page, email = 'reader@example.org', name?: string) {
+  await openSignIn(page);
+  await page.getByRole('tab', { name: 'Create account' }).click();
+  if (name) await page.getByLabel('Name (optional)').fill(name);
+  await submitCredentials(page, 'Create account', email);
+  await leftSignIn(page);
+}
+
+export async function signIn(page: Page, email = 'reader@example.org') {
+  await openSignIn(page);
+  await submitCredentials(page, 'Sign in', email);
+  await leftSignIn(page);
+}
+
+export async function startWithoutAccount(page: Page) {
+  await openSignIn(page);
+  await page.getByRole('button', { name: 'Start without an account' }).click();
+  await leftSignIn(page);
+}
+
+export async function submitCredentials(
+  page: Page,
+  button: string,
+  email: string,
+  secret = password,
+) {
+  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(secret);
+  await page.getByRole('button', { name: button, exact: true }).click();
+}
+
+async function openSignIn(page: Page) {
+  if (page.url() === 'about:blank') await page.goto('/');
+}
+
+function leftSignIn(page: Page) {
+  return expect(page).not.toHaveURL(/\/sign-in/);
+}
