@@ -1,4 +1,4 @@
-import { referenceKey, referencesOverlap, type Reference } from '@notebook/model';
+import { referenceKey, type Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +18,7 @@ export const NotesOnChapter = observer(function NotesOnChapter({
   onLeave,
 }: NotesOnChapterProps): ReactNode {
   const { t } = useTranslation();
-  const count = useWorkspace()
-    .replica.all('notes')
-    .filter((note) => note.references.some((own) => referencesOverlap(own, chapter))).length;
+  const count = useWorkspace().noteIndex.countOnChapter(chapter.bookCode, chapter.chapter);
   if (count === 0) return null;
   return (
     <Touchable

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '@/components/dateFormats';
+import { DatePicker } from '@/components/DatePicker';
 import { Button, Segmented, Text, TextField } from '@/ui';
 
 /** A plan's length, as a number of days or as the date to finish on. */
@@ -54,7 +55,15 @@ const EndDate = observer(function EndDate({ form }: { form: PlanForm }): ReactNo
           {t('reading.own.badEndDate')}
         </Text>
       )}
-      {picking && <TextField label={t('reading.own.endDate')} value={form.endDate} />}
+      {picking && (
+        <DatePicker
+          title={t('reading.own.endDate')}
+          value={form.endDate}
+          min={form.startsOn}
+          onPick={(endDate) => form.update({ endDate })}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 });

@@ -49,9 +49,7 @@ export class PlanForm {
   /** Null for anything but a whole number of days from today on. */
   get wantedDays(): number | null {
     const days =
-      this.lengthBy === 'days'
-        ? Number(this.typedDays)
-        : dayNumberOn(this.today.date, this.endDate);
+      this.lengthBy === 'days' ? Number(this.typedDays) : dayNumberOn(this.startsOn, this.endDate);
     return Number.isInteger(days) && days >= 1 ? days : null;
   }
 
@@ -60,8 +58,12 @@ export class PlanForm {
     return Math.min(this.wantedDays ?? 0, this.chapterCount);
   }
 
+  get startsOn(): CalendarDate {
+    return this.today.date;
+  }
+
   get finishesOn(): CalendarDate {
-    return dateOfDay(this.today.date, this.dayCount);
+    return dateOfDay(this.startsOn, this.dayCount);
   }
 
   get isComplete(): boolean {
