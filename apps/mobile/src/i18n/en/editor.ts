@@ -81,7 +81,7 @@ export const editor = {
     returned: 'This note was deleted on one device and edited on another, so it is back, unshared.',
     split: 'This was too long for one note, so it is in more than one.',
     openOther: 'Open the other part',
-    notStored: 'This device cannot save your latest writing. Copy it before you leave.',
+    notStored: 'Your latest words are not saved.',
     copy: 'Copy the text',
   },
   reading: {

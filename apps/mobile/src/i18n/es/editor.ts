@@ -85,7 +85,7 @@ export const editor: Translation<typeof english> = {
       'Esta nota se eliminó en un dispositivo y se editó en otro, así que volvió, sin compartir.',
     split: 'El texto no cabía en una sola nota, así que está en más de una.',
     openOther: 'Abrir la otra parte',
-    notStored: 'Este dispositivo no puede guardar lo que escribiste. Cópialo antes de salir.',
+    notStored: 'Tus últimas palabras no se guardaron.',
     copy: 'Copiar el texto',
   },
   reading: {

@@ -87,7 +87,7 @@ export const editor: Translation<typeof english> = {
       'Esta nota foi excluída em um aparelho e editada em outro, por isso voltou, sem compartilhamento.',
     split: 'O texto não cabia em uma só nota, por isso está em mais de uma.',
     openOther: 'Abrir a outra parte',
-    notStored: 'Este aparelho não consegue salvar o que você escreveu. Copie antes de sair.',
+    notStored: 'Suas últimas palavras não foram salvas.',
     copy: 'Copiar o texto',
   },
   reading: {
