@@ -1,5 +1,4 @@
 import type { Kysely, Transaction as KyselyTransaction } from 'kysely';
-import type { AccountTables } from '../account/AccountTables';
 import type { AuthTables } from '../auth/AuthTables';
 import type { CatalogueTables } from '../catalogue/CatalogueTables';
 import type { DocumentTables } from '../documents/DocumentTables';
@@ -9,7 +8,6 @@ import type { LimitTables } from '../limits/LimitTables';
 import type { SafetyTables } from '../safety/SafetyTables';
 
 export type Tables = AuthTables &
-  AccountTables &
   LimitTables &
   DocumentTables &
   CatalogueTables &

@@ -1,7 +1,8 @@
 import { collections, type Note, type OpResult, type Refusal } from '@notebook/model';
-import { isDeepStrictEqual } from 'node:util';
+
 import { ApiError } from '../http';
 import type { CheckedOp } from './checkOp';
+import { isSameJson } from './isSameJson';
 import type { WrittenDocument } from './NoteSharing';
 import type { StagedDocuments } from './StagedDocuments';
 import type { WriteLog } from './WriteLog';
@@ -54,7 +55,7 @@ export class BatchWrite {
       const sharedGroupIds = this.groupIdsOf(id);
       // A deleted note that comes back, even within this batch, comes back unshared.
       if (!note) this.shares.delete(id);
-      if (note && !isDeepStrictEqual(note.sharedGroupIds, sharedGroupIds)) {
+      if (note && !isSameJson(note.sharedGroupIds, sharedGroupIds)) {
         doc = { ...note, sharedGroupIds } as Note;
         asSent = false;
       }

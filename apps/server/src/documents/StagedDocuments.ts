@@ -1,10 +1,36 @@
 import { collections, type CollectionName } from '@notebook/model';
-import type { Transaction } from '../db';
+import { prepared, preparedSlices, type Transaction } from '../db';
 import { targetOf, type CheckedOp } from './checkOp';
 import { documentsIn } from './documentQueries';
 import type { DocumentRow } from './DocumentTables';
 
 type Summary = Pick<DocumentRow, 'collection' | 'id' | 'rev' | 'lookup_key'>;
+
+const findBy = (column: 'id' | 'lookup_key') =>
+  prepared((db, ownerId: string, collection: CollectionName, values: string[]) =>
+    documentsIn(db, ownerId, collection)
+      .select(['collection', 'id', 'rev', 'lookup_key'])
+      .where(column, 'in', values),
+  );
+
+const findByIds = findBy('id');
+const findByNames = findBy('lookup_key');
+
+const upsert = prepared((db, rows: DocumentRow[]) =>
+  db
+    .insertInto('documents')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['owner_id', 'collection', 'id']).doUpdateSet(({ ref }) => ({
+        rev: ref('excluded.rev'),
+        seq: ref('excluded.seq'),
+        updated_at: ref('excluded.updated_at'),
+        lookup_key: ref('excluded.lookup_key'),
+        size: ref('excluded.size'),
+        body: ref('excluded.body'),
+      })),
+    ),
+);
 
 /** The documents that a batch concerns: read in one go, changed in memory, written in one go. */
 export class StagedDocuments {
@@ -20,14 +46,14 @@ export class StagedDocuments {
   async load(ops: CheckedOp[]): Promise<void> {
     for (const collection of new Set(ops.map((op) => op.collection))) {
       const own = ops.filter((op) => op.collection === collection);
-      await this.loadWhere(
+      await this.loadWith(
+        findByIds,
         collection,
-        'id',
         own.map((op) => op.docId),
       );
       if (!collections[collection].uniqueNames) continue;
       const names = own.flatMap((op) => (op.refusal ? [] : (op.content.lookup_key ?? [])));
-      if (names.length > 0) await this.loadWhere(collection, 'lookup_key', names);
+      await this.loadWith(findByNames, collection, names);
     }
   }
 
@@ -55,32 +81,13 @@ export class StagedDocuments {
   }
 
   async save(): Promise<void> {
-    await this.tx
-      .insertInto('documents')
-      .values([...this.changed.values()])
-      .onConflict((conflict) =>
-        conflict.columns(['owner_id', 'collection', 'id']).doUpdateSet(({ ref }) => ({
-          rev: ref('excluded.rev'),
-          seq: ref('excluded.seq'),
-          updated_at: ref('excluded.updated_at'),
-          lookup_key: ref('excluded.lookup_key'),
-          size: ref('excluded.size'),
-          body: ref('excluded.body'),
-        })),
-      )
-      .execute();
+    for (const some of preparedSlices([...this.changed.values()])) await upsert(this.tx, some);
   }
 
-  private async loadWhere(
-    collection: CollectionName,
-    column: 'id' | 'lookup_key',
-    values: string[],
-  ) {
-    const rows = await documentsIn(this.tx, this.ownerId, collection)
-      .select(['collection', 'id', 'rev', 'lookup_key'])
-      .where(column, 'in', values)
-      .execute();
-    for (const row of rows) this.remember(row);
+  private async loadWith(find: typeof findByIds, collection: CollectionName, values: string[]) {
+    for (const some of preparedSlices(values)) {
+      for (const row of await find(this.tx, this.ownerId, collection, some)) this.remember(row);
+    }
   }
 
   private remember(row: Summary): string {

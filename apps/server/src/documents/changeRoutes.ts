@@ -2,14 +2,12 @@ import { batchLimits, type KnownReply, type KnownRequest } from '@notebook/model
 import type { Context } from '../Context';
 import type { Db } from '../db';
 import { ApiError, type Api } from '../http';
+import { knownOps, knownRevs, positionOf } from './knownWrites';
 import type { NoteSharing } from './NoteSharing';
 import { readChanges } from './readChanges';
 import { changesReply, knownReply, pushReply } from './replySchemas';
 import { changesQuerySchema, knownSchema, largestWriteRequest, pushSchema } from './requestSchemas';
 import { writeDocuments } from './writeDocuments';
-import { knownOps, knownRevs, positionOf } from './WriteLog';
-
-const askedAtOnce = 1000;
 
 export function changeRoutes(api: Api, context: Context, sharing: NoteSharing): void {
   api.post(
@@ -33,8 +31,8 @@ export function changeRoutes(api: Api, context: Context, sharing: NoteSharing): 
       },
     },
     async ({ session, query }, reply) => {
-      const page = await readChanges(context.db, sharing, session.userId, query);
-      return reply.type('application/json').send(page);
+      const page = await readChanges(context, sharing, session.userId, query);
+      return reply.type('application/json; charset=utf-8').send(page);
     },
   );
 
@@ -61,13 +59,8 @@ async function refuseLongBatch({ body }: { body: unknown }): Promise<void> {
 }
 
 async function findKnown(db: Db, ownerId: string, asked: KnownRequest): Promise<KnownReply> {
-  const revs: string[] = [];
-  const opIds: string[] = [];
-  for (let at = 0; at < Math.max(asked.revs.length, asked.opIds.length); at += askedAtOnce) {
-    const some = (all: string[]) => all.slice(at, at + askedAtOnce);
-    revs.push(...(await knownRevs(db, ownerId, some(asked.revs))));
-    opIds.push(...(await knownOps(db, ownerId, some(asked.opIds))).keys());
-  }
+  const revs = await knownRevs(db, ownerId, asked.revs);
+  const opIds = [...(await knownOps(db, ownerId, asked.opIds)).keys()];
   // Read last, so that it is no older than anything reported as known.
   const { head } = await positionOf(db, ownerId);
   return { revs, opIds, head };

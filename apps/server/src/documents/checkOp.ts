@@ -7,10 +7,9 @@ import type {
   PersonalDocument,
   Refusal,
 } from '@notebook/model';
-import { isDeepStrictEqual } from 'node:util';
-import { storageProblem } from '../http';
+import { someContainer, storageProblem } from '../http';
 import type { DocumentRow } from './DocumentTables';
-import { hasTooManyValues } from './hasTooManyValues';
+import { isSameJson } from './isSameJson';
 
 export type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
 
@@ -56,7 +55,13 @@ export function checkOp(op: Op): CheckedOp {
     return refuse(`A document holds at most ${documentLimits.bytes} bytes`, 413, 'too-large');
   }
   const content = { updated_at: doc.updatedAt, lookup_key: lookupKey(collection, doc), size, body };
-  return { ...op, target, doc, content, asSent: isDeepStrictEqual(doc, payload) };
+  return { ...op, target, doc, content, asSent: isSameJson(doc, payload) };
+}
+
+// Asked before the schema, which would check every item of a list before its length.
+function hasTooManyValues(payload: object): boolean {
+  let count = 0;
+  return someContainer(payload, (_, values) => (count += values.length) > documentLimits.values);
 }
 
 function lookupKey(collection: CollectionName, doc: PersonalDocument): string | null {

@@ -1,9 +1,7 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
 import type { Db } from '../db';
+import { belongsTo, required } from '../db/columns';
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const owner = (column: ColumnDefinitionBuilder) =>
-  column.notNull().references('users.id').onDelete('cascade');
+const owner = belongsTo('users.id');
 
 export async function createDocumentTables({ schema }: Db): Promise<void> {
   await schema

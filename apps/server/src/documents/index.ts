@@ -1,3 +1,3 @@
-export { readDocuments } from './documentQueries';
+export { documentsIn, readDocuments } from './documentQueries';
 export type { NoteSharing, WrittenDocument } from './NoteSharing';
 export * from './touchNotes';

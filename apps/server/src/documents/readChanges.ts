@@ -1,7 +1,10 @@
-import type { Db } from '../db';
+import type { Change } from '@notebook/model';
+import { sql } from 'kysely';
+import type { Context } from '../Context';
+import { prepared, type Db } from '../db';
 import { countFitting } from './countFitting';
+import { positionOf, requireKnownHead, unknownHead } from './knownWrites';
 import { groupIdsAmong, type NoteSharing } from './NoteSharing';
-import { positionOf, requireKnownHead, unknownHead } from './WriteLog';
 
 export interface ChangesQuery {
   after: number;
@@ -9,47 +12,76 @@ export interface ChangesQuery {
   limit: number;
 }
 
-/** A `ChangesPage` as JSON text. Stored bodies go into it as they are, never parsed. */
+type ChangeRow = Omit<Change, 'doc'> & { body: Buffer | string | null };
+
+const feed = (db: Db, ownerId: string, after: number, upTo: number) =>
+  db
+    .selectFrom('documents')
+    .where('owner_id', '=', ownerId)
+    .where('seq', '>', after)
+    .where('seq', '<=', upTo)
+    .where('collection', '!=', 'noteVersions')
+    .orderBy('seq');
+
+const sizesIn = prepared((db, ownerId: string, after: number, upTo: number, limit: number) =>
+  feed(db, ownerId, after, upTo).select(['seq', 'size']).limit(limit),
+);
+
+const changesWith = (body: string) =>
+  prepared((db, ownerId: string, after: number, upTo: number) =>
+    feed(db, ownerId, after, upTo).select([
+      'collection',
+      'id as docId',
+      'rev',
+      sql.raw<ChangeRow['body']>(body).as('body'),
+    ]),
+  );
+
+// SQLite can hand over the stored bytes, which saves decoding them only to encode them again.
+const changesIn = { sqlite: changesWith('cast(body as blob)'), postgres: changesWith('body') };
+
+/** A `ChangesPage` as JSON. Stored bodies go into it as they are, never parsed. */
 export async function readChanges(
-  db: Db,
+  { db, databaseKind }: Context,
   sharing: NoteSharing,
   ownerId: string,
   { after, head, limit }: ChangesQuery,
-): Promise<string> {
+): Promise<Buffer> {
   // Read first and used as the upper bound, so no revision in the page is newer than its head.
   const position = await positionOf(db, ownerId);
   await requireKnownHead(db, ownerId, position, head);
   if (after > position.seq) throw unknownHead();
-  const page = (changes: string[], cursor: number) =>
-    `{"changes":[${changes.join()}],"cursor":"${cursor}","more":${cursor < position.seq},"head":${JSON.stringify(position.head)}}`;
-  if (after === position.seq) return page([], after);
 
-  const feedUpTo = (seq: number) =>
-    db
-      .selectFrom('documents')
-      .where('owner_id', '=', ownerId)
-      .where('seq', '>', after)
-      .where('seq', '<=', seq)
-      .where('collection', '!=', 'noteVersions')
-      .orderBy('seq');
-  const sizes = await feedUpTo(position.seq)
-    .select(['seq', 'size'])
-    .limit(limit + 1)
-    .execute();
-  const count = countFitting(sizes, limit);
-  const cursor = count < sizes.length ? sizes[count - 1]!.seq : position.seq;
-  const rows = await feedUpTo(cursor)
-    .select(['collection', 'id as docId', 'rev', 'body'])
-    .execute();
-  const shares = await groupIdsAmong(sharing, db, ownerId, rows);
-
-  const changes = rows.map(({ collection, docId, rev, body }) => {
-    const doc =
-      body && collection === 'notes'
-        ? `{"sharedGroupIds":${JSON.stringify(shares.get(docId) ?? [])},${body.slice(1)}`
-        : body;
-    // Ids and revisions hold no character that JSON escapes.
-    return `{"collection":"${collection}","docId":"${docId}","rev":"${rev}","doc":${doc}}`;
+  let cursor = position.seq;
+  let changes: Buffer[] = [];
+  if (after < position.seq) {
+    const sizes = await sizesIn(db, ownerId, after, position.seq, limit + 1);
+    const count = countFitting(sizes, limit);
+    if (count < sizes.length) cursor = sizes[count - 1]!.seq;
+    const rows = await changesIn[databaseKind](db, ownerId, after, cursor);
+    changes = encodeChanges(rows, await groupIdsAmong(sharing, db, ownerId, rows));
+  }
+  const rest = JSON.stringify({
+    cursor: String(cursor),
+    more: cursor < position.seq,
+    head: position.head,
   });
-  return page(changes, cursor);
+  return Buffer.concat([
+    Buffer.from('{"changes":['),
+    ...changes,
+    Buffer.from(`],${rest.slice(1)}`),
+  ]);
+}
+
+function encodeChanges(rows: ChangeRow[], shares: Map<string, string[]>): Buffer[] {
+  const close = Buffer.from('}');
+  return rows.flatMap(({ collection, docId, rev, body }, at) => {
+    // Ids and revisions hold no character that JSON escapes.
+    const open = `${at > 0 ? ',' : ''}{"collection":"${collection}","docId":"${docId}","rev":"${rev}","doc":`;
+    if (body === null) return Buffer.from(`${open}null}`);
+    const bytes = typeof body === 'string' ? Buffer.from(body) : body;
+    if (collection !== 'notes') return [Buffer.from(open), bytes, close];
+    const shared = `{"sharedGroupIds":${JSON.stringify(shares.get(docId) ?? [])},`;
+    return [Buffer.from(open + shared), bytes.subarray(1), close];
+  });
 }

@@ -1,6 +1,15 @@
 import type { Context } from '../Context';
-import type { Transaction } from '../db';
+import { prepared, type Transaction } from '../db';
 import { WriteLog } from './WriteLog';
+
+const moveNote = prepared((db, ownerId: string, id: string, seq: number) =>
+  db
+    .updateTable('documents')
+    .set({ seq })
+    .where('owner_id', '=', ownerId)
+    .where('collection', '=', 'notes')
+    .where('id', '=', id),
+);
 
 /** Makes the owner's writes wait for `tx`. Take it before reading a note in order to share it. */
 export async function lockDocuments(tx: Transaction, ownerId: string): Promise<void> {
@@ -19,15 +28,7 @@ export async function touchNotes(
 ): Promise<void> {
   if (noteIds.length === 0) return;
   const log = await WriteLog.open(tx, ownerId);
-  for (const id of noteIds) {
-    await tx
-      .updateTable('documents')
-      .set({ seq: log.append(null, null).seq })
-      .where('owner_id', '=', ownerId)
-      .where('collection', '=', 'notes')
-      .where('id', '=', id)
-      .execute();
-    await log.save();
-  }
+  for (const id of noteIds) await moveNote(tx, ownerId, id, log.append(null, null).seq);
+  await log.save();
   live.publish(tx, [ownerId], { type: 'account' });
 }

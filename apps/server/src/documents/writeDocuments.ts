@@ -2,10 +2,11 @@ import { collections, type PushReply, type PushRequest } from '@notebook/model';
 import type { Context } from '../Context';
 import { BatchWrite } from './BatchWrite';
 import { checkOp } from './checkOp';
+import { knownOps, requireKnownHead } from './knownWrites';
 import { groupIdsAmong, type NoteSharing } from './NoteSharing';
 import { pruneHistory } from './pruneHistory';
 import { StagedDocuments } from './StagedDocuments';
-import { knownOps, requireKnownHead, WriteLog } from './WriteLog';
+import { WriteLog } from './WriteLog';
 
 /** The one way in for personal documents. It resolves only once the writes are on disk. */
 export function writeDocuments(

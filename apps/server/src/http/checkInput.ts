@@ -1,18 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { invalidRequest } from './ApiError';
+import { parseJsonBodies } from './parseJsonBodies';
 import { storageProblem } from './storageProblem';
 
 /** No handler sees input that its joi schemas refuse or that a database would. */
 export function checkInput(api: FastifyInstance): void {
-  const parseJson = api.getDefaultJsonParser('error', 'ignore');
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    // Many HTTP clients name a content type even when they send nothing.
-    (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)),
-  );
+  parseJsonBodies(api);
 
   api.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
     // Proxies and caches add parameters of their own.

@@ -3,3 +3,4 @@ export * from './ApiError';
 export * from './paging';
 export * from './storageProblem';
 export * from './errorSchema';
+export * from './someContainer';

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { authenticate } from '../auth';
+import { authenticate, bearerToken } from '../auth';
 import type { Context } from '../Context';
 import { liveRoute } from '../live/liveRoute';
 import { openApiDocument } from '../openapi/openApiDocument';
@@ -29,7 +29,7 @@ export async function mountApi(
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     if (request.routeOptions.config.public) return;
-    const token = /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = bearerToken(request.headers.authorization);
     const session = token && (await authenticate(context, token));
     if (!session) throw unauthorized();
     request.session = session;

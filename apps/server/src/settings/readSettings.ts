@@ -1,18 +1,17 @@
 import Joi from 'joi';
-import { accountSettings, type AccountSettings } from '../account/accountSettings';
 import { authSettings, type AuthSettings } from '../auth/authSettings';
 import { OperatorError } from '../OperatorError';
 import { safetySettings, type SafetySettings } from '../safety/safetySettings';
 import { serverSettings, type ServerSettings } from './serverSettings';
 
-export type Settings = ServerSettings & AuthSettings & AccountSettings & SafetySettings;
+export type Settings = ServerSettings & AuthSettings & SafetySettings;
 
 export type Environment = Record<string, string | undefined>;
 
 export const settingsSchema = Joi.object<Settings>({
   ...serverSettings,
   ...authSettings,
-  ...accountSettings,
+
   ...safetySettings,
 }).and('ANDROID_PACKAGE', 'ANDROID_CERT_SHA256');
 

@@ -31,6 +31,7 @@ export async function startServerProcess(settings: Environment, nodeArgs: string
   });
   return Object.assign(new TestCaller(url), {
     pid: child.pid!,
+    output,
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return ended;

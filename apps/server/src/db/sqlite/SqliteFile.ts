@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 
-const statementsKept = 300;
+const statementsKept = 600;
+const longestKept = 2500;
 
 /** One connection to the file, which remembers its prepared statements. */
 export class SqliteFile {
@@ -16,15 +17,17 @@ export class SqliteFile {
     this.connection.pragma('foreign_keys = ON');
     // Deleted text is overwritten, not left in the file's free pages.
     this.connection.pragma('secure_delete = ON');
+    // Savepoints would otherwise keep their undo log in a temporary file.
+    this.connection.pragma('temp_store = MEMORY');
+    this.connection.pragma('cache_size = -8000');
   }
 
   prepare(sql: string): Sqlite.Statement {
-    let statement = this.statements.get(sql);
-    if (!statement) {
-      if (this.statements.size === statementsKept) this.statements.clear();
-      statement = this.connection.prepare(sql);
-      this.statements.set(sql, statement);
-    }
+    const kept = this.statements.get(sql);
+    if (kept) return kept;
+    const statement = this.connection.prepare(sql);
+    if (this.statements.size === statementsKept) this.statements.clear();
+    if (sql.length <= longestKept) this.statements.set(sql, statement);
     return statement;
   }
 
