@@ -22,7 +22,7 @@ interface KeepNote {
 
 const text = Joi.string().allow('').empty(null).default('');
 const flag = Joi.boolean().empty(null).default(false);
-const microseconds = Joi.number().min(0).empty(null).default(0);
+const microseconds = Joi.number().min(0).max(8e15).empty(null).default(0);
 const listOf = (fields: Joi.SchemaMap) => Joi.array().items(fields).empty(null).default([]);
 
 const keepNoteSchema = Joi.object<KeepNote>({

@@ -7,9 +7,15 @@ const marks = { bold: '**', italic: '*', struck: '~~' };
 export class MarkdownLines {
   /** Goes before the next line that has text, once: a bullet, a box or a heading's marks. */
   marker = '';
+  /** Set to join the next line that has text to the one before, as a table's cells are. */
+  joint = '';
   private readonly lines: string[] = [];
   private runs: TextRun[] = [];
   private lead = '';
+
+  get count(): number {
+    return this.lines.length;
+  }
 
   get hasText(): boolean {
     return this.runs.length > 0;
@@ -32,8 +38,9 @@ export class MarkdownLines {
     const marked = this.lead + markEmphasis(this.runs, marks, link);
     const line = marked.replaceAll('\u00a0', ' ').trimEnd();
     this.runs = [];
-    if (line) this.lines.push(line);
-    else this.endParagraph();
+    if (!line) return this.joint ? undefined : this.endParagraph();
+    this.lines.push(this.joint ? this.lines.pop() + this.joint + line : line);
+    this.joint = '';
   }
 
   endParagraph(): void {

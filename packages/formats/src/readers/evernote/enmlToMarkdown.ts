@@ -17,13 +17,14 @@ interface Scope {
   style: SpanStyle;
   margin: string;
   list?: { next: number | null; margin: string; checklist: boolean };
-  row?: { cells: number };
-  inCell?: boolean;
+  /** How many lines came before the table row that this is in. */
+  rowStart?: number;
   preformatted?: boolean;
   hidden?: boolean;
 }
 
-const lineElements = /^(?:div|li|tr|dt|dd|caption|section|article|center|address|figcaption)$/;
+const lineElements =
+  /^(?:div|li|tr|td|th|dt|dd|caption|section|article|center|address|figcaption)$/;
 const paragraphElements = /^(?:p|h[1-6]|ul|ol|dl|blockquote|table|pre|hr)$/;
 const hiddenElements = /^(?:en-crypt|style|script|title)$/;
 const deepestMargin = 40;
@@ -47,8 +48,7 @@ export function enmlToMarkdown(enml: string): EnmlText {
   function separate(name: string, outer: Scope) {
     const isParagraph = paragraphElements.test(name);
     if (!isParagraph && !lineElements.test(name)) return;
-    if (outer.inCell) write(' ', outer);
-    else if (isParagraph && !outer.list) lines.endParagraph();
+    if (isParagraph && !isCompact(outer)) lines.endParagraph();
     else lines.endLine();
   }
 
@@ -74,13 +74,10 @@ export function enmlToMarkdown(enml: string): EnmlText {
       mark(`${'#'.repeat(Number(name[1]))} `, scope.margin);
     } else if (name === 'br') {
       if (lines.hasText) separate('div', scope);
-      else if (!scope.list && !scope.inCell) lines.endParagraph();
+      else if (!isCompact(scope)) lines.endParagraph();
     } else if (name === 'td' || name === 'th') {
-      if (outer.row?.cells) write(' | ', outer);
-      // A table of one column frames whole paragraphs, and those keep their lines.
-      scope.inCell = Boolean(outer.row?.cells);
-      if (outer.row) outer.row.cells++;
-    } else if (name === 'tr') scope.row = { cells: 0 };
+      if (lines.count > (outer.rowStart ?? Infinity)) lines.joint = ' | ';
+    } else if (name === 'tr') scope.rowStart = lines.count;
     else if (name === 'hr') write('---', { ...scope, style: {} });
     else if (name === 'blockquote') scope.margin = deeper(outer.margin, '> ');
     else if (name === 'en-media' || name === 'img') counts.media++;
@@ -100,6 +97,7 @@ export function enmlToMarkdown(enml: string): EnmlText {
         if (scopes.length > 1) scopes.pop();
         if (name === 'li' || /^h[1-6]$/.test(name)) lines.marker = '';
         separate(name, scopes.at(-1)!);
+        if (name === 'tr') lines.joint = '';
       },
       ontext(text) {
         const scope = scopes.at(-1)!;
@@ -125,6 +123,11 @@ function styleOf(name: string, attributes: Record<string, string>, outer: SpanSt
   // An evernote:/// link leads nowhere outside Evernote, so only its text stays.
   if (name === 'a' && /^(?:https?|mailto):/i.test(href)) style.href = href;
   return style;
+}
+
+/** An empty line would break a list or a table in two. */
+function isCompact({ list, rowStart }: Scope): boolean {
+  return list !== undefined || rowStart !== undefined;
 }
 
 function checkbox(checked = ''): string {

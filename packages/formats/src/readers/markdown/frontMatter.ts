@@ -10,9 +10,9 @@ export interface MarkdownParts {
 }
 
 const opening = /^\s*---[ \t]*\n/;
-const closing = /^(?:---|\.\.\.)[ \t]*(?:\n|$)/m;
+const closing = /(?<![^\n])(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const keyLine = /^["']?[\p{L}_][^:\n]{0,60}:/mu;
-const valueLine = /^([^\s:#][^:\n]*:[ \t]+|[ \t]*- +)(\S.*)$/gm;
+const valueLine = /(?<![^\n])( *- +|[^\s:#][^:\n]*:[ \t]+)(\S[^\n]*)/g;
 
 export function splitFrontMatter(text: string): MarkdownParts {
   const start = opening.exec(text)?.[0].length;
@@ -51,10 +51,10 @@ function readYaml(yaml: string): FrontMatter | undefined {
 
 /** People type `tags: #faith` and `title: Romans 8: no condemnation`, which YAML drops or refuses. */
 function asTyped(yaml: string): string {
-  if (/: [|>][+-]?\s*$/m.test(yaml)) return yaml;
-  return yaml.replace(/^\t+/gm, '  ').replace(valueLine, (line, key: string, value: string) => {
+  if (/: [|>][+-]? *\n/.test(yaml)) return yaml;
+  return yaml.replace(/\n\t+/g, '\n  ').replace(valueLine, (line, key: string, value: string) => {
     const isPlain = !/^["'{]/.test(value) && !value.includes('"');
     const misread = /(?:^|[\s[,])#\S/.test(value) || /^[^[].*: |^\[\[|^[@`%]/.test(value);
-    return isPlain && misread ? key + JSON.stringify(value.trim()) : line;
+    return isPlain && misread ? key + JSON.stringify(value) : line;
   });
 }

@@ -1,0 +1,70 @@
+import { exportMarkdown } from '@notebook/client';
+import type { Handout } from '@notebook/formats/handouts';
+import type { List, Note } from '@notebook/model';
+import { useTranslation } from 'react-i18next';
+import { printPage } from '@/platform/print';
+import { shareFile, shareText } from '@/platform/shareSheet';
+import { useToast } from '@/ui';
+import { useWorkspace } from './client';
+import { useDateFormats } from './dateFormats';
+import { useLanguage } from './useLanguage';
+
+/** None of them rejects: each tells the user how it went. */
+export interface SendOut {
+  shareNote(note: Note): Promise<void>;
+  printNote(note: Note): Promise<void>;
+  shareList(list: List): Promise<void>;
+  printList(list: List): Promise<void>;
+  /** A zip of these notes, or of all. */
+  exportMarkdown(notes?: readonly Note[]): Promise<void>;
+}
+
+const loadHandouts = () => import('@notebook/formats/handouts');
+
+export function useSendOut(): SendOut {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const language = useLanguage();
+  const dates = useDateFormats();
+  const toast = useToast();
+
+  async function handoutOf(subject: Note | List): Promise<Handout> {
+    const { listHandout, noteHandout } = await loadHandouts();
+    const { bibleLinks, replica, speakers } = workspace;
+    const context = { language, webLink: bibleLinks.webLinkOf.bind(bibleLinks) };
+    if ('items' in subject) return listHandout(subject, context);
+    // The last words typed may still be in the open draft.
+    replica.flushDrafts();
+    const note = replica.get('notes', subject.id) ?? subject;
+    const names = speakers.resolveAll(note.speakerIds).map(({ name }) => name);
+    return noteHandout(note, [dates.full(note.studyDate), ...names].join(' · '), context);
+  }
+
+  async function share(subject: Note | List) {
+    const [handout, { handoutText }] = await Promise.all([handoutOf(subject), loadHandouts()]);
+    const result = await shareText(handoutText(handout), handout.title);
+    if (result === 'copied') toast({ message: t('transfer.sent.copied') });
+  }
+
+  async function print(subject: Note | List) {
+    const [handout, { handoutPage }] = await Promise.all([handoutOf(subject), loadHandouts()]);
+    await printPage(handoutPage(handout));
+  }
+
+  async function exportZip(notes?: readonly Note[]) {
+    // It stays until the next toast takes its place.
+    toast({ message: t('transfer.sent.preparing'), durationMs: 600_000 });
+    const { count, ...file } = await exportMarkdown(workspace, notes);
+    toast({ message: count ? t('transfer.sent.exported', { count }) : t('transfer.sent.nothing') });
+    if (count > 0) await shareFile({ ...file, mimeType: 'application/zip' });
+  }
+
+  const sayFailure = () => toast({ message: t('transfer.sent.failed') });
+  return {
+    shareNote: (note) => share(note).catch(sayFailure),
+    printNote: (note) => print(note).catch(sayFailure),
+    shareList: (list) => share(list).catch(sayFailure),
+    printList: (list) => print(list).catch(sayFailure),
+    exportMarkdown: (notes) => exportZip(notes).catch(sayFailure),
+  };
+}

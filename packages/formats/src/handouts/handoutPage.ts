@@ -1,0 +1,69 @@
+import { listMarker, type MarkdownBlock, type TextRun } from '@notebook/model';
+import type { Handout } from './Handout';
+
+const styles = `
+@page { margin: 20mm }
+body { margin: 0; color: #221F1A; font: 11.5pt/1.55 Literata, Georgia, serif; overflow-wrap: anywhere }
+h1, h2, h3 { line-height: 1.25; margin: 0.6em 0 0.2em; break-after: avoid }
+h1 { font-size: 22pt; margin-top: 0 } h2 { font-size: 15pt } h3 { font-size: 12.5pt }
+header { margin-bottom: 14pt; padding-bottom: 10pt; border-bottom: 0.5pt solid #DDD5C5 }
+header p { color: #655E52; font: 10pt system-ui, sans-serif }
+p { margin: 0; white-space: pre-wrap } a { color: #1F5C4D }
+hr { border: 0; border-top: 0.5pt solid #DDD5C5 }
+.blank { height: 0.8em }
+.item { display: flex } .item > span:first-child { flex: none; min-width: 1.5em }
+${[1, 2, 3, 4, 5, 6].map((depth) => `.depth-${depth} { margin-left: ${depth * 1.5}em }`).join(' ')}
+.quoted { padding-left: 1em; border-left: 2pt solid #DDD5C5; color: #655E52 }
+.reference { color: #8A3B1C; font-weight: 600; text-decoration: none }
+main:not(:empty) + ul { margin-top: 16pt; padding-top: 10pt; border-top: 0.5pt solid #DDD5C5 }
+main:not(:empty) + ul li { display: inline-block; margin: 0 1.2em 0 0 }
+ul { margin: 0; padding: 0; list-style: none } li { margin-bottom: 8pt; break-inside: avoid }`;
+
+const tagsOfStyles = [
+  ['code', 'code'],
+  ['struck', 's'],
+  ['italic', 'em'],
+  ['bold', 'strong'],
+] as const;
+
+/** A whole page for the printer. All of the user's text is escaped, and the page loads nothing. */
+export function handoutPage({ language, title, byline, blocks, passages }: Handout): string {
+  const items = passages.map(
+    ({ label, link, comment }) =>
+      `<li><a class="reference" href="${escape(link)}">${escape(label)}</a><p>${escape(comment)}</p></li>`,
+  );
+  return `<!doctype html>
+<html lang="${language}"><head><meta charset="utf-8"><title>${escape(title || byline)}</title>
+<style>${styles}</style></head><body>
+<header><h1>${escape(title)}</h1><p>${escape(byline)}</p></header>
+<main>${blocks.map(blockHtml).join('\n')}</main>${items.length > 0 ? `<ul>${items.join('\n')}</ul>` : ''}
+</body></html>`;
+}
+
+function blockHtml(block: MarkdownBlock): string {
+  const { kind, level, depth, quoted } = block;
+  if (kind === 'rule') return '<hr>';
+  const text = block.runs.map(runHtml).join('');
+  if (kind === 'heading') return level <= 2 ? `<h2>${text}</h2>` : `<h3>${text}</h3>`;
+
+  const marker = listMarker(block);
+  const classes = [
+    kind === 'blank' && 'blank',
+    marker && 'item',
+    quoted && 'quoted',
+    depth && `depth-${depth}`,
+  ];
+  const content = marker ? `<span>${marker} </span><span>${text}</span>` : text;
+  return `<p class="${classes.filter(Boolean).join(' ')}">${content}</p>`;
+}
+
+function runHtml(run: TextRun): string {
+  let html = escape(run.text);
+  for (const [style, tag] of tagsOfStyles) if (run[style]) html = `<${tag}>${html}</${tag}>`;
+  if (run.href) return `<a href="${escape(run.href)}">${html}</a>`;
+  return run.reference ? `<span class="reference">${html}</span>` : html;
+}
+
+function escape(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}

@@ -1,0 +1,3 @@
+export * from './Handout';
+export * from './handoutPage';
+export * from './handoutText';
