@@ -10,6 +10,7 @@ const large = { always: 200, ifHalf: 20 };
 /** Watches one open note's edits, and keeps a version before those worth going back on. */
 export class Sitting {
   private lastEditAt = -Infinity;
+  private lastBody = '';
   /** Holding the delete key is one deletion, however many saves it spans. */
   private deletion: { from: Note; length: number; isKept: boolean } | null = null;
 
@@ -29,16 +30,18 @@ export class Sitting {
     if (isNewSitting) this.history.keep(stored, 'sitting');
 
     const removed = removedLength(stored.body, edited.body);
-    if (removed === 0 || isNewSitting) this.deletion = null;
-    if (removed === 0) return;
-    // A second block deleted straight after the first can be one that was pasted in between.
-    if (removed >= large.always) this.deletion = null;
+    // A merge or a restore in between may have brought words too.
+    if (isNewSitting || stored.body !== this.lastBody) this.deletion = null;
+    this.lastBody = edited.body;
     const deletion = (this.deletion ??= { from: stored, length: 0, isKept: isNewSitting });
     deletion.length += removed;
     const least = Math.min(large.always, Math.max(large.ifHalf, deletion.from.body.length / 2));
-    if (deletion.isKept || deletion.length < least) return;
-    deletion.isKept = true;
-    this.history.keep(deletion.from, 'deletion');
+    if (!deletion.isKept && deletion.length >= least) {
+      deletion.isKept = true;
+      this.history.keep(deletion.from, 'deletion');
+    }
+    // New words end it, since the version from before it began does not have them.
+    if (edited.body.length > stored.body.length - removed) this.deletion = null;
   }
 }
 
