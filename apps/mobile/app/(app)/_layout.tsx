@@ -3,6 +3,7 @@ import { MissingAppPrompt } from '@/components/bibleApp';
 import { UndoDeletion } from '@/features/history';
 import { ReadingCompanion } from '@/features/reading';
 import { WorkspaceLayout } from '@/features/shell';
+import { SessionPrompts } from '@/features/sign-in';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -11,6 +12,7 @@ export default function Layout(): ReactNode {
     <WorkspaceLayout>
       <MissingAppPrompt />
       <UndoDeletion />
+      <SessionPrompts />
       <ReadingCompanion />
     </WorkspaceLayout>
   );

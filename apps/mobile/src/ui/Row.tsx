@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
@@ -34,6 +36,8 @@ export function Row({
   danger,
   ...touchable
 }: RowProps): ReactNode {
+  const [on, off] = touchable.role === 'checkbox' ? [SquareCheck, Square] : [Check, null];
+  const mark = touchable.selected ? on : off;
   const content = (
     <>
       {icon && <Icon icon={icon} size={20} color={danger ? 'danger' : 'muted'} />}
@@ -46,7 +50,7 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {touchable.selected && <Icon icon={Check} size={20} color="accent" />}
+      {mark && <Icon icon={mark} size={20} color={touchable.selected ? 'accent' : 'muted'} />}
       {chevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </>
   );

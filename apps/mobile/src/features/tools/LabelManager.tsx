@@ -1,0 +1,57 @@
+import type { LabelCollection } from '@notebook/client';
+import Mic from 'lucide-react-native/icons/mic';
+import Plus from 'lucide-react-native/icons/plus';
+import TagIcon from 'lucide-react-native/icons/tag';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { Button, EmptyState } from '@/ui';
+import { LabelList } from './LabelList';
+import { LabelNameDialog } from './LabelNameDialog';
+import { LabelSheet } from './LabelSheet';
+
+export const LabelManager = observer(function LabelManager({
+  collection,
+}: {
+  collection: LabelCollection;
+}): ReactNode {
+  const { t } = useTranslation();
+  const store = useWorkspace()[collection];
+  const [adding, setAdding] = useState(false);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = store.all.find(({ id }) => id === chosenId);
+  const addButton = (
+    <Button
+      variant="secondary"
+      icon={Plus}
+      label={t(`tools.${collection}.add`)}
+      onPress={() => setAdding(true)}
+    />
+  );
+  return (
+    <>
+      {store.all.length === 0 ? (
+        <EmptyState
+          icon={collection === 'tags' ? TagIcon : Mic}
+          title={t(`tools.${collection}.empty`)}
+          message={t(`tools.${collection}.explanation`)}
+        >
+          {addButton}
+        </EmptyState>
+      ) : (
+        <>
+          <LabelList collection={collection} onChoose={({ id }) => setChosenId(id)} />
+          <View style={styles.footer}>{addButton}</View>
+        </>
+      )}
+      {adding && <LabelNameDialog collection={collection} onClose={() => setAdding(false)} />}
+      {chosen && (
+        <LabelSheet collection={collection} label={chosen} onClose={() => setChosenId(null)} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ footer: { padding: 16, paddingTop: 8 } });

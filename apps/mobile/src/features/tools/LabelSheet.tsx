@@ -1,0 +1,67 @@
+import type { LabelCollection } from '@notebook/client';
+import type { Label, Tag } from '@notebook/model';
+import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { Row, Section, Sheet, useToast } from '@/ui';
+import { LabelList } from './LabelList';
+import { LabelNameDialog } from './LabelNameDialog';
+import { TagColors } from './TagColors';
+
+interface LabelSheetProps {
+  collection: LabelCollection;
+  label: Label | Tag;
+  onClose(): void;
+}
+
+export function LabelSheet({ collection, label, onClose }: LabelSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useWorkspace()[collection];
+  const toast = useToast();
+  const [step, setStep] = useState<'choose' | 'rename' | 'merge'>('choose');
+  const { id, name } = label;
+
+  function finish(message: string, undo: () => void) {
+    onClose();
+    toast({ message, action: { label: t('common.undo'), onPress: undo } });
+  }
+
+  if (step === 'merge') {
+    const merge = (into: Label) =>
+      finish(t('tools.merged', { name, into: into.name }), store.merge(id, into.id));
+    return (
+      <Sheet
+        tall
+        scroll={false}
+        title={t('tools.mergeTitle', { name })}
+        onBack={() => setStep('choose')}
+        onClose={onClose}
+      >
+        <LabelList collection={collection} except={label} onChoose={merge} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={name} onClose={onClose}>
+      {'color' in label && <TagColors tag={label} />}
+      <Section>
+        <Row icon={Pencil} label={t('common.rename')} onPress={() => setStep('rename')} />
+        {store.all.length > 1 && (
+          <Row icon={Merge} label={t('tools.merge')} onPress={() => setStep('merge')} />
+        )}
+        <Row
+          danger
+          icon={Trash}
+          label={t('common.delete')}
+          onPress={() => finish(t('tools.deleted', { name }), store.remove(id))}
+        />
+      </Section>
+      {step === 'rename' && (
+        <LabelNameDialog collection={collection} label={label} onClose={() => setStep('choose')} />
+      )}
+    </Sheet>
+  );
+}
