@@ -38,6 +38,7 @@ const badRequests: [what: string, status: number, request: string, body?: string
     ['a title that is too long', 422, 'PUT /notes/a', put(`{"title":"${'a'.repeat(201)}"}`)],
     ['a day that does not exist', 422, 'PUT /notes/a', put('{"studyDate":"2024-02-30"}')],
     ['__proto__', 400, 'PUT /notes/a', put('{"x":{"__proto__":{"title":1}}}')],
+    ['__proto__ spelled in escapes', 400, 'PUT /notes/a', put('{"\\u005f_proto__":{}}')],
     ['NUL in an unknown field', 422, 'PUT /notes/a', put('{"x":["\\u0000"]}')],
     ['half an emoji as a key', 422, 'PUT /notes/a', put('{"\\ud83d":1}')],
     ['deep nesting', 422, 'PUT /notes/a', put(`{"x":${nested(17)}}`)],

@@ -11,6 +11,8 @@ export class SqliteFile {
 
   constructor(path: string) {
     this.connection = new Sqlite(path);
+    // A typical note fills over half of a 4 KB page, which wastes the rest.
+    this.connection.pragma('page_size = 8192');
     this.connection.pragma('journal_mode = WAL');
     // With less, WAL mode acknowledges writes that a power cut would lose.
     this.connection.pragma('synchronous = FULL');
