@@ -72,6 +72,8 @@ export class Trash {
   /** Undoes too. During the undo the server has heard nothing, so the note keeps its shares. */
   restore(id: string): void {
     const { replica } = this.workspace;
+    // Drops the copy here if the note has come back, so that it cannot replace a newer one.
+    if (replica.get('notes', id)) this.review(id);
     const note = replica.trash.get(id);
     if (!note) return;
     replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
