@@ -1,6 +1,6 @@
 import type { ExportedCollection, PersonalDocument } from '@notebook/model';
 import type { Db } from '../db';
-import { documentsIn } from '../documents/documentQueries';
+import { documentsIn } from '../documents';
 import { noteSharing } from '../groups';
 
 const pageSize = 100;

@@ -3,13 +3,13 @@ import type { Context } from '../Context';
 import type { Transaction } from '../db';
 import { unauthorized } from '../http';
 import type { UserRow } from './AuthTables';
-import { findSession, type Session } from './sessions';
+import { sessionExists, type Session } from './sessions';
 import { lockUser, readUser } from './userQueries';
 
 /** Locks the user, and refuses a session that ended while the request waited for the lock. */
 export async function lockSignedInUser(tx: Transaction, session: Session): Promise<UserRow> {
   const user = await lockUser(tx, session.userId);
-  if (!user || !(await findSession(tx, session.tokenHash))) throw unauthorized();
+  if (!user || !(await sessionExists(tx, session))) throw unauthorized();
   return user;
 }
 

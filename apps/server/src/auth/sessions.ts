@@ -1,5 +1,5 @@
 import type { Context } from '../Context';
-import type { Db, Transaction } from '../db';
+import { prepared, type Db, type Transaction } from '../db';
 import { hashToken, newToken } from './tokens';
 
 export interface Session {
@@ -27,7 +27,7 @@ export async function startSession(db: Db, userId: string, now: number): Promise
 export async function authenticate({ db, clock }: Context, token: string): Promise<Session | null> {
   const tokenHash = hashToken(token);
   const now = clock.now();
-  const row = await findSession(db, tokenHash);
+  const [row] = await sessionsWith(db, tokenHash);
   if (!row || row.expires_at <= now) return null;
   if (row.expires_at < now + lifetimeMs - dayInMs) {
     await db
@@ -39,15 +39,12 @@ export async function authenticate({ db, clock }: Context, token: string): Promi
   return { userId: row.user_id, tokenHash };
 }
 
-export function findSession(
-  db: Db,
-  tokenHash: string,
-): Promise<{ user_id: string; expires_at: number } | undefined> {
-  return db
-    .selectFrom('sessions')
-    .select(['user_id', 'expires_at'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+const sessionsWith = prepared((db, tokenHash: string) =>
+  db.selectFrom('sessions').select(['user_id', 'expires_at']).where('token_hash', '=', tokenHash),
+);
+
+export async function sessionExists(db: Db, { tokenHash }: Session): Promise<boolean> {
+  return (await sessionsWith(db, tokenHash)).length > 0;
 }
 
 /** Ends all of a user's sessions, `only` one, or all `but` one. Their sockets close too. */

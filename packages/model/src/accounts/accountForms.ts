@@ -68,9 +68,9 @@ export const signInSchema = Joi.object<SignUp>({
   displayName: Joi.any().strip(),
 });
 
-export const signUpSchema = Joi.object<SignUp>({
-  email,
-  password: newPassword,
+export const newCredentialsSchema = Joi.object<Credentials>({ email, password: newPassword });
+
+export const signUpSchema = newCredentialsSchema.append<SignUp>({
   displayName: displayNameSchema.empty(['', null]),
   locale: languageSchema,
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
@@ -15,7 +16,7 @@ export function LeftNotesDialog({ onClose }: { onClose(): void }): ReactNode {
   const [erasing, setErasing] = useState(false);
   const label = t('account.gone.erase');
   const keep = () => run(() => session.keepWithoutAccount().then(() => enterApp()));
-  const erase = () => run(() => session.signOut());
+  const erase = () => run(() => session.signOut().then(() => router.replace('/sign-in')));
 
   return erasing ? (
     <Dialog

@@ -2,6 +2,7 @@ import { chapterReference, referenceLabel } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ReferenceLabel } from '@/components/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { AppearanceProvider, Divider, fonts, palettes, Text } from '@/ui';
 
@@ -21,9 +22,7 @@ export function SamplePage(): ReactNode {
         <Text variant="title">{t('account.welcome.sampleTitle')}</Text>
         <View style={styles.chips}>
           {labels.map((label) => (
-            <Text key={label} variant="chip" color="reference" style={styles.chip}>
-              {label}
-            </Text>
+            <ReferenceLabel key={label} label={label} />
           ))}
         </View>
         <Divider />
@@ -52,12 +51,5 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-1.5deg' }],
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  chip: {
-    fontWeight: '600',
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: 8,
-    backgroundColor: referenceGround,
-  },
   typed: { fontFamily: fonts.bold, borderRadius: 4, backgroundColor: referenceGround },
 });

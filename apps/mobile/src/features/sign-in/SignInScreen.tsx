@@ -22,7 +22,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const next = safeRoute(params.next);
   const [signingUp, setSigningUp] = useState(params.mode === 'sign-up');
   const [forgotFor, setForgotFor] = useState(params.mode === 'forgot' ? '' : null);
-  const [givingUp, setGivingUp] = useState(false);
+  const [givingUp, setGivingUp] = useState(account?.standing === 'gone');
   const starting = useAccountAction();
 
   const signedIn = account?.standing === 'valid';

@@ -130,8 +130,6 @@ export const account = {
     methods: 'Sign-in methods',
     data: 'Your data',
     about: 'Privacy and safety',
-    community: 'Community and safety',
-    recentlyDeleted: 'Recently deleted',
     account: 'Account',
     signOutOthers: 'Sign out other devices',
     othersSignedOut: 'Other devices are signed out',

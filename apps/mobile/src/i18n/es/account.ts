@@ -134,8 +134,6 @@ export const account: Translation<typeof english> = {
     methods: 'Métodos de acceso',
     data: 'Tus datos',
     about: 'Privacidad y seguridad',
-    community: 'Comunidad y seguridad',
-    recentlyDeleted: 'Eliminadas recientemente',
     account: 'Cuenta',
     signOutOthers: 'Cerrar sesión en otros dispositivos',
     othersSignedOut: 'Se cerró la sesión en los otros dispositivos',

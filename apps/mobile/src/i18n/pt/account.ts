@@ -133,8 +133,6 @@ export const account: Translation<typeof english> = {
     methods: 'Formas de entrar',
     data: 'Seus dados',
     about: 'Privacidade e segurança',
-    community: 'Comunidade e segurança',
-    recentlyDeleted: 'Excluídas recentemente',
     account: 'Conta',
     signOutOthers: 'Sair dos outros aparelhos',
     othersSignedOut: 'Você saiu dos outros aparelhos',

@@ -74,6 +74,10 @@ export class JoinOffer {
     return this.inTurn(() => this.keepAnswer('declined'));
   }
 
+  askAgain(): void {
+    runInAction(() => (this.declined = false));
+  }
+
   private keepAnswer(joinAnswer: JoinAnswer | undefined) {
     return this.vault.keep({ user: this.vault.occupant?.user ?? null, joinAnswer });
   }

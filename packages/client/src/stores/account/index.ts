@@ -1,4 +1,5 @@
 export * from './AccountStore';
+export * from './CrashLog';
 export * from './exportNotebook';
 export type { JoinOffer, NoAccountWork } from './JoinOffer';
 export * from './ProviderFlow';

@@ -1,0 +1,1 @@
+export { ProfilePanel as default } from '@/features/profile';

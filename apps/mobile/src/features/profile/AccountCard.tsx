@@ -1,0 +1,115 @@
+import type { AccountStore } from '@notebook/client';
+import { accountLimits } from '@notebook/model';
+import { router } from 'expo-router';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { problemWords } from '@/components/account/problemWords';
+import { useAccountAction } from '@/components/account/useAccountAction';
+import { Avatar } from '@/components/community';
+import { Banner, Button, Card, Icon, PromptDialog, Text, Touchable } from '@/ui';
+
+export const AccountCard = observer(function AccountCard({
+  account,
+}: {
+  account: AccountStore;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, email, emailVerified } = account.user;
+  const { run } = useAccountAction();
+  const [naming, setNaming] = useState(false);
+  useEffect(() => void account.refresh(), [account]);
+
+  const label = t('account.fields.name');
+  const name = displayName || t('account.profile.noName');
+  const resend = () =>
+    run(() => account.resendVerification(), t('account.verify.resent', { email }));
+  return (
+    <Card>
+      <Touchable
+        aria-label={`${label}: ${name}`}
+        onPress={() => setNaming(true)}
+        style={styles.who}
+      >
+        <Avatar name={displayName} size={48} />
+        <View style={styles.words}>
+          <Text variant="heading" color={displayName ? 'ink' : 'accent'}>
+            {name}
+          </Text>
+          {email !== null && (
+            <Text variant="small" color="muted">
+              {email}
+            </Text>
+          )}
+        </View>
+        <Icon icon={Pencil} size={18} color="muted" />
+      </Touchable>
+      {account.standing !== 'valid' ? (
+        <Banner
+          tone="accent"
+          message={t(`account.${account.standing}.banner`)}
+          action={{
+            label: t(account.standing === 'gone' ? 'account.gone.choose' : 'account.signIn.action'),
+            onPress: () => router.push('/sign-in'),
+          }}
+        />
+      ) : (
+        email !== null &&
+        !emailVerified && (
+          <Banner
+            icon={MailWarning}
+            message={t('account.verify.waiting')}
+            action={{ label: t('account.verify.resend'), onPress: resend }}
+          />
+        )
+      )}
+      {naming && (
+        <PromptDialog
+          title={label}
+          message={t('account.fields.nameHint')}
+          field={{ label, autoComplete: 'name', limit: accountLimits.displayName }}
+          initialValue={displayName}
+          submitLabel={t('common.save')}
+          onSubmit={(text) => account.rename(text).catch((error) => problemWords(error, t))}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </Card>
+  );
+});
+
+export function NoAccountCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View style={styles.pitch}>
+        <Text role="heading" variant="heading">
+          {t('account.profile.noAccountTitle')}
+        </Text>
+        <Text variant="small" color="muted">
+          {t('account.profile.noAccount')}
+        </Text>
+      </View>
+      <View style={styles.pitch}>
+        <Button
+          label={t('account.signIn.create')}
+          onPress={() => router.push('/sign-in?mode=sign-up')}
+        />
+        <Button
+          variant="text"
+          label={t('account.signIn.action')}
+          onPress={() => router.push('/sign-in')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  who: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1, gap: 2 },
+  pitch: { gap: 4 },
+});

@@ -1,0 +1,100 @@
+import type { AccountStore } from '@notebook/client';
+import { emailChangeSchema, newCredentialsSchema, passwordChangeSchema } from '@notebook/model';
+import type { PasswordChange } from '@notebook/model';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmailField, Fields, PasswordField } from '@/components/account/fields';
+import { useAccountForm, type AccountForm } from '@/components/account/useAccountForm';
+import { Dialog, useToast } from '@/ui';
+
+interface CredentialDialogProps {
+  account: AccountStore;
+  onClose(): void;
+}
+
+export function EmailDialog({ account, onClose }: CredentialDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { email, providers } = account.user;
+  const hasPassword = providers.includes('password');
+  const initial = { email: email ?? '', ...(hasPassword && { currentPassword: '' }) };
+  const form = useAccountForm(emailChangeSchema, initial, async (change) => {
+    await account.changeEmail(change);
+    if (change.email !== email)
+      toast({ message: t('account.verify.resent', { email: change.email }) });
+    onClose();
+  });
+  const title = t(email === null ? 'account.methods.addEmail' : 'account.methods.changeEmail');
+  return (
+    <FormDialog title={title} form={form} onClose={onClose}>
+      <EmailField autoFocus label={t('account.fields.newEmail')} {...form.field('email')} />
+      {hasPassword && (
+        <PasswordField
+          label={t('account.fields.currentPassword')}
+          {...form.field('currentPassword')}
+        />
+      )}
+    </FormDialog>
+  );
+}
+
+/** Changes the password or adds one, with an email too where the account has none. */
+export function PasswordDialog({ account, onClose }: CredentialDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [{ email, providers }] = useState(account.user);
+  const hasPassword = providers.includes('password');
+  const form = useAccountForm<PasswordChange & { email?: string }>(
+    email === null ? newCredentialsSchema : passwordChangeSchema,
+    {
+      password: '',
+      ...(email === null && { email: '' }),
+      ...(hasPassword && { currentPassword: '' }),
+    },
+    async ({ email: newEmail, ...change }) => {
+      if (newEmail) await account.changeEmail({ email: newEmail });
+      await account.setPassword(change);
+      if (hasPassword) toast({ message: t('account.reset.done') });
+      onClose();
+    },
+  );
+  return (
+    <FormDialog
+      title={t(hasPassword ? 'account.methods.changePassword' : 'account.methods.addPassword')}
+      message={hasPassword ? t('account.reset.chooseMessage') : undefined}
+      form={form}
+      onClose={onClose}
+    >
+      {/* Also when it cannot be edited, it tells a password manager whose password this is. */}
+      <EmailField {...(email === null ? form.field('email') : { value: email, readOnly: true })} />
+      {hasPassword && (
+        <PasswordField
+          autoFocus
+          label={t('account.fields.currentPassword')}
+          {...form.field('currentPassword')}
+        />
+      )}
+      <PasswordField isNew label={t('account.fields.newPassword')} {...form.field('password')} />
+    </FormDialog>
+  );
+}
+
+interface FormDialogProps {
+  title: string;
+  message?: string;
+  form: AccountForm;
+  onClose(): void;
+  children: ReactNode;
+}
+
+function FormDialog({ form, children, ...dialog }: FormDialogProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      {...dialog}
+      actions={[{ label: t('common.save'), busy: form.busy, onPress: form.submit }]}
+    >
+      <Fields form={form}>{children}</Fields>
+    </Dialog>
+  );
+}

@@ -1,0 +1,41 @@
+import type { AccountStore } from '@notebook/client';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountAction } from '@/components/account/useAccountAction';
+import { Row, Section } from '@/ui';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { SignOutDialog } from './SignOutDialog';
+
+export function LeavingSection({ account }: { account: AccountStore }): ReactNode {
+  const { t } = useTranslation();
+  const { run } = useAccountAction();
+  const [asking, setAsking] = useState<'sign-out' | 'delete' | null>(null);
+  const close = () => setAsking(null);
+  return (
+    <>
+      <Section title={t('account.profile.account')}>
+        <Row
+          icon={LogOut}
+          label={t('account.signOut.action')}
+          onPress={() => setAsking('sign-out')}
+        />
+        <Row
+          icon={MonitorSmartphone}
+          label={t('account.profile.signOutOthers')}
+          onPress={() => run(() => account.signOutOthers(), t('account.profile.othersSignedOut'))}
+        />
+        <Row
+          danger
+          icon={UserRoundX}
+          label={t('account.deletion.action')}
+          onPress={() => setAsking('delete')}
+        />
+      </Section>
+      {asking === 'sign-out' && <SignOutDialog account={account} onClose={close} />}
+      {asking === 'delete' && <DeleteAccountDialog onClose={close} />}
+    </>
+  );
+}

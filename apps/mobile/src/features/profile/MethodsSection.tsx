@@ -1,0 +1,104 @@
+import type { AccountStore } from '@notebook/client';
+import { signInMethods, type SignInMethod } from '@notebook/model';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProviderLogo } from '@/components/account/ProviderLogo';
+import { useAccountAction } from '@/components/account/useAccountAction';
+import { useProviders } from '@/components/account/useProviders';
+import { Button, Dialog, Row, Section } from '@/ui';
+import { EmailDialog, PasswordDialog } from './CredentialDialogs';
+
+export const MethodsSection = observer(function MethodsSection({
+  account,
+}: {
+  account: AccountStore;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { offered, start } = useProviders();
+  const { busy, run } = useAccountAction();
+  const [editing, setEditing] = useState<'email' | 'password' | null>(null);
+  const [unlinking, setUnlinking] = useState<SignInMethod | null>(null);
+  const { providers: linked, email } = account.user;
+  const shown = signInMethods.filter(
+    (method) => method === 'password' || linked.includes(method) || offered.includes(method),
+  );
+
+  function link(method: SignInMethod) {
+    if (method === 'password') setEditing('password');
+    else void run(() => start(method, 'link', '/profile'));
+  }
+
+  function rowOf(method: SignInMethod) {
+    const name = t(`account.methods.${method}`);
+    const isLinked = linked.includes(method);
+    const action = isLinked ? 'unlink' : 'link';
+    return (
+      <Row
+        key={method}
+        {...(method === 'password'
+          ? { icon: Mail }
+          : { leading: <ProviderLogo provider={method} /> })}
+        label={name}
+        detail={t(isLinked ? 'account.methods.linked' : 'account.methods.notLinked')}
+        trailing={
+          <Button
+            variant="text"
+            label={t(`account.methods.${action}`)}
+            aria-label={t(`account.methods.${action}Named`, { method: name })}
+            disabled={isLinked && linked.length === 1}
+            onPress={() => (isLinked ? setUnlinking(method) : link(method))}
+          />
+        }
+      />
+    );
+  }
+
+  const unlink = (method: SignInMethod) =>
+    run(() => account.unlink(method).finally(() => setUnlinking(null)));
+  const close = () => setEditing(null);
+  return (
+    <>
+      <Section
+        title={t('account.profile.methods')}
+        footer={linked.length === 1 ? t('account.methods.lastStays') : undefined}
+      >
+        {shown.map(rowOf)}
+        <Row
+          chevron
+          icon={AtSign}
+          label={t(email === null ? 'account.methods.addEmail' : 'account.methods.changeEmail')}
+          onPress={() => setEditing('email')}
+        />
+        {linked.includes('password') && (
+          <Row
+            chevron
+            icon={KeyRound}
+            label={t('account.methods.changePassword')}
+            onPress={() => setEditing('password')}
+          />
+        )}
+      </Section>
+      {editing === 'email' && <EmailDialog account={account} onClose={close} />}
+      {editing === 'password' && <PasswordDialog account={account} onClose={close} />}
+      {unlinking && (
+        <Dialog
+          title={t('account.methods.unlinkTitle', { method: t(`account.methods.${unlinking}`) })}
+          message={t('account.methods.unlinkMessage')}
+          actions={[
+            {
+              label: t('account.methods.unlink'),
+              variant: 'danger',
+              busy,
+              onPress: () => unlink(unlinking),
+            },
+          ]}
+          onClose={() => setUnlinking(null)}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,28 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertSetting } from '@/components/AlertSetting';
+import { useClient } from '@/components/client';
+import { goBack } from '@/components/navigation';
+import { Panel } from '@/ui';
+import { AccountCard, NoAccountCard } from './AccountCard';
+import { DataSection, PrivacySection } from './DataSection';
+import { LeavingSection } from './LeavingSection';
+import { MethodsSection } from './MethodsSection';
+import { PreferenceSections } from './PreferenceSections';
+
+export const ProfilePanel = observer(function ProfilePanel(): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useClient().session;
+  return (
+    <Panel title={t('common.places.profile')} onClose={() => goBack()}>
+      {account ? <AccountCard account={account} /> : <NoAccountCard />}
+      <PreferenceSections />
+      <AlertSetting />
+      {account && <MethodsSection account={account} />}
+      <DataSection />
+      <PrivacySection />
+      {account && <LeavingSection account={account} />}
+    </Panel>
+  );
+});

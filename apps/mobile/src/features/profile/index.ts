@@ -1,0 +1,2 @@
+export { CrashBoundary } from './CrashBoundary';
+export { ProfilePanel } from './ProfilePanel';
