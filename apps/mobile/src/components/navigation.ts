@@ -6,9 +6,14 @@ export function goBack(parent: string = '/notes'): void {
   else router.replace(parent);
 }
 
-/** Opens a place in any tab, from any other tab or from a panel, with that tab's list behind it. */
+/** Opens a place in any tab, from any other tab, with that tab's list behind it. */
 export function goTo(path: string): void {
   router.navigate(path, { withAnchor: true });
+}
+
+/** `goTo` for a panel or another screen above the tabs, which it closes. */
+export function leaveFor(path: string): void {
+  router.dismissTo(path, { withAnchor: true });
 }
 
 export function useOpenNoteId(): string | undefined {

@@ -12,12 +12,11 @@ class MmkvArea implements StorageArea {
   }
 
   async scan(prefix: string, { after = '', limit = Infinity } = {}): Promise<StoredEntry[]> {
-    this.sortedKeys ??= this.mmkv.getAllKeys().sort();
+    const keys = (this.sortedKeys ??= this.mmkv.getAllKeys().sort());
     const entries: StoredEntry[] = [];
-    for (const key of this.sortedKeys) {
-      if (entries.length >= limit) break;
-      if (key > after && key.startsWith(prefix))
-        entries.push([key, this.mmkv.getString(key) ?? '']);
+    let at = firstWhere(keys, (key) => key >= prefix && key > after);
+    for (; entries.length < limit && keys[at]?.startsWith(prefix); at++) {
+      entries.push([keys[at]!, this.mmkv.getString(keys[at]!) ?? '']);
     }
     return entries;
   }
@@ -34,6 +33,17 @@ class MmkvArea implements StorageArea {
     this.sortedKeys = null;
     this.mmkv.clearAll();
   }
+}
+
+/** By bisection: `holds` must be false up to some key and true from there on. */
+function firstWhere(keys: string[], holds: (key: string) => boolean): number {
+  let [low, high] = [0, keys.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (holds(keys[middle]!)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }
 
 export function createStorage(): Storage {

@@ -10,6 +10,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
 import { useOpenNoteId } from '@/components/navigation';
 import { panels } from '@/components/TabHeader';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
@@ -35,6 +36,7 @@ export const TabBar = observer(function TabBar({
   const wide = useWide();
   const collapsed = useColumnsCollapsed();
   const note = useOpenNoteId();
+  const { community } = useWorkspace();
   const current = state.routes[state.index]!;
   const showsDetail = (getFocusedRouteNameFromRoute(current) ?? 'index') !== 'index';
   if (wide ? collapsed : showsDetail) return null;
@@ -47,6 +49,7 @@ export const TabBar = observer(function TabBar({
           icon={icon}
           label={t(`common.places.${name}`)}
           selected={name === current.name}
+          waiting={name === 'groups' ? community.attention : 0}
           onPress={() => navigation.navigate(name)}
         />
       ))}

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
-import { goBack, goTo } from '@/components/navigation';
+import { goBack, leaveFor } from '@/components/navigation';
 import { PassageChooser } from '@/components/ReferencePicker';
 import { useToast } from '@/ui';
 
@@ -26,7 +26,7 @@ export function PassageTool(): ReactNode {
     if (!fits)
       return toast({ message: t('tools.tooManyReferences', { limit: noteLimits.references }) });
     if (openNoteId) goBack();
-    else goTo(`/notes/${draft.id}`);
+    else leaveFor(`/notes/${draft.id}`);
   }
 
   return (
