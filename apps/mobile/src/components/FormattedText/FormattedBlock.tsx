@@ -36,7 +36,13 @@ export const FormattedBlock = memo(function FormattedBlock({
   const marker = listMarker(block);
   const markerWidth = { minWidth: size * 1.5 };
   return (
-    <View style={[styles.block, frame, heading && block.start > 0 && { paddingTop: size / 2 }]}>
+    <View
+      style={[
+        styles.block,
+        frame,
+        heading && { paddingTop: block.start > 0 ? size * 0.75 : 0, paddingBottom: 4 },
+      ]}
+    >
       {kind === 'task' ? (
         <View style={[markerWidth, styles.box, { height: lineHeight }]}>
           <Icon icon={checked ? SquareCheck : Square} size={size + 1} color="accent" />

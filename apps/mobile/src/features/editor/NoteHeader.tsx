@@ -36,6 +36,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 6,
     paddingTop: 16,
-    paddingBottom: 4,
   },
 });

@@ -6,10 +6,13 @@ import History from 'lucide-react-native/icons/history';
 import Languages from 'lucide-react-native/icons/languages';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
+import { useSendOut } from '@/components/SendOut';
 import { Menu, MenuButton } from '@/ui';
 
 interface NoteMenuProps {
@@ -20,6 +23,7 @@ interface NoteMenuProps {
 export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
   const { notes } = useWorkspace();
+  const { shareNote, printNote } = useSendOut();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const { id, title, pinned, language } = draft.note;
 
@@ -58,6 +62,8 @@ export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuPr
             icon: Languages,
             onPress: () => setChoosingLanguage(true),
           },
+          { label: t('transfer.shareText'), icon: Share, ...withNote(shareNote) },
+          { label: t('transfer.print'), icon: Printer, ...withNote(printNote) },
         ]}
       />
       {choosingLanguage && (

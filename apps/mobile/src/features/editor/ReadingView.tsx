@@ -99,5 +99,5 @@ function KeepAwake(): ReactNode {
 
 const styles = StyleSheet.create({
   space: { flex: 1 },
-  head: { paddingTop: 7, paddingBottom: 8, marginBottom: 2, gap: 4, borderBottomWidth: 1 },
+  head: { paddingTop: 12, paddingBottom: 8, marginBottom: 2, gap: 4, borderBottomWidth: 1 },
 });

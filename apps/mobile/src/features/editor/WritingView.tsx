@@ -57,6 +57,9 @@ export const WritingView = observer(function WritingView({
       }
     >
       <View style={[styles.head, { borderColor: colors.line }]}>
+        <View style={styles.audience}>
+          <NoteAudience noteId={draft.id} onPress={onShare} />
+        </View>
         <TitleField
           source={title}
           label={t('editor.title')}
@@ -64,9 +67,7 @@ export const WritingView = observer(function WritingView({
           onSubmit={() => surface.current?.focus()}
           onBlur={() => draft.flush()}
         />
-        <DetailChips draft={draft}>
-          <NoteAudience noteId={draft.id} onPress={onShare} />
-        </DetailChips>
+        <DetailChips draft={draft} />
         <ReferenceChips draft={draft} holdHeight={typing} />
       </View>
       <TextSurface
@@ -93,5 +94,6 @@ function sourceOf(draft: NoteDraft, field: 'title' | 'body'): TextSource {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingTop: 8, paddingBottom: 8, borderBottomWidth: 1 },
+  head: { paddingBottom: 8, borderBottomWidth: 1 },
+  audience: { marginTop: -4, marginBottom: -10 },
 });

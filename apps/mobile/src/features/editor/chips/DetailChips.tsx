@@ -4,7 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
@@ -14,11 +14,12 @@ import { idsField, LabelSheet } from './LabelSheet';
 
 const collections = ['speakers', 'tags'] as const;
 
-/** The date, the speakers and the tags. `children` end the row. */
+/** The date, the speakers and the tags. */
 export const DetailChips = observer(function DetailChips({
   draft,
-  children,
-}: PropsWithChildren<{ draft: NoteDraft }>): ReactNode {
+}: {
+  draft: NoteDraft;
+}): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { note } = draft;
@@ -56,7 +57,6 @@ export const DetailChips = observer(function DetailChips({
           onPress={() => setEditing({ collection, adding: true })}
         />
       ))}
-      {children}
       {pickingDate && (
         <DatePicker
           title={t('editor.date')}

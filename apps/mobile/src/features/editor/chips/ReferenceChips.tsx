@@ -4,13 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ReferenceChip } from '@/components/ReferenceChip';
 import { ReferenceLabel } from '@/components/ReferenceLabel';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useLanguage } from '@/components/useLanguage';
-import { Button, Chip, Sheet, Touchable, touchTarget } from '@/ui';
+import { Chip, Text, Touchable, touchTarget } from '@/ui';
 import { chipGap } from './foldChips';
+import { ReferencesSheet } from './ReferencesSheet';
 import { useFoldedRows } from './useFoldedRows';
 import { useNoteReferences } from './useNoteReferences';
 import { useReferenceActions } from './useReferenceActions';
@@ -32,7 +33,7 @@ export const ReferenceChips = observer(function ReferenceChips({
   const [open, setOpen] = useState<'picker' | 'all'>();
   const close = () => setOpen(undefined);
   const addLabel = t('editor.references.chip');
-  const { rows, folded, frame } = useFoldedRows(references, {
+  const { rows, folded, frame, gauge } = useFoldedRows(references, {
     labelOf: (reference) => referenceLabel(reference, language),
     lastLabel: addLabel,
     holdHeight,
@@ -40,6 +41,7 @@ export const ReferenceChips = observer(function ReferenceChips({
 
   return (
     <View {...frame}>
+      <Text {...gauge} />
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map((reference) => (
@@ -70,23 +72,7 @@ export const ReferenceChips = observer(function ReferenceChips({
       ))}
       {open === 'picker' && <ReferencePicker onPick={add} onClose={close} />}
       {open === 'all' && (
-        <Sheet scroll={false} title={t('editor.references.title')} onClose={close}>
-          <FlatList
-            data={references}
-            keyExtractor={referenceKey}
-            initialNumToRender={16}
-            contentContainerStyle={styles.list}
-            renderItem={({ item }) => {
-              const { label, onPress } = removalOf(item);
-              return (
-                <View style={styles.listed}>
-                  <ReferenceChip reference={item} />
-                  <Button variant="text" label={label} onPress={onPress} />
-                </View>
-              );
-            }}
-          />
-        </Sheet>
+        <ReferencesSheet references={references} removalOf={removalOf} onClose={close} />
       )}
     </View>
   );
@@ -95,9 +81,12 @@ export const ReferenceChips = observer(function ReferenceChips({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: chipGap },
   shrinking: { flexShrink: 1 },
-  more: { minHeight: touchTarget, minWidth: touchTarget, justifyContent: 'center' },
+  more: {
+    minHeight: touchTarget,
+    minWidth: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // Where even one chip is too wide, this one gives way first.
   add: { flexShrink: 1000, minWidth: touchTarget },
-  list: { paddingLeft: 16, paddingRight: 8, paddingBottom: 12 },
-  listed: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, type ViewProps } from 'react-native';
-import { textMargin } from '@/ui';
+import { textMargin, type TextProps } from '@/ui';
 import { foldChips } from './foldChips';
 
 const mostRows = 2;
@@ -12,6 +12,7 @@ const releaseMs = 600;
 // Widths are estimated, a little generously, as measuring would draw the chips unfolded first.
 const letterWidth = 7.4;
 const chipPadding = { reference: 38, more: 20, last: 46 };
+const chipLineHeight = 18;
 
 interface Folding<T> {
   labelOf(item: T): string;
@@ -23,16 +24,17 @@ interface Folding<T> {
 export function useFoldedRows<T>(
   items: T[],
   { labelOf, lastLabel, holdHeight }: Folding<T>,
-): { rows: T[][]; folded: number; frame: ViewProps } {
+): { rows: T[][]; folded: number; frame: ViewProps; gauge: TextProps } {
   const window = useWindowDimensions();
   const [layout, setLayout] = useState({
     width: window.width - 2 * textMargin(window.width),
     height: 0,
   });
+  const [textScale, setTextScale] = useState(window.fontScale);
   const [held, setHeld] = useState<{ rows: number; height: number } | null>(null);
 
   const widthOf = (label: string, padding: number) =>
-    label.length * letterWidth * window.fontScale + padding;
+    label.length * letterWidth * textScale + padding;
   const counts = foldChips(
     items.slice(0, mostShown).map((item) => widthOf(labelOf(item), chipPadding.reference)),
     {
@@ -58,6 +60,15 @@ export function useFoldedRows<T>(
     frame: {
       onLayout: ({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout),
       style: { minHeight: held?.height },
+    },
+    // An unseen line of text, since a browser does not say what text size its user chose.
+    gauge: {
+      variant: 'chip',
+      children: '\u00a0',
+      'aria-hidden': true,
+      style: { position: 'absolute' },
+      onLayout: ({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setTextScale(layout.height / chipLineHeight),
     },
   };
 }

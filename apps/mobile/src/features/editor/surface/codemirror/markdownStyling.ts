@@ -64,7 +64,8 @@ export const markdownStyling = ViewPlugin.fromClass(MarkdownStyling, {
 
 function spanClasses(span: StyledSpan, line: StyledLine): string {
   const classes = spanStyles.filter((style) => span[style]).map((style) => `md-${style}`);
-  if (line.kind === 'task' && span.start === 0) classes.push('md-box');
+  if (span.start === 0 && isListItem(line)) classes.push('md-marker');
+  if (span.start === 0 && line.kind === 'task') classes.push('md-box');
   return classes.join(' ');
 }
 
@@ -82,7 +83,7 @@ function lineDecoration(text: string, line: StyledLine, from: number): Range<Dec
 
 /** In ems of Literata, so that an item's wrapped lines start under its first word. */
 function markerWidth(marker: string): number {
-  const widths: Record<string, number> = { ' ': 0.2, '-': 0.39, '.': 0.26, '[': 0.36, ']': 0.36 };
+  const widths: Record<string, number> = { ' ': 0.5, '-': 0.39, '.': 0.26, '[': 0.36, ']': 0.36 };
   return Math.min(
     8,
     [...marker].reduce((width, letter) => width + (widths[letter] ?? 0.55), 0),
