@@ -50,6 +50,7 @@ export async function readEntry(entry: Entry, reading: EntryReading): Promise<vo
   }
 
   const isText = textExtension.test(extension) || (!entry.zipped && frontMatter.test(head));
+  if (!isText && !entry.zipped && !head.trim()) throw new Unreadable('no-notes');
   if (!isText || otherFormat.test(head)) throw new Unreadable('unsupported');
   const whole = await text.whole(importLimits.noteBytes);
   if (apple.holds(entry.path)) apple.readNote(whole, entry);

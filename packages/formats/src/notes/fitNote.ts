@@ -45,7 +45,8 @@ export function fitNote(source: SourceNote, language: Language, now: number): Fi
     ...own,
   };
   const writing = [source.body, spill.join('\n')].filter(Boolean).join('\n\n');
-  const { title, bodies } = fitNoteText(cleanText(source.title), cleanText(writing));
+  const heading = own?.id ? source.title : source.title.replace(/[\t\r\n]+/g, ' ');
+  const { title, bodies } = fitNoteText(cleanText(heading), cleanText(writing));
 
   return bodies.map((body, index) => ({
     ...fields,

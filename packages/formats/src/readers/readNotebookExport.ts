@@ -9,11 +9,19 @@ import {
 } from '@notebook/model';
 import type Joi from 'joi';
 import type { Findings } from '../Findings';
+import { readDate } from '../notes/readDate';
 import { sourceNote, type SourceNote } from '../notes/SourceNote';
 import { Unreadable } from '../Skip';
 
 type Json = Record<string, unknown>;
 type Labels = Record<'tags' | 'speakers', Map<string, Label>>;
+
+const ourDate = /^\d{4}-\d\d-\d\d(?:T[\d:.]+Z)?$/;
+const dateFields = [
+  ['studyDate', 'day'],
+  ['createdAt', 'at'],
+  ['updatedAt', 'at'],
+] as const;
 
 export async function readNotebookExport(json: Json, findings: Findings): Promise<void> {
   if (Number(json.version) > exportFormat.version) throw new Unreadable('newer-export');
@@ -27,10 +35,13 @@ export async function readNotebookExport(json: Json, findings: Findings): Promis
     for (const [index, record] of records.entries()) {
       const name = nameOf(record) || `${collection} #${index + 1}`;
       if (collection === 'notes') {
-        findings.readNote(name, () => noteOf(record, labels));
+        findings.readNote(name, () => noteOf(withOurDates(record, findings), labels));
       } else {
         findings.attempt(name, () => {
-          const doc = validated<PersonalDocument>(collections[collection].schema, record);
+          const doc = validated<PersonalDocument>(
+            collections[collection].schema,
+            withOurDates(record, findings),
+          );
           findings.documents.push({ collection, doc });
           if (collection in labels) labels[collection as keyof Labels].set(doc.id, doc as Label);
         });
@@ -40,9 +51,20 @@ export async function readNotebookExport(json: Json, findings: Findings): Promis
   }
 }
 
-function noteOf(record: unknown, labels: Labels): SourceNote {
+/** A tool that the export passed through may have spelled its dates another way. */
+function withOurDates(record: unknown, { options }: Findings): Json {
+  const fields = { ...(record as Json) };
+  for (const [key, kind] of dateFields) {
+    const written = fields[key];
+    if (typeof written !== 'string' || ourDate.test(written)) continue;
+    fields[key] = readDate(written, options.dateOrder)?.[kind] ?? written;
+  }
+  return fields;
+}
+
+function noteOf(record: Json, labels: Labels): SourceNote {
   // The text is checked apart, since an overlong one is continued rather than refused.
-  const { title = '', body = '', ...fields } = { ...(record as Json) };
+  const { title = '', body = '', ...fields } = record;
   if (typeof title !== 'string' || typeof body !== 'string') throw new Unreadable('broken');
   const note = validated(noteSchema, fields);
   if (note.deletedAt) throw new Unreadable('trashed');

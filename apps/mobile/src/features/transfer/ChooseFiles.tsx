@@ -1,28 +1,14 @@
 import type { ImportOutcome } from '@notebook/client';
 import type { TFunction } from 'i18next';
-import FileText from 'lucide-react-native/icons/file-text';
 import FolderInput from 'lucide-react-native/icons/folder-input';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-import Table from 'lucide-react-native/icons/table';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
-import { Banner, Button, Card, Row, ScreenContent, Section, Text } from '@/ui';
+import { Banner, Button, Card, ScreenContent, Text } from '@/ui';
 import { LastImport } from './LastImport';
+import { Sources } from './Sources';
 import { useChooseFiles } from './useChooseFiles';
-
-const sources = [
-  ['evernote', NotebookText],
-  ['keep', Lightbulb],
-  ['apple', StickyNote],
-  ['markdown', FileText],
-  ['oliveTree', Table],
-  ['notebook', NotebookPen],
-] as const;
 
 export const ChooseFiles = observer(function ChooseFiles(): ReactNode {
   const { t } = useTranslation();
@@ -41,16 +27,7 @@ export const ChooseFiles = observer(function ChooseFiles(): ReactNode {
         <Button icon={FolderInput} label={t('transfer.choose.action')} onPress={useChooseFiles()} />
       </Card>
       <LastImport />
-      <Section title={t('transfer.choose.sources')} footer={t('transfer.choose.limits')}>
-        {sources.map(([app, icon]) => (
-          <Row
-            key={app}
-            icon={icon}
-            label={t(`transfer.apps.${app}`)}
-            detail={t(`transfer.howTo.${app}`)}
-          />
-        ))}
-      </Section>
+      <Sources />
     </ScreenContent>
   );
 });

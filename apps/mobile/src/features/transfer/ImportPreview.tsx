@@ -10,6 +10,7 @@ import { DateOrderQuestion, LanguageQuestion } from './ImportQuestions';
 import { LeftOut } from './LeftOut';
 import { PlanSummary } from './PlanSummary';
 import { SampleNotes } from './SampleNotes';
+import { Sources } from './Sources';
 import { useChooseFiles } from './useChooseFiles';
 
 const mostFileProblems = 3;
@@ -45,6 +46,7 @@ export const ImportPreview = observer(function ImportPreview({
         {plan.needsLanguage && <LanguageQuestion />}
         <SampleNotes notes={plan.notes} />
         <LeftOut skips={[...others, ...plan.skipped.part]} />
+        {plan.apps.length === 0 && <Sources />}
       </ScreenContent>
       <View
         style={[styles.bar, { backgroundColor: surface, borderColor: line, paddingBottom: bottom }]}

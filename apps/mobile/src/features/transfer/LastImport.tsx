@@ -1,27 +1,50 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
-import { Row, Section } from '@/ui';
+import { Dialog, Row, Section } from '@/ui';
 
 export const LastImport = observer(function LastImport(): ReactNode {
   const { t } = useTranslation();
   const { importer } = useWorkspace();
   const dates = useDateFormats();
+  const [asking, setAsking] = useState(false);
   const { receipt } = importer;
   if (!receipt) return null;
 
   const [name, ...others] = receipt.fileNames;
   const notes = t('common.notes', { count: receipt.added.notes?.length ?? 0 });
   return (
-    <Section title={t('transfer.undo.last')} footer={t('transfer.undo.hint')}>
-      <Row
-        label={others.length > 0 ? `${name} +${others.length}` : `${name}`}
-        detail={`${notes} · ${dates.moment(receipt.at)}`}
-      />
-      <Row danger icon={Undo2} label={t('transfer.undo.action')} onPress={() => importer.undo()} />
-    </Section>
+    <>
+      <Section title={t('transfer.undo.last')}>
+        <Row
+          label={others.length > 0 ? `${name} +${others.length}` : `${name}`}
+          detail={`${notes} · ${dates.moment(receipt.at)}`}
+        />
+        <Row
+          danger
+          icon={Undo2}
+          label={t('transfer.undo.action')}
+          onPress={() => setAsking(true)}
+        />
+      </Section>
+      {/* It asks, because weeks later the files may be gone, and these notes skip Recently deleted. */}
+      {asking && (
+        <Dialog
+          title={t('transfer.undo.question')}
+          message={t('transfer.undo.hint')}
+          actions={[
+            {
+              variant: 'danger',
+              label: t('transfer.undo.confirm'),
+              onPress: () => importer.undo(),
+            },
+          ]}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 });

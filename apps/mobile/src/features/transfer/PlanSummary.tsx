@@ -2,17 +2,19 @@ import type { ImportPlan } from '@notebook/client';
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { announce, Card, Text } from '@/ui';
+import { StyleSheet, View } from 'react-native';
+import { announce, Card, Text, useColors } from '@/ui';
 
 const counted = ['tags', 'speakers', 'lists', 'planProgress', 'savedThemes'] as const;
 
 export function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();
+  const { sunken } = useColors();
   const headline = headlineOf(plan, t);
-  const facts = factsOf(plan, t).join(' · ');
+  const facts = factsOf(plan, t);
+  const spoken = [headline, ...facts].join(', ');
   const apps = plan.apps.map((app) => t(`transfer.apps.${app}`)).join(', ');
-  useEffect(() => announce(`${headline}. ${facts}`), [headline, facts]);
+  useEffect(() => announce(spoken), [spoken]);
   return (
     <Card role="status" aria-live="polite">
       <View>
@@ -25,7 +27,15 @@ export function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
           {headline}
         </Text>
       </View>
-      {facts !== '' && <Text>{facts}</Text>}
+      {facts.length > 0 && (
+        <View style={styles.facts}>
+          {facts.map((fact) => (
+            <Text key={fact} variant="chip" style={[styles.fact, { backgroundColor: sunken }]}>
+              {fact}
+            </Text>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
@@ -52,3 +62,14 @@ function factsOf(plan: ImportPlan, t: TFunction): string[] {
     ...(countOf('preferences') > 0 ? [t('transfer.counts.preferences')] : []),
   ];
 }
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  fact: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: 8,
+    overflow: 'hidden',
+  },
+});

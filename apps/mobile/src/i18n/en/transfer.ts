@@ -94,7 +94,9 @@ export const transfer = {
   undo: {
     last: 'Last import',
     action: 'Undo this import',
-    hint: 'Notes that you have edited or shared since are kept.',
+    question: 'Undo this import?',
+    hint: 'What it added is removed from all your devices. Notes that you have edited or shared since are kept.',
+    confirm: 'Remove imported notes',
     removed_one: '{{count, number}} imported note was removed.',
     removed_other: '{{count, number}} imported notes were removed.',
     removed_zero: 'The import was undone.',

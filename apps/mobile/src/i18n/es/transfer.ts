@@ -97,7 +97,9 @@ export const transfer: Translation<typeof english> = {
   undo: {
     last: 'Última importación',
     action: 'Deshacer esta importación',
-    hint: 'Se conservan las notas que hayas editado o compartido desde entonces.',
+    question: '¿Deshacer esta importación?',
+    hint: 'Lo que agregó se quita de todos tus dispositivos. Se conservan las notas que hayas editado o compartido desde entonces.',
+    confirm: 'Quitar notas importadas',
     removed_one: 'Se quitó {{count, number}} nota importada.',
     removed_other: 'Se quitaron {{count, number}} notas importadas.',
     removed_zero: 'Se deshizo la importación.',

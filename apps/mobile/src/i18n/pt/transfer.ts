@@ -97,7 +97,9 @@ export const transfer: Translation<typeof english> = {
   undo: {
     last: 'Última importação',
     action: 'Desfazer esta importação',
-    hint: 'As notas que você editou ou compartilhou desde então são mantidas.',
+    question: 'Desfazer esta importação?',
+    hint: 'O que ela trouxe é removido de todos os seus aparelhos. As notas que você editou ou compartilhou desde então são mantidas.',
+    confirm: 'Remover notas importadas',
     removed_one: '{{count, number}} nota importada foi removida.',
     removed_other: '{{count, number}} notas importadas foram removidas.',
     removed_zero: 'A importação foi desfeita.',

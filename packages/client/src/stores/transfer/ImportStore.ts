@@ -102,7 +102,8 @@ export class ImportStore {
       );
       try {
         // Stored first, so that what a kill leaves half done can be undone.
-        await this.storeReceipt(receipt);
+        // Before the first pull a backup's notes only seem new, and an undo would delete the real ones.
+        await this.storeReceipt(workspace.sync.firstPullDone ? receipt : null);
         await saveImport(plan, workspace, (fraction) => this.advance(fraction, job));
         this.finish({ step: 'done', plan });
       } catch (error) {

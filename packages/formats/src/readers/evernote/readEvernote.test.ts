@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { enex, enexNote, enexResource, read } from '../../testing/files';
+import { enex, enexNote, enexResource } from '../../testing/enex';
+import { read } from '../../testing/files';
 
 const titles = ({ notes }) => notes.map((note) => note.title);
 

@@ -1,5 +1,5 @@
 import type { Findings } from '../../Findings';
-import { titleFromFirstLine, trimLines } from '../../notes/cutText';
+import { titleFromFirstLine } from '../../notes/cutText';
 import { provenOrder } from '../../notes/readDate';
 import { sourceNote } from '../../notes/SourceNote';
 import { Unreadable } from '../../Skip';
@@ -15,13 +15,14 @@ export async function readOliveTree(rows: Row[], path: string, findings: Finding
   for (const { number, cells, broken } of rows) {
     const passages = passagesOf(cells.referencestart, cells.referenceend);
     const title = cells.title?.trim() || passages[0] || '';
-    const name = `${path}:${number} ${title}`.trim();
+    const place = `${path}:${number}`;
+    const name = title || place;
     findings.readNote(name, () => {
       const type = cells.type?.trim().toLowerCase();
-      if (broken || !type) throw new Unreadable('broken');
+      if (broken || !type) throw new Unreadable('broken', place);
       // Highlights and bookmarks hold Bible text, which this app never stores.
       if (!/^notes?$/.test(type)) throw new Unreadable('highlight');
-      const body = trimLines(cells.content ?? '');
+      const body = cells.content?.trim() ?? '';
       if (!body && passages.length === 0) throw new Unreadable('empty');
       return sourceNote({
         title: title || titleFromFirstLine(body),

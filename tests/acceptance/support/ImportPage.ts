@@ -1,0 +1,34 @@
+import { expect, type Page } from '@playwright/test';
+
+type Picked = string | { name: string; content: string | Uint8Array };
+
+/** The import screen, in English. */
+export class ImportPage {
+  constructor(readonly page: Page) {}
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name });
+  }
+
+  /** Picks a file, by its path or its content, through the browser's own picker. */
+  async choose(file: Picked) {
+    const [picker] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.button(/^(Choose (other )?files|Import more)$/).click(),
+    ]);
+    await picker.setFiles(
+      typeof file === 'string'
+        ? file
+        : {
+            name: file.name,
+            mimeType: 'application/octet-stream',
+            buffer: Buffer.from(file.content),
+          },
+    );
+  }
+
+  async confirm(timeout?: number) {
+    await this.button(/^Import [\d,]+ notes?$/).click({ timeout });
+    await expect(this.page.getByRole('heading', { name: /imported$/ })).toBeVisible({ timeout });
+  }
+}
