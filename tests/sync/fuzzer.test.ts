@@ -12,6 +12,11 @@ test.each(Array.from({ length: 20 }, (_, index) => index + 1))(
   (seed) => fuzzer.run(seed),
 );
 
+describe('seeds that once failed', () => {
+  test('a kill while an overlong note is divided makes its second part once', () =>
+    fuzzer.run(1225));
+});
+
 describe('the fuzzer notices', () => {
   afterEach(() => vi.restoreAllMocks());
 

@@ -11,9 +11,11 @@ export function continueElsewhere(
   if (title === note.title && body === note.body) return undefined;
   const createdAt = timestampOf(ports.clock.now());
   const [secondId] = rest.map((text, index) => {
-    const id = ports.newId();
-    const part = { id, title: titleOfPart(title, index + 2), body: text, createdAt, pinned: false };
-    replica.save('notes', { ...note, ...part });
+    const part = { title: titleOfPart(title, index + 2), body: text };
+    // The parts are stored before the note is shortened, so a kill can leave them made already.
+    const made = replica.all('notes').find((it) => it.title === part.title && it.body === text);
+    const id = made?.id ?? ports.newId();
+    if (!made) replica.save('notes', { ...note, ...part, id, createdAt, pinned: false });
     replica.setNotice('notes', id, { kind: 'split', otherId: note.id });
     return id;
   });

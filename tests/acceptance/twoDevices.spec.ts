@@ -1,0 +1,50 @@
+import { expect, test } from './support';
+import { EditorPage } from './support/EditorPage';
+import { signIn } from './support/signIn';
+
+test('two browsers edit one note offline, and both end up with every word', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  const account = await server.account();
+  await account.create('notes', [{ id: 'sermon', title: 'Sermon', body: 'Grace\nFaith' }]);
+  const [first, second] = [new EditorPage(page), new EditorPage(await newDevice())];
+  for (const editor of [first, second]) {
+    await signIn(editor.page);
+    await editor.open('sermon');
+    await editor.page.context().setOffline(true);
+    await editor.body.click();
+  }
+
+  await first.body.press('Control+Home');
+  await first.write({ body: 'Amazing ' });
+  await second.body.press('Control+End');
+  await second.write({ body: ' alone' });
+  await first.page.context().setOffline(false);
+  await expect.poll(() => account.list('notes')).toMatchObject([{ body: 'Amazing Grace\nFaith' }]);
+  await second.page.context().setOffline(false);
+
+  for (const editor of [first, second]) await editor.expectText('Amazing Grace\nFaith alone');
+  await expect(second.page.getByText('Combined edits from two devices').first()).toBeVisible();
+});
+
+test('words typed behind a captive portal outlast a reload, and go up afterwards', async ({
+  page,
+  server,
+}) => {
+  const account = await server.account();
+  await account.create('notes', [{ id: 'sermon', body: 'Grace' }]);
+  const editor = new EditorPage(page);
+  await signIn(page);
+  await editor.open('sermon');
+  await page.route('**/api/**', (route) => route.fulfill({ body: '<h1>Accept our terms</h1>' }));
+
+  await editor.body.press('Control+End');
+  await editor.write({ body: ' upon grace' });
+  await page.reload();
+  await editor.expectText('Grace upon grace');
+
+  await page.unrouteAll();
+  await expect.poll(() => account.list('notes')).toMatchObject([{ body: 'Grace upon grace' }]);
+});
