@@ -47,7 +47,8 @@
         outline: 2px solid #3d8f78;
         outline-offset: -2px;
       }
-      [tabindex='-1']:focus-visible {
+      /* A text field shows focus by its caret and its own border. */
+      :is(textarea, input:not([role='switch']), [tabindex='-1']):focus-visible {
         outline: none;
       }
     </style>

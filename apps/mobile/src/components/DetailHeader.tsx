@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text, useWide } from '@/ui';
+import { centeredColumn, IconButton, Text, useWide } from '@/ui';
 import { goBack } from './navigation';
 
 interface DetailHeaderProps {
@@ -41,6 +41,7 @@ export function DetailHeader({
 
 const styles = StyleSheet.create({
   header: {
+    ...centeredColumn,
     minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',

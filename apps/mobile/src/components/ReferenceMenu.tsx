@@ -1,4 +1,5 @@
 import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -6,10 +7,10 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyText } from '@/platform/clipboard';
-import { Menu, useToast, type MenuItem } from '@/ui';
+import { Menu, useToast, useWide, type MenuItem } from '@/ui';
 import { AddToListSheet } from './AddToListSheet';
 import { useWorkspace } from './client';
-import { goTo } from './navigation';
+import { goTo, useOpenNoteId } from './navigation';
 import { useLanguage } from './useLanguage';
 
 interface ReferenceMenuProps {
@@ -20,10 +21,21 @@ interface ReferenceMenuProps {
 
 export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { bibleLinks } = useWorkspace();
+  const { bibleLinks, device } = useWorkspace();
   const toast = useToast();
   const passage = referenceLabel(reference, useLanguage());
   const [choosingList, setChoosingList] = useState(false);
+  const wide = useWide();
+  const noteIsOpen = useOpenNoteId() !== undefined;
+
+  function showNotes() {
+    const key = referenceKey(reference);
+    if (!wide || !noteIsOpen) return goTo(`/notes?passage=${encodeURIComponent(key)}`);
+    // On a tablet they appear beside the note, which stays open.
+    device.set('columnsCollapsed', false);
+    router.setParams({ passage: key });
+  }
+
   if (choosingList) return <AddToListSheet reference={reference} onClose={onClose} />;
   return (
     <Menu
@@ -38,7 +50,7 @@ export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuP
         {
           icon: NotebookText,
           label: t('scripture.chip.notes'),
-          onPress: () => goTo(`/notes?passage=${encodeURIComponent(referenceKey(reference))}`),
+          onPress: showNotes,
         },
         {
           icon: ListPlus,

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen, useColors, useWide } from '@/ui';
+import { goTo } from './navigation';
 import { useColumnsCollapsed } from './useColumnsCollapsed';
 
 interface Panes {
@@ -74,7 +75,9 @@ function useDetailOpener(): (path: string) => void {
   // Beside its list a detail is swapped, so that Back does not walk through every row tapped.
   return useCallback((path) => {
     if (path === current.current) return;
-    if (current.current.split('/').length > 2) router.replace(path);
+    const [, tab, detail] = current.current.split('/');
+    if (!path.startsWith(`/${tab}/`)) goTo(path);
+    else if (detail) router.replace(path);
     else router.push(path);
   }, []);
 }

@@ -7,4 +7,6 @@ export interface Shortcut {
 }
 
 /** Keyboard shortcuts are for the web app; React Native has no hardware key events. */
+export const hasShortcuts: boolean = false;
+
 export function useShortcut(_shortcut: Shortcut, _run: () => void): void {}

@@ -2,6 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { Shortcut } from './useShortcut';
 
+export const hasShortcuts: boolean = true;
+
 /** Listens while the calling screen is the one in front. */
 export function useShortcut({ code, mod = false, alt = false }: Shortcut, run: () => void): void {
   const focused = useIsFocused();

@@ -1,0 +1,108 @@
+import { expect, expectAccessible, signIn, tablet, test } from './support';
+import { EditorPage } from './support/EditorPage';
+
+const john = { bookCode: 'JHN', chapter: 3, verseStart: 16, verseEnd: 18 };
+
+async function openNote(page, server, preferences = {}) {
+  const account = await server.account();
+  await account.create('preferences', [{ id: 'me', ...preferences }]);
+  await account.create('notes', [{ id: 'sermon', title: 'Sermon notes', references: [john] }]);
+  // Readers answer here, so that the tests reach no other host.
+  await page.context().route(/^https:/, (route) => route.fulfill({ body: 'A reader' }));
+  await signIn(page);
+  await page.getByText('Sermon notes').click();
+  return { account, editor: new EditorPage(page) };
+}
+
+async function openedBy(page, control) {
+  const [reader] = await Promise.all([page.waitForEvent('popup'), control.click()]);
+  await reader.waitForURL(/^https:/);
+  const url = reader.url();
+  await reader.close();
+  return url;
+}
+
+test('3. the picker rejects Jude 2, because Jude has 1 chapter', async ({ page, server }) => {
+  const { editor } = await openNote(page, server);
+  await editor.button('Add reference').click();
+  const picker = page.getByRole('dialog');
+  await expectAccessible(page);
+
+  await picker.getByRole('button', { name: 'Jude', exact: true }).click();
+  await picker.getByRole('textbox', { name: 'Chapter' }).fill('2');
+
+  await expect(picker.getByRole('alert')).toHaveText('Jude has only 1 chapter.');
+  await expect(picker.getByRole('button', { name: 'Add' })).toBeDisabled();
+  await expectAccessible(page);
+});
+
+test('a passage is picked by type-ahead, chapter and verses', async ({ page, server }) => {
+  const { editor } = await openNote(page, server);
+  await editor.button('Add reference').click();
+  const picker = page.getByRole('dialog');
+
+  await picker.getByRole('searchbox').fill('gal');
+  for (const name of ['Galatians', 'Chapter 5', 'Verse 22', 'Verse 23', 'Add']) {
+    await picker.getByRole('button', { name, exact: true }).click();
+  }
+
+  await expect(editor.button('Galatians 5:22–23')).toBeVisible();
+});
+
+test('4. a chip whose Bible app is not installed shows the prompt', async ({ page, server }) => {
+  const { editor } = await openNote(page, server, { bibleAppId: 'olive-tree' });
+
+  await editor.button('John 3:16–18').click();
+
+  const prompt = page.getByRole('dialog', { name: "Your Bible app isn't installed" });
+  await expect(prompt.getByRole('button', { name: 'Choose another app' })).toBeVisible();
+  await expectAccessible(page);
+  expect(await openedBy(page, prompt.getByRole('button', { name: 'Open in a web reader' }))).toBe(
+    'https://www.bible.com/bible/111/JHN.3.16-18',
+  );
+});
+
+test('a chip opens the chosen reader and translation, or a custom link', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize(tablet);
+  const { editor } = await openNote(page, server);
+  const press = (name) => page.getByRole('button', { name }).last().click();
+  const choose = (name) => page.getByRole('radio', { name }).last().click();
+
+  await press('Profile');
+  await press('Bible app');
+  await expectAccessible(page);
+  await choose('Bible Gateway');
+  await press('Translation');
+  await choose('ESV');
+  await press('Close');
+  expect(await openedBy(page, editor.button('John 3:16–18'))).toBe(
+    'https://www.biblegateway.com/passage/?search=John%203%3A16-18&version=ESV',
+  );
+
+  await press('Profile');
+  await press('Bible app');
+  await choose('Custom link');
+  await page.getByLabel('Link template').fill('javascript:alert("{book}")');
+  await press('Try it');
+  await expect(page.getByRole('alert')).toContainText('not allowed');
+  await page.getByLabel('Link template').fill('https://example.org/{book}/{chapter}#{verse}');
+  expect(await openedBy(page, page.getByRole('button', { name: 'Try it' }))).toBe(
+    'https://example.org/John/3#16',
+  );
+  await press(/^Save$/);
+  await press('Close');
+  expect(await openedBy(page, editor.button('John 3:16–18'))).toBe('https://example.org/John/3#16');
+});
+
+test("a chip's menu leads to the notes on its passage", async ({ page, server }) => {
+  const { editor } = await openNote(page, server);
+
+  await editor.button('Options for John 3:16–18').click();
+  await page.getByRole('button', { name: 'Notes on this passage' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Passages', selected: true })).toBeVisible();
+  await expect(page.getByText('Sermon notes').filter({ visible: true })).toBeVisible();
+});
