@@ -1,4 +1,85 @@
 import type { notebook as english } from '../en/notebook';
 import type { Translation } from '../Translation';
 
-export const notebook: Translation<typeof english> = {};
+export const notebook: Translation<typeof english> = {
+  views: 'Vistas del cuaderno',
+  notes: 'Notas',
+  passages: 'Pasajes',
+  menu: 'Opciones del cuaderno',
+  newNote: 'Nueva nota',
+  pinned: 'Fijada',
+  search: 'Palabras o un pasaje',
+  searching: 'Buscando…',
+  foundOn_one: '{{count, number}} nota sobre {{passage}}',
+  foundOn_other: '{{count, number}} notas sobre {{passage}}, las más cercanas primero',
+  sort: {
+    title: 'Ordenar por',
+    updated: 'Última edición',
+    studyDate: 'Fecha de estudio',
+    bible: 'Orden bíblico',
+  },
+  filter: {
+    title: 'Filtrar y ordenar',
+    chips: 'Filtros',
+    all: 'Todas',
+    tags: 'Etiquetas',
+    speaker: 'Predicador',
+    findLabel: 'Buscar etiqueta o predicador',
+    from: 'Primer día',
+    to: 'Último día',
+    fromDate: 'Desde el {{date}}',
+    toDate: 'Hasta el {{date}}',
+    remove: 'Quitar filtro: {{label}}',
+    clear: 'Quitar filtros',
+    show_zero: 'Ninguna nota coincide',
+    show_one: 'Mostrar {{count, number}} nota',
+    show_other: 'Mostrar {{count, number}} notas',
+  },
+  empty: {
+    title: 'Aún no hay notas',
+    message:
+      'Escribe mientras escuchas. Anota una cita como Ro 8:28 y se abrirá en tu app de la Biblia.',
+    create: 'Escribir una nota',
+  },
+  arriving: {
+    loading: 'Trayendo tus notas…',
+    title: 'Tus notas aún no han llegado',
+    message:
+      'Llegarán en cuanto este dispositivo pueda sincronizar. Mientras tanto, puedes escribir otras.',
+  },
+  noResults: {
+    title: 'No se encontraron notas',
+    message: 'Prueba con menos palabras o filtros, o con un pasaje como Romanos 8.',
+    clear: 'Mostrar todas las notas',
+  },
+  noneOpen: {
+    title: 'Ninguna nota abierta',
+    message: 'Elige una de la lista o empieza una nueva.',
+  },
+  noPassages: {
+    title: 'Aún no hay pasajes',
+    message: 'Cada cita que escribes en una nota se reúne aquí, por libro y capítulo.',
+  },
+  indexing: 'Todavía revisando tus notas. Pueden aparecer más.',
+  allBooks: 'Todos los libros',
+  allChapters: 'Mostrar los {{count}} capítulos',
+  inChapters: 'en {{written}} de {{count}} capítulos',
+  chooseChapter: 'Elige un capítulo para ver todo lo escrito sobre él.',
+  writeOnPassage: 'Escribir una nota sobre este pasaje',
+  lists_one: '{{count, number}} lista',
+  lists_other: '{{count, number}} listas',
+  listItems_one: '{{count, number}} elemento de lista',
+  listItems_other: '{{count, number}} elementos de lista',
+  inList: 'En una lista',
+  sharedBy: 'Compartida por {{author}} · {{group}}',
+  shortcuts: {
+    title: 'Atajos de teclado',
+    onMac: 'En Mac, usa ⌘ en lugar de Ctrl y ⌥ en lugar de Alt.',
+    newNote: 'Nueva nota',
+    search: 'Buscar',
+    next: 'Nota siguiente',
+    previous: 'Nota anterior',
+    bold: 'Negrita',
+    italic: 'Cursiva',
+  },
+};

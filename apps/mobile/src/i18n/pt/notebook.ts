@@ -1,4 +1,85 @@
 import type { notebook as english } from '../en/notebook';
 import type { Translation } from '../Translation';
 
-export const notebook: Translation<typeof english> = {};
+export const notebook: Translation<typeof english> = {
+  views: 'Visões do caderno',
+  notes: 'Notas',
+  passages: 'Passagens',
+  menu: 'Opções do caderno',
+  newNote: 'Nova nota',
+  pinned: 'Fixada',
+  search: 'Palavras ou passagem',
+  searching: 'Buscando…',
+  foundOn_one: '{{count, number}} nota sobre {{passage}}',
+  foundOn_other: '{{count, number}} notas sobre {{passage}}, as mais próximas primeiro',
+  sort: {
+    title: 'Ordenar por',
+    updated: 'Última edição',
+    studyDate: 'Data do estudo',
+    bible: 'Ordem bíblica',
+  },
+  filter: {
+    title: 'Filtrar e ordenar',
+    chips: 'Filtros',
+    all: 'Todas',
+    tags: 'Etiquetas',
+    speaker: 'Pregador',
+    findLabel: 'Buscar etiqueta ou pregador',
+    from: 'Primeiro dia',
+    to: 'Último dia',
+    fromDate: 'Desde {{date}}',
+    toDate: 'Até {{date}}',
+    remove: 'Remover filtro: {{label}}',
+    clear: 'Limpar filtros',
+    show_zero: 'Nenhuma nota corresponde',
+    show_one: 'Mostrar {{count, number}} nota',
+    show_other: 'Mostrar {{count, number}} notas',
+  },
+  empty: {
+    title: 'Nenhuma nota ainda',
+    message:
+      'Escreva enquanto ouve. Digite uma referência como Rm 8.28 e ela abre no seu app da Bíblia.',
+    create: 'Escrever uma nota',
+  },
+  arriving: {
+    loading: 'Buscando suas notas…',
+    title: 'Suas notas ainda não chegaram',
+    message:
+      'Elas chegam assim que este aparelho puder sincronizar. Enquanto isso, você pode escrever outras.',
+  },
+  noResults: {
+    title: 'Nenhuma nota encontrada',
+    message: 'Tente menos palavras ou filtros, ou uma passagem como Romanos 8.',
+    clear: 'Mostrar todas as notas',
+  },
+  noneOpen: {
+    title: 'Nenhuma nota aberta',
+    message: 'Escolha uma na lista ou comece uma nova.',
+  },
+  noPassages: {
+    title: 'Nenhuma passagem ainda',
+    message: 'Cada referência que você digita em uma nota aparece aqui, por livro e capítulo.',
+  },
+  indexing: 'Ainda percorrendo suas notas. Outras podem aparecer.',
+  allBooks: 'Todos os livros',
+  allChapters: 'Mostrar os {{count}} capítulos',
+  inChapters: 'em {{written}} de {{count}} capítulos',
+  chooseChapter: 'Escolha um capítulo para ver tudo o que foi escrito sobre ele.',
+  writeOnPassage: 'Escrever uma nota sobre esta passagem',
+  lists_one: '{{count, number}} lista',
+  lists_other: '{{count, number}} listas',
+  listItems_one: '{{count, number}} item de lista',
+  listItems_other: '{{count, number}} itens de lista',
+  inList: 'Em uma lista',
+  sharedBy: 'Compartilhada por {{author}} · {{group}}',
+  shortcuts: {
+    title: 'Atalhos de teclado',
+    onMac: 'No Mac, use ⌘ no lugar de Ctrl e ⌥ no lugar de Alt.',
+    newNote: 'Nova nota',
+    search: 'Buscar',
+    next: 'Próxima nota',
+    previous: 'Nota anterior',
+    bold: 'Negrito',
+    italic: 'Itálico',
+  },
+};

@@ -90,10 +90,13 @@ export class NoteSearch {
     return this.workspace.device.get('noteSort');
   }
 
-  get isNarrowed(): boolean {
+  get isFiltered(): boolean {
     const { tagIds, speakerId, from, to } = this.filters;
-    const { terms, passages } = this.query;
-    return terms.length + passages.length + tagIds.length > 0 || (speakerId ?? from ?? to) !== null;
+    return tagIds.length > 0 || (speakerId ?? from ?? to) !== null;
+  }
+
+  get isNarrowed(): boolean {
+    return this.isFiltered || this.query.terms.length + this.query.passages.length > 0;
   }
 
   /** Note ids, in the order shown. */

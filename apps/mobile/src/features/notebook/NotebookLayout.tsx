@@ -1,0 +1,31 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SplitView } from '@/components/SplitView';
+import { EmptyState } from '@/ui';
+import { NotebookScreen } from './NotebookScreen';
+import { PlaceProvider } from './place';
+import { SearchFocusProvider } from './searchFocus';
+import { Shortcuts } from './Shortcuts';
+
+export function NotebookLayout(): ReactNode {
+  const { t } = useTranslation();
+  const list = useMemo(() => <NotebookScreen />, []);
+  return (
+    <PlaceProvider>
+      <SearchFocusProvider>
+        <SplitView
+          list={list}
+          placeholder={
+            <EmptyState
+              icon={NotebookPen}
+              title={t('notebook.noneOpen.title')}
+              message={t('notebook.noneOpen.message')}
+            />
+          }
+        />
+        <Shortcuts />
+      </SearchFocusProvider>
+    </PlaceProvider>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { useSendOut } from '@/components/SendOut';
+import { IconButton, Menu, type MenuItem } from '@/ui';
+import { usePlace } from './place';
+
+export const NotebookMenu = observer(function NotebookMenu(): ReactNode {
+  const { t } = useTranslation();
+  const { search } = useWorkspace();
+  const { exportMarkdown } = useSendOut();
+  const { passage } = usePlace();
+  const [shown, setShown] = useState<'menu' | null>(null);
+  const close = () => setShown(null);
+
+  function exportItem(): MenuItem {
+    const count = search.results.length;
+    if (passage !== undefined || !search.isNarrowed || count === 0) {
+      return { label: t('transfer.exportAll'), onPress: () => exportMarkdown() };
+    }
+    return {
+      label: t('transfer.exportFound', { count }),
+      onPress: () => search.allFound().then(exportMarkdown),
+    };
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        color="muted"
+        label={t('notebook.menu')}
+        onPress={() => setShown('menu')}
+      />
+      {shown === 'menu' && (
+        <Menu
+          title={t('common.places.notes')}
+          onClose={close}
+          items={[
+            { icon: FileOutput, ...exportItem() },
+            {
+              icon: FileInput,
+              label: t('transfer.importNotes'),
+              onPress: () => router.push('/import'),
+            },
+            { icon: Trash, label: t('sync.trash.title'), onPress: () => router.push('/deleted') },
+          ]}
+        />
+      )}
+    </>
+  );
+});

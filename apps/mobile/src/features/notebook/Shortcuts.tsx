@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useWorkspace } from '@/components/client';
+import { useOpenNoteId } from '@/components/navigation';
+import { useShortcut, useWide } from '@/ui';
+import { usePlace } from './place';
+import { useRequestSearchFocus } from './searchFocus';
+
+/** Works from the list and from an open note alike. Alt+N alone would take the tilde from Mac users. */
+export function Shortcuts(): null {
+  const { notes, search, device } = useWorkspace();
+  const { setPassage } = usePlace();
+  const requestSearchFocus = useRequestSearchFocus();
+  const openId = useOpenNoteId();
+  const wide = useWide();
+
+  function open(id: string | undefined) {
+    if (id) router[openId ? 'replace' : 'push'](`/notes/${id}`);
+  }
+
+  useShortcut({ code: 'KeyN', mod: true, alt: true }, () => open(notes.create()));
+  useShortcut({ code: 'ArrowDown', alt: true }, () => open(search.neighbourOf(openId, 1)));
+  useShortcut({ code: 'ArrowUp', alt: true }, () => open(search.neighbourOf(openId, -1)));
+  useShortcut({ code: 'KeyK', mod: true }, () => {
+    if (openId && !wide) router.dismissTo('/notes');
+    device.set('columnsCollapsed', false);
+    setPassage(undefined);
+    requestSearchFocus();
+  });
+  return null;
+}

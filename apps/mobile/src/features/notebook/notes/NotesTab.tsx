@@ -1,0 +1,57 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { Divider, IconButton, SearchField } from '@/ui';
+import { useSearchFieldRef } from '../searchFocus';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { NoteList } from './NoteList';
+
+const longestSearch = 500;
+
+export function NotesTab(): ReactNode {
+  return (
+    <>
+      <SearchBar />
+      <FilterChips />
+      <Divider />
+      <NoteList />
+    </>
+  );
+}
+
+const SearchBar = observer(function SearchBar(): ReactNode {
+  const { t } = useTranslation();
+  const { search } = useWorkspace();
+  const [isFiltering, setFiltering] = useState(false);
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        ref={useSearchFieldRef()}
+        label={t('notebook.search')}
+        value={search.text}
+        maxLength={longestSearch}
+        onChangeText={(text) => search.setText(text)}
+        trailing={
+          <IconButton
+            icon={SlidersHorizontal}
+            size={18}
+            color={search.sort === 'updated' ? 'muted' : 'accent'}
+            label={t('notebook.filter.title')}
+            onPress={() => setFiltering(true)}
+            style={styles.filter}
+          />
+        }
+      />
+      {isFiltering && <FilterSheet onClose={() => setFiltering(false)} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 6 },
+  filter: { marginVertical: -2, marginLeft: -8 },
+});

@@ -1,0 +1,104 @@
+import type { Tally } from '@notebook/client';
+import { booksOfCanon, type Book } from '@notebook/model';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, EmptyState, Icon, Loading, ScreenContent, Text, Touchable, useColors } from '@/ui';
+import { NotebookList } from '../NotebookList';
+import { allBooks, usePlace } from '../place';
+import { useNewNote } from '../useNewNote';
+import { StillIndexing } from './StillIndexing';
+import { describeTally, totalOf } from './tally';
+
+/** The books on which something was written. A note may cite any of the 73, whatever the setting. */
+export const BookIndex = observer(function BookIndex(): ReactNode {
+  const { t } = useTranslation();
+  const { passages, noteIndex, sync } = useWorkspace();
+  const newNote = useNewNote();
+  const rows = booksOfCanon(73)
+    .map((book) => ({ book, tally: passages.inBook(book.code) }))
+    .filter(({ tally }) => totalOf(tally) > 0);
+  if (rows.length === 0) {
+    if (!noteIndex.isComplete || (!sync.firstPullDone && !sync.obstacle)) return <Loading />;
+    return (
+      <ScreenContent>
+        <EmptyState
+          icon={BookOpen}
+          title={t('notebook.noPassages.title')}
+          message={t('notebook.noPassages.message')}
+        >
+          <Button
+            label={t('notebook.empty.create')}
+            variant="secondary"
+            onPress={() => newNote()}
+          />
+        </EmptyState>
+      </ScreenContent>
+    );
+  }
+  const most = Math.max(...rows.map(({ tally }) => totalOf(tally)));
+  return (
+    <NotebookList
+      subject={allBooks}
+      data={rows}
+      keyExtractor={({ book }) => book.code}
+      renderItem={({ item }) => <BookRow {...item} share={totalOf(item.tally) / most} />}
+      ListHeaderComponent={StillIndexing}
+    />
+  );
+});
+
+function BookRow({ book, tally, share }: { book: Book; tally: Tally; share: number }): ReactNode {
+  const { t } = useTranslation();
+  const { setPassage } = usePlace();
+  const colors = useColors();
+  return (
+    <Touchable
+      onPress={() => setPassage(book.code)}
+      style={[styles.row, { borderColor: colors.line }]}
+    >
+      <View style={styles.main}>
+        <View style={styles.words}>
+          <Text variant="heading">{book.names[useLanguage()]}</Text>
+          <Text variant="caption" color="muted">
+            {describeTally(tally, t)}
+          </Text>
+        </View>
+        <View style={[styles.bar, { backgroundColor: colors.sunken }]}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${share * 100}%`, backgroundColor: `${colors.reference}99` },
+            ]}
+          />
+        </View>
+      </View>
+      <Icon icon={ChevronRight} size={18} color="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+  },
+  main: { flex: 1, gap: 6 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  bar: { height: 4, minWidth: 4, borderRadius: 2 },
+});

@@ -1,0 +1,117 @@
+import {
+  booksOfCanon,
+  chapterReference,
+  chaptersOf,
+  referenceKey,
+  referenceLabel,
+  type Book,
+  type Reference,
+} from '@notebook/model';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useLanguage } from '@/components/useLanguage';
+import { Button, Card, IconButton, NumberCell, NumberGrid, Text, useColors } from '@/ui';
+import { allBooks, usePlace } from '../place';
+import { describeTally, totalOf } from './tally';
+
+/** Opacities of the reference colour, in hex. Ink keeps its contrast on the darkest. */
+const shades = ['1F', '33', '4D', '66'];
+const rowLength = 7;
+const foldedRows = 3;
+
+export const ChapterCard = observer(function ChapterCard({
+  book,
+  passage,
+}: {
+  book: Book;
+  passage: Reference | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { passages, preferences } = useWorkspace();
+  const { setPassage } = usePlace();
+  const language = useLanguage();
+  const colors = useColors();
+  const chosen = passage ? chaptersOf(passage) : [];
+  const all = passages
+    .byChapter(book.code)
+    .map((tally, at) => ({ chapter: at + 1, tally, total: totalOf(tally) }));
+  const inCanon =
+    booksOfCanon(preferences.values.canonSize).find(({ code }) => code === book.code) ?? book;
+  // A chapter that only other editions have appears once something cites it.
+  const cited = all.filter(({ chapter, total }) => total > 0 || chosen.includes(chapter));
+  const cells = all.slice(0, Math.max(inCanon.chapters, cited.at(-1)?.chapter ?? 0));
+  const shown = rowsAround(cells, chosen[0]);
+  const most = Math.max(...cells.map(({ total }) => total));
+  const { notes } = passages.inBook(book.code);
+  const spread = {
+    count: cells.length,
+    written: cells.filter(({ tally }) => tally.notes > 0).length,
+  };
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          size={20}
+          label={t('notebook.allBooks')}
+          onPress={() => setPassage(allBooks)}
+          style={styles.back}
+        />
+        <Text role="heading" variant="heading" style={styles.name}>
+          {book.names[language]}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('common.notes', { count: notes })}
+          {notes > 0 && cells.length > 1 && ` ${t('notebook.inChapters', spread)}`}
+        </Text>
+      </View>
+      <NumberGrid>
+        {shown.map(({ chapter, tally, total }) => {
+          const reference = chapterReference(book.code, chapter);
+          const selected = chosen.includes(chapter);
+          const shade =
+            shades[Math.ceil((total / Math.max(most, shades.length)) * shades.length) - 1];
+          return (
+            <NumberCell
+              key={chapter}
+              number={chapter}
+              aria-label={`${referenceLabel(reference, language)}, ${describeTally(tally, t)}`}
+              selected={selected}
+              ground={selected ? colors.reference : shade && colors.reference + shade}
+              ink={selected ? 'surface' : shade ? 'ink' : 'muted'}
+              onPress={() => setPassage(referenceKey(reference))}
+            />
+          );
+        })}
+      </NumberGrid>
+      {shown.length < cells.length && (
+        <Button
+          variant="text"
+          label={t('notebook.allChapters', { count: cells.length })}
+          onPress={() => setPassage(book.code)}
+          style={styles.unfold}
+        />
+      )}
+    </Card>
+  );
+});
+
+/** A long book folds to the rows around the chosen chapter, so that its notes stay in sight. */
+function rowsAround<T>(cells: T[], chapter: number | undefined): T[] {
+  const rows = Math.ceil(cells.length / rowLength);
+  if (chapter === undefined || rows <= foldedRows + 1) return cells;
+  const firstRow = Math.max(0, Math.min(Math.ceil(chapter / rowLength) - 2, rows - foldedRows));
+  return cells.slice(firstRow * rowLength, (firstRow + foldedRows) * rowLength);
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: 16, marginTop: 12, paddingTop: 6, gap: 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 2 },
+  back: { marginLeft: -14, marginRight: -4 },
+  name: { flexGrow: 1, flexShrink: 1, paddingRight: 8 },
+  unfold: { marginBottom: -12 },
+});

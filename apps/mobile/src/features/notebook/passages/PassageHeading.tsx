@@ -1,0 +1,54 @@
+import type { OnPassage } from '@notebook/client';
+import { referenceLabel, type Reference } from '@notebook/model';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useLanguage } from '@/components/useLanguage';
+import { Chip, Text, useColors } from '@/ui';
+
+export function PassageHeading({
+  passage,
+  found,
+}: {
+  passage: Reference;
+  found: OnPassage;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { bibleLinks } = useWorkspace();
+  const label = referenceLabel(passage, useLanguage());
+  const lists = new Set(found.listItems.map(({ list }) => list.id)).size;
+  return (
+    <View style={[styles.heading, { borderColor: useColors().line }]}>
+      <View aria-live="polite" style={styles.words}>
+        <Text role="heading" variant="heading">
+          {label}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('common.notes', { count: found.noteIds.length + found.groupNotes.length })}
+          {lists > 0 && ` · ${t('notebook.lists', { count: lists })}`}
+        </Text>
+      </View>
+      <Chip
+        icon={ArrowUpRight}
+        label={t('common.open')}
+        aria-label={t('scripture.chip.open', { passage: label })}
+        onPress={() => bibleLinks.open(passage)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingTop: 10,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+  },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+});

@@ -1,0 +1,63 @@
+import type { ListedItem, OnPassage, Query, Searchable } from '@notebook/client';
+import type { GroupNote } from '@notebook/model';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNames } from '@/components/community';
+import { NoteRow } from '@/components/NoteRow';
+import { OwnNoteRow, soughtFirst } from '../OwnNoteRow';
+
+type Row = { key: string } & (
+  | { kind: 'note' }
+  | ({ kind: 'listItem' } & ListedItem)
+  | { kind: 'groupNote'; entry: Searchable<GroupNote> }
+);
+
+export function rowsOf({ noteIds, listItems, groupNotes }: OnPassage): Row[] {
+  return [
+    ...noteIds.map((key): Row => ({ kind: 'note', key })),
+    ...listItems.map((listed): Row => ({
+      kind: 'listItem',
+      key: `${listed.list.id} ${listed.item.id}`,
+      ...listed,
+    })),
+    ...groupNotes.map((entry): Row => ({ kind: 'groupNote', key: entry.note.shareId, entry })),
+  ];
+}
+
+export const PassageRow = observer(function PassageRow({
+  row,
+  sought,
+}: {
+  row: Row;
+  sought: Pick<Query, 'terms' | 'passages'>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const names = useNames();
+  if (row.kind === 'note') return <OwnNoteRow id={row.key} sought={sought} />;
+  if (row.kind === 'listItem') {
+    const { list, item } = row;
+    return (
+      <NoteRow
+        path={`/lists/${list.id}`}
+        title={list.name}
+        body={item.note}
+        references={[item.reference]}
+        caption={t('notebook.inList')}
+      />
+    );
+  }
+  const { note, references } = row.entry;
+  return (
+    <NoteRow
+      path={`/groups/${note.groupId}/notes/${note.shareId}`}
+      title={note.title}
+      body={note.body}
+      references={soughtFirst(references, sought.passages)}
+      caption={t('notebook.sharedBy', {
+        author: names.ofPerson(note.author),
+        group: names.ofGroup(note.groupId),
+      })}
+    />
+  );
+});

@@ -1,0 +1,16 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { Banner } from '@/ui';
+
+/** Shown while the counts are still rising, just after launch or during the first sync. */
+export const StillIndexing = observer(function StillIndexing(): ReactNode {
+  const { t } = useTranslation();
+  const { noteIndex, sync } = useWorkspace();
+  if (noteIndex.isComplete && sync.firstPullDone) return null;
+  return <Banner message={t('notebook.indexing')} style={styles.banner} />;
+});
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: 16, marginTop: 12 } });
