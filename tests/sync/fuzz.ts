@@ -15,17 +15,22 @@ if (existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
 
 const fuzzer = await Fuzzer.start();
 const failed: number[] = [];
-for (let seed = from; seed < from + runs; seed++) {
+let done = 0;
+// Stopping between seeds leaves no database behind.
+let isStopped = false;
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (isStopped = true));
+
+while (done < runs && !isStopped) {
+  const seed = from + done++;
   await fuzzer.run(seed, trace ? console.log : undefined).catch((error) => {
     failed.push(seed);
     console.error(`Seed ${seed}:`, trace ? error : error.message.split('\n')[0]);
   });
-  const done = seed - from + 1;
   if (done % 500 === 0 && done < runs) console.log(`${done} seeds, ${failed.length} failed`);
 }
 await fuzzer.close();
 
-console.log(`${runs} seeds from ${from}, ${failed.length} failed`);
+console.log(`${done} seeds from ${from}, ${failed.length} failed`);
 if (failed.length > 0) {
   console.log(`To see one: npm run fuzz -- --from ${failed[0]} --runs 1 --trace`);
   process.exitCode = 1;
