@@ -1,14 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import type { Clock, Context } from './Context';
-import { openPostgres, openSqlite, runTransaction, sqliteFileIn, type Db } from './db';
-import { migrate } from './db/migrate';
+import { runTransaction } from './db';
 import { RateLimits } from './limits';
 import { LiveHub } from './live';
 import { PostgresRelay } from './live/PostgresRelay';
-import { OperatorError } from './OperatorError';
+import { openMigrated } from './openMigrated';
 import type { Settings } from './settings';
-import { subjects } from './subjects';
 
 /** Opens and migrates the database. Closing `app` closes all that this opens. */
 export async function openContext(
@@ -43,22 +41,6 @@ export async function openContext(
     log: app.log,
     publicUrl: () => settings.PUBLIC_URL ?? localUrl(app, settings),
   };
-}
-
-async function openMigrated({ DATABASE_URL, DATA_DIR }: Settings): Promise<Db> {
-  let db: Db | undefined;
-  try {
-    db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(sqliteFileIn(DATA_DIR));
-    await migrate(db, subjects);
-    return db;
-  } catch (error) {
-    await db?.destroy();
-    const place = DATABASE_URL ? 'at DATABASE_URL' : `in DATA_DIR (${DATA_DIR})`;
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`Cannot use the database ${place}: ${message || code}`, {
-      cause: error,
-    });
-  }
 }
 
 export function localUrl(app: FastifyInstance, { HOST, PORT }: Settings): string {

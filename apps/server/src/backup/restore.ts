@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { openSqlite, sqliteFileIn } from '../db';
+import { sqliteFileIn } from '../db';
 import { OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
 import { copySqlite, openAlone } from './sqliteFiles';
@@ -21,7 +21,7 @@ export async function restore(
   try {
     const restored = sqliteFileIn(scratch);
     copySqlite(backup, restored);
-    const withdrawn = await withdrawRevived(openSqlite(restored));
+    const withdrawn = await withdrawRevived({ DATA_DIR: scratch });
     const kept = setAside(sqliteFileIn(DATA_DIR));
     renameSync(restored, sqliteFileIn(DATA_DIR));
     return `Restored ${backup}. ${withdrawn}${kept ? ` The old database is now ${kept}` : ''}`;

@@ -1,16 +1,13 @@
-import { runTransaction, type Db } from '../db';
-import { migrate } from '../db/migrate';
+import { runTransaction } from '../db';
+import { withMigrated, type DatabasePlace } from '../openMigrated';
 import { subjects } from '../subjects';
 
-/** A backup holds sessions that have since ended and shares since withdrawn. Closes `db`. */
-export async function withdrawRevived(db: Db): Promise<string> {
-  try {
-    await migrate(db, subjects);
-    await runTransaction(db, async (tx) => {
+/** A backup holds sessions that have since ended and shares since withdrawn. */
+export async function withdrawRevived(place: DatabasePlace): Promise<string> {
+  await withMigrated(place, (db) =>
+    runTransaction(db, async (tx) => {
       for (const subject of subjects) await subject.afterRestore?.(tx);
-    });
-  } finally {
-    await db.destroy();
-  }
+    }),
+  );
   return 'Everyone is signed out, and no note is shared.';
 }

@@ -2,7 +2,6 @@ import { backUp } from '../backup/backUp';
 import { moveToPostgres } from '../backup/moveToPostgres';
 import { restore } from '../backup/restore';
 import { withdrawRevived } from '../backup/withdrawRevived';
-import { openPostgres } from '../db';
 import { OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
 import { serve } from './serve';
@@ -32,9 +31,10 @@ export const commands: Command[] = [
   {
     name: 'after-restore',
     summary: 'End the sessions and shares that pg_restore brought back',
-    run({ DATABASE_URL }) {
-      if (!DATABASE_URL) throw new OperatorError('Set DATABASE_URL to the restored database.');
-      return withdrawRevived(openPostgres(DATABASE_URL));
+    run(settings) {
+      if (!settings.DATABASE_URL)
+        throw new OperatorError('Set DATABASE_URL to the restored database.');
+      return withdrawRevived(settings);
     },
   },
   {

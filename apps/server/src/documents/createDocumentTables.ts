@@ -31,7 +31,7 @@ export async function createDocumentTables({ schema }: Db): Promise<void> {
       .columns(['owner_id', ...columns]);
   await index('documents_in_feed', 'seq', 'collection', 'size').execute();
   await index('documents_by_update', 'collection', 'updated_at', 'id').execute();
-  await index('documents_by_lookup', 'collection', 'lookup_key', 'seq')
+  await index('documents_by_lookup', 'collection', 'lookup_key', 'updated_at', 'id')
     .where('lookup_key', 'is not', null)
     .execute();
 

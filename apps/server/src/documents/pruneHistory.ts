@@ -1,7 +1,25 @@
 import { versionsKeptPerNote } from '@notebook/model';
-import type { Transaction } from '../db';
+import { prepared, preparedSlices, type Transaction } from '../db';
 import { documentsIn } from './documentQueries';
 import type { DocumentRow } from './DocumentTables';
+
+const versionsOf = prepared((db, ownerId: string, noteIds: string[]) =>
+  documentsIn(db, ownerId, 'noteVersions')
+    .select(['id', 'seq', 'lookup_key'])
+    .where('lookup_key', 'in', noteIds),
+);
+
+const deletedNotesAmong = prepared((db, ownerId: string, noteIds: string[]) =>
+  documentsIn(db, ownerId, 'notes').select('id').where('id', 'in', noteIds).where('size', '=', 0),
+);
+
+const removeVersions = prepared((db, ownerId: string, ids: string[]) =>
+  db
+    .deleteFrom('documents')
+    .where('owner_id', '=', ownerId)
+    .where('collection', '=', 'noteVersions')
+    .where('id', 'in', ids),
+);
 
 /** Versions are in no change feed, so they leave no marker behind. */
 export async function pruneHistory(
@@ -9,40 +27,27 @@ export async function pruneHistory(
   ownerId: string,
   changed: DocumentRow[],
 ): Promise<void> {
-  const versions = changed.filter((row) => row.collection === 'noteVersions');
-  const grown = [...new Set(versions.flatMap((row) => row.lookup_key ?? []))];
-  const deletedNotes = changed.filter((row) => row.collection === 'notes' && row.body === null);
-  const orphaned = [
-    ...deletedNotes.map(({ id }) => id),
-    ...(await deletedAmong(tx, ownerId, grown)),
-  ];
-  const withdrawn = versions.filter((row) => row.body === null).map(({ id }) => id);
-  if (versions.length + orphaned.length === 0) return;
-
-  const remove = tx
-    .deleteFrom('documents')
-    .where('owner_id', '=', ownerId)
-    .where('collection', '=', 'noteVersions');
-  if (withdrawn.length > 0) await remove.where('id', 'in', withdrawn).execute();
-  if (orphaned.length > 0) await remove.where('lookup_key', 'in', orphaned).execute();
-  for (const noteId of grown) {
-    // By arrival, not by date: a device's clock can be a year off.
-    const newestDropped = documentsIn(tx, ownerId, 'noteVersions')
-      .select('seq')
-      .where('lookup_key', '=', noteId)
-      .orderBy('seq', 'desc')
-      .limit(1)
-      .offset(versionsKeptPerNote);
-    await remove.where('lookup_key', '=', noteId).where('seq', '<=', newestDropped).execute();
+  const noteIds = new Set<string>();
+  const unwanted: string[] = [];
+  for (const { collection, id, lookup_key, body } of changed) {
+    if (collection === 'notes' && body === null) noteIds.add(id);
+    if (collection !== 'noteVersions') continue;
+    if (lookup_key) noteIds.add(lookup_key);
+    else unwanted.push(id);
   }
+  for (const some of preparedSlices([...noteIds]))
+    unwanted.push(...(await surplusOf(tx, ownerId, some)));
+  for (const some of preparedSlices(unwanted)) await removeVersions(tx, ownerId, some);
 }
 
-async function deletedAmong(tx: Transaction, ownerId: string, noteIds: string[]) {
-  if (noteIds.length === 0) return [];
-  const rows = await documentsIn(tx, ownerId, 'notes')
-    .select('id')
-    .where('id', 'in', noteIds)
-    .where('body', 'is', null)
-    .execute();
-  return rows.map(({ id }) => id);
+async function surplusOf(tx: Transaction, ownerId: string, noteIds: string[]): Promise<string[]> {
+  const room = new Map(noteIds.map((id) => [id, versionsKeptPerNote]));
+  for (const { id } of await deletedNotesAmong(tx, ownerId, noteIds)) room.set(id, 0);
+  // By arrival, not by date: a device's clock can be a year off.
+  const newestFirst = (await versionsOf(tx, ownerId, noteIds)).sort((a, b) => b.seq - a.seq);
+  return newestFirst.flatMap(({ id, lookup_key }) => {
+    const left = room.get(lookup_key!)!;
+    room.set(lookup_key!, left - 1);
+    return left > 0 ? [] : id;
+  });
 }

@@ -10,8 +10,8 @@ export function checkInput(api: FastifyInstance): void {
 
   api.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
     // Proxies and caches add parameters of their own.
-    const preferences = httpPart === 'querystring' ? { stripUnknown: true } : undefined;
-    return (input) => schema.validate(input, preferences);
+    const checker = httpPart === 'querystring' ? schema.prefs({ stripUnknown: true }) : schema;
+    return (input) => checker.validate(input);
   });
 
   api.addHook('preHandler', (request, _reply, done) => {
