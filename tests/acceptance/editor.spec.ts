@@ -1,5 +1,6 @@
 import { expect, expectAccessible, tablet, test } from './support';
 import { followLink } from './support/followLink';
+import { NotebookPage } from './support/NotebookPage';
 import { openNote } from './support/openNote';
 
 test.describe('on a tablet', () => {
@@ -97,7 +98,7 @@ test('deleting asks first and can be undone', async ({ page, server }) => {
   const { editor } = await openNote(page, server, { body: 'Grace' });
   await editor.delete();
   await page.getByRole('button', { name: 'Undo', exact: true }).click();
-  await page.getByText('No condemnation').click();
+  await new NotebookPage(page).row('No condemnation').click();
   await editor.expectText('Grace');
 });
 
@@ -136,4 +137,8 @@ test('the reading view formats the note, opens references, and runs nothing in i
   await expect.poll(async () => (await stored()).body).toContain('- [x] Read');
   expect(fetched.filter((url) => url.endsWith('x.png'))).toEqual([]);
   await expectAccessible(page);
+
+  await page.reload();
+  await editor.button('Edit').click();
+  await expect(editor.body).toContainText('- [x] Read');
 });

@@ -1,12 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { breakLine } from './breakLine';
 import { insertWords, toggleBold, toggleItalic } from './inlineCommands';
-import {
-  continueList,
-  cycleChecklist,
-  toggleBullets,
-  toggleCheckbox,
-  toggleHeading,
-} from './lineCommands';
+import { cycleChecklist, toggleBullets, toggleCheckbox, toggleHeading } from './lineCommands';
 import { applyChange } from './textChange';
 
 /** One `|` is the caret; two are the ends of a selection. */
@@ -32,6 +27,9 @@ describe('bold and italic', () => {
     ['a __ne|w__ life', 'a ne|w life'],
     ['a |', 'a **|**'],
     ['a **|**', 'a |'],
+    ['(**|**', '(|'],
+    ['**a** |**b**', '**a** |b'],
+    ['**a**|', '**a|**'],
     ['a **new|**', 'a **new**|'],
     ['a **new |**', 'a **new** |'],
     ['|a **b** c|', '**|a b c|**'],
@@ -97,10 +95,14 @@ describe('Enter', () => {
     ['1. a\n   - b\n   - |', '1. a\n   - b\n2. |'],
     ['> - |', '> |'],
     ['> |', '|'],
+    ['a **new |**', 'a **new** \n|'],
+    ['- ***a|***', '- ***a***\n- |'],
+    ['a **|**', 'a \n|'],
+    ['footnote|*', null],
     ['plain|', null],
     ['## heading|', null],
     ['|- a', null],
   ])('turns %j into %j', (before, after) => {
-    expect(run(continueList, before)).toBe(after);
+    expect(run(breakLine, before)).toBe(after);
   });
 });

@@ -1,7 +1,8 @@
+export * from './breakLine';
 export * from './changesBetween';
-export * from './inlineCommands';
+export { insertWords, toggleBold, toggleItalic } from './inlineCommands';
 export type { StyledSpan, SpanStyle } from './inlineSpans';
-export * from './lineCommands';
+export { cycleChecklist, toggleBullets, toggleCheckbox, toggleHeading } from './lineCommands';
 export * from './lineShape';
 export * from './parseMarkdown';
 export * from './plainText';

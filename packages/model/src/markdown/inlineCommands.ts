@@ -33,6 +33,12 @@ export function insertWords(text: string, selection: TextRange, words: string): 
   };
 }
 
+/** Null unless closing marks are all that is left of the line after the caret. */
+export function leaveEmphasis(text: string, caret: number): TextEdit | null {
+  const rest = text.slice(caret, endOf(lineAt(text, caret)));
+  return /^\*{1,3}$/.test(rest) ? closeMark(text, caret, rest) : null;
+}
+
 function toggleEmphasis(text: string, selection: TextRange, emphasis: Emphasis): TextEdit {
   const mark = marks[emphasis];
   const stretches = linesIn(text, selection)
@@ -66,22 +72,16 @@ function toggleAtCaret(text: string, caret: number, emphasis: Emphasis): TextEdi
   const line = lineAt(text, caret);
   const before = text.slice(line.start, caret);
   const after = text.slice(caret, endOf(line));
-  const closing = /^\**/.exec(after)![0].length;
-  const closesHere = emphasis === 'bold' ? closing >= 2 : closing % 2 === 1;
-
-  if (closesHere && before.endsWith(mark) && !/[^\s*]\**$/.test(before.slice(-4))) {
-    const start = caret - mark.length;
-    return { change: { start, end: caret + mark.length, text: '' }, selection: caretAt(start) };
-  }
-  if (closesHere && before.slice(line.contentStart).includes(mark)) {
-    // A mark closes only against a word, so a space typed last moves out from under it.
-    const spaces = before.slice(before.trimEnd().length);
-    const end = caret + (spaces ? closing : mark.length);
-    const change = { start: caret - spaces.length, end, text: text.slice(caret, end) + spaces };
-    return { change, selection: caretAt(end) };
+  const closing = starsAtStart(after);
+  if (emphasis === 'bold' ? closing >= 2 : closing % 2 === 1) {
+    const closed = closeMark(text, caret, mark);
+    if (closed) return closed;
   }
 
-  const [run] = runsOver(line, caretAt(caret), emphasis);
+  const [run] = runsOver(line, { start: caret - 1, end: caret + 1 }, emphasis);
+  if (run?.end === caret) {
+    return { change: { ...caretAt(caret), text: '' }, selection: caretAt(caret - mark.length) };
+  }
   if (run) {
     const changes = markRemovals(run, mark);
     return { change: joinChanges(text, changes), selection: mapRange(caretAt(caret), changes) };
@@ -93,6 +93,30 @@ function toggleAtCaret(text: string, caret: number, emphasis: Emphasis): TextEdi
     change: { ...word, text: mark + text.slice(word.start, word.end) + mark },
     selection: caretAt(caret + mark.length),
   };
+}
+
+/** Steps over the mark after the caret, or takes the pair out if nothing was typed in it. */
+function closeMark(text: string, caret: number, mark: string): TextEdit | null {
+  const line = lineAt(text, caret);
+  const before = text.slice(line.start + line.markerStart, caret).replace(/^\* /, '');
+  const closing = starsAtStart(text.slice(caret, endOf(line)));
+  if (before.endsWith('*'.repeat(closing)) && !before.endsWith('*'.repeat(closing + 1))) {
+    const start = caret - mark.length;
+    return { change: { start, end: caret + mark.length, text: '' }, selection: caretAt(start) };
+  }
+  const alike = (before.match(/\*+/g) ?? []).filter((stars) =>
+    mark === marks.italic ? stars.length % 2 === 1 : stars.length > 1,
+  );
+  if (alike.length % 2 === 0) return null;
+  // A mark closes only against a word, so a space typed last moves out from under it.
+  const spaces = before.slice(before.trimEnd().length);
+  const end = caret + (spaces ? closing : mark.length);
+  const change = { start: caret - spaces.length, end, text: text.slice(caret, end) + spaces };
+  return { change, selection: caretAt(end) };
+}
+
+function starsAtStart(text: string): number {
+  return text.search(/[^*]|$/);
 }
 
 /** The selection's part of the line, without the line's marker or the spaces and marks at its ends. */

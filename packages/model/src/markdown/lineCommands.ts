@@ -35,7 +35,7 @@ export function toggleCheckbox(text: string, position: number): TextChange | nul
   return { start, end: start + 1, text: line.checked ? ' ' : 'x' };
 }
 
-/** What Enter does in a list or a quote. Null where it is an ordinary line break. */
+/** Starts the next item of a list or line of a quote. Null anywhere else. */
 export function continueList(text: string, selection: TextRange): TextEdit | null {
   const line = lineAt(text, selection.start);
   if (!isListItem(line) && !line.quoted) return null;

@@ -1,7 +1,7 @@
 import { listMarker, type MarkdownBlock } from '@notebook/model';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, textSize, Touchable, touchTarget, useColors } from '@/ui';
 import { FormattedRun } from './FormattedRun';
@@ -13,11 +13,7 @@ interface FormattedBlockProps {
   onToggleItem?(position: number): void;
 }
 
-export const FormattedBlock = memo(function FormattedBlock({
-  block,
-  size,
-  onToggleItem,
-}: FormattedBlockProps): ReactNode {
+export function FormattedBlock({ block, size, onToggleItem }: FormattedBlockProps): ReactNode {
   const colors = useColors();
   const { kind, checked, runs } = block;
   const frame = [
@@ -75,7 +71,7 @@ export const FormattedBlock = memo(function FormattedBlock({
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row' },

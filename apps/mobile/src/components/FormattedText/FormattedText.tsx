@@ -1,5 +1,5 @@
-import { parseMarkdown, type ReferenceReading } from '@notebook/model';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { parseMarkdown, type MarkdownBlock, type ReferenceReading } from '@notebook/model';
+import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FormattedBlock } from './FormattedBlock';
 
@@ -12,7 +12,7 @@ interface FormattedTextProps extends ReferenceReading {
 }
 
 /** A long note is drawn in instalments, so that its first page shows at once. */
-const blocksAtATime = 80;
+const blocksAtATime = 60;
 
 /** A note's text as it is read: no markup, references and links tappable. */
 export function FormattedText({
@@ -22,21 +22,45 @@ export function FormattedText({
   size = 17,
   onToggleItem,
 }: FormattedTextProps): ReactNode {
-  const blocks = useMemo(
-    () => parseMarkdown(text, { language, dismissedReferences }),
-    [text, language, dismissedReferences],
-  );
-  const [drawn, setDrawn] = useState(blocksAtATime);
+  const instalments = useMemo(() => {
+    const blocks = parseMarkdown(text, { language, dismissedReferences });
+    return Array.from({ length: Math.ceil(blocks.length / blocksAtATime) }, (_, index) =>
+      blocks.slice(index * blocksAtATime, (index + 1) * blocksAtATime),
+    );
+  }, [text, language, dismissedReferences]);
+  const [drawn, setDrawn] = useState(1);
   useEffect(() => {
-    if (drawn >= blocks.length) return;
-    const timer = setTimeout(() => setDrawn(drawn + blocksAtATime), 16);
+    if (drawn >= instalments.length) return;
+    const timer = setTimeout(() => setDrawn(drawn + 1), 16);
     return () => clearTimeout(timer);
-  }, [drawn, blocks.length]);
+  }, [drawn, instalments.length]);
   return (
     <View>
-      {blocks.slice(0, drawn).map((block, index) => (
-        <FormattedBlock key={index} block={block} size={size} onToggleItem={onToggleItem} />
+      {instalments.slice(0, drawn).map((blocks, index) => (
+        <Instalment key={index} blocks={blocks} size={size} onToggleItem={onToggleItem} />
       ))}
     </View>
   );
 }
+
+interface InstalmentProps extends Pick<FormattedTextProps, 'onToggleItem'> {
+  blocks: MarkdownBlock[];
+  size: number;
+}
+
+/** Compared by content, so that ticking one item redraws one instalment. */
+const Instalment = memo(
+  function Instalment({ blocks, ...props }: InstalmentProps): ReactNode {
+    return (
+      <View>
+        {blocks.map((block, index) => (
+          <FormattedBlock key={index} block={block} {...props} />
+        ))}
+      </View>
+    );
+  },
+  (a, b) =>
+    a.size === b.size &&
+    a.onToggleItem === b.onToggleItem &&
+    (a.blocks === b.blocks || JSON.stringify(a.blocks) === JSON.stringify(b.blocks)),
+);

@@ -1,9 +1,8 @@
 import type { NoteDraft } from '@notebook/client';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { goBack } from '@/components/navigation';
 import { Screen } from '@/ui';
 import { AbsentNote } from './AbsentNote';
 import { OpenNote } from './OpenNote';
@@ -27,7 +26,8 @@ const NoteById = observer(function NoteById({ id }: { id: string }): ReactNode {
   function remove() {
     setLeaving(true);
     notes.remove(id);
-    goBack();
+    if (router.canDismiss()) router.dismiss();
+    else router.replace('/notes');
   }
 
   if (!draft || leaving) return <Screen ground="surface" />;

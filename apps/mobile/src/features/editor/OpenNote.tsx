@@ -1,5 +1,5 @@
 import type { NoteDraft } from '@notebook/client';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -22,13 +22,13 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const inFront = useIsFocused();
   const collapsed = useColumnsCollapsed();
   const fillsScreen = !useWide() || collapsed;
-  const [reading, setReading] = useState(false);
+  const reading = useLocalSearchParams().view === 'reading';
   const [sharing, setSharing] = useState(false);
 
   function read() {
     draft.flush();
     Keyboard.dismiss();
-    setReading(true);
+    router.setParams({ view: 'reading' });
   }
 
   function share() {
@@ -40,7 +40,13 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
     <AppearanceProvider value={light ? 'light' : appAppearance}>
       <Screen testID="note" ground="surface">
         {light && inFront && fillsScreen && <StatusBar style="dark" />}
-        {reading && <ReadingView draft={draft} awake={inFront} onEdit={() => setReading(false)} />}
+        {reading && (
+          <ReadingView
+            draft={draft}
+            awake={inFront}
+            onEdit={() => router.setParams({ view: undefined })}
+          />
+        )}
         {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}
         <View style={reading ? styles.hidden : styles.shown}>
           <NoteToolbar draft={draft} onShare={share} onRead={read} onDelete={onDelete} />

@@ -3,7 +3,7 @@ import {
   caretAt,
   changeBetween,
   changesBetween,
-  continueList,
+  breakLine,
   mapRange,
   UndoHistory,
   type TextChange,
@@ -56,7 +56,7 @@ export class NativeField {
     this.enterAt = null;
     const asReported = changeBetween(this.text, reported, selection.start);
     const change = this.caughtUp(reported, asReported);
-    const continued = change.text === '\n' ? continueList(this.text, change) : null;
+    const continued = change.text === '\n' ? breakLine(this.text, change) : null;
     const edit = continued ?? { change, selection: caretAt(change.start + change.text.length) };
     this.history.record(this.text, { start: change.start, end: change.end }, edit.change, now);
     this.apply(edit, reported);

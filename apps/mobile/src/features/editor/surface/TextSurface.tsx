@@ -44,10 +44,17 @@ export function TextSurface({
 
   useEffect(() => {
     onCanUndoChange(field.canUndo);
-    if (!view.selection) return;
-    input.current?.setSelection(view.selection.start, view.selection.end);
+    const { selection } = view;
+    if (!selection) return;
+    const placeCaret = () => input.current?.setSelection(selection.start, selection.end);
+    placeCaret();
+    // Android may run that command before it has the new text.
+    const frame = requestAnimationFrame(placeCaret);
     const timer = setTimeout(() => field.settle(), settleMs);
-    return () => clearTimeout(timer);
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [view, field, onCanUndoChange]);
 
   useImperativeHandle(ref, () => ({

@@ -1,7 +1,7 @@
 import { historyKeymap, insertNewline, isolateHistory, standardKeymap } from '@codemirror/commands';
 import type { Extension } from '@codemirror/state';
 import { EditorView, keymap } from '@codemirror/view';
-import { continueList, toggleBold, toggleCheckbox, toggleItalic } from '@notebook/model';
+import { breakLine, toggleBold, toggleCheckbox, toggleItalic } from '@notebook/model';
 import type { Command } from '../surfaceTypes';
 
 /** False when the command does not apply here. */
@@ -21,7 +21,7 @@ export function runCommand(view: EditorView, command: Command): boolean {
 
 export const editingKeys: Extension = [
   keymap.of([
-    { key: 'Enter', run: (view) => runCommand(view, continueList) },
+    { key: 'Enter', run: (view) => runCommand(view, breakLine) },
     { key: 'Enter', run: insertNewline, shift: insertNewline },
     { key: 'Mod-b', run: (view) => runCommand(view, toggleBold) },
     { key: 'Mod-i', run: (view) => runCommand(view, toggleItalic) },
