@@ -20,6 +20,7 @@ export function AddBar({ list }: { list: List }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [picking, setPicking] = useState(false);
   const [pasting, setPasting] = useState(false);
+  const [pasted, setPasted] = useState('');
   const count = list.items.length;
   const full = count >= limit;
 
@@ -53,7 +54,15 @@ export function AddBar({ list }: { list: List }): ReactNode {
         style={styles.button}
       />
       {picking && <ReferencePicker onPick={add} onClose={() => setPicking(false)} />}
-      {pasting && <PasteSheet list={list} onAdd={add} onClose={() => setPasting(false)} />}
+      {pasting && (
+        <PasteSheet
+          list={list}
+          text={pasted}
+          onChangeText={setPasted}
+          onAdd={add}
+          onClose={() => setPasting(false)}
+        />
+      )}
     </View>
   );
 }

@@ -80,10 +80,11 @@ const styles = StyleSheet.create({
   list: { ...centeredColumn, paddingHorizontal: 0, paddingBottom: 24 },
 });
 
-/** Only the rows near the screen exist, so 500 items open as quickly as 15. */
+/** Only the rows near the screen exist, so 500 items open as quickly as 10. */
 export const itemListProps = {
   keyExtractor: (item: ListItem) => item.id,
-  initialNumToRender: 14,
-  windowSize: 7,
+  initialNumToRender: 10,
+  maxToRenderPerBatch: 4,
+  windowSize: 11,
   contentContainerStyle: styles.list,
 };

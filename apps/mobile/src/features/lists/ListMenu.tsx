@@ -1,11 +1,14 @@
 import type { List } from '@notebook/model';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { ListNameDialog } from '@/components/ListNameDialog';
+import { useSendOut } from '@/components/SendOut';
 import { useUndoToast } from '@/components/useUndoToast';
 import { MenuButton } from '@/ui';
 
@@ -14,6 +17,11 @@ export function ListMenu({ list }: { list: List }): ReactNode {
   const { lists } = useWorkspace();
   const offerUndo = useUndoToast();
   const [renaming, setRenaming] = useState(false);
+  const { shareList, printList } = useSendOut();
+  const sendOut = [
+    { label: t('transfer.shareText'), icon: Share, onPress: () => shareList(list) },
+    { label: t('transfer.print'), icon: Printer, onPress: () => printList(list) },
+  ];
 
   function remove() {
     router.dismissTo('/lists');
@@ -26,6 +34,7 @@ export function ListMenu({ list }: { list: List }): ReactNode {
         title={list.name}
         items={[
           { label: t('lists.rename'), icon: Pencil, onPress: () => setRenaming(true) },
+          ...(list.items.length > 0 ? sendOut : []),
           { label: t('lists.delete'), icon: Trash, danger: true, onPress: remove },
         ]}
       />

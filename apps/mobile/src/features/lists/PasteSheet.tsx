@@ -7,7 +7,7 @@ import {
   type List,
   type Reference,
 } from '@notebook/model';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
@@ -18,15 +18,23 @@ const longestPaste = noteLimits.body;
 
 interface PasteSheetProps {
   list: List;
+  /** Held by the caller, so that a stray tap outside the sheet does not lose it. */
+  text: string;
+  onChangeText(text: string): void;
   onAdd(references: Reference[]): void;
   onClose(): void;
 }
 
 /** Reads many references at once, and says what it will do with each before adding any. */
-export function PasteSheet({ list, onAdd, onClose }: PasteSheetProps): ReactNode {
+export function PasteSheet({
+  list,
+  text,
+  onChangeText,
+  onAdd,
+  onClose,
+}: PasteSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [text, setText] = useState('');
   const { references, unread } = useMemo(
     () => readReferenceList(text.length > longestPaste ? '' : text, language),
     [text, language],
@@ -43,6 +51,7 @@ export function PasteSheet({ list, onAdd, onClose }: PasteSheetProps): ReactNode
 
   function add() {
     onAdd(references);
+    if (overflow === 0) onChangeText('');
     onClose();
   }
 
@@ -68,7 +77,7 @@ export function PasteSheet({ list, onAdd, onClose }: PasteSheetProps): ReactNode
         hint={t('lists.paste.hint')}
         limit={longestPaste}
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         style={{ maxHeight: 200 }}
       />
       <View aria-live="polite" style={{ gap: 8 }}>

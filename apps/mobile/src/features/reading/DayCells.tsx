@@ -1,10 +1,39 @@
 import type { PlanReading } from '@notebook/client';
 import { chaptersLabel, type PlanDay } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/components/useLanguage';
 import { NumberCell, NumberGrid, useColors } from '@/ui';
+
+const looks = {
+  read: { ground: 'accent', ink: 'onAccent' },
+  partly: { ground: 'accentSoft', ink: 'accent' },
+  unread: { ground: 'sunken', ink: 'muted' },
+} as const;
+
+type DayState = keyof typeof looks;
+
+function stateOf({ day, chapters }: PlanDay, reading: PlanReading | undefined): DayState {
+  const read = reading?.standing.readPerDay[day - 1] ?? 0;
+  if (read === chapters.length) return 'read';
+  return read > 0 ? 'partly' : 'unread';
+}
+
+/** Looked up once for all the cells, which then redraw only when their own day changes. */
+function useDayWords() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return useMemo(
+    () => ({
+      language,
+      day: t('reading.grid.day', { day: '#' }),
+      today: t('common.today'),
+      states: t('reading.grid.states', { returnObjects: true }),
+    }),
+    [t, language],
+  );
+}
 
 interface DayCellsProps {
   days: PlanDay[];
@@ -13,72 +42,50 @@ interface DayCellsProps {
   onOpen(day: number): void;
 }
 
-const looks = {
-  read: { ground: 'accent', ink: 'onAccent' },
-  partly: { ground: 'accentSoft', ink: 'accent' },
-  unread: { ground: 'sunken', ink: 'muted' },
-} as const;
-
-function stateOf(read: number, chapters: number): keyof typeof looks {
-  if (read === chapters) return 'read';
-  return read > 0 ? 'partly' : 'unread';
-}
-
 export const DayCells = observer(function DayCells({
   days,
   reading,
   onOpen,
 }: DayCellsProps): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const words = useDayWords();
   const today = reading?.status === 'active' ? reading.todayNumber : null;
-  // Looked up once, not once a cell: a year of them must open at a tap.
-  const dayName = t('reading.grid.day', { day: '#' });
-  const todayName = t('common.today');
-  const stateNames = {
-    read: t('reading.grid.read'),
-    partly: t('reading.grid.partly'),
-    unread: t('reading.grid.unread'),
-  };
   return (
     <NumberGrid>
-      {days.map(({ day, chapters }) => {
-        const state = stateOf(reading?.standing.readPerDay[day - 1] ?? 0, chapters.length);
-        const label = [
-          dayName.replace('#', `${day}`),
-          day === today && todayName,
-          chaptersLabel(chapters, language),
-          reading && stateNames[state],
-        ];
-        return (
-          <DayCell
-            key={day}
-            day={day}
-            label={label.filter(Boolean).join(', ')}
-            state={state}
-            isToday={day === today}
-            onOpen={onOpen}
-          />
-        );
-      })}
+      {days.map((planDay) => (
+        <DayCell
+          key={planDay.day}
+          planDay={planDay}
+          state={stateOf(planDay, reading)}
+          isToday={planDay.day === today}
+          words={words}
+          onOpen={onOpen}
+        />
+      ))}
     </NumberGrid>
   );
 });
 
 interface DayCellProps {
-  day: number;
-  label: string;
-  state: keyof typeof looks;
+  planDay: PlanDay;
+  state: DayState;
   isToday: boolean;
+  words: ReturnType<typeof useDayWords>;
   onOpen(day: number): void;
 }
 
-const DayCell = memo(function DayCell({ day, label, state, isToday, onOpen }: DayCellProps) {
+const DayCell = memo(function DayCell({ planDay, state, isToday, words, onOpen }: DayCellProps) {
+  const { day, chapters } = planDay;
   const { ground, ink } = looks[state];
+  const label = [
+    words.day.replace('#', `${day}`),
+    isToday && words.today,
+    chaptersLabel(chapters, words.language),
+    words.states[state],
+  ];
   return (
     <NumberCell
       number={day}
-      aria-label={label}
+      aria-label={label.filter(Boolean).join(', ')}
       ground={useColors()[ground]}
       ink={isToday && state === 'unread' ? 'ink' : ink}
       outlined={isToday}

@@ -1,6 +1,6 @@
 import type { PlanReading } from '@notebook/client';
 import { referenceLabel, type Plan, type PlanDay } from '@notebook/model';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
@@ -8,7 +8,7 @@ import { Button, centeredColumn, Text } from '@/ui';
 import { DayCells } from './DayCells';
 import { DaySheet } from './DaySheet';
 
-const daysPerBlock = 35;
+const daysPerBlock = 28;
 
 interface DayGridProps {
   plan: Plan;
@@ -16,7 +16,7 @@ interface DayGridProps {
   header: ReactElement;
 }
 
-/** Every day of a plan, five weeks to a block. Blocks are drawn as they come near the screen. */
+/** Every day of a plan, four weeks to a block. Blocks are drawn as they come near the screen. */
 export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
   const { t } = useTranslation();
   const [openDay, setOpenDay] = useState<number | null>(null);
@@ -34,6 +34,7 @@ export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
         keyExtractor={(days) => `${days[0]!.day}`}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
+        windowSize={7}
         contentContainerStyle={[centeredColumn, styles.content]}
         ListHeaderComponent={
           <>
@@ -60,7 +61,7 @@ export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
   );
 }
 
-function BlockCaption({ days }: { days: PlanDay[] }): ReactNode {
+const BlockCaption = memo(function BlockCaption({ days }: { days: PlanDay[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [first, last] = [days[0]!, days.at(-1)!];
@@ -77,7 +78,7 @@ function BlockCaption({ days }: { days: PlanDay[] }): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 function firstDayToShow(reading: PlanReading | undefined): number {
   return reading?.standing.next?.day ?? 1;

@@ -31,6 +31,11 @@ export const NewPlanScreen = observer(function NewPlanScreen(): ReactNode {
       ? names.join(', ')
       : t('reading.own.defaultName');
 
+  function start() {
+    reading.createPlan(form.outline(fallbackTitle));
+    router.dismissTo('/reading');
+  }
+
   return (
     <Screen>
       <DetailHeader title={t('reading.own.title')} parent="/reading" besideList />
@@ -58,13 +63,7 @@ export const NewPlanScreen = observer(function NewPlanScreen(): ReactNode {
       <Divider />
       <View style={[centeredColumn, styles.footer]}>
         <Outcome form={form} />
-        <Button
-          label={t('reading.plan.start')}
-          disabled={!form.isComplete}
-          onPress={() =>
-            router.replace(`/reading/${reading.createPlan(form.outline(fallbackTitle)).id}`)
-          }
-        />
+        <Button label={t('reading.plan.start')} disabled={!form.isComplete} onPress={start} />
       </View>
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { bundledPlans } from '@notebook/model';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { DetailHeader } from '@/components/DetailHeader';
-import { useOpenDetail } from '@/components/SplitView';
 import { Row, Screen, ScreenContent, Section } from '@/ui';
 import { PlanRow } from './PlanRow';
 
@@ -20,26 +20,25 @@ export function PlanBrowserScreen(): ReactNode {
 export const PlanBrowser = observer(function PlanBrowser(): ReactNode {
   const { t } = useTranslation();
   const { own } = useWorkspace().reading.library;
-  const openDetail = useOpenDetail();
   return (
     <>
       <DetailHeader title={t('reading.plans')} parent="/reading" besideList />
       <ScreenContent>
         <Section>
           {bundledPlans.map((plan) => (
-            <PlanRow key={plan.id} plan={plan} />
+            <PlanRow key={plan.id} plan={plan} onOpen={router.push} />
           ))}
         </Section>
         <Section title={t('reading.own.heading')}>
           {own.map((plan) => (
-            <PlanRow key={plan.id} plan={plan} />
+            <PlanRow key={plan.id} plan={plan} onOpen={router.push} />
           ))}
           <Row
             icon={Plus}
             label={t('reading.own.make')}
             detail={t('reading.own.makeDetail')}
             chevron
-            onPress={() => openDetail('/reading/new')}
+            onPress={() => router.push('/reading/new')}
           />
         </Section>
       </ScreenContent>

@@ -11,23 +11,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { useOpenDetail } from '@/components/SplitView';
 import { useLanguage } from '@/components/useLanguage';
 import { Icon, Text, Touchable } from '@/ui';
 import { planFacts } from './planFacts';
 
+interface PlanRowProps {
+  plan: Plan;
+  onOpen(path: string): void;
+}
+
 /** A plan in a list: what it is until it is started, then how far the reader has come. */
-export const PlanRow = observer(function PlanRow({ plan }: { plan: Plan }): ReactNode {
+export const PlanRow = observer(function PlanRow({ plan, onOpen }: PlanRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openDetail = useOpenDetail();
   const reading = useWorkspace().reading.find(plan.id);
   const lastKey = reading?.status === 'stopped' && reading.progress.lastKey;
   const detail = lastKey
     ? t('reading.leftOff', { chapter: referenceLabel(chapterOfKey(lastKey), language) })
     : findBundledPlan(plan.id)?.description[language];
   return (
-    <Touchable onPress={() => openDetail(`/reading/${plan.id}`)} style={styles.row}>
+    <Touchable onPress={() => onOpen(`/reading/${plan.id}`)} style={styles.row}>
       <View style={styles.words}>
         <Text variant="heading">{plan.title[language]}</Text>
         {detail && (

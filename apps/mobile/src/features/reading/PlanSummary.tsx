@@ -7,6 +7,7 @@ import {
   referenceLabel,
   type Plan,
 } from '@notebook/model';
+import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,12 @@ const Invitation = observer(function Invitation({ plan }: { plan: Plan }): React
   const store = useWorkspace().reading;
   const description = findBundledPlan(plan.id)?.description[language];
   const date = dates.full(dateOfDay(store.today.date, plan.days.length));
+
+  function start() {
+    store.start(plan.id);
+    router.dismissTo('/reading');
+  }
+
   return (
     <Card>
       {description && <Text variant="writing">{description}</Text>}
@@ -55,7 +62,7 @@ const Invitation = observer(function Invitation({ plan }: { plan: Plan }): React
           {t('reading.plan.ifStartedToday', { date })}
         </Text>
       </View>
-      <Button label={t('reading.plan.start')} onPress={() => store.start(plan.id)} />
+      <Button label={t('reading.plan.start')} onPress={start} />
     </Card>
   );
 });

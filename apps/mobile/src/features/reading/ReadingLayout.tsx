@@ -11,6 +11,6 @@ export function ReadingLayout(): ReactNode {
 }
 
 const LatestPlan = observer(function LatestPlan(): ReactNode {
-  const plan = useWorkspace().reading.active[0]?.plan;
+  const plan = useWorkspace().reading.all[0]?.plan;
   return plan ? <PlanDetail key={plan.id} plan={plan} /> : <PlanBrowser />;
 });

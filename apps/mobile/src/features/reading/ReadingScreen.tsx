@@ -44,7 +44,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
         {earlier.length > 0 && (
           <Section title={t('reading.earlier')}>
             {earlier.map(({ plan }) => (
-              <PlanRow key={plan.id} plan={plan} />
+              <PlanRow key={plan.id} plan={plan} onOpen={openDetail} />
             ))}
           </Section>
         )}

@@ -25,7 +25,7 @@ export const ThemeScreen = observer(function ThemeScreen(): ReactNode {
         <FlatList
           data={theme.references}
           renderItem={({ item }) => <ThemePassage reference={item} />}
-          initialNumToRender={20}
+          initialNumToRender={10}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={<Introduction theme={theme} />}
           contentContainerStyle={[centeredColumn, styles.content]}

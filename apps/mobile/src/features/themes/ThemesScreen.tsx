@@ -57,7 +57,8 @@ export const ThemesScreen = observer(function ThemesScreen(): ReactNode {
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ThemeRow theme={item} />}
-        initialNumToRender={7}
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}

@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test, type RunningServer } from './support';
+import { signIn, startWithoutAccount } from './support/signIn';
+
+type Point = { x: number; y: number };
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const rows = (page: Page) => page.getByRole('button', { name: /^Change .* in this list$/ });
+
+async function expectOrder(page: Page, psalms: number[]) {
+  const order = () =>
+    rows(page).evaluateAll((all) => all.map((row) => Number(/\d+/.exec(row.ariaLabel!)![0])));
+  await expect.poll(async () => (await order()).slice(0, psalms.length)).toEqual(psalms);
+}
+
+async function openPsalms(page: Page, server: RunningServer, count: number) {
+  const account = await server.account();
+  const items = Array.from({ length: count }, (_, position) => ({
+    reference: { bookCode: 'PSA', chapter: position + 1 },
+    note: position === 1 ? 'A longer row,\nof two lines' : '',
+    position,
+  }));
+  await account.create('lists', [{ id: 'psalms', name: 'Evening psalms', items }]);
+  await signIn(page, account.email);
+  await page.getByRole('tab', { name: 'Lists' }).click();
+  await page.getByRole('button', { name: /^Evening psalms/ }).click();
+  return account;
+}
+
+/** The top of a row's handle, once the row has stopped moving. */
+async function handleOf(page: Page, index: number): Promise<Point> {
+  const handle = page.getByTestId('drag-handle').nth(index);
+  await handle.click({ trial: true });
+  const { x, y } = (await handle.boundingBox())!;
+  return { x: x + 22, y: y + 22 };
+}
+
+const nextFrame = (page: Page) => page.evaluate(() => new Promise(requestAnimationFrame));
+
+async function glide(page: Page, from: Point, to: Point, move: (at: Point) => Promise<unknown>) {
+  for (let step = 1; step <= 12; step++) {
+    await move({ x: from.x, y: from.y + ((to.y - from.y) * step) / 12 });
+    await nextFrame(page);
+  }
+}
+
+async function dragWithMouse(page: Page, from: Point, to: Point) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await glide(page, from, to, ({ x, y }) => page.mouse.move(x, y));
+  await page.mouse.up();
+}
+
+async function dragWithFinger(page: Page, from: Point, to: Point) {
+  const device = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
+    device.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', from);
+  await glide(page, from, to, (at) => touch('touchMove', at));
+  await touch('touchEnd');
+}
+
+test('a list is made, filled by pasting and picking, annotated, and emptied with undo', async ({
+  page,
+}) => {
+  await startWithoutAccount(page);
+  await page.getByRole('tab', { name: 'Lists' }).click();
+  await button(page, 'New list').click();
+  await page.getByRole('textbox', { name: 'List name' }).fill('For the funeral');
+  await button(page, 'Create').click();
+
+  await button(page, 'Paste many').click();
+  await page.getByRole('textbox').fill('Ps 23; Psalm 90\nPsalm 23\nHezekiah 4');
+  await expect(page.getByText('Not read as references: Hezekiah 4')).toBeVisible();
+  await button(page, 'Add 2 passages').click();
+  await button(page, 'Add passage').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Psalm 121');
+  await page.keyboard.press('Enter');
+  await expectOrder(page, [23, 90, 121]);
+
+  await rows(page).nth(1).click();
+  await button(page, 'Add a note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Read this one slowly');
+  await button(page, 'Done').click();
+  await rows(page).nth(1).click();
+  await button(page, 'Move up').click();
+  await rows(page).first().click();
+  await button(page, 'Delete from list').click();
+  await expectOrder(page, [23, 121]);
+  await button(page, 'Undo').click();
+
+  await expectOrder(page, [90, 23, 121]);
+  await expect(page.getByText('Read this one slowly')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a mouse drags rows into place, also after rows above them have gone', async ({
+  page,
+  server,
+}) => {
+  const account = await openPsalms(page, server, 6);
+  await dragWithMouse(page, await handleOf(page, 0), await handleOf(page, 3));
+  await expectOrder(page, [2, 3, 4, 1, 5, 6]);
+
+  await rows(page).first().click();
+  await button(page, 'Delete from list').click();
+  await expectOrder(page, [3, 4, 1, 5, 6]);
+  await dragWithMouse(page, await handleOf(page, 4), await handleOf(page, 1));
+  await expectOrder(page, [3, 6, 4, 1, 5]);
+  await expect
+    .poll(async () => (await account.list('lists'))[0].items.map((item) => item.reference.chapter))
+    .toEqual([3, 6, 4, 1, 5]);
+});
+
+test('a row held at the edge scrolls the list along', async ({ page, server }) => {
+  await openPsalms(page, server, 30);
+  const from = await handleOf(page, 0);
+  const edge = { x: from.x, y: (await button(page, 'Add passage').boundingBox())!.y + 30 };
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  const near = { x: edge.x, y: edge.y - 60 };
+  await glide(page, from, near, ({ x, y }) => page.mouse.move(x, y));
+  await glide(page, near, edge, ({ x, y }) => page.mouse.move(x, y));
+  await expect(button(page, 'Psalm 30')).toBeInViewport();
+  await page.mouse.up();
+  await expect
+    .poll(() => rows(page).evaluateAll((all) => all.findIndex((row) => / 1 /.test(row.ariaLabel!))))
+    .toBeGreaterThan(20);
+});
+
+test('a finger drags by the handle, and scrolls anywhere else', async ({ newDevice, server }) => {
+  const page = await newDevice({ hasTouch: true, isMobile: true });
+  await openPsalms(page, server, 40);
+  await dragWithFinger(page, await handleOf(page, 4), await handleOf(page, 2));
+  await expectOrder(page, [1, 2, 5, 3, 4, 6]);
+
+  await handleOf(page, 2);
+  await dragWithFinger(page, { x: 260, y: 600 }, { x: 260, y: 200 });
+  await expect(button(page, 'Psalm 1')).not.toBeInViewport();
+});
