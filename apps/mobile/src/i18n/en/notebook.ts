@@ -6,6 +6,7 @@ export const notebook = {
   newNote: 'New note',
   pinned: 'Pinned',
   search: 'Search words or a passage',
+  searchShort: 'Words or a passage',
   searching: 'Searching…',
   foundOn_one: '{{count, number}} note on {{passage}}',
   foundOn_other: '{{count, number}} notes on {{passage}}, closest first',
@@ -34,7 +35,8 @@ export const notebook = {
   },
   empty: {
     title: 'No notes yet',
-    message: 'Write as you listen. Type a reference like Rom 8:28, and it opens in your Bible app.',
+    message:
+      'Write as you listen. Type a reference like Rom\u00a08:28, and it opens in your Bible app.',
     create: 'Write a note',
   },
   arriving: {

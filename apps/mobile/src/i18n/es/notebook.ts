@@ -8,7 +8,8 @@ export const notebook: Translation<typeof english> = {
   menu: 'Opciones del cuaderno',
   newNote: 'Nueva nota',
   pinned: 'Fijada',
-  search: 'Palabras o un pasaje',
+  search: 'Buscar palabras o un pasaje',
+  searchShort: 'Palabras o un pasaje',
   searching: 'Buscando…',
   foundOn_one: '{{count, number}} nota sobre {{passage}}',
   foundOn_other: '{{count, number}} notas sobre {{passage}}, las más cercanas primero',
@@ -38,7 +39,7 @@ export const notebook: Translation<typeof english> = {
   empty: {
     title: 'Aún no hay notas',
     message:
-      'Escribe mientras escuchas. Anota una cita como Ro 8:28 y se abrirá en tu app de la Biblia.',
+      'Escribe mientras escuchas. Anota una cita como Ro\u00a08:28 y se abrirá en tu app de la Biblia.',
     create: 'Escribir una nota',
   },
   arriving: {

@@ -8,7 +8,8 @@ export const notebook: Translation<typeof english> = {
   menu: 'Opções do caderno',
   newNote: 'Nova nota',
   pinned: 'Fixada',
-  search: 'Palavras ou passagem',
+  search: 'Buscar palavras ou passagem',
+  searchShort: 'Palavras ou passagem',
   searching: 'Buscando…',
   foundOn_one: '{{count, number}} nota sobre {{passage}}',
   foundOn_other: '{{count, number}} notas sobre {{passage}}, as mais próximas primeiro',
@@ -38,7 +39,7 @@ export const notebook: Translation<typeof english> = {
   empty: {
     title: 'Nenhuma nota ainda',
     message:
-      'Escreva enquanto ouve. Digite uma referência como Rm 8.28 e ela abre no seu app da Bíblia.',
+      'Escreva enquanto ouve. Digite uma referência como Rm\u00a08.28 e ela abre no seu app da Bíblia.',
     create: 'Escrever uma nota',
   },
   arriving: {

@@ -1,11 +1,8 @@
-import { referenceLabel } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { useLanguage } from '@/components/useLanguage';
-import { announce, floatingButtonClearance, Text } from '@/ui';
+import { floatingButtonClearance } from '@/ui';
 import { NotebookList } from '../NotebookList';
 import { OwnNoteRow } from '../OwnNoteRow';
 import { NoNotes } from './NoNotes';
@@ -26,30 +23,9 @@ export const NoteList = observer(function NoteList(): ReactNode {
       data={results}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      ListHeaderComponent={search.isNarrowed ? ResultCount : null}
       contentContainerStyle={styles.content}
     />
   );
 });
 
-const ResultCount = observer(function ResultCount(): ReactNode {
-  const { t } = useTranslation();
-  const { search, replica } = useWorkspace();
-  const language = useLanguage();
-  const count = search.results.length;
-  const passage = search.query.passages.map((each) => referenceLabel(each, language)).join('; ');
-  const isFinal = replica.loaded && !search.isRunning;
-  const total = passage ? t('notebook.foundOn', { count, passage }) : t('common.notes', { count });
-  const message = isFinal ? total : t('notebook.searching');
-  useEffect(() => void (isFinal && announce(message)), [isFinal, message]);
-  return (
-    <Text role="status" aria-live="polite" variant="caption" color="muted" style={styles.count}>
-      {message}
-    </Text>
-  );
-});
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: floatingButtonClearance },
-  count: { paddingHorizontal: 16, paddingTop: 10 },
-});
+const styles = StyleSheet.create({ content: { paddingBottom: floatingButtonClearance } });

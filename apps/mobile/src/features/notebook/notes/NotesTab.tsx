@@ -9,14 +9,17 @@ import { useSearchFieldRef } from '../searchFocus';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { NoteList } from './NoteList';
+import { ResultCount } from './ResultCount';
 
 const longestSearch = 500;
+const fullHintFrom = 336;
 
 export function NotesTab(): ReactNode {
   return (
     <>
       <SearchBar />
       <FilterChips />
+      <ResultCount />
       <Divider />
       <NoteList />
     </>
@@ -26,12 +29,17 @@ export function NotesTab(): ReactNode {
 const SearchBar = observer(function SearchBar(): ReactNode {
   const { t } = useTranslation();
   const { search } = useWorkspace();
+  const [isNarrow, setNarrow] = useState(false);
   const [isFiltering, setFiltering] = useState(false);
   return (
-    <View style={styles.bar}>
+    <View
+      style={styles.bar}
+      onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < fullHintFrom)}
+    >
       <SearchField
         ref={useSearchFieldRef()}
         label={t('notebook.search')}
+        placeholder={t(isNarrow ? 'notebook.searchShort' : 'notebook.search')}
         value={search.text}
         maxLength={longestSearch}
         onChangeText={(text) => search.setText(text)}

@@ -12,7 +12,6 @@ import { Button, EmptyState, Icon, Loading, ScreenContent, Text, Touchable, useC
 import { NotebookList } from '../NotebookList';
 import { allBooks, usePlace } from '../place';
 import { useNewNote } from '../useNewNote';
-import { StillIndexing } from './StillIndexing';
 import { describeTally, totalOf } from './tally';
 
 /** The books on which something was written. A note may cite any of the 73, whatever the setting. */
@@ -48,7 +47,6 @@ export const BookIndex = observer(function BookIndex(): ReactNode {
       data={rows}
       keyExtractor={({ book }) => book.code}
       renderItem={({ item }) => <BookRow {...item} share={totalOf(item.tally) / most} />}
-      ListHeaderComponent={StillIndexing}
     />
   );
 });

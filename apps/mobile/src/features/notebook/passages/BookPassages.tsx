@@ -10,7 +10,6 @@ import { useNewNote } from '../useNewNote';
 import { ChapterCard } from './ChapterCard';
 import { PassageHeading } from './PassageHeading';
 import { PassageRow, rowsOf } from './PassageRow';
-import { StillIndexing } from './StillIndexing';
 
 /** A book's chapters, and under them all that was written on the chosen passage. */
 export const BookPassages = observer(function BookPassages({
@@ -35,7 +34,6 @@ export const BookPassages = observer(function BookPassages({
       ListHeaderComponent={
         <>
           <ChapterCard book={book} passage={passage} />
-          <StillIndexing />
           {found && <PassageHeading passage={passage} found={found} />}
         </>
       }

@@ -19,7 +19,7 @@ import { allBooks, usePlace } from '../place';
 import { describeTally, totalOf } from './tally';
 
 /** Opacities of the reference colour, in hex. Ink keeps its contrast on the darkest. */
-const shades = ['1F', '33', '4D', '66'];
+const shades = ['26', '3B', '50', '66'];
 const rowLength = 7;
 const foldedRows = 3;
 
@@ -64,7 +64,7 @@ export const ChapterCard = observer(function ChapterCard({
         <Text role="heading" variant="heading" style={styles.name}>
           {book.names[language]}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.count}>
           {t('common.notes', { count: notes })}
           {notes > 0 && cells.length > 1 && ` ${t('notebook.inChapters', spread)}`}
         </Text>
@@ -113,5 +113,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 2 },
   back: { marginLeft: -14, marginRight: -4 },
   name: { flexGrow: 1, flexShrink: 1, paddingRight: 8 },
+  count: { paddingVertical: 4 },
   unfold: { marginBottom: -12 },
 });

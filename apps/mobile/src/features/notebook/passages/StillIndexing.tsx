@@ -13,4 +13,4 @@ export const StillIndexing = observer(function StillIndexing(): ReactNode {
   return <Banner message={t('notebook.indexing')} style={styles.banner} />;
 });
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: 16, marginTop: 12 } });
+const styles = StyleSheet.create({ banner: { margin: 12 } });

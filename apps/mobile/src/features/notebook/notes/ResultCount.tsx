@@ -1,0 +1,28 @@
+import { referenceLabel } from '@notebook/model';
+import { observer } from 'mobx-react-lite';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useLanguage } from '@/components/useLanguage';
+import { announce, Text } from '@/ui';
+
+export const ResultCount = observer(function ResultCount(): ReactNode {
+  const { t } = useTranslation();
+  const { search, replica } = useWorkspace();
+  const language = useLanguage();
+  const count = search.results.length;
+  const passage = search.query.passages.map((each) => referenceLabel(each, language)).join('; ');
+  const isFinal = search.isNarrowed && replica.loaded && !search.isRunning;
+  const total = passage ? t('notebook.foundOn', { count, passage }) : t('common.notes', { count });
+  const message = isFinal ? total : t('notebook.searching');
+  useEffect(() => void (isFinal && announce(message)), [isFinal, message]);
+  if (!search.isNarrowed) return null;
+  return (
+    <Text role="status" aria-live="polite" variant="caption" color="muted" style={styles.count}>
+      {message}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({ count: { paddingHorizontal: 16, paddingBottom: 8 } });
