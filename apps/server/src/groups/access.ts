@@ -1,5 +1,5 @@
 import type { Context } from '../Context';
-import type { Db, Transaction } from '../db';
+import { prepared, type Db, type Transaction } from '../db';
 import type { GroupRow, MembershipRow } from './GroupTables';
 import { refusal } from './refusal';
 
@@ -14,8 +14,12 @@ export function seatsOf(db: Db, userId: string) {
     .selectAll(['groups', 'memberships']);
 }
 
-export function findSeat(db: Db, groupId: string, userId: string): Promise<Seat | undefined> {
-  return seatsOf(db, userId).where('memberships.group_id', '=', groupId).executeTakeFirst();
+const seatsIn = prepared((db, groupId: string, userId: string) =>
+  seatsOf(db, userId).where('memberships.group_id', '=', groupId),
+);
+
+export async function findSeat(db: Db, groupId: string, userId: string): Promise<Seat | undefined> {
+  return (await seatsIn(db, groupId, userId))[0];
 }
 
 /** A group that never existed is refused like any other, so that ids tell nothing. */

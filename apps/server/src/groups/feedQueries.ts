@@ -1,6 +1,6 @@
 import { sharedNoteOf, type GroupNote, type SharedNote } from '@notebook/model';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../db';
+import { prepared, type Db } from '../db';
 import { blockedBy } from '../safety/blockQueries';
 
 /** Shares with their notes, less those by people whom the reader has blocked. */
@@ -17,7 +17,7 @@ export function sharesFor(db: Db, readerId: string) {
 }
 
 /** The notes that a reader may see, whichever group they are in. Narrow it by a checked group. */
-export function notesFor(db: Db, readerId: string) {
+function notesFor(db: Db, readerId: string) {
   const ofReplies = <T>(aggregate: RawBuilder<T>) =>
     db
       .selectFrom('replies')
@@ -39,14 +39,17 @@ export function notesFor(db: Db, readerId: string) {
 
 type NoteRow = Awaited<ReturnType<ReturnType<typeof notesFor>['execute']>>[number];
 
+const notesWithIds = prepared((db, readerId: string, shareIds: string[]) =>
+  notesFor(db, readerId).where('shares.id', 'in', shareIds),
+);
+
 export async function groupNotesIn(
   db: Db,
   readerId: string,
   shareIds: string[],
 ): Promise<GroupNote[]> {
   if (shareIds.length === 0) return [];
-  const rows = await notesFor(db, readerId).where('shares.id', 'in', shareIds).execute();
-  return rows
+  return (await notesWithIds(db, readerId, shareIds))
     .sort((a, b) => b.shared_seq - a.shared_seq)
     .map((row) => ({
       ...sharedNoteIn(row),

@@ -7,7 +7,8 @@ import { countRead, setChaptersRead } from './groupPlans';
 import { planOf } from './groupQueries';
 import type { ShareRow } from './GroupTables';
 import { removeShares } from './shareRemoval';
-import { shareFieldsOf, sharesOfNotes } from './sharing';
+import { sharesOfNotes } from './shareQueries';
+import { shareFieldsOf } from './sharing';
 import { speakerNames } from './speakerNames';
 
 interface GroupChange {

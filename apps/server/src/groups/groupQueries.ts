@@ -1,5 +1,5 @@
 import type { Group, GroupPlan, GroupPreview } from '@notebook/model';
-import type { Db } from '../db';
+import { prepared, type Db } from '../db';
 import { findSeat, seatsOf, type Seat } from './access';
 import { writeCursor } from './feedCursor';
 import type { GroupRow } from './GroupTables';
@@ -40,13 +40,15 @@ export async function previewGroup(db: Db, group: GroupRow, userId: string): Pro
   };
 }
 
-export async function countMembers(db: Db, groupId: string): Promise<number> {
-  const { count } = await db
+const memberCounts = prepared((db, groupId: string) =>
+  db
     .selectFrom('memberships')
     .select(db.fn.countAll<number>().as('count'))
-    .where('group_id', '=', groupId)
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('group_id', '=', groupId),
+);
+
+export async function countMembers(db: Db, groupId: string): Promise<number> {
+  return (await memberCounts(db, groupId))[0]!.count;
 }
 
 export function planOf(group: GroupRow): GroupPlan | null {

@@ -9,7 +9,7 @@ import { groupRoutes } from './groupRoutes';
 import { memberRoutes } from './memberRoutes';
 import { planRoutes } from './planRoutes';
 import { replyRoutes } from './replyRoutes';
-import { groupIdsOf } from './sharing';
+import { groupIdsOf } from './shareQueries';
 
 export * from './accountChanges';
 

@@ -1,10 +1,10 @@
 import type { FeedChanges, FeedPage } from '@notebook/model';
 import Joi from 'joi';
-import type { Db } from '../db';
+import { prepared, type Db } from '../db';
 import { countFitting } from '../documents/countFitting';
 import { pageOf, readPosition, type PageQuery } from '../http';
 import type { Seat } from './access';
-import { readCursor, writeCursor, type FeedCursor } from './feedCursor';
+import { readCursor, writeCursor } from './feedCursor';
 import { groupNotesIn, sharesFor } from './feedQueries';
 import { presentGroup } from './groupQueries';
 import { readMarksSince } from './readMarks';
@@ -35,17 +35,13 @@ export async function readFeedChanges(db: Db, seat: Seat, after: string): Promis
   if (!from || after === group.cursor) {
     return { ...nothing, group, reset: !from, cursor: group.cursor };
   }
-  const changed = await changedShares(db, seat, from);
+  const { seq, shareId } = from;
+  const start = shareId === undefined ? { seq: seq + 1, shareId: '' } : { seq, shareId };
+  const changed = await changedShares(db, seat, start);
   const page = changed.slice(0, countFitting(changed, changesPerPage));
   const stop = page.length < changed.length ? page.at(-1) : undefined;
   const idsOf = (hidden: number) => page.filter((row) => row.hidden === hidden).map(({ id }) => id);
-  const removals = await db
-    .selectFrom('share_removals')
-    .select('share_id')
-    .where('group_id', '=', seat.id)
-    .where('seq', '>', from.seq)
-    .where('seq', '<=', (stop ?? seat).seq)
-    .execute();
+  const removals = await removedShares(db, seat.id, from.seq, (stop ?? seat).seq);
   return {
     group,
     reset: false,
@@ -57,18 +53,25 @@ export async function readFeedChanges(db: Db, seat: Seat, after: string): Promis
   };
 }
 
-function changedShares(db: Db, seat: Seat, { seq, shareId }: FeedCursor) {
-  return sharesFor(db, seat.user_id)
+// Prepared, since every connected member asks at once after each change.
+const changedShares = prepared((db, seat: Seat, after: { seq: number; shareId: string }) =>
+  sharesFor(db, seat.user_id)
     .select(['shares.id', 'shares.seq', 'hidden', 'size'])
     .where('group_id', '=', seat.id)
     .where((eb) =>
-      shareId === undefined
-        ? eb('shares.seq', '>', seq)
-        : eb(eb.refTuple('shares.seq', 'shares.id'), '>', eb.tuple(seq, shareId)),
+      eb(eb.refTuple('shares.seq', 'shares.id'), '>', eb.tuple(after.seq, after.shareId)),
     )
     .where('shares.seq', '<=', seat.seq)
     .orderBy('shares.seq')
     .orderBy('shares.id')
-    .limit(changesPerPage + 1)
-    .execute();
-}
+    .limit(changesPerPage + 1),
+);
+
+const removedShares = prepared((db, groupId: string, after: number, upTo: number) =>
+  db
+    .selectFrom('share_removals')
+    .select('share_id')
+    .where('group_id', '=', groupId)
+    .where('seq', '>', after)
+    .where('seq', '<=', upTo),
+);

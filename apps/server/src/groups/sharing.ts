@@ -102,27 +102,3 @@ function hasHeldNote(db: Db, { userId, noteId }: NoteInGroup) {
     .where((eb) => eb.and({ owner_id: userId, collection: 'notes', id: noteId }))
     .executeTakeFirst();
 }
-
-export async function groupIdsOf(
-  db: Db,
-  ownerId: string,
-  noteIds: string[],
-): Promise<Map<string, string[]>> {
-  const byNote = new Map<string, string[]>();
-  for (const { note_id, group_id } of await sharesOfNotes(db, ownerId, noteIds)) {
-    byNote.set(note_id, [...(byNote.get(note_id) ?? []), group_id]);
-  }
-  return byNote;
-}
-
-export async function sharesOfNotes(db: Db, ownerId: string, noteIds: string[]) {
-  if (noteIds.length === 0) return [];
-  return db
-    .selectFrom('shares')
-    .select(['id', 'note_id', 'group_id'])
-    .where('owner_id', '=', ownerId)
-    .where('note_id', 'in', noteIds)
-    .orderBy('note_id')
-    .orderBy('group_id')
-    .execute();
-}

@@ -1,5 +1,7 @@
+import { emailSchema } from '../accounts';
 import type { Timestamp } from '../calendar';
 import type { Person } from './group';
+import { readInviteCode } from './inviteCode';
 
 export const friendLimits = { friends: 500, openRequests: 100 } as const;
 
@@ -9,6 +11,14 @@ export interface Friend extends Person {
 }
 
 export type FriendAddress = { code: string } | { email: string };
+
+/** Tells a code from an email address. Null when the text is neither. */
+export function readFriendAddress(typed: string): FriendAddress | null {
+  const email = emailSchema.validate(typed);
+  if (!email.error) return { email: email.value };
+  const code = readInviteCode(typed);
+  return code === null ? null : { code };
+}
 
 export interface IncomingRequest {
   id: string;

@@ -41,8 +41,6 @@ export const groups: Translation<typeof english> = {
   name: {
     label: 'Tu nombre',
     hint: 'Los miembros y amigos ven este nombre, nunca tu correo.',
-    missing: 'Los demás te ven como «Miembro sin nombre».',
-    add: 'Añadir tu nombre',
   },
   create: {
     title: 'Nuevo grupo',
@@ -60,6 +58,7 @@ export const groups: Translation<typeof english> = {
     signInFirst: 'Crea una cuenta gratuita o inicia sesión y volverás directo a esta invitación.',
     ledBy: 'Dirigido por {{name}}',
     privacy: 'Los miembros ven tu nombre y las notas que decidas compartir. Nada más.',
+    brokenLink: 'El enlace está incompleto. Pídelo de nuevo o escribe el código en Grupos.',
     failed: 'Esta invitación no se abrió',
   },
   invite: {
@@ -109,10 +108,11 @@ export const groups: Translation<typeof english> = {
     share: 'Compartir una nota',
     searchOwn: 'Buscar en tus notas',
     noOwnNotes: 'Ninguna nota tuya coincide',
-    writeNew: 'Escribir una nota para este grupo',
   },
   note: {
     readOnly: 'Solo lectura',
+    moreReferences_one: '{{count, number}} referencia más',
+    moreReferences_other: '{{count, number}} referencias más',
     copy: 'Copiar a mi cuaderno',
     copied: 'Copiada a tu cuaderno',
     edit: 'Editar en mi cuaderno',
@@ -165,13 +165,12 @@ export const groups: Translation<typeof english> = {
     end: 'Terminar el plan del grupo',
     endTitle: '¿Terminar el plan del grupo?',
     endWhy: 'Cada uno conserva su progreso en Lectura.',
-    days_one: '{{count, number}} día',
-    days_other: '{{count, number}} días',
     today: 'Hoy, día {{day}} de {{total}}',
     starts: 'Empieza: {{date}}',
     ended: 'Último día: {{date}}',
     read: 'Leer {{chapter}}',
     markRead: 'Marcar como leído',
+    marked: 'Leído: {{chapters}}',
     dayRead: 'Ya lo leíste',
     openInReading: 'Abrir en Lectura',
     join: 'Unirme al plan',
@@ -218,7 +217,7 @@ export const groups: Translation<typeof english> = {
       unsharing: 'Pendiente: visible hasta que este dispositivo sincronice',
     },
     whatTheySee:
-      'Leen la nota, sus oradores y tus cambios posteriores, y pueden copiarla. Tus etiquetas y el historial siguen siendo privados.',
+      'Leen la nota, sus predicadores y tus cambios posteriores, y pueden copiarla. Tus etiquetas y el historial siguen siendo privados.',
     nobodyTitle: 'Aún no hay con quién compartir',
     nobody: 'Crea un grupo, únete a uno o añade un amigo.',
     toGroups: 'Ir a Grupos',

@@ -1,8 +1,8 @@
 import {
   cleanText,
-  readInviteCode,
   type CalendarDate,
-  type FriendRequestOutcome,
+  type Friend,
+  type FriendAddress,
   type Group,
   type GroupNote,
   type GroupPlan,
@@ -35,8 +35,9 @@ export class CommunityCommands {
   renewInviteCode = (id: string) => this.run((s) => s.renewInviteCode(id));
   handOver = (id: string, userId: string) => this.run((s) => s.handOver(id, userId));
   removeMember = (id: string, userId: string) => this.run((s) => s.removeMember(id, userId));
-  leave = (id: string) => this.end(id, (s) => s.removeMember(id, this.workspace.userId!));
-  deleteGroup = (id: string) => this.end(id, (s) => s.delete(id));
+  leave = (id: string, onGone?: () => void) =>
+    this.end(id, onGone, (s) => s.removeMember(id, this.workspace.userId!));
+  deleteGroup = (id: string, onGone?: () => void) => this.end(id, onGone, (s) => s.delete(id));
 
   invite = (id: string, userId: string) => this.run((s) => s.invite(id, userId));
   uninvite = (id: string, userId: string) => this.run((s) => s.removeInvitation(id, userId));
@@ -59,24 +60,26 @@ export class CommunityCommands {
     reading.start(plan.planId, plan.startDate);
   }
 
-  /** Takes an invite code, a link that holds one, or an email address. */
-  askFriend(typed: string): Promise<FriendRequestOutcome> {
-    const isEmail = typed.includes('@') && readInviteCode(typed) === null;
-    return this.run((s) => s.askFriend(isEmail ? { email: typed.trim() } : { code: typed }));
-  }
-
+  askFriend = (address: FriendAddress) => this.run((s) => s.askFriend(address));
   acceptRequest = (id: string) => this.run((s) => s.answerRequest(id, 'accept'));
   declineRequest = (id: string) => this.run((s) => s.answerRequest(id, 'decline'));
   withdrawRequest = (id: string) => this.run((s) => s.withdrawRequest(id));
-  removeFriend = (userId: string) => this.run((s) => s.removeFriend(userId));
+  removeFriend = ({ id, groupId }: Friend, onGone?: () => void) =>
+    this.end(groupId, onGone, (s) => s.removeFriend(id));
   renewFriendCode = () => this.run((s) => s.renewFriendCode());
 
   setBlocked = (userId: string, blocked: boolean) => this.run((s) => s.setBlocked(userId, blocked));
   report = (report: Report): Promise<void> => this.community.link.call((s) => s.report(report));
 
-  private end(groupId: string, command: (service: GroupService) => Promise<void>) {
+  /** `onGone` lets a screen step away before its group vanishes. */
+  private end(
+    groupId: string,
+    onGone: (() => void) | undefined,
+    command: (service: GroupService) => Promise<void>,
+  ) {
     return this.run(async (service) => {
       await command(service);
+      onGone?.();
       await this.community.forget(groupId);
     });
   }

@@ -25,7 +25,12 @@ export class CommunityStore {
     this.availability = !service ? 'needs-server' : owner.userId ? 'ready' : 'needs-account';
     this.link = new GroupLink(service);
     this.cache = new GroupCache(owner.area);
-    makeObservable(this, { overview: observableRef, groups: computed, groupNotes: computed });
+    makeObservable(this, {
+      overview: observableRef,
+      groups: computed,
+      groupNotes: computed,
+      attention: computed,
+    });
     this.whenLoaded = this.cache.read<Community>('community').then(async (cached) => {
       if (cached) await this.show(cached);
     });
@@ -67,11 +72,22 @@ export class CommunityStore {
       .find(({ plan, followsPlan }) => followsPlan && plan?.planId === planId);
   }
 
+  isBlocked(userId: string): boolean {
+    return this.overview?.blocked.some((person) => person.id === userId) ?? false;
+  }
+
   /** Unread notes, and invitations and requests that wait for an answer. */
-  get attention(): number {
+  get waiting(): { groups: number; friends: number } {
     const { invitations = [], incoming = [] } = this.overview ?? {};
-    const waiting = invitations.length + incoming.length;
-    return [...this.stores.values()].reduce((sum, group) => sum + group.feed.unreadCount, waiting);
+    const waiting = { groups: invitations.length, friends: incoming.length };
+    for (const { details, feed } of this.stores.values()) {
+      waiting[details.kind === 'group' ? 'groups' : 'friends'] += feed.unreadCount;
+    }
+    return waiting;
+  }
+
+  get attention(): number {
+    return this.waiting.groups + this.waiting.friends;
   }
 
   /** Resolves once the list of groups and friends is fresh. Feeds follow in the background. */
@@ -128,6 +144,7 @@ export class CommunityStore {
 
   private sourceOf(groupId: string) {
     return {
+      userId: this.owner.userId,
       link: this.link,
       cache: this.cache.section(groupId),
       ports: this.owner.ports,

@@ -1,11 +1,14 @@
 import {
+  findBundledPlan,
   isUnread,
+  planOfCustom,
   readMarksPerRequest,
   type Group,
   type GroupNote,
+  type Plan,
   type Roster,
 } from '@notebook/model';
-import { action, makeObservable, observableRef } from 'mobx';
+import { action, computed, computedStruct, makeObservable, observableRef } from 'mobx';
 import type { Ports } from '../../ports';
 import { coalesce } from './coalesce';
 import { Feed } from './Feed';
@@ -15,6 +18,7 @@ import { RemoteView } from './RemoteView';
 import { Thread } from './Thread';
 
 export interface GroupSource {
+  userId: string | null;
   link: GroupLink;
   cache: GroupCache;
   ports: Pick<Ports, 'clock' | 'newId'>;
@@ -44,7 +48,28 @@ export class GroupStore {
       version: () => this.details.cursor,
       fetch: () => link.call((service) => service.roster(this.id)),
     });
-    makeObservable(this, { details: observableRef, setDetails: action });
+    makeObservable<this, 'planChoice'>(this, {
+      details: observableRef,
+      plan: computed,
+      planChoice: computedStruct,
+      setDetails: action,
+    });
+  }
+
+  get isOwner(): boolean {
+    return this.details.ownerId === this.source.userId;
+  }
+
+  /** The days of the group's plan. Undefined too for a bundled plan that only a newer app has. */
+  get plan(): Plan | undefined {
+    const choice = this.planChoice;
+    if (!choice) return undefined;
+    return choice.custom ? planOfCustom(choice.custom) : findBundledPlan(choice.planId);
+  }
+
+  // Compared by value, so that the days are not balanced again with every change to the group.
+  private get planChoice() {
+    return this.details.plan;
   }
 
   setDetails(details: Group): void {

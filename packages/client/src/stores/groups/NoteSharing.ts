@@ -52,9 +52,8 @@ export class NoteSharing {
     const { notes, speakers } = this.workspace;
     const { title, body, language, studyDate, references, dismissedReferences } = shared;
     const speakerIds = [...new Set(shared.speakers.map((name) => speakers.ensure(name).id))];
-    const draft = notes.open(notes.create({ title, body, language, studyDate }));
-    // An entry is what keeps a note that has no body.
-    draft.update({ speakerIds, references, dismissedReferences });
+    const draft = notes.open(notes.create());
+    draft.update({ title, body, language, studyDate, speakerIds, references, dismissedReferences });
     draft.close();
     return draft.id;
   }

@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { SplitView } from '@/components/SplitView';
+export { GroupsLayout as default } from '@/features/groups';
 
 export const unstable_settings = { anchor: 'index' };
-
-export default function Layout(): ReactNode {
-  return <SplitView list={null} placeholder={null} />;
-}

@@ -1,0 +1,1 @@
+export { SharedNoteScreen as default } from '@/features/groups';

@@ -1,0 +1,18 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { useSignIn } from '@/components/community';
+import { Banner } from '@/ui';
+
+/** Shown above a view that is no longer fresh. */
+export const ConnectionBanner = observer(function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { state } = useWorkspace().community.link;
+  const signIn = useSignIn();
+  if (state === 'offline') return <Banner icon={CloudOff} message={t('groups.state.offline')} />;
+  if (state !== 'needs-sign-in') return null;
+  const action = { label: t('groups.signIn'), onPress: () => signIn() };
+  return <Banner message={t('groups.state.expired')} action={action} />;
+});

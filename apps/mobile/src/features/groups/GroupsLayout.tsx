@@ -1,0 +1,22 @@
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SplitView } from '@/components/SplitView';
+import { EmptyState } from '@/ui';
+import { GroupsScreen } from './list/GroupsScreen';
+
+export function GroupsLayout(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SplitView
+      list={<GroupsScreen />}
+      placeholder={
+        <EmptyState
+          icon={Users}
+          title={t('groups.list.choose')}
+          message={t('groups.list.chooseWhy')}
+        />
+      }
+    />
+  );
+}

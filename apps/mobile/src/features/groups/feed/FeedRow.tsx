@@ -1,0 +1,35 @@
+import { calendarDateOf, isUnread, type GroupNote, type Reference } from '@notebook/model';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNames } from '@/components/community';
+import { useDateFormats } from '@/components/dateFormats';
+import { NoteRow } from '@/components/NoteRow';
+import { UnreadMark } from '../UnreadMark';
+
+interface FeedRowProps {
+  note: GroupNote;
+  references: Reference[];
+  terms?: string[];
+}
+
+export const FeedRow = memo(function FeedRow({ note, references, terms }: FeedRowProps): ReactNode {
+  const { t } = useTranslation();
+  const path = `/groups/${note.groupId}/notes/${note.shareId}`;
+  const facts = [
+    useNames().ofAuthor(note.author),
+    useDateFormats().near(calendarDateOf(new Date(note.activeAt))),
+    note.replyCount > 0 && t('groups.replies.count', { count: note.replyCount }),
+  ];
+  const news = t(note.seen === 0 ? 'groups.feed.new' : 'groups.feed.newReplies');
+  return (
+    <NoteRow
+      path={path}
+      title={note.title}
+      body={note.body}
+      references={references}
+      terms={terms}
+      caption={facts.filter(Boolean).join(' · ')}
+      mark={isUnread(note) && <UnreadMark label={news} />}
+    />
+  );
+});

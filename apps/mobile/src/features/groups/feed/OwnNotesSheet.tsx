@@ -1,0 +1,74 @@
+import { NoteFinder } from '@notebook/client';
+import { plainExcerpt, type Note } from '@notebook/model';
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { useDateFormats } from '@/components/dateFormats';
+import { ShareToggle } from '@/components/ShareSheet';
+import { Button, EmptyState, SearchField, Sheet, Text } from '@/ui';
+import { useFinder } from './useFinder';
+
+interface OwnNotesSheetProps {
+  groupId: string;
+  onClose(): void;
+}
+
+/** Sharing from the group's side: tick the notes that it should see. */
+export const OwnNotesSheet = observer(function OwnNotesSheet({
+  groupId,
+  onClose,
+}: OwnNotesSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const dates = useDateFormats();
+  // Taken once, so that no row moves under the finger while notes sync.
+  const [own] = useState(() => [...workspace.replica.all('notes')].sort(newestFirst));
+  const finder = useFinder(() => new NoteFinder(workspace, () => own));
+
+  const footer = <Button label={t('common.done')} onPress={onClose} />;
+
+  return (
+    <Sheet tall scroll={false} title={t('groups.feed.share')} footer={footer} onClose={onClose}>
+      <View style={styles.top}>
+        <Text variant="small" color="muted">
+          {t('groups.share.whatTheySee')}
+        </Text>
+        <SearchField
+          label={t('groups.feed.searchOwn')}
+          value={finder.text}
+          onChangeText={(text) => finder.setText(text)}
+        />
+      </View>
+      <FlashList
+        data={finder.found.notes}
+        keyExtractor={(note) => note.id}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => (
+          <ShareToggle
+            key={item.id}
+            noteId={item.id}
+            groupId={groupId}
+            label={item.title || plainExcerpt(item.body, 60) || t('common.untitled')}
+            detail={dates.near(item.studyDate)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Search}
+            title={own.length > 0 ? t('groups.feed.noOwnNotes') : t('common.notes', { count: 0 })}
+          />
+        }
+      />
+    </Sheet>
+  );
+});
+
+function newestFirst(a: Note, b: Note): number {
+  return a.updatedAt < b.updatedAt ? 1 : -1;
+}
+
+const styles = StyleSheet.create({ top: { paddingHorizontal: 16, paddingBottom: 8, gap: 12 } });

@@ -1,0 +1,28 @@
+import type { Friend } from '@notebook/model';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { useNames } from '@/components/community';
+import { PersonMenu } from '../safety/PersonMenu';
+import { backToGroups } from './WithGroup';
+
+export function FriendMenu({ friend }: { friend: Friend }): ReactNode {
+  const { t } = useTranslation();
+  const { communityCommands } = useWorkspace();
+  const question = {
+    title: t('groups.members.removeTitle', { name: useNames().ofPerson(friend) }),
+    message: t('groups.friend.removeWhy'),
+    label: t('groups.friend.remove'),
+    command: () => communityCommands.removeFriend(friend, backToGroups),
+  };
+  return (
+    <PersonMenu
+      person={friend}
+      subject={{ kind: 'member', groupId: friend.groupId, userId: friend.id }}
+      items={(confirm) => [
+        { label: question.label, icon: UserRoundMinus, onPress: () => confirm(question) },
+      ]}
+    />
+  );
+}

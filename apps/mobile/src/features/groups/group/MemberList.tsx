@@ -1,0 +1,112 @@
+import type { GroupStore } from '@notebook/client';
+import { calendarDateOf, type Member } from '@notebook/model';
+import { FlashList } from '@shopify/flash-list';
+import Crown from 'lucide-react-native/icons/crown';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { Avatar, NotLoaded, useNames } from '@/components/community';
+import { useDateFormats } from '@/components/dateFormats';
+import { Button, centeredColumn, Row } from '@/ui';
+import { PersonMenu } from '../safety/PersonMenu';
+import type { Confirm } from '../useConfirmation';
+import { useRoster } from './useRoster';
+
+interface MemberListProps {
+  group: GroupStore;
+  onInvite?(): void;
+}
+
+export const MemberList = observer(function MemberList({
+  group,
+  onInvite,
+}: MemberListProps): ReactNode {
+  const { t } = useTranslation();
+  const roster = useRoster(group);
+  if (!roster) return <NotLoaded />;
+  return (
+    <FlashList
+      data={roster.members}
+      keyExtractor={(member) => member.id}
+      // Keyed, so that a recycled row never keeps a question that was about someone else.
+      renderItem={({ item }) => <MemberRow key={item.id} group={group} member={item} />}
+      ListFooterComponent={
+        <View style={[centeredColumn, styles.footer]}>
+          {onInvite && (
+            <Button
+              variant="secondary"
+              icon={UserRoundPlus}
+              label={t('groups.invite.title')}
+              onPress={onInvite}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+});
+
+interface MemberRowProps {
+  group: GroupStore;
+  member: Member;
+}
+
+const MemberRow = observer(function MemberRow({ group, member }: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { community, communityCommands: commands, userId } = useWorkspace();
+  const name = useNames().ofPerson(member);
+  const joined = useDateFormats().near(calendarDateOf(new Date(member.joinedAt)));
+  const isSelf = member.id === userId;
+  const facts = [
+    isSelf && t('groups.you'),
+    member.role === 'owner' && t('groups.members.owner'),
+    community.isBlocked(member.id) && t('groups.safety.blocked'),
+    t('groups.members.since', { date: joined }),
+  ];
+
+  const ownerItems = (confirm: Confirm) =>
+    (
+      [
+        ['handOver', Crown, commands.handOver],
+        ['remove', UserRoundMinus, commands.removeMember],
+      ] as const
+    ).map(([action, icon, command]) => ({
+      label: t(`groups.members.${action}`),
+      icon,
+      onPress: () =>
+        confirm({
+          title: t(`groups.members.${action}Title`, { name }),
+          message: t(`groups.members.${action}Why`),
+          label: t(`groups.members.${action}`),
+          command: () => command(group.id, member.id),
+        }),
+    }));
+
+  return (
+    <View style={[centeredColumn, styles.row]}>
+      <Row
+        label={name}
+        detail={facts.filter(Boolean).join(' · ')}
+        leading={<Avatar name={member.displayName} size={40} />}
+        trailing={
+          !isSelf && (
+            <PersonMenu
+              person={member}
+              subject={{ kind: 'member', groupId: group.id, userId: member.id }}
+              items={group.isOwner ? ownerItems : undefined}
+            />
+          )
+        }
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 0, paddingVertical: 2 },
+  footer: { paddingTop: 12, paddingBottom: 48 },
+});

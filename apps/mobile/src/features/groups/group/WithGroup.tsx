@@ -1,0 +1,43 @@
+import type { GroupStore } from '@notebook/client';
+import { router, useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CommunityGate, NotLoaded, useCommunity } from '@/components/community';
+import { DetailHeader } from '@/components/DetailHeader';
+import { Button, EmptyState, Screen } from '@/ui';
+
+interface WithGroupProps {
+  children(group: GroupStore): ReactNode;
+}
+
+/** Finds the group that the route names, or says why it cannot be shown. */
+export const WithGroup = observer(function WithGroup({ children }: WithGroupProps): ReactNode {
+  const { t } = useTranslation();
+  const community = useCommunity();
+  const group = community.find(useLocalSearchParams<{ id: string }>().id);
+  if (group) return children(group);
+  return (
+    <Screen>
+      <DetailHeader parent="/groups" besideList />
+      <CommunityGate>
+        {community.link.state === 'online' ? (
+          <EmptyState
+            icon={Lock}
+            title={t('groups.state.noAccess')}
+            message={t('groups.state.noAccessWhy')}
+          >
+            <Button label={t('groups.state.toGroups')} onPress={backToGroups} />
+          </EmptyState>
+        ) : (
+          <NotLoaded />
+        )}
+      </CommunityGate>
+    </Screen>
+  );
+});
+
+export function backToGroups(): void {
+  router.dismissTo('/groups');
+}

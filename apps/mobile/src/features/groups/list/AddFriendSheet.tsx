@@ -1,0 +1,66 @@
+import { formatInviteCode, readFriendAddress } from '@notebook/model';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useClient, useWorkspace } from '@/components/client';
+import { serverUrl } from '@/platform/serverUrl';
+import { Card, Text, useToast } from '@/ui';
+import { CommandSheet } from '../CommandSheet';
+import { InviteCode } from '../InviteCode';
+
+export const AddFriendSheet = observer(function AddFriendSheet({
+  onClose,
+}: {
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useClient().session;
+  const { community, communityCommands: commands } = useWorkspace();
+  const toast = useToast();
+  const code = community.overview!.friendCode;
+  const message = t('groups.friend.codeMessage', { code: formatInviteCode(code), link: serverUrl });
+
+  async function ask(typed: string) {
+    const { status } = await commands.askFriend(readFriendAddress(typed)!);
+    onClose();
+    toast({ message: t(`groups.friend.${status}`) });
+  }
+
+  return (
+    <CommandSheet
+      title={t('groups.friend.add')}
+      field={{
+        label: t('groups.friend.address'),
+        hint: t('groups.friend.addressHint'),
+        inputMode: 'email',
+        autoCapitalize: 'none',
+        autoCorrect: false,
+        autoComplete: 'off',
+      }}
+      submitLabel={t('groups.friend.send')}
+      check={(typed) => (readFriendAddress(typed) ? null : t('groups.friend.notAnAddress'))}
+      command={ask}
+      onClose={onClose}
+    >
+      <Card style={styles.card}>
+        <Text role="heading" variant="chip" color="muted" center>
+          {t('groups.friend.ownCode')}
+        </Text>
+        <InviteCode
+          code={code}
+          send={{ label: t('groups.friend.sendCode'), text: message, variant: 'secondary' }}
+          copy={{ label: t('common.copy'), text: code }}
+          renew={commands.renewFriendCode}
+        />
+      </Card>
+      {user?.email && !user.emailVerified && (
+        <Text variant="caption" color="muted">
+          {t('groups.friend.unverified')}
+        </Text>
+      )}
+    </CommandSheet>
+  );
+});
+
+const styles = StyleSheet.create({ card: { marginTop: 8, gap: 4, paddingBottom: 4 } });

@@ -1,0 +1,49 @@
+import type { GroupStore } from '@notebook/client';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { Avatar, useNames } from '@/components/community';
+import { SplitRow } from '@/components/SplitRow';
+import { Text } from '@/ui';
+import { UnreadMark } from '../UnreadMark';
+
+/** A group or a friend, with the latest note in it. */
+export const GroupRow = observer(function GroupRow({ group }: { group: GroupStore }): ReactNode {
+  const { t } = useTranslation();
+  const { community, userId } = useWorkspace();
+  const names = useNames();
+  const { id, kind, memberCount, ownerId } = group.details;
+  const [latest] = group.feed.notes;
+  const { unreadCount } = group.feed;
+  return (
+    <SplitRow path={`/groups/${id}`}>
+      <View style={styles.row}>
+        <Avatar group={kind === 'group'} name={community.nameOf(id)} size={44} />
+        <View style={styles.words}>
+          <Text variant="heading" numberOfLines={2}>
+            {names.ofGroup(id)}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {latest
+              ? `${names.ofAuthor(latest.author)}: ${latest.title || t('common.untitled')}`
+              : t('groups.feed.emptyTitle')}
+          </Text>
+          {kind === 'group' && (
+            <Text variant="caption" color="muted">
+              {t('groups.memberCount', { count: memberCount })}
+              {ownerId === userId && ` · ${t('groups.list.owner')}`}
+            </Text>
+          )}
+        </View>
+        {unreadCount > 0 && <UnreadMark label={t('groups.unread', { count: unreadCount })} />}
+      </View>
+    </SplitRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1, gap: 2 },
+});

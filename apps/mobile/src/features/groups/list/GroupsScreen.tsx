@@ -1,0 +1,66 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { CommunityGate } from '@/components/community';
+import { useOpenDetail } from '@/components/SplitView';
+import { TabHeader } from '@/components/TabHeader';
+import { Button, Screen, Tabs } from '@/ui';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { FriendList } from './FriendList';
+import { GroupList } from './GroupList';
+
+export function GroupsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('groups.title')} />
+      <CommunityGate>
+        <GroupsAndFriends />
+      </CommunityGate>
+    </Screen>
+  );
+}
+
+const GroupsAndFriends = observer(function GroupsAndFriends(): ReactNode {
+  const { t } = useTranslation();
+  const { community } = useWorkspace();
+  const openDetail = useOpenDetail();
+  const [shown, setShown] = useState<'groups' | 'friends'>('groups');
+  const withCount = (place: string, count: number) => (count > 0 ? `${place} (${count})` : place);
+  const { groups, friends } = community.waiting;
+  return (
+    <>
+      <View style={styles.top}>
+        <Tabs<typeof shown>
+          label={t('groups.title')}
+          value={shown}
+          onChange={setShown}
+          options={[
+            { value: 'groups', label: withCount(t('groups.title'), groups) },
+            { value: 'friends', label: withCount(t('groups.friends'), friends) },
+          ]}
+        />
+        <ConnectionBanner />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.content}>{shown === 'groups' ? <GroupList /> : <FriendList />}</View>
+        <Button
+          variant="text"
+          icon={ShieldCheck}
+          label={t('groups.safety.title')}
+          onPress={() => openDetail('/groups/safety')}
+          style={styles.safety}
+        />
+      </ScrollView>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: 16, gap: 12 },
+  content: { flexGrow: 1 },
+  safety: { alignSelf: 'center', marginVertical: 8 },
+});

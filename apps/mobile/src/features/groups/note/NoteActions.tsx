@@ -1,0 +1,69 @@
+import type { GroupStore } from '@notebook/client';
+import type { GroupNote } from '@notebook/model';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
+import { goBack, goTo } from '@/components/navigation';
+import { IconButton, useToast } from '@/ui';
+import { PersonMenu } from '../safety/PersonMenu';
+
+interface NoteActionsProps {
+  group: GroupStore;
+  note: GroupNote;
+}
+
+export const NoteActions = observer(function NoteActions({
+  group,
+  note,
+}: NoteActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { communityCommands, sharing, userId } = useWorkspace();
+  const toast = useToast();
+  const { groupId, shareId } = note;
+  const isOwn = note.author.id === userId;
+
+  function copy() {
+    const id = sharing.copyToNotebook(note);
+    const action = { label: t('common.open'), onPress: () => goTo(`/notes/${id}`) };
+    toast({ message: t('groups.note.copied'), action });
+  }
+
+  const main = isOwn
+    ? { icon: PenLine, label: t('groups.note.edit'), onPress: () => goTo(`/notes/${note.id}`) }
+    : { icon: CopyPlus, label: t('groups.note.copy'), onPress: copy };
+
+  const removal = {
+    title: t('groups.note.removeTitle'),
+    message: t('groups.note.removeWhy'),
+    label: t(isOwn ? 'groups.note.unshare' : 'groups.note.remove'),
+    async command() {
+      if (isOwn) sharing.set(note.id, groupId, false);
+      else await communityCommands.removeNote(note);
+      goBack(`/groups/${groupId}`);
+    },
+  };
+
+  return (
+    <>
+      <IconButton {...main} />
+      <PersonMenu
+        person={note.author}
+        subject={{ kind: 'note', groupId, shareId }}
+        title={note.title || t('common.untitled')}
+        label={t('common.more')}
+        items={(confirm) => [
+          main,
+          (isOwn || group.isOwner) && {
+            label: removal.label,
+            icon: EyeOff,
+            onPress: () => confirm(removal),
+          },
+        ]}
+      />
+    </>
+  );
+});

@@ -1,0 +1,49 @@
+import type { GroupStore, Thread } from '@notebook/client';
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NotLoaded, useNames } from '@/components/community';
+import { DetailHeader } from '@/components/DetailHeader';
+import { Button, EmptyState, Screen, ScreenContent, Section, Text } from '@/ui';
+
+interface NoteGoneProps {
+  group: GroupStore;
+  thread: Thread;
+}
+
+/** A reply that was being written stays in sight, to be copied. */
+export const NoteGone = observer(function NoteGone({ group, thread }: NoteGoneProps): ReactNode {
+  const { t } = useTranslation();
+  const name = useNames().ofGroup(group.id);
+  const parent = `/groups/${group.id}`;
+  return (
+    <Screen>
+      <DetailHeader parent={parent} />
+      <ScreenContent>
+        {group.feed.isWhole ? (
+          <EmptyState
+            icon={EyeOff}
+            title={t('groups.note.goneTitle')}
+            message={t('groups.note.gone')}
+          >
+            <Button
+              label={t('groups.note.backTo', { name })}
+              onPress={() => router.dismissTo(parent)}
+            />
+          </EmptyState>
+        ) : (
+          <NotLoaded />
+        )}
+        {thread.draft && (
+          <Section title={t('groups.replies.unsent')}>
+            <Text selectable style={{ padding: 16 }}>
+              {thread.draft.body}
+            </Text>
+          </Section>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+});

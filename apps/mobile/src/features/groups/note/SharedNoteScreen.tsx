@@ -1,0 +1,69 @@
+import type { GroupStore } from '@notebook/client';
+import type { GroupNote } from '@notebook/model';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DetailHeader } from '@/components/DetailHeader';
+import { AboveKeyboard, centeredColumn, Divider, Screen, useWide } from '@/ui';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { WithGroup } from '../group/WithGroup';
+import { NoteActions } from './NoteActions';
+import { NoteGone } from './NoteGone';
+import { Replies } from './Replies';
+import { ReplyComposer } from './ReplyComposer';
+import { SharedNoteText } from './SharedNoteText';
+
+export function SharedNoteScreen(): ReactNode {
+  const { shareId } = useLocalSearchParams<{ shareId: string }>();
+  return <WithGroup>{(group) => <NoteOrGone group={group} shareId={shareId} />}</WithGroup>;
+}
+
+const NoteOrGone = observer(function NoteOrGone({
+  group,
+  shareId,
+}: {
+  group: GroupStore;
+  shareId: string;
+}): ReactNode {
+  const note = group.feed.find(shareId);
+  if (!note) return <NoteGone group={group} thread={group.thread(shareId)} />;
+  return <SharedNote key={shareId} group={group} note={note} />;
+});
+
+function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): ReactNode {
+  const wide = useWide();
+  const page = useRef<ScrollView>(null);
+  const thread = group.thread(note.shareId);
+  useFocusEffect(useCallback(() => void group.markRead([note]), [group, note]));
+  return (
+    <Screen ground="surface">
+      <AboveKeyboard style={styles.fill}>
+        <DetailHeader parent={`/groups/${group.id}`}>
+          <NoteActions group={group} note={note} />
+        </DetailHeader>
+        {!wide && (
+          <View style={centeredColumn}>
+            <ConnectionBanner />
+          </View>
+        )}
+        <ScrollView
+          ref={page}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[centeredColumn, styles.page]}
+        >
+          <SharedNoteText note={note} />
+          <Divider />
+          <Replies group={group} note={note} thread={thread} />
+        </ScrollView>
+        <ReplyComposer thread={thread} onSent={() => page.current?.scrollToEnd()} />
+      </AboveKeyboard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { gap: 16, paddingTop: 4, paddingBottom: 24 },
+});

@@ -1,0 +1,104 @@
+import type { GroupStore } from '@notebook/client';
+import { chapterKeyOf, chaptersLabel, referenceLabel } from '@notebook/model';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '@/components/client';
+import { goTo } from '@/components/navigation';
+import { useLanguage } from '@/components/useLanguage';
+import { Banner, Button, Card, Text, useToast } from '@/ui';
+import { CommandButton } from '../CommandButton';
+import type { GroupDay } from './useGroupDay';
+
+interface DayCardProps {
+  group: GroupStore;
+  day: GroupDay;
+}
+
+export function DayCard({ group, day }: DayCardProps): ReactNode {
+  const language = useLanguage();
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {day.plan.title[language]}
+      </Text>
+      <View>
+        <Text variant="caption" color="muted">
+          {day.when}
+        </Text>
+        <Text variant="display">{chaptersLabel(day.chapters, language)}</Text>
+      </View>
+      {day.reading ? <ReadingActions day={day} /> : <JoinPlan group={group} day={day} />}
+    </Card>
+  );
+}
+
+function ReadingActions({ day: { plan, unread } }: { day: GroupDay }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { reading, readingPrompt } = useWorkspace();
+  const toast = useToast();
+  const [next] = unread;
+
+  function markRead() {
+    const undo = reading.mark(plan.id, unread.map(chapterKeyOf), true);
+    const action = { label: t('common.undo'), onPress: undo };
+    toast({
+      message: t('groups.plan.marked', { chapters: chaptersLabel(unread, language) }),
+      action,
+    });
+  }
+
+  return (
+    <>
+      {next ? (
+        <Button
+          label={t('groups.plan.read', { chapter: referenceLabel(next, language) })}
+          trailingIcon={ArrowUpRight}
+          onPress={() => readingPrompt.open(plan.id, next)}
+        />
+      ) : (
+        <Banner tone="accent" icon={CircleCheck} message={t('groups.plan.dayRead')} />
+      )}
+      <View style={styles.others}>
+        {next && <Button variant="text" label={t('groups.plan.markRead')} onPress={markRead} />}
+        <Button
+          variant="text"
+          label={t('groups.plan.openInReading')}
+          onPress={() => goTo(`/reading/${plan.id}`)}
+        />
+      </View>
+    </>
+  );
+}
+
+const JoinPlan = observer(function JoinPlan({ group, day }: DayCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { communityCommands, reading } = useWorkspace();
+  const count = reading.find(day.plan.id)?.standing.read ?? 0;
+  return (
+    <>
+      <Text variant="small" color="muted">
+        {t('groups.plan.joinWhy')}
+        {count > 0 && ` ${t('groups.plan.ticksStay', { count })}`}
+      </Text>
+      <CommandButton
+        label={t('groups.plan.join')}
+        command={() => communityCommands.joinPlan(group.id, group.details.plan!, reading)}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  others: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -8,
+    marginVertical: -8,
+  },
+});

@@ -1,0 +1,36 @@
+import { accountLimits, cleanText } from '@notebook/model';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '@/components/client';
+import { TextField } from '@/ui';
+
+export interface OwnName {
+  /** Null for someone who already has a name. */
+  field: ReactNode;
+  isValid: boolean;
+  save(): Promise<void>;
+}
+
+/** An account needs no name until it meets other people, so the forms that lead there ask for it. */
+export function useOwnName(): OwnName {
+  const { t } = useTranslation();
+  const { session } = useClient();
+  const [isMissing] = useState(session.user?.displayName === '');
+  const [name, setName] = useState('');
+  const limit = accountLimits.displayName;
+  return {
+    field: isMissing && (
+      <TextField
+        label={t('groups.name.label')}
+        hint={t('groups.name.hint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        limit={limit}
+        value={name}
+        onChangeText={setName}
+      />
+    ),
+    isValid: !isMissing || (name.trim() !== '' && name.length <= limit),
+    save: async () => void (isMissing && (await session.account?.rename(cleanText(name)))),
+  };
+}
