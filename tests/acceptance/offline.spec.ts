@@ -1,7 +1,8 @@
 import { expect, expectAccessible, signIn, signUp, test } from './support';
 import { EditorPage } from './support/EditorPage';
+import { NotebookPage } from './support/NotebookPage';
 
-const newNote = (page) => page.getByRole('button', { name: 'New note' }).first().click();
+const newNote = (page) => new NotebookPage(page).newNote();
 const offlineCopyIsReady = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
 test('2. a note created offline reaches the server after reconnecting', async ({

@@ -3,10 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, expectAccessible, signIn, startWithoutAccount, test } from './support';
 import { EditorPage } from './support/EditorPage';
+import { NotebookPage } from './support/NotebookPage';
 
 async function startNote(page, text) {
   const editor = new EditorPage(page);
-  await page.getByRole('button', { name: 'New note' }).first().click();
+  await new NotebookPage(page).newNote();
   await editor.write(text);
   return editor;
 }

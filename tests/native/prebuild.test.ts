@@ -1,4 +1,4 @@
-import { bibleApps } from '@notebook/model';
+import { bibleAppSchemes } from '@notebook/model';
 import { execFile } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,9 +8,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (path) => readFileSync(join(project, path), 'utf8');
-const schemes = bibleApps
-  .map((app) => app.chapter.split(':')[0])
-  .filter((scheme) => scheme !== 'https');
+const schemes = bibleAppSchemes.map((scheme) => scheme.replace(':', ''));
 
 // In a copy, because prebuild writes into the project it is given.
 beforeAll(async () => {

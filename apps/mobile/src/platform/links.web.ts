@@ -1,4 +1,5 @@
 import type { Links } from '@notebook/client';
+import { bibleAppSchemes } from '@notebook/model';
 
 const appLaunchMs = 1500;
 
@@ -17,14 +18,28 @@ function openTab(url: string): boolean {
 }
 
 /** A browser never says that no app took the link. The page keeping its focus says so. */
-function openApp(url: string): Promise<boolean> {
+async function openApp(url: string): Promise<boolean> {
   const abort = new AbortController();
-  return new Promise<boolean>((resolve) => {
+  const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: url });
+  const opened = await new Promise<boolean>((resolve) => {
     window.addEventListener('blur', () => resolve(true), abort);
     document.addEventListener('visibilitychange', () => resolve(true), abort);
     setTimeout(resolve, appLaunchMs, false);
-    location.assign(url);
-  })
-    .catch(() => false)
-    .finally(() => abort.abort());
+    if (canOpenInFrame(url)) document.body.append(frame);
+    else location.assign(url);
+  }).catch(() => false);
+  abort.abort();
+  // Removing the frame withdraws the browser's own "Open this app?", so that is given time.
+  setTimeout(() => frame.remove(), opened ? 60_000 : 0);
+  return opened;
+}
+
+/**
+ * A desktop browser may answer an unknown scheme with an error page, which a frame keeps out of
+ * sight. Phones open apps only from the page itself, and the security policy frames only known apps.
+ */
+function canOpenInFrame(url: string): boolean {
+  const { userAgent, maxTouchPoints } = navigator;
+  const isPhoneOrTablet = /Android|iPhone|Macintosh/.test(userAgent) && maxTouchPoints > 0;
+  return !isPhoneOrTablet && bibleAppSchemes.some((scheme) => url.startsWith(scheme));
 }

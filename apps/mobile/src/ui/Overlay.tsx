@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useColors } from './appearance';
 import { AboveKeyboard } from './keyboard';
+import { useLayerIsCovered } from './layers';
 import { ToastHost } from './Toast';
 
 interface OverlayProps {
@@ -33,12 +34,13 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const colors = useColors();
+  const covered = useLayerIsCovered();
   const content = (
     <View style={[styles.fill, dim && { backgroundColor: colors.scrim }]}>
       <AboveKeyboard style={styles.fill}>
         <View style={[styles.fill, style]}>
           {children}
-          <ToastHost />
+          <ToastHost covered={covered} />
           {/* Last, so that focus starts on the content. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </View>
@@ -54,6 +56,7 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       {content}

@@ -3,7 +3,6 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useId,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -14,6 +13,7 @@ import { announce } from './announce';
 import { AppearanceProvider, useAppearance } from './appearance';
 import { Button } from './Button';
 import { palettes } from './colors';
+import { LayersProvider, useHasOverlay } from './layers';
 import { Text } from './Text';
 
 export interface Toast {
@@ -22,14 +22,8 @@ export interface Toast {
   durationMs?: number;
 }
 
-interface Shown {
-  toast: Toast | null;
-  hosts: string[];
-  setHosts(update: (hosts: string[]) => string[]): void;
-}
-
 const ShowContext = createContext<(toast: Toast | null) => void>(() => {});
-const ShownContext = createContext<Shown>({ toast: null, hosts: [], setHosts() {} });
+const ShownContext = createContext<Toast | null>(null);
 
 export function useToast(): (toast: Toast) => void {
   return useContext(ShowContext);
@@ -37,7 +31,6 @@ export function useToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
-  const [hosts, setHosts] = useState<string[]>([]);
   useEffect(() => {
     if (!toast) return;
     announce(toast.message);
@@ -46,28 +39,27 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   }, [toast]);
   return (
     <ShowContext value={setToast}>
-      <ShownContext value={{ toast, hosts, setHosts }}>
-        {children}
-        <ToastHost root />
+      <ShownContext value={toast}>
+        <LayersProvider>
+          {children}
+          <PageToastHost />
+        </LayersProvider>
       </ShownContext>
     </ShowContext>
   );
 }
 
+function PageToastHost(): ReactNode {
+  return <ToastHost covered={useHasOverlay()} />;
+}
+
 /** A modal covers the whole app, so each has a host, and the topmost one shows the toast. */
-export function ToastHost({ root = false }: { root?: boolean }): ReactNode {
-  const id = useId();
-  const { toast, hosts, setHosts } = useContext(ShownContext);
+export function ToastHost({ covered }: { covered: boolean }): ReactNode {
+  const toast = useContext(ShownContext);
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (root) return;
-    setHosts((others) => [...others, id]);
-    return () => setHosts((all) => all.filter((host) => host !== id));
-  }, [id, root, setHosts]);
-  const topmost = root ? hosts.length === 0 : hosts.at(-1) === id;
   return (
     <View aria-live="polite" style={[styles.host, { bottom: bottom + 72 }]}>
-      {toast && topmost && <ToastBar toast={toast} />}
+      {toast && !covered && <ToastBar toast={toast} />}
     </View>
   );
 }

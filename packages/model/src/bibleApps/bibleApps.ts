@@ -192,6 +192,11 @@ const webReaders: BibleApp[] = [
 
 export const bibleApps: readonly BibleApp[] = [...installedApps, ...webReaders];
 
+/** As in `olivetree:`. Each platform has to be told of these beforehand. */
+export const bibleAppSchemes = bibleApps
+  .map(({ chapter }) => chapter.slice(0, chapter.indexOf(':') + 1))
+  .filter((scheme) => scheme !== 'https:');
+
 export function findBibleApp(id: string | null): BibleApp | undefined {
   return bibleApps.find((app) => app.id === id);
 }
