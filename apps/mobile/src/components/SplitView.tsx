@@ -77,7 +77,7 @@ function useDetailOpener(): (path: string) => void {
     if (path === current.current) return;
     const [, tab, detail] = current.current.split('/');
     if (!path.startsWith(`/${tab}/`)) goTo(path);
-    else if (detail) router.replace(path);
+    else if (detail && !path.startsWith(`${current.current}/`)) router.replace(path);
     else router.push(path);
   }, []);
 }

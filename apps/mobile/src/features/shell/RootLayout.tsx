@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { ClientContext } from '@/components/client';
@@ -14,6 +14,7 @@ import {
   useBundledFonts,
   type Appearance,
 } from '@/ui';
+import { KeepPlace } from './KeepPlace';
 import { LaunchProblem } from './LaunchProblem';
 import { useClientLaunch } from './useClientLaunch';
 import { WebAppNotices } from './WebAppNotices';
@@ -28,6 +29,7 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
   const navigationTheme = useMemo(() => navigationThemeFor(appearance), [appearance]);
   const fontsReady = useBundledFonts();
   const [launch, retry] = useClientLaunch();
+  const place = useRef<string>(null);
   const ready = fontsReady && launch.state !== 'opening';
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
   if (!fontsReady || launch.state === 'opening') return null;
@@ -46,6 +48,7 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
                 <ToastProvider>
                   <Stack screenOptions={{ headerShown: false }} />
                   <WebAppNotices />
+                  <KeepPlace place={place} />
                 </ToastProvider>
               </KeyboardProvider>
             </ClientContext>
