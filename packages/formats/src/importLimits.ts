@@ -18,4 +18,6 @@ export const importLimits = {
   zipRatio: 100,
   frontMatterCharacters: 200_000,
   markupDepth: 1000,
+  /** Recovering from each one in a table can mean reading on to its end. */
+  strayQuotes: 100,
 } as const;

@@ -9,7 +9,7 @@ import { isKeepNote, keepField, readKeepNote } from './readers/readKeepNote';
 import { readNotebookExport } from './readers/readNotebookExport';
 import { appleDetailsColumns, type AppleNotes } from './readers/tables/AppleNotes';
 import { oliveTreeColumns, readOliveTree } from './readers/tables/readOliveTree';
-import { findTable, readTable } from './readers/tables/Table';
+import { findTable, readTable, type Row, type TableLayout } from './readers/tables/Table';
 import { Unreadable } from './Skip';
 
 export interface EntryReading {
@@ -39,15 +39,11 @@ export async function readEntry(entry: Entry, reading: EntryReading): Promise<vo
   if (/^\s*(?:\[\s*)?\{\s*"/.test(head) && !isProse(head, extension))
     return readJson(text, findings);
 
-  const oliveTree = findTable(head, oliveTreeColumns);
-  const layout = oliveTree ?? findTable(head, appleDetailsColumns);
-  if (layout && !(layout.delimiter === '|' && extension === 'md')) {
-    const whole = await text.whole(importLimits.wholeBytes);
-    const rows = await readTable(whole, layout, () => findings.pace());
-    return oliveTree
-      ? readOliveTree(rows, entry.path, findings)
-      : apple.addDetails(rows, entry.path);
-  }
+  const oliveTree = extension !== 'md' && findTable(head, oliveTreeColumns);
+  if (oliveTree)
+    return readOliveTree(await rowsOf(text, oliveTree, findings), entry.path, findings);
+  const details = extension !== 'md' && findTable(head, appleDetailsColumns);
+  if (details) return apple.addDetails(await rowsOf(text, details, findings), entry.path);
 
   const isText = textExtension.test(extension) || (!entry.zipped && frontMatter.test(head));
   if (!isText && !entry.zipped && !head.trim()) throw new Unreadable('no-notes');
@@ -55,6 +51,10 @@ export async function readEntry(entry: Entry, reading: EntryReading): Promise<vo
   const whole = await text.whole(importLimits.noteBytes);
   if (apple.holds(entry.path)) apple.readNote(whole, entry);
   else readMarkdown(whole, entry, findings);
+}
+
+async function rowsOf(text: EntryText, layout: TableLayout, findings: Findings): Promise<Row[]> {
+  return readTable(await text.whole(importLimits.wholeBytes), layout, () => findings.pace());
 }
 
 /** A note may open with a brace. */

@@ -73,7 +73,8 @@ export function readKeepNote(json: object, path: string, findings: Findings): vo
 function bodyOf({ textContent, listContent, annotations }: KeepNote): string {
   const items = listContent.map((item) => checklistLine(item.text, item.isChecked));
   const writing = [textContent, items.join('\n')].filter(Boolean).join('\n\n');
-  const links = annotations.map(({ url }) => url).filter((url) => !writing.includes(url));
+  const written = new Set(writing.match(/https?:\S+/g));
+  const links = annotations.map(({ url }) => url).filter((url) => !written.has(url));
   return trimLines(unixLines(`${writing}\n\n${links.join('\n')}`));
 }
 

@@ -10,6 +10,7 @@ test('a record that fails its schema is skipped alone, and shares are never rest
       { id: 'a', title: 'Good', tagIds: ['old'], studyDate: '22 May 2024', sharedGroupIds: ['g'] },
       { id: 'b', title: 'Jude 2', references: [{ bookCode: 'JUD', chapter: 2 }] },
       null,
+      { id: 'd', title: 'Deep', extra: JSON.parse('['.repeat(99) + ']'.repeat(99)) },
       { id: 'c', title: 'Long', body: 'word '.repeat(30_000) },
     ],
   });
@@ -18,7 +19,12 @@ test('a record that fails its schema is skipped alone, and shares are never rest
     { title: 'Long' },
     { title: 'Long (2)' },
   ]);
-  expect(skipped).toEqual(['broken: tags #3', 'broken: Jude 2', 'broken: notes #3']);
+  expect(skipped).toEqual([
+    'broken: tags #3',
+    'broken: Jude 2',
+    'broken: notes #3',
+    'broken: Deep',
+  ]);
 });
 
 test('an export from a newer app asks for an update', async () => {

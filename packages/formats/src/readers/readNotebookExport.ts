@@ -1,5 +1,6 @@
 import {
   collections,
+  documentLimits,
   exportedCollections,
   exportFormat,
   followMerges,
@@ -78,9 +79,16 @@ function noteOf(record: Json, labels: Labels): SourceNote {
 }
 
 function validated<T>(schema: Joi.Schema<T>, record: unknown): T {
+  // The schemas carry unknown fields through, and one nested without end could not be stored.
+  if (!nestsWithin(record, documentLimits.nesting)) throw new Unreadable('broken');
   const result = schema.validate(record);
   if (result.error) throw new Unreadable('broken', result.error.details[0]?.path.join('.'));
   return result.value;
+}
+
+function nestsWithin(value: unknown, levels: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1));
 }
 
 function labelName(id: string, labels: Map<string, Label>): string[] {

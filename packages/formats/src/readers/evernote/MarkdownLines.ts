@@ -1,5 +1,7 @@
 import type { SpanStyle, TextRun } from '@notebook/model';
+import { importLimits } from '../../importLimits';
 import { markEmphasis } from '../../notes/markEmphasis';
+import { Unreadable } from '../../Skip';
 
 const marks = { bold: '**', italic: '*', struck: '~~' };
 
@@ -12,6 +14,7 @@ export class MarkdownLines {
   private readonly lines: string[] = [];
   private runs: TextRun[] = [];
   private lead = '';
+  private size = 0;
 
   get count(): number {
     return this.lines.length;
@@ -38,6 +41,8 @@ export class MarkdownLines {
     const marked = this.lead + markEmphasis(this.runs, marks, link);
     const line = marked.replaceAll('\u00a0', ' ').trimEnd();
     this.runs = [];
+    // A link around many lines is written once for each, so the text can outgrow its markup.
+    if ((this.size += line.length) > importLimits.noteBytes) throw new Unreadable('too-long');
     if (!line) return this.joint ? undefined : this.endParagraph();
     this.lines.push(this.joint ? this.lines.pop() + this.joint + line : line);
     this.joint = '';

@@ -50,6 +50,13 @@ test.each([
   expect(result.skipped).toEqual(['broken: Bad']);
 });
 
+test('a note that would swell without end is skipped', async () => {
+  const html = `<a href="https://example.org/${'a'.repeat(100_000)}">${'a<br/>'.repeat(50_000)}</a>`;
+  expect((await read('a.enex', enex([enexNote('Link', html)]))).skipped).toEqual([
+    'too-long: Link',
+  ]);
+});
+
 test('a download that was cut off gives the notes it holds, and says so', async () => {
   const whole = enex([enexNote('One', 'a'), enexNote('Two', 'b')]);
   const result = await read('a.enex', whole.slice(0, whole.lastIndexOf('<en-note>')));

@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 import { unixLines } from '../../files/EntryText';
+import { importLimits } from '../../importLimits';
+import { Unreadable } from '../../Skip';
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -43,6 +45,7 @@ export async function readTable(
   const lines = unixLines(text);
   let rest = lines.slice(lines.split('\n', headLines).join('\n').length + 1);
   let number = headLines;
+  let strayQuotes = 0;
 
   while (rest) {
     let end = 0;
@@ -53,6 +56,7 @@ export async function readTable(
       step({ data, errors, meta }, parser) {
         // A stray quote swallows the rows after it, so reading starts again on the next line.
         const strayQuote = errors.length > 0;
+        if (strayQuote && ++strayQuotes > importLimits.strayQuotes) throw new Unreadable('damaged');
         const lineEnd = rest.indexOf('\n', end) + 1 || rest.length;
         const values = strayQuote ? rest.slice(end, lineEnd).split(delimiter) : data;
         end = strayQuote ? lineEnd : meta.cursor;
