@@ -22,7 +22,7 @@ export class ProfilePage {
 
   /** Presses a button of the topmost dialog, which is the panel until it opens another. */
   choose(name: string) {
-    return this.page.getByRole('dialog').getByRole('button', { name }).first().click();
+    return this.page.getByRole('dialog').last().getByRole('button', { name }).first().click();
   }
 
   async export() {

@@ -30,7 +30,7 @@ export const AccountCard = observer(function AccountCard({
   return (
     <Card>
       <Touchable
-        aria-label={`${label}: ${name}`}
+        accessibilityHint={t('common.rename')}
         onPress={() => setNaming(true)}
         style={styles.who}
       >

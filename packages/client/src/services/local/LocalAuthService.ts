@@ -26,7 +26,7 @@ export class LocalAuthService implements AuthService {
 
   constructor(
     private readonly ports: LocalPorts,
-    private readonly deliver: LinkDelivery = (_email, path) => console.info(`Mail link: ${path}`),
+    private readonly deliver: LinkDelivery = () => {},
   ) {}
 
   async signUp(form: SignUp): Promise<Session> {

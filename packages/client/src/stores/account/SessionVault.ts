@@ -20,6 +20,8 @@ const tokenKey = 'session-token';
 export class SessionVault {
   token: string | null = null;
   occupant: Occupant = null;
+  /** Set while an erasure has failed. Nobody comes in before it has succeeded. */
+  private unfinished: Erasure | null = null;
 
   private constructor(
     private readonly ports: Pick<Ports, 'storage' | 'secrets'>,
@@ -38,6 +40,7 @@ export class SessionVault {
   }
 
   async keepSession({ token, user }: Session): Promise<void> {
+    if (this.unfinished) await this.finishErasing(this.unfinished);
     await this.ports.secrets.write(tokenKey, token);
     this.token = token;
     await this.keepUser(user);
@@ -48,6 +51,7 @@ export class SessionVault {
   }
 
   async keep(occupant: Occupant): Promise<void> {
+    if (this.unfinished) await this.finishErasing(this.unfinished);
     await this.store(occupant);
     this.occupant = occupant;
   }
@@ -61,13 +65,15 @@ export class SessionVault {
     await this.finishErasing(erasure);
   }
 
-  private async finishErasing({ erasing, next }: Erasure) {
-    this.token = null;
-    await this.ports.secrets.write(tokenKey, null);
+  private async finishErasing(erasure: Erasure) {
+    const { erasing, next } = erasure;
+    this.unfinished = erasure;
+    this.token = this.occupant = null;
     await (await this.ports.storage.open(areaNameOf(erasing))).erase();
+    await this.ports.secrets.write(tokenKey, null);
     // Overwriting is not enough: MMKV appends, and the user's name would stay in its file.
     await this.area.erase();
-    this.occupant = null;
+    this.unfinished = null;
     if (next) await this.keep(next);
   }
 
