@@ -119,8 +119,18 @@ test('a row held at the edge scrolls the list along', async ({ page, server }) =
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   const near = { x: edge.x, y: edge.y - 60 };
-  await glide(page, from, near, ({ x, y }) => page.mouse.move(x, y));
-  await glide(page, near, edge, ({ x, y }) => page.mouse.move(x, y));
+  // The list scrolls the way the pointer is heading, and on a busy machine it would seem to stand still.
+  const device = await page.context().newCDPSession(page);
+  let timestamp = Date.now() / 1000;
+  const moveSteadily = (at: Point) =>
+    device.send('Input.dispatchMouseEvent', {
+      type: 'mouseMoved',
+      button: 'left',
+      timestamp: (timestamp += 0.016),
+      ...at,
+    });
+  await glide(page, from, near, moveSteadily);
+  await glide(page, near, edge, moveSteadily);
   await expect(button(page, 'Psalm 30')).toBeInViewport();
   await page.mouse.up();
   await expect

@@ -4,15 +4,22 @@ import { StyleSheet } from 'react-native';
 import { Touchable, useColors } from '@/ui';
 import { useOpenDetail } from './SplitView';
 
+interface SplitRowProps {
+  path: string;
+  /** Replaces opening `path`. */
+  onPress?(): void;
+  children: ReactNode;
+}
+
 /** A row in a `SplitView`'s list, which opens `path` and is highlighted while that is open. */
-export function SplitRow({ path, children }: { path: string; children: ReactNode }): ReactNode {
+export function SplitRow({ path, onPress, children }: SplitRowProps): ReactNode {
   const colors = useColors();
   const openDetail = useOpenDetail();
   const isOpen = usePathname() === path;
   return (
     <Touchable
       aria-current={isOpen || undefined}
-      onPress={() => openDetail(path)}
+      onPress={onPress ?? (() => openDetail(path))}
       style={[
         styles.row,
         { borderColor: colors.line },

@@ -46,7 +46,8 @@ function OpenList({ list }: { list: List }): ReactNode {
 
 const MissingList = observer(function MissingList(): ReactNode {
   const { t } = useTranslation();
-  if (!useWorkspace().sync.firstPullDone) return <Loading />;
+  const { sync } = useWorkspace();
+  if (!sync.firstPullDone && !sync.obstacle) return <Loading />;
   return (
     <EmptyState
       icon={ListOrdered}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { DetailHeader } from '@/components/DetailHeader';
 import { useLanguage } from '@/components/useLanguage';
-import { Button, EmptyState, Screen } from '@/ui';
+import { Button, EmptyState, Loading, Screen } from '@/ui';
 import { DayGrid } from './DayGrid';
 import { PlanMenu } from './PlanMenu';
 import { PlanSummary } from './PlanSummary';
@@ -35,8 +35,10 @@ export const PlanDetail = observer(function PlanDetail({ plan }: { plan: Plan })
   );
 });
 
-function MissingPlan(): ReactNode {
+const MissingPlan = observer(function MissingPlan(): ReactNode {
   const { t } = useTranslation();
+  const { sync } = useWorkspace();
+  if (!sync.firstPullDone && !sync.obstacle) return <Loading />;
   return (
     <>
       <DetailHeader parent="/reading" besideList />
@@ -49,4 +51,4 @@ function MissingPlan(): ReactNode {
       </EmptyState>
     </>
   );
-}
+});
