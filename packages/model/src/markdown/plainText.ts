@@ -9,7 +9,9 @@ export function plainText(markdown: string): string {
 /** The first words on one line, without markup. It reads only as much of the note as it needs. */
 export function plainExcerpt(markdown: string, length = 200): string {
   let excerpt = '';
-  for (let start = 0; start < markdown.length && excerpt.length < length;) {
+  // A note that starts with pages of bare marks has no first words worth the search.
+  const searchEnd = Math.min(markdown.length, length * 25);
+  for (let start = 0; start < searchEnd && excerpt.length < length;) {
     const lineEnd = markdown.indexOf('\n', start);
     const end = lineEnd < 0 ? markdown.length : lineEnd;
     const line = markdown.slice(start, end);

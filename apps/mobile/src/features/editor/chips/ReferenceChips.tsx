@@ -9,7 +9,7 @@ import { ReferenceChip } from '@/components/ReferenceChip';
 import { ReferenceLabel } from '@/components/ReferenceLabel';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useLanguage } from '@/components/useLanguage';
-import { Chip, Text, Touchable, touchTarget } from '@/ui';
+import { Chip, IconButton, Text, Touchable, touchTarget } from '@/ui';
 import { chipGap } from './foldChips';
 import { ReferencesSheet } from './ReferencesSheet';
 import { useFoldedRows } from './useFoldedRows';
@@ -33,11 +33,18 @@ export const ReferenceChips = observer(function ReferenceChips({
   const [open, setOpen] = useState<'picker' | 'all'>();
   const close = () => setOpen(undefined);
   const addLabel = t('editor.references.chip');
-  const { rows, folded, frame, gauge } = useFoldedRows(references, {
+  const { rows, folded, tight, frame, gauge } = useFoldedRows(references, {
     labelOf: (reference) => referenceLabel(reference, language),
     lastLabel: addLabel,
     holdHeight,
   });
+
+  const adding = { icon: Plus, onPress: () => checkRoom() && setOpen('picker') };
+  const adder = tight ? (
+    <IconButton {...adding} size={18} color="muted" label={t('editor.references.add')} />
+  ) : (
+    <Chip {...adding} quiet label={addLabel} aria-label={t('editor.references.add')} />
+  );
 
   return (
     <View {...frame}>
@@ -58,16 +65,7 @@ export const ReferenceChips = observer(function ReferenceChips({
               <ReferenceLabel label={`+${folded}`} />
             </Touchable>
           )}
-          {index === rows.length - 1 && (
-            <Chip
-              quiet
-              icon={Plus}
-              label={addLabel}
-              aria-label={t('editor.references.add')}
-              onPress={() => checkRoom() && setOpen('picker')}
-              style={styles.add}
-            />
-          )}
+          {index === rows.length - 1 && adder}
         </View>
       ))}
       {open === 'picker' && <ReferencePicker onPick={add} onClose={close} />}
@@ -87,6 +85,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // Where even one chip is too wide, this one gives way first.
-  add: { flexShrink: 1000, minWidth: touchTarget },
 });

@@ -1,9 +1,11 @@
-import { referenceKey, type Reference } from '@notebook/model';
+import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ReferenceChip } from '@/components/ReferenceChip';
-import { Button, Sheet, type MenuItem } from '@/ui';
+import { useLanguage } from '@/components/useLanguage';
+import { IconButton, Sheet, type MenuItem } from '@/ui';
 
 interface ReferencesSheetProps {
   references: Reference[];
@@ -18,6 +20,7 @@ export function ReferencesSheet({
   onClose,
 }: ReferencesSheetProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   return (
     <Sheet scroll={false} title={t('editor.references.title')} onClose={onClose}>
       <FlatList
@@ -29,8 +32,16 @@ export function ReferencesSheet({
           const { label, onPress } = removalOf(item);
           return (
             <View style={styles.row}>
-              <ReferenceChip reference={item} />
-              <Button variant="text" label={label} onPress={onPress} />
+              <View style={styles.chip}>
+                <ReferenceChip reference={item} />
+              </View>
+              <IconButton
+                icon={X}
+                size={18}
+                color="muted"
+                label={`${label}: ${referenceLabel(item, language)}`}
+                onPress={onPress}
+              />
             </View>
           );
         }}
@@ -41,5 +52,6 @@ export function ReferencesSheet({
 
 const styles = StyleSheet.create({
   list: { paddingLeft: 16, paddingRight: 8, paddingBottom: 12 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  chip: { flexShrink: 1 },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
 });

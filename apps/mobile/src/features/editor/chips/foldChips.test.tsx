@@ -4,21 +4,21 @@ const room = { rowWidth: 360, rows: 2, moreWidth: 44, lastWidth: 110 };
 
 describe('foldChips', () => {
   it('uses one row while the closing chip still fits on it', () => {
-    expect(foldChips([], room)).toEqual([0]);
-    expect(foldChips([100, 100], room)).toEqual([2]);
+    expect(foldChips([], room).counts).toEqual([0]);
+    expect(foldChips([100, 100], room).counts).toEqual([2]);
   });
 
   it('gives the closing chip a row of its own rather than fold', () => {
-    expect(foldChips([100, 100, 100], room)).toEqual([3, 0]);
+    expect(foldChips([100, 100, 100], room).counts).toEqual([3, 0]);
   });
 
   it('leaves room for the count on the last row it is allowed', () => {
     const many = Array(20).fill(100);
-    expect(foldChips(many, room)).toEqual([3, 1]);
-    expect(foldChips(many, { ...room, rows: 1 })).toEqual([1]);
+    expect(foldChips(many, room).counts).toEqual([3, 1]);
+    expect(foldChips(many, { ...room, rows: 1 }).counts).toEqual([1]);
   });
 
   it('shows a chip that is wider than its row', () => {
-    expect(foldChips([500, 500, 500], room)).toEqual([1, 1]);
+    expect(foldChips([500, 500, 500], room).counts).toEqual([1, 1]);
   });
 });

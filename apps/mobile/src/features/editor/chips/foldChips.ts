@@ -13,16 +13,18 @@ export const chipGap = 8;
  * Lays chips of the given widths out in at most `rows` rows, and returns how many each row holds.
  * The last row also has room for the closing chip, and for "+12" when some are left out.
  */
-export function foldChips(widths: number[], room: FoldRoom): number[] {
+export function foldChips(widths: number[], room: FoldRoom): { counts: number[]; allFit: boolean } {
   const counts: number[] = [];
   let next = 0;
   for (let row = 1; ; row++) {
     const fitting = (reserved: number) => countFitting(widths, next, room.rowWidth - reserved);
     const rest = widths.length - next;
-    if (fitting(room.lastWidth + chipGap) === rest) return [...counts, rest];
+    if (fitting(room.lastWidth + chipGap) === rest)
+      return { counts: [...counts, rest], allFit: true };
     // A chip too wide for its row is shortened rather than left out.
     if (row >= room.rows) {
-      return [...counts, Math.max(1, fitting(room.lastWidth + room.moreWidth + 2 * chipGap))];
+      const beforeCount = fitting(room.lastWidth + room.moreWidth + 2 * chipGap);
+      return { counts: [...counts, Math.max(1, beforeCount)], allFit: false };
     }
     counts.push(Math.max(1, fitting(0)));
     next += counts.at(-1)!;

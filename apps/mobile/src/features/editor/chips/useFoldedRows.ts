@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, type ViewProps } from 'react-native';
-import { textMargin, type TextProps } from '@/ui';
+import { textMargin, touchTarget, type TextProps } from '@/ui';
 import { foldChips } from './foldChips';
 
 const mostRows = 2;
@@ -21,10 +21,21 @@ interface Folding<T> {
   holdHeight: boolean;
 }
 
+interface FoldedRows<T> {
+  rows: T[][];
+  folded: number;
+  /** The closing chip should give up its label. */
+  tight: boolean;
+  /** For the view around the rows. */
+  frame: ViewProps;
+  /** For an unseen line of text inside it: a browser does not say what text size its user chose. */
+  gauge: TextProps;
+}
+
 export function useFoldedRows<T>(
   items: T[],
   { labelOf, lastLabel, holdHeight }: Folding<T>,
-): { rows: T[][]; folded: number; frame: ViewProps; gauge: TextProps } {
+): FoldedRows<T> {
   const window = useWindowDimensions();
   const [layout, setLayout] = useState({
     width: window.width - 2 * textMargin(window.width),
@@ -35,15 +46,18 @@ export function useFoldedRows<T>(
 
   const widthOf = (label: string, padding: number) =>
     label.length * letterWidth * textScale + padding;
-  const counts = foldChips(
-    items.slice(0, mostShown).map((item) => widthOf(labelOf(item), chipPadding.reference)),
-    {
-      rowWidth: layout.width,
-      rows: held?.rows ?? mostRows,
-      moreWidth: Math.max(44, widthOf(`+${items.length}`, chipPadding.more)),
-      lastWidth: widthOf(lastLabel, chipPadding.last),
-    },
-  );
+  const widths = items
+    .slice(0, mostShown)
+    .map((item) => widthOf(labelOf(item), chipPadding.reference));
+  const room = {
+    rowWidth: layout.width,
+    rows: held?.rows ?? mostRows,
+    moreWidth: Math.max(touchTarget, widthOf(`+${items.length}`, chipPadding.more)),
+    lastWidth: widthOf(lastLabel, chipPadding.last),
+  };
+  const roomy = foldChips(widths, room);
+  const tight = !roomy.allFit;
+  const { counts } = tight ? foldChips(widths, { ...room, lastWidth: touchTarget }) : roomy;
 
   if (holdHeight && !held) setHeld({ rows: counts.length, height: layout.height });
   useEffect(() => {
@@ -57,11 +71,11 @@ export function useFoldedRows<T>(
   return {
     rows,
     folded: items.length - shown,
+    tight,
     frame: {
       onLayout: ({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout),
       style: { minHeight: held?.height },
     },
-    // An unseen line of text, since a browser does not say what text size its user chose.
     gauge: {
       variant: 'chip',
       children: '\u00a0',

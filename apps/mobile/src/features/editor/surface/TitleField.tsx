@@ -40,6 +40,7 @@ export const TitleField = observer(function TitleField({
       ref={input}
       value={text}
       multiline
+      maxFontSizeMultiplier={1.5}
       scrollEnabled={false}
       spellCheck
       autoCapitalize="sentences"
@@ -58,7 +59,12 @@ export const TitleField = observer(function TitleField({
       onSelectionChange={({ nativeEvent }) => (seen.current.selection = nativeEvent.selection)}
       onLayout={() => input.current && fitHeight(input.current)}
       onBlur={onBlur}
-      style={[typography.display, styles.input, { color: colors.ink }]}
+      style={[
+        typography.display,
+        styles.input,
+        Platform.OS === 'web' && onWeb,
+        { color: colors.ink },
+      ]}
     />
   );
 });
@@ -67,10 +73,10 @@ function textAreaOf(field: TextInput): HTMLTextAreaElement | null {
   return Platform.OS === 'web' ? (field as unknown as HTMLTextAreaElement) : null;
 }
 
-/** A native field grows with its text by itself. */
+/** A native field grows with its text by itself, as does one in a browser with `field-sizing`. */
 function fitHeight(field: TextInput) {
   const area = textAreaOf(field);
-  if (!area?.offsetWidth) return;
+  if (!area?.offsetWidth || CSS.supports('field-sizing', 'content')) return;
   area.style.height = '0';
   area.style.height = `${area.scrollHeight}px`;
 }
@@ -80,6 +86,13 @@ function select(field: TextInput, { start, end }: TextRange) {
   if (area) area.setSelectionRange(start, end);
   else field.setSelection(start, end);
 }
+
+// Large text stops growing where a long word would break on a phone.
+const onWeb: object = {
+  fieldSizing: 'content',
+  fontSize: `min(${typography.display.fontSize}, 12vw)`,
+  lineHeight: '1.31',
+};
 
 const styles = StyleSheet.create({
   input: {

@@ -25,7 +25,7 @@ export function createEditorView(
       editingKeys,
       markdownStyling,
       notebookTheme,
-      followKeyboard,
+      keepCaretInSight,
       EditorView.lineWrapping,
       EditorView.cursorScrollMargin.of({ x: 0, y: 32 }),
       EditorView.updateListener.of(({ state, startState }) => {
@@ -60,13 +60,14 @@ export function revealCaret(view: EditorView): void {
   view.dispatch({ scrollIntoView: true });
 }
 
-/** The keyboard shrinks the visual viewport. The page follows by the next frame, and then the caret. */
-const followKeyboard = ViewPlugin.define((view) => {
-  const abort = new AbortController();
-  window.visualViewport?.addEventListener(
-    'resize',
-    () => requestAnimationFrame(() => view.hasFocus && revealCaret(view)),
-    abort,
-  );
-  return { destroy: () => abort.abort() };
+/** The keyboard or a notice takes its room from the page, perhaps just where the caret is. */
+const keepCaretInSight = ViewPlugin.define((view) => {
+  const page = view.dom.closest('[data-writing-page]')!;
+  let height = page.clientHeight;
+  const observer = new ResizeObserver(() => {
+    if (page.clientHeight < height && view.hasFocus) revealCaret(view);
+    height = page.clientHeight;
+  });
+  observer.observe(page);
+  return { destroy: () => observer.disconnect() };
 });

@@ -83,7 +83,7 @@ function lineDecoration(text: string, line: StyledLine, from: number): Range<Dec
 
 /** In ems of Literata, so that an item's wrapped lines start under its first word. */
 function markerWidth(marker: string): number {
-  const widths: Record<string, number> = { ' ': 0.5, '-': 0.39, '.': 0.26, '[': 0.36, ']': 0.36 };
+  const widths: Record<string, number> = { ' ': 0.4, '-': 0.39, '.': 0.26, '[': 0.36, ']': 0.36 };
   return Math.min(
     8,
     [...marker].reduce((width, letter) => width + (widths[letter] ?? 0.55), 0),

@@ -31,7 +31,7 @@ export const notebookTheme = EditorView.theme({
   '.md-heading1': { fontSize: `${headingScale(1)}em`, lineHeight: 1.4 },
   '.md-heading2': { fontSize: `${headingScale(2)}em` },
   '.md-item': { paddingLeft: 'var(--marker)', textIndent: 'calc(-1 * var(--marker))' },
-  '.md-marker': { wordSpacing: '0.3em' },
+  '.md-marker': { wordSpacing: '0.2em' },
   '.md-quote': { borderLeft: `3px solid ${color('line')}`, color: color('muted') },
   '.md-quote:not(.md-item)': { paddingLeft: '10px' },
   '.md-done': { color: color('muted') },
