@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
-
-export default function Home(): ReactNode {
-  return <Redirect href="/notes" />;
-}
+export { ToLastPlace as default } from '@/features/shell';

@@ -19,7 +19,8 @@ export function createPorts(): Ports {
   const basics = { storage: createStorage(), clock: systemClock, newId };
   const services =
     process.env.EXPO_PUBLIC_SERVICES === 'local'
-      ? createLocalServices(basics)
+      ? // With no server there is no mail, so the links for reset and verification go to the console.
+        createLocalServices(basics, (_email, path) => console.info(path))
       : createHttpServices({
           serverUrl,
           fetch: (url, init) => fetch(url, init),

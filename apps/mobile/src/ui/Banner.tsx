@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexBasis: 160, paddingVertical: 10 },
+  message: { flexGrow: 1, flexBasis: 220, paddingVertical: 10 },
   dismiss: { marginHorizontal: -8 },
 });

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 import { useColors } from './appearance';
+import { palettes } from './colors';
 import { Row, type RowProps } from './Row';
+
+const thumb = palettes.light.surface;
 
 interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'icon' | 'disabled'> {
   value: boolean;
@@ -20,9 +23,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
           disabled={Boolean(disabled)}
           onValueChange={onChange}
           trackColor={{ false: colors.muted, true: colors.accent }}
-          thumbColor={colors.surface}
+          thumbColor={thumb}
           // react-native-web's own name for the thumb of a switch that is on.
-          {...{ activeThumbColor: colors.surface }}
+          {...{ activeThumbColor: thumb }}
           style={{ marginRight: 8 }}
         />
       }

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   book: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     maxWidth: '100%',
     minHeight: touchTarget,
     paddingHorizontal: 8,

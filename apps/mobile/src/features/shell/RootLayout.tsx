@@ -1,7 +1,13 @@
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useColorScheme } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { ClientContext } from '@/components/client';
@@ -14,7 +20,6 @@ import {
   useBundledFonts,
   type Appearance,
 } from '@/ui';
-import { KeepPlace } from './KeepPlace';
 import { LaunchProblem } from './LaunchProblem';
 import { useClientLaunch } from './useClientLaunch';
 import { WebAppNotices } from './WebAppNotices';
@@ -24,12 +29,16 @@ void SplashScreen.preventAutoHideAsync();
 // In a browser this takes the tabs that are not showing out of the focus order.
 enableScreens();
 
-export const RootLayout = observer(function RootLayout(): ReactNode {
+interface RootLayoutProps {
+  /** Stands in for the screens when one of them crashes. */
+  Boundary: ComponentType<PropsWithChildren>;
+}
+
+export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutProps): ReactNode {
   const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const navigationTheme = useMemo(() => navigationThemeFor(appearance), [appearance]);
   const fontsReady = useBundledFonts();
   const [launch, retry] = useClientLaunch();
-  const place = useRef<string>(null);
   const ready = fontsReady && launch.state !== 'opening';
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
   if (!fontsReady || launch.state === 'opening') return null;
@@ -46,9 +55,10 @@ export const RootLayout = observer(function RootLayout(): ReactNode {
             <ClientContext value={client}>
               <KeyboardProvider>
                 <ToastProvider>
-                  <Stack screenOptions={{ headerShown: false }} />
+                  <Boundary>
+                    <Stack screenOptions={{ headerShown: false }} />
+                  </Boundary>
                   <WebAppNotices />
-                  <KeepPlace place={place} />
                 </ToastProvider>
               </KeyboardProvider>
             </ClientContext>

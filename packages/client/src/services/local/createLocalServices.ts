@@ -1,11 +1,15 @@
 import type { Ports, Services } from '../../ports';
+import type { LinkDelivery } from './LocalAccounts';
 import { LocalAuthService } from './LocalAuthService';
 import { LocalCatalogueService } from './LocalCatalogueService';
 import { LocalSyncService } from './LocalSyncService';
 
 /** For development and tests without a server. Chosen at build time, never as a fallback. */
-export function createLocalServices(ports: Pick<Ports, 'storage' | 'clock' | 'newId'>): Services {
-  const auth = new LocalAuthService(ports);
+export function createLocalServices(
+  ports: Pick<Ports, 'storage' | 'clock' | 'newId'>,
+  deliver?: LinkDelivery,
+): Services {
+  const auth = new LocalAuthService(ports, deliver);
   return {
     auth,
     catalogue: new LocalCatalogueService(),
