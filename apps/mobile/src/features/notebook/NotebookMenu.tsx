@@ -2,21 +2,23 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useSendOut } from '@/components/SendOut';
-import { IconButton, Menu, type MenuItem } from '@/ui';
+import { hasShortcuts, IconButton, Menu, type MenuItem } from '@/ui';
 import { usePlace } from './place';
+import { ShortcutSheet } from './ShortcutSheet';
 
 export const NotebookMenu = observer(function NotebookMenu(): ReactNode {
   const { t } = useTranslation();
   const { search } = useWorkspace();
   const { exportMarkdown } = useSendOut();
   const { passage } = usePlace();
-  const [shown, setShown] = useState<'menu' | null>(null);
+  const [shown, setShown] = useState<'menu' | 'shortcuts' | null>(null);
   const close = () => setShown(null);
 
   function exportItem(): MenuItem {
@@ -50,9 +52,16 @@ export const NotebookMenu = observer(function NotebookMenu(): ReactNode {
               onPress: () => router.push('/import'),
             },
             { icon: Trash, label: t('sync.trash.title'), onPress: () => router.push('/deleted') },
+            hasShortcuts && {
+              icon: Keyboard,
+              label: t('notebook.shortcuts.title'),
+              leadsOn: true,
+              onPress: () => setShown('shortcuts'),
+            },
           ]}
         />
       )}
+      {shown === 'shortcuts' && <ShortcutSheet onClose={close} />}
     </>
   );
 });

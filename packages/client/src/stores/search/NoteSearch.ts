@@ -26,6 +26,8 @@ interface Run {
 }
 
 const notesPerStep = 20;
+const screenful = 20;
+const sortEvery = 500;
 
 /**
  * The Notebook's list. A search visits the newest notes first and in slices, so its first
@@ -33,8 +35,8 @@ const notesPerStep = 20;
  */
 export class NoteSearch {
   text = '';
-  /** True while more results may come. */
-  isRunning = false;
+  /** While a search runs, its first results. They stand still, so the list is drawn only twice. */
+  private firstResults: readonly string[] | null = null;
   private chosenFilters = noFilters;
   /** Null while the list is simply every note, the last updated first. */
   private run: Run | null = null;
@@ -44,9 +46,10 @@ export class NoteSearch {
     private readonly index: NoteIndex,
     private readonly slicer: Slicer,
   ) {
-    makeObservable<this, 'chosenFilters' | 'run'>(this, {
+    makeObservable<this, 'chosenFilters' | 'run' | 'firstResults'>(this, {
       text: observable,
-      isRunning: observable,
+      firstResults: observableRef,
+      isRunning: computed,
       chosenFilters: observableRef,
       run: observableRef,
       query: computedStruct,
@@ -101,7 +104,12 @@ export class NoteSearch {
 
   /** Note ids, in the order shown. */
   get results(): readonly string[] {
-    return (this.run?.found ?? this.index.recent).ids;
+    return this.firstResults ?? (this.run?.found ?? this.index.recent).ids;
+  }
+
+  /** True while more results may come. */
+  get isRunning(): boolean {
+    return this.firstResults !== null;
   }
 
   setText(text: string): void {
@@ -153,20 +161,26 @@ export class NoteSearch {
 
   private start(run: Run | null) {
     this.run = run;
-    this.isRunning = run !== null;
+    this.firstResults = run && [];
     if (!run) return;
     const { passages } = run.query;
     const { index } = this;
     const ids =
       passages.length > 0 && index.isComplete ? index.chapters.idsNear(passages) : index.recent.ids;
     let next = 0;
-    this.slicer.now(() => {
+    const isShort = () => this.results.length < screenful;
+    const job = () => {
       if (this.run !== run) return false;
       const end = Math.min(next + notesPerStep, ids.length);
       while (next < end) this.judge(run, ids[next++]!);
-      if (next < ids.length) return true;
-      return (this.isRunning = false);
-    });
+      if (next === ids.length) this.firstResults = null;
+      else if (isShort() && run.found.ids.length > 0) this.firstResults = run.found.ids;
+      // Reading the ids sorts those found so far, which would be one long task at the end.
+      else if (next % sortEvery === 0) void run.found.ids;
+      return next < ids.length;
+    };
+    // Passages are ranked, so their first screenful is known only at the end.
+    this.slicer.now(job, () => passages.length > 0 || isShort());
   }
 
   private judge({ query, sort, matcher, found }: Run, id: string) {

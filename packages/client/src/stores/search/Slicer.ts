@@ -13,9 +13,9 @@ export class Slicer {
 
   constructor(private readonly clock: Clock) {}
 
-  /** Someone is waiting: the job goes first, and its first slice runs at once. */
-  now(job: Job): void {
-    if (this.slice(job)) this.jobs.unshift(job);
+  /** Someone is waiting: the job goes first, and runs at once for one slice or while `isUrgent`. */
+  now(job: Job, isUrgent?: () => boolean): void {
+    if (this.slice(job, isUrgent)) this.jobs.unshift(job);
     this.schedule();
   }
 
@@ -39,10 +39,10 @@ export class Slicer {
     });
   }
 
-  private slice(job: Job): boolean {
+  private slice(job: Job, isUrgent = () => true): boolean {
     const deadline = this.clock.now() + sliceMs;
     return runInAction(() => {
-      while (job()) if (this.clock.now() >= deadline) return true;
+      while (job()) if (this.clock.now() >= deadline || !isUrgent()) return true;
       return false;
     });
   }

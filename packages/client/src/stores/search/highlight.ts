@@ -7,7 +7,7 @@ export interface TextPiece {
 
 // A row shows about 45 characters, so the match has to come early in the excerpt.
 const mostBeforeMatch = 24;
-const excerptLength = 200;
+const excerptLength = 140;
 
 /** Finds folded terms in decomposed text, whatever its case and accents. */
 function patternOf(terms: readonly string[]): RegExp {
@@ -30,14 +30,17 @@ export function highlight(text: string, terms: readonly string[]): TextPiece[] {
 
 /** One plain line of a body, from just before its first match, or else from its start. */
 export function excerptAround(body: string, terms: readonly string[]): string {
-  if (terms.length === 0) return plainExcerpt(body);
+  if (terms.length === 0) return plainExcerpt(body, excerptLength);
   const text = body.normalize('NFD');
   const at = text.search(patternOf(terms));
-  if (at < 0) return plainExcerpt(body);
+  if (at < 0) return plainExcerpt(body, excerptLength);
   const lineStart = text.lastIndexOf('\n', at) + 1;
   const isNearStart = at - lineStart <= mostBeforeMatch;
   const wordStart = text.indexOf(' ', at - mostBeforeMatch) + 1;
   const start = isNearStart ? lineStart : wordStart > 0 ? Math.min(wordStart, at) : at;
-  const excerpt = plainExcerpt(text.slice(start, at + excerptLength).normalize('NFC'));
+  const excerpt = plainExcerpt(
+    text.slice(start, at + excerptLength).normalize('NFC'),
+    excerptLength,
+  );
   return isNearStart ? excerpt : `…${excerpt}`;
 }

@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { RecycledList } from '@/components/RecycledList';
 import { useLanguage } from '@/components/useLanguage';
 import { Button, EmptyState, Icon, Loading, ScreenContent, Text, Touchable, useColors } from '@/ui';
-import { NotebookList } from '../NotebookList';
 import { allBooks, usePlace } from '../place';
 import { useNewNote } from '../useNewNote';
 import { describeTally, totalOf } from './tally';
@@ -42,9 +42,10 @@ export const BookIndex = observer(function BookIndex(): ReactNode {
   }
   const most = Math.max(...rows.map(({ tally }) => totalOf(tally)));
   return (
-    <NotebookList
+    <RecycledList
       subject={allBooks}
       data={rows}
+      drawDistance={200}
       keyExtractor={({ book }) => book.code}
       renderItem={({ item }) => <BookRow {...item} share={totalOf(item.tally) / most} />}
     />

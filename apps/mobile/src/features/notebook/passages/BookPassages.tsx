@@ -4,8 +4,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { RecycledList } from '@/components/RecycledList';
 import { Button, Text } from '@/ui';
-import { NotebookList } from '../NotebookList';
 import { useNewNote } from '../useNewNote';
 import { ChapterCard } from './ChapterCard';
 import { PassageHeading } from './PassageHeading';
@@ -25,10 +25,11 @@ export const BookPassages = observer(function BookPassages({
   const found = passage && passages.on(passage);
   const sought = useMemo(() => ({ terms: [], passages: passage ? [passage] : [] }), [passage]);
   return (
-    <NotebookList
+    <RecycledList
       subject={`${passage?.chapter}`}
       data={found ? rowsOf(found) : []}
       keyExtractor={(row) => row.key}
+      drawDistance={200}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => <PassageRow row={item} sought={sought} />}
       ListHeaderComponent={
