@@ -1,5 +1,4 @@
 import { plainExcerpt, type Note } from '@notebook/model';
-import { FlashList } from '@shopify/flash-list';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
@@ -7,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { RecycledList } from '@/components/RecycledList';
 import { DetailHeader } from '@/components/DetailHeader';
 import {
   Button,
@@ -62,7 +62,7 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
             message={t('sync.trash.explanation')}
           />
         ) : (
-          <FlashList
+          <RecycledList
             data={trash.notes}
             keyExtractor={(note) => note.id}
             ItemSeparatorComponent={Divider}

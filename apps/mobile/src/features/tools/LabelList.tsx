@@ -1,11 +1,11 @@
 import type { LabelCollection } from '@notebook/client';
 import type { Label, Tag } from '@notebook/model';
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { RecycledList } from '@/components/RecycledList';
 import { Divider, Dot, Row, SearchField, Text } from '@/ui';
 
 interface LabelListProps {
@@ -35,11 +35,9 @@ export const LabelList = observer(function LabelList({
           <SearchField label={t('tools.search')} value={typed} onChangeText={setTyped} />
         </View>
       )}
-      <FlashList
+      <RecycledList
         data={labels}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <Text variant="small" color="muted" style={styles.search}>
