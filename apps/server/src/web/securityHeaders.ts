@@ -1,4 +1,5 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
+import { bibleAppSchemes } from '@notebook/model';
 import type { Settings } from '../settings';
 import type { Subject } from '../Subject';
 
@@ -12,6 +13,8 @@ export function securityHeaders(settings: Settings, subjects: Subject[]): Fastif
     // react-native-web and CodeMirror write style elements.
     'style-src': [self, "'unsafe-inline'"],
     'img-src': [self, 'data:', 'blob:'],
+    // Desktop browsers open a Bible app through a hidden frame.
+    'frame-src': [self, ...bibleAppSchemes],
     'object-src': [none],
     'base-uri': [none],
     'form-action': [self],

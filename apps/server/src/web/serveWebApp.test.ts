@@ -90,6 +90,11 @@ test('nothing asks for HTTPS unless the public address has it', async () => {
   expect((await configured.app.inject('/')).headers).toHaveProperty('strict-transport-security');
 });
 
+test('a frame may open a Bible app', async () => {
+  const { headers } = await plain.app.inject('/');
+  expect(headers['content-security-policy']).toMatch(/frame-src [^;]*olivetree:/);
+});
+
 test('only a listed origin may call the API from a browser', async () => {
   const allowed = async (server, origin: string) => {
     const headers = { origin, 'access-control-request-method': 'PUT' };
