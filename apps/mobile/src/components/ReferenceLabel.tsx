@@ -20,7 +20,7 @@ export function ReferenceLabel({ label, small, trailing }: ReferenceLabelProps):
       <Text
         variant="chip"
         color="reference"
-        numberOfLines={1}
+        numberOfLines={small ? 1 : 2}
         style={[styles.text, small && styles.smallText]}
       >
         {label}

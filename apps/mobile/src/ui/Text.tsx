@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './appearance';
 import type { ColorName } from './colors';
-import { typography, type TextVariant } from './typography';
+import { cappedSize, typography, type TextVariant } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +23,7 @@ export function Text({
       {...props}
       style={[
         typography[variant],
+        cappedSize(typography[variant], props.maxFontSizeMultiplier),
         { color: colors[color] },
         center && { textAlign: 'center' },
         style,

@@ -23,6 +23,16 @@ export function textSize(fontSize: number, lineHeight: number): TextStyle {
   return { fontSize: `${fontSize / 16}rem`, lineHeight: `${lineHeight / 16}rem` } as object;
 }
 
+/** react-native-web ignores `maxFontSizeMultiplier`, so in a browser the style has to say it. */
+export function cappedSize(
+  { fontSize, lineHeight }: TextStyle,
+  multiplier?: number | null,
+): TextStyle | null {
+  if (!onWeb || !multiplier) return null;
+  const capped = (rem: unknown) => `min(${rem}, ${parseFloat(`${rem}`) * 16 * multiplier}px)`;
+  return { fontSize: capped(fontSize), lineHeight: capped(lineHeight) } as object;
+}
+
 export const typography = {
   display: { fontFamily: fonts.bold, ...textSize(29, 38) },
   title: { fontFamily: fonts.bold, ...textSize(22, 30) },
