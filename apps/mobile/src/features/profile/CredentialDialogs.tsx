@@ -1,11 +1,12 @@
 import type { AccountStore } from '@notebook/client';
 import { emailChangeSchema, newCredentialsSchema, passwordChangeSchema } from '@notebook/model';
 import type { PasswordChange } from '@notebook/model';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, Fields, PasswordField } from '@/components/account/fields';
 import { useAccountForm, type AccountForm } from '@/components/account/useAccountForm';
-import { Dialog, useToast } from '@/ui';
+import { Button, Dialog, useToast } from '@/ui';
 
 interface CredentialDialogProps {
   account: AccountStore;
@@ -58,6 +59,11 @@ export function PasswordDialog({ account, onClose }: CredentialDialogProps): Rea
       onClose();
     },
   );
+  function askForReset() {
+    onClose();
+    router.push('/sign-in?mode=forgot');
+  }
+
   return (
     <FormDialog
       title={t(hasPassword ? 'account.methods.changePassword' : 'account.methods.addPassword')}
@@ -75,6 +81,9 @@ export function PasswordDialog({ account, onClose }: CredentialDialogProps): Rea
         />
       )}
       <PasswordField isNew label={t('account.fields.newPassword')} {...form.field('password')} />
+      {hasPassword && (
+        <Button variant="text" label={t('account.signIn.forgot')} onPress={askForReset} />
+      )}
     </FormDialog>
   );
 }

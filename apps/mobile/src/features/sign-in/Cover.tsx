@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppearanceProvider, fonts, palettes, Text, textSize, useAppearance } from '@/ui';
 import { SamplePage } from './SamplePage';
@@ -8,6 +8,7 @@ import { SamplePage } from './SamplePage';
 /** The notebook's cloth cover, with its spine and ribbon. `open` has room to show a page. */
 export function Cover({ open = false }: { open?: boolean }): ReactNode {
   const { t } = useTranslation();
+  const short = useWindowDimensions().height < 700;
   const cloth = useAppearance() === 'dark' ? palettes.dark.accentSoft : palettes.light.accent;
   return (
     <View style={[styles.cover, open && styles.open, { backgroundColor: cloth }]}>
@@ -19,12 +20,19 @@ export function Cover({ open = false }: { open?: boolean }): ReactNode {
       </View>
       <AppearanceProvider value="dark">
         <View style={styles.words}>
-          <Text role="heading" variant="display" style={[styles.name, open && styles.largeName]}>
+          <Text
+            role="heading"
+            variant="display"
+            allowFontScaling={false}
+            style={[styles.name, open && styles.largeName]}
+          >
             {t('common.appName')}
           </Text>
-          <Text style={open ? styles.largeTagline : styles.tagline}>
-            {t('account.welcome.tagline')}
-          </Text>
+          {(open || !short) && (
+            <Text style={open ? styles.largeTagline : styles.tagline}>
+              {t('account.welcome.tagline')}
+            </Text>
+          )}
         </View>
         {open && <SamplePage />}
         {open && <Text variant="small">{t('account.welcome.promise')}</Text>}
@@ -58,8 +66,9 @@ const styles = StyleSheet.create({
   ribbon: { position: 'absolute', top: 0, right: 24 },
   wideRibbon: { right: 40 },
   words: { gap: 10 },
-  name: { paddingRight: 36 },
-  largeName: textSize(38, 46),
+  // The name is a logotype: grown with the text size, it would break in the middle of a word.
+  name: { paddingRight: 36, fontSize: 29, lineHeight: 38 },
+  largeName: { fontSize: 38, lineHeight: 46 },
   tagline: { fontFamily: fonts.italic, ...textSize(16, 24) },
   largeTagline: { fontFamily: fonts.italic, ...textSize(19, 28) },
 });

@@ -21,11 +21,12 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const params = useLocalSearchParams<{ next?: string; mode?: 'sign-up' | 'forgot' }>();
   const next = safeRoute(params.next);
   const [signingUp, setSigningUp] = useState(params.mode === 'sign-up');
-  const [forgotFor, setForgotFor] = useState(params.mode === 'forgot' ? '' : null);
+  const [forgot, setForgot] = useState(params.mode === 'forgot');
+  const [email, setEmail] = useState(account?.user.email ?? '');
   const [givingUp, setGivingUp] = useState(account?.standing === 'gone');
   const starting = useAccountAction();
 
-  const signedIn = account?.standing === 'valid';
+  const signedIn = account?.standing === 'valid' && !forgot;
   const focused = useIsFocused();
   const [resuming] = useState(account !== null && !params.next);
   useEffect(() => {
@@ -35,9 +36,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   }, [signedIn, focused, resuming, next]);
 
   if (signedIn) return <Screen />;
-  if (forgotFor !== null) {
-    return <ForgotPassword email={forgotFor} onBack={() => setForgotFor(null)} />;
-  }
+  if (forgot) return <ForgotPassword email={email} onBack={() => setForgot(false)} />;
 
   const modes = [
     { value: false, label: t('account.signIn.action') },
@@ -60,8 +59,11 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
         <>
           <CredentialsForm
             signingUp={signingUp && !account}
-            email={account?.user.email ?? ''}
-            onForgot={setForgotFor}
+            email={email}
+            onForgot={(typed) => {
+              setEmail(typed);
+              setForgot(true);
+            }}
           />
           <OrRule />
         </>

@@ -95,6 +95,7 @@ test('a token that outlived an uninstall signs nobody in', async () => {
   const { device } = await withUnsentWork();
   device.disk = new MemoryStorage();
   expect((await device.launch()).workspace).toBeNull();
+  expect(device.secrets.values.size).toBe(0);
 });
 
 test('a lost token leaves the notes open, and asks for sign-in', async () => {

@@ -33,9 +33,10 @@ export class SessionVault {
     const stored = parseStored((await vault.area.read([occupantKey]))[0]);
     if (stored && 'erasing' in stored) await vault.finishErasing(stored);
     else vault.occupant = stored;
-    // The keychain outlives an uninstall, so a token counts only beside its stored user.
-    // Without a readable one the notes still open, and sync asks for sign-in.
+    // Without a readable token the notes still open, and sync asks for sign-in.
     if (vault.occupant?.user) vault.token = await ports.secrets.read(tokenKey).catch(() => null);
+    // The keychain outlives an uninstall.
+    else await ports.secrets.write(tokenKey, null).catch(() => {});
     return vault;
   }
 
