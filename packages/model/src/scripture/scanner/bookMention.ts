@@ -1,10 +1,9 @@
-import type { Language } from '../../text';
 import { findBook, type Book } from '../canon';
 import type { Ambiguity } from '../names/ambiguity';
-import type { Entry, Lexicon } from '../names/lexicon';
-import { anchored, foldWord, letter, letters, someSpace, space, spaces } from './characters';
-import { ordinal, titleWord } from './connectives';
-import { countingLabels, months } from './words';
+import type { Entry } from '../names/lexicon';
+import { foldWord, wordBefore } from './characters';
+import { ordinalBefore } from './ordinals';
+import type { Scan } from './Scan';
 
 /** A book as the text names it. */
 export interface BookMention {
@@ -19,24 +18,7 @@ export interface BookMention {
   ambiguity: Ambiguity;
 }
 
-export interface Scan {
-  text: string;
-  language: Language;
-  lexicon: Lexicon;
-  /** The end of the last reference. What lies before it is taken. */
-  floor: number;
-  /** The whole text is meant as references, so none of it is prose. */
-  lenient: boolean;
-}
-
-export const wordBefore = anchored(`(?<=(${letter}{1,20})(\\.?${space}))`);
-
-const ordinalBefore = anchored(
-  `(?<=(?<![${letters}\\d]|\\d[:./])((?:${ordinal})([.${spaces}]{0,4})((?:(?<![${letters}\\d])(?:${titleWord})${space}){0,7})))`,
-  'i',
-);
 const gluedNumeral = /^(I{1,3})([A-Z][a-zà-ú].*)/;
-const letterOfJohn = new RegExp(`^(?:de${someSpace}|.*(?:carta|ep[ií]st|letter).*|)$`, 'i');
 const jobWithAccent = /^j(?:ó|o\u0301)$/i;
 const job = findBook('JOB')!;
 const john = findBook('JHN')!;
@@ -52,7 +34,7 @@ export function bookNamedBy(scan: Scan, word: string, wordStart: number): BookMe
   }
   const { entry, start } = longestName(scan, last, wordStart);
   const { books, isAbbreviation, ambiguity } = entry;
-  const number = books.length > 1 ? ordinalAt(scan, entry, start) : null;
+  const number = books.length > 1 ? ordinalBefore(scan, entry, start) : null;
   if (number) {
     const book = books[number.value];
     const doubt = books[0] ? 'none' : ambiguity;
@@ -90,31 +72,4 @@ function longestName(scan: Scan, entry: Entry, start: number): { entry: Entry; s
     if (name.entry.books.length > 0) return name;
   }
   return { entry, start };
-}
-
-function ordinalAt(
-  scan: Scan,
-  entry: Entry,
-  nameStart: number,
-): { value: number; start: number } | null {
-  const match = ordinalBefore(scan.text, nameStart);
-  if (!match) return null;
-  const typed = (match[2] ?? match[3] ?? match[4])!;
-  const start = nameStart - match[1]!.length;
-  const gap = match[5]!;
-  if (start < scan.floor || (gap === '' && /^[a-z]+$/i.test(typed))) return null;
-  const value = match[2] ? 1 : match[3] ? 2 : 3;
-  const isBareDigit = typed.length === 1 && typed <= '3';
-  const needsNone = entry.books[0] !== undefined;
-  if (needsNone) {
-    // "1. João 15:5" is an item of a list, and "segundo João" is "according to John".
-    if (isBareDigit && gap.length > 1 && gap[0] === '.') return null;
-    if (typed.toLowerCase() === 'segundo' && entry.books[3]) return null;
-    if (isBareDigit && !letterOfJohn.test(match[6]!)) return null;
-  }
-  if (isBareDigit && gap !== '' && (needsNone || entry.ambiguity === 'word')) {
-    const label = foldWord(wordBefore(scan.text, start)?.[1] ?? '');
-    if (countingLabels.has(label) || months.has(label)) return null;
-  }
-  return { value, start };
 }

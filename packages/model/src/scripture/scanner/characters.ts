@@ -25,6 +25,9 @@ export function anchored(
   };
 }
 
+/** Captures the word and the gap that end at a position. */
+export const wordBefore = anchored(`(?<=(${letter}{1,20})(\\.?${space}))`);
+
 const accented = /[^ -~]/;
 
 /** As `foldText`, but cheap for the many words that have no accent. */

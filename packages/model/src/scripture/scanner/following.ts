@@ -1,4 +1,4 @@
-import type { Scan } from './bookMention';
+import type { Scan } from './Scan';
 import { anchored, dashes, foldWord, letter, someSpace, space, wordEnd } from './characters';
 import { chapterWord, titleWord } from './connectives';
 import type { Step } from './steps';

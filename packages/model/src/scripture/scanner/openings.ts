@@ -1,5 +1,6 @@
 import { findBook } from '../canon';
-import { bookNamedBy, type BookMention, type Scan } from './bookMention';
+import { bookNamedBy, type BookMention } from './bookMention';
+import type { Scan } from './Scan';
 import { anchored, letter, letters, someSpace, space, spaces } from './characters';
 import { chapterWord, ofWord, ordinal, titleWord, verseWord } from './connectives';
 import { opensNextBook } from './following';

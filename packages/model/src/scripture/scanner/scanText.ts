@@ -1,13 +1,13 @@
 import { versesIn } from '../canon';
 import { referenceProblem, type Reference } from '../reference';
 import { compareReferences } from '../referenceSpan';
-import type { Scan } from './bookMention';
+import type { Scan } from './Scan';
 import { candidatesIn } from './candidates';
 import { anchored, dashes, letters, someSpace, space } from './characters';
 import { ofWord, rangeWord, verseWord } from './connectives';
-import { isListedTime, isProse } from './isProse';
+import { isListedTime, isProse } from './prose/isProse';
 import { openingAt, type Opening } from './openings';
-import { NumberReader, type Passage } from './readNumbers';
+import { NumberReader, type Passage } from './NumberReader';
 
 export interface FoundReference {
   start: number;

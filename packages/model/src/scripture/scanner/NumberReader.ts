@@ -1,6 +1,6 @@
 import { versesIn, type Book } from '../canon';
 import type { Reference } from '../reference';
-import type { Scan } from './bookMention';
+import type { Scan } from './Scan';
 import { anchored } from './characters';
 import { closesPhrase, followingOf, opensNextBook } from './following';
 import { stepAfter, type Step } from './steps';

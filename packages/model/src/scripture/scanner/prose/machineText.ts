@@ -1,5 +1,5 @@
-import type { Scan } from './bookMention';
-import { anchored, letters } from './characters';
+import type { Scan } from '../Scan';
+import { anchored, letters } from '../characters';
 
 const runBefore = anchored('(?<=([^\\s[<>"“«]{1,200}))');
 const addressMark =

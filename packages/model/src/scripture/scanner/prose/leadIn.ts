@@ -1,6 +1,6 @@
-import type { Scan } from './bookMention';
-import { anchored, foldWord, letter, letters, spaces } from './characters';
-import { andWord } from './connectives';
+import type { Scan } from '../Scan';
+import { anchored, foldWord, letter, letters, spaces } from '../characters';
+import { andWord } from '../connectives';
 import {
   determiners,
   personCues,
@@ -10,7 +10,7 @@ import {
   readingVerbs,
   studyNouns,
   topicLinks,
-} from './words';
+} from '../words';
 
 /** What the words before a name make of it. */
 export type LeadIn =
