@@ -99,6 +99,9 @@ test('a mouse drags rows into place, also after rows above them have gone', asyn
   server,
 }) => {
   const account = await openPsalms(page, server, 6);
+  // A click that goes nowhere must let go of its row.
+  await page.getByTestId('drag-handle').nth(4).click();
+  await expect(page.getByTestId('drag-handle').nth(4).locator('../..')).toHaveCSS('z-index', '0');
   await dragWithMouse(page, await handleOf(page, 0), await handleOf(page, 3));
   await expectOrder(page, [2, 3, 4, 1, 5, 6]);
 
@@ -147,4 +150,37 @@ test('a finger drags by the handle, and scrolls anywhere else', async ({ newDevi
   await handleOf(page, 2);
   await dragWithFinger(page, { x: 260, y: 600 }, { x: 260, y: 200 });
   await expect(button(page, 'Psalm 1')).not.toBeInViewport();
+});
+
+test('a note keeps its caret, and one that is too long is never cut', async ({ page, server }) => {
+  const account = await openPsalms(page, server, 3);
+  await page.getByRole('button', { name: /^A longer row/ }).click();
+  const field = page.getByRole('textbox', { name: 'Note' });
+  await field.press('Control+Home');
+  await field.pressSequentially('Oração: ');
+  await expect(field).toHaveValue(/^Oração: A longer row/);
+
+  const long = 'word '.repeat(120).trim();
+  await field.fill(long);
+  await button(page, 'Done').click();
+  await button(page, 'Keep in the Notebook').click();
+  await expect.poll(() => account.list('notes')).toMatchObject([{ title: 'Psalm 2', body: long }]);
+});
+
+test('a theme’s passage joins a list, which is deleted and brought back', async ({ page }) => {
+  await page.goto('/themes/hope');
+  await startWithoutAccount(page);
+  await button(page, 'Options for Psalm 130').click();
+  await button(page, 'Add to a list').click();
+  await button(page, 'New list').click();
+  await page.getByRole('textbox', { name: 'List name' }).fill('Waiting');
+  await button(page, 'Create').click();
+  await button(page, 'Open').click();
+  await expectOrder(page, [130]);
+
+  await button(page, 'More').click();
+  await button(page, 'Delete list').click();
+  await expect(page.getByText('No lists yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('button', { name: /^Waiting.*Psalm 130/ })).toBeVisible();
 });

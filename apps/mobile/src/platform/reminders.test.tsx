@@ -25,7 +25,7 @@ jest.mock('expo-notifications', () => ({
   async dismissNotificationAsync() {},
   getPermissionsAsync: async () => mockSystem.permission,
   requestPermissionsAsync: async () =>
-    (mockSystem.permission = { granted: mockSystem.allowsWhenAsked, canAskAgain: false }),
+    (mockSystem.permission = { granted: mockSystem.allowsWhenAsked, canAskAgain: true }),
   scheduleNotificationAsync: jest.fn(async (request) => {
     mockSystem.scheduled.set(request.identifier ?? `${Math.random()}`, request);
   }),
@@ -98,6 +98,8 @@ it('leads to Settings when permission is denied, and starts once it is given the
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   mockSystem.allowsWhenAsked = false;
   await turnOn();
+  // Closing Android's own question is a return to the app, too.
+  await act(async () => app.ports.emit('foreground'));
   fireEvent.press(await screen.findByText('Allow notifications in Settings'));
   expect(openSettings).toHaveBeenCalled();
   await expectScheduled([]);

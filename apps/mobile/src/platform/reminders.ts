@@ -19,7 +19,6 @@ function permissionOf(status: Notifications.NotificationPermissionsStatus): Aler
 export const reminders: Reminders | null = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
-  // Android lets an app ask twice, but a first refusal is a refusal all the same.
   requestPermission: async () =>
     (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
 

@@ -36,7 +36,7 @@ export const ItemRow = memo(function ItemRow({ item, actions, onGrab }: ItemRowP
       <View
         aria-hidden
         testID={onGrab && 'drag-handle'}
-        onPointerDown={onGrab}
+        onPointerDown={({ nativeEvent }) => nativeEvent.button === 0 && onGrab?.()}
         onTouchStart={onGrab}
         style={[styles.handle, onGrab ? grabbable : styles.inert]}
       >

@@ -20,16 +20,18 @@ interface DayGridProps {
 export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
   const { t } = useTranslation();
   const [openDay, setOpenDay] = useState<number | null>(null);
+  const blocks = useMemo(() => blocksOf(plan.days), [plan]);
   // Finished blocks start folded, so that the grid opens where the reader is. Ticking never folds more.
-  const finished = Math.floor((firstDayToShow(reading) - 1) / daysPerBlock);
+  const finished = blocks.findIndex(
+    (days) => days.at(-1)!.day >= (reading?.standing.next?.day ?? 1),
+  );
   const [foldLimit, setFoldLimit] = useState(finished);
   if (finished < foldLimit) setFoldLimit(finished);
-  const blocks = useMemo(() => blocksOf(plan.days).slice(foldLimit), [plan, foldLimit]);
 
   return (
     <>
       <FlatList
-        data={blocks}
+        data={blocks.slice(foldLimit)}
         extraData={reading}
         keyExtractor={(days) => `${days[0]!.day}`}
         initialNumToRender={1}
@@ -80,13 +82,11 @@ const BlockCaption = memo(function BlockCaption({ days }: { days: PlanDay[] }): 
   );
 });
 
-function firstDayToShow(reading: PlanReading | undefined): number {
-  return reading?.standing.next?.day ?? 1;
-}
-
+/** A last few days join the block before them, so that a month's plan is one block. */
 function blocksOf(days: PlanDay[]): PlanDay[][] {
-  return Array.from({ length: Math.ceil(days.length / daysPerBlock) }, (_, index) =>
-    days.slice(index * daysPerBlock, (index + 1) * daysPerBlock),
+  const count = Math.max(1, Math.ceil((days.length - 7) / daysPerBlock));
+  return Array.from({ length: count }, (_, index) =>
+    days.slice(index * daysPerBlock, index === count - 1 ? undefined : (index + 1) * daysPerBlock),
   );
 }
 

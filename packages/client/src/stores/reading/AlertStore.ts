@@ -103,6 +103,8 @@ export class AlertStore {
   }
 
   private setPermission(permission: AlertPermission) {
+    // Android lets an app ask twice, but a first refusal is a refusal all the same.
+    if (permission === 'unasked' && this.permission === 'denied') return;
     runInAction(() => (this.permission = permission));
   }
 
