@@ -1,7 +1,7 @@
 import { collections, type Note, type OpResult, type Refusal } from '@notebook/model';
 
 import { ApiError } from '../http';
-import type { CheckedOp } from './checkOp';
+import type { Accepted, CheckedOp } from './checkOp';
 import { isSameJson } from './isSameJson';
 import type { WrittenDocument } from './NoteSharing';
 import type { StagedDocuments } from './StagedDocuments';
@@ -28,27 +28,27 @@ export class BatchWrite {
       const message = 'This opId was already used for another document';
       return this.refuse(op, { status: 422, code: 'op-reused', message });
     }
-    if (op.refusal) return this.refuse(op, op.refusal);
+    const { verdict } = op;
+    if (verdict.refusal) return this.refuse(op, verdict.refusal);
     // Devices do not pull history, so they have no revision of it to name.
     const stale = op.baseRev !== this.staged.revOf(op.target);
     if (stale && !collections[op.collection].history) return this.asItStands(op, false);
 
-    const name = op.content.lookup_key;
+    const name = verdict.content.lookup_key;
     const existingId = name && this.staged.holderOfName(op.collection, name);
     if (existingId && existingId !== op.docId) {
       const message = 'Another one has that name';
       return this.refuse(op, { status: 409, code: 'name-taken', message, existingId });
     }
-    return this.apply(op);
+    return this.apply(op, verdict);
   }
 
-  private apply(op: CheckedOp & { refusal?: undefined }): OpResult {
+  private apply(op: CheckedOp, { doc, content, asSent }: Accepted): OpResult {
     const { opId, collection, docId: id, target } = op;
     const { owner_id, rev, seq } = this.log.append(opId, target);
-    this.staged.put({ owner_id, collection, id, rev, seq, ...op.content });
+    this.staged.put({ owner_id, collection, id, rev, seq, ...content });
     this.appliedOps.set(opId, target);
 
-    let { doc, asSent } = op;
     this.written.push({ collection, id, doc });
     if (collection === 'notes') {
       const note = doc as Note | null;

@@ -52,7 +52,9 @@ export class StagedDocuments {
         own.map((op) => op.docId),
       );
       if (!collections[collection].uniqueNames) continue;
-      const names = own.flatMap((op) => (op.refusal ? [] : (op.content.lookup_key ?? [])));
+      const names = own.flatMap(({ verdict }) =>
+        verdict.refusal ? [] : (verdict.content.lookup_key ?? []),
+      );
       await this.loadWith(findByNames, collection, names);
     }
   }

@@ -11,30 +11,43 @@ import { someContainer, storageProblem } from '../http';
 import type { DocumentRow } from './DocumentTables';
 import { isSameJson } from './isSameJson';
 
-export type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
+type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
+
+export interface Accepted {
+  refusal?: undefined;
+  doc: PersonalDocument | null;
+  content: Content;
+  asSent: boolean;
+}
+
+type Verdict = Accepted | { refusal: Refusal };
 
 /** An op after all the checks that need no database, so that they hold no lock. */
-export type CheckedOp = Op & { target: string } & (
-    | { refusal: Refusal }
-    | { refusal?: undefined; doc: PersonalDocument | null; content: Content; asSent: boolean }
-  );
+export interface CheckedOp extends Omit<Op, 'op' | 'payload'> {
+  target: string;
+  verdict: Verdict;
+}
 
-export const noContent: Content = { updated_at: '', lookup_key: null, size: 0, body: null };
+const noContent: Content = { updated_at: '', lookup_key: null, size: 0, body: null };
 
 export function targetOf(collection: CollectionName, id: string): string {
   return `${collection}/${id}`;
 }
 
 export function checkOp(op: Op): CheckedOp {
-  const { collection, docId, payload } = op;
-  const target = targetOf(collection, docId);
-  const refuse = (message: string, status = 422, code = 'invalid-document') => ({
-    ...op,
-    target,
-    refusal: { status, code, message: message.slice(0, 300) },
-  });
-  if (op.op === 'delete') return { ...op, target, doc: null, content: noContent, asSent: true };
+  const { opId, collection, docId, baseRev } = op;
+  return {
+    opId,
+    collection,
+    docId,
+    baseRev,
+    target: targetOf(collection, docId),
+    verdict: judge(op),
+  };
+}
 
+function judge({ op, collection, docId, payload }: Op): Verdict {
+  if (op === 'delete') return { doc: null, content: noContent, asSent: true };
   if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
     return refuse('"payload" must be an object');
   }
@@ -55,7 +68,11 @@ export function checkOp(op: Op): CheckedOp {
     return refuse(`A document holds at most ${documentLimits.bytes} bytes`, 413, 'too-large');
   }
   const content = { updated_at: doc.updatedAt, lookup_key: lookupKey(collection, doc), size, body };
-  return { ...op, target, doc, content, asSent: isSameJson(doc, payload) };
+  return { doc, content, asSent: isSameJson(doc, payload) };
+}
+
+function refuse(message: string, status = 422, code = 'invalid-document'): Verdict {
+  return { refusal: { status, code, message: message.slice(0, 300) } };
 }
 
 // Asked before the schema, which would check every item of a list before its length.

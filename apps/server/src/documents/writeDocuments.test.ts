@@ -34,6 +34,11 @@ describeServer('a batch', (server) => {
     expect((await pullAll(user)).changes.map(({ docId }) => docId)).toEqual(['a', 'c']);
   });
 
+  test('ignores fields of an op that it does not know', async () => {
+    const op = { ...opFor('notes/a', {}), attempts: 3, refusal: { status: 500 } };
+    expect(await push(await server().signUp(), op)).toMatchObject([{ applied: true }]);
+  });
+
   test('lets exactly one of several writers from the same revision win', async () => {
     const user = await server().signUp();
     const writes = Array.from({ length: 8 }, (_, at) => user.write('/notes/a', { title: `${at}` }));
