@@ -175,7 +175,7 @@ story('a new device knows that its notebook has yet to arrive', async ({ world, 
   laptop.link.isUp = false;
   await laptop.launch();
   await world.pass(5000);
-  expect(laptop.app.sync.firstPullDone).toBe(false);
+  expect(laptop.app.sync).toMatchObject({ firstPullDone: false, awaitingFirstPull: false });
 
   await laptop.sync();
   laptop.link.isUp = false;

@@ -15,6 +15,7 @@ test.each(Array.from({ length: 20 }, (_, index) => index + 1))(
 describe('seeds that once failed', () => {
   test('a kill while an overlong note is divided makes its second part once', () =>
     fuzzer.run(1225));
+  test('an overlong note that comes back from a delete is divided', () => fuzzer.run(8219));
 });
 
 describe('the fuzzer notices', () => {

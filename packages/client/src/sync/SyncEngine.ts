@@ -66,6 +66,11 @@ export class SyncEngine {
     return !this.service || this.replica.position.caughtUp;
   }
 
+  /** The first pull is on its way, so a screen with nothing to show should say "loading". */
+  get awaitingFirstPull(): boolean {
+    return !this.firstPullDone && !this.obstacle;
+  }
+
   get liveConnected(): boolean {
     return this.live?.connected ?? false;
   }

@@ -6,11 +6,12 @@ export interface FittedText {
   bodies: [string, ...string[]];
 }
 
+export function fitsNote(title: string, body: string): boolean {
+  return title.length <= noteLimits.title && body.length <= noteLimits.body;
+}
+
 /** Cuts nothing off: an overlong title continues in the body, an overlong body in another note. */
 export function fitNoteText(title: string, body: string): FittedText {
-  if (title.length <= noteLimits.title && body.length <= noteLimits.body) {
-    return { title, bodies: [body] };
-  }
   const titleEnd = breakPoint(title, noteLimits.title);
   const text = [title.slice(titleEnd), body].filter((part) => part !== '').join('\n');
   let end = breakPoint(text, noteLimits.body);

@@ -1,4 +1,4 @@
-import { calendarDateOf, timestampOf, type Note, type Refusal } from '@notebook/model';
+import { calendarDateOf, fitsNote, timestampOf, type Note, type Refusal } from '@notebook/model';
 import type { Notice } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { continueElsewhere } from './continueElsewhere';
@@ -26,12 +26,13 @@ export class NoteStore {
         if (collection !== 'notes') return;
         this.untouched.delete(id);
         this.opened.get(id)?.draft.refresh();
+        this.fitUnlessOpen(workspace.replica.get('notes', id));
       }),
       workspace.ports.lifecycle.subscribe((event) => {
         if (event === 'background') this.opened.forEach(({ draft }) => draft.flush());
       }),
     ];
-    void workspace.replica.whenLoaded().then(() => this.fitAbandonedNotes());
+    for (const note of workspace.replica.all('notes')) this.fitUnlessOpen(note);
   }
 
   /** Returns its id. Without a body the note is only a start, and is kept once something is entered. */
@@ -90,13 +91,14 @@ export class NoteStore {
     this.opened.forEach(({ draft }) => draft.flush());
   }
 
-  /** Closing a draft brings its note within the limits, but a killed app closes nothing. */
-  private fitAbandonedNotes() {
+  /** A note past its limits can outlive its draft: through a kill, or by coming back from a delete. */
+  private fitUnlessOpen(note: Note | undefined) {
+    if (!note || fitsNote(note.title, note.body)) return;
     const { replica } = this.workspace;
-    for (const id of [...replica.records.tables.notes.waiting]) {
-      const note = replica.get('notes', id);
-      if (note && !this.opened.has(id)) continueElsewhere(this.workspace, note);
-    }
+    void replica.whenLoaded().then(() => {
+      const current = replica.get('notes', note.id);
+      if (current && !this.opened.has(note.id)) continueElsewhere(this.workspace, current);
+    });
   }
 
   private newDraft(id: string): NoteDraft {

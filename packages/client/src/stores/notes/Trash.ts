@@ -1,7 +1,6 @@
 import { isDeleted, timestampOf, type Note } from '@notebook/model';
 import { action, computed, makeObservable, observable } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import { continueElsewhere } from './continueElsewhere';
 import type { HistoryStore } from './HistoryStore';
 
 export const undoMs = 5000;
@@ -75,9 +74,7 @@ export class Trash {
     // Drops the copy here if the note has come back, so that it cannot replace a newer one.
     if (replica.get('notes', id)) this.review(id);
     const note = replica.trash.get(id);
-    if (!note) return;
-    replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
-    continueElsewhere(this.workspace, replica.get('notes', id)!);
+    if (note) replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
   }
 
   erase(id: string): void {

@@ -1,4 +1,4 @@
-import { fitNoteText, timestampOf, titleOfPart, type Note } from '@notebook/model';
+import { fitNoteText, fitsNote, timestampOf, titleOfPart, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 
 /** Brings a note within its limits without losing a character. Returns the second note, if any. */
@@ -6,9 +6,9 @@ export function continueElsewhere(
   { replica, ports }: Pick<WorkspaceCore, 'replica' | 'ports'>,
   note: Note,
 ): string | undefined {
+  if (fitsNote(note.title, note.body)) return undefined;
   const { title, bodies } = fitNoteText(note.title, note.body);
   const [body, ...rest] = bodies;
-  if (title === note.title && body === note.body) return undefined;
   const createdAt = timestampOf(ports.clock.now());
   const [secondId] = rest.map((text, index) => {
     const part = { title: titleOfPart(title, index + 2), body: text };
