@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useSendOut } from '@/components/SendOut';
 import { Menu, MenuButton } from '@/ui';
+import { useNoteField } from './useNoteField';
 
 interface NoteMenuProps {
   draft: NoteDraft;
@@ -25,7 +26,9 @@ export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuPr
   const { notes } = useWorkspace();
   const { shareNote, printNote } = useSendOut();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
-  const { id, title, pinned, language } = draft.note;
+  const title = useNoteField(draft, 'title');
+  const pinned = useNoteField(draft, 'pinned');
+  const language = useNoteField(draft, 'language');
 
   /** An action that needs the note as it stands, and has nothing to work on in an empty one. */
   function withNote(run: (note: Note) => unknown) {
@@ -47,12 +50,12 @@ export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuPr
           {
             label: t(pinned ? 'editor.menu.unpin' : 'editor.menu.pin'),
             icon: pinned ? PinOff : Pin,
-            onPress: () => notes.setPinned(id, !pinned),
+            onPress: () => notes.setPinned(draft.id, !pinned),
           },
           {
             label: t('editor.menu.history'),
             icon: History,
-            ...withNote(() => router.push(`/notes/${id}/history`)),
+            ...withNote(() => router.push(`/notes/${draft.id}/history`)),
           },
           {
             label: t('editor.menu.language'),

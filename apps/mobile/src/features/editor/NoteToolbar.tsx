@@ -10,6 +10,7 @@ import { SyncMark } from '@/components/SyncMark';
 import { Dialog, IconButton, useAppearance, useToast } from '@/ui';
 import { NoteHeader } from './NoteHeader';
 import { NoteMenu } from './NoteMenu';
+import { useNoteField } from './useNoteField';
 
 interface NoteToolbarProps {
   draft: NoteDraft;
@@ -28,7 +29,8 @@ export const NoteToolbar = observer(function NoteToolbar({
   const toast = useToast();
   const appearance = useAppearance();
   const [confirming, setConfirming] = useState(false);
-  const light = draft.note.theme === 'light';
+  const id = useNoteField(draft, 'id');
+  const light = useNoteField(draft, 'theme') === 'light';
 
   function toggleLight() {
     draft.update({ theme: light ? 'auto' : 'light' });
@@ -38,7 +40,7 @@ export const NoteToolbar = observer(function NoteToolbar({
 
   return (
     <NoteHeader>
-      <View style={styles.status}>{!draft.isNew && <SyncMark noteId={draft.id} />}</View>
+      <View style={styles.status}>{!draft.isNew && <SyncMark noteId={id} />}</View>
       <IconButton
         icon={Sun}
         label={t('editor.alwaysLight')}

@@ -9,6 +9,7 @@ import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
 import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
 import { NoteToolbar } from './NoteToolbar';
 import { ReadingView } from './ReadingView';
+import { useNoteField } from './useNoteField';
 import { WritingView } from './WritingView';
 
 interface OpenNoteProps {
@@ -18,7 +19,7 @@ interface OpenNoteProps {
 
 export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNoteProps): ReactNode {
   const appAppearance = useAppearance();
-  const light = draft.note.theme === 'light';
+  const light = useNoteField(draft, 'theme') === 'light';
   const inFront = useIsFocused();
   const collapsed = useColumnsCollapsed();
   const fillsScreen = !useWide() || collapsed;

@@ -17,6 +17,7 @@ import {
   type SurfaceHandle,
   type TextSource,
 } from './surface';
+import { useNoteField } from './useNoteField';
 import { useReferenceReading } from './useReferenceReading';
 
 interface WritingViewProps {
@@ -38,7 +39,8 @@ export const WritingView = observer(function WritingView({
   }));
   const [typing, setTyping] = useState(false);
   const [canUndo, setCanUndo] = useState(false);
-  const reading = useReferenceReading(draft.note);
+  const reading = useReferenceReading(draft);
+  const id = useNoteField(draft, 'id');
 
   function onFocusChange(focused: boolean) {
     setTyping(focused);
@@ -58,7 +60,7 @@ export const WritingView = observer(function WritingView({
     >
       <View style={[styles.head, { borderColor: colors.line }]}>
         <View style={styles.audience}>
-          <NoteAudience noteId={draft.id} onPress={onShare} />
+          <NoteAudience noteId={id} onPress={onShare} />
         </View>
         <TitleField
           source={title}

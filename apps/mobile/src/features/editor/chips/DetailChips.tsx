@@ -10,7 +10,8 @@ import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { DatePicker } from '@/components/DatePicker';
 import { Chip, ChipRow } from '@/ui';
-import { idsField, LabelSheet } from './LabelSheet';
+import { useNoteField } from '../useNoteField';
+import { LabelSheet } from './LabelSheet';
 
 const collections = ['speakers', 'tags'] as const;
 
@@ -22,8 +23,9 @@ export const DetailChips = observer(function DetailChips({
 }): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { note } = draft;
-  const date = useDateFormats().full(note.studyDate);
+  const studyDate = useNoteField(draft, 'studyDate');
+  const ids = { speakers: useNoteField(draft, 'speakerIds'), tags: useNoteField(draft, 'tagIds') };
+  const date = useDateFormats().full(studyDate);
   const [pickingDate, setPickingDate] = useState(false);
   const [editing, setEditing] = useState<{ collection: LabelCollection; adding: boolean }>();
   return (
@@ -36,7 +38,7 @@ export const DetailChips = observer(function DetailChips({
       />
       {collections.map((collection) =>
         workspace[collection]
-          .resolveAll(note[idsField[collection]])
+          .resolveAll(ids[collection])
           .map((label) => (
             <Chip
               key={label.id}
@@ -60,8 +62,8 @@ export const DetailChips = observer(function DetailChips({
       {pickingDate && (
         <DatePicker
           title={t('editor.date')}
-          value={note.studyDate}
-          onPick={(studyDate) => draft.update({ studyDate })}
+          value={studyDate}
+          onPick={(picked) => draft.update({ studyDate: picked })}
           onClose={() => setPickingDate(false)}
         />
       )}

@@ -9,7 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Dot, Row, Sheet, TextField } from '@/ui';
 
-export const idsField = { speakers: 'speakerIds', tags: 'tagIds' } as const;
+const idsField = { speakers: 'speakerIds', tags: 'tagIds' } as const;
 
 /** Typing narrows the rest down. */
 const mostSuggestions = 50;

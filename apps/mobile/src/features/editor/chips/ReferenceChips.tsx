@@ -28,7 +28,7 @@ export const ReferenceChips = observer(function ReferenceChips({
 }: ReferenceChipsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const references = useNoteReferences(draft.note);
+  const references = useNoteReferences(draft);
   const { checkRoom, add, removalOf } = useReferenceActions(draft);
   const [open, setOpen] = useState<'picker' | 'all'>();
   const close = () => setOpen(undefined);

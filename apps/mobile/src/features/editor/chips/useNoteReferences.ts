@@ -1,22 +1,23 @@
-import {
-  findReferences,
-  referenceKey,
-  type Language,
-  type Note,
-  type Reference,
-} from '@notebook/model';
+import type { NoteDraft } from '@notebook/client';
+import { findReferences, referenceKey, type Language, type Reference } from '@notebook/model';
+import { compareStructural, computed } from 'mobx';
 import { useMemo } from 'react';
+import { useNoteField } from '../useNoteField';
 
 /** The note's picked and typed references. It is saved often, so only changed lines are scanned. */
-export function useNoteReferences(note: Note): Reference[] {
-  const scan = useMemo(() => lineScanner(note.language), [note.language]);
+export function useNoteReferences(draft: NoteDraft): Reference[] {
+  const language = useNoteField(draft, 'language');
   return useMemo(() => {
-    const dismissed = new Set(note.dismissedReferences);
-    const typed = scan(`${note.title}\n${note.body}`).filter(({ key }) => !dismissed.has(key));
-    const picked = note.references.map(keyed);
-    const byKey = new Map([...picked, ...typed].map(({ key, reference }) => [key, reference]));
-    return [...byKey.values()];
-  }, [scan, note]);
+    const scan = lineScanner(language);
+    function list() {
+      const { title, body, references, dismissedReferences } = draft.note;
+      const dismissed = new Set(dismissedReferences);
+      const typed = scan(`${title}\n${body}`).filter(({ key }) => !dismissed.has(key));
+      const all = [...references.map(keyed), ...typed];
+      return [...new Map(all.map(({ key, reference }) => [key, reference])).values()];
+    }
+    return computed(list, { equals: compareStructural });
+  }, [draft, language]).get();
 }
 
 function keyed(reference: Reference) {

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/components/useLanguage';
 import { useToast, type MenuItem } from '@/ui';
+import { useNoteField } from '../useNoteField';
 
 const limit = noteLimits.references;
 const countedFrom = limit * 0.9;
@@ -20,7 +21,7 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
   const { t } = useTranslation();
   const toast = useToast();
   const language = useLanguage();
-  const isPicked = (key: string) => draft.note.references.some((own) => referenceKey(own) === key);
+  const pickedKeys = useNoteField(draft, 'references').map(referenceKey);
 
   function checkRoom() {
     const hasRoom = draft.note.references.length < limit;
@@ -41,7 +42,7 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
 
   function removalOf(reference: Reference): MenuItem {
     const key = referenceKey(reference);
-    const picked = isPicked(key);
+    const picked = pickedKeys.includes(key);
     const otherDismissed = () => draft.note.dismissedReferences.filter((own) => own !== key);
 
     function remove() {
