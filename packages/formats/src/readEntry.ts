@@ -5,6 +5,7 @@ import type { Findings } from './Findings';
 import { importLimits } from './importLimits';
 import { isEvernote, readEvernote } from './readers/evernote/readEvernote';
 import { readMarkdown } from './readers/markdown/readMarkdown';
+import { parseJsonInSteps } from './readers/parseJsonInSteps';
 import { isKeepNote, keepField, readKeepNote } from './readers/readKeepNote';
 import { readNotebookExport } from './readers/readNotebookExport';
 import { appleDetailsColumns, type AppleNotes } from './readers/tables/AppleNotes';
@@ -65,13 +66,8 @@ function isProse(head: string, extension: string): boolean {
 }
 
 async function readJson(text: EntryText, findings: Findings): Promise<void> {
-  const whole = await text.whole(importLimits.wholeBytes);
-  let json: Record<string, unknown>;
-  try {
-    json = JSON.parse(whole);
-  } catch {
-    throw new Unreadable('damaged');
-  }
+  const pieces = text.pieces(importLimits.wholeBytes);
+  const json = (await parseJsonInSteps(pieces)) as Record<string, unknown>;
   if (json.format === exportFormat.format) return readNotebookExport(json, findings);
   const records = [json].flat();
   if (!isKeepNote(records[0]!)) throw new Unreadable('unsupported');

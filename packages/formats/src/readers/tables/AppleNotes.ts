@@ -57,6 +57,7 @@ export class AppleNotes {
       const title = cells.title?.trim() || named;
       const opensWithTitle = keyOf(firstLine, false) === keyOf(title, false);
       const created = findings.date(path, cells.createdon, this.order);
+      if (!cells.createdon && this.folders.size > 0) findings.skip(path, 'unreadable-date');
       return sourceNote({
         title: opensWithTitle ? firstLine.trim() : title,
         body: opensWithTitle ? trimLines(text.slice(firstLine.length)) : text,
