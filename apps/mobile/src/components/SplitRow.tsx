@@ -6,20 +6,18 @@ import { useOpenDetail } from './SplitView';
 
 interface SplitRowProps {
   path: string;
-  /** Replaces opening `path`. */
-  onPress?(): void;
   children: ReactNode;
 }
 
-/** A row in a `SplitView`'s list, which opens `path` and is highlighted while that is open. */
-export function SplitRow({ path, onPress, children }: SplitRowProps): ReactNode {
+/** A row in a `SplitView`'s list, which opens `path` and is highlighted while that or a path below it is open. */
+export function SplitRow({ path, children }: SplitRowProps): ReactNode {
   const colors = useColors();
   const openDetail = useOpenDetail();
-  const isOpen = usePathname() === path;
+  const isOpen = `${usePathname()}/`.startsWith(`${path}/`);
   return (
     <Touchable
       aria-current={isOpen || undefined}
-      onPress={onPress ?? (() => openDetail(path))}
+      onPress={() => openDetail(path)}
       style={[
         styles.row,
         { borderColor: colors.line },

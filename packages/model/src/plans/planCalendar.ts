@@ -1,17 +1,8 @@
 import { addDays, daysBetween, type CalendarDate } from '../calendar';
-import type { Plan, PlanDay } from './plan';
 
 /** Below 1 before the plan starts, and past its last day once that has gone by. */
 export function dayNumberOn(startedAt: CalendarDate, date: CalendarDate): number {
   return daysBetween(startedAt, date) + 1;
-}
-
-export function planDayOn(
-  plan: Plan,
-  startedAt: CalendarDate,
-  date: CalendarDate,
-): PlanDay | undefined {
-  return plan.days[dayNumberOn(startedAt, date) - 1];
 }
 
 export function dateOfDay(startedAt: CalendarDate, day: number): CalendarDate {

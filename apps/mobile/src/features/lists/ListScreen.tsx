@@ -47,7 +47,7 @@ function OpenList({ list }: { list: List }): ReactNode {
 const MissingList = observer(function MissingList(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useWorkspace();
-  if (!sync.firstPullDone && !sync.obstacle) return <Loading />;
+  if (sync.awaitingFirstPull) return <Loading />;
   return (
     <EmptyState
       icon={ListOrdered}

@@ -33,7 +33,7 @@ export const ListsScreen = observer(function ListsScreen(): ReactNode {
   const wide = useWide();
   const [naming, setNaming] = useState(false);
   const newList = { label: t('lists.new'), icon: Plus, onPress: () => setNaming(true) };
-  const isEmpty = lists.all.length === 0 && (sync.firstPullDone || sync.obstacle !== null);
+  const isEmpty = lists.all.length === 0 && !sync.awaitingFirstPull;
 
   return (
     <Screen>

@@ -1,10 +1,4 @@
-import {
-  chapterKeyOf,
-  dateOfDay,
-  referenceLabel,
-  type Plan,
-  type Reference,
-} from '@notebook/model';
+import { chapterKeyOf, dateOfDay, referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -15,21 +9,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { useLanguage } from '@/components/useLanguage';
-import { useUndoToast } from '@/components/useUndoToast';
-import { afterOverlayCloses, Button, Icon, IconButton, Sheet, Text, Touchable } from '@/ui';
-
-interface DaySheetProps {
-  plan: Plan;
-  day: number;
-  onClose(): void;
-}
+import { afterOverlayCloses, Icon, IconButton, Sheet, Text, Touchable } from '@/ui';
+import { DayActions, type DayProps } from './DayActions';
 
 /** One day's chapters, to open or to tick. Before the plan is started they can only be opened. */
-export const DaySheet = observer(function DaySheet({
-  plan,
-  day,
-  onClose,
-}: DaySheetProps): ReactNode {
+export const DaySheet = observer(function DaySheet({ plan, day, onClose }: DayProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormats();
   const { reading: store, readingPrompt } = useWorkspace();
@@ -106,42 +90,6 @@ function ChapterRow({ chapter, read, onMark, onOpen }: ChapterRowProps): ReactNo
     </View>
   );
 }
-
-const DayActions = observer(function DayActions({ plan, day, onClose }: DaySheetProps): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const store = useWorkspace().reading;
-  const offerUndo = useUndoToast();
-  const standing = store.find(plan.id)?.standing;
-  const { chapters } = plan.days[day - 1]!;
-  const dayRead = standing?.readPerDay[day - 1] === chapters.length;
-
-  function markDay() {
-    const undo = store.mark(plan.id, chapters.map(chapterKeyOf), !dayRead);
-    onClose();
-    offerUndo(t(dayRead ? 'reading.grid.unmarkedDay' : 'reading.grid.markedDay', { day }), undo);
-  }
-
-  function markUpToHere() {
-    const last = chapters.at(-1)!;
-    const undo = store.markUpTo(plan.id, chapterKeyOf(last));
-    onClose();
-    offerUndo(t('reading.grid.markedUpTo', { chapter: referenceLabel(last, language) }), undo);
-  }
-
-  return (
-    <>
-      <Button
-        variant={dayRead ? 'secondary' : 'primary'}
-        label={t(dayRead ? 'reading.grid.unmarkDay' : 'reading.grid.markDay')}
-        onPress={markDay}
-      />
-      {standing?.next && standing.next.day < day && (
-        <Button variant="secondary" label={t('reading.grid.markUpTo')} onPress={markUpToHere} />
-      )}
-    </>
-  );
-});
 
 const styles = StyleSheet.create({
   chapters: { paddingBottom: 8 },

@@ -38,7 +38,7 @@ export const PlanDetail = observer(function PlanDetail({ plan }: { plan: Plan })
 const MissingPlan = observer(function MissingPlan(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useWorkspace();
-  if (!sync.firstPullDone && !sync.obstacle) return <Loading />;
+  if (sync.awaitingFirstPull) return <Loading />;
   return (
     <>
       <DetailHeader parent="/reading" besideList />

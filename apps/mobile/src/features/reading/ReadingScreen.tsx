@@ -18,7 +18,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   const wide = useWide();
   const earlier = reading.all.filter(({ status }) => status !== 'active');
   const browse = { label: t('reading.browse'), onPress: () => openDetail('/reading/plans') };
-  const awaitingPlans = reading.all.length === 0 && !sync.firstPullDone && !sync.obstacle;
+  const awaitingPlans = reading.all.length === 0 && sync.awaitingFirstPull;
 
   return (
     <Screen>

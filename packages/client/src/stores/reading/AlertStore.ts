@@ -4,7 +4,7 @@ import type { AlertPermission, DailyReminder, Reminders } from '../../ports';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ReadingStore } from './ReadingStore';
 
-export const defaultAlertTime = '07:00';
+const defaultAlertTime = '07:00';
 
 // A notification has room for only a few lines.
 const plansNamed = 3;
