@@ -166,7 +166,7 @@ test('friends meet by code and share one note, and an offline unshare is pending
   const groups = await openAs(page, author.email, '/groups');
   const { friendCode } = await author.call('GET', '/community');
   await friend.call('POST', '/friends/requests', { code: friendCode });
-  await groups.show('Friends (1)');
+  await groups.show('Friends · 1 new');
   await expectAccessible(page);
   await groups.button('Accept').click();
   await groups.button(/^Neighbour/).click();

@@ -34,6 +34,6 @@ describeServer('access', (server) => {
   test('a shared note is read by its author and by members alone', async () => {
     const { callers } = await setScene(server());
     const replies = await Promise.all(roles.map((role) => callers[role].get('/notes/shared')));
-    expect(replies.map(({ status }) => status)).toEqual([200, 200, 404, 404, 401]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 403, 403, 401]);
   });
 });

@@ -2,6 +2,7 @@ import { sharedNoteOf, type GroupNote, type SharedNote } from '@notebook/model';
 import { sql, type RawBuilder } from 'kysely';
 import { prepared, type Db } from '../db';
 import { blockedBy } from '../safety/blockQueries';
+import { refusal } from './refusal';
 
 /** Shares with their notes, less those by people whom the reader has blocked. */
 export function sharesFor(db: Db, readerId: string) {
@@ -63,6 +64,7 @@ export async function groupNotesIn(
     }));
 }
 
+/** A note that is shared, but not with the reader, is refused as its group would be. */
 export async function readAsMember(
   db: Db,
   readerId: string,
@@ -75,7 +77,16 @@ export async function readAsMember(
     .orderBy('shared_at')
     .limit(1)
     .executeTakeFirst();
-  return row ? sharedNoteIn(row) : null;
+  if (row) return sharedNoteIn(row);
+  const elsewhere = await db
+    .selectFrom('shares')
+    .select('id')
+    .where('note_id', '=', noteId)
+    .where('group_id', 'not in', joined)
+    .limit(1)
+    .executeTakeFirst();
+  if (elsewhere) throw refusal('no-access');
+  return null;
 }
 
 function sharedNoteIn(row: NoteRow): SharedNote {

@@ -49,7 +49,7 @@ describeServer('membership', (server) => {
     await member.write('/tags/t1', { name: 'A last signal, to wait for' });
 
     expect(await member.get(`${path}/feed`)).toMatchObject(refused(403, 'no-access'));
-    expect((await member.get(`/notes/${kept.id}`)).status).toBe(404);
+    expect(await member.get(`/notes/${kept.id}`)).toMatchObject(refused(403, 'no-access'));
     expect(await feedOf(owner, id)).toMatchObject([{ id: kept.id, replyCount: 0 }]);
     expect((await member.get(`/changes?after=${cursor}`)).body.changes[0]).toMatchObject({
       docId: taken.id,

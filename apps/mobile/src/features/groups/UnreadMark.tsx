@@ -2,9 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, textSize, useColors } from '@/ui';
 
-export function UnreadMark({ label }: { label: string }): ReactNode {
+interface UnreadMarkProps {
+  label: string;
+  /** For a label that is only a number. */
+  spoken?: string;
+}
+
+export function UnreadMark({ label, spoken = label }: UnreadMarkProps): ReactNode {
   return (
-    <View style={[styles.mark, { backgroundColor: useColors().accent }]}>
+    <View
+      role="img"
+      aria-label={spoken}
+      style={[styles.mark, { backgroundColor: useColors().accent }]}
+    >
       <Text variant="chip" color="onAccent" center style={styles.label}>
         {label}
       </Text>
@@ -13,6 +23,12 @@ export function UnreadMark({ label }: { label: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  mark: { maxWidth: '45%', paddingHorizontal: 8, paddingVertical: 3, borderRadius: 11 },
+  mark: {
+    maxWidth: '45%',
+    minWidth: 22,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: 11,
+  },
   label: { ...textSize(12, 16), fontWeight: '600' },
 });

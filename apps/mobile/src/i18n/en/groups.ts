@@ -12,7 +12,7 @@ export const groups = {
   unread_one: '{{count, number}} unread',
   unread_other: '{{count, number}} unread',
   state: {
-    offline: 'Offline. This is what was here last.',
+    offline: 'Offline. Showing the last saved view.',
     neverLoaded: 'This will load by itself once you are back online.',
     expired: 'Sign in again to see what is new.',
     needsAccountTitle: 'Groups need an account',
@@ -34,6 +34,8 @@ export const groups = {
     choose: 'Choose a group or a friend',
     chooseWhy: 'Their shared notes open here.',
     invitedBy: '{{name}} invited you to this group',
+    withNews_one: '{{place}} · {{count, number}} new',
+    withNews_other: '{{place}} · {{count, number}} new',
     owner: 'You lead it',
   },
   name: {
@@ -55,7 +57,7 @@ export const groups = {
     invited: 'You are invited to a study group',
     signInFirst: 'Create a free account or sign in, and you come straight back to this invitation.',
     ledBy: 'Led by {{name}}',
-    privacy: 'Members see your name and the notes you choose to share. Nothing else.',
+    privacy: 'Members see your name and what you choose to share. Nothing else.',
     brokenLink: 'The link is incomplete. Ask for it again, or enter the code in Groups.',
     failed: 'This invitation did not open',
   },
@@ -91,7 +93,7 @@ export const groups = {
       'The group and its replies are gone for everyone. Each note stays in its author’s notebook.',
   },
   feed: {
-    search: 'Search words, a name or a passage',
+    search: 'Search words or a passage',
     emptyTitle: 'Nothing shared yet',
     empty: 'A shared note can be read and answered here. Only its author can change it.',
     noMatchTitle: 'No shared note matches',
@@ -137,7 +139,7 @@ export const groups = {
   },
   members: {
     owner: 'Owner',
-    since: 'Joined: {{date}}',
+    since: 'Since {{date}}',
     handOver: 'Make owner',
     handOverTitle: 'Hand the group to {{name}}?',
     handOverWhy: 'You stay as a member. Only the new owner can hand it back.',

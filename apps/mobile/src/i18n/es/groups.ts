@@ -15,7 +15,7 @@ export const groups: Translation<typeof english> = {
   unread_one: '{{count, number}} sin leer',
   unread_other: '{{count, number}} sin leer',
   state: {
-    offline: 'Sin conexión. Esto es lo último que había aquí.',
+    offline: 'Sin conexión. Se muestra lo último guardado.',
     neverLoaded: 'Esto se cargará en cuanto vuelvas a tener conexión.',
     expired: 'Vuelve a iniciar sesión para ver las novedades.',
     needsAccountTitle: 'Los grupos necesitan una cuenta',
@@ -36,6 +36,8 @@ export const groups: Translation<typeof english> = {
     choose: 'Elige un grupo o un amigo',
     chooseWhy: 'Las notas compartidas se abren aquí.',
     invitedBy: '{{name}} te invitó a este grupo',
+    withNews_one: '{{place}} · {{count, number}} nuevo',
+    withNews_other: '{{place}} · {{count, number}} nuevos',
     owner: 'Tú lo diriges',
   },
   name: {
@@ -57,7 +59,7 @@ export const groups: Translation<typeof english> = {
     invited: 'Te invitaron a un grupo de estudio',
     signInFirst: 'Crea una cuenta gratuita o inicia sesión y volverás directo a esta invitación.',
     ledBy: 'Dirigido por {{name}}',
-    privacy: 'Los miembros ven tu nombre y las notas que decidas compartir. Nada más.',
+    privacy: 'Los miembros ven tu nombre y lo que decidas compartir. Nada más.',
     brokenLink: 'El enlace está incompleto. Pídelo de nuevo o escribe el código en Grupos.',
     failed: 'Esta invitación no se abrió',
   },
@@ -95,7 +97,7 @@ export const groups: Translation<typeof english> = {
       'El grupo y sus respuestas desaparecen para todos. Cada nota sigue en el cuaderno de quien la escribió.',
   },
   feed: {
-    search: 'Buscar palabras, nombre o pasaje',
+    search: 'Buscar palabras o un pasaje',
     emptyTitle: 'Aún no se ha compartido nada',
     empty:
       'Una nota compartida se puede leer y responder aquí. Solo quien la escribió puede cambiarla.',
@@ -143,7 +145,7 @@ export const groups: Translation<typeof english> = {
   },
   members: {
     owner: 'Responsable',
-    since: 'Se unió: {{date}}',
+    since: 'Desde el {{date}}',
     handOver: 'Hacer responsable',
     handOverTitle: '¿Pasar el grupo a {{name}}?',
     handOverWhy: 'Sigues como miembro. Solo el nuevo responsable puede devolvértelo.',

@@ -15,7 +15,7 @@ export const groups: Translation<typeof english> = {
   unread_one: '{{count, number}} não lida',
   unread_other: '{{count, number}} não lidas',
   state: {
-    offline: 'Offline. Isto é o que havia aqui por último.',
+    offline: 'Offline. Mostrando a última versão salva.',
     neverLoaded: 'Isto será carregado assim que você tiver conexão.',
     expired: 'Entre de novo para ver as novidades.',
     needsAccountTitle: 'Os grupos precisam de uma conta',
@@ -37,6 +37,8 @@ export const groups: Translation<typeof english> = {
     choose: 'Escolha um grupo ou um amigo',
     chooseWhy: 'As notas compartilhadas abrem aqui.',
     invitedBy: '{{name}} convidou você para este grupo',
+    withNews_one: '{{place}} · {{count, number}} novo',
+    withNews_other: '{{place}} · {{count, number}} novos',
     owner: 'Você lidera',
   },
   name: {
@@ -58,7 +60,7 @@ export const groups: Translation<typeof english> = {
     invited: 'Você recebeu um convite para um grupo de estudo',
     signInFirst: 'Crie uma conta gratuita ou entre, e você volta direto para este convite.',
     ledBy: 'Liderado por {{name}}',
-    privacy: 'Os membros veem o seu nome e as notas que você compartilhar. Nada mais.',
+    privacy: 'Os membros veem o seu nome e o que você compartilhar. Nada mais.',
     brokenLink: 'O link está incompleto. Peça-o de novo ou digite o código em Grupos.',
     failed: 'Este convite não abriu',
   },
@@ -96,7 +98,7 @@ export const groups: Translation<typeof english> = {
       'O grupo e as respostas somem para todos. Cada nota continua no caderno de quem a escreveu.',
   },
   feed: {
-    search: 'Buscar palavras, nome ou passagem',
+    search: 'Buscar palavras ou passagem',
     emptyTitle: 'Nada compartilhado ainda',
     empty:
       'Uma nota compartilhada pode ser lida e respondida aqui. Só quem a escreveu pode alterá-la.',
@@ -144,7 +146,7 @@ export const groups: Translation<typeof english> = {
   },
   members: {
     owner: 'Responsável',
-    since: 'Entrou: {{date}}',
+    since: 'Desde {{date}}',
     handOver: 'Tornar responsável',
     handOverTitle: 'Passar o grupo para {{name}}?',
     handOverWhy: 'Você continua como membro. Só o novo responsável pode devolvê-lo.',

@@ -59,7 +59,7 @@ export class CommunityStore {
   /** Other people's notes, each once however many groups it is in. */
   get groupNotes(): readonly GroupNote[] {
     const notes = new Map<string, GroupNote>();
-    for (const note of [...this.stores.values()].flatMap((group) => group.feed.notes)) {
+    for (const note of [...this.stores.values()].flatMap((group) => group.feed.unordered)) {
       if (note.author.id !== this.owner.userId) notes.set(`${note.author.id} ${note.id}`, note);
     }
     return [...notes.values()];

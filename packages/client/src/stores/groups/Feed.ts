@@ -25,16 +25,26 @@ export class Feed {
   private readonly byShareId = observable.map<string, GroupNote>([], { deep: false });
 
   constructor(private readonly cache: GroupCache) {
-    makeObservable(this, { position: observableRef, notes: computed, unreadCount: computed });
+    makeObservable(this, {
+      position: observableRef,
+      notes: computed,
+      unordered: computed,
+      unreadCount: computed,
+    });
   }
 
   /** The latest share or reply first. */
   get notes(): GroupNote[] {
-    return [...this.byShareId.values()].sort((a, b) => b.activity - a.activity);
+    return [...this.unordered].sort((a, b) => b.activity - a.activity);
+  }
+
+  /** For counts and indexes, which need not pay for sorting. */
+  get unordered(): GroupNote[] {
+    return [...this.byShareId.values()];
   }
 
   get unreadCount(): number {
-    return this.notes.filter(isUnread).length;
+    return this.unordered.filter(isUnread).length;
   }
 
   /** False while notes that exist may still be missing here. */
@@ -49,12 +59,16 @@ export class Feed {
   async load(clock: Clock): Promise<void> {
     const position = await this.cache.read<FeedPosition>('position');
     if (!position) return this.clear();
+    const stored: GroupNote[] = [];
     for await (const page of this.cache.pages<GroupNote>('note/')) {
       if (page.includes(null)) return this.clear();
-      runInAction(() => page.forEach((note) => this.byShareId.set(note!.shareId, note!)));
+      stored.push(...(page as GroupNote[]));
       await yieldToScreen(clock);
     }
-    runInAction(() => (this.position = position));
+    runInAction(() => {
+      for (const note of stored) this.byShareId.set(note.shareId, note);
+      this.position = position;
+    });
   }
 
   /** The position is stored last, so an interrupted update is fetched again. */

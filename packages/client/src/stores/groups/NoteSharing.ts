@@ -31,7 +31,7 @@ export class NoteSharing {
 
   /** How many replies unsharing would delete. */
   repliesTo(noteId: string, groupId: string): number {
-    const notes = this.community.find(groupId)?.feed.notes ?? [];
+    const notes = this.community.find(groupId)?.feed.unordered ?? [];
     const own = notes.find(
       ({ id, author }) => id === noteId && author.id === this.workspace.userId,
     );

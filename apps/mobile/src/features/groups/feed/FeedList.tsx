@@ -1,5 +1,4 @@
 import { NoteFinder, type GroupStore } from '@notebook/client';
-import { FlashList } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { NotLoaded } from '@/components/community';
+import { RecycledList } from '@/components/RecycledList';
 import { Button, centeredColumn, EmptyState, FloatingButton, floatingButtonClearance } from '@/ui';
 import { ScreenContent, SearchField, Text } from '@/ui';
 import { TodaysReading } from '../plan/TodaysReading';
@@ -87,19 +87,17 @@ const Notes = observer(function Notes({ group }: { group: GroupStore }): ReactNo
           onChangeText={(text) => finder.setText(text)}
         />
       </View>
-      <FlashList
+      <RecycledList
         data={notes}
         extraData={query}
+        subject={finder.text}
         keyExtractor={(note) => note.shareId}
         renderItem={({ item }) => (
           <View style={[centeredColumn, styles.flush]}>
             <FeedRow note={item} references={finder.referencesOf(item)} terms={query?.terms} />
           </View>
         )}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        // A note that arrives while the list is at its top should come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: floatingButtonClearance }}
         ListHeaderComponent={
           <View style={centeredColumn}>{query === null && <TodaysReading group={group} />}</View>

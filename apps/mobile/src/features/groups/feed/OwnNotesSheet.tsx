@@ -1,6 +1,5 @@
 import { NoteFinder } from '@notebook/client';
 import { plainExcerpt, type Note } from '@notebook/model';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { RecycledList } from '@/components/RecycledList';
 import { ShareToggle } from '@/components/ShareSheet';
 import { Button, EmptyState, SearchField, Sheet, Text } from '@/ui';
 import { useFinder } from './useFinder';
@@ -43,10 +43,10 @@ export const OwnNotesSheet = observer(function OwnNotesSheet({
           onChangeText={(text) => finder.setText(text)}
         />
       </View>
-      <FlashList
+      <RecycledList
         data={finder.found.notes}
+        subject={finder.text}
         keyExtractor={(note) => note.id}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <ShareToggle
             key={item.id}

@@ -57,7 +57,7 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
             onChange={(value) => router.setParams({ tab: value })}
           />
         )}
-        {!wide && <ConnectionBanner />}
+        <ConnectionBanner />
       </View>
       {section === 'notes' && <FeedList group={group} onInvite={invite} />}
       {section === 'plan' && <PlanSection group={group} />}

@@ -1,6 +1,5 @@
 import type { GroupStore } from '@notebook/client';
 import { calendarDateOf, type Member } from '@notebook/model';
-import { FlashList } from '@shopify/flash-list';
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -11,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, NotLoaded, useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
+import { RecycledList } from '@/components/RecycledList';
 import { Button, centeredColumn, Row } from '@/ui';
 import { PersonMenu } from '../safety/PersonMenu';
 import type { Confirm } from '../useConfirmation';
@@ -29,7 +29,7 @@ export const MemberList = observer(function MemberList({
   const roster = useRoster(group);
   if (!roster) return <NotLoaded />;
   return (
-    <FlashList
+    <RecycledList
       data={roster.members}
       keyExtractor={(member) => member.id}
       // Keyed, so that a recycled row never keeps a question that was about someone else.
@@ -59,7 +59,7 @@ const MemberRow = observer(function MemberRow({ group, member }: MemberRowProps)
   const { t } = useTranslation();
   const { community, communityCommands: commands, userId } = useWorkspace();
   const name = useNames().ofPerson(member);
-  const joined = useDateFormats().near(calendarDateOf(new Date(member.joinedAt)));
+  const joined = useDateFormats().full(calendarDateOf(new Date(member.joinedAt)));
   const isSelf = member.id === userId;
   const facts = [
     isSelf && t('groups.you'),

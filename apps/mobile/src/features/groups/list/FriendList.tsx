@@ -18,7 +18,12 @@ export const FriendList = observer(function FriendList(): ReactNode {
   const [adding, setAdding] = useState(false);
   const { friends, incoming, outgoing } = community.overview!;
   const add = (
-    <Button icon={UserRoundPlus} label={t('groups.friend.add')} onPress={() => setAdding(true)} />
+    <Button
+      variant={friends.length + incoming.length > 0 ? 'secondary' : 'primary'}
+      icon={UserRoundPlus}
+      label={t('groups.friend.add')}
+      onPress={() => setAdding(true)}
+    />
   );
   return (
     <>

@@ -29,7 +29,12 @@ export const GroupList = observer(function GroupList(): ReactNode {
 
   const actions = (
     <>
-      <Button icon={Plus} label={t('groups.create.title')} onPress={() => setForm('create')} />
+      <Button
+        variant={community.groups.length > 0 ? 'secondary' : 'primary'}
+        icon={Plus}
+        label={t('groups.create.title')}
+        onPress={() => setForm('create')}
+      />
       <Button
         variant="secondary"
         icon={KeyRound}

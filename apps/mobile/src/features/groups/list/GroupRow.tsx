@@ -37,7 +37,12 @@ export const GroupRow = observer(function GroupRow({ group }: { group: GroupStor
             </Text>
           )}
         </View>
-        {unreadCount > 0 && <UnreadMark label={t('groups.unread', { count: unreadCount })} />}
+        {unreadCount > 0 && (
+          <UnreadMark
+            label={unreadCount > 99 ? '99+' : `${unreadCount}`}
+            spoken={t('groups.unread', { count: unreadCount })}
+          />
+        )}
       </View>
     </SplitRow>
   );

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -28,8 +29,10 @@ const GroupsAndFriends = observer(function GroupsAndFriends(): ReactNode {
   const { t } = useTranslation();
   const { community } = useWorkspace();
   const openDetail = useOpenDetail();
+  const detailShowsBanner = /^\/groups\/(?!safety)/.test(usePathname());
   const [shown, setShown] = useState<'groups' | 'friends'>('groups');
-  const withCount = (place: string, count: number) => (count > 0 ? `${place} (${count})` : place);
+  const withCount = (place: string, count: number) =>
+    count > 0 ? t('groups.list.withNews', { place, count }) : place;
   const { groups, friends } = community.waiting;
   return (
     <>
@@ -43,7 +46,7 @@ const GroupsAndFriends = observer(function GroupsAndFriends(): ReactNode {
             { value: 'friends', label: withCount(t('groups.friends'), friends) },
           ]}
         />
-        <ConnectionBanner />
+        {!detailShowsBanner && <ConnectionBanner />}
       </View>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.content}>{shown === 'groups' ? <GroupList /> : <FriendList />}</View>

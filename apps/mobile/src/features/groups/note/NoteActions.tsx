@@ -1,5 +1,6 @@
 import type { GroupStore } from '@notebook/client';
 import type { GroupNote } from '@notebook/model';
+import { router } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -7,7 +8,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
-import { goBack, goTo } from '@/components/navigation';
+import { goTo } from '@/components/navigation';
 import { IconButton, useToast } from '@/ui';
 import { PersonMenu } from '../safety/PersonMenu';
 
@@ -43,7 +44,7 @@ export const NoteActions = observer(function NoteActions({
     async command() {
       if (isOwn) sharing.set(note.id, groupId, false);
       else await communityCommands.removeNote(note);
-      goBack(`/groups/${groupId}`);
+      router.dismissTo(`/groups/${groupId}`);
     },
   };
 

@@ -5,7 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DetailHeader } from '@/components/DetailHeader';
-import { AboveKeyboard, centeredColumn, Divider, Screen, useWide } from '@/ui';
+import { AboveKeyboard, centeredColumn, Divider, Screen } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { WithGroup } from '../group/WithGroup';
 import { NoteActions } from './NoteActions';
@@ -32,7 +32,6 @@ const NoteOrGone = observer(function NoteOrGone({
 });
 
 function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): ReactNode {
-  const wide = useWide();
   const page = useRef<ScrollView>(null);
   const thread = group.thread(note.shareId);
   useFocusEffect(useCallback(() => void group.markRead([note]), [group, note]));
@@ -42,11 +41,9 @@ function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): Re
         <DetailHeader parent={`/groups/${group.id}`}>
           <NoteActions group={group} note={note} />
         </DetailHeader>
-        {!wide && (
-          <View style={centeredColumn}>
-            <ConnectionBanner />
-          </View>
-        )}
+        <View style={centeredColumn}>
+          <ConnectionBanner />
+        </View>
         <ScrollView
           ref={page}
           tabIndex={0}
