@@ -49,8 +49,7 @@ export const AbsentNote = observer(function AbsentNote({ draft }: { draft: NoteD
         </EmptyState>
       );
     }
-    if (!sync.firstPullDone && !sync.obstacle)
-      return <Loading label={t('editor.absent.waiting')} />;
+    if (sync.awaitingFirstPull) return <Loading label={t('editor.absent.waiting')} />;
     return (
       <EmptyState
         icon={FileQuestionMark}

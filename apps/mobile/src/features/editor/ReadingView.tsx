@@ -1,6 +1,5 @@
 import type { NoteDraft } from '@notebook/client';
 import { applyChange, toggleCheckbox } from '@notebook/model';
-import { useKeepAwake } from 'expo-keep-awake';
 import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
 import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -13,6 +12,7 @@ import { useDateFormats } from '@/components/dateFormats';
 import { FormattedText } from '@/components/FormattedText';
 import { Button, IconButton, ScreenContent, Text, useColors } from '@/ui';
 import { ReferenceChips } from './chips/ReferenceChips';
+import { KeepAwake } from './KeepAwake';
 import { NoteHeader } from './NoteHeader';
 import { useReferenceReading } from './useReferenceReading';
 
@@ -90,12 +90,6 @@ export const ReadingView = observer(function ReadingView({
     </>
   );
 });
-
-function KeepAwake(): ReactNode {
-  // A browser may refuse the lock, and then there is none to release.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 const styles = StyleSheet.create({
   space: { flex: 1 },

@@ -1,3 +1,4 @@
+import { chapterReference } from '@notebook/model';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { openTestApp } from '@/testing/openTestApp';
@@ -73,6 +74,30 @@ describe('writing on a phone', () => {
 
     expect(body).toHaveTextContent('Saved by grace');
     expect(setSelection).toHaveBeenLastCalledWith(11, 11);
+  });
+
+  it('says so when a note has all the references it can pick', async () => {
+    const references = Array.from({ length: 100 }, (_, at) => chapterReference('PSA', at + 1));
+    await openNote({ body: 'Psalms', references });
+    fireEvent.press(screen.getByLabelText('Add reference'));
+    expect(screen.getByText(/has its 100 picked references/)).toBeOnTheScreen();
+  });
+
+  it('undoes a dismissed reference after the note was closed, without undoing later writing', async () => {
+    const { workspace, draft } = await openNote({ body: 'Mark 2:1' });
+    await act(async () => fireEvent(screen.getByRole('button', { name: 'Mark 2:1' }), 'longPress'));
+    fireEvent.press(screen.getByText('Not a reference'));
+    const undo = await screen.findByText('Undo');
+    act(() => {
+      draft.close();
+      workspace.replica.save('notes', { ...draft.note, body: 'Mark 2:1 and more' });
+    });
+
+    fireEvent.press(undo);
+    expect(workspace.replica.get('notes', draft.id)).toMatchObject({
+      body: 'Mark 2:1 and more',
+      dismissedReferences: [],
+    });
   });
 
   it('stores what was typed when the field loses focus', async () => {

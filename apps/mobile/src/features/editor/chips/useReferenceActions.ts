@@ -1,7 +1,14 @@
 import type { NoteDraft } from '@notebook/client';
-import { noteLimits, referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import {
+  noteLimits,
+  referenceKey,
+  referenceLabel,
+  type Note,
+  type Reference,
+} from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
 import { useToast, type MenuItem } from '@/ui';
 import { useNoteField } from '../useNoteField';
@@ -19,6 +26,7 @@ interface ReferenceActions {
 
 export function useReferenceActions(draft: NoteDraft): ReferenceActions {
   const { t } = useTranslation();
+  const { notes } = useWorkspace();
   const toast = useToast();
   const language = useLanguage();
   const pickedKeys = useNoteField(draft, 'references').map(referenceKey);
@@ -43,12 +51,15 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
   function removalOf(reference: Reference): MenuItem {
     const key = referenceKey(reference);
     const picked = pickedKeys.includes(key);
-    const otherDismissed = () => draft.note.dismissedReferences.filter((own) => own !== key);
+    const otherPicked = ({ references }: Note) =>
+      references.filter((own) => referenceKey(own) !== key);
+    const otherDismissed = (note: Note) => note.dismissedReferences.filter((own) => own !== key);
 
     function remove() {
-      const dismissedReferences = [...otherDismissed(), key].slice(-noteLimits.dismissedReferences);
-      const references = draft.note.references.filter((own) => referenceKey(own) !== key);
-      draft.update(picked ? { references } : { dismissedReferences });
+      const dismissedReferences = [...otherDismissed(draft.note), key].slice(
+        -noteLimits.dismissedReferences,
+      );
+      draft.update(picked ? { references: otherPicked(draft.note) } : { dismissedReferences });
       toast({
         message: t(picked ? 'editor.references.removed' : 'editor.references.dismissed', {
           passage: referenceLabel(reference, language),
@@ -57,9 +68,14 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
       });
     }
 
+    // The toast outlasts the screen, and a closed draft would write back the text as it was then.
     function undo() {
-      if (picked) add([reference]);
-      else draft.update({ dismissedReferences: otherDismissed() });
+      const current = notes.open(draft.id);
+      const references = [...otherPicked(current.note), reference].slice(0, limit);
+      current.update(
+        picked ? { references } : { dismissedReferences: otherDismissed(current.note) },
+      );
+      current.close();
     }
 
     const label = t(picked ? 'editor.references.remove' : 'editor.references.dismiss');

@@ -8,10 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, Text, TextInput } from 'react-native';
-import { typography, useAppearance, useColors } from '@/ui';
+import { typography, useColors } from '@/ui';
 import { NativeField, type FieldView } from './NativeField';
 import { StyledLines } from './StyledLines';
 import type { SurfaceProps } from './surfaceTypes';
+import { useProseInput } from './useProseInput';
 
 /** A native field lays out all its spans again on each keystroke, so a longer text stays plain. */
 const longestStyled = 12_000;
@@ -69,16 +70,10 @@ export function TextSurface({
   return (
     <TextInput
       ref={input}
-      multiline
-      scrollEnabled={false}
-      spellCheck
-      autoCapitalize="sentences"
+      {...useProseInput()}
       autoFocus={autoFocus}
       aria-label={label}
       placeholder={placeholder}
-      placeholderTextColor={colors.muted}
-      cursorColor={colors.accent}
-      keyboardAppearance={useAppearance()}
       onChangeText={(text) => field.typed(text, Date.now())}
       onSelectionChange={({ nativeEvent }) => field.select(nativeEvent.selection)}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Enter' && field.enterPressed()}

@@ -2,8 +2,9 @@ import { caretAt, changesBetween, mapRange, type TextRange } from '@notebook/mod
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { typography, useAppearance, useColors } from '@/ui';
+import { typography, useColors } from '@/ui';
 import type { TextSource } from './surfaceTypes';
+import { useProseInput } from './useProseInput';
 
 interface TitleFieldProps {
   source: TextSource;
@@ -39,17 +40,11 @@ export const TitleField = observer(function TitleField({
     <TextInput
       ref={input}
       value={text}
-      multiline
+      {...useProseInput()}
       maxFontSizeMultiplier={1.5}
-      scrollEnabled={false}
-      spellCheck
-      autoCapitalize="sentences"
       autoFocus={autoFocus}
       aria-label={label}
       placeholder={label}
-      placeholderTextColor={colors.muted}
-      cursorColor={colors.accent}
-      keyboardAppearance={useAppearance()}
       enterKeyHint="next"
       // Phones go by the first of these, and a browser by the second.
       submitBehavior="submit"
