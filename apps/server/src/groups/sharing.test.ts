@@ -92,6 +92,31 @@ describeServer('sharing', (server) => {
     expect([...some.items, ...rest.items].map((note) => note.id).sort()).toEqual(ids.toSorted());
   });
 
+  test('a reader who follows the cursor misses nothing while five members write at once', async () => {
+    const { id, path, owner, members } = await addGroup(server(), 5);
+    let { cursor } = (await owner.get(path)).body;
+    const held = new Map();
+    async function follow() {
+      const changes = (await owner.get(`${path}/changes?after=${cursor}`)).body;
+      for (const shareId of changes.removedShareIds) held.delete(shareId);
+      for (const note of changes.items) held.set(note.shareId, note);
+      cursor = changes.cursor;
+    }
+    let writers = members.length;
+    const writing = members.map(async (member) => {
+      for (let turn = 0; turn < 4; turn++) {
+        const { rev } = (await member.write(`/notes/n${turn}`, { title: 'Draft' })).body;
+        await member.put(`${path}/notes/n${turn}`);
+        await member.write(`/notes/n${turn}`, turn % 2 ? null : { title: 'Final' }, rev);
+      }
+    });
+    for (const writer of writing) void writer.finally(() => writers--);
+    while (writers > 0) await follow();
+    await follow();
+    expect(held.size).toBe(10);
+    expect(held).toEqual(new Map((await feedOf(owner, id)).map((note) => [note.shareId, note])));
+  });
+
   test('a renamed or merged speaker reaches members, and an unrelated one sends nothing', async () => {
     const { id, path, owner, member } = await addGroup(server());
     const { rev } = (await owner.write('/speakers/s1', { name: 'Gest preacher' })).body;

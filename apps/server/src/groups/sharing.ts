@@ -66,7 +66,9 @@ export function unshareNote(
     const meant = authorId ?? ((await hasHeldNote(tx, target)) ? target.userId : undefined);
     const shares = await sharesOfNote(tx, target);
     const share = shares.find(({ owner_id }) => owner_id === (meant ?? owner_id));
-    if (!share) return;
+    // The device may still show a share that the operator has taken down.
+    if (!share)
+      return touchNotes(context, tx, target.userId, meant === target.userId ? [target.noteId] : []);
     if (![share.owner_id, seat.owner_id].includes(target.userId)) throw refusal('author-only');
     await removeShares(tx, seat.id, await announceChange(context, tx, seat.id), { id: share.id });
     await touchNotes(context, tx, share.owner_id, [target.noteId]);

@@ -15,8 +15,9 @@ export interface OwnName {
 export function useOwnName(): OwnName {
   const { t } = useTranslation();
   const { session } = useClient();
-  const [isMissing] = useState(session.user?.displayName === '');
   const [name, setName] = useState('');
+  // Once typed in, the field stays, also when the name is saved and the rest of the form fails.
+  const isMissing = name !== '' || session.user?.displayName === '';
   const limit = accountLimits.displayName;
   return {
     field: isMissing && (

@@ -230,7 +230,6 @@ export const groups = {
   },
   safety: {
     title: 'Community and safety',
-    report: 'Report',
     reportOf: {
       note: 'Report this note',
       reply: 'Report this reply',

@@ -238,7 +238,6 @@ export const groups: Translation<typeof english> = {
   },
   safety: {
     title: 'Comunidad y seguridad',
-    report: 'Denunciar',
     reportOf: {
       note: 'Denunciar esta nota',
       reply: 'Denunciar esta respuesta',

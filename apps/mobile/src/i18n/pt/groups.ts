@@ -242,7 +242,6 @@ export const groups: Translation<typeof english> = {
   },
   safety: {
     title: 'Comunidade e segurança',
-    report: 'Denunciar',
     reportOf: {
       note: 'Denunciar esta nota',
       reply: 'Denunciar esta resposta',

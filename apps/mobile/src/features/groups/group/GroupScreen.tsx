@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { DetailHeader } from '@/components/DetailHeader';
-import { centeredColumn, IconButton, Screen, Tabs, Text, useWide } from '@/ui';
+import { centeredColumn, IconButton, Screen, Tabs, Text } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { FeedList } from '../feed/FeedList';
 import { PlanSection } from '../plan/PlanSection';
@@ -28,7 +28,6 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
   const { t } = useTranslation();
   const friend = useWorkspace().community.friendIn(group.id);
   const names = useNames();
-  const wide = useWide();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const [inviting, setInviting] = useState(false);
   const isPair = group.details.kind === 'pair';
@@ -36,14 +35,12 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
   const invite = group.isOwner ? () => setInviting(true) : undefined;
   return (
     <Screen>
-      <View style={wide && [centeredColumn, { paddingHorizontal: 0 }]}>
-        <DetailHeader title={names.ofGroup(group.id)} parent="/groups" besideList>
-          {invite && (
-            <IconButton icon={UserRoundPlus} label={t('groups.invite.title')} onPress={invite} />
-          )}
-          {isPair ? friend && <FriendMenu friend={friend} /> : <GroupMenu group={group} />}
-        </DetailHeader>
-      </View>
+      <DetailHeader title={names.ofGroup(group.id)} parent="/groups" besideList>
+        {invite && (
+          <IconButton icon={UserRoundPlus} label={t('groups.invite.title')} onPress={invite} />
+        )}
+        {isPair ? friend && <FriendMenu friend={friend} /> : <GroupMenu group={group} />}
+      </DetailHeader>
       <View style={[centeredColumn, { gap: 12, paddingBottom: 8 }]}>
         {isPair ? (
           <Text variant="small" color="muted">

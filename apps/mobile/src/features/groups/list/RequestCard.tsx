@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { PersonMenu } from '../safety/PersonMenu';
+import { useOwnName } from '../useOwnName';
 
 interface RequestCardProps {
   title: string;
@@ -23,6 +24,7 @@ export function RequestCard({
   decline,
 }: RequestCardProps): ReactNode {
   const { t } = useTranslation();
+  const ownName = useOwnName();
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <View style={styles.top}>
@@ -36,8 +38,14 @@ export function RequestCard({
           <PersonMenu person={from} />
         </View>
       </View>
+      {ownName.field}
       <View style={styles.answers}>
-        <CommandButton label={t('groups.accept')} command={accept} style={styles.answer} />
+        <CommandButton
+          label={t('groups.accept')}
+          disabled={!ownName.isValid}
+          command={() => ownName.save().then(accept)}
+          style={styles.answer}
+        />
         <CommandButton
           variant="secondary"
           label={t('groups.decline')}
