@@ -1,23 +1,21 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { Credentials } from '@notebook/model';
 import type { Context } from '../Context';
 import type { RateRule } from '../limits';
+import type { Argon2 } from './Argon2';
 import { authLimits } from './authLimits';
 import type { UserRow } from './AuthTables';
 import { refusal } from './refusal';
 import type { Session } from './sessions';
 import { findUser } from './userQueries';
 
-/** argon2id with 19 MiB and two passes, which are the library's defaults. */
-export function hashPassword(password: string): Promise<string> {
-  return hash(password);
-}
-
 /** Compares passwords, and counts the wrong ones. */
 export class PasswordChecks {
   private readonly lastTurns = new Map<string, Promise<unknown>>();
 
-  constructor(private readonly context: Context) {}
+  constructor(
+    private readonly context: Context,
+    private readonly argon2: Argon2,
+  ) {}
 
   /** An address without an account takes as long, and meets the same limits and refusal. */
   identify({ email, password }: Credentials, network: string): Promise<UserRow> {
@@ -29,8 +27,8 @@ export class PasswordChecks {
     return this.inTurn(email, () =>
       this.countingFailure(limits, async () => {
         const user = await findUser(this.context.db, 'email', email);
-        if (!user?.password_hash) await hashPassword(password);
-        else if (await verify(user.password_hash, password)) return user;
+        if (!user?.password_hash) await this.argon2.hash(password);
+        else if (await this.argon2.verify(user.password_hash, password)) return user;
         throw refusal('wrong-credentials');
       }),
     );
@@ -41,7 +39,7 @@ export class PasswordChecks {
     const stored = (await findUser(this.context.db, 'id', session.userId))?.password_hash;
     if (!stored) return null;
     return this.countingFailure([[authLimits.guessesBySession, session.tokenHash]], async () => {
-      if (await verify(stored, password)) return stored;
+      if (await this.argon2.verify(stored, password)) return stored;
       throw refusal('wrong-password');
     });
   }

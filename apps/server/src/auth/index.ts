@@ -2,6 +2,7 @@ import { mailLinkLifetimesMs } from '@notebook/model';
 import { MailFolder } from '../mail';
 import type { Subject } from '../Subject';
 import { AccountMail } from './AccountMail';
+import { Argon2 } from './Argon2';
 import { createAuthTables } from './createAuthTables';
 import { emailRoutes } from './emailRoutes';
 import { Errands } from './Errands';
@@ -34,10 +35,12 @@ export const auth: Subject = {
 
   async routes(api, serverContext) {
     const errands = new Errands(api, serverContext.log);
+    const argon2 = new Argon2();
     const context = {
       ...serverContext,
       errands,
-      passwords: new PasswordChecks(serverContext),
+      argon2,
+      passwords: new PasswordChecks(serverContext, argon2),
       providers: new Providers(serverContext),
       mail: new AccountMail(serverContext, errands),
     };

@@ -10,14 +10,13 @@ import { authLimits } from './authLimits';
 import { changeAccount } from './changeAccount';
 import { spendMailToken, voidMailTokens } from './mailTokenQueries';
 import { networkOf } from './networkOf';
-import { hashPassword } from './PasswordChecks';
 import { removeIdentities } from './providers/revocations';
 import { refusal } from './refusal';
 import { endSessions } from './sessions';
 import { signInUser, updateUser } from './userQueries';
 
 export function passwordRoutes(api: Api, context: AuthContext): void {
-  const { clock, limits, passwords, mail } = context;
+  const { clock, limits, argon2, passwords, mail } = context;
   const config = { public: true };
 
   api.post(
@@ -41,7 +40,7 @@ export function passwordRoutes(api: Api, context: AuthContext): void {
     },
     async (request) => {
       await limits.take(authLimits.linkRequestsByNetwork, networkOf(request));
-      const password_hash = await hashPassword(request.body.password);
+      const password_hash = await argon2.hash(request.body.password);
       return context.transaction(async (tx) => {
         const user = await spendMailToken(tx, 'reset-password', request.body.token, clock.now());
         if (user.password_hash === null) throw refusal('link-expired');
@@ -59,7 +58,7 @@ export function passwordRoutes(api: Api, context: AuthContext): void {
     { schema: { summary: 'Changes the password, or adds one', body: passwordChangeSchema } },
     async ({ session, body }) => {
       const confirmed = await passwords.confirm(session, body.currentPassword);
-      const password_hash = await hashPassword(body.password);
+      const password_hash = await argon2.hash(body.password);
       return changeAccount(context, session, async (tx, user) => {
         if (user.password_hash !== confirmed) throw refusal('wrong-password');
         if (user.email === null) throw refusal('email-needed');

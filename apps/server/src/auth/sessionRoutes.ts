@@ -3,13 +3,12 @@ import { unauthorized, type Api } from '../http';
 import type { AuthContext } from './AuthContext';
 import { authLimits } from './authLimits';
 import { networkOf } from './networkOf';
-import { hashPassword } from './PasswordChecks';
 import { refusal } from './refusal';
 import { authenticate, bearerToken, endSessions, wasOfDeletedAccount } from './sessions';
 import { insertUser, lockUser, readUser, signInUser } from './userQueries';
 
 export function sessionRoutes(api: Api, context: AuthContext): void {
-  const { db, clock, limits, passwords, mail } = context;
+  const { db, clock, limits, argon2, passwords, mail } = context;
   const config = { public: true };
 
   api.post(
@@ -18,7 +17,7 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
     async (request) => {
       await limits.take(authLimits.signUpsByNetwork, networkOf(request));
       const { email, password, displayName = '', locale = 'en' } = request.body;
-      const password_hash = await hashPassword(password);
+      const password_hash = await argon2.hash(password);
       const session = await context.transaction(async (tx) => {
         const user = { email, password_hash, display_name: displayName, locale };
         const userId = await insertUser(tx, user, clock.now());

@@ -4,7 +4,7 @@ import type { PasswordChange } from '@notebook/model';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmailField, Fields, PasswordField } from '@/components/account/fields';
+import { EmailField, Fields, PasswordField } from '@/components/account/Fields';
 import { useAccountForm, type AccountForm } from '@/components/account/useAccountForm';
 import { Button, Dialog, useToast } from '@/ui';
 

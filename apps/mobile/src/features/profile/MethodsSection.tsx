@@ -2,15 +2,14 @@ import type { AccountStore } from '@notebook/client';
 import { signInMethods, type SignInMethod } from '@notebook/model';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Mail from 'lucide-react-native/icons/mail';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProviderLogo } from '@/components/account/ProviderLogo';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useProviders } from '@/components/account/useProviders';
-import { Button, Dialog, Row, Section } from '@/ui';
+import { Dialog, Row, Section } from '@/ui';
 import { EmailDialog, PasswordDialog } from './CredentialDialogs';
+import { MethodRow } from './MethodRow';
 
 export const MethodsSection = observer(function MethodsSection({
   account,
@@ -32,31 +31,6 @@ export const MethodsSection = observer(function MethodsSection({
     else void run(() => start(method, 'link', '/profile'));
   }
 
-  function rowOf(method: SignInMethod) {
-    const name = t(`account.methods.${method}`);
-    const isLinked = linked.includes(method);
-    const action = isLinked ? 'unlink' : 'link';
-    return (
-      <Row
-        key={method}
-        {...(method === 'password'
-          ? { icon: Mail }
-          : { leading: <ProviderLogo provider={method} /> })}
-        label={name}
-        detail={t(isLinked ? 'account.methods.linked' : 'account.methods.notLinked')}
-        trailing={
-          <Button
-            variant="text"
-            label={t(`account.methods.${action}`)}
-            aria-label={t(`account.methods.${action}Named`, { method: name })}
-            disabled={isLinked && linked.length === 1}
-            onPress={() => (isLinked ? setUnlinking(method) : link(method))}
-          />
-        }
-      />
-    );
-  }
-
   const unlink = (method: SignInMethod) =>
     run(() => account.unlink(method).finally(() => setUnlinking(null)));
   const close = () => setEditing(null);
@@ -66,7 +40,15 @@ export const MethodsSection = observer(function MethodsSection({
         title={t('account.profile.methods')}
         footer={linked.length === 1 ? t('account.methods.lastStays') : undefined}
       >
-        {shown.map(rowOf)}
+        {shown.map((method) => (
+          <MethodRow
+            key={method}
+            method={method}
+            linked={linked}
+            onLink={() => link(method)}
+            onUnlink={() => setUnlinking(method)}
+          />
+        ))}
         <Row
           chevron
           icon={AtSign}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AppearanceProvider, fonts, palettes, Text, textSize, useAppearance } from '@/ui';
+import { AppearanceProvider, fonts, palettes, Text, useAppearance } from '@/ui';
 import { SamplePage } from './SamplePage';
 
 /** The notebook's cloth cover, with its spine and ribbon. `open` has room to show a page. */
@@ -29,7 +29,7 @@ export function Cover({ open = false }: { open?: boolean }): ReactNode {
             {t('common.appName')}
           </Text>
           {(open || !short) && (
-            <Text style={open ? styles.largeTagline : styles.tagline}>
+            <Text allowFontScaling={false} style={open ? styles.largeTagline : styles.tagline}>
               {t('account.welcome.tagline')}
             </Text>
           )}
@@ -66,9 +66,9 @@ const styles = StyleSheet.create({
   ribbon: { position: 'absolute', top: 0, right: 24 },
   wideRibbon: { right: 40 },
   words: { gap: 10 },
-  // The name is a logotype: grown with the text size, it would break in the middle of a word.
+  // The cover is artwork: grown with the text size, it would push the form off the screen.
   name: { paddingRight: 36, fontSize: 29, lineHeight: 38 },
   largeName: { fontSize: 38, lineHeight: 46 },
-  tagline: { fontFamily: fonts.italic, ...textSize(16, 24) },
-  largeTagline: { fontFamily: fonts.italic, ...textSize(19, 28) },
+  tagline: { fontFamily: fonts.italic, fontSize: 16, lineHeight: 24 },
+  largeTagline: { fontFamily: fonts.italic, fontSize: 19, lineHeight: 28 },
 });

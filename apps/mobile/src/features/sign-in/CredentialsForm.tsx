@@ -2,7 +2,7 @@ import { accountLimits, signInSchema, signUpSchema } from '@notebook/model';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { EmailField, Fields, PasswordField } from '@/components/account/fields';
+import { EmailField, Fields, PasswordField } from '@/components/account/Fields';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { useClient } from '@/components/client';
 import { Button, TextField } from '@/ui';

@@ -1,7 +1,7 @@
 import { resetRequestSchema } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmailField, Fields } from '@/components/account/fields';
+import { EmailField, Fields } from '@/components/account/Fields';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { useClient } from '@/components/client';
 import { Button } from '@/ui';
