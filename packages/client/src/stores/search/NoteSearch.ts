@@ -27,6 +27,7 @@ interface Run {
 
 const notesPerStep = 20;
 const screenful = 20;
+const searchedAtOnce = 500;
 const sortEvery = 500;
 
 /**
@@ -180,7 +181,8 @@ export class NoteSearch {
       return next < ids.length;
     };
     // Passages are ranked, so their first screenful is known only at the end.
-    this.slicer.now(job, () => passages.length > 0 || isShort());
+    const mayPause = passages.length === 0 && ids.length > searchedAtOnce;
+    this.slicer.now(job, () => mayPause && !isShort());
   }
 
   private judge({ query, sort, matcher, found }: Run, id: string) {

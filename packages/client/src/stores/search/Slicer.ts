@@ -5,6 +5,7 @@ import type { Clock } from '../../ports';
 export type Job = () => boolean;
 
 const sliceMs = 8;
+const drawingMs = 150;
 
 /** Runs long jobs one at a time, in slices short enough for the screen to stay live. */
 export class Slicer {
@@ -13,10 +14,16 @@ export class Slicer {
 
   constructor(private readonly clock: Clock) {}
 
-  /** Someone is waiting: the job goes first, and runs at once for one slice or while `isUrgent`. */
-  now(job: Job, isUrgent?: () => boolean): void {
-    if (this.slice(job, isUrgent)) this.jobs.unshift(job);
-    this.schedule();
+  /**
+   * Someone is waiting: the job goes first, and its first slice runs at once. If by then it
+   * `hasEnough` for the screen, the rest waits until that is drawn.
+   */
+  now(job: Job, hasEnough = () => false): void {
+    if (!this.slice(job, hasEnough)) return;
+    this.jobs.unshift(job);
+    this.cancelTimer?.();
+    this.cancelTimer = null;
+    this.schedule(hasEnough() ? drawingMs : 0);
   }
 
   later(job: Job): void {
@@ -29,9 +36,9 @@ export class Slicer {
     this.cancelTimer?.();
   }
 
-  private schedule() {
+  private schedule(delayMs = 0) {
     if (this.jobs.length === 0) return;
-    this.cancelTimer ??= this.clock.after(0, () => {
+    this.cancelTimer ??= this.clock.after(delayMs, () => {
       this.cancelTimer = null;
       const job = this.jobs[0]!;
       if (!this.slice(job)) this.jobs = this.jobs.filter((other) => other !== job);
@@ -39,10 +46,10 @@ export class Slicer {
     });
   }
 
-  private slice(job: Job, isUrgent = () => true): boolean {
+  private slice(job: Job, hasEnough = () => false): boolean {
     const deadline = this.clock.now() + sliceMs;
     return runInAction(() => {
-      while (job()) if (this.clock.now() >= deadline || !isUrgent()) return true;
+      while (job()) if (this.clock.now() >= deadline || hasEnough()) return true;
       return false;
     });
   }

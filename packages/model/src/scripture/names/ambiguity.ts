@@ -44,13 +44,13 @@ const byLanguage: Record<Language, WordsByAmbiguity> = {
     particle: 'is am',
   },
   pt: {
-    word: 'at ap pr sal ml cl tb ne et ab ob ag rs re pe sa cor mb mac br jt tit fl fm marc',
+    word: 'is at ap pr sal ml cl tb ne et ab ob ag rs re pe sa cor mb mac br jt tit fl fm marc',
     label: 'ed sr tia bar',
     calendar: 'mar sab',
     particle: 'os na',
   },
   es: {
-    word: 'sal ap pr ml cl he ha so za ag ab na ba s r p m re sa rey mac st ti cantar film marc',
+    word: 'is sal ap pr ml cl he ha so za ag ab na ba s r p m re sa rey mac st ti cantar film marc',
     label: 'bar',
     calendar: 'mar jue sab',
     particle: 'mi si os',

@@ -28,8 +28,7 @@ const Reason = observer(function Reason(): ReactNode {
   const newNote = useNewNote();
   if (search.isRunning || !replica.loaded)
     return <Loading label={search.isNarrowed ? t('notebook.searching') : undefined} />;
-  if (!sync.firstPullDone && !sync.obstacle)
-    return <Loading label={t('notebook.arriving.loading')} />;
+  if (sync.awaitingFirstPull) return <Loading label={t('notebook.arriving.loading')} />;
   if (search.isNarrowed) {
     const { problem } = search.query;
     const message = problem

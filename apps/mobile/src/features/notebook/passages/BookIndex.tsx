@@ -23,7 +23,7 @@ export const BookIndex = observer(function BookIndex(): ReactNode {
     .map((book) => ({ book, tally: passages.inBook(book.code) }))
     .filter(({ tally }) => totalOf(tally) > 0);
   if (rows.length === 0) {
-    if (!noteIndex.isComplete || (!sync.firstPullDone && !sync.obstacle)) return <Loading />;
+    if (!noteIndex.isComplete || sync.awaitingFirstPull) return <Loading />;
     return (
       <ScreenContent>
         <EmptyState

@@ -9,7 +9,7 @@ import { Banner } from '@/ui';
 export const StillIndexing = observer(function StillIndexing(): ReactNode {
   const { t } = useTranslation();
   const { noteIndex, sync } = useWorkspace();
-  if (noteIndex.isComplete && sync.firstPullDone) return null;
+  if (noteIndex.isComplete && !sync.awaitingFirstPull) return null;
   return <Banner message={t('notebook.indexing')} style={styles.banner} />;
 });
 

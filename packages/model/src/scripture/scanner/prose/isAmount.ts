@@ -58,7 +58,7 @@ function isOtherKindOfNumber({ scan, mention, passage, runsIntoLongerNumber }: S
 function isCode(suspect: Suspect): boolean {
   const { scan, mention, passage } = suspect;
   if (!scan.text.endsWith(mention.word, passage.first.start)) return false;
-  if (isWithinCode(scan.text, mention.start, passage.last.end)) return true;
+  if (isWithinCode(scan.text, mention.start, passage.first.digitsEnd)) return true;
   const isHandle = suspect.isLowerCase && mention.ambiguity !== 'none';
   return (isHandle || acronym.test(mention.word)) && passage.first.value < 20 && !suspect.isCued;
 }

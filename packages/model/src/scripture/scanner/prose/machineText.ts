@@ -9,14 +9,17 @@ const fileOrHostAt = anchored(
     'mp[34]|m4a|wav|mov|html?|php|com|org|net)\\b)',
   'i',
 );
+/** "Node.js 20" */
+const dottedNameAt = anchored('(?<=[A-Za-z\\d][.-])[a-z]{1,3}(?![a-z])');
 const codeBefore = anchored(`(?<=[\\d+/=]|[${letters}\\d][_.-]|[@$])`);
-const codeAfter = anchored(`[+/_=-][${letters}=]|=|\\+\\d`);
+const codeAfter = anchored(`[+/_=-]?[${letters}=]|\\+\\d`);
 
 /** Whether the stretch is part of a link, an email address, a file name or encoded data. */
 export function isMachineText(scan: Scan, start: number, end: number): boolean {
   const { text, floor } = scan;
   if (fileOrHostAt(text, end)) return true;
   if (start === 0 || text[start - 1] === ' ') return false;
+  if (dottedNameAt(text, start) && start - floor > 1) return true;
   const run = runBefore(text, start)?.[1] ?? '';
   // What is stuck to the last reference, as in "Mt 4:1/Lc 4:1", is as much prose as that was.
   return (floor === 0 || start - run.length > floor) && addressMark.test(run);
