@@ -18,7 +18,7 @@ describe('foldChips', () => {
     expect(foldChips(many, { ...room, rows: 1 }).counts).toEqual([1]);
   });
 
-  it('shows a chip that is wider than its row', () => {
-    expect(foldChips([500, 500, 500], room).counts).toEqual([1, 1]);
+  it('folds a chip that would make the last row taller', () => {
+    expect(foldChips([500, 500, 500], room).counts).toEqual([1, 0]);
   });
 });

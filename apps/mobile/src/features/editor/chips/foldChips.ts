@@ -21,11 +21,11 @@ export function foldChips(widths: number[], room: FoldRoom): { counts: number[];
     const rest = widths.length - next;
     if (fitting(room.lastWidth + chipGap) === rest)
       return { counts: [...counts, rest], allFit: true };
-    // A chip too wide for its row is shortened rather than left out.
     if (row >= room.rows) {
       const beforeCount = fitting(room.lastWidth + room.moreWidth + 2 * chipGap);
-      return { counts: [...counts, Math.max(1, beforeCount)], allFit: false };
+      return { counts: [...counts, beforeCount], allFit: false };
     }
+    // A chip too wide for any row wraps in one of its own.
     counts.push(Math.max(1, fitting(0)));
     next += counts.at(-1)!;
   }
