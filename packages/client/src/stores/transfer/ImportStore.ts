@@ -50,8 +50,10 @@ export class ImportStore {
     workspace.onClose(() => this.cancel());
   }
 
-  /** The receipt can be large, so it is read only when the screen opens. */
+  /** The readers and the receipt are large, so they load when the screen opens. */
   async enter(): Promise<void> {
+    // A failure is reported when files are chosen, which tries again.
+    import('@notebook/formats').catch(() => {});
     if (this.receipt) return;
     const stored = await this.workspace.area
       .read([receiptKey])
@@ -101,8 +103,8 @@ export class ImportStore {
         workspace,
       );
       try {
-        // Stored first, so that what a kill leaves half done can be undone.
-        // Before the first pull a backup's notes only seem new, and an undo would delete the real ones.
+        // Stored first, so that what a kill leaves half done can be undone. Not before the first
+        // pull, though: a backup's notes only seem new then, and an undo would delete the real ones.
         await this.storeReceipt(workspace.sync.firstPullDone ? receipt : null);
         await saveImport(plan, workspace, (fraction) => this.advance(fraction, job));
         this.finish({ step: 'done', plan });
