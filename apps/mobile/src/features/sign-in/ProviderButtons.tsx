@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { ProviderLogo } from '@/components/account/ProviderLogo';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useProviders } from '@/components/account/useProviders';
-import { useClient } from '@/components/client';
 import { Text, Touchable, touchTarget, useColors } from '@/ui';
 
 /** They come after the form, which then does not move when the server's offer arrives. */
@@ -16,24 +15,21 @@ export const ProviderButtons = observer(function ProviderButtons({
 }): ReactNode {
   const { t } = useTranslation();
   const { surface, line } = useColors();
-  const { user } = useClient().session;
   const { offered, start } = useProviders();
   const { busy, run } = useAccountAction();
-  return offered
-    .filter((provider) => !user || user.providers.includes(provider))
-    .map((provider) => (
-      <Touchable
-        key={provider}
-        disabled={busy}
-        onPress={() => run(() => start(provider, 'signIn', next))}
-        style={[styles.button, { backgroundColor: surface, borderColor: line }]}
-      >
-        <ProviderLogo provider={provider} />
-        <Text variant="label" center style={styles.label}>
-          {t('account.signIn.continueWith', { provider: t(`account.methods.${provider}`) })}
-        </Text>
-      </Touchable>
-    ));
+  return offered.map((provider) => (
+    <Touchable
+      key={provider}
+      disabled={busy}
+      onPress={() => run(() => start(provider, 'signIn', next))}
+      style={[styles.button, { backgroundColor: surface, borderColor: line }]}
+    >
+      <ProviderLogo provider={provider} />
+      <Text variant="label" center style={styles.label}>
+        {t('account.signIn.continueWith', { provider: t(`account.methods.${provider}`) })}
+      </Text>
+    </Touchable>
+  ));
 });
 
 export function OrRule(): ReactNode {

@@ -55,19 +55,16 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
           onChange={setSigningUp}
         />
       )}
-      {(account?.user.providers.includes('password') ?? true) && (
-        <>
-          <CredentialsForm
-            signingUp={signingUp && !account}
-            email={email}
-            onForgot={(typed) => {
-              setEmail(typed);
-              setForgot(true);
-            }}
-          />
-          <OrRule />
-        </>
-      )}
+
+      <CredentialsForm
+        signingUp={signingUp && !account}
+        email={email}
+        onForgot={(typed) => {
+          setEmail(typed);
+          setForgot(true);
+        }}
+      />
+      <OrRule />
       <ProviderButtons next={next} />
       {account ? (
         <Button

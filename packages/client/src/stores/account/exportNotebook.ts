@@ -9,7 +9,7 @@ export interface ExportFile {
   parts: string[];
 }
 
-const documentsPerSlice = 500;
+const documentsPerSlice = 100;
 
 /** Everything on the device, unsent edits included. It needs no network. */
 export async function exportNotebook(
