@@ -1,6 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/steps/findChromium.js';
 
+const unwantedFeatures = [
+  // Each new window would spend a second drawing an address bar that nobody sees.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  // This list replaces Playwright's own, which has these.
+  'DestroyProfileOnBrowserClose,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,PaintHolding',
+  'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'tests/acceptance',
   fullyParallel: true,
@@ -18,7 +26,10 @@ export default defineConfig({
     serviceWorkers: 'block',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--host-resolver-rules=MAP notebook.test 127.0.0.1'],
+      args: [
+        '--host-resolver-rules=MAP notebook.test 127.0.0.1',
+        `--disable-features=${unwantedFeatures}`,
+      ],
     },
   },
 });

@@ -11,6 +11,8 @@ interface DetailHeaderProps {
   parent: string;
   /** The screen sits beside its list on a tablet, and needs no Back there. */
   besideList?: boolean;
+  /** Replaces going back, where Back must always lead to `parent`. */
+  onBack?(): void;
   children?: ReactNode;
 }
 
@@ -18,6 +20,7 @@ export function DetailHeader({
   title,
   parent,
   besideList,
+  onBack = () => goBack(parent),
   children,
 }: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -25,11 +28,11 @@ export function DetailHeader({
   return (
     <View style={styles.header}>
       {showsBack && (
-        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => goBack(parent)} />
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => onBack()} />
       )}
       <View style={[styles.title, !showsBack && styles.flush]}>
         {title !== undefined && (
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         )}

@@ -1,3 +1,4 @@
+import { systemClock, yieldToScreen } from '@notebook/client';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -6,7 +7,8 @@ export interface SharedFile {
   /** Already safe as a file name. */
   name: string;
   mimeType: string;
-  content: string | Uint8Array;
+  /** Long text comes in parts, between which the screen can respond. */
+  content: string | string[] | Uint8Array;
 }
 
 /** "copied" where there is no share sheet: the caller then says that it is on the clipboard. */
@@ -20,7 +22,10 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.create({ overwrite: true });
-  file.write(content);
+  for (const part of Array.isArray(content) ? content : [content]) {
+    file.write(part, { append: true });
+    await yieldToScreen(systemClock);
+  }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

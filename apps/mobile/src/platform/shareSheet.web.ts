@@ -1,3 +1,4 @@
+import { systemClock, yieldToScreen } from '@notebook/client';
 import { copyText } from './clipboard';
 import type { SharedFile } from './shareSheet';
 
@@ -12,8 +13,13 @@ export async function shareText(text: string, title?: string): Promise<'shared' 
 }
 
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const blobs = [];
+  for (const part of Array.isArray(content) ? content : [content]) {
+    blobs.push(new Blob([part as BlobPart]));
+    await yieldToScreen(systemClock);
+  }
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
