@@ -157,6 +157,20 @@ test.describe('on a phone', () => {
       await page.mouse.wheel(0, 50_000);
       await expect(notebook.row('Note 0')).toBeInViewport({ timeout: 500 });
     }).toPass();
+
+    // Behind an open note the list keeps its place, and mounts no more rows than before.
+    await notebook.row('Note 1').click();
+    await expect(new EditorPage(page).title).toHaveValue('Note 1');
+    await page.goBack();
+    await expect(notebook.row('Note 1')).toBeInViewport();
+    await notebook.row('Note 1').click();
+    await page.reload();
+    await new EditorPage(page).write({ title: 'Edited' });
+    await expect(page.getByTestId('note-title').getByText('Edited')).toBeAttached();
+    expect(await page.getByTestId('note-title').count()).toBeLessThan(60);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(notebook.row('Edited')).toBeInViewport();
+    await expect(notebook.row('Note 295')).toBeInViewport();
   });
 });
 

@@ -1,6 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
+import { keepHeightWhileHidden } from '@/platform/keepHeightWhileHidden';
 
 interface RecycledListProps<T> extends FlashListProps<T> {
   /** What the list shows, such as a search. When it changes, the list returns to its top. */
@@ -12,7 +21,12 @@ const rowsMayMove = { disabled: true };
 // It would also draw its first screen two rows at a time, measuring the page after each pair.
 const oneScreenAtOnce = { initialDrawBatchSize: 8 };
 
-/** FlashList, as every long list in the app needs it. */
+const ListContext = createContext<RefObject<Pick<
+  FlashListRef<unknown>,
+  'getLayout'
+> | null> | null>(null);
+
+/** FlashList, as every long list in the app needs it. It changes its layout while rendering, so never defer its data. */
 export function RecycledList<T>({ subject, ...props }: RecycledListProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => {
@@ -20,23 +34,26 @@ export function RecycledList<T>({ subject, ...props }: RecycledListProps<T>): Re
       list.current.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
   return (
-    <FlashList
-      ref={list}
-      CellRendererComponent={Cell}
-      maintainVisibleContentPosition={rowsMayMove}
-      overrideProps={oneScreenAtOnce}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    <ListContext value={list}>
+      <FlashList
+        ref={list}
+        CellRendererComponent={Cell}
+        maintainVisibleContentPosition={rowsMayMove}
+        overrideProps={oneScreenAtOnce}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+    </ListContext>
   );
 }
 
-/** A browser reports a row's size late, and FlashList throws if the row has gone by then. */
-function Cell({ onLayout, ...props }: ViewProps): ReactNode {
-  const current = useRef(onLayout);
-  useLayoutEffect(() => {
-    current.current = onLayout;
-    return () => (current.current = undefined);
-  }, [onLayout]);
-  return <View {...props} onLayout={(event) => current.current?.(event)} />;
+type CellProps = ViewProps & { ref: RefObject<View>; index: number };
+
+function Cell({ onLayout, index, ...props }: CellProps): ReactNode {
+  const list = useContext(ListContext);
+  useLayoutEffect(() => keepHeightWhileHidden(props.ref.current), [props.ref]);
+  // A browser reports a row's size late, and FlashList throws if the row has gone by then.
+  return (
+    <View {...props} onLayout={(event) => list?.current?.getLayout(index) && onLayout?.(event)} />
+  );
 }

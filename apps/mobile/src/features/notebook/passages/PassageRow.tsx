@@ -25,29 +25,37 @@ export function rowsOf({ noteIds, listItems, groupNotes }: OnPassage): Row[] {
   ];
 }
 
-export const PassageRow = observer(function PassageRow({
-  row,
+type Sought = Pick<Query, 'terms' | 'passages'>;
+
+export function PassageRow({ row, sought }: { row: Row; sought: Sought }): ReactNode {
+  if (row.kind === 'note') return <OwnNoteRow id={row.key} sought={sought} />;
+  if (row.kind === 'listItem') return <ListItemRow list={row.list} item={row.item} />;
+  return <GroupNoteRow entry={row.entry} sought={sought} />;
+}
+
+function ListItemRow({ list, item }: ListedItem): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <NoteRow
+      path={`/lists/${list.id}`}
+      title={list.name}
+      body={item.note}
+      references={[item.reference]}
+      caption={t('notebook.inList')}
+    />
+  );
+}
+
+const GroupNoteRow = observer(function GroupNoteRow({
+  entry,
   sought,
 }: {
-  row: Row;
-  sought: Pick<Query, 'terms' | 'passages'>;
+  entry: Searchable<GroupNote>;
+  sought: Sought;
 }): ReactNode {
   const { t } = useTranslation();
   const names = useNames();
-  if (row.kind === 'note') return <OwnNoteRow id={row.key} sought={sought} />;
-  if (row.kind === 'listItem') {
-    const { list, item } = row;
-    return (
-      <NoteRow
-        path={`/lists/${list.id}`}
-        title={list.name}
-        body={item.note}
-        references={[item.reference]}
-        caption={t('notebook.inList')}
-      />
-    );
-  }
-  const { note, references } = row.entry;
+  const { note, references } = entry;
   return (
     <NoteRow
       path={`/groups/${note.groupId}/notes/${note.shareId}`}
