@@ -37,7 +37,8 @@ export class Reconciler {
 
   pulled<C extends CollectionName>(collection: C, id: string, current: ServerCopy<Documents[C]>) {
     const { pending, base, baseRev } = this.records.get(collection, id);
-    // The answer to a pending op will bring the current copy, and say what to merge it against.
+    // Only its answer says what a pending op's record is to be merged against. The loop has every
+    // op answered before it pulls, so no change is missed by this.
     if (pending || (baseRev === current.rev && isEqual(base, current.doc))) return;
     this.takeIn(collection, id, current);
   }

@@ -129,11 +129,6 @@ export class Replica {
     await inSlices(docs, this.ports.clock, (doc) => this.save(collection, doc, options));
   }
 
-  async removeMany(collection: CollectionName, ids: readonly string[]): Promise<void> {
-    if (!this.loaded) await this.whenLoaded();
-    await inSlices(ids, this.ports.clock, (id) => this.remove(collection, id));
-  }
-
   /**
    * Takes in the work done without an account. Resolves once it is stored here, so that the
    * other storage can then be erased. Doing it twice, as after a kill, doubles nothing.

@@ -16,6 +16,7 @@ export const noteLimits = {
   dismissedReferences: 1000,
   tags: 200,
   speakers: 200,
+  shares: 1000,
 } as const;
 
 export type NoteTheme = 'auto' | 'light';
@@ -56,7 +57,7 @@ export const noteSchema = documentSchema<Note>({
     .default([]),
   theme: noteThemeSchema,
   pinned: Joi.boolean().default(false),
-  sharedGroupIds: Joi.array().items(idSchema).default([]),
+  sharedGroupIds: Joi.array().items(idSchema).max(noteLimits.shares).default([]),
   createdAt: timestampSchema.default(Joi.ref('updatedAt')),
   deletedAt: timestampSchema.allow(null).default(null),
 });

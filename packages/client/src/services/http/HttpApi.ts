@@ -61,6 +61,12 @@ export class HttpApi {
   }
 }
 
+/** A captive portal can answer 200 with JSON of its own. */
+export function ours<T>(reply: T, hasOurShape: boolean): T {
+  if (!hasOurShape) throw new UnreachableError('foreign-reply');
+  return reply;
+}
+
 function queryString(query: RequestOptions['query'] = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value == null ? [] : `${name}=${encodeURIComponent(value)}`,

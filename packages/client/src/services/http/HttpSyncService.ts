@@ -7,9 +7,8 @@ import type {
   PushReply,
   PushRequest,
 } from '@notebook/model';
-import { UnreachableError } from '../../ports';
 import type { LiveListener, PullRequest, SyncService } from '../../ports';
-import type { HttpApi } from './HttpApi';
+import { ours, type HttpApi } from './HttpApi';
 
 export class HttpSyncService implements SyncService {
   constructor(private readonly api: HttpApi) {}
@@ -65,12 +64,6 @@ export class HttpSyncService implements SyncService {
       socket.close();
     };
   }
-}
-
-/** A captive portal can answer 200 with JSON of its own. */
-function ours<T>(reply: T, hasOurShape: boolean): T {
-  if (!hasOurShape) throw new UnreachableError('foreign-reply');
-  return reply;
 }
 
 function parseMessage(data: string) {
