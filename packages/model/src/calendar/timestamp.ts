@@ -10,7 +10,10 @@ export function timestampOf(moment: Date | number): Timestamp {
 // Parsing is a large part of validating a note, and text in this form needs none.
 const surelyValid =
   /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const isoDate = Joi.string().isoDate();
+// A year past 9999 is written with a sign, and would sort first.
+const isoDate = Joi.string()
+  .isoDate()
+  .pattern(/^\d{4}-/);
 
 export const timestampSchema = Joi.string().custom((text: string) =>
   surelyValid.test(text) ? text : Joi.attempt(text, isoDate),
