@@ -4,7 +4,8 @@ export interface FriendRequestRow {
   /** Set for a request by code. */
   addressee_id: string | null;
   /** Set for a request by email, whether or not anyone has the address. */
-  address: string | null;
+  address_hash: string | null;
+  address_hint: string | null;
   status: 'pending' | 'declined';
   created_at: string;
 }

@@ -10,7 +10,14 @@ import { lockAuthors } from '../groups/shareRemoval';
 import { isBlocked } from '../safety/blockQueries';
 import { findFriendship, friendsOf, lockPeople } from './friendshipQueries';
 import type { FriendRequestRow } from './FriendTables';
-import { declineRequests, dropRequests, holderOfAddress, requestsReaching } from './requestQueries';
+import {
+  declineRequests,
+  dropRequests,
+  hasAsked,
+  holderOfAddress,
+  requestsReaching,
+} from './requestQueries';
+import { storedAddress } from './storedAddress';
 
 export type Addressee = { addressee_id: string } | { address: string };
 
@@ -30,11 +37,7 @@ export function askFriend(
     else if (bothExist) await checkPerson(tx, userId, to.addressee_id);
     else throw refusal('unknown-code');
 
-    const theirs = await requestsReaching(tx, userId)
-      .select('id')
-      .where('requester_id', '=', otherId ?? '')
-      .executeTakeFirst();
-    if (otherId && theirs) {
+    if (otherId && (await hasAsked(tx, otherId, userId))) {
       await befriend(context, tx, userId, otherId);
       return { status: 'accepted' };
     }
@@ -65,18 +68,19 @@ async function storeRequest({ clock }: Context, tx: Transaction, userId: string,
     id: randomUUID(),
     requester_id: userId,
     addressee_id: null,
-    address: null,
-    ...to,
+    address_hash: null,
+    address_hint: null,
+    ...('address' in to ? storedAddress(to.address) : to),
     status: 'pending',
     created_at: timestampOf(clock.now()),
   };
   const sent = await tx
     .selectFrom('friend_requests')
-    .select(['addressee_id', 'address'])
+    .select(['addressee_id', 'address_hash'])
     .where('requester_id', '=', userId)
     .execute();
-  const { addressee_id, address } = request;
-  if (sent.some((row) => row.addressee_id === addressee_id && row.address === address)) {
+  const { addressee_id, address_hash } = request;
+  if (sent.some((row) => row.addressee_id === addressee_id && row.address_hash === address_hash)) {
     throw refusal('already-asked');
   }
   if (sent.length >= friendLimits.openRequests) throw refusal('too-many-friends');
@@ -90,12 +94,12 @@ export function answerRequest(
   answer: 'accept' | 'decline',
 ): Promise<void> {
   return context.transaction(async (tx) => {
-    const find = () =>
-      requestsReaching(tx, userId).select('requester_id').where('id', '=', requestId).execute();
-    const [request] = await find();
+    const find = async () =>
+      (await requestsReaching(tx, userId)).find(({ id }) => id === requestId);
+    const request = await find();
     // Looked up again under the locks, since it may just have been withdrawn or answered.
     const stands =
-      request && (await lockPeople(tx, [userId, request.requester_id])) && (await find())[0];
+      request && (await lockPeople(tx, [userId, request.requester_id])) && (await find());
     if (!stands) throw refusal('not-found');
     if (answer === 'accept') return befriend(context, tx, userId, stands.requester_id);
     await declineRequests(tx, stands.requester_id, userId);
@@ -109,10 +113,10 @@ export function withdrawRequest(context: Context, userId: string, id: string): P
     const request = await tx
       .deleteFrom('friend_requests')
       .where((eb) => eb.and({ id, requester_id: userId }))
-      .returning(['addressee_id', 'address'])
+      .returning('addressee_id')
       .executeTakeFirst();
     if (!request) throw refusal('not-found');
-    const otherId = request.addressee_id ?? (await holderOfAddress(tx, request.address!));
+    const otherId = request.addressee_id;
     context.live.publish(tx, otherId ? [userId, otherId] : [userId], { type: 'social' });
   });
 }

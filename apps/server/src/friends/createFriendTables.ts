@@ -15,11 +15,12 @@ export async function createFriendTables({ schema }: Db): Promise<void> {
     .addColumn('addressee_id', 'text', (column) =>
       column.references('users.id').onDelete('cascade'),
     )
-    .addColumn('address', 'text')
+    .addColumn('address_hash', 'text')
+    .addColumn('address_hint', 'text')
     .addColumn('status', 'text', required)
     .addColumn('created_at', 'text', required)
     .addUniqueConstraint('friend_requests_by_addressee', ['addressee_id', 'requester_id'])
-    .addUniqueConstraint('friend_requests_by_address', ['address', 'requester_id'])
+    .addUniqueConstraint('friend_requests_by_address', ['address_hash', 'requester_id'])
     .execute();
   await schema
     .createIndex('friend_requests_by_requester')

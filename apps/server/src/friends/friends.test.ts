@@ -56,12 +56,21 @@ describeServer('friends', (server) => {
         await declining.post(`/friends/requests/${id}/decline`);
       }
       const again = await sender.post('/friends/requests', { email: ` ${email.toUpperCase()}` });
-      const listed = (await communityOf(sender)).outgoing.find(({ to }: any) => to === email);
+      const listed = (await communityOf(sender)).outgoing.at(-1);
       views.push([first.status, first.body, again.status, again.body, Object.keys(listed)]);
     }
     expect(views).toEqual(emails.map(() => views[0]));
     const reached = await Promise.all(people.map(communityOf));
     expect(reached.map(({ incoming }) => incoming.length)).toEqual([1, 0, 0, 0]);
+  });
+
+  test('deleting the account behind an address changes nothing for the sender', async () => {
+    const [sender, leaver] = await two();
+    await sender.post('/friends/requests', { email: leaver.email });
+    const before = (await communityOf(sender)).outgoing;
+    expect(before).toMatchObject([{ to: `${leaver.email.slice(0, 4)}…@example.org` }]);
+    expect((await leaver.delete('/account')).status).toBe(204);
+    expect((await communityOf(sender)).outgoing).toEqual(before);
   });
 
   test('a request by email waits until the address is verified', async () => {

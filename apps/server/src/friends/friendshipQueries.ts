@@ -1,17 +1,10 @@
 import type { Friend } from '@notebook/model';
+import { lockUser } from '../auth/userQueries';
 import type { Db, Transaction } from '../db';
 
 /** Whatever changes between two people holds their locks, taken in one order. */
 export async function lockPeople(tx: Transaction, userIds: string[]): Promise<boolean> {
-  for (const id of [...userIds].sort()) {
-    const user = await tx
-      .updateTable('users')
-      .set((eb) => ({ display_name: eb.ref('display_name') }))
-      .where('id', '=', id)
-      .returning('id')
-      .executeTakeFirst();
-    if (!user) return false;
-  }
+  for (const id of [...userIds].sort()) if (!(await lockUser(tx, id))) return false;
   return true;
 }
 

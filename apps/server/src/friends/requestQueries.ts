@@ -3,6 +3,7 @@ import type { ExpressionBuilder } from 'kysely';
 import type { Context } from '../Context';
 import type { Db, Tables, Transaction } from '../db';
 import { blockedBy, blockersOf } from '../safety/blockQueries';
+import { hashAddress } from './storedAddress';
 
 const requestLifetimeMs = 90 * 86_400_000;
 
@@ -16,32 +17,37 @@ export async function holderOfAddress(db: Db, address: string): Promise<string |
 }
 
 /** Worked out when it is read, so a request also finds someone who signs up or verifies later. */
-function addressedTo(db: Db, userId: string) {
-  const address = verifiedUsers(db).select('email').where('id', '=', userId);
+async function addressedTo(db: Db, userId: string) {
+  const user = await verifiedUsers(db).select('email').where('id', '=', userId).executeTakeFirst();
+  const address_hash = user?.email ? hashAddress(user.email) : undefined;
   return (eb: ExpressionBuilder<Tables, 'friend_requests'>) =>
-    eb.or([eb('addressee_id', '=', userId), eb('address', '=', address)]);
+    eb.or({ addressee_id: userId, address_hash });
 }
 
 /** Requests that the user could accept, declined ones included. */
-export function requestsReaching(db: Db, userId: string) {
+export async function requestsReaching(db: Db, userId: string) {
   const friends = db.selectFrom('friendships').select('friend_id').where('user_id', '=', userId);
   return db
     .selectFrom('friend_requests')
-    .where(addressedTo(db, userId))
+    .where(await addressedTo(db, userId))
     .where('requester_id', '!=', userId)
     .where('requester_id', 'not in', friends)
     .where('requester_id', 'not in', blockedBy(db, userId))
-    .where('requester_id', 'not in', blockersOf(db, userId));
+    .where('requester_id', 'not in', blockersOf(db, userId))
+    .innerJoin('users', 'users.id', 'friend_requests.requester_id')
+    .select(['friend_requests.id', 'requester_id', 'display_name', 'status'])
+    .select('friend_requests.created_at')
+    .orderBy('friend_requests.created_at')
+    .execute();
+}
+
+export async function hasAsked(db: Db, from: string, to: string): Promise<boolean> {
+  return (await requestsReaching(db, to)).some((request) => request.requester_id === from);
 }
 
 /** One for each person, though they may have asked both by code and by email. */
 export async function incomingRequests(db: Db, userId: string): Promise<IncomingRequest[]> {
-  const rows = await requestsReaching(db, userId)
-    .innerJoin('users', 'users.id', 'friend_requests.requester_id')
-    .select(['friend_requests.id', 'requester_id', 'display_name', 'friend_requests.created_at'])
-    .where('status', '=', 'pending')
-    .orderBy('friend_requests.created_at')
-    .execute();
+  const rows = (await requestsReaching(db, userId)).filter((row) => row.status === 'pending');
   return [...new Map(rows.map((row) => [row.requester_id, row])).values()].map((row) => ({
     id: row.id,
     from: { id: row.requester_id, displayName: row.display_name },
@@ -53,13 +59,13 @@ export async function outgoingRequests(db: Db, userId: string): Promise<Outgoing
   const rows = await db
     .selectFrom('friend_requests')
     .leftJoin('users', 'users.id', 'friend_requests.addressee_id')
-    .select(['friend_requests.id', 'address', 'display_name', 'friend_requests.created_at'])
+    .select(['friend_requests.id', 'address_hint', 'display_name', 'friend_requests.created_at'])
     .where('requester_id', '=', userId)
     .orderBy('friend_requests.created_at')
     .execute();
   return rows.map((row) => ({
     id: row.id,
-    to: row.address ?? row.display_name ?? '',
+    to: row.address_hint ?? row.display_name ?? '',
     createdAt: row.created_at,
   }));
 }
@@ -70,7 +76,7 @@ export async function declineRequests(tx: Transaction, from: string, to: string)
     .updateTable('friend_requests')
     .set({ status: 'declined' })
     .where('requester_id', '=', from)
-    .where(addressedTo(tx, to))
+    .where(await addressedTo(tx, to))
     .execute();
 }
 
@@ -78,27 +84,25 @@ export async function dropRequests(tx: Transaction, from: string, to: string): P
   await tx
     .deleteFrom('friend_requests')
     .where('requester_id', '=', from)
-    .where(addressedTo(tx, to))
+    .where(await addressedTo(tx, to))
     .execute();
 }
 
-/** For account deletion: nothing may keep the user's id or address. */
-export async function dropRequestsNaming(
+/** For account deletion, so that those who were asked see the request go. */
+export async function dropRequestsFrom(
   { live }: Context,
   tx: Transaction,
   userId: string,
 ): Promise<void> {
-  const address = tx.selectFrom('users').select('email').where('id', '=', userId);
   const rows = await tx
     .deleteFrom('friend_requests')
-    .where((eb) => eb('requester_id', '=', userId).or('address', '=', address))
+    .where('requester_id', '=', userId)
     .returning('addressee_id')
     .execute();
   const addressees = rows.flatMap((row) => row.addressee_id ?? []);
   live.publish(tx, addressees, { type: 'social' });
 }
 
-/** The addresses of people who never signed up are not kept for good. */
 export async function dropOldRequests({ db, clock }: Context): Promise<void> {
   await db
     .deleteFrom('friend_requests')

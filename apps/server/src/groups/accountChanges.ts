@@ -1,7 +1,7 @@
 import type { Context } from '../Context';
 import type { Transaction } from '../db';
 import { friendsOf } from '../friends/friendshipQueries';
-import { dropRequestsNaming } from '../friends/requestQueries';
+import { dropRequestsFrom } from '../friends/requestQueries';
 import { findSeat, lockGroup, seatsOf } from './access';
 import { announceChange } from './announceChange';
 import { endMembership } from './leaving';
@@ -12,7 +12,7 @@ export async function removeFromCommunity(
   context: Context,
   userId: string,
 ): Promise<void> {
-  await dropRequestsNaming(context, tx, userId);
+  await dropRequestsFrom(context, tx, userId);
   for (const groupId of await groupIdsOfMember(tx, userId)) {
     await lockGroup(tx, groupId);
     const seat = await findSeat(tx, groupId, userId);

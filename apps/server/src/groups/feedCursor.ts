@@ -8,6 +8,9 @@ export interface FeedCursor {
   shareId?: string;
 }
 
+/** Word of a removed share is kept for this many of a group's changes. An older cursor is void. */
+export const changesRemembered = 20_000;
+
 export function newEpoch(): number {
   return randomInt(2 ** 40);
 }
@@ -22,5 +25,6 @@ export function readCursor(seat: Seat, text: string): FeedCursor | null {
   const [, epoch, readsSeq, seq, shareId] = /^(\d+)\.(\d+)\.(\d+)(?:\.(.+))?$/.exec(text) ?? [];
   const cursor = { seq: Number(seq), readsSeq: Number(readsSeq), shareId };
   const isPast = cursor.seq <= seat.seq && cursor.readsSeq <= seat.reads_seq;
-  return Number(epoch) === seat.epoch && isPast ? cursor : null;
+  const isRemembered = cursor.seq >= seat.seq - changesRemembered;
+  return Number(epoch) === seat.epoch && isPast && isRemembered ? cursor : null;
 }

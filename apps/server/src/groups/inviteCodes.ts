@@ -1,5 +1,6 @@
 import { inviteCodeAlphabet, inviteCodeLength, readInviteCode } from '@notebook/model';
 import { randomInt } from 'node:crypto';
+import { networkOf } from '../auth/networkOf';
 import type { Context } from '../Context';
 import { refusal } from './refusal';
 
@@ -22,16 +23,18 @@ export interface Guesser {
 /** Only wrong codes count. Past the limit a right one is refused too, or guessing could go on. */
 export async function lookUpCode<T>(
   { limits }: Context,
-  { ip, session }: Guesser,
+  guesser: Guesser,
   typed: string,
   holderOf: (code: string) => Promise<T | undefined>,
 ): Promise<T> {
+  const { session } = guesser;
+  const network = networkOf(guesser);
   await limits.take(byAccount, session.userId);
-  await limits.take(byAddress, ip);
+  await limits.take(byAddress, network);
   const code = readInviteCode(typed);
   const holder = code === null ? undefined : await holderOf(code);
   if (holder === undefined) throw refusal('unknown-code');
   await limits.giveBack(byAccount, session.userId);
-  await limits.giveBack(byAddress, ip);
+  await limits.giveBack(byAddress, network);
   return holder;
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../db';
 import { touchNotes } from '../documents';
 import type { Live } from './announceChange';
+import { changesRemembered } from './feedCursor';
 import type { ShareRow } from './GroupTables';
 
 type Unshared = Pick<ShareRow, 'owner_id' | 'note_id'>;
@@ -14,6 +15,12 @@ export async function removeShares(
   match: Pick<ShareRow, 'id'> | Pick<ShareRow, 'owner_id'>,
 ): Promise<Unshared[]> {
   const filter = { group_id: groupId, ...match };
+  await tx
+    .deleteFrom('share_removals')
+    .where('group_id', '=', groupId)
+    // Twice as old, so that a reader whose cursor was just accepted still finds all it needs.
+    .where('seq', '<', seq - 2 * changesRemembered)
+    .execute();
   await tx
     .insertInto('share_removals')
     .columns(['group_id', 'seq', 'share_id'])

@@ -198,6 +198,19 @@ describeServer('sharing', (server) => {
     await vi.waitFor(() => expect(messages).toEqual([{ type: 'group', groupId: id }]), 10_000);
   });
 
+  test('word of old removals is dropped, and a cursor from before them is void', async () => {
+    const { id, path, owner } = await addGroup(server(), 0);
+    const [old, recent] = [await share(owner, id), await share(owner, id)];
+    const { cursor } = (await owner.get(path)).body;
+    const { db } = server().context;
+    await owner.delete(`${path}/notes/${old.id}`);
+    await db.updateTable('groups').set({ seq: 50_000 }).where('id', '=', id).execute();
+    await owner.delete(`${path}/notes/${recent.id}`);
+    const kept = db.selectFrom('share_removals').select('share_id').where('group_id', '=', id);
+    expect(await kept.execute()).toEqual([{ share_id: recent.shareId }]);
+    expect((await owner.get(`${path}/changes?after=${cursor}`)).body.reset).toBe(true);
+  });
+
   test('a restore clears every share, and voids cached feeds', async () => {
     const { id, path, owner, member } = await addGroup(server());
     await share(owner, id);

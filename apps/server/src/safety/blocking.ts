@@ -2,7 +2,7 @@ import type { Context } from '../Context';
 import type { Transaction } from '../db';
 import { endFriendship } from '../friends/befriending';
 import { lockPeople } from '../friends/friendshipQueries';
-import { declineRequests, requestsReaching } from '../friends/requestQueries';
+import { declineRequests, hasAsked } from '../friends/requestQueries';
 import { seatsOf } from '../groups/access';
 import { newEpoch } from '../groups/feedCursor';
 import { dropInvitationsFrom, invitationsTo } from '../groups/invitations';
@@ -43,10 +43,9 @@ function groupsOfMember(tx: Transaction, userId: string) {
 
 async function hasMet(tx: Transaction, userId: string, otherId: string) {
   const together = seatsOf(tx, userId).where('group_id', 'in', groupsOfMember(tx, otherId));
-  const asked = requestsReaching(tx, userId).select('id').where('requester_id', '=', otherId);
   return (
     (await together.executeTakeFirst()) !== undefined ||
-    (await asked.executeTakeFirst()) !== undefined ||
+    (await hasAsked(tx, otherId, userId)) ||
     (await invitationsTo(tx, userId)).some(({ from }) => from.id === otherId)
   );
 }

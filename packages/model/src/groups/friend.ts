@@ -29,7 +29,7 @@ export interface IncomingRequest {
 /** A declined request still looks like this to its sender. */
 export interface OutgoingRequest {
   id: string;
-  /** The address as typed, or the name behind the code. */
+  /** The start and the domain of the address, or the name behind the code. */
   to: string;
   createdAt: Timestamp;
 }

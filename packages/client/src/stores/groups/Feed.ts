@@ -22,6 +22,8 @@ const start: FeedPosition = { cursor: null, next: null, unsentMarks: [] };
 /** One group's notes on this device: all of them, so that search and Passages work offline. */
 export class Feed {
   position = start;
+  /** Once a write has failed, the stored position stays behind, so a relaunch fetches the rest. */
+  private hasGap = false;
   private readonly byShareId = observable.map<string, GroupNote>([], { deep: false });
 
   constructor(private readonly cache: GroupCache) {
@@ -72,7 +74,12 @@ export class Feed {
   }
 
   /** The position is stored last, so an interrupted update is fetched again. */
-  update({ items = [], removedShareIds = [], reads = [], ...moved }: FeedUpdate): Promise<void> {
+  async update({
+    items = [],
+    removedShareIds = [],
+    reads = [],
+    ...moved
+  }: FeedUpdate): Promise<void> {
     const writes: [string, unknown][] = [];
     const keep = (note: GroupNote | undefined, seen: number) => {
       if (!note) return;
@@ -91,7 +98,8 @@ export class Feed {
       }
       this.position = { ...this.position, ...moved };
     });
-    return this.cache.write([...writes, ['position', this.position]]);
+    if (!this.hasGap) writes.push(['position', this.position]);
+    if (!(await this.cache.write(writes))) this.hasGap = true;
   }
 
   async clear(): Promise<void> {

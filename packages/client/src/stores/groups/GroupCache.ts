@@ -5,7 +5,6 @@ const pageSize = 200;
 /** What the server last said about groups, kept for offline use. All of it can be fetched again. */
 export class GroupCache {
   private closed = false;
-  private failed = false;
 
   constructor(
     private readonly area: StorageArea,
@@ -33,20 +32,20 @@ export class GroupCache {
     }
   }
 
-  /** Null removes a key. After a failure nothing is added, so no cursor runs ahead of its notes. */
-  async write(values: (readonly [key: string, value: unknown])[]): Promise<void> {
-    if (this.isClosed) return;
-    const writes = values
-      .filter(([, value]) => value === null || !this.failed)
-      .map(([key, value]): StorageWrite => {
-        return [this.prefix + key, value === null ? null : JSON.stringify(value)];
-      });
-    await this.area.write(writes).catch(() => (this.failed = true));
+  /** Null removes a key. Resolves to false when the device would not store it. */
+  async write(values: (readonly [key: string, value: unknown])[]): Promise<boolean> {
+    if (this.isClosed) return false;
+    return this.store(
+      values.map(([key, value]) => [
+        this.prefix + key,
+        value === null ? null : JSON.stringify(value),
+      ]),
+    );
   }
 
   async erase(prefix = ''): Promise<void> {
     const entries = await this.area.scan(this.prefix + prefix).catch(() => []);
-    await this.area.write(entries.map(([key]) => [key, null])).catch(() => (this.failed = true));
+    await this.store(entries.map(([key]) => [key, null]));
   }
 
   /** An answer that arrives after sign-out, or after access ended, must not be stored. */
@@ -56,6 +55,13 @@ export class GroupCache {
 
   get isClosed(): boolean {
     return this.closed || (this.parent?.isClosed ?? false);
+  }
+
+  private store(writes: StorageWrite[]) {
+    return this.area.write(writes).then(
+      () => true,
+      () => false,
+    );
   }
 }
 

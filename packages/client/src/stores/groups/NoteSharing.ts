@@ -19,7 +19,9 @@ export class NoteSharing {
     const sharedWith = replica.get('notes', noteId)?.sharedGroupIds ?? [];
     const audience = new Map<string, ShareState>(sharedWith.map((id) => [id, 'shared']));
     for (const [groupId, wanted] of sync.shares.pendingOf(noteId)) {
-      if (wanted !== audience.has(groupId)) audience.set(groupId, wanted ? 'sharing' : 'unsharing');
+      // An unshare always shows: the share may have reached the server since the last pull.
+      if (!wanted) audience.set(groupId, 'unsharing');
+      else if (!audience.has(groupId)) audience.set(groupId, 'sharing');
     }
     return audience;
   }

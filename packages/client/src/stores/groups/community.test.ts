@@ -1,6 +1,6 @@
 import { isUnread } from '@notebook/model';
 import { startTestServer, type TestServer } from '@notebook/server/testing';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { addGroup, share } from '../../../../../apps/server/src/groups/testing/people';
 import { openTestWorkspace } from '../../testing';
 import { NoteFinder } from './NoteFinder';
@@ -107,6 +107,22 @@ test('a reply whose answer was lost is kept, survives a relaunch, and is sent on
   await sending;
   expect(thread.replies.value).toMatchObject([{ body: 'See Rom 8:1' }]);
   expect(thread.draft?.body).toBe('And then');
+});
+
+test('after a failed write, drafts are stored again and a relaunch misses no note', async () => {
+  const { id, owner, member, shared, device, store } = await memberWithNote();
+  const write = vi.spyOn(device.area, 'write').mockRejectedValue(new Error('Full'));
+  await share(owner, id, { title: 'Unstored' });
+  await store.catchUp();
+  write.mockRestore();
+  await share(owner, id, { title: 'Stored' });
+  await store.catchUp();
+  store.thread(shared.shareId).write('Still kept');
+  await soon(device.stored).toContain('Still kept');
+  await device.close();
+
+  const again = await openMember(member, { storage: device.storage });
+  await soon(() => again.titlesIn(id)).toEqual(['Stored', 'Unstored', 'No condemnation']);
 });
 
 test('a reply makes a read note unread, and blocking its writer hides both', async () => {

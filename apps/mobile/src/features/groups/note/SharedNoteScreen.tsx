@@ -1,6 +1,6 @@
 import type { GroupStore } from '@notebook/client';
 import type { GroupNote } from '@notebook/model';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -33,12 +33,13 @@ const NoteOrGone = observer(function NoteOrGone({
 
 function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): ReactNode {
   const page = useRef<ScrollView>(null);
+  const parent = `/groups/${group.id}`;
   const thread = group.thread(note.shareId);
   useFocusEffect(useCallback(() => void group.markRead([note]), [group, note]));
   return (
     <Screen ground="surface">
       <AboveKeyboard style={styles.fill}>
-        <DetailHeader parent={`/groups/${group.id}`}>
+        <DetailHeader parent={parent} onBack={() => router.dismissTo(parent)}>
           <NoteActions group={group} note={note} />
         </DetailHeader>
         <View style={centeredColumn}>
