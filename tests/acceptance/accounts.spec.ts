@@ -209,15 +209,18 @@ test('a crash shows the recovery screen, and the draft is safe and not in the lo
 }) => {
   await startWithoutAccount(page);
   await new NotebookPage(page).newNote();
-  await new EditorPage(page).write({ title: 'Private thought' });
+  const editor = new EditorPage(page);
+  await editor.write({ title: 'Private thought' });
+  // From here on, drawing a new field fails.
   await page.evaluate(() => {
-    const broken = () => {
-      throw new RangeError('Cannot show Private thought');
+    const create = document.createElement.bind(document);
+    document.createElement = (name: string) => {
+      if (name === 'input') throw new RangeError('Cannot show Private thought');
+      return create(name);
     };
-    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { get: broken });
   });
   await page.keyboard.type('s');
-  await page.setViewportSize(tablet);
+  await editor.button('Add tag').click();
   await expect(shown(page, 'Your writing is saved on this device')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Restart').click();

@@ -18,7 +18,7 @@ export function useExport(): { label: string; busy: boolean; onPress(): void } {
     const isPartial = () => user !== null && !workspace.sync.firstPullDone;
     if (isPartial()) await workspace.sync.syncNow();
     const { name, parts } = await exportNotebook(workspace, user);
-    await shareFile({ name, mimeType: 'application/json', content: parts.join('') });
+    await shareFile({ name, mimeType: 'application/json', content: parts });
     if (isPartial()) toast({ message: t('account.export.partial'), durationMs: 10_000 });
   }
 
