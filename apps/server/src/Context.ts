@@ -13,6 +13,8 @@ export interface Context {
   db: Db;
   databaseKind: DatabaseKind;
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Clears SQLite's journal of deleted text. It also runs hourly, in case it was busy. */
+  eraseDeleted(): void;
   clock: Clock;
   settings: Settings;
   live: LiveHub;

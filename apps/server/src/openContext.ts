@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import type { Clock, Context } from './Context';
-import { runTransaction } from './db';
+import { runTransaction, sqliteFileIn } from './db';
+import { emptyJournal } from './db/sqlite/emptyJournal';
 import { RateLimits } from './limits';
 import { LiveHub } from './live';
 import { PostgresRelay } from './live/PostgresRelay';
@@ -34,6 +35,13 @@ export async function openContext(
     db,
     databaseKind: url ? 'postgres' : 'sqlite',
     transaction: (work) => runTransaction(db, work),
+    eraseDeleted() {
+      try {
+        if (!url) emptyJournal(sqliteFileIn(settings.DATA_DIR));
+      } catch (err) {
+        app.log.warn({ err }, 'Could not empty the journal');
+      }
+    },
     clock,
     settings,
     live,

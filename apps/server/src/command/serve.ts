@@ -47,6 +47,7 @@ async function sweep(context: Context): Promise<void> {
       context.log.error({ err, subject: subject.name }, 'Could not remove expired rows');
     });
   }
+  context.eraseDeleted();
 }
 
 function listenError({ code }: NodeJS.ErrnoException, { HOST, PORT }: Settings): OperatorError {

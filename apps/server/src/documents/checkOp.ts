@@ -7,7 +7,7 @@ import type {
   PersonalDocument,
   Refusal,
 } from '@notebook/model';
-import { someContainer, storageProblem } from '../http';
+import { hasMoreValuesThan, storageProblem } from '../http';
 import type { DocumentRow } from './DocumentTables';
 import { isSameJson } from './isSameJson';
 
@@ -51,7 +51,7 @@ function judge({ op, collection, docId, payload }: Op): Verdict {
   if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
     return refuse('"payload" must be an object');
   }
-  if (hasTooManyValues(payload)) {
+  if (hasMoreValuesThan(documentLimits.values, payload)) {
     return refuse(`A document holds at most ${documentLimits.values} values`, 413, 'too-large');
   }
   const named = payload.id === undefined ? { ...payload, id: docId } : payload;
@@ -73,12 +73,6 @@ function judge({ op, collection, docId, payload }: Op): Verdict {
 
 function refuse(message: string, status = 422, code = 'invalid-document'): Verdict {
   return { refusal: { status, code, message: message.slice(0, 300) } };
-}
-
-// Asked before the schema, which would check every item of a list before its length.
-function hasTooManyValues(payload: object): boolean {
-  let count = 0;
-  return someContainer(payload, (_, values) => (count += values.length) > documentLimits.values);
 }
 
 function lookupKey(collection: CollectionName, doc: PersonalDocument): string | null {

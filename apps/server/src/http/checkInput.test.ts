@@ -43,7 +43,7 @@ const badRequests: [what: string, status: number, request: string, body?: string
     ['half an emoji as a key', 422, 'PUT /notes/a', put('{"\\ud83d":1}')],
     ['deep nesting', 422, 'PUT /notes/a', put(`{"x":${nested(17)}}`)],
     ['endless nesting', 413, 'PUT /notes/a', put(`{"x":${nested(500_000)}}`)],
-    ['endless nesting elsewhere', 400, 'POST /changes/known', `{"revs":${nested(500_000)}}`],
+    ['endless nesting elsewhere', 413, 'POST /changes/known', `{"revs":${nested(500_000)}}`],
     ['an endless list', 413, 'PUT /notes/a', put(`{"tagIds":[${'"a",'.repeat(50_000)}"a"]}`)],
     ['a huge unknown field', 413, 'PUT /notes/a', put(`{"x":"${'a'.repeat(2_000_000)}"}`)],
     ['a huge body', 413, 'POST /changes', ' '.repeat(8_000_001)],
@@ -74,6 +74,19 @@ describeServer('bad input', (server) => {
     expect([response.status, await response.json()]).toEqual([
       status,
       { code: expect.stringMatching(/^[a-z-]+$/), message: expect.any(String) },
+    ]);
+  });
+
+  test('an empty body of any type is no body, and the refusal names the fields', async () => {
+    const headers = { authorization: `Bearer ${(await server().signUp()).token}` };
+    const response = await fetch(`${server().url}/api/notes/a`, {
+      method: 'DELETE',
+      body: '',
+      headers,
+    });
+    expect([response.status, (await response.json()).message]).toEqual([
+      400,
+      expect.stringContaining('{ opId, baseRev'),
     ]);
   });
 

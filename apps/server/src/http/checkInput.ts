@@ -11,7 +11,12 @@ export function checkInput(api: FastifyInstance): void {
   api.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
     // Proxies and caches add parameters of their own.
     const checker = httpPart === 'querystring' ? schema.prefs({ stripUnknown: true }) : schema;
-    return (input) => checker.validate(input);
+    return (input) => {
+      const result = checker.validate(input);
+      if (!result.error || input !== null) return result;
+      const fields = schema.$_terms.keys?.map(({ key }: { key: string }) => key).join(', ') ?? '';
+      return { error: invalidRequest(`This request needs a JSON body: { ${fields} }`) };
+    };
   });
 
   api.addHook('preHandler', (request, _reply, done) => {

@@ -13,3 +13,9 @@ export function someContainer(
   }
   return false;
 }
+
+/** Ask before a joi schema, which checks every item of a list before its length. */
+export function hasMoreValuesThan(limit: number, value: unknown): boolean {
+  let count = 0;
+  return someContainer(value, (_, values) => (count += values.length) > limit);
+}

@@ -1,6 +1,7 @@
 import { liveCloseCodes } from '@notebook/model';
 import { once } from 'node:events';
 import { expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 import { describeServer, TestCaller } from '../testing';
 
 describeServer('the live socket', (server) => {
@@ -35,6 +36,17 @@ describeServer('the live socket', (server) => {
     const { closed } = await new TestCaller(server().url, token).listen();
     expect(await closed).toBe(liveCloseCodes.unauthorized);
   });
+
+  test.each([String, JSON.stringify])(
+    'also takes the token alone, bare or quoted (%#)',
+    async (write) => {
+      const { token } = await server().signUp();
+      const socket = new WebSocket(`${server().url.replace('http', 'ws')}/api/live`);
+      await once(socket, 'open');
+      socket.send(write(token));
+      expect(JSON.parse((await once(socket, 'message'))[0])).toEqual({ type: 'ready' });
+    },
+  );
 
   test('closes once its session has ended', async () => {
     const { transaction, live } = server().context;

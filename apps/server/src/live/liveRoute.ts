@@ -51,11 +51,12 @@ async function serve(context: Context, socket: WebSocket, token: string): Promis
   forward({ type: 'ready' });
 }
 
+/** The greeting is `{ token }`, or the token alone. */
 function tokenIn(greeting: string): string {
   try {
-    const { token } = JSON.parse(greeting);
-    return typeof token === 'string' ? token : '';
+    const parsed = JSON.parse(greeting);
+    return typeof parsed === 'string' ? parsed : String(parsed.token);
   } catch {
-    return '';
+    return greeting;
   }
 }

@@ -76,7 +76,8 @@ export interface Page<T> {
 export type LiveMessage =
   { type: 'ready' } | { type: 'account' } | { type: 'social' } | { type: 'group'; groupId: string };
 
-export const batchLimits = { ops: 500, bytes: 1_000_000 } as const;
+/** A batch or a page stops near `bytes`. One past `ops` or `values` is refused. */
+export const batchLimits = { ops: 500, bytes: 1_000_000, values: 300_000 } as const;
 
 export const liveCloseCodes = { unauthorized: 4401, tryAgain: 1013 } as const;
 
