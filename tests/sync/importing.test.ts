@@ -1,3 +1,4 @@
+import { exportNotebook } from '@notebook/client';
 import { expect } from 'vitest';
 import { enex, enexNote } from '../../packages/formats/src/testing/enex';
 import { fileOf } from '../../packages/formats/src/testing/files';
@@ -46,4 +47,57 @@ story('undoing an import spares a note edited on a device that was offline', asy
   await world.syncAll();
   expect(titlesOn(tablet)).toEqual(['One', 'Sermon', 'Two']);
   expect(tablet.app.replica.get('notes', one.id).body).toBe('Mine now');
+});
+
+/** The phone writes and exports a note that the tablet, being offline, has not seen. */
+async function previewUnseenBackup({ phone, tablet }) {
+  tablet.goOffline();
+  phone.app.notes.create({ title: 'Real', body: 'x', tagIds: [phone.app.tags.ensure('Kept').id] });
+  await phone.sync();
+  const { parts } = await exportNotebook(phone.app, null);
+  await tablet.app.importer.choose([fileOf('backup.json', parts.join(''))]);
+  expect(tablet.app.importer.plan.notes).toHaveLength(1);
+  return tablet.app.importer;
+}
+
+function expectNothingLost({ phone, tablet }) {
+  for (const device of [phone, tablet]) {
+    expect(titlesOn(device)).toEqual(['Real', 'Sermon']);
+    expect(device.app.tags.all).toMatchObject([{ name: 'Kept' }]);
+  }
+}
+
+story('cancelling a backup’s import leaves the notes that sync brought meanwhile', async (cast) => {
+  const importer = await previewUnseenBackup(cast);
+  cast.tablet.goOnline();
+  await cast.world.clock.until(Promise.all([importer.confirm(), importer.cancel()]));
+  await cast.world.syncAll();
+  expectNothingLost(cast);
+});
+
+for (const when of ['before', 'after']) {
+  story(
+    `undoing a backup’s offline import ${when} reconnecting deletes no real note`,
+    async (cast) => {
+      const importer = await previewUnseenBackup(cast);
+      await importer.confirm();
+      if (when === 'after') await cast.world.syncAll();
+      await importer.undo();
+      await cast.world.syncAll();
+      expectNothingLost(cast);
+    },
+  );
+}
+
+story('a backup imported online is undone on every device', async ({ world, phone, tablet }) => {
+  const notes = [{ id: 'restored', title: 'Restored' }];
+  await phone.app.importer.choose([
+    fileOf('backup.json', { format: 'bible-study-notebook', notes }),
+  ]);
+  await world.clock.until(phone.app.importer.confirm());
+  await world.syncAll();
+  expect(titlesOn(tablet)).toEqual(['Restored', 'Sermon']);
+  await phone.app.importer.undo();
+  await world.syncAll();
+  expect(titlesOn(tablet)).toEqual(['Sermon']);
 });

@@ -34,7 +34,8 @@ export const ChooseFiles = observer(function ChooseFiles(): ReactNode {
 
 function wordsFor(outcome: ImportOutcome, t: TFunction): string {
   if (outcome.kind !== 'undone') return t(`transfer.outcomes.${outcome.kind}`);
-  const removed = t('transfer.undo.removed', { count: outcome.removed });
-  if (outcome.spared === 0) return removed;
-  return `${removed} ${t('transfer.undo.spared', { count: outcome.spared })}`;
+  return (['removed', 'spared', 'unsure'] as const)
+    .filter((fate) => fate === 'removed' || outcome[fate] > 0)
+    .map((fate) => t(`transfer.undo.${fate}`, { count: outcome[fate] }))
+    .join(' ');
 }

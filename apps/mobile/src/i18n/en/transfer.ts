@@ -100,6 +100,10 @@ export const transfer = {
     removed_one: '{{count, number}} imported note was removed.',
     removed_other: '{{count, number}} imported notes were removed.',
     removed_zero: 'The import was undone.',
+    unsure_one:
+      '{{count, number}} was kept: this device had not synced, so your account may have had it before.',
+    unsure_other:
+      '{{count, number}} were kept: this device had not synced, so your account may have had them before.',
     spared_one: '{{count, number}} that you changed since was kept.',
     spared_other: '{{count, number}} that you changed since were kept.',
   },

@@ -103,6 +103,10 @@ export const transfer: Translation<typeof english> = {
     removed_one: 'Se quitó {{count, number}} nota importada.',
     removed_other: 'Se quitaron {{count, number}} notas importadas.',
     removed_zero: 'Se deshizo la importación.',
+    unsure_one:
+      'Se conservó {{count, number}}: este dispositivo no estaba sincronizado, y quizá tu cuenta ya la tenía.',
+    unsure_other:
+      'Se conservaron {{count, number}}: este dispositivo no estaba sincronizado, y quizá tu cuenta ya las tenía.',
     spared_one: 'Se conservó {{count, number}} que cambiaste.',
     spared_other: 'Se conservaron {{count, number}} que cambiaste.',
   },

@@ -103,6 +103,10 @@ export const transfer: Translation<typeof english> = {
     removed_one: '{{count, number}} nota importada foi removida.',
     removed_other: '{{count, number}} notas importadas foram removidas.',
     removed_zero: 'A importação foi desfeita.',
+    unsure_one:
+      '{{count, number}} foi mantida: este aparelho não estava sincronizado, e sua conta talvez já a tivesse.',
+    unsure_other:
+      '{{count, number}} foram mantidas: este aparelho não estava sincronizado, e sua conta talvez já as tivesse.',
     spared_one: '{{count, number}} que você alterou foi mantida.',
     spared_other: '{{count, number}} que você alterou foram mantidas.',
   },

@@ -18,6 +18,8 @@ export interface ImportPlan {
   continuations: number;
   /** Whether any note takes the import's language. Our own files state theirs. */
   needsLanguage: boolean;
+  /** Whether anything comes under the id that it had when we exported it. */
+  keepsIds: boolean;
   /** Whole files, notes, and parts of notes that are otherwise imported. */
   skipped: Record<'file' | 'note' | 'part', Skip[]>;
 }

@@ -1,36 +1,42 @@
 import { collectionNames, timestampOf } from '@notebook/model';
-import type { CollectionName, Documents, Preferences, Timestamp } from '@notebook/model';
+import type { CollectionName, Documents, PersonalDocument } from '@notebook/model';
+import type { Preferences, Timestamp } from '@notebook/model';
 import { inSlices } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { ImportPlan } from './ImportPlan';
+import type { SettledPlan } from './settlePlan';
 
 /** What one import added, stored so that it can be undone after a restart too. */
 export interface ImportReceipt {
   at: Timestamp;
   fileNames: string[];
-  /** By collection and id, the `updatedAt` that the document came with. Any edit changes it. */
-  added: Partial<Record<CollectionName, [id: string, updatedAt: Timestamp][]>>;
+  /** By collection and id, the `stampOf` each document as it came. */
+  added: Partial<Record<CollectionName, [id: string, stamp: string][]>>;
+  mayBeOnServer: boolean;
   replacedPreferences?: Preferences;
 }
 
 export interface UndoResult {
   removed: number;
+  /** Changed or shared since. */
   spared: number;
+  /** Left alone because the account may have had them before the import. */
+  unsure: number;
 }
 
 export function receiptFor(
-  plan: ImportPlan,
+  plan: SettledPlan,
   fileNames: string[],
   { replica, ports }: WorkspaceCore,
 ): ImportReceipt {
   const added: ImportReceipt['added'] = {
-    notes: plan.notes.map((note) => [note.id, note.updatedAt]),
+    notes: plan.notes.map((note) => [note.id, stampOf(note)]),
   };
   for (const { collection, doc } of plan.documents) {
-    (added[collection] ??= []).push([doc.id, doc.updatedAt]);
+    (added[collection] ??= []).push([doc.id, stampOf(doc)]);
   }
   const [replacedPreferences] = added.preferences ? replica.all('preferences') : [];
-  return { at: timestampOf(ports.clock.now()), fileNames, added, replacedPreferences };
+  const at = timestampOf(ports.clock.now());
+  return { at, fileNames, added, replacedPreferences, mayBeOnServer: plan.mayBeOnServer };
 }
 
 /** Removes what the import added, but for what was edited, shared or put to use since. */
@@ -41,18 +47,20 @@ export async function undoImport(
   const { replica, ports } = workspace;
   await replica.whenLoaded();
   replica.flushDrafts();
-  const result = { removed: 0, spared: 0 };
+  const result = { removed: 0, spared: 0, unsure: 0 };
 
   async function removeUntouched<C extends CollectionName>(
     collection: C,
     isNeeded: (doc: Documents[C]) => boolean,
   ) {
-    await inSlices(receipt.added[collection] ?? [], ports.clock, ([id, updatedAt]) => {
+    await inSlices(receipt.added[collection] ?? [], ports.clock, ([id, stamp]) => {
       const doc = replica.get(collection, id);
       if (!doc) return;
-      const spared = doc.updatedAt !== updatedAt || isNeeded(doc);
-      if (collection === 'notes') result[spared ? 'spared' : 'removed']++;
-      if (spared) return;
+      const { base, pending } = replica.records.get(collection, id);
+      const unsure = receipt.mayBeOnServer && (base || pending);
+      const spared = stampOf(doc) !== stamp || isNeeded(doc);
+      if (collection === 'notes') result[unsure ? 'unsure' : spared ? 'spared' : 'removed']++;
+      if (unsure || spared) return;
       const earlier = collection === 'preferences' && receipt.replacedPreferences;
       if (earlier) replica.save('preferences', earlier);
       else replica.remove(collection, id);
@@ -69,6 +77,11 @@ export async function undoImport(
     if (collection !== 'notes') await removeUntouched(collection, ({ id }) => inUse.has(id));
   }
   return result;
+}
+
+/** Every edit changes `updatedAt`, except pinning, which must not move a note. */
+function stampOf(doc: PersonalDocument): string {
+  return 'pinned' in doc && doc.pinned ? `${doc.updatedAt} pinned` : doc.updatedAt;
 }
 
 function idsInUse({ replica }: WorkspaceCore): Set<string> {

@@ -108,6 +108,14 @@ test('undo works after a restart, and spares an edited note and its tag', async 
   expect(app.tags.all.map(({ name }) => name)).toEqual(['Prophets']);
 });
 
+test('undo spares a note that was pinned since', async () => {
+  const app = await open();
+  await bring(app, evernote);
+  app.notes.setPinned(titled(app, 'Romans').id, true);
+  await app.importer.undo();
+  expect(titlesIn(app)).toEqual(['Romans']);
+});
+
 describe('an import that stops halfway', () => {
   const halfway = ({ importer }, act) =>
     onTestFinished(reaction(() => importer.step === 'saving' && importer.percent > 0, act));
@@ -130,7 +138,7 @@ describe('an import that stops halfway', () => {
     const app = await open(createTestPorts({ storage }));
     halfway(app, () => (storage.isFull = true));
     await bring(app, many);
-    expect([app.importer.outcome, titlesIn(app)]).toEqual([{ kind: 'storage-full' }, []]);
+    expect([app.importer.outcome.kind, titlesIn(app)]).toEqual(['storage-full', []]);
   });
 });
 

@@ -7,6 +7,7 @@ import { receiptFor, undoImport, type ImportReceipt, type UndoResult } from './I
 import { Job, JobCancelled } from './Job';
 import { planImport } from './planImport';
 import { saveImport } from './saveImport';
+import { settlePlan } from './settlePlan';
 
 export type ImportStep =
   'choosing' | 'reading' | 'preview' | 'recounting' | 'saving' | 'done' | 'undoing';
@@ -92,28 +93,27 @@ export class ImportStore {
 
   /** All or nothing: an import that is cancelled, or fills the device, is taken back. */
   async confirm(): Promise<void> {
-    const { plan, workspace } = this;
-    if (!plan || this.step !== 'preview') return;
+    const { plan: previewed, workspace } = this;
+    if (!previewed || this.step !== 'preview') return;
     await this.run('saving', async (job) => {
       await this.enter();
       const earlier = this.receipt;
-      const receipt = receiptFor(
-        plan,
-        this.files.map((file) => file.name),
-        workspace,
-      );
+      const plan = await settlePlan(previewed, workspace);
+      const fileNames = this.files.map((file) => file.name);
+      const receipt = receiptFor(plan, fileNames, workspace);
       try {
-        // Stored first, so that what a kill leaves half done can be undone. Not before the first
-        // pull, though: a backup's notes only seem new then, and an undo would delete the real ones.
-        await this.storeReceipt(workspace.sync.firstPullDone ? receipt : null);
+        await job.pace();
+        // Stored first, so that what a kill leaves half done can be undone.
+        await this.storeReceipt(receipt);
         await saveImport(plan, workspace, (fraction) => this.advance(fraction, job));
         this.finish({ step: 'done', plan });
       } catch (error) {
         this.set({ step: 'undoing' });
-        await undoImport(receipt, workspace);
+        const result = await undoImport(receipt, workspace);
         await this.storeReceipt(earlier).catch(() => {});
+        const stopped = result.spared + result.unsure > 0 ? 'undone' : 'cancelled';
         this.finish({
-          outcome: { kind: error instanceof JobCancelled ? 'cancelled' : 'storage-full' },
+          outcome: { kind: error instanceof JobCancelled ? stopped : 'storage-full', ...result },
         });
       }
     });

@@ -63,7 +63,8 @@ export async function planImport(
 
   const documents = [...labels.tags.added, ...labels.speakers.added, ...restored];
   const notes = [...planned.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
-  return { apps: contents.apps, notes, documents, skipped, ...totals };
+  const keepsIds = contents.documents.length > 0 || contents.notes.some(({ own }) => own?.id);
+  return { apps: contents.apps, keepsIds, notes, documents, skipped, ...totals };
 }
 
 function withLabelIds({ tags, speakers, ...note }: FittedNote, labels: Labels): Partial<Note> {

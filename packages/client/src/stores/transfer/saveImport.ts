@@ -3,7 +3,7 @@ import { inSlices } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan } from './ImportPlan';
 
-const batchSize = 200;
+const batchSize = 100;
 
 /** Rejects when the device is full. `step` is awaited each time a batch is in storage. */
 export async function saveImport(
@@ -16,7 +16,7 @@ export async function saveImport(
 
   for (let start = 0; start < all.length; start += batchSize) {
     await inSlices(all.slice(start, start + batchSize), ports.clock, ({ collection, doc }) => {
-      // Sync may have brought it since the preview.
+      // Sync may have brought it meanwhile.
       if (collection !== 'preferences' && replica.get(collection, doc.id)) return;
       replica.save(collection, doc as Documents[CollectionName], { keepUpdatedAt: true });
     });
