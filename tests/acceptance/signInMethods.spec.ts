@@ -96,6 +96,7 @@ test('Google is linked, signs in to the same account, and the last method stays'
   await expect(page.getByText('Saved by grace')).toBeVisible();
   await profile.open();
   await button(page, 'Unlink Email and password').click();
+  await page.getByLabel('Current password').fill(password);
   await button(page, 'Unlink').click();
   await expect(button(page, 'Unlink Google')).toBeDisabled();
   await expect(server.account(undefined, 'sign-in')).rejects.toThrow('wrong-credentials');

@@ -1,10 +1,9 @@
 import type { ColumnDefinitionBuilder } from 'kysely';
 import type { Db } from '../db';
+import { belongsTo, required } from '../db/columns';
 
 const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const user = (column: ColumnDefinitionBuilder) =>
-  column.notNull().references('users.id').onDelete('cascade');
+const user = belongsTo('users.id');
 
 export async function createAuthTables({ schema }: Db): Promise<void> {
   const expiring = (table: string, keyColumn: string) =>

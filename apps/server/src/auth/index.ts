@@ -16,9 +16,10 @@ import { sessionRoutes } from './sessionRoutes';
 
 export { changeAccount, lockSignedInUser } from './changeAccount';
 export { Errands } from './Errands';
+export { networkOf } from './networkOf';
 export { removeUser } from './removeUser';
 export { authenticate, bearerToken, startSession, type Session } from './sessions';
-export { readUser, updateUser } from './userQueries';
+export { lockUser, readUser, updateUser } from './userQueries';
 
 const expiringTables = [
   'sessions',

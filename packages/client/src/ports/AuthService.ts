@@ -1,5 +1,6 @@
 import type {
   AttemptRequest,
+  Confirmation,
   Credentials,
   EmailChange,
   MailToken,
@@ -42,7 +43,8 @@ export interface AccountService {
   /** Changes the password or adds one. A change ends the other sessions. */
   setPassword(change: PasswordChange): Promise<User>;
   link(proof: ProviderProof): Promise<User>;
-  unlink(method: SignInMethod): Promise<User>;
+  /** Unlinking the password needs that password. */
+  unlink(method: SignInMethod, confirmation?: Confirmation): Promise<User>;
   signOut(): Promise<void>;
   signOutOthers(): Promise<void>;
   delete(): Promise<void>;

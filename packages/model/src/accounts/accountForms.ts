@@ -22,15 +22,17 @@ export interface NameChange {
   displayName: string;
 }
 
-/** `currentPassword` is needed where the account has one. */
-export interface EmailChange {
-  email: string;
+export interface Confirmation {
+  /** Needed where the account has one. */
   currentPassword?: string;
 }
 
-export interface PasswordChange {
+export interface EmailChange extends Confirmation {
+  email: string;
+}
+
+export interface PasswordChange extends Confirmation {
   password: string;
-  currentPassword?: string;
 }
 
 export interface ResetRequest {
@@ -79,11 +81,12 @@ export const nameChangeSchema = Joi.object<NameChange>({
   displayName: displayNameSchema.required(),
 });
 
-export const emailChangeSchema = Joi.object<EmailChange>({ email, currentPassword: password });
+export const confirmationSchema = Joi.object<Confirmation>({ currentPassword: password });
 
-export const passwordChangeSchema = Joi.object<PasswordChange>({
+export const emailChangeSchema = confirmationSchema.append<EmailChange>({ email });
+
+export const passwordChangeSchema = confirmationSchema.append<PasswordChange>({
   password: newPassword,
-  currentPassword: password,
 });
 
 export const resetRequestSchema = Joi.object<ResetRequest>({ email });

@@ -1,12 +1,12 @@
 import type { AccountStore } from '@notebook/client';
 import { emailChangeSchema, newCredentialsSchema, passwordChangeSchema } from '@notebook/model';
-import type { PasswordChange } from '@notebook/model';
+import { confirmationSchema, type PasswordChange, type SignInMethod } from '@notebook/model';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, Fields, PasswordField } from '@/components/account/Fields';
 import { useAccountForm, type AccountForm } from '@/components/account/useAccountForm';
-import { Button, Dialog, useToast } from '@/ui';
+import { Button, Dialog, useToast, type ButtonProps } from '@/ui';
 
 interface CredentialDialogProps {
   account: AccountStore;
@@ -88,7 +88,38 @@ export function PasswordDialog({ account, onClose }: CredentialDialogProps): Rea
   );
 }
 
+export function UnlinkDialog({
+  account,
+  method,
+  onClose,
+}: CredentialDialogProps & { method: SignInMethod }): ReactNode {
+  const { t } = useTranslation();
+  const asksPassword = method === 'password';
+  const form = useAccountForm(
+    confirmationSchema,
+    asksPassword ? { currentPassword: '' } : {},
+    (confirmation) => account.unlink(method, confirmation).then(onClose),
+  );
+  return (
+    <FormDialog
+      title={t('account.methods.unlinkTitle', { method: t(`account.methods.${method}`) })}
+      message={t('account.methods.unlinkMessage')}
+      action={{ label: t('account.methods.unlink'), variant: 'danger' }}
+      form={form}
+      onClose={onClose}
+    >
+      {asksPassword && (
+        <PasswordField
+          label={t('account.fields.currentPassword')}
+          {...form.field('currentPassword')}
+        />
+      )}
+    </FormDialog>
+  );
+}
+
 interface FormDialogProps {
+  action?: ButtonProps;
   title: string;
   message?: string;
   form: AccountForm;
@@ -96,12 +127,12 @@ interface FormDialogProps {
   children: ReactNode;
 }
 
-function FormDialog({ form, children, ...dialog }: FormDialogProps): ReactNode {
+function FormDialog({ form, action, children, ...dialog }: FormDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Dialog
       {...dialog}
-      actions={[{ label: t('common.save'), busy: form.busy, onPress: form.submit }]}
+      actions={[{ label: t('common.save'), ...action, busy: form.busy, onPress: form.submit }]}
     >
       <Fields form={form}>{children}</Fields>
     </Dialog>

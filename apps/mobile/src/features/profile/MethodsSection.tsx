@@ -7,8 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useProviders } from '@/components/account/useProviders';
-import { Dialog, Row, Section } from '@/ui';
-import { EmailDialog, PasswordDialog } from './CredentialDialogs';
+import { Row, Section } from '@/ui';
+import { EmailDialog, PasswordDialog, UnlinkDialog } from './CredentialDialogs';
 import { MethodRow } from './MethodRow';
 
 export const MethodsSection = observer(function MethodsSection({
@@ -18,7 +18,7 @@ export const MethodsSection = observer(function MethodsSection({
 }): ReactNode {
   const { t } = useTranslation();
   const { offered, start } = useProviders();
-  const { busy, run } = useAccountAction();
+  const { run } = useAccountAction();
   const [editing, setEditing] = useState<'email' | 'password' | null>(null);
   const [unlinking, setUnlinking] = useState<SignInMethod | null>(null);
   const { providers: linked, email } = account.user;
@@ -31,8 +31,6 @@ export const MethodsSection = observer(function MethodsSection({
     else void run(() => start(method, 'link', '/profile'));
   }
 
-  const unlink = (method: SignInMethod) =>
-    run(() => account.unlink(method).finally(() => setUnlinking(null)));
   const close = () => setEditing(null);
   return (
     <>
@@ -67,19 +65,7 @@ export const MethodsSection = observer(function MethodsSection({
       {editing === 'email' && <EmailDialog account={account} onClose={close} />}
       {editing === 'password' && <PasswordDialog account={account} onClose={close} />}
       {unlinking && (
-        <Dialog
-          title={t('account.methods.unlinkTitle', { method: t(`account.methods.${unlinking}`) })}
-          message={t('account.methods.unlinkMessage')}
-          actions={[
-            {
-              label: t('account.methods.unlink'),
-              variant: 'danger',
-              busy,
-              onPress: () => unlink(unlinking),
-            },
-          ]}
-          onClose={() => setUnlinking(null)}
-        />
+        <UnlinkDialog account={account} method={unlinking} onClose={() => setUnlinking(null)} />
       )}
     </>
   );

@@ -33,6 +33,8 @@ export const account = {
     unauthorized: 'Your session has ended. Sign in again first.',
     'rate-limited': 'Too many attempts. Wait a while, then try again.',
     'other-account': 'Another account is open on this device. Sign out of it first.',
+    'unstored-work':
+      'This device could not store your latest writing, and signing in would lose it. Free some space first, or export it from Profile.',
     'wrong-credentials': 'Wrong email or password',
     'account-gone': 'This account was deleted.',
     'email-in-use': 'That email is already in use',

@@ -36,6 +36,8 @@ export const account: Translation<typeof english> = {
     unauthorized: 'Tu sesión terminó. Primero vuelve a iniciar sesión.',
     'rate-limited': 'Demasiados intentos. Espera un poco e inténtalo de nuevo.',
     'other-account': 'Hay otra cuenta abierta en este dispositivo. Primero cierra esa sesión.',
+    'unstored-work':
+      'Este dispositivo no pudo guardar lo último que escribiste, y al iniciar sesión se perdería. Libera espacio primero, o expórtalo desde Perfil.',
     'wrong-credentials': 'Correo o contraseña incorrectos',
     'account-gone': 'Esta cuenta fue eliminada.',
     'email-in-use': 'Ese correo ya está en uso',

@@ -36,6 +36,8 @@ export const account: Translation<typeof english> = {
     unauthorized: 'Sua sessão terminou. Entre de novo primeiro.',
     'rate-limited': 'Tentativas demais. Espere um pouco e tente de novo.',
     'other-account': 'Outra conta está aberta neste aparelho. Saia dela primeiro.',
+    'unstored-work':
+      'Este aparelho não conseguiu guardar o que você escreveu, e entrar agora faria você perdê-lo. Libere espaço antes, ou exporte pelo Perfil.',
     'wrong-credentials': 'E-mail ou senha incorretos',
     'account-gone': 'Esta conta foi excluída.',
     'email-in-use': 'Este e-mail já está em uso',

@@ -1,5 +1,5 @@
 import { attemptRequestSchema, providerProofSchema, providerSignInSchema } from '@notebook/model';
-import { signInMethods, type SignInMethod } from '@notebook/model';
+import { confirmationSchema, signInMethods, type SignInMethod } from '@notebook/model';
 import Joi from 'joi';
 import { isUniqueViolation } from '../../db';
 import type { Api } from '../../http';
@@ -9,7 +9,7 @@ import { changeAccount } from '../changeAccount';
 import { voidMailTokens } from '../mailTokenQueries';
 import { networkOf } from '../networkOf';
 import { refusal, refuseDuplicateAs } from '../refusal';
-import { methodsOf, signInUser, updateUser } from '../userQueries';
+import { methodsOf, readUser, signInUser, updateUser } from '../userQueries';
 import { insertIdentity, insertUserWithIdentity, renewIdentity } from './identityQueries';
 import { removeIdentities } from './revocations';
 
@@ -85,15 +85,27 @@ export function identityRoutes(api: Api, context: AuthContext): void {
   api.delete(
     '/account/methods/:method',
     {
-      schema: { summary: 'Unlinks a sign-in method, unless it is the last', params: methodParams },
+      schema: {
+        summary: 'Unlinks a sign-in method, unless it is the last',
+        params: methodParams,
+        body: confirmationSchema.allow(null),
+      },
     },
-    ({ session, params: { method } }) =>
-      changeAccount(context, session, async (tx, user) => {
-        const methods = await methodsOf(tx, user);
+    async ({ session, params: { method }, body }) => {
+      const refuseLast = (methods: SignInMethod[]) => {
         if (methods.every((linked) => linked === method)) throw refusal('last-method');
+      };
+      refuseLast((await readUser(context.db, session.userId)).providers);
+      // Otherwise a borrowed session could drop the password, and with it every later question.
+      const confirmed =
+        method === 'password' && (await context.passwords.confirm(session, body?.currentPassword));
+      return changeAccount(context, session, async (tx, user) => {
+        refuseLast(await methodsOf(tx, user));
         if (method !== 'password') return removeIdentities(context, tx, user.id, [method]);
+        if (user.password_hash !== confirmed) throw refusal('wrong-password');
         await updateUser(tx, user.id, { password_hash: null });
         await voidMailTokens(tx, user.id, ['reset-password']);
-      }),
+      });
+    },
   );
 }

@@ -12,8 +12,8 @@ import type {
   SignUp,
   User,
 } from '@notebook/model';
-import { UnreachableError, type AccountService, type AuthService } from '../../ports';
-import { HttpApi } from './HttpApi';
+import type { AccountService, AuthService } from '../../ports';
+import { HttpApi, ours } from './HttpApi';
 
 const deletionTimeoutMs = 60_000;
 
@@ -66,7 +66,7 @@ export class HttpAuthService implements AuthService {
       resendVerification: () => api.request('POST', '/account/email/resend'),
       setPassword: (body) => userFrom('PUT', '/account/password', { body }),
       link: (body) => userFrom('POST', '/account/methods', { body }),
-      unlink: (method) => userFrom('DELETE', `/account/methods/${method}`),
+      unlink: (method, body) => userFrom('DELETE', `/account/methods/${method}`, { body }),
       signOut: () => api.request('POST', '/auth/sign-out'),
       signOutOthers: () => api.request('POST', '/auth/sign-out-others'),
       async delete() {
@@ -80,12 +80,6 @@ export class HttpAuthService implements AuthService {
     const session = await this.api.request<Session>('POST', path, { body });
     return ours(session, typeof session?.token === 'string' && isUser(session.user));
   }
-}
-
-/** A captive portal can answer 200 with JSON of its own. */
-function ours<T>(reply: T, hasOurShape: boolean): T {
-  if (!hasOurShape) throw new UnreachableError('foreign-reply');
-  return reply;
 }
 
 function isUser(user: User | undefined): boolean {

@@ -1,4 +1,5 @@
 import type {
+  Confirmation,
   EmailChange,
   PasswordChange,
   ProviderProof,
@@ -61,8 +62,8 @@ export class AccountStore {
     return this.change((service) => service.link(proof));
   }
 
-  unlink(method: SignInMethod): Promise<void> {
-    return this.change((service) => service.unlink(method));
+  unlink(method: SignInMethod, confirmation?: Confirmation): Promise<void> {
+    return this.change((service) => service.unlink(method, confirmation));
   }
 
   resendVerification(): Promise<void> {

@@ -84,9 +84,11 @@ export class JoinOffer {
 }
 
 function workIn(replica: Replica): NoAccountWork | null {
-  if (exportedCollections.every((collection) => replica.all(collection).length === 0)) return null;
+  const deleted = replica.trash.entries().length;
+  const isEmpty = exportedCollections.every((collection) => replica.all(collection).length === 0);
+  if (isEmpty && deleted === 0) return null;
   return {
-    notes: replica.all('notes').filter((note) => !note.deletedAt).length,
+    notes: replica.all('notes').length || deleted,
     lists: replica.all('lists').length,
     plans: replica.all('planProgress').length,
   };

@@ -201,6 +201,20 @@ test('the notes of an account that is gone can be exported, or kept without an a
   expect(device.contents()).not.toContain('reader');
 });
 
+test('signing up waits until work that the device could not store is stored', async () => {
+  const session = await newDevice().launch();
+  await session.startWithoutAccount();
+  session.storage.isFull = true;
+  session.workspace.notes.create({ body: 'Only in memory' });
+  await expect(session.signUp(reader)).rejects.toMatchObject({ code: 'unstored-work' });
+  expect(bodiesIn(session)).toEqual(['Only in memory']);
+
+  session.storage.isFull = false;
+  await session.signUp(reader);
+  await session.join.accept();
+  expect(bodiesIn(session)).toEqual(['Only in memory']);
+});
+
 async function withJoinOffer() {
   const device = newDevice();
   const session = await device.launch();

@@ -29,7 +29,7 @@ export class SessionStore {
       link: async (proof) => this.account?.link(proof),
       signIn: async (proof) => {
         const request = { ...proof, locale: device.language, existingOnly: this.user !== null };
-        await this.enter(await this.auth.signInWithProvider(request));
+        await this.enter(() => this.auth.signInWithProvider(request));
       },
     });
   }
@@ -47,12 +47,12 @@ export class SessionStore {
   }
 
   async signUp(form: SignUp): Promise<void> {
-    await this.enter(await this.auth.signUp({ locale: this.device.language, ...form }));
+    await this.enter(() => this.auth.signUp({ locale: this.device.language, ...form }));
   }
 
   /** While signed in, this renews an ended session, and refuses any other account. */
   async signIn(credentials: Credentials): Promise<void> {
-    await this.enter(await this.auth.signIn(credentials));
+    await this.enter(() => this.auth.signIn(credentials));
   }
 
   requestPasswordReset(email: string): Promise<void> {
@@ -60,7 +60,7 @@ export class SessionStore {
   }
 
   async resetPassword(reset: PasswordReset): Promise<void> {
-    await this.enter(await this.auth.resetPassword(reset));
+    await this.enter(() => this.auth.resetPassword(reset));
   }
 
   async verifyEmail(token: string): Promise<void> {
@@ -109,15 +109,30 @@ export class SessionStore {
     return this.ports.services.auth;
   }
 
-  private enter(session: Session) {
-    return this.inTurn(async () => {
-      if (this.user && this.user.id !== session.user.id) {
+  private async enter(openSession: () => Promise<Session>) {
+    await this.storeNoAccountWork();
+    const session = await openSession();
+    await this.inTurn(async () => {
+      if (!this.account) {
+        await this.storeNoAccountWork();
+        await this.vault.keepSession(session);
+        return this.showOccupant();
+      }
+      if (this.account.user.id !== session.user.id) {
         this.endOnServer(session.token);
         throw new RefusedError(409, { code: 'other-account', message: 'Sign out first.' });
       }
-      await this.vault.keepSession(session);
-      if (this.account) this.account.resume(session.user);
-      else await this.showOccupant();
+      // On a full device the token lasts until the app closes, which lets sync save the writing.
+      await this.vault.keepSession(session).catch(() => {});
+      this.account.resume(session.user);
+    });
+  }
+
+  /** Signing in closes that workspace, and writing that exists only in memory would go with it. */
+  private async storeNoAccountWork() {
+    if (this.account) return;
+    await this.workspace?.replica.flush().catch(() => {
+      throw new RefusedError(409, { code: 'unstored-work', message: 'The device cannot store.' });
     });
   }
 

@@ -42,8 +42,8 @@ export class SessionVault {
 
   async keepSession({ token, user }: Session): Promise<void> {
     if (this.unfinished) await this.finishErasing(this.unfinished);
-    await this.ports.secrets.write(tokenKey, token);
     this.token = token;
+    await this.ports.secrets.write(tokenKey, token);
     await this.keepUser(user);
   }
 
