@@ -56,7 +56,7 @@ export function accountRoutes(api: Api, context: Context): void {
         await removeFromCommunity(tx, context, id);
         await removeUser({ ...context, errands }, tx, id);
       });
-      await context.eraseDeleted();
+      context.eraseDeleted();
       return reply.status(204).send();
     },
   );

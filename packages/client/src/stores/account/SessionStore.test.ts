@@ -1,72 +1,9 @@
 import { when } from 'mobx';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { createClient } from '../../createClient';
-import { systemClock, UnreachableError } from '../../ports';
-import { createTestPorts, MemorySecrets, MemoryStorage } from '../../testing';
-import { FaultyStorage } from '../../testing/FaultyStorage';
+import { expect, test, vi } from 'vitest';
+import { UnreachableError } from '../../ports';
+import { MemorySecrets, MemoryStorage } from '../../testing';
 import { exportNotebook } from './exportNotebook';
-
-const reader = { email: 'reader@example.org', password: 'long enough' };
-const other = { email: 'other@example.org', password: 'long enough' };
-
-/** A device whose storage outlives its app. `backend` stands for the server. */
-function newDevice(backend = createTestPorts().services) {
-  const device = {
-    backend,
-    disk: new MemoryStorage(),
-    secrets: new MemorySecrets(),
-    online: true,
-    contents: () =>
-      JSON.stringify(
-        [device.secrets, ...device.disk.areas.values()].map(({ values }) => [...values]),
-      ),
-
-    async launch(network: 'answers' | 'hangs' = 'answers') {
-      const storage = new FaultyStorage(systemClock, device.disk);
-      const overLink = (service) =>
-        new Proxy(service, {
-          get(target, name) {
-            if (name === 'account') return (token) => overLink(target.account(token));
-            if (name === 'listen') return () => () => {};
-            return async (...given) => {
-              if (network === 'hangs') await new Promise(() => {});
-              if (!device.online) throw new UnreachableError('network');
-              return target[name](...given);
-            };
-          },
-        });
-      const services = {
-        ...backend,
-        auth: overLink(backend.auth),
-        sync: (token) => overLink(backend.sync(token)),
-      };
-      const { session } = await createClient(
-        createTestPorts({ storage, services, secrets: device.secrets }),
-      );
-      onTestFinished(() => session.workspace?.sync.stop());
-      return Object.assign(session, { storage });
-    },
-  };
-  return device;
-}
-
-async function write({ workspace }, body) {
-  workspace.notes.create({ body });
-  await workspace.replica.flush();
-}
-
-const bodiesIn = ({ workspace }) =>
-  workspace.replica
-    .all('notes')
-    .map(({ body }) => body)
-    .sort();
-
-async function bodiesOnServer({ backend }, credentials) {
-  const session = await newDevice(backend).launch();
-  await session.signIn(credentials);
-  await session.workspace.sync.syncNow();
-  return bodiesIn(session);
-}
+import { bodiesIn, bodiesOnServer, newDevice, other, reader, write } from './testing/newDevice';
 
 /** Signed in, with one note that was never sent. */
 async function withUnsentWork() {
@@ -199,67 +136,4 @@ test('the notes of an account that is gone can be exported, or kept without an a
   const next = await device.launch();
   expect([next.user, bodiesIn(next)]).toEqual([null, ['Never sent']]);
   expect(device.contents()).not.toContain('reader');
-});
-
-test('signing up waits until work that the device could not store is stored', async () => {
-  const session = await newDevice().launch();
-  await session.startWithoutAccount();
-  session.storage.isFull = true;
-  session.workspace.notes.create({ body: 'Only in memory' });
-  await expect(session.signUp(reader)).rejects.toMatchObject({ code: 'unstored-work' });
-  expect(bodiesIn(session)).toEqual(['Only in memory']);
-
-  session.storage.isFull = false;
-  await session.signUp(reader);
-  await session.join.accept();
-  expect(bodiesIn(session)).toEqual(['Only in memory']);
-});
-
-async function withJoinOffer() {
-  const device = newDevice();
-  const session = await device.launch();
-  await session.signUp(reader);
-  await write(session, 'In the account');
-  await session.workspace.sync.syncNow();
-  await session.signOut();
-  await session.startWithoutAccount();
-  await write(session, 'From the pew');
-  await session.signIn(reader);
-  await when(() => session.join.work !== null);
-  await session.workspace.sync.syncNow();
-  return { device, session };
-}
-
-test('declined work stays apart, is not asked about again, and returns on sign-out', async () => {
-  const { device, session } = await withJoinOffer();
-  expect(session.join.work).toEqual({ notes: 1, lists: 0, plans: 0 });
-  await session.join.decline();
-  await session.close();
-  const next = await device.launch();
-  await when(() => next.join.work !== null);
-  expect(next.join.declined).toBe(true);
-  expect(await bodiesOnServer(device, reader)).toEqual(['In the account']);
-  await next.signOut();
-  await next.startWithoutAccount();
-  expect(bodiesIn(next)).toEqual(['From the pew']);
-});
-
-test('joining loses and doubles nothing, wherever a kill stops it', async () => {
-  let killed = true;
-  for (let writes = 1; killed; writes++) {
-    const { device, session } = await withJoinOffer();
-    session.storage.writesLeft = writes;
-    killed = await new Promise((resolve) => {
-      session.storage.onDeath = () => resolve(true);
-      void session.join.accept().then(() => resolve(false));
-    });
-    session.storage.die();
-    session.workspace.sync.stop();
-
-    const next = await device.launch();
-    await next.join.look();
-    await next.workspace.sync.syncNow();
-    expect(await bodiesOnServer(device, reader)).toEqual(['From the pew', 'In the account']);
-    expect(next.join.work).toBeNull();
-  }
 });
