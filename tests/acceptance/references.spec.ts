@@ -47,6 +47,11 @@ test('a passage is picked by type-ahead, chapter and verses', async ({ page, ser
   }
 
   await expect(editor.button('Galatians 5:22–23')).toBeVisible();
+
+  await editor.button('Add reference').click();
+  await picker.getByRole('searchbox').fill('tobit');
+  await picker.getByRole('button', { name: 'Use all 73 books' }).click();
+  await expect(picker.getByRole('button', { name: 'Tobit' })).toBeVisible();
 });
 
 test('4. a chip whose Bible app is not installed shows the prompt', async ({ page, server }) => {
@@ -104,5 +109,6 @@ test("a chip's menu leads to the notes on its passage", async ({ page, server })
   await page.getByRole('button', { name: 'Notes on this passage' }).click();
 
   await expect(page.getByRole('tab', { name: 'Passages', selected: true })).toBeVisible();
+  await expect(page).toHaveURL(/\/notes\?passage=[^&]+$/);
   await expect(page.getByText('Sermon notes').filter({ visible: true })).toBeVisible();
 });

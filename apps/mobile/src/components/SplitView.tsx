@@ -7,6 +7,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  type ComponentProps,
   type ReactNode,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -22,6 +23,14 @@ interface Panes {
 
 const PanesContext = createContext<Panes | null>(null);
 const OpenDetailContext = createContext<(path: string) => void>(router.push);
+
+/** `withAnchor` leaves its `initial` flag on the screen it opens, and so in the address. */
+const tidyAddress: ComponentProps<typeof Stack>['screenListeners'] = ({ route, navigation }) => ({
+  state() {
+    if (route.params && 'initial' in route.params && route.params.initial !== undefined)
+      navigation.setParams({ initial: undefined });
+  },
+});
 
 /**
  * A tab's layout: its list beside its other routes on a tablet, one after the other on a phone.
@@ -49,7 +58,7 @@ export const SplitView = observer(function SplitView({ list, placeholder }: Pane
         )}
         <View style={styles.detail}>
           <PanesContext value={panes}>
-            <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+            <Stack screenListeners={tidyAddress} screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
           </PanesContext>
         </View>
       </View>

@@ -39,7 +39,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[grounds[tone]] }, style]}
     >
-      {icon && <Icon icon={icon} size={18} color={ink} />}
+      {icon && <View style={styles.icon}><Icon icon={icon} size={18} color={ink} /></View>}
       <View style={styles.content}>
         <Text variant="small" color={ink} style={styles.message}>
           {message}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     borderRadius: 12,
   },
+  icon: { alignSelf: 'flex-start', paddingTop: 12 },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppearance, useColors } from './appearance';
 import { touchTarget } from './layout';
 import { typography } from './typography';
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     outlineWidth: 0,
     outlineStyle: 'solid',
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

@@ -21,6 +21,8 @@ interface OverlayProps {
   dim?: boolean;
   /** Set by a route that the navigator already presents above the page. */
   presented?: boolean;
+  /** Keeps a toast clear of content that sits at the bottom of the screen. */
+  toastAtTop?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function Overlay({
   style,
   dim = true,
   presented,
+  toastAtTop,
   children,
 }: OverlayProps): ReactNode {
   const colors = useColors();
@@ -40,7 +43,7 @@ export function Overlay({
       <AboveKeyboard style={styles.fill}>
         <View style={[styles.fill, style]}>
           {children}
-          <ToastHost covered={covered} />
+          <ToastHost covered={covered} atTop={toastAtTop} />
           {/* Last, so that focus starts on the content. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </View>

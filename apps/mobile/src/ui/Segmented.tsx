@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: touchTarget,
     maxWidth: '100%',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     justifyContent: 'center',
     borderRadius: 12,
     borderWidth: 3,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './appearance';
 import type { ColorName } from './colors';
-import { cappedSize, typography, type TextVariant } from './typography';
+import { cappedSize, mostGrowth, typography, type TextVariant } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,6 +14,7 @@ export function Text({
   variant = 'body',
   color = 'ink',
   center,
+  maxFontSizeMultiplier = mostGrowth[variant],
   style,
   ...props
 }: TextProps): ReactNode {
@@ -21,9 +22,10 @@ export function Text({
   return (
     <NativeText
       {...props}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
-        cappedSize(typography[variant], props.maxFontSizeMultiplier),
+        cappedSize(typography[variant], maxFontSizeMultiplier),
         { color: colors[color] },
         center && { textAlign: 'center' },
         style,

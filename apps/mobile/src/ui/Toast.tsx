@@ -53,12 +53,17 @@ function PageToastHost(): ReactNode {
   return <ToastHost covered={useHasOverlay()} />;
 }
 
+interface ToastHostProps {
+  covered: boolean;
+  atTop?: boolean;
+}
+
 /** A modal covers the whole app, so each has a host, and the topmost one shows the toast. */
-export function ToastHost({ covered }: { covered: boolean }): ReactNode {
+export function ToastHost({ covered, atTop }: ToastHostProps): ReactNode {
   const toast = useContext(ShownContext);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: bottom + 72 }]}>
+    <View aria-live="polite" style={[styles.host, atTop ? { top: top + 12 } : { bottom: bottom + 72 }]}>
       {toast && !covered && <ToastBar toast={toast} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, useWindowDimensions, type DimensionValue, type TextStyle } from 'react-native';
 
 const onWeb = Platform.OS === 'web';
 
@@ -21,6 +21,12 @@ export const fonts = {
 export function textSize(fontSize: number, lineHeight: number): TextStyle {
   if (!onWeb) return { fontSize, lineHeight };
   return { fontSize: `${fontSize / 16}rem`, lineHeight: `${lineHeight / 16}rem` } as object;
+}
+
+/** A length that grows with the user's text size, for a box that has to hold a word. */
+export function useTextLength(points: number): DimensionValue {
+  const { fontScale } = useWindowDimensions();
+  return onWeb ? (`${points / 16}rem` as DimensionValue) : points * fontScale;
 }
 
 /** react-native-web ignores `maxFontSizeMultiplier`, so in a browser the style has to say it. */
@@ -46,3 +52,6 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Type that is large already grows less, as the systems' own does, or one word outgrows a phone. */
+export const mostGrowth: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.7 };

@@ -35,6 +35,7 @@ export function MonthGrid({ month, value, today, min, onPick }: MonthGridProps):
             color="muted"
             center
             numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
             style={styles.weekday}
           >
             {weekday.format(localNoonOf(date)).replace('.', '')}

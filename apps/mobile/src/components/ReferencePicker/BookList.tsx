@@ -2,7 +2,7 @@ import type { Book } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable, touchTarget, useColors } from '@/ui';
+import { Text, Touchable, touchTarget, useColors, useTextLength } from '@/ui';
 import { useLanguage } from '../useLanguage';
 
 interface BookListProps {
@@ -14,12 +14,6 @@ interface BookListProps {
 
 export function BookList({ books, grouped, onChoose }: BookListProps): ReactNode {
   const { t } = useTranslation();
-  if (books.length === 0)
-    return (
-      <Text variant="small" color="muted">
-        {t('scripture.picker.noBook')}
-      </Text>
-    );
   if (!grouped) return <BookGrid books={books} onChoose={onChoose} />;
   return (['old', 'new'] as const).map((testament) => (
     <View key={testament} style={styles.testament}>
@@ -37,15 +31,17 @@ export function BookList({ books, grouped, onChoose }: BookListProps): ReactNode
 function BookGrid({ books, onChoose }: Omit<BookListProps, 'grouped'>): ReactNode {
   const language = useLanguage();
   const colors = useColors();
+  // Room for the longest word, "Tessalonicenses".
+  const flexBasis = useTextLength(105);
   return (
     <View style={styles.grid}>
       {books.map((book) => (
         <Touchable
           key={book.code}
           onPress={() => onChoose(book)}
-          style={[styles.book, { backgroundColor: colors.sunken }]}
+          style={[styles.book, { flexBasis, backgroundColor: colors.sunken }]}
         >
-          <Text variant="small" center>
+          <Text variant="caption" center>
             {book.names[language]}
           </Text>
         </Touchable>
@@ -59,10 +55,9 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   book: {
     flexGrow: 1,
-    flexBasis: '30%',
     maxWidth: '100%',
     minHeight: touchTarget,
-    paddingHorizontal: 8,
+    paddingHorizontal: 1,
     borderRadius: 8,
     justifyContent: 'center',
   },

@@ -14,6 +14,7 @@ import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';
 import { BookList } from './BookList';
 import { describeProblem } from './describeProblem';
+import { NoSuchBook } from './NoSuchBook';
 import { NumbersStep } from './NumbersStep';
 import { blankNumbers, readNumbers, type TypedNumbers } from './typedNumbers';
 
@@ -84,6 +85,7 @@ export const PassageChooser = observer(function PassageChooser({
             contentContainerStyle={styles.books}
           >
             {problem && <Banner tone="danger" message={problem} />}
+            {books?.length === 0 && <NoSuchBook typed={typed} />}
             {books && (
               <BookList books={books} grouped={typed.trim() === ''} onChoose={chooseBook} />
             )}

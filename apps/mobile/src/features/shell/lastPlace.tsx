@@ -7,6 +7,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { withListBehind } from '@/components/navigation';
 
 const LastPlaceContext = createContext('/notes');
 
@@ -22,5 +23,5 @@ export function LastPlaceProvider({ children }: PropsWithChildren): ReactNode {
 
 export function ToLastPlace(): ReactNode {
   const [place] = useState(useContext(LastPlaceContext));
-  return <Redirect href={place} withAnchor={place.lastIndexOf('/') > 0} />;
+  return <Redirect href={place} {...withListBehind(place)} />;
 }

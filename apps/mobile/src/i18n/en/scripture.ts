@@ -11,6 +11,8 @@ export const scripture = {
     old: 'Old Testament',
     new: 'New Testament',
     noBook: 'No book is called that. Try the first letters of its name.',
+    inLongerCanon: '{{book}} is in Bibles with the deuterocanonical books.',
+    useLongerCanon: 'Use all 73 books',
     otherBook: 'Choose another book',
     otherChapter: 'Choose another chapter',
     chapter: 'Chapter',

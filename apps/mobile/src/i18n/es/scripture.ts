@@ -14,6 +14,8 @@ export const scripture: Translation<typeof english> = {
     old: 'Antiguo Testamento',
     new: 'Nuevo Testamento',
     noBook: 'Ningún libro se llama así. Prueba con las primeras letras.',
+    inLongerCanon: '{{book}} está en las Biblias con los libros deuterocanónicos.',
+    useLongerCanon: 'Usar los 73 libros',
     otherBook: 'Elegir otro libro',
     otherChapter: 'Elegir otro capítulo',
     chapter: 'Capítulo',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const tools: Translation<typeof english> = {
   passage: 'Pasaje',
   addToNote: 'Añadir a la nota abierta',
-  newNote: 'Nueva nota sobre él',
+  newNote: 'Escribir una nota',
   tooManyReferences:
     'Una nota admite hasta {{limit}} referencias elegidas. Escribe las demás en el texto.',
   name: 'Nombre',

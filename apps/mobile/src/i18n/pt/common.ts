@@ -12,7 +12,7 @@ export const common: Translation<typeof english> = {
   copy: 'Copiar',
   delete: 'Excluir',
   dismiss: 'Dispensar',
-  done: 'Concluir',
+  done: 'Pronto',
   loading: 'Carregando…',
   more: 'Mais',
   notNow: 'Agora não',

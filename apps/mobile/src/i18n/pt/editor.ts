@@ -23,7 +23,7 @@ export const editor: Translation<typeof english> = {
   delete: {
     action: 'Excluir nota',
     title: 'Excluir esta nota?',
-    message: 'Ela fica em Excluídas recentemente, neste aparelho, por {{days}} dias.',
+    message: 'Ela fica em “Excluídas recentemente”, neste aparelho, por {{days}} dias.',
   },
   format: {
     label: 'Formatação',
@@ -102,7 +102,7 @@ export const editor: Translation<typeof english> = {
     unknownTitle: 'Esta nota não está aqui',
     unknown: 'Ela foi excluída, ficou vazia ou ainda não chegou a este aparelho.',
     trashedTitle: 'Esta nota foi excluída',
-    trashed: 'Ela ainda está em Excluídas recentemente, neste aparelho.',
+    trashed: 'Ela ainda está em “Excluídas recentemente”, neste aparelho.',
     restore: 'Restaurar',
     elsewhereTitle: 'Excluída em outro aparelho',
     elsewhere: 'Como ela estava aberta aqui, você ainda pode guardá-la.',

@@ -14,6 +14,8 @@ export const scripture: Translation<typeof english> = {
     old: 'Antigo Testamento',
     new: 'Novo Testamento',
     noBook: 'Nenhum livro tem esse nome. Tente as primeiras letras.',
+    inLongerCanon: '{{book}} está nas Bíblias com os livros deuterocanônicos.',
+    useLongerCanon: 'Usar os 73 livros',
     otherBook: 'Escolher outro livro',
     otherChapter: 'Escolher outro capítulo',
     chapter: 'Capítulo',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const tools: Translation<typeof english> = {
   passage: 'Passagem',
   addToNote: 'Adicionar à nota aberta',
-  newNote: 'Nova nota sobre ela',
+  newNote: 'Escrever uma nota',
   tooManyReferences:
     'Uma nota comporta até {{limit}} referências escolhidas. Digite as outras no texto.',
   name: 'Nome',

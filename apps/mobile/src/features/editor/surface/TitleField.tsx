@@ -2,7 +2,7 @@ import { caretAt, changesBetween, mapRange, type TextRange } from '@notebook/mod
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { typography, useColors } from '@/ui';
+import { cappedSize, mostGrowth, typography, useColors } from '@/ui';
 import type { TextSource } from './surfaceTypes';
 import { useProseInput } from './useProseInput';
 
@@ -41,7 +41,7 @@ export const TitleField = observer(function TitleField({
       ref={input}
       value={text}
       {...useProseInput()}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={mostGrowth.display}
       autoFocus={autoFocus}
       aria-label={label}
       placeholder={label}
@@ -56,6 +56,7 @@ export const TitleField = observer(function TitleField({
       onBlur={onBlur}
       style={[
         typography.display,
+        cappedSize(typography.display, mostGrowth.display),
         styles.input,
         Platform.OS === 'web' && onWeb,
         { color: colors.ink },
@@ -82,12 +83,7 @@ function select(field: TextInput, { start, end }: TextRange) {
   else field.setSelection(start, end);
 }
 
-// Large text stops growing where a long word would break on a phone.
-const onWeb: object = {
-  fieldSizing: 'content',
-  fontSize: `min(${typography.display.fontSize}, 12vw)`,
-  lineHeight: '1.31',
-};
+const onWeb: object = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
   input: {
