@@ -49,7 +49,7 @@ export const SplitView = observer(function SplitView({ list, placeholder }: Pane
           <View
             style={[
               styles.list,
-              { width: roomy ? 340 : 300, borderColor: colors.line },
+              { width: roomy ? 340 : 320, borderColor: colors.line },
               collapsed && styles.hidden,
             ]}
           >
@@ -58,7 +58,10 @@ export const SplitView = observer(function SplitView({ list, placeholder }: Pane
         )}
         <View style={styles.detail}>
           <PanesContext value={panes}>
-            <Stack screenListeners={tidyAddress} screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+            <Stack
+              screenListeners={tidyAddress}
+              screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
+            />
           </PanesContext>
         </View>
       </View>
