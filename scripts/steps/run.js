@@ -7,9 +7,17 @@ export const mobile = join(root, 'apps/mobile');
 
 export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+// Under `npm install --global` or `npm pack --dry-run`, npm and npx would inherit those options.
+const localNpm = { npm_config_global: 'false', npm_config_dry_run: 'false' };
+
 /** Runs a command line in the open, and returns whether it succeeded. */
 export function run(command, { cwd = root, env = {} } = {}) {
-  const options = { cwd, env: { ...process.env, ...env }, shell: true, stdio: 'inherit' };
+  const options = {
+    cwd,
+    env: { ...process.env, ...localNpm, ...env },
+    shell: true,
+    stdio: 'inherit',
+  };
   return spawnSync(command, options).status === 0;
 }
 
