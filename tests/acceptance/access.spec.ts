@@ -51,6 +51,12 @@ test('rotating, reloading and going back keep the place', async ({ page, server 
   await page.reload();
   await editor.expectText('Grace alone, through faith');
 
+  await editor.button('More').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack({ waitUntil: 'commit', timeout: 1000 }).catch(() => {});
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(/sermon$/);
+
   await editor.button('Back').click();
   await page.getByRole('tab', { name: 'Themes' }).click();
   await expect(page.getByRole('heading', { name: 'Themes' })).toBeVisible();

@@ -1,11 +1,14 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
+import { useToastsAbove } from './Toast';
 
 /** The padding a list needs at its end, so that its last row clears the button. */
 export const floatingButtonClearance = 88;
 
 export function FloatingButton(props: ButtonProps): ReactNode {
+  useToastsAbove(useIsFocused());
   return <Button {...props} style={styles.floating} />;
 }
 

@@ -12,6 +12,7 @@ import { useColors } from './appearance';
 import { AboveKeyboard } from './keyboard';
 import { useLayerIsCovered } from './layers';
 import { ToastHost } from './Toast';
+import { useBrowserBack } from './useBrowserBack';
 
 interface OverlayProps {
   label: string;
@@ -38,12 +39,13 @@ export function Overlay({
 }: OverlayProps): ReactNode {
   const colors = useColors();
   const covered = useLayerIsCovered();
+  useBrowserBack(covered || presented ? null : onClose);
   const content = (
     <View style={[styles.fill, dim && { backgroundColor: colors.scrim }]}>
       <AboveKeyboard style={styles.fill}>
         <View style={[styles.fill, style]}>
           {children}
-          <ToastHost covered={covered} atTop={toastAtTop} />
+          <ToastHost covered={covered} place={toastAtTop ? 'top' : 'bottom'} />
           {/* Last, so that focus starts on the content. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </View>

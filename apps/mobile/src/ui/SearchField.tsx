@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+import { useWide } from './layout';
 
 interface SearchFieldProps extends InputProps {
   /** Its name, shown as the placeholder. */
@@ -24,6 +25,8 @@ export function SearchField({ label, trailing, ...props }: SearchFieldProps): Re
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      // On a phone, Enter puts the keyboard away to show what was found.
+      blurOnSubmit={!useWide()}
       leading={<Icon icon={Search} size={18} color="muted" />}
       trailing={
         <>

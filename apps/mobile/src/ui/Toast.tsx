@@ -23,14 +23,26 @@ export interface Toast {
 }
 
 const ShowContext = createContext<(toast: Toast | null) => void>(() => {});
+const ButtonCountContext = createContext<(change: (count: number) => number) => void>(() => {});
 const ShownContext = createContext<Toast | null>(null);
 
 export function useToast(): (toast: Toast) => void {
   return useContext(ShowContext);
 }
 
+/** Keeps toasts above a floating button while it is in sight. */
+export function useToastsAbove(inSight: boolean): void {
+  const setCount = useContext(ButtonCountContext);
+  useEffect(() => {
+    if (!inSight) return;
+    setCount((count) => count + 1);
+    return () => setCount((count) => count - 1);
+  }, [inSight, setCount]);
+}
+
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [buttonCount, setButtonCount] = useState(0);
   useEffect(() => {
     if (!toast) return;
     announce(toast.message);
@@ -41,29 +53,34 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ShowContext value={setToast}>
       <ShownContext value={toast}>
         <LayersProvider>
-          {children}
-          <PageToastHost />
+          <ButtonCountContext value={setButtonCount}>{children}</ButtonCountContext>
+          <PageToastHost place={buttonCount > 0 ? 'aboveButton' : 'bottom'} />
         </LayersProvider>
       </ShownContext>
     </ShowContext>
   );
 }
 
-function PageToastHost(): ReactNode {
-  return <ToastHost covered={useHasOverlay()} />;
+function PageToastHost({ place }: Pick<ToastHostProps, 'place'>): ReactNode {
+  return <ToastHost covered={useHasOverlay()} place={place} />;
 }
 
 interface ToastHostProps {
   covered: boolean;
-  atTop?: boolean;
+  place: 'top' | 'bottom' | 'aboveButton';
 }
 
 /** A modal covers the whole app, so each has a host, and the topmost one shows the toast. */
-export function ToastHost({ covered, atTop }: ToastHostProps): ReactNode {
+export function ToastHost({ covered, place }: ToastHostProps): ReactNode {
   const toast = useContext(ShownContext);
   const { top, bottom } = useSafeAreaInsets();
+  const places = {
+    top: { top: top + 12 },
+    bottom: { bottom: bottom + 72 },
+    aboveButton: { bottom: bottom + 144 },
+  };
   return (
-    <View aria-live="polite" style={[styles.host, atTop ? { top: top + 12 } : { bottom: bottom + 72 }]}>
+    <View aria-live="polite" style={[styles.host, places[place]]}>
       {toast && !covered && <ToastBar toast={toast} />}
     </View>
   );

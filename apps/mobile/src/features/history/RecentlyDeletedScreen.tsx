@@ -1,5 +1,4 @@
 import { plainExcerpt, type Note } from '@notebook/model';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +13,6 @@ import {
   Dialog,
   Divider,
   EmptyState,
-  IconButton,
   Row,
   Screen,
   Sheet,
@@ -85,10 +83,10 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
                 detail={t('sync.trash.daysLeft', { count: trash.daysLeft(note) })}
                 onPress={() => setShown(note)}
                 trailing={
-                  <IconButton
-                    icon={ArchiveRestore}
-                    color="accent"
-                    label={t('sync.trash.restoreNote', { title: titleOf(note) })}
+                  <Button
+                    variant="text"
+                    label={t('sync.trash.restore')}
+                    aria-label={t('sync.trash.restoreNote', { title: titleOf(note) })}
                     onPress={() => restore(note)}
                   />
                 }

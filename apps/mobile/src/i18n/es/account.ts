@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const account: Translation<typeof english> = {
   welcome: {
-    tagline: 'Notas de sermones y estudios, fáciles de hallar por pasaje.',
+    tagline: 'Notas de sermones y estudios, fáciles de encontrar por pasaje.',
     promise: 'Gratis. Sin anuncios ni rastreo. Funciona sin conexión.',
     sampleTitle: 'El salmo del pastor',
     sampleBefore: 'Los pronombres cambian en el valle. ¿Por qué ahí? Leer ',
@@ -126,9 +126,9 @@ export const account: Translation<typeof english> = {
     noAccount:
       'Con una cuenta, tus notas tienen una copia, llegan a tus otros dispositivos y se pueden compartir.',
     language: 'Idioma',
-    noteTheme: 'Tema predeterminado de las notas',
+    noteTheme: 'Apariencia de las notas nuevas',
     followApp: 'Como la app',
-    alwaysLight: 'Siempre claro',
+    alwaysLight: 'Siempre clara',
     scripture: 'Escrituras',
     canon: 'Libros de la Biblia',
     canonSize: '{{count}} libros',

@@ -61,10 +61,10 @@ export const groups: Translation<typeof english> = {
     ledBy: 'Dirigido por {{name}}',
     privacy: 'Los miembros ven tu nombre y lo que decidas compartir. Nada más.',
     brokenLink: 'El enlace está incompleto. Pídelo de nuevo o escribe el código en Grupos.',
-    failed: 'Esta invitación no se abrió',
+    failed: 'No se pudo abrir la invitación',
   },
   invite: {
-    title: 'Invitar personas',
+    title: 'Invitar a alguien',
     qr: 'Código QR del enlace de invitación',
     anyone: 'Cualquiera con este código o enlace puede unirse.',
     send: 'Enviar enlace',
@@ -79,7 +79,7 @@ export const groups: Translation<typeof english> = {
     inviteName: 'Invitar a {{name}}',
     waiting: 'Invitación enviada',
     withdraw: 'Retirar',
-    withdrawName: 'Retirar para {{name}}',
+    withdrawName: 'Retirar la invitación o solicitud a {{name}}',
   },
   group: {
     sections: 'Secciones del grupo',
@@ -120,7 +120,7 @@ export const groups: Translation<typeof english> = {
     edit: 'Editar en mi cuaderno',
     unshare: 'Dejar de compartir aquí',
     remove: 'Quitar del grupo',
-    removeTitle: '¿Retirar esta nota?',
+    removeTitle: '¿Quitar esta nota del grupo?',
     removeWhy:
       'Sus respuestas aquí se eliminarán. La nota sigue en el cuaderno de quien la escribió.',
     goneTitle: 'Esta nota ya no está compartida',
@@ -163,7 +163,7 @@ export const groups: Translation<typeof english> = {
     change: 'Cambiar plan o fecha',
     changeWhy: 'Con otro plan, cada miembro vuelve a elegir si se une.',
     startDate: 'Fecha de inicio',
-    set: 'Fijar el plan',
+    set: 'Establecer el plan',
     end: 'Terminar el plan del grupo',
     endTitle: '¿Terminar el plan del grupo?',
     endWhy: 'Cada uno conserva su progreso en Lectura.',
@@ -188,7 +188,7 @@ export const groups: Translation<typeof english> = {
     emptyTitle: 'Aún no tienes amigos aquí',
     empty: 'Añade un amigo para compartir una nota con una sola persona o invitarlo a un grupo.',
     add: 'Añadir un amigo',
-    address: 'Su código o correo',
+    address: 'Código o correo de tu amigo',
     addressHint:
       'Una solicitud por correo aparece en su app cuando haya confirmado esa dirección. No se envía ningún correo.',
     notAnAddress: 'Escribe un código de 8 caracteres o una dirección de correo.',
@@ -219,7 +219,7 @@ export const groups: Translation<typeof english> = {
       unsharing: 'Pendiente: visible hasta que este dispositivo sincronice',
     },
     whatTheySee:
-      'Leen la nota, sus predicadores y tus cambios posteriores, y pueden copiarla. Tus etiquetas y el historial siguen siendo privados.',
+      'Las personas que elijas leen la nota, sus predicadores y tus cambios posteriores, y pueden copiarla. Tus etiquetas y el historial siguen siendo privados.',
     nobodyTitle: 'Aún no hay con quién compartir',
     nobody: 'Crea un grupo, únete a uno o añade un amigo.',
     toGroups: 'Ir a Grupos',
@@ -233,7 +233,8 @@ export const groups: Translation<typeof english> = {
     kind: 'Sé amable. Nada de acoso, odio, amenazas, contenido sexual ni spam.',
     confidence: 'Lo que se comparte en el grupo se queda en el grupo.',
     yours: 'Comparte solo lo que te corresponde compartir, sobre todo acerca de otras personas.',
-    report: 'Denuncia lo que incumpla estas normas. Se puede retirar y cerrar la cuenta.',
+    report:
+      'Denuncia lo que incumpla estas normas. Se puede quitar el contenido y cerrar la cuenta.',
     agree: 'Acepto',
   },
   safety: {

@@ -5,7 +5,7 @@ export const sync: Translation<typeof english> = {
   title: 'Sincronización',
   mark: {
     saved: 'Guardado',
-    'on-device': 'Guardado en este dispositivo',
+    'on-device': 'Guardado en el dispositivo',
     refused: 'Sin sincronizar',
     'storage-failing': 'No se guardó',
     label: 'Sincronización: {{state}}',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const account: Translation<typeof english> = {
   welcome: {
     tagline: 'Notas de sermões e estudos, fáceis de achar pela passagem.',
-    promise: 'Grátis. Sem anúncios nem rastreamento. Funciona offline.',
+    promise: 'Grátis. Sem anúncios nem rastreamento. Funciona sem internet.',
     sampleTitle: 'O salmo do pastor',
     sampleBefore: 'Os pronomes mudam no vale. Por que ali? Ler ',
     sampleTyped: 'Jo 10.11',
@@ -125,9 +125,9 @@ export const account: Translation<typeof english> = {
     noAccount:
       'Com uma conta, suas notas ganham uma cópia, chegam aos seus outros aparelhos e podem ser compartilhadas.',
     language: 'Idioma',
-    noteTheme: 'Tema padrão das notas',
+    noteTheme: 'Aparência das novas notas',
     followApp: 'Seguir o app',
-    alwaysLight: 'Sempre claro',
+    alwaysLight: 'Sempre clara',
     scripture: 'Escrituras',
     canon: 'Livros da Bíblia',
     canonSize: '{{count}} livros',
@@ -203,7 +203,7 @@ export const account: Translation<typeof english> = {
     lead: 'O que você estuda é assunto seu. O app é grátis e não tem anúncios, análise de uso nem rastreadores.',
     device: {
       title: 'No seu aparelho',
-      text: 'Suas notas, listas e progresso ficam no seu aparelho, para funcionar offline. Sem conta, nunca saem dele. Ao sair da conta, são removidos dele.',
+      text: 'Suas notas, listas e progresso ficam no seu aparelho, para funcionar sem internet. Sem conta, nunca saem dele. Ao sair da conta, são removidos dele.',
     },
     server: {
       title: 'No servidor',

@@ -56,8 +56,9 @@ export function useFoldedRows<T>(
     lastWidth: widthOf(lastLabel, chipPadding.last),
   };
   const roomy = foldChips(widths, room);
-  const tight = !roomy.allFit;
-  const { counts } = tight ? foldChips(widths, { ...room, lastWidth: touchTarget }) : roomy;
+  const packed = foldChips(widths, { ...room, lastWidth: touchTarget });
+  const tight = !roomy.allFit || packed.counts.length < roomy.counts.length;
+  const { counts } = tight ? packed : roomy;
 
   if (holdHeight && !held) setHeld({ rows: counts.length, height: layout.height });
   useEffect(() => {
