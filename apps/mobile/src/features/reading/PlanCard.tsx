@@ -123,8 +123,8 @@ const line = {
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: 4 },
   compact: { gap: 2 },
-  heading: { ...line, paddingVertical: 8 },
-  title: { flex: 1 },
+  heading: { ...line, flexWrap: 'wrap', alignContent: 'center', rowGap: 0, paddingVertical: 8 },
+  title: { flexGrow: 1, flexShrink: 1 },
   footer: { ...line, flexWrap: 'wrap', rowGap: 0 },
   group: { ...line, flexShrink: 1 },
   shrinking: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { themeSchema, type Page, type Theme } from '@notebook/model';
-import { UnreachableError, type CatalogueService } from '../../ports';
-import type { HttpApi } from './HttpApi';
+import type { CatalogueService } from '../../ports';
+import { ours, type HttpApi } from './HttpApi';
 
 export class HttpCatalogueService implements CatalogueService {
   constructor(private readonly api: HttpApi) {}
@@ -9,12 +9,10 @@ export class HttpCatalogueService implements CatalogueService {
     const themes: Theme[] = [];
     let after: string | null = null;
     do {
-      const page: Page<unknown> | null = await this.api.request('GET', '/themes', {
+      const page: Page<unknown> = await this.api.request('GET', '/themes', {
         query: { after },
       });
-      // A captive portal's JSON must not pass for an empty catalogue.
-      if (!Array.isArray(page?.items)) throw new UnreachableError('foreign-reply');
-      for (const item of page.items) {
+      for (const item of ours(page, Array.isArray(page?.items)).items) {
         const { value, error } = themeSchema.validate(item);
         if (!error) themes.push(value);
       }
