@@ -57,7 +57,11 @@ test('rotating, reloading and going back keep the place', async ({ page, server 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page).toHaveURL(/sermon$/);
 
+  await editor.addTag('Grace');
+  await expect(editor.button('Add tag')).toBeFocused();
+
   await editor.button('Back').click();
+  await expect(page).toHaveURL(/\/notes$/);
   await page.getByRole('tab', { name: 'Themes' }).click();
   await expect(page.getByRole('heading', { name: 'Themes' })).toBeVisible();
   await page.goBack();

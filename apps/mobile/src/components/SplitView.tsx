@@ -24,11 +24,17 @@ interface Panes {
 const PanesContext = createContext<Panes | null>(null);
 const OpenDetailContext = createContext<(path: string) => void>(router.push);
 
-/** `withAnchor` leaves its `initial` flag on the screen it opens, and so in the address. */
+/**
+ * The router leaves parameters where the address would show them: `initial` on a screen opened
+ * `withAnchor`, and a linked detail's ids on the list behind it.
+ */
 const tidyAddress: ComponentProps<typeof Stack>['screenListeners'] = ({ route, navigation }) => ({
   state() {
-    if (route.params && 'initial' in route.params && route.params.initial !== undefined)
-      navigation.setParams({ initial: undefined });
+    const params: Record<string, unknown> = { ...route.params };
+    const strays = route.name === 'index' ? ['initial', 'id', 'shareId'] : ['initial'];
+    for (const name of strays) {
+      if (params[name] !== undefined) navigation.setParams({ [name]: undefined });
+    }
   },
 });
 

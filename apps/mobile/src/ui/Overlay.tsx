@@ -13,6 +13,7 @@ import { AboveKeyboard } from './keyboard';
 import { useLayerIsCovered } from './layers';
 import { ToastHost } from './Toast';
 import { useBrowserBack } from './useBrowserBack';
+import { useFocusReturn } from './useFocusReturn';
 
 interface OverlayProps {
   label: string;
@@ -40,6 +41,7 @@ export function Overlay({
   const colors = useColors();
   const covered = useLayerIsCovered();
   useBrowserBack(covered || presented ? null : onClose);
+  useFocusReturn();
   const content = (
     <View style={[styles.fill, dim && { backgroundColor: colors.scrim }]}>
       <AboveKeyboard style={styles.fill}>

@@ -226,7 +226,7 @@ export const groups: Translation<typeof english> = {
     nobody: 'Crie um grupo, entre em um ou adicione um amigo.',
     toGroups: 'Ir para Grupos',
     stopTitle: 'Parar de compartilhar com {{name}}?',
-    stopWhy_one: 'A resposta a ela lá será excluída.',
+    stopWhy_one: 'A resposta que ela recebeu lá será excluída.',
     stopWhy_other: 'As {{count, number}} respostas que ela recebeu lá serão excluídas.',
     stop: 'Parar de compartilhar',
   },

@@ -1,5 +1,6 @@
 import { NoteFinder } from '@notebook/client';
 import { plainExcerpt, type Note } from '@notebook/model';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { goTo } from '@/components/navigation';
 import { RecycledList } from '@/components/RecycledList';
 import { ShareToggle } from '@/components/ShareSheet';
 import { Button, EmptyState, SearchField, Sheet, Text } from '@/ui';
@@ -28,6 +30,11 @@ export const OwnNotesSheet = observer(function OwnNotesSheet({
   // Taken once, so that no row moves under the finger while notes sync.
   const [own] = useState(() => [...workspace.replica.all('notes')].sort(newestFirst));
   const finder = useFinder(() => new NoteFinder(workspace, () => own));
+
+  function writeFirstNote() {
+    onClose();
+    goTo(`/notes/${workspace.notes.create()}`);
+  }
 
   const footer = <Button label={t('common.done')} onPress={onClose} />;
 
@@ -57,10 +64,10 @@ export const OwnNotesSheet = observer(function OwnNotesSheet({
           />
         )}
         ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title={own.length > 0 ? t('groups.feed.noOwnNotes') : t('common.notes', { count: 0 })}
-          />
+          own.length > 0 ? <EmptyState icon={Search} title={t('groups.feed.noOwnNotes')} /> : (
+          <EmptyState icon={NotebookPen} title={t('notebook.empty.title')}>
+            <Button variant="secondary" label={t('notebook.empty.create')} onPress={writeFirstNote} />
+          </EmptyState>)
         }
       />
     </Sheet>

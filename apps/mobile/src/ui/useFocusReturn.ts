@@ -1,0 +1,2 @@
+/** Phones give focus back by themselves when a modal closes. */
+export function useFocusReturn(): void {}
