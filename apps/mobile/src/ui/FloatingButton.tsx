@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 16,
     bottom: 20,
+    maxWidth: '91%',
     minHeight: 48,
     borderRadius: 24,
     paddingHorizontal: 18,

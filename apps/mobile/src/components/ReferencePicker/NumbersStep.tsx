@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Banner, IconButton, NumberCell, NumberGrid, Text, TextField } from '@/ui';
+import { Banner, IconButton, NumberCell, NumberGrid, Text, TextField, useTextLength } from '@/ui';
 import { useLanguage } from '../useLanguage';
 import { blankNumbers, withVerseTapped, type TypedNumbers } from './typedNumbers';
 
@@ -31,6 +31,7 @@ export function NumbersStep({
   onBack,
 }: NumbersStepProps): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = useTextLength(76);
   const chapter = Number(numbers.chapter);
   const verses = book.verses[chapter - 1] ?? versesIn(book.code, chapter);
   const [first, last] = [
@@ -53,7 +54,7 @@ export function NumbersStep({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.fields}>
           {fields.map((field) => (
-            <View key={field} style={styles.grow}>
+            <View key={field} style={{ flexGrow: 1, flexBasis }}>
               <TextField
                 label={t(`scripture.picker.${field}`)}
                 inputMode="numeric"
@@ -98,5 +99,5 @@ const styles = StyleSheet.create({
   book: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   grow: { flex: 1 },
   content: { padding: 16, paddingTop: 4, gap: 12 },
-  fields: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 8 },
 });

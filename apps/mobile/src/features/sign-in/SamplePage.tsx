@@ -19,16 +19,16 @@ export function SamplePage(): ReactNode {
   return (
     <AppearanceProvider value="light">
       <View aria-hidden style={styles.page}>
-        <Text variant="title">{t('account.welcome.sampleTitle')}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1}>{t('account.welcome.sampleTitle')}</Text>
         <View style={styles.chips}>
           {labels.map((label) => (
             <ReferenceLabel key={label} label={label} />
           ))}
         </View>
         <Divider />
-        <Text variant="writing">
+        <Text variant="writing" maxFontSizeMultiplier={1}>
           {t('account.welcome.sampleBefore')}
-          <Text variant="writing" color="reference" style={styles.typed}>
+          <Text variant="writing" maxFontSizeMultiplier={1} color="reference" style={styles.typed}>
             {`\u00a0${t('account.welcome.sampleTyped').replace(' ', '\u00a0')}\u00a0`}
           </Text>
           {t('account.welcome.sampleAfter')}

@@ -129,6 +129,7 @@ export const groups = {
     offline: 'The replies will load once you are back online.',
     earlier: 'Show earlier replies',
     write: 'Write a reply',
+    hint: 'Reply…',
     send: 'Send reply',
     kept: 'Your reply is kept here.',
     unsent: 'Your unsent reply',

@@ -135,6 +135,7 @@ export const groups: Translation<typeof english> = {
     offline: 'Las respuestas se cargarán cuando vuelvas a tener conexión.',
     earlier: 'Mostrar respuestas anteriores',
     write: 'Escribe una respuesta',
+    hint: 'Responder…',
     send: 'Enviar respuesta',
     kept: 'Tu respuesta queda guardada aquí.',
     unsent: 'Tu respuesta sin enviar',

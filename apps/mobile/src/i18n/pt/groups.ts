@@ -136,6 +136,7 @@ export const groups: Translation<typeof english> = {
     offline: 'As respostas serão carregadas quando você tiver conexão.',
     earlier: 'Mostrar respostas anteriores',
     write: 'Escreva uma resposta',
+    hint: 'Responder…',
     send: 'Enviar resposta',
     kept: 'Sua resposta fica guardada aqui.',
     unsent: 'Sua resposta não enviada',

@@ -56,7 +56,7 @@ export const ReplyComposer = observer(function ReplyComposer({
               // A browser's name for the lines to start with.
               {...{ rows: 1 }}
               aria-label={t('groups.replies.write')}
-              placeholder={t('groups.replies.write')}
+              placeholder={t('groups.replies.hint')}
               invalid={excess > 0}
               value={body}
               onChangeText={(text) => {
