@@ -18,7 +18,7 @@ export interface Entry {
   chunks(): AsyncGenerator<Uint8Array>;
 }
 
-const chunkBytes = 256 * 1024;
+const chunkBytes = 64 * 1024;
 
 export function looseEntry(file: ImportFile): Entry {
   return {
