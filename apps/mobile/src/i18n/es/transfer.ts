@@ -53,8 +53,8 @@ export const transfer: Translation<typeof english> = {
     references_zero: 'Ninguna referencia',
     tags_one: '{{count, number}} etiqueta nueva',
     tags_other: '{{count, number}} etiquetas nuevas',
-    speakers_one: '{{count, number}} orador nuevo',
-    speakers_other: '{{count, number}} oradores nuevos',
+    speakers_one: '{{count, number}} predicador nuevo',
+    speakers_other: '{{count, number}} predicadores nuevos',
     lists_one: '{{count, number}} lista',
     lists_other: '{{count, number}} listas',
     planProgress_one: '{{count, number}} plan de lectura',
@@ -98,7 +98,7 @@ export const transfer: Translation<typeof english> = {
     last: 'Última importación',
     action: 'Deshacer esta importación',
     question: '¿Deshacer esta importación?',
-    hint: 'Lo que agregó se quita de todos tus dispositivos. Se conservan las notas que hayas editado o compartido desde entonces.',
+    hint: 'Lo que añadió se quita de todos tus dispositivos. Se conservan las notas que hayas editado o compartido desde entonces.',
     confirm: 'Quitar notas importadas',
     removed_one: 'Se quitó {{count, number}} nota importada.',
     removed_other: 'Se quitaron {{count, number}} notas importadas.',
@@ -111,7 +111,7 @@ export const transfer: Translation<typeof english> = {
     spared_other: 'Se conservaron {{count, number}} que cambiaste.',
   },
   outcomes: {
-    cancelled: 'Se canceló la importación. No se agregó nada.',
+    cancelled: 'Se canceló la importación. No se añadió nada.',
     unreadable:
       'No se pudieron abrir los archivos. Si están en la nube, descárgalos en este dispositivo y elígelos de nuevo.',
     'storage-full':
