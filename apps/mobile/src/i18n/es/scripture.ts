@@ -34,7 +34,7 @@ export const scripture: Translation<typeof english> = {
   },
   missing: {
     title: 'Tu app de la Biblia no está instalada',
-    message: 'Nada en este dispositivo abrió {{passage}}.',
+    message: 'Ninguna app de este dispositivo pudo abrir {{passage}}.',
     web: 'Abrir en un lector web',
     choose: 'Elegir otra app',
   },
@@ -55,7 +55,7 @@ export const scripture: Translation<typeof english> = {
     hint: 'Usa {book} (el nombre en inglés) o {code} (como JHN), {chapter} y {verse}.',
     example: 'https://example.org/{book}/{chapter}/{verse}',
     try: 'Probar',
-    didNotOpen: 'Nada en este dispositivo abrió ese enlace.',
+    didNotOpen: 'Ninguna app de este dispositivo pudo abrir ese enlace.',
     'no-scheme': 'Empieza con https:// o con el esquema de la app.',
     'forbidden-scheme':
       'Ese tipo de enlace no está permitido. Usa https:// o el esquema de una app de la Biblia.',

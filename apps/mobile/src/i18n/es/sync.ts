@@ -16,13 +16,13 @@ export const sync: Translation<typeof english> = {
     refused: 'El servidor rechazó algunos cambios. Siguen en este dispositivo.',
     'no-account': 'No tienes cuenta, así que tu trabajo está solo en este dispositivo.',
     network:
-      'Sin conexión. Sigue escribiendo: tu trabajo está a salvo en este dispositivo y se enviará solo.',
+      'Sin conexión. Sigue escribiendo: todo está a salvo en este dispositivo y se enviará automáticamente.',
     timeout:
-      'La conexión es muy lenta. Tu trabajo está a salvo en este dispositivo y se enviará por partes.',
+      'La conexión es muy lenta. Lo que escribes está a salvo en este dispositivo y se enviará por partes.',
     'foreign-reply':
-      'Respondió algo que no es el servidor. Puede que esta red wifi pida iniciar sesión. Tu trabajo está a salvo en este dispositivo.',
+      'Respondió algo que no es el servidor. Puede que esta red wifi pida iniciar sesión. Lo que escribes está a salvo en este dispositivo.',
     server:
-      'El servidor está ocupado o caído. Tu trabajo está a salvo en este dispositivo y se enviará solo.',
+      'El servidor está ocupado o caído. Lo que escribes está a salvo en este dispositivo y se enviará automáticamente.',
     unauthorized: 'Tu sesión terminó. Sigue escribiendo e inicia sesión de nuevo para sincronizar.',
     storage:
       'Este dispositivo no puede guardar: su almacenamiento está lleno o falla. Copia tu texto a un lugar seguro y libera espacio antes de cerrar la app.',

@@ -34,7 +34,7 @@ export const scripture: Translation<typeof english> = {
   },
   missing: {
     title: 'Seu app da Bíblia não está instalado',
-    message: 'Nada neste aparelho abriu {{passage}}.',
+    message: 'Nenhum app deste aparelho conseguiu abrir {{passage}}.',
     web: 'Abrir em um leitor na web',
     choose: 'Escolher outro app',
   },
@@ -55,7 +55,7 @@ export const scripture: Translation<typeof english> = {
     hint: 'Use {book} (o nome em inglês) ou {code} (como JHN), {chapter} e {verse}.',
     example: 'https://example.org/{book}/{chapter}/{verse}',
     try: 'Testar',
-    didNotOpen: 'Nada neste aparelho abriu esse link.',
+    didNotOpen: 'Nenhum app deste aparelho conseguiu abrir esse link.',
     'no-scheme': 'Comece com https:// ou com o esquema do próprio app.',
     'forbidden-scheme':
       'Esse tipo de link não é permitido. Use https:// ou o esquema de um app da Bíblia.',
