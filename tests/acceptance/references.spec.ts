@@ -67,6 +67,31 @@ test('4. a chip whose Bible app is not installed shows the prompt', async ({ pag
   );
 });
 
+test.describe('where the app could be installed', () => {
+  test.use({ userAgent: 'Mozilla/5.0 (Windows NT 10.0; Win64; x64) Chrome/156.0' });
+
+  test('the page keeping its focus means that it is missing, and losing it that it opened', async ({
+    page,
+    server,
+  }) => {
+    const { editor } = await openNote(page, server, { bibleAppId: 'olive-tree' });
+    const prompt = page.getByRole('dialog', { name: "Your Bible app isn't installed" });
+    const chip = editor.button('John 3:16–18');
+
+    // The browser's own question about the link, unseen in a test, holds back real clicks.
+    await chip.dispatchEvent('click');
+    await expect(page.locator('iframe')).toHaveAttribute('src', 'olivetree://bible/43.3.16');
+    await prompt.getByRole('button', { name: 'Cancel' }).dispatchEvent('click');
+
+    await chip.evaluate((element) => {
+      element.click();
+      dispatchEvent(new Event('blur'));
+    });
+    await page.waitForTimeout(2000);
+    await expect(prompt).toBeHidden();
+  });
+});
+
 test('a chip opens the chosen reader and translation, or a custom link', async ({
   page,
   server,

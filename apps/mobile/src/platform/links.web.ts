@@ -17,29 +17,32 @@ function openTab(url: string): boolean {
   return tab !== null;
 }
 
-/** A browser never says that no app took the link. The page keeping its focus says so. */
 async function openApp(url: string): Promise<boolean> {
-  const abort = new AbortController();
+  const { userAgent, maxTouchPoints } = navigator;
+  // Tablets pass themselves off as desktops, but for their touch points.
+  const onDesktop = maxTouchPoints === 0 || userAgent.includes('Windows');
+  // Phones open apps only from the page itself, and the security policy frames only known apps.
+  if (!onDesktop || !bibleAppSchemes.some((scheme) => url.startsWith(scheme))) {
+    return losesFocusTo(() => location.assign(url));
+  }
+  // None of the known apps runs on Linux, where the browser asks about any scheme, and so takes the focus.
+  if (/X11.*Linux/.test(userAgent)) return false;
+
+  // A desktop browser may answer an unknown scheme with an error page, which a frame keeps out of sight.
   const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: url });
-  const opened = await new Promise<boolean>((resolve) => {
+  setTimeout(() => frame.remove(), 60_000);
+  return losesFocusTo(() => document.body.append(frame));
+}
+
+/** A browser never says that no app took the link. The page keeping its focus says so. */
+function losesFocusTo(launch: () => void): Promise<boolean> {
+  const abort = new AbortController();
+  return new Promise<boolean>((resolve) => {
     window.addEventListener('blur', () => resolve(true), abort);
     document.addEventListener('visibilitychange', () => resolve(true), abort);
     setTimeout(resolve, appLaunchMs, false);
-    if (canOpenInFrame(url)) document.body.append(frame);
-    else location.assign(url);
-  }).catch(() => false);
-  abort.abort();
-  // Removing the frame withdraws the browser's own "Open this app?", so that is given time.
-  setTimeout(() => frame.remove(), opened ? 60_000 : 0);
-  return opened;
-}
-
-/**
- * A desktop browser may answer an unknown scheme with an error page, which a frame keeps out of
- * sight. Phones open apps only from the page itself, and the security policy frames only known apps.
- */
-function canOpenInFrame(url: string): boolean {
-  const { userAgent, maxTouchPoints } = navigator;
-  const isPhoneOrTablet = /Android|iPhone|Macintosh/.test(userAgent) && maxTouchPoints > 0;
-  return !isPhoneOrTablet && bibleAppSchemes.some((scheme) => url.startsWith(scheme));
+    launch();
+  })
+    .catch(() => false)
+    .finally(() => abort.abort());
 }
