@@ -2,6 +2,7 @@ import { unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { expect, expectAccessible, phone, signIn, tablet, test } from './support';
 import { EditorPage } from './support/EditorPage';
+import { wednesdayGroup } from './support/GroupsPage';
 import { NotebookPage } from './support/NotebookPage';
 
 const notes = [
@@ -120,6 +121,7 @@ test.describe('on a phone', () => {
     await expect(page.getByText('3 notes in 2 of 16 chapters')).toBeVisible();
     await notebook.button('Romans 8, 3 notes · 1 list item').click();
     await notebook.expectTitles(onRomans8);
+    await expect(page).toHaveURL(/passage=ROM/);
     await expectAccessible(page);
 
     await notebook.row('All things').click();
@@ -129,6 +131,21 @@ test.describe('on a phone', () => {
     await notebook.expectTitles(onRomans8);
     await notebook.row('Comfort').click();
     await expect(page).toHaveURL(/\/lists\/comfort/);
+  });
+
+  test("a group's note is among those on its passage", async ({ page, server }) => {
+    const { leader, member, path } = await wednesdayGroup(server);
+    await leader.create('notes', [
+      { id: 'shared', title: 'Groaning and glory', body: 'Rom 8:18-27' },
+    ]);
+    await leader.call('PUT', `${path}/notes/shared`);
+    await signIn(page, member.email);
+    await page.goto('/notes?passage=ROM%208');
+
+    const row = new NotebookPage(page).row('Groaning and glory');
+    await expect(row).toContainText('Shared by Group leader · Wednesday group');
+    await row.click();
+    await expect(page.getByRole('heading', { name: 'Groaning and glory' })).toBeVisible();
   });
 
   test('a second device waits for its notes, and then scrolls through them', async ({
@@ -158,8 +175,12 @@ test.describe('on a phone', () => {
       await expect(notebook.row('Note 0')).toBeInViewport({ timeout: 500 });
     }).toPass();
 
-    // Behind an open note the list keeps its place, and mounts no more rows than before.
-    await notebook.row('Note 1').click();
+    // Behind a note opened in mid-scroll the list keeps its place, and mounts no more rows.
+    await notebook.row('Note 1').evaluate(async (row) => {
+      row.scrollIntoView({ block: 'end' });
+      await new Promise(requestAnimationFrame);
+      row.click();
+    });
     await expect(new EditorPage(page).title).toHaveValue('Note 1');
     await page.goBack();
     await expect(notebook.row('Note 1')).toBeInViewport();

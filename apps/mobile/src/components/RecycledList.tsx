@@ -9,7 +9,7 @@ import {
   type RefObject,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { keepHeightWhileHidden } from '@/platform/keepHeightWhileHidden';
+import { keepRowHeight, keepScrollOffset } from '@/platform/coveredList';
 
 interface RecycledListProps<T> extends FlashListProps<T> {
   /** What the list shows, such as a search. When it changes, the list returns to its top. */
@@ -26,9 +26,13 @@ const ListContext = createContext<RefObject<Pick<
   'getLayout'
 > | null> | null>(null);
 
-/** FlashList, as every long list in the app needs it. It changes its layout while rendering, so never defer its data. */
+/**
+ * FlashList, as every long list in the app needs it. It changes its layout while rendering, so
+ * its data must not be deferred.
+ */
 export function RecycledList<T>({ subject, ...props }: RecycledListProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => keepScrollOffset(list.current?.getScrollableNode()), []);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset())
       list.current.scrollToOffset({ offset: 0, animated: false });
@@ -51,7 +55,7 @@ type CellProps = ViewProps & { ref: RefObject<View>; index: number };
 
 function Cell({ onLayout, index, ...props }: CellProps): ReactNode {
   const list = useContext(ListContext);
-  useLayoutEffect(() => keepHeightWhileHidden(props.ref.current), [props.ref]);
+  useLayoutEffect(() => keepRowHeight(props.ref.current), [props.ref]);
   // A browser reports a row's size late, and FlashList throws if the row has gone by then.
   return (
     <View {...props} onLayout={(event) => list?.current?.getLayout(index) && onLayout?.(event)} />

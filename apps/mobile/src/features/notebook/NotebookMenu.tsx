@@ -17,13 +17,13 @@ export const NotebookMenu = observer(function NotebookMenu(): ReactNode {
   const { t } = useTranslation();
   const { search } = useWorkspace();
   const { exportMarkdown } = useSendOut();
-  const { passage } = usePlace();
+  const place = usePlace();
   const [shown, setShown] = useState<'menu' | 'shortcuts' | null>(null);
   const close = () => setShown(null);
 
   function exportItem(): MenuItem {
     const count = search.results.length;
-    if (passage !== undefined || !search.isNarrowed || count === 0) {
+    if (place !== undefined || !search.isNarrowed || count === 0) {
       return { label: t('transfer.exportAll'), onPress: () => exportMarkdown() };
     }
     return {

@@ -7,12 +7,13 @@ import { Button, FloatingButton, Screen, Tabs, useWide } from '@/ui';
 import { NotebookMenu } from './NotebookMenu';
 import { NotesTab } from './notes/NotesTab';
 import { PassagesTab } from './passages/PassagesTab';
-import { allBooks, usePlace } from './place';
+import { allBooks, usePlace, useSetPlace } from './place';
 import { useNewNote } from './useNewNote';
 
 export function NotebookScreen(): ReactNode {
   const { t } = useTranslation();
-  const { passage, setPassage } = usePlace();
+  const place = usePlace();
+  const setPlace = useSetPlace();
   const wide = useWide();
   const newNote = useNewNote();
   const newNoteButton = { icon: PenLine, label: t('notebook.newNote'), onPress: () => newNote() };
@@ -28,15 +29,15 @@ export function NotebookScreen(): ReactNode {
             { value: false, label: t('notebook.notes') },
             { value: true, label: t('notebook.passages') },
           ]}
-          value={passage !== undefined}
-          onChange={(isPassages) => setPassage(isPassages ? allBooks : undefined)}
+          value={place !== undefined}
+          onChange={(isPassages) => setPlace(isPassages ? allBooks : undefined)}
         />
         <View style={styles.menu}>
           <NotebookMenu />
         </View>
       </View>
-      {passage === undefined ? <NotesTab /> : <PassagesTab place={passage} />}
-      {passage === undefined && !wide && <FloatingButton {...newNoteButton} />}
+      {place === undefined ? <NotesTab /> : <PassagesTab place={place} />}
+      {place === undefined && !wide && <FloatingButton {...newNoteButton} />}
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useWorkspace } from '@/components/client';
 import { useOpenNoteId } from '@/components/navigation';
 import { useShortcut, useWide } from '@/ui';
-import { usePlace } from './place';
+import { useSetPlace } from './place';
 import { useRequestSearchFocus } from './searchFocus';
 
 /** Works from the list and from an open note alike. Alt+N alone would take the tilde from Mac users. */
 export function Shortcuts(): null {
   const { notes, search, device } = useWorkspace();
-  const { setPassage } = usePlace();
+  const setPlace = useSetPlace();
   const requestSearchFocus = useRequestSearchFocus();
   const openId = useOpenNoteId();
   const wide = useWide();
@@ -23,7 +23,7 @@ export function Shortcuts(): null {
   useShortcut({ code: 'KeyK', mod: true }, () => {
     if (openId && !wide) router.dismissTo('/notes');
     device.set('columnsCollapsed', false);
-    setPassage(undefined);
+    setPlace(undefined);
     requestSearchFocus();
   });
   return null;

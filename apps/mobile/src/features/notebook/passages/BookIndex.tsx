@@ -10,7 +10,7 @@ import { useWorkspace } from '@/components/client';
 import { RecycledList } from '@/components/RecycledList';
 import { useLanguage } from '@/components/useLanguage';
 import { Button, EmptyState, Icon, Loading, ScreenContent, Text, Touchable, useColors } from '@/ui';
-import { allBooks, usePlace } from '../place';
+import { allBooks, useSetPlace } from '../place';
 import { useNewNote } from '../useNewNote';
 import { describeTally, totalOf } from './tally';
 
@@ -54,11 +54,11 @@ export const BookIndex = observer(function BookIndex(): ReactNode {
 
 function BookRow({ book, tally, share }: { book: Book; tally: Tally; share: number }): ReactNode {
   const { t } = useTranslation();
-  const { setPassage } = usePlace();
+  const setPlace = useSetPlace();
   const colors = useColors();
   return (
     <Touchable
-      onPress={() => setPassage(book.code)}
+      onPress={() => setPlace(book.code)}
       style={[styles.row, { borderColor: colors.line }]}
     >
       <View style={styles.main}>

@@ -1,12 +1,4 @@
-import {
-  booksOfCanon,
-  chapterReference,
-  chaptersOf,
-  referenceKey,
-  referenceLabel,
-  type Book,
-  type Reference,
-} from '@notebook/model';
+import { booksOfCanon, chaptersOf, type Book, type Reference } from '@notebook/model';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -14,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
-import { Button, Card, IconButton, NumberCell, NumberGrid, Text, useColors } from '@/ui';
-import { allBooks, usePlace } from '../place';
-import { describeTally, totalOf } from './tally';
+import { Button, Card, IconButton, NumberGrid, Text } from '@/ui';
+import { allBooks, useSetPlace } from '../place';
+import { ChapterCell, shadeOf } from './ChapterCell';
+import { totalOf } from './tally';
 
-/** Opacities of the reference colour, in hex. Ink keeps its contrast on the darkest. */
-const shades = ['26', '3B', '50', '66'];
 const rowLength = 7;
 const foldedRows = 3;
 
@@ -32,9 +23,8 @@ export const ChapterCard = observer(function ChapterCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { passages, preferences } = useWorkspace();
-  const { setPassage } = usePlace();
+  const setPlace = useSetPlace();
   const language = useLanguage();
-  const colors = useColors();
   const chosen = passage ? chaptersOf(passage) : [];
   const all = passages
     .byChapter(book.code)
@@ -58,7 +48,7 @@ export const ChapterCard = observer(function ChapterCard({
           icon={ChevronLeft}
           size={20}
           label={t('notebook.allBooks')}
-          onPress={() => setPassage(allBooks)}
+          onPress={() => setPlace(allBooks)}
           style={styles.back}
         />
         <Text role="heading" variant="heading" style={styles.name}>
@@ -70,29 +60,22 @@ export const ChapterCard = observer(function ChapterCard({
         </Text>
       </View>
       <NumberGrid>
-        {shown.map(({ chapter, tally, total }) => {
-          const reference = chapterReference(book.code, chapter);
-          const selected = chosen.includes(chapter);
-          const shade =
-            shades[Math.ceil((total / Math.max(most, shades.length)) * shades.length) - 1];
-          return (
-            <NumberCell
-              key={chapter}
-              number={chapter}
-              aria-label={`${referenceLabel(reference, language)}, ${describeTally(tally, t)}`}
-              selected={selected}
-              ground={selected ? colors.reference : shade && colors.reference + shade}
-              ink={selected ? 'surface' : shade ? 'ink' : 'muted'}
-              onPress={() => setPassage(referenceKey(reference))}
-            />
-          );
-        })}
+        {shown.map(({ chapter, tally, total }) => (
+          <ChapterCell
+            key={chapter}
+            bookCode={book.code}
+            chapter={chapter}
+            {...tally}
+            shade={shadeOf(total, most)}
+            selected={chosen.includes(chapter)}
+          />
+        ))}
       </NumberGrid>
       {shown.length < cells.length && (
         <Button
           variant="text"
           label={t('notebook.allChapters', { count: cells.length })}
-          onPress={() => setPassage(book.code)}
+          onPress={() => setPlace(book.code)}
           style={styles.unfold}
         />
       )}
