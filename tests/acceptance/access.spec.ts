@@ -68,8 +68,10 @@ test('rotating, reloading and going back keep the place', async ({ page, server 
   await expect(page.getByRole('heading', { name: 'Notebook' })).toBeVisible();
 });
 
-test('a link to nowhere leads back to the Notebook', async ({ page }) => {
+test('a link survives Sign-in, and one to nowhere leads back to the Notebook', async ({ page }) => {
+  await page.goto('/notes?passage=ROM%208');
   await startWithoutAccount(page);
+  await expect(page.getByRole('tab', { name: 'Passages', selected: true })).toBeVisible();
   await page.goto('/no/such/page');
   await expect(page.getByText('There is no such page')).toBeVisible();
   await expectAccessible(page);

@@ -1,4 +1,4 @@
-import { Redirect, Stack, usePathname } from 'expo-router';
+import { Redirect, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
@@ -33,7 +33,9 @@ export const WorkspaceLayout = observer(function WorkspaceLayout({
 });
 
 function ToSignIn(): ReactNode {
-  const [asked] = useState(usePathname());
+  const passage = useGlobalSearchParams().passage?.toString();
+  const query = passage ? `?passage=${encodeURIComponent(passage)}` : '';
+  const [asked] = useState(usePathname() + query);
   // Signing out happens in Profile, which is no place to come back to.
   const params = /^\/(notes|profile.*)?$/.test(asked) ? {} : { next: asked };
   return <Redirect href={{ pathname: '/sign-in', params }} />;
