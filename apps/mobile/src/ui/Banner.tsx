@@ -39,7 +39,11 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[grounds[tone]] }, style]}
     >
-      {icon && <View style={styles.icon}><Icon icon={icon} size={18} color={ink} /></View>}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon icon={icon} size={18} color={ink} />
+        </View>
+      )}
       <View style={styles.content}>
         <Text variant="small" color={ink} style={styles.message}>
           {message}

@@ -39,7 +39,13 @@ export function OverlayCard({
             style={styles.back}
           />
         )}
-        <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />

@@ -10,8 +10,8 @@ export function useFocusReturn(): void {
     () => () => {
       // Once the modal has stopped holding focus in.
       queueMicrotask(() => {
-      if (document.activeElement === document.body && opener instanceof HTMLElement)
-        opener.focus({ preventScroll: true });
+        if (document.activeElement === document.body && opener instanceof HTMLElement)
+          opener.focus({ preventScroll: true });
       });
     },
     [opener],

@@ -19,7 +19,9 @@ export function SamplePage(): ReactNode {
   return (
     <AppearanceProvider value="light">
       <View aria-hidden style={styles.page}>
-        <Text variant="title" maxFontSizeMultiplier={1}>{t('account.welcome.sampleTitle')}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1}>
+          {t('account.welcome.sampleTitle')}
+        </Text>
         <View style={styles.chips}>
           {labels.map((label) => (
             <ReferenceLabel key={label} label={label} />

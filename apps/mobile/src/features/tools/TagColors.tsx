@@ -29,7 +29,12 @@ export function TagColors({ tag }: { tag: Tag }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  colors: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -12 },
+  colors: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -12,
+  },
   swatch: {
     width: touchTarget,
     height: touchTarget,

@@ -64,10 +64,17 @@ export const OwnNotesSheet = observer(function OwnNotesSheet({
           />
         )}
         ListEmptyComponent={
-          own.length > 0 ? <EmptyState icon={Search} title={t('groups.feed.noOwnNotes')} /> : (
-          <EmptyState icon={NotebookPen} title={t('notebook.empty.title')}>
-            <Button variant="secondary" label={t('notebook.empty.create')} onPress={writeFirstNote} />
-          </EmptyState>)
+          own.length > 0 ? (
+            <EmptyState icon={Search} title={t('groups.feed.noOwnNotes')} />
+          ) : (
+            <EmptyState icon={NotebookPen} title={t('notebook.empty.title')}>
+              <Button
+                variant="secondary"
+                label={t('notebook.empty.create')}
+                onPress={writeFirstNote}
+              />
+            </EmptyState>
+          )
         }
       />
     </Sheet>
