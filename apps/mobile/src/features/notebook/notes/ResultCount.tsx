@@ -9,15 +9,19 @@ import { announce, Text } from '@/ui';
 
 export const ResultCount = observer(function ResultCount(): ReactNode {
   const { t } = useTranslation();
-  const { search, replica } = useWorkspace();
+  const { search, replica, sync } = useWorkspace();
   const language = useLanguage();
   const count = search.results.length;
   const passage = search.query.passages.map((each) => referenceLabel(each, language)).join('; ');
-  const isFinal = search.isNarrowed && replica.loaded && !search.isRunning;
+  // A large notebook arrives oldest first, and would look complete long before it is.
+  const isArriving = sync.awaitingFirstPull && count > 0;
+  const isFinal = search.isNarrowed && replica.loaded && !search.isRunning && !isArriving;
   const total = passage ? t('notebook.foundOn', { count, passage }) : t('common.notes', { count });
-  const message = isFinal ? total : t('notebook.searching');
+  const message = isFinal
+    ? total
+    : t(isArriving ? 'notebook.arriving.loading' : 'notebook.searching');
   useEffect(() => void (isFinal && announce(message)), [isFinal, message]);
-  if (!search.isNarrowed) return null;
+  if (!search.isNarrowed && !isArriving) return null;
   return (
     <Text role="status" aria-live="polite" variant="caption" color="muted" style={styles.count}>
       {message}
