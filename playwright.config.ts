@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './scripts/steps/findChromium.js';
 
 const unwantedFeatures = [
@@ -12,7 +13,7 @@ const unwantedFeatures = [
 export default defineConfig({
   testDir: 'tests/acceptance',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: process.env.CI === 'true',

@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{packages,apps/server,tests}/**/*.test.ts'],
     globalSetup: 'apps/server/src/testing/globalSetup.ts',
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
