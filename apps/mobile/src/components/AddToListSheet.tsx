@@ -11,7 +11,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row, Sheet, useToast } from '@/ui';
+import { afterOverlayCloses, Row, Sheet, useToast } from '@/ui';
 import { useWorkspace } from './client';
 import { ListNameDialog } from './ListNameDialog';
 import { goTo } from './navigation';
@@ -71,7 +71,7 @@ export const AddToListSheet = observer(function AddToListSheet({
       </View>
       {naming && (
         <ListNameDialog
-          onSubmit={(name) => addTo(lists.create(name))}
+          onSubmit={(name) => afterOverlayCloses(() => addTo(lists.create(name)))}
           onClose={() => setNaming(false)}
         />
       )}

@@ -1,5 +1,5 @@
 import { sampleReference } from '@notebook/client';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import { links } from '@/platform/links';
@@ -48,6 +48,8 @@ test('a missing app is said, and the in-app browser opens the passage instead', 
   expect(screen.getByText("Your Bible app isn't installed")).toBeTruthy();
   await tap('Open in a web reader');
 
-  expect(openBrowserAsync).toHaveBeenCalledWith('https://www.bible.com/bible/111/JHN.3.16');
+  await waitFor(() =>
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://www.bible.com/bible/111/JHN.3.16'),
+  );
   await workspace.close();
 });

@@ -3,6 +3,11 @@ import * as Linking from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
+/** iOS presents one thing at a time, and drops what comes while another is still leaving. */
+async function letDismissalEnd(ms: number) {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, ms));
+}
+
 export const links: Links = {
   // `canOpenURL` knows only declared schemes, and a custom template's cannot be declared.
   open: (url) =>
@@ -11,8 +16,10 @@ export const links: Links = {
       () => false,
     ),
   async openInBrowser(url) {
-    // On iOS this settles only when the browser closes, so it is not awaited.
-    openBrowserAsync(url).catch(() => links.open(url));
+    await letDismissalEnd(120);
+    // On iOS this settles when the browser closes, and only then can "Mark as read?" be shown.
+    await openBrowserAsync(url).catch(() => links.open(url));
+    await letDismissalEnd(600);
   },
   isInstalled: (url) => Linking.canOpenURL(url).catch(() => false),
   onAndroid: Platform.OS === 'android',

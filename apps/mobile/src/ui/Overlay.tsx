@@ -11,6 +11,7 @@ import {
 import { useColors } from './appearance';
 import { AboveKeyboard } from './keyboard';
 import { useLayerIsCovered } from './layers';
+import { dismissalMs, InTurn } from './modalQueue';
 import { ToastHost } from './Toast';
 import { useBrowserBack } from './useBrowserBack';
 import { useFocusReturn } from './useFocusReturn';
@@ -29,7 +30,12 @@ interface OverlayProps {
 }
 
 /** Holds focus, and closes on Escape, on Back and on a tap outside. Open while it is mounted. */
-export function Overlay({
+export function Overlay(props: OverlayProps): ReactNode {
+  const overlay = <ShownOverlay {...props} />;
+  return Platform.OS === 'ios' && !props.presented ? <InTurn>{overlay}</InTurn> : overlay;
+}
+
+function ShownOverlay({
   label,
   onClose,
   style,
@@ -71,9 +77,9 @@ export function Overlay({
   );
 }
 
-/** iOS cannot present the next overlay in the frame in which the last one is dismissed. */
+/** For opening the next overlay, or closing the one beneath: iOS can do neither in the same frame. */
 export function afterOverlayCloses(run: () => void): void {
-  if (Platform.OS === 'ios') setTimeout(run, 120);
+  if (Platform.OS === 'ios') setTimeout(run, dismissalMs);
   else run();
 }
 

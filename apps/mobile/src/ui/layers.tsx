@@ -9,12 +9,17 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { ModalQueue } from './modalQueue';
 
 /** The ids of the open overlays, lowest first. */
 const LayersContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([[], () => {}]);
 
 export function LayersProvider({ children }: PropsWithChildren): ReactNode {
-  return <LayersContext value={useState<string[]>([])}>{children}</LayersContext>;
+  return (
+    <LayersContext value={useState<string[]>([])}>
+      <ModalQueue>{children}</ModalQueue>
+    </LayersContext>
+  );
 }
 
 export function useHasOverlay(): boolean {

@@ -2,7 +2,7 @@ import { customAppId } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Section, Sheet, SwitchRow } from '@/ui';
+import { afterOverlayCloses, Row, Section, Sheet, SwitchRow } from '@/ui';
 import { useWorkspace } from '../client';
 import { CustomLinkDialog } from './CustomLinkDialog';
 
@@ -69,7 +69,10 @@ export const BibleAppSheet = observer(function BibleAppSheet({
       </Section>
       {editingTemplate && (
         <CustomLinkDialog
-          onSaved={() => choose(customAppId)}
+          onSaved={() => {
+            setEditingTemplate(false);
+            afterOverlayCloses(() => choose(customAppId));
+          }}
           onClose={() => setEditingTemplate(false)}
         />
       )}

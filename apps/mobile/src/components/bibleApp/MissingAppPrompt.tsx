@@ -2,7 +2,7 @@ import { referenceLabel, type Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/ui';
+import { afterOverlayCloses, Dialog } from '@/ui';
 import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';
 import { BibleAppSheet } from './BibleAppSheet';
@@ -32,7 +32,10 @@ function Prompt({ reference }: { reference: Reference }): ReactNode {
       {choosing && (
         <BibleAppSheet
           forThisDevice
-          onChosen={() => bibleLinks.retryMissed()}
+          onChosen={() => {
+            setChoosing(false);
+            afterOverlayCloses(() => bibleLinks.retryMissed());
+          }}
           onClose={() => setChoosing(false)}
         />
       )}

@@ -8,6 +8,7 @@ import { useWorkspace } from '@/components/client';
 import { RecycledList } from '@/components/RecycledList';
 import { DetailHeader } from '@/components/DetailHeader';
 import {
+  afterOverlayCloses,
   Button,
   centeredColumn,
   Dialog,
@@ -37,7 +38,7 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
   function erase(notes: Note[]) {
     notes.forEach(({ id }) => trash.erase(id));
     setErasing(null);
-    setShown(null);
+    afterOverlayCloses(() => setShown(null));
   }
 
   const question = erasing && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { useLanguage } from '@/components/useLanguage';
-import { Button, Dialog, Sheet, TextField, typography } from '@/ui';
+import { afterOverlayCloses, Button, Dialog, Sheet, TextField, typography } from '@/ui';
 
 interface ItemNoteSheetProps {
   listId: string;
@@ -20,6 +20,11 @@ export function ItemNoteSheet({ listId, item, onClose }: ItemNoteSheetProps): Re
   const [unsaved, setUnsaved] = useState<string | null>(null);
   const [asking, setAsking] = useState(false);
   const close = () => (unsaved === null ? onClose() : setAsking(true));
+
+  function answer(act: () => void) {
+    setAsking(false);
+    afterOverlayCloses(act);
+  }
 
   function keepInNotebook(body: string) {
     onClose();
@@ -47,8 +52,15 @@ export function ItemNoteSheet({ listId, item, onClose }: ItemNoteSheetProps): Re
           title={t('lists.item.tooLong')}
           message={t('lists.item.tooLongMessage', { limit: listLimits.itemNote })}
           actions={[
-            { label: t('lists.item.keepInNotebook'), onPress: () => keepInNotebook(unsaved) },
-            { label: t('lists.item.discard'), variant: 'dangerText', onPress: onClose },
+            {
+              label: t('lists.item.keepInNotebook'),
+              onPress: () => answer(() => keepInNotebook(unsaved)),
+            },
+            {
+              label: t('lists.item.discard'),
+              variant: 'dangerText',
+              onPress: () => answer(onClose),
+            },
           ]}
           closeLabel={t('lists.item.keepEditing')}
           onClose={() => setAsking(false)}

@@ -23,6 +23,7 @@ export const ThemeScreen = observer(function ThemeScreen(): ReactNode {
       <DetailHeader parent="/themes" besideList />
       {theme ? (
         <FlatList
+          keyboardShouldPersistTaps="handled"
           data={theme.references}
           renderItem={({ item }) => <ThemePassage reference={item} />}
           initialNumToRender={10}

@@ -24,6 +24,7 @@ export function ReferencesSheet({
   return (
     <Sheet scroll={false} title={t('editor.references.title')} onClose={onClose}>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={references}
         keyExtractor={referenceKey}
         initialNumToRender={16}

@@ -48,7 +48,7 @@ const GroupsAndFriends = observer(function GroupsAndFriends(): ReactNode {
         />
         {!detailShowsBanner && <ConnectionBanner />}
       </View>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.content}>{shown === 'groups' ? <GroupList /> : <FriendList />}</View>
         <Button
           variant="text"
