@@ -9,7 +9,7 @@ if (process.env.EAS_BUILD_PROFILE === 'production' && !serverUrl?.startsWith('ht
 }
 
 const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
-const linkPaths = ['/join/', '/friend/', '/reset-password', '/verify-email'];
+const linkPaths = ['/join/', '/reset-password', '/verify-email'];
 
 /** Declared so that the app can tell which of them is installed. */
 const bibleAppSchemes = [

@@ -119,6 +119,7 @@ test('a member reads offline, replies, copies a note, and reports and blocks', a
   await groups.button('More').click();
   await groups.choice('Report this note').click();
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await expectAccessible(page);
   await groups.choice('Send report').click();
   await expect(groups.text('Report sent. Thank you.')).toBeVisible();
   await groups.confirmFromMenu('More', 'Block Group leader');

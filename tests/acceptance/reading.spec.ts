@@ -10,10 +10,7 @@ const shown = (page: Page, text: string | RegExp) =>
 const day = (page: Page, number: number) => button(page, new RegExp(`^Day ${number},`));
 const openReading = (page: Page) => page.getByRole('tab', { name: 'Reading' }).click();
 
-test('check 5: with 3 chapters of the Gospels read, Continue opens the 4th', async ({
-  page,
-  server,
-}) => {
+test('5. with 3 chapters of the Gospels read, Continue opens the 4th', async ({ page, server }) => {
   const account = await server.account();
   await signIn(page, account.email);
   await openReading(page);
@@ -31,6 +28,7 @@ test('check 5: with 3 chapters of the Gospels read, Continue opens the 4th', asy
   expect(await followLink(button(page, 'Continue'))).toMatch(/MAT\.4\b|Matthew.4\b/);
   await expect(shown(page, '3/89')).toBeVisible();
   await expect(shown(page, 'Mark as read?')).toBeVisible();
+  await expectAccessible(page);
 
   await page.reload();
   await button(page, 'Mark as read').click();

@@ -55,6 +55,7 @@ test('a full device is said at once, the text stays on screen, and it is stored 
   const warning = page.getByRole('alert').filter({ hasText: "This device can't save" });
   await expect(warning).toBeVisible();
   await expect(editor.button('Not saved')).toBeVisible();
+  await expectAccessible(page);
   await editor.expectText('Stored and not yet stored');
 
   await page.evaluate(() => dispatchEvent(new Event('room')));

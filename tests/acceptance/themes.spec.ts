@@ -2,10 +2,7 @@ import { expect, expectAccessible, test } from './support';
 import { followLink } from './support/followLink';
 import { signIn, startWithoutAccount } from './support/signIn';
 
-test('check 6: deleting an item from a copied theme leaves the theme whole', async ({
-  page,
-  server,
-}) => {
+test('6. deleting an item from a copied theme leaves the theme whole', async ({ page, server }) => {
   const account = await server.account();
   await signIn(page, account.email);
   await page.getByRole('tab', { name: 'Themes' }).click();

@@ -1,4 +1,4 @@
-import { expect, phone, test } from './support';
+import { expect, expectAccessible, phone, test } from './support';
 import { EditorPage } from './support/EditorPage';
 import { NotebookPage } from './support/NotebookPage';
 import { openNote } from './support/openNote';
@@ -161,6 +161,7 @@ test('a limit is counted as it nears, and what passes it is moved on, never cut'
     content.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
   }, pasted);
   await expect(page.getByText('Text: 100,400 of 100,000 characters')).toBeVisible();
+  await expectAccessible(page);
   await editor.button('Continue in a new note').click();
 
   await expect(editor.button('Open the other part')).toBeVisible();

@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Text, Touchable, touchTarget } from '@/ui';
+import { Icon, Text, Touchable, touchTarget, useAnnouncedChange } from '@/ui';
 import { useWorkspace } from './client';
 import { useNames } from './community';
 
@@ -34,11 +34,13 @@ export const NoteAudience = observer(function NoteAudience({
   const isPrivate = audience.length === 0;
   const isPending = audience.some(([, state]) => state !== 'shared');
   const color = isPrivate ? 'muted' : 'accent';
+  const words = isPrivate ? t('groups.share.onlyYou') : phrases.join(' · ');
+  useAnnouncedChange(words);
   return (
     <Touchable onPress={onPress} style={styles.line}>
       <Icon icon={isPrivate ? Lock : isPending ? Clock : Users} size={15} color={color} />
       <Text aria-live="polite" variant="chip" color={color} style={styles.words}>
-        {isPrivate ? t('groups.share.onlyYou') : phrases.join(' · ')}
+        {words}
       </Text>
     </Touchable>
   );

@@ -18,12 +18,12 @@ const awkward = [
   ' ',
 ];
 
-export const arbitraryText = (maxLength: number) =>
+const arbitraryText = (maxLength: number) =>
   fc
     .array(fc.oneof(fc.constantFrom(...awkward), fc.string({ unit: 'binary' }), fc.string()))
     .map((parts) => cleanText(parts.join('').slice(0, maxLength)));
 
-export const arbitraryNames = (maxLength: number) =>
+const arbitraryNames = (maxLength: number) =>
   fc.uniqueArray(
     arbitraryText(maxLength)
       .map((name) => name.trim())

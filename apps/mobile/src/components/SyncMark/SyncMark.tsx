@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Text, Touchable, touchTarget } from '@/ui';
+import { Icon, Text, Touchable, touchTarget, useAnnouncedChange } from '@/ui';
 import { useWorkspace } from '../client';
 import { SyncSheet } from './SyncSheet';
 
@@ -15,6 +15,7 @@ export const SyncMark = observer(function SyncMark({ noteId }: { noteId: string 
   const [open, setOpen] = useState(false);
   const fine = kind === 'saved' || kind === 'on-device';
   const color = fine ? 'muted' : 'danger';
+  useAnnouncedChange(fine ? null : t(`sync.mark.${kind}`));
   return (
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.mark}>

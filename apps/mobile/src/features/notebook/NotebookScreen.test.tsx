@@ -3,14 +3,6 @@ import { openTestApp } from '@/testing/openTestApp';
 import { SplitIndex } from '@/components/SplitView';
 import { NotebookLayout } from './NotebookLayout';
 
-// There is no native layout to measure here, so every list and row is given a size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 120 }),
-}));
-
 let workspace;
 afterEach(() => workspace.close());
 

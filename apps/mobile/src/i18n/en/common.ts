@@ -15,7 +15,6 @@ export const common = {
   notNow: 'Not now',
   offline: 'Offline',
   open: 'Open',
-  remove: 'Remove',
   rename: 'Rename',
   save: 'Save',
   today: 'Today',

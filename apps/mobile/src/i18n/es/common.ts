@@ -18,7 +18,6 @@ export const common: Translation<typeof english> = {
   notNow: 'Ahora no',
   offline: 'Sin conexión',
   open: 'Abrir',
-  remove: 'Quitar',
   rename: 'Renombrar',
   save: 'Guardar',
   today: 'Hoy',

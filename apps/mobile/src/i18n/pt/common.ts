@@ -18,7 +18,6 @@ export const common: Translation<typeof english> = {
   notNow: 'Agora não',
   offline: 'Sem conexão',
   open: 'Abrir',
-  remove: 'Remover',
   rename: 'Renomear',
   save: 'Salvar',
   today: 'Hoje',

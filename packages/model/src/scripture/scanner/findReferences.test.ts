@@ -22,7 +22,7 @@ const read = (name) =>
 describe('model-labelled cases', () => {
   const misread = read('misread.txt');
 
-  test.each(['kinds', 'sermon-notes', 'small-groups', 'journals', 'bulletins'])(
+  test.each(['kinds', 'sermon-notes', 'small-groups', 'journals', 'bulletins', 'margins'])(
     '%s read as labelled, but for those known to be misread',
     (name) => {
       const cases = read(`${name}.jsonl`).map((line) => JSON.parse(line));
