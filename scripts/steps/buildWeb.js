@@ -11,10 +11,11 @@ const output = join(root, 'dist/web');
 
 export function buildWeb() {
   return unlessCurrent({ stamp: 'dist/web.stamp', inputs, settings }, async () => {
-    console.log('Building the web app…');
+    console.log('Building the web app, which takes a minute or two the first time…');
     rmSync(output, { recursive: true, force: true });
     runOrExit('npx expo export --platform web --output-dir ../../dist/web', {
       cwd: mobile,
+      quiet: true,
       env: { ...expoEnv, CI: '1' },
     });
     await writeServiceWorker();

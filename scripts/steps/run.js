@@ -10,15 +10,16 @@ export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 // Under `npm install --global` or `npm pack --dry-run`, npm and npx would inherit those options.
 const localNpm = { npm_config_global: 'false', npm_config_dry_run: 'false' };
 
-/** Runs a command line in the open, and returns whether it succeeded. */
-export function run(command, { cwd = root, env = {} } = {}) {
-  const options = {
+/** Runs a command line, and returns whether it succeeded. A `quiet` one speaks only if it fails. */
+export function run(command, { cwd = root, env = {}, quiet = false } = {}) {
+  const { status, stdout, stderr } = spawnSync(command, {
     cwd,
     env: { ...process.env, ...localNpm, ...env },
     shell: true,
-    stdio: 'inherit',
-  };
-  return spawnSync(command, options).status === 0;
+    stdio: quiet ? 'pipe' : 'inherit',
+  });
+  if (quiet && status !== 0) console.error(`${stdout}${stderr}`);
+  return status === 0;
 }
 
 export function runOrExit(command, options) {
