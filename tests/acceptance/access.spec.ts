@@ -8,6 +8,7 @@ import {
   test,
 } from './support';
 import { EditorPage } from './support/EditorPage';
+import { NotebookPage } from './support/NotebookPage';
 
 const focusIsIn = (locator) =>
   locator.evaluate((element) => element.contains(document.activeElement));
@@ -98,4 +99,28 @@ test("a note's menu pins it, and its own language decides what Jn means", async 
 
   await expect(editor.button('Jonah 2:2')).toBeVisible();
   await expect.poll(() => account.list('notes')).toMatchObject([{ pinned: true, language: 'pt' }]);
+});
+
+test('a search outlasts a reload, and after a deletion the focus is on the list', async ({
+  page,
+  server,
+}) => {
+  await (
+    await server.account()
+  ).create('notes', [
+    { id: 'a', title: 'Grace' },
+    { id: 'b', title: 'Hope' },
+  ]);
+  const notebook = new NotebookPage(page);
+  await signIn(page);
+  await notebook.search.fill('hope');
+  await notebook.expectTitles(['Hope']);
+
+  await page.reload();
+  await expect(notebook.search).toHaveValue('hope');
+  await notebook.expectTitles(['Hope']);
+
+  await notebook.row('Hope').click();
+  await new EditorPage(page).delete();
+  await expect(page.getByRole('heading', { name: 'Notebook' })).toBeFocused();
 });

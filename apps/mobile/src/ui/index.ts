@@ -34,3 +34,4 @@ export * from './useBundledFonts';
 export * from './useShortcut';
 export { afterOverlayCloses } from './Overlay';
 export { ToastProvider, useToast, type Toast } from './Toast';
+export * from './useFocusRescue';

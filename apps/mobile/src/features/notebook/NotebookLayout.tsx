@@ -7,10 +7,12 @@ import { NotebookScreen } from './NotebookScreen';
 import { PlaceProvider } from './place';
 import { SearchFocusProvider } from './searchFocus';
 import { Shortcuts } from './Shortcuts';
+import { useKeptSearch } from './useKeptSearch';
 
 export function NotebookLayout(): ReactNode {
   const { t } = useTranslation();
   const list = useMemo(() => <NotebookScreen />, []);
+  useKeptSearch();
   return (
     <PlaceProvider>
       <SearchFocusProvider>

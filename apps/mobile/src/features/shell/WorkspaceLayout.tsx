@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
 import { eraseSharedFiles } from '@/platform/shareSheet';
+import { useFocusRescue } from '@/ui';
 import { StorageFailureBanner } from './StorageFailureBanner';
 
 const panel = {
@@ -27,10 +28,17 @@ export const WorkspaceLayout = observer(function WorkspaceLayout({
           ...(/^(profile|tools)\b/.test(route.name) && panel),
         })}
       />
+      <FocusRescue />
       {children}
     </WorkspaceContext>
   );
 });
+
+/** A component of its own, so that a change of address redraws nothing else. */
+function FocusRescue(): ReactNode {
+  useFocusRescue();
+  return null;
+}
 
 function ToSignIn(): ReactNode {
   const passage = useGlobalSearchParams().passage?.toString();
