@@ -1,3 +1,4 @@
+import { dayInMs } from '@notebook/model';
 import type { Context } from '../Context';
 import { prepared, type Db, type Transaction } from '../db';
 import { hashToken, newToken } from './tokens';
@@ -7,7 +8,6 @@ export interface Session {
   tokenHash: string;
 }
 
-const dayInMs = 86_400_000;
 const lifetimeMs = 90 * dayInMs;
 
 export function bearerToken(authorization = ''): string | undefined {

@@ -1,11 +1,11 @@
-import { timestampOf, type IncomingRequest, type OutgoingRequest } from '@notebook/model';
+import { dayInMs, timestampOf, type IncomingRequest, type OutgoingRequest } from '@notebook/model';
 import type { ExpressionBuilder } from 'kysely';
 import type { Context } from '../Context';
 import type { Db, Tables, Transaction } from '../db';
 import { blockedBy, blockersOf } from '../safety/blockQueries';
 import { hashAddress } from './storedAddress';
 
-const requestLifetimeMs = 90 * 86_400_000;
+const requestLifetimeMs = 90 * dayInMs;
 
 function verifiedUsers(db: Db) {
   return db.selectFrom('users').where('email_verified', '=', 1);

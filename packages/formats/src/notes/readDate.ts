@@ -1,4 +1,4 @@
-import { calendarDateOf, foldText, isCalendarDate, timestampOf } from '@notebook/model';
+import { dayInMs, calendarDateOf, foldText, isCalendarDate, timestampOf } from '@notebook/model';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { ptBR } from 'date-fns/locale/pt-BR';
@@ -45,7 +45,7 @@ export function readDate(written: string, order?: DateOrder): SourceDate | undef
   const at = parseISO(`${day}T${twoDigits(hour)}:${minutes}:${seconds}${zone}`).getTime();
   if (Number.isNaN(at)) return undefined;
   // UTC says nothing of the writer's calendar, except at midnight, which is how tools write a day.
-  return zone === 'Z' && at % 86_400_000 !== 0 ? dateAt(at, text) : { ...dateAt(at, text), day };
+  return zone === 'Z' && at % dayInMs !== 0 ? dateAt(at, text) : { ...dateAt(at, text), day };
 }
 
 /** The order that a column's dates prove, as 25/12/2020 does. Undefined if none or both do. */

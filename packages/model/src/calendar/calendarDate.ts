@@ -3,7 +3,7 @@ import Joi from 'joi';
 /** A day on the user's own calendar, as `YYYY-MM-DD`. It has no time and no zone. */
 export type CalendarDate = string;
 
-const dayInMs = 86_400_000;
+export const dayInMs = 86_400_000;
 
 export function calendarDateOf(moment: Date | number): CalendarDate {
   const date = new Date(moment);

@@ -1,10 +1,11 @@
+import { dayInMs } from '@notebook/model';
 import type { IdentityProvider } from '@notebook/model';
 import type { Context } from '../../Context';
 import type { Transaction } from '../../db';
 import type { Errands } from '../Errands';
 import { Providers } from './Providers';
 
-const retriedForMs = 30 * 86_400_000;
+const retriedForMs = 30 * dayInMs;
 
 /** Apple's token is queued in the same transaction, so that an outage at Apple only delays it. */
 export async function removeIdentities(

@@ -1,12 +1,10 @@
-import { isDeleted, timestampOf, type Note } from '@notebook/model';
+import { dayInMs, isDeleted, timestampOf, type Note } from '@notebook/model';
 import { action, computed, makeObservable, observable } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { HistoryStore } from './HistoryStore';
 
 export const undoMs = 5000;
 export const daysInTrash = 30;
-
-const dayMs = 86_400_000;
 
 /**
  * "Recently deleted". A deleted note first only gets a `deletedAt`, which hides it and keeps it
@@ -55,7 +53,7 @@ export class Trash {
   }
 
   daysLeft(note: Note): number {
-    const left = Math.ceil(daysInTrash - this.ageOf(note) / dayMs);
+    const left = Math.ceil(daysInTrash - this.ageOf(note) / dayInMs);
     return Math.max(0, Math.min(daysInTrash, left));
   }
 
