@@ -1,17 +1,33 @@
 import type { Storage, StorageArea, StorageWrite, StoredEntry } from '@notebook/client';
 import { openDB, unwrap, type IDBPDatabase } from 'idb';
 import { assertActiveTab } from './activeTab.web';
+import { SetAsideWrites } from './SetAsideWrites.web';
 
 const table = 'values';
+/** Holds the id of the last writes set aside that need not be made any more. */
+const outdatedKey = 'set-aside-outdated';
 
 type Connect = () => Promise<IDBPDatabase>;
 
 /** All areas share one table, so an erased account leaves not even a database name behind. */
 class IndexedDbArea implements StorageArea {
+  private readonly aside: SetAsideWrites;
+
   constructor(
     private readonly connect: Connect,
     private readonly name: string,
-  ) {}
+  ) {
+    this.aside = new SetAsideWrites(name);
+  }
+
+  /** Makes the writes that the last page had no time for. */
+  async catchUp(): Promise<void> {
+    const found = this.aside.read();
+    if (!found) return;
+    const [outdated] = await this.read([outdatedKey]);
+    // A full device still opens, and says so at the next write.
+    await this.write(outdated === found.id ? [] : found.writes).catch(() => {});
+  }
 
   async read(keys: readonly string[]): Promise<(string | undefined)[]> {
     const { store } = (await this.connect()).transaction(table);
@@ -32,16 +48,25 @@ class IndexedDbArea implements StorageArea {
     return keys.map((key, index) => [(key as string).slice(this.name.length + 1), values[index]]);
   }
 
-  write(writes: readonly StorageWrite[]): Promise<void> {
-    return this.change((store) => {
+  async write(writes: readonly StorageWrite[]): Promise<void> {
+    const outdated = this.aside.id;
+    await this.change((store) => {
+      // In the same transaction, since a power cut can undo a removal from localStorage.
+      if (outdated) store.put(outdated, this.keyOf(outdatedKey));
       for (const [key, value] of writes) {
         if (value === null) store.delete(this.keyOf(key));
         else store.put(value, this.keyOf(key));
       }
     });
+    if (outdated && outdated === this.aside.id) this.aside.clear();
+  }
+
+  setAside(writes: readonly StorageWrite[]): void {
+    this.aside.keep(writes);
   }
 
   erase(): Promise<void> {
+    this.aside.clear();
     return this.change((store) =>
       store.delete(IDBKeyRange.bound(this.keyOf(''), this.keyOf('\uffff'))),
     );
@@ -73,5 +98,11 @@ export function createStorage(): Storage {
     }));
   // Asks the browser not to evict the notes when the disk runs low.
   void navigator.storage?.persist?.();
-  return { open: async (name) => new IndexedDbArea(connect, name) };
+  return {
+    async open(name) {
+      const area = new IndexedDbArea(connect, name);
+      await area.catchUp();
+      return area;
+    },
+  };
 }

@@ -12,6 +12,11 @@ export interface StorageArea {
    * MMKV has no transactions. Rejects when the device is full or failing.
    */
   write(writes: readonly StorageWrite[]): Promise<void>;
+  /**
+   * For a store whose writes die with the app, as a closing page's do. Keeps these at once, and
+   * makes them at the next launch unless another write has landed by then.
+   */
+  setAside?(writes: readonly StorageWrite[]): void;
   /** Leaves the area empty and usable, with nothing of it readable on the device. */
   erase(): Promise<void>;
 }

@@ -179,6 +179,12 @@ export class Replica {
     if (this.readFailure) throw this.readFailure;
   }
 
+  /** The app may be about to end, so nothing is left to wait its turn. */
+  prepareToEnd(): void {
+    this.flushDrafts();
+    this.writes.setAside();
+  }
+
   /** Waits for the writes made so far, and says whether they are in storage. */
   isStored(): Promise<boolean> {
     return this.writes.flush().then(

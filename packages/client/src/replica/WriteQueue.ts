@@ -15,12 +15,16 @@ interface WaitingWrite {
   encode: (() => string) | null;
 }
 
+type KeyedWrite = [key: string, write: WaitingWrite];
+
 const writesPerCall = 100;
 const retryMs = 2000;
 
 /** Writes in the background, and holds on to whatever a full or failing store turns down. */
 export class WriteQueue {
   private waiting = new Map<string, WaitingWrite>();
+  /** Taken from `waiting`, and not yet known to be stored. */
+  private underWay: KeyedWrite[] = [];
   private running: Promise<void> = Promise.resolve();
   private next: Promise<void> | null = null;
   private readonly blockers = new Set<Promise<void>>();
@@ -62,6 +66,13 @@ export class WriteQueue {
     return (this.next = next);
   }
 
+  /** For when the app may end before the writes do. */
+  setAside(): void {
+    if (this.isClosed) return;
+    const unstored = [...this.underWay, ...(this.blockers.size === 0 ? this.waitingInOrder() : [])];
+    if (unstored.length > 0) this.area.setAside?.(unstored.map(encoded));
+  }
+
   /** Makes a last attempt. Nothing is written afterwards, so the area can be erased. */
   async close(): Promise<void> {
     this.isClosed = true;
@@ -74,23 +85,24 @@ export class WriteQueue {
     this.waiting.set(key, staysKeepsake ? { ...write, turn: 'keepsake' } : write);
   }
 
+  private waitingInOrder(): KeyedWrite[] {
+    const all = [...this.waiting];
+    return turns.flatMap((turn) => all.filter(([, write]) => write.turn === turn));
+  }
+
   private async writeWaiting() {
     this.cancelRetry?.();
-    const all = [...this.waiting];
-    const ordered = turns.flatMap((turn) => all.filter(([, write]) => write.turn === turn));
+    this.underWay = this.waitingInOrder();
     this.waiting = new Map();
-    let stored = 0;
     try {
-      for (; stored < ordered.length; stored += writesPerCall) {
-        const some = ordered.slice(stored, stored + writesPerCall);
-        await this.area.write(
-          some.map(([key, { encode }]): StorageWrite => [key, encode?.() ?? null]),
-        );
+      while (this.underWay.length > 0) {
+        await this.area.write(this.underWay.slice(0, writesPerCall).map(encoded));
+        this.underWay.splice(0, writesPerCall);
       }
       this.report(null);
     } catch (error) {
       const newer = this.waiting;
-      this.waiting = new Map(ordered.slice(stored));
+      this.waiting = new Map(this.underWay.splice(0));
       newer.forEach((write, key) => this.enqueue(key, write));
       this.report(error instanceof Error ? error : new Error(String(error)));
       if (!this.isClosed) this.cancelRetry = this.clock.after(retryMs, () => void this.flush());
@@ -101,4 +113,8 @@ export class WriteQueue {
   private report(failure: Error | null) {
     if (!failure !== !this.failure) runInAction(() => this.lastFailure.set(failure));
   }
+}
+
+function encoded([key, { encode }]: KeyedWrite): StorageWrite {
+  return [key, encode?.() ?? null];
 }

@@ -52,6 +52,9 @@ export async function openWorkspace(
   const search = createSearchStores({ ...core, ...groups });
   const reading = createReadingStores({ ...core, ...search });
   const transfer = createTransferStores(core);
+  core.onClose(
+    ports.lifecycle.subscribe((event) => event === 'background' && replica.prepareToEnd()),
+  );
   sync.start();
   void core.bibleLinks.findInstalledApps();
 
