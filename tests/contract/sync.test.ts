@@ -141,7 +141,7 @@ describe.each(Object.entries(versions))('the %s SyncService', (_name, open) => {
 
   test('refuses to share with a group that the user is not in', async () => {
     await push(op('notes/n1', {}));
-    await expect(sync.setShared('n1', 'g1', true)).rejects.toMatchObject({ status: 403 });
+    await expect(sync.share('n1', 'g1', null)).rejects.toMatchObject({ status: 403 });
   });
 
   test('says ready on its live connection', async () => {

@@ -43,6 +43,31 @@ story('an unshare reaches the server before any later edit', async ({ world, pho
   expect(phone.note(id).sharedGroupIds).toEqual([]);
 });
 
+story('a share that timed out does not undo the unshare after it', async ({ world, phone, id }) => {
+  const groupId = await newGroup(world);
+  phone.link.once('late', ({ method }) => method === 'PUT');
+  phone.app.sync.shares.set(id, groupId, true);
+  await world.pass(1000);
+  phone.app.sync.shares.set(id, groupId, false);
+  await world.pass(40_000);
+
+  expect((await world.request('GET', `/groups/${groupId}/feed`)).items).toEqual([]);
+  expect(phone.app.sync.unsentCount).toBe(0);
+});
+
+story('a share made offline goes through after an edit elsewhere', async (cast) => {
+  const { world, phone, tablet, id } = cast;
+  const groupIds = [await newGroup(world), await newGroup(world)].sort();
+  phone.goOffline();
+  for (const groupId of groupIds) phone.app.sync.shares.set(id, groupId, true);
+  tablet.edit(id, (body) => `${body}\nLove`);
+  await tablet.sync();
+  await world.syncAll();
+
+  expect(tablet.note(id).sharedGroupIds).toEqual(groupIds);
+  expect(phone.app.sync.shares.refused).toEqual([]);
+});
+
 story('a stale edit does not share a note again', async ({ world, phone, tablet, id }) => {
   const groupId = await newGroup(world);
   phone.app.sync.shares.set(id, groupId, true);

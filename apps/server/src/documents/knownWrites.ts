@@ -11,8 +11,13 @@ export async function positionOf(db: Db, ownerId: string): Promise<Position> {
   return (await readCounter(db, ownerId))[0] ?? { seq: 0, head: null };
 }
 
+/** The place in the change feed at which a revision was made, if it has the form of one. */
+export function seqOf(rev: string): number | undefined {
+  return /^\d{1,15}(?=-)/.exec(rev)?.map(Number)[0];
+}
+
 export async function knownRevs(db: Db, ownerId: string, revs: string[]): Promise<string[]> {
-  const seqs = revs.flatMap((rev) => /^\d{1,15}(?=-)/.exec(rev)?.map(Number) ?? []);
+  const seqs = revs.flatMap((rev) => seqOf(rev) ?? []);
   const known = new Set<string>();
   for (const some of preparedSlices(seqs)) {
     for (const { rev } of await writesAt(db, ownerId, some)) known.add(rev);

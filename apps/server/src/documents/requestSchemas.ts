@@ -13,6 +13,8 @@ const rev = token.allow(null).default(null);
 // A payload is checked by itself, so that a bad one refuses one op and not its batch.
 const opFields = { opId: token.required(), baseRev: rev, payload: Joi.any() };
 
+export const headParameter = token.empty('').default(null);
+
 export const documentParams = Joi.object<{ id: string }>({ id: idSchema.required() });
 
 export const singleWriteSchema = Joi.object<
@@ -44,7 +46,7 @@ export const knownSchema = Joi.object<KnownRequest>({ revs: tokens, opIds: token
 
 export const changesQuerySchema = (pageQuerySchema(batchLimits.ops) as Joi.ObjectSchema).keys({
   after: Joi.number().integer().min(0).empty('').default(0),
-  head: token.empty('').default(null),
+  head: headParameter,
 }) as Joi.ObjectSchema<ChangesQuery>;
 
 export const listQuerySchema = pageQuerySchema(100).append<ListQuery>({

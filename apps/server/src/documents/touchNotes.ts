@@ -1,5 +1,7 @@
 import type { Context } from '../Context';
 import { prepared, type Transaction } from '../db';
+import { documentsIn } from './documentQueries';
+import { seqOf } from './knownWrites';
 import { WriteLog } from './WriteLog';
 
 const moveNote = prepared((db, ownerId: string, id: string, seq: number) =>
@@ -31,4 +33,18 @@ export async function touchNotes(
   for (const id of noteIds) await moveNote(tx, ownerId, id, log.append(null, null).seq);
   await log.save();
   live.publish(tx, [ownerId], { type: 'account' });
+}
+
+/** Whether a note was written or touched after the account's revision `head`. */
+export async function hasNoteChangedSince(
+  tx: Transaction,
+  ownerId: string,
+  noteId: string,
+  head: string,
+): Promise<boolean> {
+  const note = await documentsIn(tx, ownerId, 'notes')
+    .select('seq')
+    .where('id', '=', noteId)
+    .executeTakeFirst();
+  return note !== undefined && note.seq > (seqOf(head) ?? 0);
 }

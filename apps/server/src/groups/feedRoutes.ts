@@ -1,6 +1,7 @@
 import { idSchema, readMarksSchema, type ReadMark } from '@notebook/model';
 import Joi from 'joi';
 import type { Context } from '../Context';
+import { headParameter } from '../documents';
 import { pageQuerySchema, type Api } from '../http';
 import { asMember, requireSeat } from './access';
 import { readFeed, readFeedChanges } from './readFeed';
@@ -16,9 +17,15 @@ export function feedRoutes(api: Api, context: Context): void {
 
   api.put(
     '/groups/:id/notes/:noteId',
-    { schema: { summary: 'Share a note of yours', params: noteParams } },
-    ({ session: { userId }, params: { id, noteId } }, reply) =>
-      done(reply, shareNote(context, { userId, groupId: id, noteId })),
+    {
+      schema: {
+        summary: 'Share a note of yours',
+        params: noteParams,
+        querystring: Joi.object<{ head: string | null }>({ head: headParameter }),
+      },
+    },
+    ({ session: { userId }, params: { id, noteId }, query }, reply) =>
+      done(reply, shareNote(context, { userId, groupId: id, noteId }, query.head)),
   );
 
   api.delete(

@@ -42,6 +42,21 @@ describeServer('sharing', (server) => {
     expect(await feedOf(member, id)).toEqual([]);
   });
 
+  test('a share that arrives after the unshare that followed it shares nothing', async () => {
+    const { id, path, owner, member } = await addGroup(server());
+    const { head } = (await owner.write('/notes/n1', {})).body;
+    await owner.delete(`${path}/notes/n1`);
+    expect(await owner.put(`${path}/notes/n1?head=${head}`)).toMatchObject(
+      refused(409, 'stale-share'),
+    );
+    expect(await feedOf(member, id)).toEqual([]);
+
+    const again = `${path}/notes/n1?head=${(await owner.get('/changes')).body.head}`;
+    await owner.write('/notes/another', {});
+    expect([(await owner.put(again)).status, (await owner.put(again)).status]).toEqual([204, 204]);
+    expect(await feedOf(member, id)).toHaveLength(1);
+  });
+
   test('a soft-deleted note leaves at once, and undo brings it back with its replies', async () => {
     const { id, path, owner, member } = await addGroup(server());
     const note = await share(owner, id);

@@ -2,7 +2,8 @@ import { timestampOf, type Note } from '@notebook/model';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../Context';
 import type { Db, Transaction } from '../db';
-import { lockDocuments, readDocuments, touchNotes } from '../documents';
+import { hasNoteChangedSince, lockDocuments, readDocuments, touchNotes } from '../documents';
+import { ApiError } from '../http';
 import { lockSeat, type Seat } from './access';
 import { announceChange } from './announceChange';
 import type { ShareRow } from './GroupTables';
@@ -29,12 +30,23 @@ export async function shareFieldsOf(
   };
 }
 
-export function shareNote(context: Context, target: NoteInGroup): Promise<void> {
+/**
+ * A request that its device gave up on can arrive after the unshare that followed it. Every
+ * unshare touches the note, so the request's `head` gives it away.
+ */
+export function shareNote(
+  context: Context,
+  target: NoteInGroup,
+  head: string | null,
+): Promise<void> {
   const { userId, groupId, noteId } = target;
   return withNoteAndSeat(context, target, async (tx) => {
     const [note] = await readDocuments(tx, userId, 'notes', [noteId]);
     if (!note) throw refusal('not-found');
     if ((await sharesOfNote(tx, target)).some((share) => share.owner_id === userId)) return;
+    if (head !== null && (await hasNoteChangedSince(tx, userId, noteId, head))) {
+      throw new ApiError(409, 'stale-share', 'The note has changed since this head; pull first');
+    }
     const seq = await announceChange(context, tx, groupId);
     await tx
       .insertInto('shares')
@@ -66,7 +78,7 @@ export function unshareNote(
     const meant = authorId ?? ((await hasHeldNote(tx, target)) ? target.userId : undefined);
     const shares = await sharesOfNote(tx, target);
     const share = shares.find(({ owner_id }) => owner_id === (meant ?? owner_id));
-    // The device may still show a share that the operator has taken down.
+    // A share may still be on its way, or the device may show one that the operator took down.
     if (!share)
       return touchNotes(context, tx, target.userId, meant === target.userId ? [target.noteId] : []);
     if (![share.owner_id, seat.owner_id].includes(target.userId)) throw refusal('author-only');

@@ -29,7 +29,9 @@ export interface SyncService {
   known(request: KnownRequest, timeoutMs?: number): Promise<KnownReply>;
   /** Newest first. */
   versions(noteId: string): Promise<NoteVersion[]>;
-  setShared(noteId: string, groupId: string, shared: boolean): Promise<void>;
+  /** Refused as `stale-share` if the note has changed since `head`, as by a later unshare. */
+  share(noteId: string, groupId: string, head: string | null): Promise<void>;
+  unshare(noteId: string, groupId: string): Promise<void>;
   /** One connection, which says `ready` first. Returns the way to close it unheard. */
   listen(listener: LiveListener): () => void;
 }

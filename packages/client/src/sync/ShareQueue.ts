@@ -19,6 +19,8 @@ export class ShareQueue {
   readonly refused = observable.array<RefusedShare>([], { deep: false });
   /** These stay pending until a pull has brought the note's `sharedGroupIds` up to date. */
   private sent: ShareCommand[] = [];
+  /** A command changes its note on the server, so the note's next share waits for a pull. */
+  private readonly changedNoteIds = new Set<string>();
 
   constructor(
     private readonly replica: Replica,
@@ -58,20 +60,26 @@ export class ShareQueue {
   async sendNext(service: SyncService, shared: boolean): Promise<boolean> {
     const command = this.pending.find((next) => next.shared === shared && this.isDue(next));
     if (!command) return false;
+    const { noteId, groupId } = command;
+    this.changedNoteIds.add(noteId);
     try {
-      await service.setShared(command.noteId, command.groupId, shared);
+      await (shared
+        ? service.share(noteId, groupId, this.replica.position.head)
+        : service.unshare(noteId, groupId));
     } catch (error) {
       if (!isFinal(error)) throw error;
+      if (error.code === 'stale-share') return true;
       // A refused unshare has nothing left to do: the note is not in that group.
       const refusal = { status: error.status, code: error.code, message: error.message };
       if (shared) runInAction(() => this.refused.push({ ...command, refusal }));
     }
-    if (this.pendingOf(command.noteId).get(command.groupId) === shared) this.sent.push(command);
+    if (this.pendingOf(noteId).get(groupId) === shared) this.sent.push(command);
     return true;
   }
 
   /** Called when a pull has reached the end. */
   settle(): void {
+    this.changedNoteIds.clear();
     const isGone = ({ noteId }: ShareCommand) => {
       const { base, local } = this.replica.records.get('notes', noteId);
       return base === null && local === undefined && !this.replica.reconciler.drafts.has(noteId);
@@ -85,9 +93,10 @@ export class ShareQueue {
 
   private isDue(command: ShareCommand): boolean {
     if (this.sent.some((other) => isSameShare(other, command))) return false;
+    if (!command.shared) return true;
     // A group must never see words that the writer took out before sharing.
     const { base, local } = this.replica.records.get('notes', command.noteId);
-    return !command.shared || (base !== null && local === undefined);
+    return base !== null && local === undefined && !this.changedNoteIds.has(command.noteId);
   }
 }
 

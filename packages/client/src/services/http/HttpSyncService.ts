@@ -42,9 +42,13 @@ export class HttpSyncService implements SyncService {
     return versions;
   }
 
-  async setShared(noteId: string, groupId: string, shared: boolean): Promise<void> {
-    const path = `/groups/${encodeURIComponent(groupId)}/notes/${encodeURIComponent(noteId)}`;
-    const reply = await this.api.request(shared ? 'PUT' : 'DELETE', path);
+  async share(noteId: string, groupId: string, head: string | null): Promise<void> {
+    const reply = await this.api.request('PUT', sharePath(noteId, groupId), { query: { head } });
+    ours(reply, reply === undefined);
+  }
+
+  async unshare(noteId: string, groupId: string): Promise<void> {
+    const reply = await this.api.request('DELETE', sharePath(noteId, groupId));
     ours(reply, reply === undefined);
   }
 
@@ -64,6 +68,10 @@ export class HttpSyncService implements SyncService {
       socket.close();
     };
   }
+}
+
+function sharePath(noteId: string, groupId: string): string {
+  return `/groups/${encodeURIComponent(groupId)}/notes/${encodeURIComponent(noteId)}`;
 }
 
 function parseMessage(data: string) {

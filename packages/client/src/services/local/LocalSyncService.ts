@@ -54,8 +54,12 @@ export class LocalSyncService implements SyncService {
     return (await this.open()).versionsOf(noteId);
   }
 
-  async setShared(): Promise<void> {
+  async share(): Promise<void> {
     throw new RefusedError(403, { code: 'no-access', message: 'Groups need a server' });
+  }
+
+  unshare(): Promise<void> {
+    return this.share();
   }
 
   /** No other device can write here, so there is never more to say. */
