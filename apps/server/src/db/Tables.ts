@@ -1,4 +1,4 @@
-import type { Kysely, Transaction as KyselyTransaction } from 'kysely';
+import type { DatabaseConnection, Kysely, Transaction as KyselyTransaction } from 'kysely';
 import type { AuthTables } from '../auth/AuthTables';
 import type { CatalogueTables } from '../catalogue/CatalogueTables';
 import type { DocumentTables } from '../documents/DocumentTables';
@@ -21,4 +21,6 @@ export type Db = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables> & {
   /** Runs once the transaction is on disk, and never if it is rolled back. */
   afterCommit(action: () => void): void;
+  /** For `prepared`: the way through Kysely costs as much as a short query. */
+  directConnection: DatabaseConnection;
 };

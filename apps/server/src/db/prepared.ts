@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import type { Db } from './Tables';
+import type { Db, Transaction } from './Tables';
 
 type Reader = (args: unknown) => unknown;
 
@@ -32,7 +32,9 @@ export function prepared<Args extends unknown[], Row>(
     let template = templates.get(shape);
     if (!template) templates.set(shape, (template = compile(db, build, args)));
     const parameters = template.readers.map((read) => read(args));
-    return (await executor.executeQuery<Row>({ ...template.query, parameters })).rows;
+    const runner = 'directConnection' in db ? (db as Transaction).directConnection : executor;
+    const { sql, query, queryId } = template.query;
+    return (await runner.executeQuery<Row>({ sql, query, queryId, parameters })).rows;
   };
 }
 

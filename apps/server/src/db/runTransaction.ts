@@ -9,9 +9,10 @@ export async function runTransaction<T>(db: Db, work: (tx: Transaction) => Promi
     const actions: (() => void)[] = [];
     const afterCommit = (action: () => void) => void actions.push(action);
     try {
-      const result = await db
-        .transaction()
-        .execute((tx) => work(Object.assign(tx, { afterCommit })));
+      const result = await db.transaction().execute(async (tx) => {
+        const directConnection = await tx.getExecutor().provideConnection(async (own) => own);
+        return work(Object.assign(tx, { afterCommit, directConnection }));
+      });
       for (const action of actions) action();
       return result;
     } catch (error) {

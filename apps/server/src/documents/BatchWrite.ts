@@ -49,12 +49,17 @@ export class BatchWrite {
     this.staged.put({ owner_id, collection, id, rev, seq, ...content });
     this.appliedOps.set(opId, target);
 
-    this.written.push({ collection, id, doc });
+    this.written.push({
+      collection,
+      id,
+      doc,
+      wasShared: collection === 'notes' && this.shares.has(id),
+    });
     if (collection === 'notes') {
       const note = doc as Note | null;
       const sharedGroupIds = this.groupIdsOf(id);
       // A deleted note that comes back, even within this batch, comes back unshared.
-      if (!note) this.shares.delete(id);
+      if (!note && this.shares.has(id)) this.shares.set(id, []);
       if (note && !isSameJson(note.sharedGroupIds, sharedGroupIds)) {
         doc = { ...note, sharedGroupIds } as Note;
         asSent = false;

@@ -7,6 +7,8 @@ export interface WrittenDocument {
   id: string;
   /** Null for a deletion. */
   doc: PersonalDocument | null;
+  /** Whether it is a note that was in any group when the batch began. */
+  wasShared: boolean;
 }
 
 /** All that personal documents need to know about groups. */

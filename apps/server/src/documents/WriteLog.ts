@@ -3,7 +3,7 @@ import { isForeignKeyViolation, preparedSlices, type Transaction } from '../db';
 import { unauthorized } from '../http';
 import type { WriteRow } from './DocumentTables';
 import type { Position } from './knownWrites';
-import { insertWrites, lockCounter, setCounter } from './writeLogQueries';
+import { createCounter, insertWrites, lockCounter, setCounter } from './writeLogQueries';
 
 /**
  * An account's writes, in order. Opening it locks the account's counter row until the commit,
@@ -21,7 +21,8 @@ export class WriteLog implements Position {
 
   static async open(tx: Transaction, ownerId: string): Promise<WriteLog> {
     try {
-      const { seq, head } = (await lockCounter(tx, ownerId))[0]!;
+      const { seq, head } =
+        (await lockCounter(tx, ownerId))[0] ?? (await createCounter(tx, ownerId))[0]!;
       return new WriteLog(tx, ownerId, seq, head);
     } catch (error) {
       // The account was deleted after the session was checked.

@@ -1,17 +1,21 @@
 import { sql } from 'kysely';
-import { prepared } from '../db';
+import { prepared, type Db } from '../db';
 import type { WriteRow } from './DocumentTables';
 
-export const lockCounter = prepared((db, ownerId: string) =>
+const counterOf = (db: Db, ownerId: string) =>
+  db.selectFrom('change_counters').select(['seq', 'head']).where('owner_id', '=', ownerId);
+
+export const readCounter = prepared(counterOf);
+
+export const lockCounter = prepared((db, ownerId: string) => counterOf(db, ownerId).forUpdate());
+
+/** Locks the row too, and also if another transaction has just made it. */
+export const createCounter = prepared((db, ownerId: string) =>
   db
     .insertInto('change_counters')
     .values({ owner_id: ownerId, seq: 0, head: null })
     .onConflict((row) => row.column('owner_id').doUpdateSet({ seq: sql`change_counters.seq` }))
     .returning(['seq', 'head']),
-);
-
-export const readCounter = prepared((db, ownerId: string) =>
-  db.selectFrom('change_counters').select(['seq', 'head']).where('owner_id', '=', ownerId),
 );
 
 export const setCounter = prepared((db, ownerId: string, seq: number, head: string | null) =>

@@ -23,9 +23,13 @@ export async function followWrites(
   ownerId: string,
   written: WrittenDocument[],
 ): Promise<void> {
+  const sharedNotes = latest(
+    written.filter(({ wasShared }) => wasShared),
+    'notes',
+  );
   const changes = [
     ...(latest(written, 'speakers').size > 0 ? await speakerChanges(tx, ownerId) : []),
-    ...(await noteChanges(tx, ownerId, latest(written, 'notes'))),
+    ...(await noteChanges(tx, ownerId, sharedNotes)),
     ...(await progressChanges(tx, ownerId, latest(written, 'planProgress'))),
   ];
   // Groups are locked in one order, so that two writers never wait for each other.

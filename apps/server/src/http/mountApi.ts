@@ -9,6 +9,7 @@ import type { Api, ApiRoute } from './Api';
 import { ApiError, notFound, unauthorized } from './ApiError';
 import { checkInput } from './checkInput';
 import { compressReplies } from './compressReplies';
+import { gatherRequests } from './gatherRequests';
 
 /** Adds each route to `routes` as it is mounted. */
 export async function mountApi(
@@ -21,6 +22,7 @@ export async function mountApi(
     if (method === 'HEAD' || url.endsWith('*')) return;
     routes.push({ method: String(method), url, public: config?.public ?? false, schema });
   });
+  gatherRequests(api);
   checkInput(api);
   await compressReplies(api);
   api.decorateRequest('session');

@@ -16,12 +16,17 @@ export function documentSchema<T extends PersonalDocument>(
     Joi.object({
       id: idSchema.required(),
       updatedAt: timestampSchema.default(() => timestampOf(Date.now())),
-      // The owner always comes from the session.
-      ownerId: Joi.any().strip(),
-      userId: Joi.any().strip(),
       ...fields,
     })
       // An older app must not strip a newer one's data.
       .unknown()
+      .custom(withoutOwner)
   );
+}
+
+// The owner always comes from the session. joi's `strip` would slow every list in the document.
+function withoutOwner(copy: { ownerId?: unknown; userId?: unknown }): object {
+  if ('ownerId' in copy) delete copy.ownerId;
+  if ('userId' in copy) delete copy.userId;
+  return copy;
 }

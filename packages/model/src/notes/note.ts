@@ -45,7 +45,8 @@ export const noteThemeSchema = Joi.string().valid('auto', 'light').default('auto
 
 export const noteSchema = documentSchema<Note>({
   title: textSchema(noteLimits.title).allow('').default(''),
-  body: textSchema(noteLimits.body).allow('').default(''),
+  // `allow('')` would hash the whole text, to look it up among the allowed values.
+  body: textSchema(noteLimits.body).min(0).default(''),
   language: languageSchema.default('en'),
   studyDate: calendarDateSchema.default(Joi.ref('createdAt', { adjust: (at) => at.slice(0, 10) })),
   speakerIds: Joi.array().items(idSchema).max(noteLimits.speakers).default([]),

@@ -20,7 +20,7 @@ export interface NoteVersion extends PersonalDocument {
 export const noteVersionSchema = documentSchema<NoteVersion>({
   noteId: idSchema.required(),
   title: textSchema(noteLimits.title).allow('').default(''),
-  body: textSchema(noteLimits.body).allow('').default(''),
+  body: textSchema(noteLimits.body).min(0).default(''),
   reason: Joi.string()
     .valid(...versionReasons)
     .required(),

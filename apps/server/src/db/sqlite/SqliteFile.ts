@@ -22,6 +22,8 @@ export class SqliteFile {
     // Savepoints would otherwise keep their undo log in a temporary file.
     this.connection.pragma('temp_store = MEMORY');
     this.connection.pragma('cache_size = -8000');
+    // A page that is written again and again is copied out of the journal once per checkpoint.
+    this.connection.pragma('wal_autocheckpoint = 4000');
   }
 
   prepare(sql: string): Sqlite.Statement {

@@ -1,5 +1,5 @@
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import type { Dialect, Driver } from 'kysely';
+import type { Dialect, Driver, SelectModifierNode } from 'kysely';
 import { SharedCommit } from './SharedCommit';
 import { SqliteFile } from './SqliteFile';
 import { SqliteSession } from './SqliteSession';
@@ -9,7 +9,7 @@ export function sqliteDialect(path: string): Dialect {
   return {
     createDriver: () => createDriver(path),
     createAdapter: () => new AtomicMigrationsAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new SingleWriterCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),
   };
 }
@@ -36,5 +36,12 @@ function createDriver(path: string): Driver {
 class AtomicMigrationsAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
+  }
+}
+
+/** A transaction holds the whole file, so `for update` has nothing to lock. */
+class SingleWriterCompiler extends SqliteQueryCompiler {
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
   }
 }
