@@ -1,6 +1,7 @@
 import { collectionNames, type CollectionName, type Note } from '@notebook/model';
 import { yieldToScreen, type Clock, type StorageArea, type StoredEntry } from '../ports';
-import { inSlices } from './inSlices';
+import { Backlog } from './Backlog';
+import type { BulkWork } from './BulkWork';
 import type { RecordStore } from './RecordStore';
 import { emptyRecord, type RecordOf } from './ReplicaRecord';
 import type { Reconciler } from './Reconciler';
@@ -18,6 +19,7 @@ const pageSize = 200;
 interface Shelf {
   prefix: string;
   load(entry: StoredEntry): void;
+  backlog: Backlog;
   after?: string;
   isRead?: boolean;
 }
@@ -27,28 +29,32 @@ interface Destination {
   reconciler: Reconciler;
   position: SyncPosition;
   trash: StoredMap<Note>;
+  bulk: BulkWork;
 }
 
 /** Brings the stored records into memory. */
 export class RecordLoader {
+  readonly notesBacklog = new Backlog();
   /** The keys of large collections that were looked up in storage, until all have been. */
   private lookedUp: Set<string> | null = new Set();
   private readonly shelves: Shelf[];
   private readonly records: RecordStore;
   private readonly reconciler: Reconciler;
   private readonly position: SyncPosition;
+  private readonly bulk: BulkWork;
 
   constructor(
     private readonly area: StorageArea,
     private readonly clock: Clock,
     private readonly writes: WriteQueue,
-    { records, reconciler, trash, position }: Destination,
+    { records, reconciler, trash, position, bulk }: Destination,
   ) {
     this.records = records;
     this.reconciler = reconciler;
     this.position = position;
+    this.bulk = bulk;
     this.shelves = [
-      { prefix: trash.prefix, load: (entry) => trash.load(entry) },
+      { prefix: trash.prefix, load: (entry) => trash.load(entry), backlog: new Backlog() },
       ...largeCollections.map((collection) => this.shelfOf(collection)),
     ];
   }
@@ -73,9 +79,11 @@ export class RecordLoader {
   /** After a failure, calling it again carries on from where it was. */
   async loadRest(isWanted: () => boolean): Promise<void> {
     for (const shelf of this.shelves) {
-      while (!shelf.isRead && isWanted()) {
+      const { backlog } = shelf;
+      while (!(shelf.isRead && backlog.isEmpty) && isWanted()) {
         await yieldToScreen(this.clock);
-        await this.loadPage(shelf, pageSize);
+        if (!shelf.isRead && !backlog.hasUrgent) backlog.add(await this.readPage(shelf, pageSize));
+        await this.bulk.runPart(backlog.take(pageSize), shelf.load);
       }
     }
   }
@@ -102,16 +110,20 @@ export class RecordLoader {
     const prefix = keys.records(collection);
     return {
       prefix,
+      backlog: collection === 'notes' ? this.notesBacklog : new Backlog(),
       load: ([key, value]) => this.load(collection, key.slice(prefix.length), value),
     };
   }
 
   private async loadPage(shelf: Shelf, limit?: number) {
+    (await this.readPage(shelf, limit)).forEach(shelf.load);
+  }
+
+  private async readPage(shelf: Shelf, limit?: number): Promise<StoredEntry[]> {
     const entries = await this.area.scan(shelf.prefix, { after: shelf.after, limit });
-    if (limit === pageSize) await inSlices(entries, this.clock, shelf.load);
-    else entries.forEach(shelf.load);
     shelf.after = entries.at(-1)?.[0];
     shelf.isRead = entries.length !== limit;
+    return entries;
   }
 
   private load(collection: CollectionName, id: string, value?: string) {

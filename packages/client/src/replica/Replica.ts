@@ -7,8 +7,9 @@ import {
 } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import type { Ports, StorageArea } from '../ports';
+import type { StoredTest } from './Backlog';
+import { BulkWork } from './BulkWork';
 import { FirstNotes } from './FirstNotes';
-import { inSlices } from './inSlices';
 import { Reconciler } from './Reconciler';
 import { RecordLoader } from './RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
@@ -36,6 +37,7 @@ export class Replica {
   readonly trash: StoredMap<Note>;
   /** Share commands that wait to be sent: by note id, then by group id, whether to share. */
   readonly shares: StoredMap<Record<string, boolean>>;
+  readonly bulk: BulkWork;
   /** These three are for sync. Stores use the methods below. */
   readonly records: RecordStore;
   readonly reconciler: Reconciler;
@@ -50,6 +52,7 @@ export class Replica {
     stored: { head?: string; cursor?: string },
   ) {
     this.writes = new WriteQueue(area, ports.clock);
+    this.bulk = new BulkWork(ports.clock);
     this.trash = new StoredMap(keys.trash, this.writes);
     this.shares = new StoredMap(keys.shares, this.writes);
     this.position = new SyncPosition(this.writes, stored);
@@ -105,6 +108,11 @@ export class Replica {
     return this.get(collection, id);
   }
 
+  /** While the notebook is loading, the notes that pass the test are loaded ahead of the others. */
+  loadSooner(isSought: StoredTest | null): void {
+    this.loader.notesBacklog.seek(isSought);
+  }
+
   save<C extends CollectionName>(collection: C, doc: Documents[C], options?: SaveOptions): void {
     const updatedAt = options?.keepUpdatedAt ? doc.updatedAt : timestampOf(this.ports.clock.now());
     this.change(collection, doc.id, { ...doc, updatedAt });
@@ -126,7 +134,7 @@ export class Replica {
     options?: SaveOptions,
   ): Promise<void> {
     if (!this.loaded) await this.whenLoaded();
-    await inSlices(docs, this.ports.clock, (doc) => this.save(collection, doc, options));
+    await this.bulk.run(docs, (doc) => this.save(collection, doc, options));
   }
 
   /**
@@ -139,7 +147,7 @@ export class Replica {
     for (const collection of collectionNames) {
       // Dated before all else, the newcomer's preferences lose to any that the account chose.
       const date = collection === 'preferences' && { updatedAt: timestampOf(0) };
-      await inSlices(other.all(collection), this.ports.clock, (doc) =>
+      await this.bulk.run(other.all(collection), (doc) =>
         this.reconciler.join(collection, { ...doc, ...date }),
       );
     }
@@ -195,6 +203,7 @@ export class Replica {
 
   async close(): Promise<void> {
     this.isClosed = true;
+    this.bulk.finish();
     await this.flush().catch(() => {});
     await this.writes.close();
   }
@@ -224,6 +233,7 @@ export class Replica {
   private finishLoading() {
     this.loader.finish();
     runInAction(() => {
+      this.bulk.finish();
       this.loaded = true;
       this.readFailure = null;
     });

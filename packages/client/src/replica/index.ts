@@ -1,4 +1,5 @@
-export * from './inSlices';
+export type { StoredTest } from './Backlog';
+export { BulkWork } from './BulkWork';
 export type { ChangeListener } from './RecordStore';
 export * from './Replica';
 export type { Notice } from './ReplicaRecord';

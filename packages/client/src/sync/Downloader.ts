@@ -1,6 +1,6 @@
 import { collections, type Documents, type CollectionName } from '@notebook/model';
 import type { Clock, SyncService } from '../ports';
-import { inSlices, type Replica } from '../replica';
+import type { Replica } from '../replica';
 import { Pace } from './Pace';
 
 const pageSizes = { first: 100, largest: 500 };
@@ -11,14 +11,14 @@ export class Downloader {
 
   constructor(
     private readonly replica: Replica,
-    private readonly clock: Clock,
+    clock: Clock,
   ) {
     this.pace = new Pace(pageSizes.first, pageSizes.largest, clock);
   }
 
   /** Says whether there is more. */
   async pullPage(service: SyncService): Promise<boolean> {
-    const { position, reconciler, records } = this.replica;
+    const { position, reconciler, records, bulk } = this.replica;
     const { after, head } = position;
     const limit = this.pace.size;
     const load = { size: limit, canShrink: limit > 1, longestMs: longestPageMs };
@@ -26,12 +26,13 @@ export class Downloader {
       service.pull({ after, head, limit }, timeoutMs),
     );
     position.setHead(page.head);
-    await inSlices(page.changes, this.clock, ({ collection, docId, rev, doc }) => {
+    await bulk.runPart(page.changes, ({ collection, docId, rev, doc }) => {
       // A newer server may have collections that this app has not.
       if (!Object.hasOwn(collections, collection)) return;
       reconciler.pulled(collection, docId, { rev, doc: doc as Documents[CollectionName] | null });
     });
     position.advance(page.cursor, records.agreedCount, !page.more);
+    if (!page.more) bulk.finish();
     return page.more;
   }
 }

@@ -1,6 +1,6 @@
 import { collectionNames } from '@notebook/model';
 import type { Clock, SyncService } from '../ports';
-import { inSlices, type Replica } from '../replica';
+import type { Replica } from '../replica';
 import { Pace } from './Pace';
 
 const mostRevsAsked = 4000;
@@ -12,7 +12,7 @@ export class RestoreRecovery {
 
   constructor(
     private readonly replica: Replica,
-    private readonly clock: Clock,
+    clock: Clock,
   ) {
     this.pace = new Pace(mostRevsAsked, mostRevsAsked, clock);
   }
@@ -44,7 +44,7 @@ export class RestoreRecovery {
       agreed.map(({ rev }) => rev),
     );
     const forgotten = agreed.filter(({ rev }) => !known.has(rev));
-    await inSlices(forgotten, this.clock, ({ collection, id }) =>
+    await this.replica.bulk.run(forgotten, ({ collection, id }) =>
       reconciler.forgetBase(collection, id),
     );
     position.rewind();

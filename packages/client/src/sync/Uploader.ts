@@ -2,7 +2,7 @@ import { batchLimits, noteLimits, sizeProblem } from '@notebook/model';
 import type { CollectionName, Documents, Op, OpResult, Refusal } from '@notebook/model';
 import { runInAction } from 'mobx';
 import type { Clock, SyncService } from '../ports';
-import { inSlices, type Replica } from '../replica';
+import type { Replica } from '../replica';
 import type { Outbox } from './Outbox';
 import { isAboutContent, Pace } from './Pace';
 import { yieldName } from './yieldName';
@@ -20,7 +20,7 @@ export class Uploader {
   constructor(
     private readonly replica: Replica,
     private readonly outbox: Outbox,
-    private readonly clock: Clock,
+    clock: Clock,
   ) {
     this.pace = new Pace(batchLimits.bytes / 4, batchLimits.bytes, clock);
   }
@@ -33,7 +33,7 @@ export class Uploader {
     // place, and the worst that a kill can do is double a line.
     await this.replica.isStored();
     if (this.replica.isClosed) return false;
-    const { position, records } = this.replica;
+    const { position, records, bulk } = this.replica;
     const longestMs = size / slowestBytesPerMs;
     try {
       const reply = await this.pace.run(
@@ -41,7 +41,7 @@ export class Uploader {
         (timeoutMs) => service.push({ head: position.head, after: position.after, ops }, timeoutMs),
       );
       position.setHead(reply.head);
-      await inSlices([...ops.entries()], this.clock, ([index, op]) =>
+      await bulk.runPart([...ops.entries()], ([index, op]) =>
         this.settle(op, reply.results[index]!),
       );
       // Given when nobody else wrote meanwhile, and saves pulling the batch straight back.

@@ -3,7 +3,7 @@ import { startTestServer, type TestServer } from '@notebook/server/testing';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { addGroup, share } from '../../../../../apps/server/src/groups/testing/people';
 import { openTestWorkspace } from '../../testing';
-import { NoteFinder } from './NoteFinder';
+import { NoteFinder } from '../search';
 import { openMember } from './testing/openMember';
 
 let server: TestServer;

@@ -3,4 +3,3 @@ export * from './createGroupStores';
 export type { GroupStore } from './GroupStore';
 export type { Thread } from './Thread';
 export type { ShareState } from './NoteSharing';
-export * from './NoteFinder';

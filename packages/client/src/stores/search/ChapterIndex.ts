@@ -1,5 +1,6 @@
 import { chaptersOf, referenceKey, type Reference } from '@notebook/model';
 import { createAtom } from 'mobx';
+import type { BulkWork } from '../../replica';
 
 const nobody: ReadonlySet<string> = new Set();
 
@@ -8,6 +9,8 @@ export class ChapterIndex {
   private readonly idsByPlace = new Map<string, Set<string>>();
   private readonly referencesById = new Map<string, readonly Reference[]>();
   private readonly atom = createAtom('ChapterIndex');
+
+  constructor(private readonly bulk: BulkWork) {}
 
   /** Without a chapter, those anywhere in the book. */
   idsIn(bookCode: string, chapter?: number): ReadonlySet<string> {
@@ -39,7 +42,7 @@ export class ChapterIndex {
     }
     if (references.length > 0) this.referencesById.set(id, references);
     else this.referencesById.delete(id);
-    this.atom.reportChanged();
+    this.bulk.reportChanged(this.atom);
   }
 }
 

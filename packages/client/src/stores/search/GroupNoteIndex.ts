@@ -1,14 +1,22 @@
 import type { GroupNote } from '@notebook/model';
+import type { BulkWork } from '../../replica';
 import { ChapterIndex } from './ChapterIndex';
-import { Searchable } from './Searchable';
+import type { Searchable } from './Searchable';
+import type { Searchables } from './Searchables';
 import type { Slicer } from './Slicer';
 
 /** The passages of other people's notes, by share id. */
 export class GroupNoteIndex {
-  readonly chapters = new ChapterIndex();
+  readonly chapters: ChapterIndex;
   private entries = new Map<string, Searchable<GroupNote>>();
 
-  constructor(private readonly slicer: Slicer) {}
+  constructor(
+    private readonly slicer: Slicer,
+    private readonly searchables: Searchables,
+    bulk: BulkWork,
+  ) {
+    this.chapters = new ChapterIndex(bulk);
+  }
 
   entry(shareId: string): Searchable<GroupNote> | undefined {
     return this.entries.get(shareId);
@@ -17,12 +25,7 @@ export class GroupNoteIndex {
   /** A note that is no longer shared goes at once. The rest are scanned in slices. */
   replace(notes: readonly GroupNote[]): void {
     const old = this.entries;
-    const entries = new Map(
-      notes.map((note) => {
-        const known = old.get(note.shareId);
-        return [note.shareId, known?.note === note ? known : new Searchable(note)];
-      }),
-    );
+    const entries = new Map(notes.map((note) => [note.shareId, this.searchables.of(note)]));
     this.entries = entries;
     for (const shareId of old.keys()) if (!entries.has(shareId)) this.chapters.set(shareId, []);
     const waiting = entries.values();

@@ -4,7 +4,8 @@ import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { LabelCollection } from '../labels';
 import { ChapterIndex } from './ChapterIndex';
 import { sortKey } from './noteOrder';
-import { Searchable } from './Searchable';
+import type { Searchable } from './Searchable';
+import type { Searchables } from './Searchables';
 import type { Slicer } from './Slicer';
 import { SortedIds } from './SortedIds';
 
@@ -16,18 +17,21 @@ const labelIdFields = { tags: 'tagIds', speakers: 'speakerIds' } as const;
 export class NoteIndex {
   /** False until `chapters` covers every note. Observable. */
   isComplete = false;
-  readonly chapters = new ChapterIndex();
+  readonly chapters: ChapterIndex;
   /** Every note: pinned first, then the last updated. */
-  readonly recent = new SortedIds();
+  readonly recent: SortedIds;
   private readonly entries = new Map<string, Searchable<Note>>();
   private readonly unindexed = new Set<string>();
 
   constructor(
     private readonly source: Source,
     slicer: Slicer,
+    private readonly searchables: Searchables,
   ) {
     makeObservable(this, { isComplete: observable });
     const { replica, onClose } = source;
+    this.chapters = new ChapterIndex(replica.bulk);
+    this.recent = new SortedIds(replica.bulk);
     for (const note of replica.all('notes')) this.update(note.id);
     onClose(replica.onChange((collection, id) => collection === 'notes' && this.update(id)));
     // Reading the notes from storage comes first. A search derives what it needs by itself.
@@ -65,7 +69,7 @@ export class NoteIndex {
 
   private update(id: string) {
     const note = this.source.replica.get('notes', id);
-    const entry = note && new Searchable(note);
+    const entry = note && this.searchables.of(note);
     const isNew = !this.entries.has(id);
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);

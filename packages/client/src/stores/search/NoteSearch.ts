@@ -17,6 +17,8 @@ import { parseQuery, type Query } from './query';
 import { distanceBetween } from './Searchable';
 import type { Slicer } from './Slicer';
 import { SortedIds } from './SortedIds';
+import { sweep } from './sweep';
+import { likelyToHold } from './termPatterns';
 
 interface Run {
   query: Query;
@@ -25,18 +27,12 @@ interface Run {
   found: SortedIds;
 }
 
-const notesPerStep = 20;
-const screenful = 20;
-const searchedAtOnce = 500;
 const sortEvery = 500;
 
-/**
- * The Notebook's list. A search visits the newest notes first and in slices, so its first
- * screenful comes as soon in a large notebook as in a small one.
- */
+/** The Notebook's list. A search visits the newest notes first. */
 export class NoteSearch {
   text = '';
-  /** While a search runs, its first results. They stand still, so the list is drawn only twice. */
+  /** While a search runs, its first results. */
   private firstResults: readonly string[] | null = null;
   private chosenFilters = noFilters;
   /** Null while the list is simply every note, the last updated first. */
@@ -156,33 +152,35 @@ export class NoteSearch {
       query,
       sort,
       matcher: noteMatcher(query, filters, this.workspace),
-      found: new SortedIds(),
+      found: new SortedIds(this.workspace.replica.bulk),
     };
   }
 
   private start(run: Run | null) {
     this.run = run;
     this.firstResults = run && [];
+    const { replica } = this.workspace;
+    const terms = run?.query.terms ?? [];
+    if (!replica.loaded) replica.loadSooner(terms.length > 0 ? likelyToHold(terms) : null);
     if (!run) return;
     const { passages } = run.query;
     const { index } = this;
     const ids =
       passages.length > 0 && index.isComplete ? index.chapters.idsNear(passages) : index.recent.ids;
-    let next = 0;
-    const isShort = () => this.results.length < screenful;
-    const job = () => {
-      if (this.run !== run) return false;
-      const end = Math.min(next + notesPerStep, ids.length);
-      while (next < end) this.judge(run, ids[next++]!);
-      if (next === ids.length) this.firstResults = null;
-      else if (isShort() && run.found.ids.length > 0) this.firstResults = run.found.ids;
-      // Reading the ids sorts those found so far, which would be one long task at the end.
-      else if (next % sortEvery === 0) void run.found.ids;
-      return next < ids.length;
-    };
-    // Passages are ranked, so their first screenful is known only at the end.
-    const mayPause = passages.length === 0 && ids.length > searchedAtOnce;
-    this.slicer.now(job, () => mayPause && !isShort());
+    let judged = 0;
+    sweep(this.slicer, {
+      candidates: ids,
+      // Passages are ranked, so their first screenful is known only at the end.
+      mayPause: passages.length === 0,
+      isCurrent: () => this.run === run,
+      judge: (some) => {
+        for (const id of some) this.judge(run, id);
+        // Reading the ids sorts those found so far, which would be one long task at the end.
+        if ((judged += some.length) % sortEvery === 0) void run.found.ids;
+      },
+      showFirst: () => (this.firstResults = run.found.ids).length,
+      showAll: () => (this.firstResults = null),
+    });
   }
 
   private judge({ query, sort, matcher, found }: Run, id: string) {

@@ -14,16 +14,10 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
   private knownReferences: Reference[] | undefined;
   private knownSpans: Span[] | undefined;
 
-  /** `extraWords` are searched as if the note held them, such as its author's name. */
-  constructor(
-    readonly note: N,
-    private readonly extraWords = '',
-  ) {}
+  constructor(readonly note: N) {}
 
   get text(): string {
-    return (this.knownText ??= foldForSearch(
-      `${this.note.title}\n${this.note.body}\n${this.extraWords}`,
-    ));
+    return (this.knownText ??= foldForSearch(`${this.note.title}\n${this.note.body}`));
   }
 
   get references(): Reference[] {

@@ -1,4 +1,6 @@
 import { createAtom } from 'mobx';
+import type { BulkWork } from '../../replica';
+import { screenful } from './sweep';
 
 /** Ids by a key of their own, highest first. Changes are merged in when the list is next read. */
 export class SortedIds {
@@ -7,6 +9,8 @@ export class SortedIds {
   private readonly atom = createAtom('SortedIds');
   private order: readonly string[] = [];
   private hasStale = false;
+
+  constructor(private readonly bulk: BulkWork) {}
 
   /** Observable. The same array for as long as the order is the same. */
   get ids(): readonly string[] {
@@ -25,7 +29,9 @@ export class SortedIds {
     if (staysPut) return;
     this.hasStale ||= old !== null;
     this.moved.add(id);
-    this.atom.reportChanged();
+    // Nobody is kept waiting before an empty screen.
+    if (this.keys.size <= screenful) this.atom.reportChanged();
+    else this.bulk.reportChanged(this.atom);
   }
 
   /** The note being written stays on top, so most saves disturb nobody. */

@@ -5,19 +5,24 @@ import { GroupNoteIndex } from './GroupNoteIndex';
 import { NoteIndex } from './NoteIndex';
 import { NoteSearch } from './NoteSearch';
 import { PassageStore } from './PassageStore';
+import { Searchables } from './Searchables';
 import { Slicer } from './Slicer';
 
 export interface SearchStores {
   noteIndex: NoteIndex;
   search: NoteSearch;
   passages: PassageStore;
+  /** These two are for a `NoteFinder`. */
+  slicer: Slicer;
+  searchables: Searchables;
 }
 
 export function createSearchStores(workspace: WorkspaceCore & GroupStores): SearchStores {
   const { replica, community, ports, onClose } = workspace;
   const slicer = new Slicer(ports.clock);
-  const noteIndex = new NoteIndex(workspace, slicer);
-  const groupNotes = new GroupNoteIndex(slicer);
+  const searchables = new Searchables();
+  const noteIndex = new NoteIndex(workspace, slicer, searchables);
+  const groupNotes = new GroupNoteIndex(slicer, searchables, replica.bulk);
   const search = new NoteSearch(workspace, noteIndex, slicer);
   onClose(
     reaction(
@@ -27,5 +32,6 @@ export function createSearchStores(workspace: WorkspaceCore & GroupStores): Sear
     ),
   );
   onClose(() => slicer.close());
-  return { noteIndex, search, passages: new PassageStore(replica, noteIndex, groupNotes) };
+  const passages = new PassageStore(replica, noteIndex, groupNotes);
+  return { noteIndex, search, passages, slicer, searchables };
 }

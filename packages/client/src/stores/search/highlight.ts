@@ -1,4 +1,5 @@
 import { plainExcerpt } from '@notebook/model';
+import { anyTermPattern } from './termPatterns';
 
 export interface TextPiece {
   text: string;
@@ -9,21 +10,11 @@ export interface TextPiece {
 const mostBeforeMatch = 24;
 const excerptLength = 140;
 
-/** Finds folded terms in decomposed text, whatever its case and accents. */
-function patternOf(terms: readonly string[]): RegExp {
-  const letterOf = (letter: string) =>
-    letter === "'" ? "['’]" : letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
-  const sources = terms.map((term) =>
-    [...term].map((letter) => `${letterOf(letter)}[\\u0300-\\u036f]*`).join(''),
-  );
-  return new RegExp(`(${sources.join('|')})`, 'i');
-}
-
 export function highlight(text: string, terms: readonly string[]): TextPiece[] {
   if (terms.length === 0) return [{ text, isMatch: false }];
   return text
     .normalize('NFD')
-    .split(patternOf(terms))
+    .split(anyTermPattern(terms))
     .map((piece, at) => ({ text: piece.normalize('NFC'), isMatch: at % 2 === 1 }))
     .filter((piece) => piece.text !== '');
 }
@@ -32,7 +23,7 @@ export function highlight(text: string, terms: readonly string[]): TextPiece[] {
 export function excerptAround(body: string, terms: readonly string[]): string {
   if (terms.length === 0) return plainExcerpt(body, excerptLength);
   const text = body.normalize('NFD');
-  const at = text.search(patternOf(terms));
+  const at = text.search(anyTermPattern(terms));
   if (at < 0) return plainExcerpt(body, excerptLength);
   const lineStart = text.lastIndexOf('\n', at) + 1;
   const isNearStart = at - lineStart <= mostBeforeMatch;

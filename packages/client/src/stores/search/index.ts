@@ -1,5 +1,6 @@
 export * from './createSearchStores';
 export * from './highlight';
+export * from './NoteFinder';
 export { noFilters, type NoteFilters } from './noteMatcher';
 export { noteSorts, type NoteSort } from './noteOrder';
 export type { ListedItem, OnPassage, Tally } from './PassageStore';

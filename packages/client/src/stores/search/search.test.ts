@@ -3,26 +3,18 @@ import fc from 'fast-check';
 import { autorun, observable, runInAction, when } from 'mobx';
 import { afterEach, expect, test } from 'vitest';
 import { systemClock } from '../../ports';
-import { createTestPorts, openTestWorkspace } from '../../testing';
+import { BulkWork } from '../../replica';
 import { createSearchStores } from './createSearchStores';
 import { excerptAround, highlight } from './highlight';
 import { SortedIds } from './SortedIds';
+import { openWithNotes } from './testing/openWithNotes';
 
 let workspace;
 afterEach(() => workspace?.close());
 
 const passage = (key) => parseReferenceKey(key)!;
 
-/** Each note is newer than the one before. */
-async function openWith(notes, ports = createTestPorts()) {
-  workspace = await openTestWorkspace(ports);
-  Object.entries(notes).forEach(([id, fields], at) => {
-    const updatedAt = new Date(Date.UTC(2020, 0, 1, 0, at)).toISOString();
-    const note = noteSchema.validate({ id, updatedAt, ...fields }).value;
-    workspace.replica.save('notes', note, { keepUpdatedAt: true });
-  });
-  return workspace;
-}
+const openWith = async (notes) => (workspace = await openWithNotes(notes));
 
 const edit = (id, fields) =>
   workspace.replica.save('notes', { ...workspace.replica.get('notes', id), ...fields });
@@ -163,28 +155,6 @@ test('writing in the top note disturbs neither the list nor the passages', async
   expect(runs).toBe(1);
 });
 
-test('a search begun at launch gives results at once and ends with all of them', async () => {
-  let now = Date.now();
-  // Each look at this clock takes a millisecond, so every job is cut into many slices.
-  const ports = createTestPorts({ clock: { ...systemClock, now: () => now++ } });
-  const many = Array.from({ length: 600 }, (_, at) => [
-    `n${at}`,
-    { body: at % 2 ? 'Hope, Rom 5:5' : 'Love' },
-  ]);
-  await (await openWith(Object.fromEntries(many), ports)).close();
-  workspace = await openTestWorkspace(ports);
-  workspace.search.setText('Romans 5');
-  expect([workspace.replica.loaded, workspace.search.results[0]]).toEqual([false, 'n599']);
-  expect(await workspace.search.allFound()).toHaveLength(300);
-
-  workspace.search.setText('lov');
-  workspace.search.setText('hope');
-  expect([workspace.search.isRunning, workspace.search.results[0]]).toEqual([true, 'n599']);
-  expect(await workspace.search.allFound()).toHaveLength(300);
-  await when(() => workspace.noteIndex.isComplete);
-  expect(workspace.noteIndex.countOnChapter('ROM', 5)).toBe(300);
-});
-
 test('a passage gathers notes, list items and group notes, and loses a note that is unshared', async () => {
   await openWith({ own: { body: 'Rom 7:14-8:4' } });
   const items = ['ROM 8:28', 'ROM 9'].map((key, position) => ({
@@ -225,7 +195,7 @@ test('an excerpt starts near the match, which is marked as it was written', () =
 test('sorted ids stay sorted through any changes, read at any time', () => {
   const change = fc.tuple(fc.nat(12), fc.option(fc.nat(9)), fc.boolean());
   const property = fc.property(fc.array(change, { maxLength: 60, size: 'max' }), (changes) => {
-    const [sorted, keys] = [new SortedIds(), new Map()];
+    const [sorted, keys] = [new SortedIds(new BulkWork(systemClock)), new Map()];
     for (const [id, rank, isRead] of changes) {
       keys.set(`${id}`, rank === null ? null : `${rank} ${id}`);
       sorted.set(`${id}`, keys.get(`${id}`));

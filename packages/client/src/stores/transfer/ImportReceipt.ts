@@ -1,7 +1,6 @@
 import { collectionNames, timestampOf } from '@notebook/model';
 import type { CollectionName, Documents, PersonalDocument } from '@notebook/model';
 import type { Preferences, Timestamp } from '@notebook/model';
-import { inSlices } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { SettledPlan } from './settlePlan';
 
@@ -44,7 +43,7 @@ export async function undoImport(
   receipt: ImportReceipt,
   workspace: WorkspaceCore,
 ): Promise<UndoResult> {
-  const { replica, ports } = workspace;
+  const { replica } = workspace;
   await replica.whenLoaded();
   replica.flushDrafts();
   const result = { removed: 0, spared: 0, unsure: 0 };
@@ -53,7 +52,7 @@ export async function undoImport(
     collection: C,
     isNeeded: (doc: Documents[C]) => boolean,
   ) {
-    await inSlices(receipt.added[collection] ?? [], ports.clock, ([id, stamp]) => {
+    await replica.bulk.run(receipt.added[collection] ?? [], ([id, stamp]) => {
       const doc = replica.get(collection, id);
       if (!doc) return;
       const { base, pending } = replica.records.get(collection, id);

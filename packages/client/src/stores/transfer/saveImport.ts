@@ -1,5 +1,4 @@
 import type { Documents, CollectionName } from '@notebook/model';
-import { inSlices } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan } from './ImportPlan';
 
@@ -8,14 +7,14 @@ const batchSize = 100;
 /** Rejects when the device is full. `step` is awaited each time a batch is in storage. */
 export async function saveImport(
   plan: ImportPlan,
-  { replica, ports }: WorkspaceCore,
+  { replica }: WorkspaceCore,
   step: (fraction: number) => Promise<void>,
 ): Promise<void> {
   const notes = plan.notes.map((doc) => ({ collection: 'notes' as const, doc }));
   const all = [...plan.documents, ...notes];
 
   for (let start = 0; start < all.length; start += batchSize) {
-    await inSlices(all.slice(start, start + batchSize), ports.clock, ({ collection, doc }) => {
+    await replica.bulk.runPart(all.slice(start, start + batchSize), ({ collection, doc }) => {
       // Sync may have brought it meanwhile.
       if (collection !== 'preferences' && replica.get(collection, doc.id)) return;
       replica.save(collection, doc as Documents[CollectionName], { keepUpdatedAt: true });
@@ -23,4 +22,5 @@ export async function saveImport(
     await replica.flush();
     await step(Math.min(1, (start + batchSize) / all.length));
   }
+  replica.bulk.finish();
 }
