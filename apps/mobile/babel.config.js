@@ -1,5 +1,14 @@
 module.exports = {
   presets: ['babel-preset-expo'],
+  overrides: [
+    {
+      // Each format's libraries start when first used: all at once, they would stall the screen.
+      test: (file) => /packages[\\/]formats[\\/]/.test(file ?? ''),
+      presets: [
+        ['babel-preset-expo', { disableImportExportTransform: false, lazyImports: () => true }],
+      ],
+    },
+  ],
   // Jest runs CommonJS, where `import()` has to become `require`.
   env: { test: { plugins: ['dynamic-import-node'] } },
 };

@@ -1,5 +1,6 @@
-import { createHttpServices, createLocalServices, systemClock, type Ports } from '@notebook/client';
+import { createHttpServices, createLocalServices, type Ports } from '@notebook/client';
 import { getRandomValues } from 'expo-crypto';
+import { clock } from './clock';
 import { deviceLanguage } from './deviceLocale';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
@@ -16,7 +17,7 @@ function newId(): string {
 }
 
 export function createPorts(): Ports {
-  const basics = { storage: createStorage(), clock: systemClock, newId };
+  const basics = { storage: createStorage(), clock, newId };
   const services =
     process.env.EXPO_PUBLIC_SERVICES === 'local'
       ? // With no server there is no mail, so the links for reset and verification go to the console.
@@ -25,7 +26,7 @@ export function createPorts(): Ports {
           serverUrl,
           fetch: (url, init) => fetch(url, init),
           WebSocket,
-          clock: systemClock,
+          clock,
         });
   return {
     ...basics,

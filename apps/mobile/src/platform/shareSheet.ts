@@ -1,14 +1,15 @@
-import { systemClock, yieldToScreen } from '@notebook/client';
+import { yieldToScreen } from '@notebook/client';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { clock } from './clock';
 
 export interface SharedFile {
   /** Already safe as a file name. */
   name: string;
   mimeType: string;
-  /** Long text comes in parts, between which the screen can respond. */
-  content: string | string[] | Uint8Array;
+  /** A large file comes in parts, between which the screen can respond. */
+  content: string | string[] | Uint8Array[];
 }
 
 /** "copied" where there is no share sheet: the caller then says that it is on the clipboard. */
@@ -24,7 +25,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   file.create({ overwrite: true });
   for (const part of Array.isArray(content) ? content : [content]) {
     file.write(part, { append: true });
-    await yieldToScreen(systemClock);
+    await yieldToScreen(clock);
   }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

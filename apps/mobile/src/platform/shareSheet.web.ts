@@ -1,5 +1,6 @@
-import { systemClock, yieldToScreen } from '@notebook/client';
+import { yieldToScreen } from '@notebook/client';
 import { copyText } from './clipboard';
+import { clock } from './clock';
 import type { SharedFile } from './shareSheet';
 
 export async function shareText(text: string, title?: string): Promise<'shared' | 'copied'> {
@@ -16,7 +17,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   const blobs = [];
   for (const part of Array.isArray(content) ? content : [content]) {
     blobs.push(new Blob([part as BlobPart]));
-    await yieldToScreen(systemClock);
+    await yieldToScreen(clock);
   }
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));

@@ -9,8 +9,8 @@ import { yieldName } from './yieldName';
 
 type Copy = Documents[CollectionName] | null;
 
-// Freezing a batch happens in one go, so this keeps it short enough for the screen.
-const mostOps = 200;
+// Freezing a batch happens in one go, and so does sending it. This keeps both short for the screen.
+const mostOps = 100;
 const opOverhead = 200;
 const slowestBytesPerMs = 0.5;
 

@@ -1,5 +1,5 @@
 import { crc32 } from '@exodus/bytes/crc.js';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import { importLimits } from '../importLimits';
 import { Unreadable } from '../Skip';
 import type { Entry, ImportFile } from './ImportFile';
@@ -37,7 +37,7 @@ export async function zipEntries(zip: ImportFile, pace: () => Promise<void>): Pr
 async function* unpack(file: ImportFile, record: ZipRecord): AsyncGenerator<Uint8Array> {
   const header = await viewOf(file, record.headerOffset, 30);
   const start = record.headerOffset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
-  const expand = expanderFor(record.method);
+  const expand = expanderFor(record);
   let unpacked = 0;
   for (let done = 0; done < record.packedSize; done += stepBytes) {
     const last = done + stepBytes >= record.packedSize;
@@ -52,17 +52,30 @@ async function* unpack(file: ImportFile, record: ZipRecord): AsyncGenerator<Uint
   }
 }
 
-function expanderFor(method: number): (packed: Uint8Array, last: boolean) => Uint8Array {
+type Expander = (packed: Uint8Array, last: boolean) => Uint8Array;
+
+function expanderFor({ method, size, packedSize }: ZipRecord): Expander {
   if (method === methods.stored) return (packed) => packed;
   if (method !== methods.deflated) throw new Unreadable('locked-zip');
-  let output: Uint8Array;
-  const inflate = new Inflate((chunk) => (output = chunk));
+  // A stream sets up buffers that cost more than a whole note. The spare byte shows a false size.
+  const inflate: Expander =
+    packedSize <= stepBytes && size <= windowBytes
+      ? (packed) => inflateSync(packed, { out: new Uint8Array(size + 1) })
+      : inflateInSteps();
   return (packed, last) => {
     try {
-      inflate.push(packed, last);
+      return inflate(packed, last);
     } catch {
       throw new Unreadable('damaged');
     }
+  };
+}
+
+function inflateInSteps(): Expander {
+  let output: Uint8Array;
+  const stream = new Inflate((chunk) => (output = chunk));
+  return (packed, last) => {
+    stream.push(packed, last);
     return output;
   };
 }

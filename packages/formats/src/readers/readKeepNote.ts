@@ -36,7 +36,7 @@ const keepNoteSchema = Joi.object<KeepNote>({
   isPinned: flag,
   createdTimestampUsec: microseconds,
   userEditedTimestampUsec: microseconds,
-}).prefs({ allowUnknown: true });
+});
 
 export const keepField = /"(?:textContent|listContent|userEditedTimestampUsec|isTrashed)"\s*:/;
 
@@ -50,7 +50,7 @@ export function isKeepNote(json: object): boolean {
 
 export function readKeepNote(json: object, path: string, findings: Findings): void {
   findings.recognise('keep');
-  const result = keepNoteSchema.validate(json);
+  const result = keepNoteSchema.validate(json, { allowUnknown: true });
   if (result.error) return findings.skip(path, 'broken', result.error.details[0]?.path.join('.'));
   const kept = result.value;
   const body = bodyOf(kept);

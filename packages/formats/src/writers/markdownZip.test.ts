@@ -5,6 +5,8 @@ import { arbitraryNote } from '../testing/arbitraryNote';
 import { read } from '../testing/files';
 import { markdownZip } from './markdownZip';
 
+const wholeZip = async (notes) => new Uint8Array(Buffer.concat(await markdownZip(notes)));
+
 const note: any = {
   id: 'n1',
   title: 'Romans 8:1',
@@ -23,7 +25,7 @@ const note: any = {
 test('any notes come back from their zip exactly as they were', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(arbitraryNote, { minLength: 1, maxLength: 4 }), async (notes) => {
-      const back = await read('notes.zip', await markdownZip(notes as any));
+      const back = await read('notes.zip', await wholeZip(notes as any));
       expect(back.skipped).toEqual([]);
       expect(back.notes).toMatchObject(notes);
     }),
@@ -32,14 +34,14 @@ test('any notes come back from their zip exactly as they were', async () => {
 });
 
 test('a file opens with plain front matter', async () => {
-  const files = unzipSync(await markdownZip([note]));
+  const files = unzipSync(await wholeZip([note]));
   expect(strFromU8(files['Romans 8.1.md'])).toMatch(
     /^---\ntitle: Romans 8:1\ndate: 2024-05-02\ntags:\n {2}- Sermon\nspeaker:\n {2}- Guest preacher\nreferences:\n {2}- João 3:16–18\n[^]*\n---\nFree at last #grace$/,
   );
 });
 
 test('a file edited elsewhere is read as any other Markdown, and is another note', async () => {
-  const [file] = Object.values(unzipSync(await markdownZip([note])));
+  const [file] = Object.values(unzipSync(await wholeZip([note])));
   const { notes } = await read('a.md', `${strFromU8(file)}\nMore`);
   expect(notes).toMatchObject([
     { body: 'Free at last #grace\nMore', language: 'pt', tags: ['Sermon', 'grace'] },
@@ -59,9 +61,7 @@ test('titles make safe, distinct file names', async () => {
     'Why? A: b',
     '🙏'.repeat(100),
   ];
-  const names = Object.keys(
-    unzipSync(await markdownZip(titles.map((title) => ({ ...note, title })))),
-  );
+  const names = Object.keys(unzipSync(await wholeZip(titles.map((title) => ({ ...note, title })))));
   expect(names).toEqual([
     'Hope.md',
     'HOPE (2).md',

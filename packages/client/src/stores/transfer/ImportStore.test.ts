@@ -231,7 +231,8 @@ describe('our own files', () => {
   test('a Markdown export adds nothing to its own notebook, and fills another', async () => {
     const [app, other] = [await open(), await open()];
     await bring(app, evernote);
-    const { name, content } = await exportMarkdown(app);
+    const { name, content: parts } = await exportMarkdown(app);
+    const content = Buffer.concat(parts);
     expect((await bring(app, fileOf(name, content))).notes).toEqual([]);
     await bring(other, fileOf(name, content));
     const { tagIds, ...jonah } = titled(app, 'Jonah');

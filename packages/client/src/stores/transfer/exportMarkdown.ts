@@ -5,7 +5,8 @@ import { Job } from './Job';
 
 export interface MarkdownExport {
   name: string;
-  content: Uint8Array;
+  /** In parts. */
+  content: Uint8Array[];
   count: number;
 }
 
@@ -14,7 +15,9 @@ export async function exportMarkdown(
   { replica, tags, speakers, ports }: WorkspaceCore,
   chosen?: readonly Note[],
 ): Promise<MarkdownExport> {
+  const { pace } = new Job(ports.clock);
   const { markdownZip } = await import('@notebook/formats');
+  await pace();
   await replica.whenLoaded();
   replica.flushDrafts();
   const notes = chosen ?? replica.all('notes');
@@ -32,7 +35,7 @@ export async function exportMarkdown(
 
   return {
     name: `${exportFormat.format}-${calendarDateOf(ports.clock.now())}.zip`,
-    content: await markdownZip(named(), new Job(ports.clock).pace),
+    content: await markdownZip(named(), pace),
     count: notes.length,
   };
 }
