@@ -31,11 +31,6 @@ export class ListStore {
     return this.replica.get('lists', id);
   }
 
-  nameProblem(name: string): 'empty' | 'too-long' | null {
-    if (name.trim() === '') return 'empty';
-    return name.trim().length > listLimits.name ? 'too-long' : null;
-  }
-
   create(
     name: string,
     references: readonly Reference[] = [],
