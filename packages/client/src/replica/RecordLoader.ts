@@ -2,6 +2,7 @@ import { collectionNames, type CollectionName, type Note } from '@notebook/model
 import { yieldToScreen, type Clock, type StorageArea, type StoredEntry } from '../ports';
 import { Backlog } from './Backlog';
 import type { BulkWork } from './BulkWork';
+import { damageIn, type Damage } from './damage';
 import type { RecordStore } from './RecordStore';
 import { emptyRecord, type RecordOf } from './ReplicaRecord';
 import type { Reconciler } from './Reconciler';
@@ -29,6 +30,7 @@ interface Destination {
   reconciler: Reconciler;
   position: SyncPosition;
   trash: StoredMap<Note>;
+  damage: StoredMap<Damage>;
   bulk: BulkWork;
 }
 
@@ -38,23 +40,19 @@ export class RecordLoader {
   /** The keys of large collections that were looked up in storage, until all have been. */
   private lookedUp: Set<string> | null = new Set();
   private readonly shelves: Shelf[];
-  private readonly records: RecordStore;
-  private readonly reconciler: Reconciler;
-  private readonly position: SyncPosition;
-  private readonly bulk: BulkWork;
 
   constructor(
     private readonly area: StorageArea,
     private readonly clock: Clock,
     private readonly writes: WriteQueue,
-    { records, reconciler, trash, position, bulk }: Destination,
+    private readonly into: Destination,
   ) {
-    this.records = records;
-    this.reconciler = reconciler;
-    this.position = position;
-    this.bulk = bulk;
     this.shelves = [
-      { prefix: trash.prefix, load: (entry) => trash.load(entry), backlog: new Backlog() },
+      ...[into.trash, into.damage].map((map): Shelf => ({
+        prefix: map.prefix,
+        load: (entry) => map.load(entry),
+        backlog: new Backlog(),
+      })),
       ...largeCollections.map((collection) => this.shelfOf(collection)),
     ];
   }
@@ -83,7 +81,7 @@ export class RecordLoader {
       while (!(shelf.isRead && backlog.isEmpty) && isWanted()) {
         await yieldToScreen(this.clock);
         if (!shelf.isRead && !backlog.hasUrgent) backlog.add(await this.readPage(shelf, pageSize));
-        await this.bulk.runPart(backlog.take(pageSize), shelf.load);
+        await this.into.bulk.runPart(backlog.take(pageSize), shelf.load);
       }
     }
   }
@@ -91,12 +89,13 @@ export class RecordLoader {
   /** Stores whatever was saved under an id that storage turned out not to hold. */
   finish(): void {
     for (const collection of largeCollections) {
-      const { waiting } = this.records.tables[collection];
+      const { waiting } = this.into.records.tables[collection];
       for (const id of [...waiting]) if (this.isUnread(collection, id)) this.load(collection, id);
     }
     this.lookedUp = null;
     // A record that is gone never means "delete": the server is asked for everything again.
-    if (this.position.expectsMoreThan(this.records.agreedCount)) this.position.rewind();
+    const { position, records } = this.into;
+    if (position.expectsMoreThan(records.agreedCount)) position.rewind();
   }
 
   async fetch(collection: CollectionName, ids: readonly string[]): Promise<void> {
@@ -135,14 +134,17 @@ export class RecordLoader {
     const decoded = value === undefined ? emptyRecord : decodeRecord(id, value);
     if (!decoded) this.setAside(collection, id, value!);
     const stored = (decoded ?? emptyRecord) as RecordOf<CollectionName>;
-    if (this.records.get(collection, id) === emptyRecord) this.records.show(collection, id, stored);
-    else this.reconciler.joinStored(collection, id, stored);
+    const { records, reconciler } = this.into;
+    if (records.get(collection, id) === emptyRecord) records.show(collection, id, stored);
+    else reconciler.joinStored(collection, id, stored);
   }
 
   /** What is left of its text stays on the device, and the server's copy is pulled again. */
   private setAside(collection: CollectionName, id: string, value: string) {
     this.writes.set(`${keys.damaged}${collection}/${id}`, 'keepsake', () => value);
-    this.position.rewind();
+    const damage = damageIn(collection, id, value);
+    if (damage) this.into.damage.set(`${collection}/${id}`, damage);
+    this.into.position.rewind();
     this.writes.set(keys.records(collection) + id, 'last', null);
   }
 }

@@ -121,7 +121,7 @@ test('a full store is said at once, and the text is stored as soon as there is r
   expect(replica.get('notes', 'n1').body).toBe('Second');
 });
 
-test('a damaged record is set aside with what is left of it, and stops nothing', async () => {
+test('a damaged record is set aside with what is left of it, stops nothing, and is told of after a relaunch too', async () => {
   await launchWith(2);
   stored().set('replica/records/notes/n0', '{"local":{"body":"Half a no');
   await launch();
@@ -130,6 +130,9 @@ test('a damaged record is set aside with what is left of it, and stops nothing',
   expect(replica.all('notes')).toMatchObject([{ id: 'n1' }]);
   expect(stored().get('replica/damaged/notes/n0')).toContain('Half a no');
   expect(stored().has('replica/records/notes/n0')).toBe(false);
+
+  await launch();
+  expect(replica.damage.get('notes/n0')).toMatchObject({ id: 'n0', remains: 'Half a no' });
 });
 
 test("a newer app's storage is refused and left untouched", async () => {

@@ -9,6 +9,7 @@ import { makeObservable, observable, observableRef, runInAction, when } from 'mo
 import type { Ports, StorageArea } from '../ports';
 import type { StoredTest } from './Backlog';
 import { BulkWork } from './BulkWork';
+import type { Damage } from './damage';
 import { FirstNotes } from './FirstNotes';
 import { Reconciler } from './Reconciler';
 import { RecordLoader } from './RecordLoader';
@@ -37,6 +38,8 @@ export class Replica {
   readonly trash: StoredMap<Note>;
   /** Share commands that wait to be sent: by note id, then by group id, whether to share. */
   readonly shares: StoredMap<Record<string, boolean>>;
+  /** What the user has yet to be told of. */
+  readonly damage: StoredMap<Damage>;
   readonly bulk: BulkWork;
   /** These three are for sync. Stores use the methods below. */
   readonly records: RecordStore;
@@ -55,6 +58,7 @@ export class Replica {
     this.bulk = new BulkWork(ports.clock);
     this.trash = new StoredMap(keys.trash, this.writes);
     this.shares = new StoredMap(keys.shares, this.writes);
+    this.damage = new StoredMap(keys.damageNotices, this.writes);
     this.position = new SyncPosition(this.writes, stored);
     this.records = new RecordStore(this.writes);
     this.reconciler = new Reconciler(this.records, ports);

@@ -1,5 +1,6 @@
 export type { StoredTest } from './Backlog';
 export { BulkWork } from './BulkWork';
+export type { Damage } from './damage';
 export type { ChangeListener } from './RecordStore';
 export * from './Replica';
 export type { Notice } from './ReplicaRecord';

@@ -11,6 +11,7 @@ export const keys = {
   trash: 'replica/trash/',
   shares: 'replica/shares/',
   damaged: 'replica/damaged/',
+  damageNotices: 'replica/damage-notices/',
   records: (collection: CollectionName) => `replica/records/${collection}/`,
 };
 

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet } from '@/ui';
 import { useWorkspace } from '../client';
+import { DamagedWork } from './DamagedWork';
 import { isFault, syncState } from './syncState';
 import { UnsentWork } from './UnsentWork';
 
@@ -25,7 +26,7 @@ export const SyncSheet = observer(function SyncSheet({ onClose }: { onClose(): v
   }
 
   const action =
-    state === 'no-account' || state === 'unauthorized' ? (
+    workspace.userId === null || workspace.sync.obstacle === 'unauthorized' ? (
       <Button label={t('sync.signIn')} onPress={signIn} />
     ) : (
       <Button variant="secondary" label={t('sync.syncNow')} busy={busy} onPress={syncNow} />
@@ -36,6 +37,7 @@ export const SyncSheet = observer(function SyncSheet({ onClose }: { onClose(): v
         tone={isFault(state) ? 'danger' : state === 'idle' ? 'accent' : 'neutral'}
         message={t(`sync.state.${state}`)}
       />
+      <DamagedWork onLeave={onClose} />
       {workspace.userId !== null && <UnsentWork onLeave={onClose} />}
     </Sheet>
   );

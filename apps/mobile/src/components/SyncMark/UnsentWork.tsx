@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Section } from '@/ui';
 import { useWorkspace } from '../client';
 import { goTo } from '../navigation';
+import { nameOf } from './nameOf';
 
 const mostShown = 20;
 
@@ -89,11 +90,6 @@ export const UnsentWork = observer(function UnsentWork({
     </>
   );
 });
-
-function nameOf({ collection, doc }: UnsentDocument, t: TFunction): string | undefined {
-  const { title, name } = (doc ?? {}) as { title?: string; name?: string };
-  return collection === 'notes' ? title || t('common.untitled') : (title ?? name);
-}
 
 function reasonOf({ status }: Refusal, t: TFunction): string {
   if (status === 413) return t('sync.refusal.tooLarge');

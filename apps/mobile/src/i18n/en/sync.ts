@@ -22,6 +22,13 @@ export const sync = {
     unauthorized: 'Your session has ended. Keep writing, and sign in again to sync.',
     storage:
       "This device can't save: its storage is full or failing. Copy your text somewhere safe, and free some space before you close the app.",
+    damaged:
+      'Some of what this device had stored was damaged. Changes that had not been sent may be missing.',
+  },
+  damaged: {
+    title: 'Damaged on this device',
+    keep: 'Keep what is left as a new note',
+    illegible: 'Any unsent changes to it could not be recovered',
   },
   syncNow: 'Sync now',
   signIn: 'Sign in',

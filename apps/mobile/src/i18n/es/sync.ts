@@ -26,6 +26,13 @@ export const sync: Translation<typeof english> = {
     unauthorized: 'Tu sesión terminó. Sigue escribiendo e inicia sesión de nuevo para sincronizar.',
     storage:
       'Este dispositivo no puede guardar: su almacenamiento está lleno o falla. Copia tu texto a un lugar seguro y libera espacio antes de cerrar la app.',
+    damaged:
+      'Parte de lo guardado en este dispositivo se dañó. Pueden faltar cambios que aún no se habían enviado.',
+  },
+  damaged: {
+    title: 'Dañado en este dispositivo',
+    keep: 'Guardar lo que queda como una nota nueva',
+    illegible: 'Si había cambios sin enviar, no se pudieron recuperar',
   },
   syncNow: 'Sincronizar ahora',
   signIn: 'Iniciar sesión',

@@ -26,6 +26,13 @@ export const sync: Translation<typeof english> = {
     unauthorized: 'Sua sessão terminou. Continue escrevendo e entre de novo para sincronizar.',
     storage:
       'Este aparelho não consegue salvar: o armazenamento está cheio ou com falha. Copie seu texto para um lugar seguro e libere espaço antes de fechar o app.',
+    damaged:
+      'Parte do que estava salvo neste aparelho foi danificada. Podem faltar alterações que ainda não tinham sido enviadas.',
+  },
+  damaged: {
+    title: 'Danificado neste aparelho',
+    keep: 'Guardar o que restou como uma nova nota',
+    illegible: 'Se havia alterações não enviadas, não foi possível recuperá-las',
   },
   syncNow: 'Sincronizar agora',
   signIn: 'Entrar',
