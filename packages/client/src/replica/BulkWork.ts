@@ -24,14 +24,17 @@ export class BulkWork {
   }
 
   runPart<T>(items: readonly T[], visit: (item: T) => void): Promise<void> {
-    return inSlices(items, this.clock, (item) => {
-      this.isVisiting = true;
-      try {
-        visit(item);
-      } finally {
-        this.isVisiting = false;
-      }
-    });
+    return inSlices(items, this.clock, (item) => this.step(() => visit(item)));
+  }
+
+  /** For work that is sliced elsewhere. */
+  step(change: () => void): void {
+    this.isVisiting = true;
+    try {
+      change();
+    } finally {
+      this.isVisiting = false;
+    }
   }
 
   finish(): void {

@@ -13,7 +13,7 @@ export class GroupNoteIndex {
   constructor(
     private readonly slicer: Slicer,
     private readonly searchables: Searchables,
-    bulk: BulkWork,
+    private readonly bulk: BulkWork,
   ) {
     this.chapters = new ChapterIndex(bulk);
   }
@@ -31,9 +31,10 @@ export class GroupNoteIndex {
     const waiting = entries.values();
     this.slicer.now(() => {
       const { value: entry } = waiting.next();
-      if (!entry || this.entries !== entries) return false;
-      this.chapters.set(entry.note.shareId, entry.references);
-      return true;
+      if (this.entries !== entries) return false;
+      if (entry) this.bulk.step(() => this.chapters.set(entry.note.shareId, entry.references));
+      else this.bulk.finish();
+      return entry !== undefined;
     });
   }
 }

@@ -79,11 +79,14 @@ export class NoteIndex {
   }
 
   private catchUp(slicer: Slicer) {
+    const { bulk } = this.source.replica;
     const waiting = this.unindexed.values();
     const job = () => {
       const { done, value: id } = waiting.next();
-      if (done) this.isComplete = true;
-      else if (this.unindexed.delete(id)) this.index(id, true);
+      if (done) {
+        this.isComplete = true;
+        bulk.finish();
+      } else if (this.unindexed.delete(id)) bulk.step(() => this.index(id, true));
       return !done;
     };
     if (this.unindexed.size === 0) slicer.now(job);
