@@ -40,6 +40,7 @@ export class NotebookPage {
     const onScreen = () =>
       this.pane
         .getByTestId('note-title')
+        .filter({ visible: true })
         .evaluateAll((elements) =>
           elements
             .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)

@@ -4,7 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as Span, View } from 'react-native';
-import { Dot, Icon, Text, useColors } from '@/ui';
+import { Dot, Icon, Text, usePaints } from '@/ui';
 import { ReferenceLabel } from './ReferenceLabel';
 import { SplitRow } from './SplitRow';
 import { useLanguage } from './useLanguage';
@@ -92,8 +92,8 @@ export function NoteRow({
 }
 
 function Marked({ text, terms }: { text: string; terms: readonly string[] }): ReactNode {
-  const colors = useColors();
-  const style = { color: colors.onAccent, backgroundColor: colors.accent, borderRadius: 3 };
+  const { ink, ground } = usePaints();
+  const style = [styles.match, ink.onAccent, ground.accent];
   return highlight(text, terms).map((piece, at) =>
     piece.isMatch ? (
       <Span key={at} testID="match" style={style}>
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   dots: { flexDirection: 'row', gap: 4 },
+  match: { borderRadius: 3 },
   excerpt: { marginTop: -4 },
   references: { flexWrap: 'wrap', rowGap: 4 },
 });

@@ -1,15 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
+  memo,
   useContext,
   useEffect,
-  useLayoutEffect,
+  useMemo,
   useRef,
+  type PropsWithChildren,
   type ReactNode,
   type RefObject,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { keepRowHeight, keepScrollOffset } from '@/platform/coveredList';
+import { usePainted } from '@/ui';
 
 interface RecycledListProps<T> extends FlashListProps<T> {
   /** What the list shows, such as a search. When it changes, the list returns to its top. */
@@ -21,43 +23,58 @@ const rowsMayMove = { disabled: true };
 // It would also draw its first screen two rows at a time, measuring the page after each pair.
 const oneScreenAtOnce = { initialDrawBatchSize: 8 };
 
-const ListContext = createContext<RefObject<Pick<
-  FlashListRef<unknown>,
-  'getLayout'
-> | null> | null>(null);
+const ListContext = createContext<{
+  list: RefObject<Pick<FlashListRef<unknown>, 'getLayout' | 'getWindowSize'> | null>;
+  painted: boolean;
+} | null>(null);
 
 /**
- * FlashList, as every long list in the app needs it. It changes its layout while rendering, so
- * its data must not be deferred.
+ * FlashList, as every long list in the app needs it. A new subject's first screen is painted before
+ * the rows below it are drawn. FlashList changes its layout while rendering, so its data must not
+ * be deferred.
  */
-export function RecycledList<T>({ subject, ...props }: RecycledListProps<T>): ReactNode {
+export function RecycledList<T>({
+  subject,
+  drawDistance,
+  ...props
+}: RecycledListProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
-  useEffect(() => keepScrollOffset(list.current?.getScrollableNode()), []);
+  const painted = usePainted(subject);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset())
       list.current.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
   return (
-    <ListContext value={list}>
+    <ListContext value={useMemo(() => ({ list, painted }), [painted])}>
       <FlashList
         ref={list}
         CellRendererComponent={Cell}
         maintainVisibleContentPosition={rowsMayMove}
         overrideProps={oneScreenAtOnce}
         keyboardShouldPersistTaps="handled"
+        drawDistance={painted ? drawDistance : 0}
         {...props}
       />
     </ListContext>
   );
 }
 
-type CellProps = ViewProps & { ref: RefObject<View>; index: number };
+type CellProps = ViewProps & { index: number };
 
-function Cell({ onLayout, index, ...props }: CellProps): ReactNode {
-  const list = useContext(ListContext);
-  useLayoutEffect(() => keepRowHeight(props.ref.current), [props.ref]);
-  // A browser reports a row's size late, and FlashList throws if the row has gone by then.
+function Cell({ onLayout, index, children, ...props }: CellProps): ReactNode {
+  const { list, painted } = useContext(ListContext)!;
+  const isBelowScreen = () =>
+    !!list.current && (list.current.getLayout(index)?.y ?? 0) > list.current.getWindowSize().height;
   return (
-    <View {...props} onLayout={(event) => list?.current?.getLayout(index) && onLayout?.(event)} />
+    // A browser reports a row's size late, and FlashList throws if the row has gone by then.
+    <View {...props} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)}>
+      <Held held={!painted && isBelowScreen()}>{children}</Held>
+    </View>
   );
 }
+
+/** Goes on showing what it did, for as long as it is held. */
+const Held = memo(
+  ({ children }: PropsWithChildren<{ held: boolean }>) => children,
+  (_, { held }) => held,
+);

@@ -28,7 +28,7 @@ export function ReferenceChip({ reference, menuItems }: ReferenceChipProps): Rea
         onLongPress={() => setMenuOpen(true)}
         style={styles.target}
       >
-        <ReferenceLabel label={passage} trailing={<View style={styles.roomForArrow} />} />
+        <ReferenceLabel label={passage} beforeArrow />
       </Touchable>
       <Touchable
         aria-label={t('scripture.chip.options', { passage })}
@@ -47,7 +47,6 @@ export function ReferenceChip({ reference, menuItems }: ReferenceChipProps): Rea
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', alignSelf: 'flex-start' },
   target: { minHeight: touchTarget, paddingVertical: 4, justifyContent: 'center' },
-  roomForArrow: { width: 14 },
   arrow: {
     position: 'absolute',
     top: 0,

@@ -1,45 +1,48 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, textSize, useColors } from '@/ui';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text, textSize, usePaints } from '@/ui';
 
 interface ReferenceLabelProps {
   /** A reference's label, or a count such as "+2". */
   label: string;
   /** The size for a row of a list. */
   small?: boolean;
-  trailing?: ReactNode;
+  /** Leaves room at its end for an arrow that is laid over it. */
+  beforeArrow?: boolean;
 }
 
 /** How a reference looks. `ReferenceChip` is the one that can be tapped. */
-export function ReferenceLabel({ label, small, trailing }: ReferenceLabelProps): ReactNode {
-  const colors = useColors();
+export const ReferenceLabel = memo(function ReferenceLabel({
+  label,
+  small,
+  beforeArrow,
+}: ReferenceLabelProps): ReactNode {
   return (
-    <View
-      style={[styles.label, small && styles.small, { backgroundColor: colors.referenceGround }]}
+    <Text
+      variant="chip"
+      color="reference"
+      numberOfLines={small ? 1 : undefined}
+      style={[
+        styles.label,
+        small && styles.small,
+        beforeArrow && styles.beforeArrow,
+        usePaints().ground.referenceGround,
+      ]}
     >
-      <Text
-        variant="chip"
-        color="reference"
-        numberOfLines={small ? 1 : 2}
-        style={[styles.text, small && styles.smallText]}
-      >
-        {label}
-      </Text>
-      {trailing}
-    </View>
+      {label}
+    </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: {
-    minHeight: 32,
     maxWidth: '100%',
     paddingHorizontal: 10,
+    paddingVertical: 7,
     borderRadius: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
+    overflow: 'hidden',
+    fontWeight: '600',
   },
-  small: { minHeight: 22, paddingHorizontal: 7, borderRadius: 6 },
-  text: { fontWeight: '600', flexShrink: 1 },
-  smallText: textSize(12, 16),
+  small: { paddingHorizontal: 7, paddingVertical: 3, borderRadius: 6, ...textSize(12, 16) },
+  beforeArrow: { paddingRight: 24 },
 });

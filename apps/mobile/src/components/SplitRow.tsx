@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Touchable, useColors } from '@/ui';
+import { Touchable, usePaints } from '@/ui';
 import { useOpenDetail } from './SplitView';
 
 interface SplitRowProps {
@@ -10,24 +10,27 @@ interface SplitRowProps {
 }
 
 /** A row in a `SplitView`'s list, which opens `path` and is highlighted while that or a path below it is open. */
-export function SplitRow({ path, children }: SplitRowProps): ReactNode {
-  const colors = useColors();
+export function SplitRow(props: SplitRowProps): ReactNode {
+  return <DrawnRow {...props} isOpen={`${usePathname()}/`.startsWith(`${props.path}/`)} />;
+}
+
+const DrawnRow = memo(function DrawnRow({
+  path,
+  isOpen,
+  children,
+}: SplitRowProps & { isOpen: boolean }): ReactNode {
+  const { border, ground } = usePaints();
   const openDetail = useOpenDetail();
-  const isOpen = `${usePathname()}/`.startsWith(`${path}/`);
   return (
     <Touchable
       aria-current={isOpen || undefined}
       onPress={() => openDetail(path)}
-      style={[
-        styles.row,
-        { borderColor: colors.line },
-        isOpen && { backgroundColor: colors.accentSoft },
-      ]}
+      style={[styles.row, border.line, isOpen && ground.accentSoft]}
     >
       {children}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 14, gap: 6, borderBottomWidth: 1 },

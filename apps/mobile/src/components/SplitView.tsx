@@ -1,4 +1,4 @@
-import { router, Stack, usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import {
   createContext,
@@ -7,11 +7,10 @@ import {
   useEffect,
   useMemo,
   useRef,
-  type ComponentProps,
   type ReactNode,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Screen, useColors, useWide } from '@/ui';
+import { Cover, Screen, Stack, useColors, useWide, type StackProps } from '@/ui';
 import { goTo } from './navigation';
 import { useColumnsCollapsed } from './useColumnsCollapsed';
 
@@ -28,7 +27,7 @@ const OpenDetailContext = createContext<(path: string) => void>(router.push);
  * The router leaves parameters where the address would show them: `initial` on a screen opened
  * `withAnchor`, and a linked detail's ids on the list behind it.
  */
-const tidyAddress: ComponentProps<typeof Stack>['screenListeners'] = ({ route, navigation }) => ({
+const tidyAddress: StackProps['screenListeners'] = ({ route, navigation }) => ({
   state() {
     const params: Record<string, unknown> = { ...route.params };
     const strays = route.name === 'index' ? ['initial', 'id', 'shareId'] : ['initial'];
@@ -48,27 +47,21 @@ export const SplitView = observer(function SplitView({ list, placeholder }: Pane
   const roomy = useWindowDimensions().width >= 1000;
   const collapsed = useColumnsCollapsed();
   const panes = useMemo(() => ({ list, placeholder }), [list, placeholder]);
+  // This redraws at every change of address, which the navigator need not follow.
+  const stack = useMemo(() => <Stack screenListeners={tidyAddress} slides={!wide} />, [wide]);
   return (
     <OpenDetailContext value={useDetailOpener()}>
       <View style={styles.columns}>
         {wide && (
-          <View
-            style={[
-              styles.list,
-              { width: roomy ? 340 : 320, borderColor: colors.line },
-              collapsed && styles.hidden,
-            ]}
+          <Cover
+            covered={collapsed}
+            style={[styles.list, { width: roomy ? 340 : 320, borderColor: colors.line }]}
           >
             {list}
-          </View>
+          </Cover>
         )}
         <View style={styles.detail}>
-          <PanesContext value={panes}>
-            <Stack
-              screenListeners={tidyAddress}
-              screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
-            />
-          </PanesContext>
+          <PanesContext value={panes}>{stack}</PanesContext>
         </View>
       </View>
     </OpenDetailContext>
@@ -102,7 +95,6 @@ function useDetailOpener(): (path: string) => void {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  list: { borderRightWidth: 1 },
-  hidden: { display: 'none' },
+  list: { height: '100%', borderRightWidth: 1 },
   detail: { flex: 1 },
 });

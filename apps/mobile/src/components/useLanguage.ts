@@ -1,7 +1,9 @@
 import type { Language } from '@notebook/model';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
+
+export const LanguageContext = createContext<Language>('en');
 
 /** The interface language. A note's own language is `note.language`. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useContext(LanguageContext);
 }

@@ -1,8 +1,12 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function Dot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
+export const Dot = memo(function Dot({ color, size }: { color: string; size?: number }): ReactNode {
   return (
-    <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />
+    <View
+      style={[styles.dot, { backgroundColor: color }, !!size && { width: size, height: size }]}
+    />
   );
-}
+});
+
+const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 999 } });

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 import { useColors } from './appearance';
 import type { ColorName } from './colors';
 
@@ -13,11 +12,15 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ icon: Drawing, size = 22, color = 'ink' }: IconProps): ReactNode {
+const unshrinking = { flexShrink: 0 };
+
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  size = 22,
+  color = 'ink',
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
-    <View aria-hidden>
-      <Drawing size={size} color={colors[color]} strokeWidth={1.75} />
-    </View>
+    <Drawing aria-hidden size={size} color={colors[color]} strokeWidth={1.75} style={unshrinking} />
   );
-}
+});

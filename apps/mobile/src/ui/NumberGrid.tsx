@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from './appearance';
 import type { ColorName } from './colors';
 import { touchTarget } from './layout';
+import { usePaints } from './paints';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -15,8 +15,10 @@ export function NumberGrid({ children }: { children: ReactNode }): ReactNode {
 
 interface NumberCellProps extends Omit<TouchableProps, 'children' | 'style'> {
   number: number;
-  /** Any colour. Without one the cell is sunken, or the accent when selected. */
-  ground?: string;
+  /** Without one the cell is sunken, or the accent when selected. */
+  ground?: ColorName;
+  /** Any other colour, in place of the ground. */
+  tint?: string;
   ink?: ColorName;
   outlined?: boolean;
 }
@@ -24,26 +26,28 @@ interface NumberCellProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function NumberCell({
   number,
   ground,
+  tint,
   ink,
   outlined,
   ...props
 }: NumberCellProps): ReactNode {
-  const colors = useColors();
-  const backgroundColor = ground ?? (props.selected ? colors.accent : colors.sunken);
-  const outline = backgroundColor === colors.accent ? colors.ink : colors.accent;
+  const paints = usePaints();
+  const named = ground ?? (props.selected ? 'accent' : 'sunken');
   return (
     <Touchable {...props} style={styles.target}>
-      <View
-        style={[styles.cell, { backgroundColor, borderColor: outlined ? outline : 'transparent' }]}
+      <Text
+        center
+        variant="chip"
+        maxFontSizeMultiplier={1.5}
+        color={ink ?? (props.selected ? 'onAccent' : 'ink')}
+        style={[
+          styles.cell,
+          tint ? { backgroundColor: tint } : paints.ground[named],
+          outlined && paints.border[named === 'accent' ? 'ink' : 'accent'],
+        ]}
       >
-        <Text
-          variant="chip"
-          maxFontSizeMultiplier={1.5}
-          color={ink ?? (props.selected ? 'onAccent' : 'ink')}
-        >
-          {number}
-        </Text>
-      </View>
+        {number}
+      </Text>
     </Touchable>
   );
 }
@@ -52,10 +56,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
   target: { width: `${Math.floor(10_000 / columns) / 100}%`, minHeight: touchTarget, padding: 3 },
   cell: {
-    flexGrow: 1,
+    paddingVertical: 8,
     borderRadius: 8,
     borderWidth: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
+    borderColor: 'transparent',
+    overflow: 'hidden',
   },
 });

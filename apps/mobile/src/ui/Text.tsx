@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors } from './appearance';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './colors';
+import { usePaints } from './paints';
 import { cappedSize, mostGrowth, typography, type TextVariant } from './typography';
 
 export interface TextProps extends NativeTextProps {
@@ -18,7 +18,6 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
   return (
     <NativeText
       {...props}
@@ -26,10 +25,12 @@ export function Text({
       style={[
         typography[variant],
         cappedSize(typography[variant], maxFontSizeMultiplier),
-        { color: colors[color] },
-        center && { textAlign: 'center' },
+        usePaints().ink[color],
+        center && styles.center,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

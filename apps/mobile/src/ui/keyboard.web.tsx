@@ -1,5 +1,6 @@
-import { useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { afterPaint } from './afterPaint';
 
 export { ScrollView as FormScrollView } from 'react-native';
 
@@ -8,7 +9,9 @@ export function KeyboardProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function AboveKeyboard({ style, ...props }: ViewProps): ReactNode {
-  const paddingBottom = useSyncExternalStore(onViewportChange, coveredHeight);
+  const [paddingBottom, setPaddingBottom] = useState(0);
+  // Measuring makes the browser lay the page out, so it is not done while rendering.
+  useEffect(() => onViewportChange(() => setPaddingBottom(coveredHeight())), []);
   return <View {...props} style={[style, paddingBottom > 0 && { paddingBottom }]} />;
 }
 
@@ -23,5 +26,6 @@ function onViewportChange(notify: () => void): () => void {
   const abort = new AbortController();
   window.visualViewport?.addEventListener('resize', notify, abort);
   window.visualViewport?.addEventListener('scroll', notify, abort);
+  abort.signal.addEventListener('abort', afterPaint(notify));
   return () => abort.abort();
 }

@@ -1,4 +1,10 @@
-import { Platform, useWindowDimensions, type DimensionValue, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type DimensionValue,
+  type TextStyle,
+} from 'react-native';
 
 const onWeb = Platform.OS === 'web';
 
@@ -39,7 +45,7 @@ export function cappedSize(
   return { fontSize: capped(fontSize), lineHeight: capped(lineHeight) } as object;
 }
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { fontFamily: fonts.bold, ...textSize(29, 38) },
   title: { fontFamily: fonts.bold, ...textSize(22, 30) },
   heading: { fontFamily: fonts.bold, ...textSize(18, 24) },
@@ -49,7 +55,7 @@ export const typography = {
   small: { fontFamily: fonts.system, ...textSize(14, 20) },
   caption: { fontFamily: fonts.system, ...textSize(13, 18) },
   chip: { fontFamily: fonts.system, fontWeight: '500', ...textSize(13, 18) },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof typography;
 

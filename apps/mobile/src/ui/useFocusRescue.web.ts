@@ -11,7 +11,9 @@ export function useFocusRescue(): void {
     const timer = setTimeout(() => {
       if (document.activeElement !== document.body) return;
       const headings = [...document.querySelectorAll<HTMLElement>('[role="heading"]')];
-      const heading = headings.find(({ offsetParent }) => offsetParent !== null);
+      const heading = headings.find(
+        (each) => !each.closest('[aria-hidden="true"]') && each.offsetParent,
+      );
       heading?.setAttribute('tabindex', '-1');
       heading?.focus({ preventScroll: true });
     }, settleMs);

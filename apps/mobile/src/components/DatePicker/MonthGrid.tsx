@@ -2,7 +2,7 @@ import { localNoonOf, type CalendarDate } from '@notebook/model';
 import { getCalendars } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NumberCell, NumberGrid, Text, useColors } from '@/ui';
+import { NumberCell, NumberGrid, Text } from '@/ui';
 import { useDateFormats } from '../dateFormats';
 import { weeksAround } from './months';
 
@@ -15,7 +15,6 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ month, value, today, min, onPick }: MonthGridProps): ReactNode {
-  const colors = useColors();
   const { locale } = useDateFormats();
   const [weekday, spoken] = useMemo(
     () => [
@@ -53,7 +52,7 @@ export function MonthGrid({ month, value, today, min, onPick }: MonthGridProps):
             disabled={date < min}
             onPress={() => onPick(date)}
             {...(date !== value &&
-              !date.startsWith(month.slice(0, 7)) && { ground: colors.surface, ink: 'muted' })}
+              !date.startsWith(month.slice(0, 7)) && { ground: 'surface', ink: 'muted' })}
           />
         ))}
       </NumberGrid>

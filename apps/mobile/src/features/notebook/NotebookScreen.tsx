@@ -1,19 +1,16 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { TabHeader } from '@/components/TabHeader';
-import { Button, FloatingButton, Screen, Tabs, useWide } from '@/ui';
+import { Button, FloatingButton, Screen, Tabs, useWide, type ButtonProps } from '@/ui';
 import { NotebookMenu } from './NotebookMenu';
-import { NotesTab } from './notes/NotesTab';
-import { PassagesTab } from './passages/PassagesTab';
+import { NotebookViews } from './NotebookViews';
 import { allBooks, usePlace, useSetPlace } from './place';
 import { useNewNote } from './useNewNote';
 
 export function NotebookScreen(): ReactNode {
   const { t } = useTranslation();
-  const place = usePlace();
-  const setPlace = useSetPlace();
   const wide = useWide();
   const newNote = useNewNote();
   const newNoteButton = { icon: PenLine, label: t('notebook.newNote'), onPress: () => newNote() };
@@ -23,23 +20,38 @@ export function NotebookScreen(): ReactNode {
         {wide && <Button {...newNoteButton} style={styles.newNote} />}
       </TabHeader>
       <View style={styles.tabs}>
-        <Tabs
-          label={t('notebook.views')}
-          options={[
-            { value: false, label: t('notebook.notes') },
-            { value: true, label: t('notebook.passages') },
-          ]}
-          value={place !== undefined}
-          onChange={(isPassages) => setPlace(isPassages ? allBooks : undefined)}
-        />
+        <ViewTabs />
         <View style={styles.menu}>
           <NotebookMenu />
         </View>
       </View>
-      {place === undefined ? <NotesTab /> : <PassagesTab place={place} />}
-      {place === undefined && !wide && <FloatingButton {...newNoteButton} />}
+      <NotebookViews />
+      {!wide && <FloatingNewNote {...newNoteButton} />}
     </Screen>
   );
+}
+
+function ViewTabs(): ReactNode {
+  const { t } = useTranslation();
+  const setPlace = useSetPlace();
+  return (
+    <Tabs
+      label={t('notebook.views')}
+      options={[
+        { value: false, label: t('notebook.notes') },
+        { value: true, label: t('notebook.passages') },
+      ]}
+      value={usePlace() !== undefined}
+      onChange={(isPassages) => {
+        Keyboard.dismiss();
+        setPlace(isPassages ? allBooks : undefined);
+      }}
+    />
+  );
+}
+
+function FloatingNewNote(props: ButtonProps): ReactNode {
+  return usePlace() === undefined && <FloatingButton {...props} />;
 }
 
 const styles = StyleSheet.create({

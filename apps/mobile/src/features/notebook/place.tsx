@@ -1,5 +1,6 @@
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+import { afterPaint } from '@/ui';
 
 /** The Passages tab, before a book is chosen. */
 export const allBooks = 'all';
@@ -24,7 +25,7 @@ export function PlaceProvider({ children }: { children: ReactNode }): ReactNode 
   const goTo = useCallback((passage: Place) => {
     setPlace(passage);
     // A new address redraws every navigator, so the new place is painted first.
-    requestAnimationFrame(() => setTimeout(() => router.setParams({ passage })));
+    afterPaint(() => router.setParams({ passage }));
   }, []);
   return (
     <SetPlaceContext value={goTo}>

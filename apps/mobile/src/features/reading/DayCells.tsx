@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/components/useLanguage';
-import { NumberCell, NumberGrid, useColors } from '@/ui';
+import { NumberCell, NumberGrid } from '@/ui';
 
 const looks = {
   read: { ground: 'accent', ink: 'onAccent' },
@@ -86,7 +86,7 @@ const DayCell = memo(function DayCell({ planDay, state, isToday, words, onOpen }
     <NumberCell
       number={day}
       aria-label={label.filter(Boolean).join(', ')}
-      ground={useColors()[ground]}
+      ground={ground}
       ink={isToday && state === 'unread' ? 'ink' : ink}
       outlined={isToday}
       onPress={() => onOpen(day)}

@@ -4,7 +4,7 @@ import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'reac
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
-import { Button, centeredColumn, Text } from '@/ui';
+import { Button, centeredColumn, Text, usePainted } from '@/ui';
 import { DayCells } from './DayCells';
 import { DaySheet } from './DaySheet';
 
@@ -20,6 +20,7 @@ interface DayGridProps {
 export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
   const { t } = useTranslation();
   const [openDay, setOpenDay] = useState<number | null>(null);
+  const painted = usePainted();
   const blocks = useMemo(() => blocksOf(plan.days), [plan]);
   // Finished blocks start folded, so that the grid opens where the reader is. Ticking never folds more.
   const finished = blocks.findIndex(
@@ -31,7 +32,7 @@ export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
   return (
     <>
       <FlatList
-        data={blocks.slice(foldLimit)}
+        data={blocks.slice(foldLimit, painted ? undefined : foldLimit + 1)}
         extraData={reading}
         keyExtractor={(days) => `${days[0]!.day}`}
         initialNumToRender={1}

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import {
@@ -9,13 +9,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useColorScheme } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { ClientContext } from '@/components/client';
 import { deviceLanguage } from '@/platform/deviceLocale';
 import {
   AppearanceProvider,
   KeyboardProvider,
   palettes,
+  Stack,
   ToastProvider,
   useBundledFonts,
   type Appearance,
@@ -26,8 +26,6 @@ import { WebAppNotices } from './WebAppNotices';
 import { Words } from './Words';
 
 void SplashScreen.preventAutoHideAsync();
-// In a browser this takes the tabs that are not showing out of the focus order.
-enableScreens();
 
 interface RootLayoutProps {
   /** Stands in for the screens when one of them crashes. */
@@ -56,7 +54,7 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
               <KeyboardProvider>
                 <ToastProvider>
                   <Boundary>
-                    <Stack screenOptions={{ headerShown: false }} />
+                    <Stack />
                   </Boundary>
                   <WebAppNotices />
                 </ToastProvider>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Library from 'lucide-react-native/icons/library';
@@ -7,14 +6,15 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
 import { useOpenNoteId } from '@/components/navigation';
 import { panels } from '@/components/TabHeader';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
-import { useColors, useWide } from '@/ui';
+import { Cover, usePaints, useWide, type TabBarProps } from '@/ui';
 import { TabButton } from './TabButton';
 
 export const tabs = [
@@ -26,88 +26,98 @@ export const tabs = [
 ] as const;
 
 /** Along the bottom of a phone's lists; a rail on a tablet. */
-export const TabBar = observer(function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
+export const TabBar = observer(function TabBar({ state, navigate }: TabBarProps): ReactNode {
   const wide = useWide();
   const collapsed = useColumnsCollapsed();
-  const note = useOpenNoteId();
-  const { community } = useWorkspace();
   const current = state.routes[state.index]!;
   const showsDetail = (getFocusedRouteNameFromRoute(current) ?? 'index') !== 'index';
-  if (wide ? collapsed : showsDetail) return null;
+  const Bar = wide ? Rail : BottomBar;
+  return (
+    <Cover covered={wide ? collapsed : showsDetail} style={wide ? styles.side : styles.bottom}>
+      <Bar current={current.name} navigate={navigate} />
+    </Cover>
+  );
+});
 
-  const tabList = (
-    <View role="tablist" aria-label={t('common.places.label')} style={!wide && styles.row}>
-      {tabs.map(({ name, icon }) => (
-        <TabButton
-          key={name}
-          icon={icon}
-          label={t(`common.places.${name}`)}
-          selected={name === current.name}
-          waiting={name === 'groups' ? community.attention : 0}
-          onPress={() => navigation.navigate(name)}
-        />
-      ))}
+interface BarProps extends Pick<TabBarProps, 'navigate'> {
+  current: string;
+}
+
+const BottomBar = memo(function BottomBar(props: BarProps): ReactNode {
+  const { ground, border } = usePaints();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <View style={[styles.bar, ground.surface, border.line, { paddingBottom }]}>
+      <TabList {...props} style={styles.row} />
     </View>
   );
-  if (!wide) {
-    return (
-      <View
-        style={[
-          styles.bar,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors.line,
-            paddingBottom: insets.bottom,
-          },
-        ]}
-      >
-        {tabList}
-      </View>
-    );
-  }
+});
+
+const Rail = memo(function Rail(props: BarProps): ReactNode {
+  const { ground, border } = usePaints();
+  const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.rail,
-        { backgroundColor: colors.background, borderColor: colors.line, paddingLeft: insets.left },
-      ]}
-    >
+    <View style={[styles.rail, ground.background, border.line, { paddingLeft: insets.left }]}>
       <ScrollView
         contentContainerStyle={[
           styles.railContent,
           { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 },
         ]}
       >
-        {tabList}
-        <View>
-          {panels.map(({ name, icon }) => (
-            <TabButton
-              key={name}
-              icon={icon}
-              label={t(`common.places.${name}`)}
-              onPress={() =>
-                router.push({
-                  pathname: `/${name}`,
-                  params: name === 'tools' && note ? { note } : {},
-                })
-              }
-            />
-          ))}
-        </View>
+        <TabList {...props} />
+        <PanelButtons />
       </ScrollView>
     </View>
   );
 });
 
+const TabList = observer(function TabList({
+  current,
+  navigate,
+  style,
+}: BarProps & Pick<ViewProps, 'style'>): ReactNode {
+  const { t } = useTranslation();
+  const { community } = useWorkspace();
+  return (
+    <View role="tablist" aria-label={t('common.places.label')} style={style}>
+      {tabs.map(({ name, icon }) => (
+        <TabButton
+          key={name}
+          icon={icon}
+          label={t(`common.places.${name}`)}
+          selected={name === current}
+          waiting={name === 'groups' ? community.attention : 0}
+          onPress={() => navigate(name)}
+        />
+      ))}
+    </View>
+  );
+});
+
+function PanelButtons(): ReactNode {
+  const { t } = useTranslation();
+  const note = useOpenNoteId();
+  return (
+    <View>
+      {panels.map(({ name, icon }) => (
+        <TabButton
+          key={name}
+          icon={icon}
+          label={t(`common.places.${name}`)}
+          onPress={() =>
+            router.push({ pathname: `/${name}`, params: name === 'tools' && note ? { note } : {} })
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  bottom: { width: '100%' },
+  side: { height: '100%' },
   bar: { borderTopWidth: 1 },
   row: { flexDirection: 'row' },
-  rail: { borderRightWidth: 1 },
+  rail: { flex: 1, borderRightWidth: 1 },
   railContent: { flexGrow: 1, minWidth: 75, justifyContent: 'space-between' },
 });

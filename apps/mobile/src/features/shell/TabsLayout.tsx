@@ -1,19 +1,9 @@
-import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useWide } from '@/ui';
+import { TabNavigator, useWide } from '@/ui';
 import { TabBar, tabs } from './TabBar';
 
+const names = tabs.map(({ name }) => name);
+
 export function TabsLayout(): ReactNode {
-  const tabBarPosition = useWide() ? 'left' : 'bottom';
-  return (
-    <Tabs
-      backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition }}
-    >
-      {tabs.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
-  );
+  return <TabNavigator names={names} barAt={useWide() ? 'left' : 'bottom'} Bar={TabBar} />;
 }

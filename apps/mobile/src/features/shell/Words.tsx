@@ -2,6 +2,7 @@ import type { Language } from '@notebook/model';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { createDateFormats, DateFormatsContext } from '@/components/dateFormats';
+import { LanguageContext } from '@/components/useLanguage';
 import { createI18n } from '@/i18n/createI18n';
 import { setPageLanguage } from '@/platform/pageLanguage';
 
@@ -18,7 +19,9 @@ export function Words({
   useEffect(() => setPageLanguage(language, i18n.t('common.appName')), [language, i18n]);
   return (
     <I18nextProvider i18n={i18n}>
-      <DateFormatsContext value={dates}>{children}</DateFormatsContext>
+      <LanguageContext value={language}>
+        <DateFormatsContext value={dates}>{children}</DateFormatsContext>
+      </LanguageContext>
     </I18nextProvider>
   );
 }

@@ -1,16 +1,12 @@
-import { Redirect, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
 import { eraseSharedFiles } from '@/platform/shareSheet';
-import { useFocusRescue } from '@/ui';
+import { Stack, useFocusRescue } from '@/ui';
 import { StorageFailureBanner } from './StorageFailureBanner';
 
-const panel = {
-  presentation: 'containedTransparentModal',
-  animation: 'fade',
-  contentStyle: { backgroundColor: 'transparent' },
-} as const;
+const panels = /^(profile|tools)\b/;
 
 /** Everything behind Sign-in. `children` are the features' prompts, which float above any screen. */
 export const WorkspaceLayout = observer(function WorkspaceLayout({
@@ -22,12 +18,7 @@ export const WorkspaceLayout = observer(function WorkspaceLayout({
   return (
     <WorkspaceContext key={workspace.userId} value={workspace}>
       <StorageFailureBanner />
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          ...(/^(profile|tools)\b/.test(route.name) && panel),
-        })}
-      />
+      <Stack panels={panels} />
       <FocusRescue />
       {children}
     </WorkspaceContext>

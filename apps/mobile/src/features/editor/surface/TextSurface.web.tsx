@@ -4,6 +4,7 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
+  useMemo,
   useRef,
   type ReactNode,
 } from 'react';
@@ -25,8 +26,9 @@ export function TextSurface({
 }: SurfaceProps): ReactNode {
   const host = useRef<HTMLDivElement>(null);
   const editor = useRef<ReturnType<typeof createEditorView>>(null);
+  const settings = useMemo(() => ({ reading, label, placeholder }), [reading, label, placeholder]);
   const create = useEffectEvent(() => {
-    const created = createEditorView(host.current!, source, onCanUndoChange);
+    const created = createEditorView(host.current!, source, settings, onCanUndoChange);
     if (autoFocus) created.view.focus();
     return created;
   });
@@ -36,10 +38,7 @@ export function TextSurface({
     return () => view.destroy();
   }, []);
 
-  useLayoutEffect(
-    () => editor.current!.configure({ reading, label, placeholder }),
-    [reading, label, placeholder],
-  );
+  useLayoutEffect(() => editor.current!.configure(settings), [settings]);
 
   useImperativeHandle(ref, () => {
     function focused(): EditorView {

@@ -72,7 +72,7 @@ function textAreaOf(field: TextInput): HTMLTextAreaElement | null {
 /** A native field grows with its text by itself, as does one in a browser with `field-sizing`. */
 function fitHeight(field: TextInput) {
   const area = textAreaOf(field);
-  if (!area?.offsetWidth || CSS.supports('field-sizing', 'content')) return;
+  if (!area || CSS.supports('field-sizing', 'content') || !area.offsetWidth) return;
   area.style.height = '0';
   area.style.height = `${area.scrollHeight}px`;
 }

@@ -10,7 +10,7 @@ import { NoNotes } from './NoNotes';
 const keyOf = (id: string) => id;
 
 export const NoteList = observer(function NoteList(): ReactNode {
-  const { results, query, filters, sort, text } = useWorkspace().search;
+  const { results, query, filters, sort } = useWorkspace().search;
   const renderItem = useCallback(
     ({ item }: { item: string }) => <OwnNoteRow id={item} sought={query} />,
     [query],
@@ -22,8 +22,7 @@ export const NoteList = observer(function NoteList(): ReactNode {
       data={results}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      // Each keystroke redraws every row, so a search keeps fewer of them out of sight.
-      drawDistance={text === '' ? 500 : 150}
+      drawDistance={500}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
@@ -14,7 +14,7 @@ import { ResultCount } from './ResultCount';
 const longestSearch = 500;
 const fullHintFrom = 336;
 
-export function NotesTab(): ReactNode {
+export const NotesTab = memo(function NotesTab(): ReactNode {
   return (
     <>
       <SearchBar />
@@ -24,7 +24,7 @@ export function NotesTab(): ReactNode {
       <NoteList />
     </>
   );
-}
+});
 
 const SearchBar = observer(function SearchBar(): ReactNode {
   const { t } = useTranslation();

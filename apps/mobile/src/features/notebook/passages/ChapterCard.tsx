@@ -9,7 +9,7 @@ import { useLanguage } from '@/components/useLanguage';
 import { Button, Card, IconButton, NumberGrid, Text } from '@/ui';
 import { allBooks, useSetPlace } from '../place';
 import { ChapterCell, shadeOf } from './ChapterCell';
-import { totalOf } from './tally';
+import { describeTally, totalOf } from './tally';
 
 const rowLength = 7;
 const foldedRows = 3;
@@ -65,7 +65,7 @@ export const ChapterCard = observer(function ChapterCard({
             key={chapter}
             bookCode={book.code}
             chapter={chapter}
-            {...tally}
+            tally={describeTally(tally, t)}
             shade={shadeOf(total, most)}
             selected={chosen.includes(chapter)}
           />

@@ -1,5 +1,5 @@
 import { history, undoDepth } from '@codemirror/commands';
-import { Compartment } from '@codemirror/state';
+import { Compartment, type Extension } from '@codemirror/state';
 import { EditorView, placeholder, ViewPlugin } from '@codemirror/view';
 import type { SurfaceProps, TextSource } from '../surfaceTypes';
 import { bindSource } from './bindSource';
@@ -12,6 +12,7 @@ type Settings = Pick<SurfaceProps, 'reading' | 'label' | 'placeholder'>;
 export function createEditorView(
   parent: HTMLElement,
   source: TextSource,
+  settings: Settings,
   onCanUndoChange: (canUndo: boolean) => void,
 ): { view: EditorView; configure(settings: Settings): void } {
   const changeable = new Compartment();
@@ -32,28 +33,31 @@ export function createEditorView(
         const canUndo = undoDepth(state) > 0;
         if (canUndo !== undoDepth(startState) > 0) onCanUndoChange(canUndo);
       }),
-      changeable.of([]),
+      changeable.of(extensionsFor(settings)),
     ],
   });
 
-  function configure(settings: Settings) {
-    const attributes = {
+  function configure(next: Settings) {
+    if (next === settings) return;
+    settings = next;
+    view.dispatch({ effects: changeable.reconfigure(extensionsFor(settings)) });
+  }
+
+  return { view, configure };
+}
+
+function extensionsFor(settings: Settings): Extension {
+  return [
+    referenceReading.of(settings.reading),
+    placeholder(settings.placeholder),
+    EditorView.contentAttributes.of({
       'aria-label': settings.label,
       lang: settings.reading.language,
       spellcheck: 'true',
       autocorrect: 'on',
       autocapitalize: 'sentences',
-    };
-    view.dispatch({
-      effects: changeable.reconfigure([
-        referenceReading.of(settings.reading),
-        placeholder(settings.placeholder),
-        EditorView.contentAttributes.of(attributes),
-      ]),
-    });
-  }
-
-  return { view, configure };
+    }),
+  ];
 }
 
 export function revealCaret(view: EditorView): void {
@@ -63,7 +67,7 @@ export function revealCaret(view: EditorView): void {
 /** The keyboard or a notice takes its room from the page, perhaps just where the caret is. */
 const keepCaretInSight = ViewPlugin.define((view) => {
   const page = view.dom.closest('[data-writing-page]')!;
-  let height = page.clientHeight;
+  let height = 0;
   const observer = new ResizeObserver(() => {
     if (page.clientHeight < height && view.hasFocus) revealCaret(view);
     height = page.clientHeight;
