@@ -11,7 +11,7 @@ import {
   type RefObject,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { usePainted } from '@/ui';
+import { useIsCovered, usePainted } from '@/ui';
 
 interface RecycledListProps<T> extends FlashListProps<T> {
   /** What the list shows, such as a search. When it changes, the list returns to its top. */
@@ -24,14 +24,17 @@ const rowsMayMove = { disabled: true };
 const oneScreenAtOnce = { initialDrawBatchSize: 8 };
 
 const ListContext = createContext<{
-  list: RefObject<Pick<FlashListRef<unknown>, 'getLayout' | 'getWindowSize'> | null>;
+  list: RefObject<Pick<
+    FlashListRef<unknown>,
+    'getLayout' | 'getWindowSize' | 'getAbsoluteLastScrollOffset'
+  > | null>;
   painted: boolean;
 } | null>(null);
 
 /**
- * FlashList, as every long list in the app needs it. A new subject's first screen is painted before
- * the rows below it are drawn. FlashList changes its layout while rendering, so its data must not
- * be deferred.
+ * FlashList, as every long list in the app needs it. New rows in sight are painted before those below them are
+ * drawn, and a covered list waits until it is seen again.
+ * FlashList changes its layout while rendering, so its data must not be deferred.
  */
 export function RecycledList<T>({
   subject,
@@ -39,22 +42,25 @@ export function RecycledList<T>({
   ...props
 }: RecycledListProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
-  const painted = usePainted(subject);
+  const first = props.data?.[0];
+  const painted = usePainted(`${subject} ${first && props.keyExtractor?.(first, 0)}`);
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset())
       list.current.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
   return (
     <ListContext value={useMemo(() => ({ list, painted }), [painted])}>
-      <FlashList
-        ref={list}
-        CellRendererComponent={Cell}
-        maintainVisibleContentPosition={rowsMayMove}
-        overrideProps={oneScreenAtOnce}
-        keyboardShouldPersistTaps="handled"
-        drawDistance={painted ? drawDistance : 0}
-        {...props}
-      />
+      <Held held={useIsCovered()}>
+        <FlashList
+          ref={list}
+          CellRendererComponent={Cell}
+          maintainVisibleContentPosition={rowsMayMove}
+          overrideProps={oneScreenAtOnce}
+          keyboardShouldPersistTaps="handled"
+          drawDistance={painted ? drawDistance : 0}
+          {...props}
+        />
+      </Held>
     </ListContext>
   );
 }
@@ -63,12 +69,16 @@ type CellProps = ViewProps & { index: number };
 
 function Cell({ onLayout, index, children, ...props }: CellProps): ReactNode {
   const { list, painted } = useContext(ListContext)!;
-  const isBelowScreen = () =>
-    !!list.current && (list.current.getLayout(index)?.y ?? 0) > list.current.getWindowSize().height;
+  const shown = list.current;
+  const waits =
+    !painted &&
+    shown !== null &&
+    (shown.getLayout(index)?.y ?? 0) >
+      shown.getAbsoluteLastScrollOffset() + shown.getWindowSize().height;
   return (
     // A browser reports a row's size late, and FlashList throws if the row has gone by then.
     <View {...props} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)}>
-      <Held held={!painted && isBelowScreen()}>{children}</Held>
+      <Held held={waits}>{children}</Held>
     </View>
   );
 }

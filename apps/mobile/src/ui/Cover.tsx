@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { dropSelectionIn, unseen } from './covering';
 
@@ -6,12 +6,25 @@ interface CoverProps extends ViewProps {
   covered: boolean;
 }
 
+const CoveredContext = createContext(false);
+
+export function useIsCovered(): boolean {
+  return useContext(CoveredContext);
+}
+
 /** While covered it takes no room and cannot be reached, but keeps its layout for a quick return. */
 export function Cover({ covered, style, ...props }: CoverProps): ReactNode {
   const view = useRef<View>(null);
   useEffect(() => void (covered && dropSelectionIn(view.current!)), [covered]);
   return (
-    <View ref={view} aria-hidden={covered} {...props} style={[style, covered && styles.covered]} />
+    <CoveredContext value={useIsCovered() || covered}>
+      <View
+        ref={view}
+        aria-hidden={covered}
+        {...props}
+        style={[style, covered && styles.covered]}
+      />
+    </CoveredContext>
   );
 }
 
