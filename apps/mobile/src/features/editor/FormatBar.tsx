@@ -20,8 +20,9 @@ import { memo, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReferencePicker } from '@/components/ReferencePicker';
-import { afterOverlayCloses, IconButton, useColors } from '@/ui';
+import { afterOverlayCloses, IconButton, touchTarget, useColors } from '@/ui';
 import type { SurfaceHandle } from './surface';
+import { useToolsShown } from './useToolsShown';
 
 const commands = [
   { name: 'heading', icon: Heading, command: toggleHeading },
@@ -46,6 +47,8 @@ export const FormatBar = memo(function FormatBar({
   const { t } = useTranslation();
   const colors = useColors();
   const [picking, setPicking] = useState(false);
+
+  if (!useToolsShown()) return <View style={[styles.bar, { borderColor: colors.line }]} />;
 
   function insert(references: Reference[]) {
     const words = references.map((reference) => referenceLabel(reference, language)).join('; ');
@@ -83,6 +86,12 @@ export const FormatBar = memo(function FormatBar({
 });
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, alignItems: 'center', paddingVertical: 4, paddingHorizontal: 6 },
+  bar: {
+    minHeight: touchTarget + 9,
+    borderTopWidth: 1,
+    alignItems: 'center',
+    paddingVertical: 4,
+    paddingHorizontal: 6,
+  },
   buttons: { width: '100%', maxWidth: 368, flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -11,6 +11,7 @@ import { Dialog, IconButton, useAppearance, useToast } from '@/ui';
 import { NoteHeader } from './NoteHeader';
 import { NoteMenu } from './NoteMenu';
 import { useNoteField } from './useNoteField';
+import { useToolsShown } from './useToolsShown';
 
 interface NoteToolbarProps {
   draft: NoteDraft;
@@ -31,6 +32,8 @@ export const NoteToolbar = observer(function NoteToolbar({
   const [confirming, setConfirming] = useState(false);
   const id = useNoteField(draft, 'id');
   const light = useNoteField(draft, 'theme') === 'light';
+
+  if (!useToolsShown()) return <NoteHeader />;
 
   function toggleLight() {
     draft.update({ theme: light ? 'auto' : 'light' });
