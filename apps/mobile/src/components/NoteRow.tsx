@@ -4,7 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as Span, View } from 'react-native';
-import { Dot, Icon, Text, usePaints } from '@/ui';
+import { Dot, Icon, Text, usePaints, useTitleLines } from '@/ui';
 import { ReferenceLabel } from './ReferenceLabel';
 import { SplitRow } from './SplitRow';
 import { useLanguage } from './useLanguage';
@@ -40,6 +40,7 @@ export function NoteRow({
 }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const titleLines = useTitleLines();
   const excerpt = excerptAround(body, terms);
   const hasTitle = title.trim() !== '';
   const labels = references.slice(0, shownReferences).map((each) => referenceLabel(each, language));
@@ -50,7 +51,7 @@ export function NoteRow({
           testID="note-title"
           variant="heading"
           color={hasTitle ? 'ink' : 'muted'}
-          numberOfLines={1}
+          numberOfLines={titleLines}
           style={styles.title}
         >
           {hasTitle ? <Marked text={title} terms={terms} /> : t('common.untitled')}

@@ -2,6 +2,7 @@ import type { Links } from '@notebook/client';
 import * as Linking from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { dismissalMs } from './dismissal';
 
 /** iOS presents one thing at a time, and drops what comes while another is still leaving. */
 async function letDismissalEnd(ms: number) {
@@ -16,7 +17,7 @@ export const links: Links = {
       () => false,
     ),
   async openInBrowser(url) {
-    await letDismissalEnd(120);
+    await letDismissalEnd(dismissalMs);
     // On iOS this settles when the browser closes, and only then can "Mark as read?" be shown.
     await openBrowserAsync(url).catch(() => links.open(url));
     await letDismissalEnd(600);

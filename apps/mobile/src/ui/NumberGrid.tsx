@@ -38,7 +38,7 @@ export function NumberCell({
       <Text
         center
         variant="chip"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={number < 100 ? 1.5 : 1.25}
         color={ink ?? (props.selected ? 'onAccent' : 'ink')}
         style={[
           styles.cell,

@@ -8,10 +8,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { dismissalMs } from '@/platform/dismissal';
 import { useColors } from './appearance';
 import { AboveKeyboard } from './keyboard';
 import { useLayerIsCovered } from './layers';
-import { dismissalMs, InTurn } from './modalQueue';
+import { InTurn } from './modalQueue';
 import { ToastHost } from './Toast';
 import { useBrowserBack } from './useBrowserBack';
 import { useFocusReturn } from './useFocusReturn';

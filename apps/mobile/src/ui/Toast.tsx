@@ -15,6 +15,7 @@ import { Button } from './Button';
 import { palettes } from './colors';
 import { LayersProvider, useHasOverlay } from './layers';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 
 export interface Toast {
   message: string;
@@ -74,10 +75,12 @@ interface ToastHostProps {
 export function ToastHost({ covered, place }: ToastHostProps): ReactNode {
   const toast = useContext(ShownContext);
   const { top, bottom } = useSafeAreaInsets();
+  // What the toast has to clear grows with its text.
+  const growth = 40 * (useTextScale() - 1);
   const places = {
     top: { top: top + 12 },
-    bottom: { bottom: bottom + 72 },
-    aboveButton: { bottom: bottom + 144 },
+    bottom: { bottom: bottom + 72 + growth },
+    aboveButton: { bottom: bottom + 144 + growth },
   };
   return (
     <View aria-live="polite" style={[styles.host, places[place]]}>

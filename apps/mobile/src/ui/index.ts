@@ -33,6 +33,7 @@ export * from './SwitchRow';
 export * from './Tabs';
 export * from './Text';
 export * from './TextField';
+export * from './textScale';
 export * from './Touchable';
 export * from './typography';
 export * from './useBundledFonts';

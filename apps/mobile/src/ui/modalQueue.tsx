@@ -9,9 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-
-/** iOS cannot present or dismiss a modal in the frame in which another is dismissed. */
-export const dismissalMs = 120;
+import { dismissalMs } from '@/platform/dismissal';
 
 const QueueContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([[], () => {}]);
 

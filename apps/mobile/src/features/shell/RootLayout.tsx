@@ -16,6 +16,7 @@ import {
   KeyboardProvider,
   palettes,
   Stack,
+  TextScaleProvider,
   ToastProvider,
   useBundledFonts,
   type Appearance,
@@ -52,12 +53,14 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
           {launch.state === 'open' ? (
             <ClientContext value={client}>
               <KeyboardProvider>
-                <ToastProvider>
-                  <Boundary>
-                    <Stack />
-                  </Boundary>
-                  <WebAppNotices />
-                </ToastProvider>
+                <TextScaleProvider>
+                  <ToastProvider>
+                    <Boundary>
+                      <Stack />
+                    </Boundary>
+                    <WebAppNotices />
+                  </ToastProvider>
+                </TextScaleProvider>
               </KeyboardProvider>
             </ClientContext>
           ) : (

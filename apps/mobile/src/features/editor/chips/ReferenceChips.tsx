@@ -9,7 +9,7 @@ import { ReferenceChip } from '@/components/ReferenceChip';
 import { ReferenceLabel } from '@/components/ReferenceLabel';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useLanguage } from '@/components/useLanguage';
-import { Chip, IconButton, Text, Touchable, touchTarget } from '@/ui';
+import { Chip, IconButton, Touchable, touchTarget } from '@/ui';
 import { chipGap } from './foldChips';
 import { ReferencesSheet } from './ReferencesSheet';
 import { useFoldedRows } from './useFoldedRows';
@@ -33,7 +33,7 @@ export const ReferenceChips = observer(function ReferenceChips({
   const [open, setOpen] = useState<'picker' | 'all'>();
   const close = () => setOpen(undefined);
   const addLabel = t('editor.references.chip');
-  const { rows, folded, tight, frame, gauge } = useFoldedRows(references, {
+  const { rows, folded, tight, frame } = useFoldedRows(references, {
     labelOf: (reference) => referenceLabel(reference, language),
     lastLabel: addLabel,
     holdHeight,
@@ -48,7 +48,6 @@ export const ReferenceChips = observer(function ReferenceChips({
 
   return (
     <View {...frame}>
-      <Text {...gauge} />
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map((reference) => (

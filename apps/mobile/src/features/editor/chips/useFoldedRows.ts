@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, type ViewProps } from 'react-native';
-import { textMargin, touchTarget, type TextProps } from '@/ui';
+import { textMargin, touchTarget, useTextScale } from '@/ui';
 import { foldChips } from './foldChips';
 
 const mostRows = 2;
@@ -12,7 +12,6 @@ const releaseMs = 600;
 // Widths are estimated, a little generously, as measuring would draw the chips unfolded first.
 const letterWidth = 7.4;
 const chipPadding = { reference: 38, more: 20, last: 46 };
-const chipLineHeight = 18;
 
 interface Folding<T> {
   labelOf(item: T): string;
@@ -28,8 +27,6 @@ interface FoldedRows<T> {
   tight: boolean;
   /** For the view around the rows. */
   frame: ViewProps;
-  /** For an unseen line of text inside it: a browser does not say what text size its user chose. */
-  gauge: TextProps;
 }
 
 export function useFoldedRows<T>(
@@ -41,7 +38,7 @@ export function useFoldedRows<T>(
     width: window.width - 2 * textMargin(window.width),
     height: 0,
   });
-  const [textScale, setTextScale] = useState(window.fontScale);
+  const textScale = useTextScale();
   const [held, setHeld] = useState<{ rows: number; height: number } | null>(null);
 
   const widthOf = (label: string, padding: number) =>
@@ -76,14 +73,6 @@ export function useFoldedRows<T>(
     frame: {
       onLayout: ({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout),
       style: { minHeight: held?.height },
-    },
-    gauge: {
-      variant: 'chip',
-      children: '\u00a0',
-      'aria-hidden': true,
-      style: { position: 'absolute' },
-      onLayout: ({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setTextScale(layout.height / chipLineHeight),
     },
   };
 }
