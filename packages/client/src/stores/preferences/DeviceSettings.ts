@@ -1,5 +1,5 @@
 import { isLanguage, type Language } from '@notebook/model';
-import { observable, runInAction } from 'mobx';
+import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Ports, StorageArea } from '../../ports';
 
 export interface DeviceValues {
@@ -34,6 +34,8 @@ export class DeviceSettings {
     stored: Partial<DeviceValues>,
   ) {
     this.values = observable({ ...defaults, ...stored });
+    // Asking the device for its language is slow, and every row of a list reads it.
+    makeObservable(this, { language: computed });
   }
 
   static async open(ports: Pick<Ports, 'storage' | 'deviceLanguage'>): Promise<DeviceSettings> {

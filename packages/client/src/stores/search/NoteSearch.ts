@@ -27,8 +27,6 @@ interface Run {
   found: SortedIds;
 }
 
-const sortEvery = 500;
-
 /** The Notebook's list. A search visits the newest notes first. */
 export class NoteSearch {
   text = '';
@@ -167,17 +165,12 @@ export class NoteSearch {
     const { index } = this;
     const ids =
       passages.length > 0 && index.isComplete ? index.chapters.idsNear(passages) : index.recent.ids;
-    let judged = 0;
     sweep(this.slicer, {
       candidates: ids,
       // Passages are ranked, so their first screenful is known only at the end.
       mayPause: passages.length === 0,
       isCurrent: () => this.run === run,
-      judge: (some) => {
-        for (const id of some) this.judge(run, id);
-        // Reading the ids sorts those found so far, which would be one long task at the end.
-        if ((judged += some.length) % sortEvery === 0) void run.found.ids;
-      },
+      judge: (some) => some.forEach((id) => this.judge(run, id)),
       showFirst: () => (this.firstResults = run.found.ids).length,
       showAll: () => (this.firstResults = null),
     });

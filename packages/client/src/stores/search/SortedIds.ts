@@ -2,6 +2,9 @@ import { createAtom } from 'mobx';
 import type { BulkWork } from '../../replica';
 import { screenful } from './sweep';
 
+// Sorting more at once would be a long task.
+const mostUnsettled = 500;
+
 /** Ids by a key of their own, highest first. Changes are merged in when the list is next read. */
 export class SortedIds {
   private readonly keys = new Map<string, string>();
@@ -29,6 +32,7 @@ export class SortedIds {
     if (staysPut) return;
     this.hasStale ||= old !== null;
     this.moved.add(id);
+    if (this.moved.size >= mostUnsettled) this.settle();
     // Nobody is kept waiting before an empty screen.
     if (this.keys.size <= screenful) this.atom.reportChanged();
     else this.bulk.reportChanged(this.atom);

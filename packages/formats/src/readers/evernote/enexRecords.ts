@@ -19,10 +19,14 @@ export interface EnexRecord {
 const options = { xmlMode: true, lowerCaseTags: true, decodeEntities: false };
 
 /** The notes of an Evernote file, one at a time. Attachments pass by and only their names stay. */
-export async function* enexRecords(pieces: AsyncIterable<string>): AsyncGenerator<EnexRecord> {
+export async function* enexRecords(
+  pieces: AsyncIterable<string>,
+  pace: () => Promise<void>,
+): AsyncGenerator<EnexRecord> {
   const collector = new RecordCollector();
   const parser = new Parser(collector, options);
   for await (const piece of pieces) {
+    await pace();
     collector.held += piece.length;
     parser.write(piece);
     yield* collector.finished.splice(0);

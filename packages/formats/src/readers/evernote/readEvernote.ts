@@ -15,11 +15,12 @@ export function isEvernote(head: string): boolean {
 export async function readEvernote(text: EntryText, findings: Findings): Promise<void> {
   findings.recognise('evernote');
   let position = 0;
-  for await (const record of enexRecords(text.pieces(importLimits.streamedBytes))) {
+  const pace = () => findings.pace();
+  for await (const record of enexRecords(text.pieces(importLimits.streamedBytes), pace)) {
+    await pace();
     const name = record.title || `${text.entry.path} #${position + 1}`;
     position++;
     findings.readNote(name, () => noteOf(record, name, findings));
-    await findings.pace();
   }
 }
 
