@@ -15,7 +15,7 @@ export class AccountMail {
     private readonly context: Context,
     private readonly errands: Errands,
   ) {
-    this.mailer = new Mailer(context);
+    this.mailer = new Mailer(context, (ms) => errands.wait(ms));
   }
 
   /** Throws when the address has had too many. */

@@ -1,16 +1,20 @@
-import { setImmediate } from 'node:timers/promises';
+import { setMaxListeners } from 'node:events';
+import { setImmediate, setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../Context';
 import type { Api } from '../http';
 
 /** Work that a reply does not wait for. Closing the server does wait for it. */
 export class Errands {
   private readonly running = new Set<Promise<void>>();
+  private readonly closing = new AbortController();
 
   constructor(
     api: Api,
     private readonly log: Context['log'],
   ) {
+    setMaxListeners(0, this.closing.signal);
     api.addHook('onClose', async () => {
+      this.closing.abort();
       while (this.running.size > 0) await Promise.all(this.running);
     });
   }
@@ -23,5 +27,10 @@ export class Errands {
       .catch((error) => this.log.warn({ code: error?.code ?? error?.name }, `${name} failed`))
       .finally(() => this.running.delete(done));
     this.running.add(done);
+  }
+
+  /** For an errand that tries again later. Rejects as soon as the server closes. */
+  wait(ms: number): Promise<void> {
+    return pause(ms, undefined, { signal: this.closing.signal });
   }
 }

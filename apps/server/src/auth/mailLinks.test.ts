@@ -133,3 +133,15 @@ test('a mail server that is down blocks neither sign-up nor writing', async () =
   await vi.waitFor(() => expect(server.logs.join()).toContain('Sending a mail failed'), 10_000);
   expect(server.logs.join()).not.toContain(user.email);
 });
+
+test('a mail that is put off is sent again, and one that is refused is not', async () => {
+  const mailbox = await startMailbox([550, 451]);
+  const server = await startTestServer({ settings: { SMTP_URL: mailbox.url } });
+  onTestFinished(() => server.close().then(mailbox.close));
+  await server.signUp();
+  await vi.waitFor(() => expect(server.logs.join()).toContain('Sending a mail failed'), 10_000);
+  expect(server.logs.join()).not.toContain('tried again');
+
+  const { token } = await mailbox.take((await server.signUp()).email);
+  expect((await server.post('/auth/verify-email', { token })).status).toBe(204);
+});

@@ -11,11 +11,13 @@ export interface Recipient {
 }
 
 const timeoutMs = 15_000;
+// The last try is well within the hour for which a reset link works.
+const retryDelaysMs = [1000, 30_000, 300_000, 900_000];
 
 export class Mailer {
   private readonly smtp;
 
-  constructor(private readonly context: Context) {
+  constructor(private readonly context: Context, private readonly wait: (ms: number) => Promise<void>) {
     const url = context.settings.SMTP_URL;
     const timeouts = { connectionTimeout: timeoutMs, socketTimeout: timeoutMs };
     this.smtp = url ? createTransport({ url, greetingTimeout: timeoutMs, ...timeouts }) : null;
@@ -31,10 +33,26 @@ export class Mailer {
     if (this.smtp) {
       const address = settings.MAIL_FROM ?? `no-reply@${new URL(publicUrl()).hostname}`;
       const to = { name: '', address: email };
-      await this.smtp.sendMail({ ...letter, to, from: { name, address } });
+      const { smtp } = this;
+      await this.withRetries(() => smtp.sendMail({ ...letter, to, from: { name, address } }));
     } else {
       const file = await new MailFolder(settings.DATA_DIR).write(id, clock.now(), letter);
       log.info({ kind, file }, 'SMTP_URL is not set, so a mail was written to a file');
     }
+  }
+
+  private async withRetries(send: () => Promise<unknown>): Promise<unknown> {
+    for (const delayMs of retryDelaysMs) {
+      try {
+        return await send();
+      } catch (error) {
+        const { code, responseCode = 0 } = error as { code?: string; responseCode?: number };
+        // In SMTP, a 5xx answer is final.
+        if (responseCode >= 500) throw error;
+        this.context.log.warn({ code, delayMs }, 'Sending a mail failed, and will be tried again');
+      }
+      await this.wait(delayMs);
+    }
+    return send();
   }
 }

@@ -11,13 +11,17 @@ export interface ReceivedMail {
   token?: string;
 }
 
-/** A real SMTP server on loopback. */
-export async function startMailbox() {
+/** A real SMTP server on loopback. It first answers one recipient with each of the `refusals`. */
+export async function startMailbox(refusals: number[] = []) {
   const unread: ReceivedMail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo(_address, _session, done) {
+      const responseCode = refusals.shift();
+      done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+    },
     async onData(stream, { envelope }, done) {
       const { from, subject, text } = await simpleParser(stream);
       const [link, token] = /http\S+#token=(\S+)/.exec(text) ?? [];
