@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, type DatabaseConnection } from 'kysely';
 import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
@@ -26,5 +26,11 @@ export function openPostgres(connectionString: string): Db {
   // Unheard, either event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool, onCreateConnection: favourIndexes }) });
+}
+
+// The default suits spinning disks. With it, and until a table that has grown is analysed again,
+// PostgreSQL reads and sorts a group's whole feed for each page of it.
+async function favourIndexes(connection: DatabaseConnection): Promise<void> {
+  await connection.executeQuery(CompiledQuery.raw('set random_page_cost = 1.1'));
 }
