@@ -8,6 +8,7 @@ import {
   removeUser,
   updateUser,
 } from '../auth';
+import { exportReply, userReply } from '../auth/replySchemas';
 import type { Context } from '../Context';
 import { lockDocuments } from '../documents';
 import { authorRenamed, removeFromCommunity } from '../groups';
@@ -20,7 +21,7 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.patch(
     '/account',
-    { schema: { summary: 'Changes the display name', body: nameChangeSchema } },
+    { schema: { summary: 'Changes the display name', body: nameChangeSchema, reply: userReply } },
     ({ session, body }) =>
       changeAccount(context, session, async (tx, { id }) => {
         await updateUser(tx, id, { display_name: body.displayName });
@@ -30,7 +31,7 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.get(
     '/account/export',
-    { schema: { summary: 'All personal data, as one JSON file' } },
+    { schema: { summary: 'All personal data, as one JSON file', reply: exportReply } },
     async ({ session: { userId } }, reply) => {
       const exportedAt = timestampOf(clock.now());
       const text = writeExport({

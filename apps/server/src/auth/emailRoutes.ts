@@ -7,6 +7,7 @@ import { changeAccount } from './changeAccount';
 import { spendMailToken, voidMailTokens } from './mailTokenQueries';
 import { networkOf } from './networkOf';
 import { refusal, refuseDuplicateAs } from './refusal';
+import { userReply } from './replySchemas';
 import { readUser, updateUser } from './userQueries';
 
 export function emailRoutes(api: Api, context: AuthContext): void {
@@ -32,7 +33,7 @@ export function emailRoutes(api: Api, context: AuthContext): void {
 
   api.put(
     '/account/email',
-    { schema: { summary: 'Changes the address, or adds one', body: emailChangeSchema } },
+    { schema: { summary: 'Changes the address, or adds one', body: emailChangeSchema, reply: userReply } },
     async ({ session, body: { email, currentPassword } }) => {
       const confirmed = await passwords.confirm(session, currentPassword);
       await limits.take(authLimits.emailChangesByUser, session.userId);

@@ -12,6 +12,7 @@ import { spendMailToken, voidMailTokens } from './mailTokenQueries';
 import { networkOf } from './networkOf';
 import { removeIdentities } from './providers/revocations';
 import { refusal } from './refusal';
+import { sessionReply, userReply } from './replySchemas';
 import { endSessions } from './sessions';
 import { signInUser, updateUser } from './userQueries';
 
@@ -36,7 +37,7 @@ export function passwordRoutes(api: Api, context: AuthContext): void {
     '/auth/reset-password',
     {
       config,
-      schema: { summary: 'Sets a password from a link, and signs in', body: passwordResetSchema },
+      schema: { summary: 'Sets a password from a link, and signs in', body: passwordResetSchema, reply: sessionReply },
     },
     async (request) => {
       await limits.take(authLimits.linkRequestsByNetwork, networkOf(request));
@@ -55,7 +56,7 @@ export function passwordRoutes(api: Api, context: AuthContext): void {
 
   api.put(
     '/account/password',
-    { schema: { summary: 'Changes the password, or adds one', body: passwordChangeSchema } },
+    { schema: { summary: 'Changes the password, or adds one', body: passwordChangeSchema, reply: userReply } },
     async ({ session, body }) => {
       const confirmed = await passwords.confirm(session, body.currentPassword);
       const password_hash = await argon2.hash(body.password);

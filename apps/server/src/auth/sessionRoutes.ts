@@ -4,6 +4,7 @@ import type { AuthContext } from './AuthContext';
 import { authLimits } from './authLimits';
 import { networkOf } from './networkOf';
 import { refusal } from './refusal';
+import { sessionReply, userReply } from './replySchemas';
 import { authenticate, bearerToken, endSessions, wasOfDeletedAccount } from './sessions';
 import { insertUser, lockUser, readUser, signInUser } from './userQueries';
 
@@ -13,7 +14,7 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/auth/sign-up',
-    { config, schema: { summary: 'Makes an account and signs in', body: signUpSchema } },
+    { config, schema: { summary: 'Makes an account and signs in', body: signUpSchema, reply: sessionReply } },
     async (request) => {
       await limits.take(authLimits.signUpsByNetwork, networkOf(request));
       const { email, password, displayName = '', locale = 'en' } = request.body;
@@ -31,7 +32,7 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/auth/sign-in',
-    { config, schema: { summary: 'Signs in with email and password', body: signInSchema } },
+    { config, schema: { summary: 'Signs in with email and password', body: signInSchema, reply: sessionReply } },
     async (request) => {
       const { id, password_hash } = await passwords.identify(request.body, networkOf(request));
       return context.transaction(async (tx) => {
@@ -45,7 +46,7 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
 
   api.get(
     '/auth/session',
-    { config, schema: { summary: "The token's user, or a 401 that says why there is none" } },
+    { config, schema: { summary: "The token's user, or a 401 that says why there is none", reply: userReply } },
     async ({ headers }) => {
       const token = bearerToken(headers.authorization);
       if (!token) throw unauthorized();

@@ -1,23 +1,33 @@
-import { bundledPlans, idSchema } from '@notebook/model';
+import { bundledPlans, idSchema, referenceSchema, themeSchema } from '@notebook/model';
 import Joi from 'joi';
 import type { Context } from '../Context';
 import { notFound, pageOf, pageQuerySchema, readPosition, type Api } from '../http';
+import { count, listOf, pageReply, text } from '../http/replyParts';
 import { PublishedThemes } from './PublishedThemes';
 
 const params = Joi.object<{ id: string }>({ id: idSchema.required() });
 const querystring = pageQuerySchema(100).unknown();
 const config = { public: true };
 
+const localized = Joi.object({ en: text, pt: text, es: text }).required();
+
+const planReply = Joi.object({
+  id: text,
+  title: localized,
+  description: localized,
+  days: listOf(Joi.object({ day: count, chapters: listOf(referenceSchema) })),
+});
+
 export function catalogueRoutes(api: Api, context: Context): void {
   const themes = new PublishedThemes(context);
-  readOnlyRoutes(api, 'themes', () => themes.all());
-  readOnlyRoutes(api, 'plans', async () => bundledPlans);
+  readOnlyRoutes(api, 'themes', themeSchema, () => themes.all());
+  readOnlyRoutes(api, 'plans', planReply, async () => bundledPlans);
 }
 
-function readOnlyRoutes(api: Api, name: string, readAll: () => Promise<readonly { id: string }[]>) {
+function readOnlyRoutes(api: Api, name: string, reply: Joi.Schema, readAll: () => Promise<readonly { id: string }[]>) {
   api.get(
     `/${name}`,
-    { config, schema: { summary: `List the published ${name}`, querystring } },
+    { config, schema: { summary: `List the published ${name}`, querystring, reply: pageReply(reply) } },
     async ({ query: { after, limit } }) => {
       const [lastId] = after ? readPosition<[string]>(after, idSchema) : [''];
       const rest = (await readAll()).filter(({ id }) => id > lastId);
@@ -28,7 +38,7 @@ function readOnlyRoutes(api: Api, name: string, readAll: () => Promise<readonly 
 
   api.get(
     `/${name}/:id`,
-    { config, schema: { summary: `Read one of the published ${name}`, params } },
+    { config, schema: { summary: `Read one of the published ${name}`, params, reply } },
     async ({ params }) => {
       const found = (await readAll()).find(({ id }) => id === params.id);
       if (!found) throw notFound();

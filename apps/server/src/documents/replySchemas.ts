@@ -1,12 +1,8 @@
 import { collectionNames, collections, idSchema, type CollectionName } from '@notebook/model';
 import Joi from 'joi';
 import { errorSchema } from '../http';
+import { flag, listOf, pageReply, text, textOrNull } from '../http/replyParts';
 
-// These describe the API for OpenAPI. Tests hold real replies against them.
-
-const text = Joi.string().required();
-const textOrNull = text.allow(null);
-const flag = Joi.boolean().required();
 const anyDocument = Joi.object().allow(null);
 
 const resultSchema = Joi.object({ opId: text, applied: flag, rev: textOrNull, doc: anyDocument });
@@ -14,9 +10,7 @@ const resultSchema = Joi.object({ opId: text, applied: flag, rev: textOrNull, do
 export const singleWriteReply = resultSchema.keys({ head: textOrNull });
 
 export const pushReply = Joi.object({
-  results: Joi.array()
-    .items(resultSchema.keys({ refusal: errorSchema }))
-    .required(),
+  results: listOf(resultSchema.keys({ refusal: errorSchema })),
   cursor: Joi.string(),
   head: textOrNull,
 });
@@ -29,19 +23,14 @@ const change = Joi.object({
 });
 
 export const changesReply = Joi.object({
-  changes: Joi.array().items(change).required(),
+  changes: listOf(change),
   cursor: text,
   more: flag,
   head: textOrNull,
 });
 
-const texts = Joi.array().items(Joi.string()).required();
-
-export const knownReply = Joi.object({ revs: texts, opIds: texts, head: textOrNull });
+export const knownReply = Joi.object({ revs: listOf(text), opIds: listOf(text), head: textOrNull });
 
 export function listReply(collection: CollectionName): Joi.Schema {
-  return Joi.object({
-    items: Joi.array().items(collections[collection].schema).required(),
-    next: textOrNull,
-  });
+  return pageReply(collections[collection].schema);
 }

@@ -9,6 +9,7 @@ import { answerRequest, askFriend, endFriendship, withdrawRequest } from './befr
 import { holderOfFriendCode, renewFriendCode } from './friendCodes';
 import { lockPeople } from './friendshipQueries';
 import { readCommunity } from './readCommunity';
+import { communityReply, outcomeReply } from './replySchemas';
 
 const asking = { name: 'friend-request', max: 60, windowMs: 3_600_000 };
 const params = idsNamed('id');
@@ -23,13 +24,13 @@ const addressSchema = Joi.object<FriendAddress>({
 export function friendRoutes(api: Api, context: Context): void {
   api.get(
     '/community',
-    { schema: { summary: 'Read your groups, friends, requests and blocks' } },
+    { schema: { summary: 'Read your groups, friends, requests and blocks', reply: communityReply } },
     ({ session }) => readCommunity(context, session.userId),
   );
 
   api.post(
     '/friends/requests',
-    { schema: { summary: 'Ask someone to be your friend', body: addressSchema } },
+    { schema: { summary: 'Ask someone to be your friend', reply: outcomeReply, body: addressSchema } },
     async (request) => {
       const { userId } = request.session;
       const body = request.body as FriendAddress;

@@ -6,6 +6,7 @@ import { pageQuerySchema, type Api } from '../http';
 import { asMember, requireSeat } from './access';
 import { readFeed, readFeedChanges } from './readFeed';
 import { markRead } from './readMarks';
+import { feedChangesReply, feedReply } from './replySchemas';
 import { done, idsNamed } from './routeParts';
 import { shareNote, unshareNote } from './sharing';
 
@@ -43,7 +44,7 @@ export function feedRoutes(api: Api, context: Context): void {
 
   api.get(
     '/groups/:id/feed',
-    { schema: { summary: "List a group's notes", params, querystring: pageQuerySchema(100) } },
+    { schema: { summary: "List a group's notes", reply: feedReply, params, querystring: pageQuerySchema(100) } },
     async ({ session, params, query }) =>
       readFeed(db, await requireSeat(db, params.id, session.userId), query),
   );
@@ -52,7 +53,7 @@ export function feedRoutes(api: Api, context: Context): void {
     '/groups/:id/changes',
     {
       schema: {
-        summary: "Read what changed in a group's feed since a cursor",
+        summary: "Read what changed in a group's feed since a cursor", reply: feedChangesReply,
         params,
         querystring: Joi.object<{ after: string }>({ after: Joi.string().max(200).required() }),
       },

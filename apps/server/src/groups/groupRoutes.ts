@@ -9,6 +9,7 @@ import { lookUpCode, type Guesser } from './inviteCodes';
 import { createGroup, joinGroup, unusedGroupCode } from './joining';
 import { deleteOwnGroup } from './leaving';
 import { refusal } from './refusal';
+import { groupReply, groupsReply, previewReply } from './replySchemas';
 import { done, idsNamed } from './routeParts';
 
 const params = idsNamed('id');
@@ -22,25 +23,25 @@ export function groupRoutes(api: Api, context: Context): void {
   const groupByCode = (request: Guesser, typed: string) =>
     lookUpCode(context, request, typed, (code) => groupWithCode(db, code));
 
-  api.get('/groups', { schema: { summary: 'List your groups' } }, async ({ session }) => ({
+  api.get('/groups', { schema: { summary: 'List your groups', reply: groupsReply } }, async ({ session }) => ({
     items: (await groupsOf(db, session.userId)).filter((group) => group.kind === 'group'),
     next: null,
   }));
 
-  api.post('/groups', { schema: { summary: 'Create a group', body: named } }, ({ session, body }) =>
+  api.post('/groups', { schema: { summary: 'Create a group', reply: groupReply, body: named } }, ({ session, body }) =>
     createGroup(context, session.userId, body.name),
   );
 
   api.post(
     '/groups/preview',
-    { schema: { summary: 'See which group an invite code opens', body: coded } },
+    { schema: { summary: 'See which group an invite code opens', reply: previewReply, body: coded } },
     async (request) =>
       previewGroup(db, await groupByCode(request, request.body.inviteCode), request.session.userId),
   );
 
   api.post(
     '/groups/join',
-    { schema: { summary: 'Join a group by its invite code', body: coded } },
+    { schema: { summary: 'Join a group by its invite code', reply: groupReply, body: coded } },
     async (request) => {
       const { id, invite_code } = await groupByCode(request, request.body.inviteCode);
       return joinGroup(context, id, request.session.userId, async (_, group) => {
@@ -49,7 +50,7 @@ export function groupRoutes(api: Api, context: Context): void {
     },
   );
 
-  api.get('/groups/:id', { schema: { summary: 'Read a group', params } }, async (request) =>
+  api.get('/groups/:id', { schema: { summary: 'Read a group', reply: groupReply, params } }, async (request) =>
     presentGroup(db, await requireSeat(db, request.params.id, request.session.userId)),
   );
 

@@ -7,6 +7,7 @@ import { joinGroup } from './joining';
 import { leaveOrRemove } from './leaving';
 import { readRoster } from './readRoster';
 import { refusal } from './refusal';
+import { groupReply, rosterReply } from './replySchemas';
 import { done, idsNamed } from './routeParts';
 
 const params = idsNamed('id');
@@ -17,7 +18,7 @@ export function memberRoutes(api: Api, context: Context): void {
 
   api.get(
     '/groups/:id/members',
-    { schema: { summary: "List a group's members", params } },
+    { schema: { summary: "List a group's members", reply: rosterReply, params } },
     async ({ session, params }) => readRoster(db, await requireSeat(db, params.id, session.userId)),
   );
 
@@ -75,7 +76,7 @@ export function memberRoutes(api: Api, context: Context): void {
 
   api.post(
     '/groups/:id/accept',
-    { schema: { summary: 'Accept an invitation', params } },
+    { schema: { summary: 'Accept an invitation', reply: groupReply, params } },
     ({ session: { userId }, params: { id } }) =>
       joinGroup(context, id, userId, async (tx) => {
         if (!(await isInvited(tx, id, userId))) await requireSeat(tx, id, userId);

@@ -3,6 +3,7 @@ import type { Context } from '../Context';
 import { pageQuerySchema, type Api } from '../http';
 import { asMember, requireSeat } from './access';
 import { addReply, deleteReply, listReplies } from './replies';
+import { repliesReply } from './replySchemas';
 import { done, idsNamed } from './routeParts';
 
 const replying = { name: 'reply', max: 60, windowMs: 60_000 };
@@ -15,7 +16,7 @@ export function replyRoutes(api: Api, context: Context): void {
     '/groups/:id/shares/:shareId/replies',
     {
       schema: {
-        summary: 'List the replies to a shared note',
+        summary: 'List the replies to a shared note', reply: repliesReply,
         params: idsNamed('id', 'shareId'),
         querystring: pageQuerySchema(200),
       },

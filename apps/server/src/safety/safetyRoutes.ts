@@ -1,7 +1,9 @@
 import { reportSchema, type Report } from '@notebook/model';
+import Joi from 'joi';
 import type { Context } from '../Context';
 import { done, idsNamed } from '../groups/routeParts';
 import type { Api } from '../http';
+import { textOrNull } from '../http/replyParts';
 import { block, unblock } from './blocking';
 import { fileReport } from './reporting';
 
@@ -32,7 +34,7 @@ export function safetyRoutes(api: Api, context: Context): void {
 
   api.get(
     '/contact',
-    { config: { public: true }, schema: { summary: "Read the operator's contact" } },
+    { config: { public: true }, schema: { summary: "Read the operator's contact", reply: Joi.object({ contact: textOrNull }) } },
     () => ({ contact: context.settings.OPERATOR_CONTACT ?? null }),
   );
 }

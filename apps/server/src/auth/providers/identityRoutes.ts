@@ -9,6 +9,7 @@ import { changeAccount } from '../changeAccount';
 import { voidMailTokens } from '../mailTokenQueries';
 import { networkOf } from '../networkOf';
 import { refusal, refuseDuplicateAs } from '../refusal';
+import { attemptReply, providersReply, sessionReply, userReply } from '../replySchemas';
 import { methodsOf, readUser, signInUser, updateUser } from '../userQueries';
 import { insertIdentity, insertUserWithIdentity, renewIdentity } from './identityQueries';
 import { removeIdentities } from './revocations';
@@ -27,13 +28,13 @@ export function identityRoutes(api: Api, context: AuthContext): void {
 
   api.get(
     '/auth/providers',
-    { config, schema: { summary: 'The identity providers that this server offers' } },
+    { config, schema: { summary: 'The identity providers that this server offers', reply: providersReply } },
     async () => ({ items: providers.offered, next: null }),
   );
 
   api.post(
     '/auth/attempts',
-    { config, schema: { summary: 'Issues a single-use nonce', body: attemptRequestSchema } },
+    { config, schema: { summary: 'Issues a single-use nonce', body: attemptRequestSchema, reply: attemptReply } },
     async (request) => {
       await count(request);
       return providers.beginAttempt(request.body);
@@ -42,7 +43,7 @@ export function identityRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/auth/provider-sign-in',
-    { config, schema: { summary: 'Signs in with Apple or Google', body: providerSignInSchema } },
+    { config, schema: { summary: 'Signs in with Apple or Google', body: providerSignInSchema, reply: sessionReply } },
     async (request) => {
       await count(request);
       const { locale = 'en', existingOnly } = request.body;
@@ -64,7 +65,7 @@ export function identityRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/account/methods',
-    { schema: { summary: 'Links Apple or Google to the account', body: providerProofSchema } },
+    { schema: { summary: 'Links Apple or Google to the account', body: providerProofSchema, reply: userReply } },
     async (request) => {
       await count(request);
       const identity = await providers.identify(request.body);
@@ -88,7 +89,7 @@ export function identityRoutes(api: Api, context: AuthContext): void {
       schema: {
         summary: 'Unlinks a sign-in method, unless it is the last',
         params: methodParams,
-        body: confirmationSchema.allow(null),
+        body: confirmationSchema.allow(null), reply: userReply
       },
     },
     async ({ session, params: { method }, body }) => {

@@ -1,0 +1,42 @@
+import {
+  collections,
+  exportedCollections,
+  exportFormat,
+  identityProviderSchema,
+  languageSchema,
+  noteThemeSchema,
+  signInMethods,
+} from '@notebook/model';
+import type { ProviderAttempt, ProviderOffer, Session, User } from '@notebook/model';
+import Joi from 'joi';
+import { flag, listOf, pageReply, text, textOrNull } from '../http/replyParts';
+
+export const userReply = Joi.object<User, true>({
+  id: text,
+  displayName: text.allow(''),
+  email: textOrNull,
+  emailVerified: flag,
+  locale: languageSchema.required(),
+  providers: listOf(text.valid(...signInMethods)),
+  createdAt: text,
+  bibleAppId: text,
+  customUrlTemplate: textOrNull,
+  noteThemeDefault: noteThemeSchema.required(),
+  alertTime: textOrNull,
+});
+
+export const sessionReply = Joi.object<Session, true>({ token: text, user: userReply.required() });
+
+export const providersReply = pageReply(
+  Joi.object<ProviderOffer, true>({ provider: identityProviderSchema, webFlow: flag }),
+);
+
+export const attemptReply = Joi.object<ProviderAttempt, true>({ secret: text, nonce: text, url: textOrNull });
+
+export const exportReply = Joi.object({
+  format: text.valid(exportFormat.format),
+  version: Joi.number().valid(exportFormat.version).required(),
+  exportedAt: text,
+  user: userReply.required(),
+  ...Object.fromEntries(exportedCollections.map((name) => [name, listOf(collections[name].schema)])),
+});
