@@ -21,6 +21,9 @@ export function buildServer() {
       platform: 'node',
       format: 'esm',
       target: 'node20',
+      // V8 keeps the source in memory. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 200,
       external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
       // The CommonJS dependencies call `require` for Node's own modules.
       banner: {

@@ -33,7 +33,13 @@ export function emailRoutes(api: Api, context: AuthContext): void {
 
   api.put(
     '/account/email',
-    { schema: { summary: 'Changes the address, or adds one', body: emailChangeSchema, reply: userReply } },
+    {
+      schema: {
+        summary: 'Changes the address, or adds one',
+        body: emailChangeSchema,
+        reply: userReply,
+      },
+    },
     async ({ session, body: { email, currentPassword } }) => {
       const confirmed = await passwords.confirm(session, currentPassword);
       await limits.take(authLimits.emailChangesByUser, session.userId);

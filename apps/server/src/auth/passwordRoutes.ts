@@ -37,7 +37,11 @@ export function passwordRoutes(api: Api, context: AuthContext): void {
     '/auth/reset-password',
     {
       config,
-      schema: { summary: 'Sets a password from a link, and signs in', body: passwordResetSchema, reply: sessionReply },
+      schema: {
+        summary: 'Sets a password from a link, and signs in',
+        body: passwordResetSchema,
+        reply: sessionReply,
+      },
     },
     async (request) => {
       await limits.take(authLimits.linkRequestsByNetwork, networkOf(request));
@@ -56,7 +60,13 @@ export function passwordRoutes(api: Api, context: AuthContext): void {
 
   api.put(
     '/account/password',
-    { schema: { summary: 'Changes the password, or adds one', body: passwordChangeSchema, reply: userReply } },
+    {
+      schema: {
+        summary: 'Changes the password, or adds one',
+        body: passwordChangeSchema,
+        reply: userReply,
+      },
+    },
     async ({ session, body }) => {
       const confirmed = await passwords.confirm(session, body.currentPassword);
       const password_hash = await argon2.hash(body.password);

@@ -31,12 +31,18 @@ export const providersReply = pageReply(
   Joi.object<ProviderOffer, true>({ provider: identityProviderSchema, webFlow: flag }),
 );
 
-export const attemptReply = Joi.object<ProviderAttempt, true>({ secret: text, nonce: text, url: textOrNull });
+export const attemptReply = Joi.object<ProviderAttempt, true>({
+  secret: text,
+  nonce: text,
+  url: textOrNull,
+});
 
 export const exportReply = Joi.object({
   format: text.valid(exportFormat.format),
   version: Joi.number().valid(exportFormat.version).required(),
   exportedAt: text,
   user: userReply.required(),
-  ...Object.fromEntries(exportedCollections.map((name) => [name, listOf(collections[name].schema)])),
+  ...Object.fromEntries(
+    exportedCollections.map((name) => [name, listOf(collections[name].schema)]),
+  ),
 });

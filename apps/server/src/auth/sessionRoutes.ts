@@ -14,7 +14,10 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/auth/sign-up',
-    { config, schema: { summary: 'Makes an account and signs in', body: signUpSchema, reply: sessionReply } },
+    {
+      config,
+      schema: { summary: 'Makes an account and signs in', body: signUpSchema, reply: sessionReply },
+    },
     async (request) => {
       await limits.take(authLimits.signUpsByNetwork, networkOf(request));
       const { email, password, displayName = '', locale = 'en' } = request.body;
@@ -32,7 +35,14 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/auth/sign-in',
-    { config, schema: { summary: 'Signs in with email and password', body: signInSchema, reply: sessionReply } },
+    {
+      config,
+      schema: {
+        summary: 'Signs in with email and password',
+        body: signInSchema,
+        reply: sessionReply,
+      },
+    },
     async (request) => {
       const { id, password_hash } = await passwords.identify(request.body, networkOf(request));
       return context.transaction(async (tx) => {
@@ -46,7 +56,13 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
 
   api.get(
     '/auth/session',
-    { config, schema: { summary: "The token's user, or a 401 that says why there is none", reply: userReply } },
+    {
+      config,
+      schema: {
+        summary: "The token's user, or a 401 that says why there is none",
+        reply: userReply,
+      },
+    },
     async ({ headers }) => {
       const token = bearerToken(headers.authorization);
       if (!token) throw unauthorized();

@@ -24,10 +24,18 @@ export function catalogueRoutes(api: Api, context: Context): void {
   readOnlyRoutes(api, 'plans', planReply, async () => bundledPlans);
 }
 
-function readOnlyRoutes(api: Api, name: string, reply: Joi.Schema, readAll: () => Promise<readonly { id: string }[]>) {
+function readOnlyRoutes(
+  api: Api,
+  name: string,
+  reply: Joi.Schema,
+  readAll: () => Promise<readonly { id: string }[]>,
+) {
   api.get(
     `/${name}`,
-    { config, schema: { summary: `List the published ${name}`, querystring, reply: pageReply(reply) } },
+    {
+      config,
+      schema: { summary: `List the published ${name}`, querystring, reply: pageReply(reply) },
+    },
     async ({ query: { after, limit } }) => {
       const [lastId] = after ? readPosition<[string]>(after, idSchema) : [''];
       const rest = (await readAll()).filter(({ id }) => id > lastId);

@@ -1,4 +1,4 @@
-import { collections, type Note, type OpResult, type Refusal } from '@notebook/model';
+import { collections, type OpResult, type Refusal } from '@notebook/model';
 
 import { ApiError } from '../http';
 import type { Accepted, CheckedOp } from './checkOp';
@@ -43,29 +43,18 @@ export class BatchWrite {
     return this.apply(op, verdict);
   }
 
-  private apply(op: CheckedOp, { doc, content, asSent }: Accepted): OpResult {
+  private apply(op: CheckedOp, { content, asSent, sentGroupIds }: Accepted): OpResult {
     const { opId, collection, docId: id, target } = op;
+    const { updated_at, lookup_key, size, body } = content;
     const { owner_id, rev, seq } = this.log.append(opId, target);
-    this.staged.put({ owner_id, collection, id, rev, seq, ...content });
+    this.staged.put({ owner_id, collection, id, rev, seq, updated_at, lookup_key, size, body });
     this.appliedOps.set(opId, target);
 
-    this.written.push({
-      collection,
-      id,
-      doc,
-      wasShared: collection === 'notes' && this.shares.has(id),
-    });
-    if (collection === 'notes') {
-      const note = doc as Note | null;
-      const sharedGroupIds = this.groupIdsOf(id);
-      // A deleted note that comes back, even within this batch, comes back unshared.
-      if (!note && this.shares.has(id)) this.shares.set(id, []);
-      if (note && !isSameJson(note.sharedGroupIds, sharedGroupIds)) {
-        doc = { ...note, sharedGroupIds } as Note;
-        asSent = false;
-      }
-    }
-    return asSent && doc ? { opId, applied: true, rev } : { opId, applied: true, rev, doc };
+    const isNote = collection === 'notes';
+    this.written.push({ collection, id, body, isShared: isNote && this.shares.has(id) });
+    const standsAsSent = asSent && (!isNote || isSameJson(sentGroupIds, this.groupIdsOf(id)));
+    if (standsAsSent && body) return { opId, applied: true, rev };
+    return { opId, applied: true, rev, doc: this.present(op, body) };
   }
 
   private async refuse(op: CheckedOp, refusal: Refusal): Promise<OpResult> {
@@ -78,9 +67,14 @@ export class BatchWrite {
     if (this.replySize > largestReply) {
       throw new ApiError(413, 'too-large', 'The reply would be too large; send fewer ops');
     }
-    const doc = body && JSON.parse(body);
-    if (doc && op.collection === 'notes') doc.sharedGroupIds = this.groupIdsOf(op.docId);
+    const doc = this.present(op, body);
     return { opId: op.opId, applied, rev: this.staged.revOf(op.target), doc };
+  }
+
+  private present({ collection, docId }: CheckedOp, body: string | null): OpResult['doc'] {
+    const doc = body && JSON.parse(body);
+    if (doc && collection === 'notes') doc.sharedGroupIds = this.groupIdsOf(docId);
+    return doc;
   }
 
   private groupIdsOf(noteId: string): string[] {

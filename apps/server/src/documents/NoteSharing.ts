@@ -1,14 +1,14 @@
-import type { CollectionName, PersonalDocument } from '@notebook/model';
+import type { CollectionName } from '@notebook/model';
 import type { Context } from '../Context';
 import type { Db, Transaction } from '../db';
 
 export interface WrittenDocument {
   collection: CollectionName;
   id: string;
-  /** Null for a deletion. */
-  doc: PersonalDocument | null;
-  /** Whether it is a note that was in any group when the batch began. */
-  wasShared: boolean;
+  /** As stored; null for a deletion. */
+  body: string | null;
+  /** Whether it is a note that is in any group. */
+  isShared: boolean;
 }
 
 /** All that personal documents need to know about groups. */

@@ -2,12 +2,13 @@ import { collections, documentLimits, nameKey } from '@notebook/model';
 import type {
   CollectionName,
   Label,
+  Note,
   NoteVersion,
   Op,
   PersonalDocument,
   Refusal,
 } from '@notebook/model';
-import { hasMoreValuesThan, storageProblem } from '../http';
+import { hasMoreValuesThan, nestingProblem, textProblem } from '../http';
 import type { DocumentRow } from './DocumentTables';
 import { isSameJson } from './isSameJson';
 
@@ -15,9 +16,11 @@ type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
 
 export interface Accepted {
   refusal?: undefined;
-  doc: PersonalDocument | null;
   content: Content;
+  /** False if the schema filled in or changed anything. */
   asSent: boolean;
+  /** A note's `sharedGroupIds` as sent. They are not stored. */
+  sentGroupIds?: string[];
 }
 
 type Verdict = Accepted | { refusal: Refusal };
@@ -47,7 +50,7 @@ export function checkOp(op: Op): CheckedOp {
 }
 
 function judge({ op, collection, docId, payload }: Op): Verdict {
-  if (op === 'delete') return { doc: null, content: noContent, asSent: true };
+  if (op === 'delete') return { content: noContent, asSent: true };
   if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
     return refuse('"payload" must be an object');
   }
@@ -58,17 +61,20 @@ function judge({ op, collection, docId, payload }: Op): Verdict {
   if (named.id !== docId) return refuse('"payload.id" is not the id of the document');
   const { value: doc, error } = collections[collection].schema.validate(named);
   if (error) return refuse(error.message);
-  // The schema has cleaned the text that it knows. This covers the fields that it does not.
-  const problem = storageProblem(doc);
-  if (problem) return refuse(`The document ${problem}`);
+  const tooDeep = nestingProblem(doc);
+  if (tooDeep) return refuse(`The document ${tooDeep}`);
 
   const body = JSON.stringify(collection === 'notes' ? { ...doc, sharedGroupIds: undefined } : doc);
+  // The schema has cleaned the text that it knows. Elsewhere, JSON escapes what cannot be stored.
+  const unstorable = body.includes('\\u') && textProblem(doc);
+  if (unstorable) return refuse(`The document ${unstorable}`);
   const size = Buffer.byteLength(body);
   if (size > documentLimits.bytes) {
     return refuse(`A document holds at most ${documentLimits.bytes} bytes`, 413, 'too-large');
   }
   const content = { updated_at: doc.updatedAt, lookup_key: lookupKey(collection, doc), size, body };
-  return { doc, content, asSent: isSameJson(doc, payload) };
+  const sentGroupIds = collection === 'notes' ? (doc as Note).sharedGroupIds : undefined;
+  return { content, asSent: isSameJson(doc, payload), sentGroupIds };
 }
 
 function refuse(message: string, status = 422, code = 'invalid-document'): Verdict {

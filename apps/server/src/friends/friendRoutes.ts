@@ -24,13 +24,21 @@ const addressSchema = Joi.object<FriendAddress>({
 export function friendRoutes(api: Api, context: Context): void {
   api.get(
     '/community',
-    { schema: { summary: 'Read your groups, friends, requests and blocks', reply: communityReply } },
+    {
+      schema: { summary: 'Read your groups, friends, requests and blocks', reply: communityReply },
+    },
     ({ session }) => readCommunity(context, session.userId),
   );
 
   api.post(
     '/friends/requests',
-    { schema: { summary: 'Ask someone to be your friend', reply: outcomeReply, body: addressSchema } },
+    {
+      schema: {
+        summary: 'Ask someone to be your friend',
+        reply: outcomeReply,
+        body: addressSchema,
+      },
+    },
     async (request) => {
       const { userId } = request.session;
       const body = request.body as FriendAddress;

@@ -9,7 +9,8 @@ const undescribed = ['/health', '/openapi.json'];
 describeServer('access', (server) => {
   let reusable: Scene | undefined;
   const replySchemaOf = (method: string, url: string) =>
-    server().routes.find((route) => route.method === method && route.url === `/api${url}`).schema.reply;
+    server().routes.find((route) => route.method === method && route.url === `/api${url}`).schema
+      .reply;
 
   test('the table holds every route of the server, and no other', () => {
     const routes = server().routes.map(({ method, url }) => `${method} ${url.replace('/api', '')}`);
@@ -29,7 +30,8 @@ describeServer('access', (server) => {
       const path = trial.path?.(scene) ?? url;
       const { status, body } = await scene.callers[role].request(method, path, trial.body?.(scene));
       expect({ role, status }).toEqual({ role, status: trial.statuses[roles.indexOf(role)] });
-      if (status === 200 && !undescribed.includes(url)) Joi.assert(body, replySchemaOf(method, url));
+      if (status === 200 && !undescribed.includes(url))
+        Joi.assert(body, replySchemaOf(method, url));
       if (role === 'owner') continue;
       expect(JSON.stringify(body)).not.toContain(secret);
       expect(JSON.stringify(body)).not.toContain(scene.owner.email);

@@ -44,7 +44,14 @@ export function feedRoutes(api: Api, context: Context): void {
 
   api.get(
     '/groups/:id/feed',
-    { schema: { summary: "List a group's notes", reply: feedReply, params, querystring: pageQuerySchema(100) } },
+    {
+      schema: {
+        summary: "List a group's notes",
+        reply: feedReply,
+        params,
+        querystring: pageQuerySchema(100),
+      },
+    },
     async ({ session, params, query }) =>
       readFeed(db, await requireSeat(db, params.id, session.userId), query),
   );
@@ -53,7 +60,8 @@ export function feedRoutes(api: Api, context: Context): void {
     '/groups/:id/changes',
     {
       schema: {
-        summary: "Read what changed in a group's feed since a cursor", reply: feedChangesReply,
+        summary: "Read what changed in a group's feed since a cursor",
+        reply: feedChangesReply,
         params,
         querystring: Joi.object<{ after: string }>({ after: Joi.string().max(200).required() }),
       },

@@ -24,7 +24,7 @@ export async function followWrites(
   written: WrittenDocument[],
 ): Promise<void> {
   const sharedNotes = latest(
-    written.filter(({ wasShared }) => wasShared),
+    written.filter(({ isShared }) => isShared),
     'notes',
   );
   const changes = [
@@ -41,7 +41,9 @@ export async function followWrites(
 
 function latest<C extends CollectionName>(written: WrittenDocument[], collection: C) {
   const ofCollection = written.filter((write) => write.collection === collection);
-  return new Map(ofCollection.map(({ id, doc }) => [id, doc as Documents[C] | null]));
+  return new Map<string, Documents[C] | null>(
+    ofCollection.map(({ id, body }) => [id, body && JSON.parse(body)]),
+  );
 }
 
 type Latest<C extends CollectionName> = ReturnType<typeof latest<C>>;

@@ -23,18 +23,26 @@ export function groupRoutes(api: Api, context: Context): void {
   const groupByCode = (request: Guesser, typed: string) =>
     lookUpCode(context, request, typed, (code) => groupWithCode(db, code));
 
-  api.get('/groups', { schema: { summary: 'List your groups', reply: groupsReply } }, async ({ session }) => ({
-    items: (await groupsOf(db, session.userId)).filter((group) => group.kind === 'group'),
-    next: null,
-  }));
+  api.get(
+    '/groups',
+    { schema: { summary: 'List your groups', reply: groupsReply } },
+    async ({ session }) => ({
+      items: (await groupsOf(db, session.userId)).filter((group) => group.kind === 'group'),
+      next: null,
+    }),
+  );
 
-  api.post('/groups', { schema: { summary: 'Create a group', reply: groupReply, body: named } }, ({ session, body }) =>
-    createGroup(context, session.userId, body.name),
+  api.post(
+    '/groups',
+    { schema: { summary: 'Create a group', reply: groupReply, body: named } },
+    ({ session, body }) => createGroup(context, session.userId, body.name),
   );
 
   api.post(
     '/groups/preview',
-    { schema: { summary: 'See which group an invite code opens', reply: previewReply, body: coded } },
+    {
+      schema: { summary: 'See which group an invite code opens', reply: previewReply, body: coded },
+    },
     async (request) =>
       previewGroup(db, await groupByCode(request, request.body.inviteCode), request.session.userId),
   );
@@ -50,8 +58,11 @@ export function groupRoutes(api: Api, context: Context): void {
     },
   );
 
-  api.get('/groups/:id', { schema: { summary: 'Read a group', reply: groupReply, params } }, async (request) =>
-    presentGroup(db, await requireSeat(db, request.params.id, request.session.userId)),
+  api.get(
+    '/groups/:id',
+    { schema: { summary: 'Read a group', reply: groupReply, params } },
+    async (request) =>
+      presentGroup(db, await requireSeat(db, request.params.id, request.session.userId)),
   );
 
   api.patch(

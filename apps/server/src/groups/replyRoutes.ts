@@ -16,7 +16,8 @@ export function replyRoutes(api: Api, context: Context): void {
     '/groups/:id/shares/:shareId/replies',
     {
       schema: {
-        summary: 'List the replies to a shared note', reply: repliesReply,
+        summary: 'List the replies to a shared note',
+        reply: repliesReply,
         params: idsNamed('id', 'shareId'),
         querystring: pageQuerySchema(200),
       },

@@ -5,7 +5,10 @@ import { count, flag, listOf, pageReply, text, textOrNull } from '../http/replyP
 
 const textOrEmpty = text.allow('');
 
-export const personReply = Joi.object<Person, true>({ id: text, displayName: textOrEmpty }).required();
+export const personReply = Joi.object<Person, true>({
+  id: text,
+  displayName: textOrEmpty,
+}).required();
 
 export const groupReply = Joi.object<Group, true>({
   id: text,

@@ -1,17 +1,32 @@
 /// <reference lib="es2024.string" />
 import { documentLimits } from '@notebook/model';
+import { someContainer } from './someContainer';
 
 /** Why a parsed JSON value is unsafe to store in either database, or null. */
-export function storageProblem(value: unknown, depth = 0): string | null {
-  if (typeof value === 'string') {
-    const storable = value.isWellFormed() && !value.includes('\0');
-    return storable ? null : 'holds NUL or half of a surrogate pair';
-  }
-  if (typeof value !== 'object' || value === null) return null;
-  if (depth === documentLimits.nesting) return `nests deeper than ${documentLimits.nesting} levels`;
-  for (const key in value) {
-    const problem = storageProblem(key) ?? storageProblem(value[key as never], depth + 1);
-    if (problem) return problem;
-  }
-  return null;
+export function storageProblem(value: unknown): string | null {
+  return nestingProblem(value) ?? textProblem(value);
+}
+
+export function nestingProblem(value: unknown): string | null {
+  const { nesting } = documentLimits;
+  return nestsDeeperThan(nesting, value) ? `nests deeper than ${nesting} levels` : null;
+}
+
+export function textProblem(value: unknown): string | null {
+  const holdsUnstorable = someContainer(
+    [value],
+    (container, values) =>
+      values.some(isUnstorable) ||
+      (!Array.isArray(container) && Object.keys(container).some(isUnstorable)),
+  );
+  return holdsUnstorable ? 'holds NUL or half of a surrogate pair' : null;
+}
+
+function nestsDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
+}
+
+function isUnstorable(value: unknown): boolean {
+  return typeof value === 'string' && (!value.isWellFormed() || value.includes('\0'));
 }

@@ -17,7 +17,10 @@ const retryDelaysMs = [1000, 30_000, 300_000, 900_000];
 export class Mailer {
   private readonly smtp;
 
-  constructor(private readonly context: Context, private readonly wait: (ms: number) => Promise<void>) {
+  constructor(
+    private readonly context: Context,
+    private readonly wait: (ms: number) => Promise<void>,
+  ) {
     const url = context.settings.SMTP_URL;
     const timeouts = { connectionTimeout: timeoutMs, socketTimeout: timeoutMs };
     this.smtp = url ? createTransport({ url, greetingTimeout: timeoutMs, ...timeouts }) : null;

@@ -34,7 +34,13 @@ export function safetyRoutes(api: Api, context: Context): void {
 
   api.get(
     '/contact',
-    { config: { public: true }, schema: { summary: "Read the operator's contact", reply: Joi.object({ contact: textOrNull }) } },
+    {
+      config: { public: true },
+      schema: {
+        summary: "Read the operator's contact",
+        reply: Joi.object({ contact: textOrNull }),
+      },
+    },
     () => ({ contact: context.settings.OPERATOR_CONTACT ?? null }),
   );
 }

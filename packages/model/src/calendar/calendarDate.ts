@@ -25,8 +25,11 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
 }
 
 export function isCalendarDate(text: string): boolean {
+  if (!/^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  // Parsing is a large part of validating a note, and every month has 28 days.
+  if (text.slice(8) <= '28') return true;
   const time = Date.parse(text);
-  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(time) && fromUtc(time) === text;
+  return !Number.isNaN(time) && fromUtc(time) === text;
 }
 
 export const calendarDateSchema = Joi.string().custom((text: string, helpers) =>

@@ -28,13 +28,23 @@ export function identityRoutes(api: Api, context: AuthContext): void {
 
   api.get(
     '/auth/providers',
-    { config, schema: { summary: 'The identity providers that this server offers', reply: providersReply } },
+    {
+      config,
+      schema: { summary: 'The identity providers that this server offers', reply: providersReply },
+    },
     async () => ({ items: providers.offered, next: null }),
   );
 
   api.post(
     '/auth/attempts',
-    { config, schema: { summary: 'Issues a single-use nonce', body: attemptRequestSchema, reply: attemptReply } },
+    {
+      config,
+      schema: {
+        summary: 'Issues a single-use nonce',
+        body: attemptRequestSchema,
+        reply: attemptReply,
+      },
+    },
     async (request) => {
       await count(request);
       return providers.beginAttempt(request.body);
@@ -43,7 +53,14 @@ export function identityRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/auth/provider-sign-in',
-    { config, schema: { summary: 'Signs in with Apple or Google', body: providerSignInSchema, reply: sessionReply } },
+    {
+      config,
+      schema: {
+        summary: 'Signs in with Apple or Google',
+        body: providerSignInSchema,
+        reply: sessionReply,
+      },
+    },
     async (request) => {
       await count(request);
       const { locale = 'en', existingOnly } = request.body;
@@ -65,7 +82,13 @@ export function identityRoutes(api: Api, context: AuthContext): void {
 
   api.post(
     '/account/methods',
-    { schema: { summary: 'Links Apple or Google to the account', body: providerProofSchema, reply: userReply } },
+    {
+      schema: {
+        summary: 'Links Apple or Google to the account',
+        body: providerProofSchema,
+        reply: userReply,
+      },
+    },
     async (request) => {
       await count(request);
       const identity = await providers.identify(request.body);
@@ -89,7 +112,8 @@ export function identityRoutes(api: Api, context: AuthContext): void {
       schema: {
         summary: 'Unlinks a sign-in method, unless it is the last',
         params: methodParams,
-        body: confirmationSchema.allow(null), reply: userReply
+        body: confirmationSchema.allow(null),
+        reply: userReply,
       },
     },
     async ({ session, params: { method }, body }) => {
