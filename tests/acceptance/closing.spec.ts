@@ -1,4 +1,4 @@
-import { expect, startWithoutAccount, test } from './support';
+import { expect, startWithoutAccount, tablet, test } from './support';
 import { EditorPage } from './support/EditorPage';
 import { NotebookPage } from './support/NotebookPage';
 
@@ -43,6 +43,16 @@ test('words typed up to a reload are kept, though the disk was still busy', asyn
 
   await editor.expectText('Begun and continued');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Begun');
+});
+
+test('so is a choice made just before a reload', async ({ page }) => {
+  await page.setViewportSize(tablet);
+  const editor = await typeOnBusyDisk(page);
+  await editor.button('Collapse columns').click();
+
+  await page.reload();
+
+  await expect(editor.button('Show columns')).toBeVisible();
 });
 
 test('what was set aside on leaving the page never replaces later words', async ({ page }) => {

@@ -12,6 +12,7 @@ type Connect = () => Promise<IDBPDatabase>;
 /** All areas share one table, so an erased account leaves not even a database name behind. */
 class IndexedDbArea implements StorageArea {
   private readonly aside: SetAsideWrites;
+  private readonly underWay = new Set<readonly StorageWrite[]>();
 
   constructor(
     private readonly connect: Connect,
@@ -25,8 +26,7 @@ class IndexedDbArea implements StorageArea {
     const found = this.aside.read();
     if (!found) return;
     const [outdated] = await this.read([outdatedKey]);
-    // A full device still opens, and says so at the next write.
-    await this.write(outdated === found.id ? [] : found.writes).catch(() => {});
+    await this.write(outdated === found.id ? [] : found.writes);
   }
 
   async read(keys: readonly string[]): Promise<(string | undefined)[]> {
@@ -50,6 +50,7 @@ class IndexedDbArea implements StorageArea {
 
   async write(writes: readonly StorageWrite[]): Promise<void> {
     const outdated = this.aside.id;
+    this.underWay.add(writes);
     await this.change((store) => {
       // In the same transaction, since a power cut can undo a removal from localStorage.
       if (outdated) store.put(outdated, this.keyOf(outdatedKey));
@@ -57,12 +58,13 @@ class IndexedDbArea implements StorageArea {
         if (value === null) store.delete(this.keyOf(key));
         else store.put(value, this.keyOf(key));
       }
-    });
+    }).finally(() => this.underWay.delete(writes));
     if (outdated && outdated === this.aside.id) this.aside.clear();
   }
 
   setAside(writes: readonly StorageWrite[]): void {
-    this.aside.keep(writes);
+    const unstored = [...this.underWay, writes].flat();
+    if (unstored.length > 0) this.aside.keep(unstored);
   }
 
   erase(): Promise<void> {
@@ -98,11 +100,21 @@ export function createStorage(): Storage {
     }));
   // Asks the browser not to evict the notes when the disk runs low.
   void navigator.storage?.persist?.();
+  const areas = new Map<string, Promise<IndexedDbArea>>();
+
+  async function open(name: string) {
+    const area = new IndexedDbArea(connect, name);
+    // A full device still opens, and says so at the next write.
+    await area.catchUp().catch(() => {});
+    // Before the replica's own listener, which adds what it has not handed over yet.
+    addEventListener('pagehide', () => area.setAside([]));
+    return area;
+  }
+
   return {
-    async open(name) {
-      const area = new IndexedDbArea(connect, name);
-      await area.catchUp();
-      return area;
+    open(name) {
+      if (!areas.has(name)) areas.set(name, open(name));
+      return areas.get(name)!;
     },
   };
 }

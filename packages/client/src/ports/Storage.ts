@@ -13,8 +13,8 @@ export interface StorageArea {
    */
   write(writes: readonly StorageWrite[]): Promise<void>;
   /**
-   * For a store whose writes die with the app, as a closing page's do. Keeps these at once, and
-   * makes them at the next launch unless another write has landed by then.
+   * For a store whose writes die with the app, as a closing page's do. Keeps these at once, after
+   * those under way, and makes them at the next launch unless another write has landed by then.
    */
   setAside?(writes: readonly StorageWrite[]): void;
   /** Leaves the area empty and usable, with nothing of it readable on the device. */
