@@ -32,9 +32,9 @@ const ListContext = createContext<{
 } | null>(null);
 
 /**
- * FlashList, as every long list in the app needs it. New rows in sight are painted before those below them are
- * drawn, and a covered list waits until it is seen again.
- * FlashList changes its layout while rendering, so its data must not be deferred.
+ * FlashList, as every long list in the app needs it. New rows in sight are painted before those
+ * below them are drawn. A covered list stays as it was, or undrawn if it was never seen. FlashList
+ * changes its layout while rendering, so its data must not be deferred.
  */
 export function RecycledList<T>({
   subject,
@@ -42,6 +42,7 @@ export function RecycledList<T>({
   ...props
 }: RecycledListProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
+  const covered = useIsCovered();
   const first = props.data?.[0];
   const painted = usePainted(`${subject} ${first && props.keyExtractor?.(first, 0)}`);
   useEffect(() => {
@@ -50,16 +51,18 @@ export function RecycledList<T>({
   }, [subject]);
   return (
     <ListContext value={useMemo(() => ({ list, painted }), [painted])}>
-      <Held held={useIsCovered()}>
-        <FlashList
-          ref={list}
-          CellRendererComponent={Cell}
-          maintainVisibleContentPosition={rowsMayMove}
-          overrideProps={oneScreenAtOnce}
-          keyboardShouldPersistTaps="handled"
-          drawDistance={painted ? drawDistance : 0}
-          {...props}
-        />
+      <Held held={covered}>
+        {!covered && (
+          <FlashList
+            ref={list}
+            CellRendererComponent={Cell}
+            maintainVisibleContentPosition={rowsMayMove}
+            overrideProps={oneScreenAtOnce}
+            keyboardShouldPersistTaps="handled"
+            drawDistance={painted ? drawDistance : 0}
+            {...props}
+          />
+        )}
       </Held>
     </ListContext>
   );

@@ -1,7 +1,7 @@
 import { when } from 'mobx';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWorkspace } from '@/components/client';
-import { afterPaint } from '@/ui';
+import { afterPaint, useIsCovered } from '@/ui';
 
 const pauseMs = 150;
 
@@ -16,7 +16,11 @@ const steps = [
 /** The first editor costs three times a later one, so that part is done in pieces after launch. */
 export function useWarmSurface(): void {
   const { replica, sync } = useWorkspace();
+  const [isWarm, setWarm] = useState(false);
+  // Another screen may be busy, as the import is.
+  const isDue = !useIsCovered() && !isWarm;
   useEffect(() => {
+    if (!isDue) return;
     const abort = new AbortController();
     async function warm() {
       await when(() => replica.loaded && !sync.awaitingFirstPull, abort);
@@ -25,10 +29,11 @@ export function useWarmSurface(): void {
         abort.signal.throwIfAborted();
         await step();
       }
+      setWarm(true);
     }
     warm().catch(() => {});
     return () => abort.abort();
-  }, [replica, sync]);
+  }, [isDue, replica, sync]);
 }
 
 /** Draws an editor for one frame where nobody sees it, which compiles its code and loads its fonts. */
