@@ -65,7 +65,7 @@ function judge({ op, collection, docId, payload }: Op): Verdict {
   if (tooDeep) return refuse(`The document ${tooDeep}`);
 
   const body = JSON.stringify(collection === 'notes' ? { ...doc, sharedGroupIds: undefined } : doc);
-  // The schema has cleaned the text that it knows. Elsewhere, JSON escapes what cannot be stored.
+  // For the fields that the schema has not cleaned. In JSON, what cannot be stored is an escape.
   const unstorable = body.includes('\\u') && textProblem(doc);
   if (unstorable) return refuse(`The document ${unstorable}`);
   const size = Buffer.byteLength(body);
