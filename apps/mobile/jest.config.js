@@ -16,6 +16,7 @@ function project(platform) {
       '^react-native-reanimated/mock$': 'react-native-reanimated',
     },
     setupFiles: ['<rootDir>/src/testing/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/bePatient.ts'],
   };
 }
 

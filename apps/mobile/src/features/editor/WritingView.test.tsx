@@ -13,6 +13,7 @@ async function openNote(fields = {}) {
   const draft = workspace.notes.open(workspace.notes.create(fields));
   render(<WritingView draft={draft} onShare={() => {}} />);
   close = workspace.close;
+  await screen.findByLabelText('Bold');
   const body = screen.getByLabelText('Note text');
   const select = (start, end = start) =>
     fireEvent(body, 'selectionChange', { nativeEvent: { selection: { start, end } } });
