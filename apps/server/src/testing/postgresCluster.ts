@@ -21,8 +21,9 @@ export function findPostgres(): string | undefined {
 
 /** A throwaway PostgreSQL on loopback. Only a benchmark needs it to be `durable`. */
 export async function startPostgresCluster(bin: string, { durable = false } = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'notebook-postgres-'));
   const user = await unprivilegedUser();
+  // Root's own temporary folder may be closed to that user.
+  const folder = mkdtempSync(join(user ? '/tmp' : tmpdir(), 'notebook-postgres-'));
   if (user) chownSync(folder, user.uid, user.gid);
   const tool = (name: string, ...args: string[]) =>
     run(join(bin, name), ['-D', join(folder, 'data'), ...args], { ...user, cwd: folder });
