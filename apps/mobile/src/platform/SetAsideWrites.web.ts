@@ -1,5 +1,6 @@
 import type { StorageWrite } from '@notebook/client';
 import { assertActiveTab } from './activeTab.web';
+import { newId } from './newId';
 
 interface SetAside {
   id: string;
@@ -17,7 +18,7 @@ export class SetAsideWrites {
   }
 
   keep(writes: readonly StorageWrite[]): void {
-    const id = crypto.getRandomValues(new Uint32Array(2)).join('-');
+    const id = newId();
     try {
       assertActiveTab();
       localStorage.setItem(this.key, JSON.stringify({ id, writes } satisfies SetAside));

@@ -1,9 +1,10 @@
 import type { TabOwner } from './activeTab';
+import { newId } from './newId';
 
 // One tab at a time has the notebook. Web Locks would do, but they exist only on HTTPS and
 // localhost. So the active tab's id is in localStorage, and every write checks it.
 const storageKey = 'active-tab';
-const tabId = crypto.getRandomValues(new Uint32Array(2)).join('-');
+const tabId = newId();
 
 type Question = 'there?' | 'release';
 type Answer = 'keeping' | 'released';

@@ -1,20 +1,13 @@
 import { createHttpServices, createLocalServices, type Ports } from '@notebook/client';
-import { getRandomValues } from 'expo-crypto';
 import { clock } from './clock';
 import { deviceLanguage } from './deviceLocale';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
+import { newId } from './newId';
 import { reminders } from './reminders';
 import { createSecrets } from './secrets';
 import { serverUrl } from './serverUrl';
 import { createStorage } from './storage';
-
-// `randomUUID` is missing on plain HTTP.
-function newId(): string {
-  return Array.from(getRandomValues(new Uint8Array(12)), (byte) =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('');
-}
 
 export function createPorts(): Ports {
   const basics = { storage: createStorage(), clock, newId };

@@ -1,18 +1,9 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  useState,
-  type Dispatch,
-  type PropsWithChildren,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { createContext, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ModalQueue } from './modalQueue';
+import { noLine, useLineUp } from './useLineUp';
 
 /** The ids of the open overlays, lowest first. */
-const LayersContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([[], () => {}]);
+const LayersContext = createContext(noLine);
 
 export function LayersProvider({ children }: PropsWithChildren): ReactNode {
   return (
@@ -28,11 +19,8 @@ export function useHasOverlay(): boolean {
 
 /** Counts the caller as an overlay, and says whether a later one covers it. */
 export function useLayerIsCovered(): boolean {
-  const id = useId();
-  const [layers, setLayers] = useContext(LayersContext);
-  useEffect(() => {
-    setLayers((below) => [...below, id]);
-    return () => setLayers((all) => all.filter((layer) => layer !== id));
-  }, [id, setLayers]);
+  const line = useContext(LayersContext);
+  const id = useLineUp(line);
+  const [layers] = line;
   return layers.includes(id) && layers.at(-1) !== id;
 }

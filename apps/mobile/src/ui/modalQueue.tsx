@@ -2,16 +2,14 @@ import {
   createContext,
   useContext,
   useEffect,
-  useId,
   useState,
-  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
 import { dismissalMs } from '@/platform/dismissal';
+import { noLine, useLineUp } from './useLineUp';
 
-const QueueContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([[], () => {}]);
+const QueueContext = createContext(noLine);
 
 /** The page, or a modal. On iOS each presents one modal at a time and drops a second unseen. */
 export function ModalQueue({ children }: PropsWithChildren): ReactNode {
@@ -20,16 +18,12 @@ export function ModalQueue({ children }: PropsWithChildren): ReactNode {
 
 /** Holds a modal back until those before it in its queue have gone. */
 export function InTurn({ children }: PropsWithChildren): ReactNode {
-  const id = useId();
-  const [queue, setQueue] = useContext(QueueContext);
+  const line = useContext(QueueContext);
+  const id = useLineUp(line);
+  const [queue] = line;
   const [waiting, setWaiting] = useState(false);
   const behind = queue.length > 0 && queue[0] !== id;
   if (behind && !waiting) setWaiting(true);
-
-  useEffect(() => {
-    setQueue((earlier) => [...earlier, id]);
-    return () => setQueue((all) => all.filter((other) => other !== id));
-  }, [id, setQueue]);
 
   useEffect(() => {
     if (behind || !waiting) return;
