@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section, SwitchRow } from '@/ui';
 import { AlertTimeSheet, clockTime } from './AlertTimeSheet';
 import { useWorkspace } from './client';

@@ -1,6 +1,6 @@
 import { listLimits } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PromptDialog } from '@/ui';
 
 interface ListNameDialogProps {

@@ -1,8 +1,8 @@
 import { referenceLabel, type Reference } from '@notebook/model';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Touchable, touchTarget, type MenuItem } from '@/ui';
 import { useWorkspace } from './client';
 import { ReferenceLabel } from './ReferenceLabel';

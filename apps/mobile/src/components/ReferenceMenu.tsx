@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { copyText } from '@/platform/clipboard';
 import { Menu, useToast, useWide, type MenuItem } from '@/ui';
 import { AddToListSheet } from './AddToListSheet';

@@ -1,7 +1,7 @@
 import { exportMarkdown } from '@notebook/client';
 import type { Handout } from '@notebook/formats/handouts';
 import type { List, Note } from '@notebook/model';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { printPage } from '@/platform/print';
 import { shareFile, shareText } from '@/platform/shareSheet';
 import { useToast } from '@/ui';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Text, useWide } from '@/ui';
 import { SyncAlert } from './SyncMark';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useColors } from './appearance';
 import { Button, type ButtonProps } from './Button';
 import { Overlay } from './Overlay';

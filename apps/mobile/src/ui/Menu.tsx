@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IconSource } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { afterOverlayCloses } from './Overlay';

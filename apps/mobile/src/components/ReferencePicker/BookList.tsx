@@ -1,7 +1,7 @@
 import type { Book } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Text, Touchable, touchTarget, useColors, useTextLength } from '@/ui';
 import { useLanguage } from '../useLanguage';
 

@@ -1,6 +1,6 @@
 import { suggestBooks } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Text } from '@/ui';
 import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';

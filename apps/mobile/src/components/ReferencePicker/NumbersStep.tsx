@@ -1,8 +1,8 @@
 import { versesIn, type Book } from '@notebook/model';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, IconButton, NumberCell, NumberGrid, Text, TextField, useTextLength } from '@/ui';
 import { useLanguage } from '../useLanguage';
 import { blankNumbers, withVerseTapped, type TypedNumbers } from './typedNumbers';

@@ -7,8 +7,8 @@ import {
 } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, SearchField, Text } from '@/ui';
 import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';

@@ -1,6 +1,6 @@
 import type { Reference } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Sheet } from '@/ui';
 import { PassageChooser } from './PassageChooser';
 

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Section, Sheet, Text } from '@/ui';
 import { useWorkspace } from '../client';
 import { Avatar, CommunityGate, useNames } from '../community';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, Row, type RowProps } from '@/ui';
 import { useWorkspace } from '../client';
 import { useNames, useRules } from '../community';

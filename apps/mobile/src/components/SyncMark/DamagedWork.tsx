@@ -3,7 +3,7 @@ import { plainExcerpt } from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Row, Section } from '@/ui';
 import { useWorkspace } from '../client';
 import { goTo } from '../navigation';

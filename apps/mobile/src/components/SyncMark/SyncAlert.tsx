@@ -5,7 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { observer } from 'mobx-react-lite';
 import { computed } from 'mobx';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton } from '@/ui';
 import { useWorkspace } from '../client';
 import { SyncSheet } from './SyncSheet';

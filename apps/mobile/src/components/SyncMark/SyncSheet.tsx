@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Sheet } from '@/ui';
 import { useWorkspace } from '../client';
 import { DamagedWork } from './DamagedWork';

@@ -2,8 +2,8 @@ import { accountLimits } from '@notebook/model';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, IconButton, TextField, type TextFieldProps } from '@/ui';
 import type { AccountForm } from './useAccountForm';
 

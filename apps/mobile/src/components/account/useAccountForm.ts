@@ -1,7 +1,7 @@
 import { accountLimits, checkForm, type FieldProblem } from '@notebook/model';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { TextFieldProps } from '@/ui';
 import { problemWords, refusalCodeOf } from './problemWords';
 import { useAccountAction } from './useAccountAction';

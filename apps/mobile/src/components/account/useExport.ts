@@ -1,5 +1,5 @@
 import { exportNotebook } from '@notebook/client';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { shareFile } from '@/platform/shareSheet';
 import { useToast } from '@/ui';
 import { useClient } from '../client';

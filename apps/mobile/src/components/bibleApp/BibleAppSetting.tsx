@@ -3,7 +3,7 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import BookType from 'lucide-react-native/icons/book-type';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Divider, Menu, Row } from '@/ui';
 import { useWorkspace } from '../client';
 import { BibleAppSheet } from './BibleAppSheet';

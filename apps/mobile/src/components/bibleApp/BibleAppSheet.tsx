@@ -1,7 +1,7 @@
 import { customAppId } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Row, Section, Sheet, SwitchRow } from '@/ui';
 import { useWorkspace } from '../client';
 import { CustomLinkDialog } from './CustomLinkDialog';

@@ -1,6 +1,6 @@
 import { cleanText, templateLimit, templateProblem } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, TextField } from '@/ui';
 import { useWorkspace } from '../client';
 

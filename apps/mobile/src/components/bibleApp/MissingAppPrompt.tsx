@@ -1,7 +1,7 @@
 import { referenceLabel, type Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Dialog } from '@/ui';
 import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';

@@ -4,7 +4,7 @@ import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading } from '@/ui';
 import { useWorkspace } from '../client';
 import { useCommunity } from './useCommunity';

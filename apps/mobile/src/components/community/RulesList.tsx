@@ -3,8 +3,8 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Lock from 'lucide-react-native/icons/lock';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Text } from '@/ui';
 
 const rules = [

@@ -1,5 +1,5 @@
 import type { Person } from '@notebook/model';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useWorkspace } from '../client';
 
 export interface Names {

@@ -4,9 +4,9 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen } from '@/ui';
 
 /** In place of a note that is still on its way, was deleted, or never was. */

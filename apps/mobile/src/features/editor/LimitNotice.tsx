@@ -3,8 +3,8 @@ import { noteLimits } from '@notebook/model';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, centeredColumn, Text } from '@/ui';
 
 const countedFrom = 0.9;

@@ -3,10 +3,10 @@ import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
 import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { goBack } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, useWide } from '@/ui';
 
 /** The bar over a note. It leads back to the list on a phone, and hides the list on a tablet. */

@@ -10,9 +10,9 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useSendOut } from '@/components/SendOut';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, MenuButton } from '@/ui';
 import { useNoteField } from './useNoteField';
 

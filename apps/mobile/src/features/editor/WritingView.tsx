@@ -1,9 +1,9 @@
 import type { NoteDraft } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoteAudience } from '@/components/NoteAudience';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useColors } from '@/ui';
 import { DetailChips } from './chips/DetailChips';
 import { ReferenceChips } from './chips/ReferenceChips';

@@ -1,9 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useSignIn } from '@/components/community';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner } from '@/ui';
 
 /** Shown above a view that is no longer fresh. */

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SplitView } from '@/components/SplitView';
+import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { GroupsScreen } from './list/GroupsScreen';
 

@@ -2,7 +2,7 @@ import { RefusedError, UnreachableError } from '@notebook/client';
 import { communityRefusals, type CommunityRefusal } from '@notebook/model';
 import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useToast } from '@/ui';
 
 export function describeProblem(error: unknown, t: TFunction): string {

@@ -1,7 +1,7 @@
 import { accountLimits, cleanText } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { TextField } from '@/ui';
 
 export interface OwnName {

@@ -1,7 +1,7 @@
 import { diffLines, type LineRun } from '@notebook/model';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Text, useColors } from '@/ui';
 
 const looks = {

@@ -4,11 +4,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { DetailHeader } from '@/components/DetailHeader';
 import { goBack } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, EmptyState, Loading, Row, Screen, ScreenContent, Section, useToast } from '@/ui';
 import { VersionSheet } from './VersionSheet';
 

@@ -2,11 +2,11 @@ import { plainExcerpt, type Note } from '@notebook/model';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { RecycledList } from '@/components/RecycledList';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   afterOverlayCloses,
   Button,

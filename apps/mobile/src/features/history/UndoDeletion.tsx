@@ -1,8 +1,8 @@
 import { undoMs } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useToast } from '@/ui';
 
 /** Offers the undo for as long as the store holds it open, after a restart too. */

@@ -1,7 +1,7 @@
 import type { Note, NoteVersion } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '@/components/dateFormats';
+import { useTranslation } from '@/i18n/useTranslation';
 import { copyText } from '@/platform/clipboard';
 import { Button, Segmented, Sheet, Text, useToast } from '@/ui';
 import { Changes } from './Changes';

@@ -2,11 +2,11 @@ import { listLimits, type List, type Reference } from '@notebook/model';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
 import { ReferencePicker } from '@/components/ReferencePicker';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, Text, useToast } from '@/ui';
 import { PasteSheet } from './PasteSheet';
 

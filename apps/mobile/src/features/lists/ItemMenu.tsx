@@ -6,10 +6,10 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
 import { useUndoToast } from '@/components/useUndoToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, useToast, type IconSource, type MenuItem } from '@/ui';
 import type { ItemsViewProps } from './ItemRow';
 

@@ -1,9 +1,9 @@
 import { listLimits, referenceLabel, type ListItem } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Button, Dialog, Sheet, TextField, typography } from '@/ui';
 
 interface ItemNoteSheetProps {

@@ -2,10 +2,10 @@ import { referenceLabel, type ListItem } from '@notebook/model';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ReferenceChip } from '@/components/ReferenceChip';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Icon, IconButton, Text, Touchable, touchTarget, useColors } from '@/ui';
 
 export interface ItemActions {

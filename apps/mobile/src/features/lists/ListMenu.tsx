@@ -5,11 +5,11 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { ListNameDialog } from '@/components/ListNameDialog';
 import { useSendOut } from '@/components/SendOut';
 import { useUndoToast } from '@/components/useUndoToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MenuButton } from '@/ui';
 
 export function ListMenu({ list }: { list: List }): ReactNode {

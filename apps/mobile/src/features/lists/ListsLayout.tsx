@@ -1,7 +1,7 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SplitView } from '@/components/SplitView';
+import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { ItemsViewContext, useLoadedItemsView } from './ItemsView';
 import { ListsScreen } from './ListsScreen';

@@ -3,7 +3,6 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { ListNameDialog } from '@/components/ListNameDialog';
@@ -12,6 +11,7 @@ import { SplitRow } from '@/components/SplitRow';
 import { useOpenDetail } from '@/components/SplitView';
 import { TabHeader } from '@/components/TabHeader';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   Button,
   Divider,

@@ -8,9 +8,9 @@ import {
   type Reference,
 } from '@notebook/model';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Sheet, Text, TextField } from '@/ui';
 
 // Room for a whole note to be pasted.

@@ -1,7 +1,7 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SplitView } from '@/components/SplitView';
+import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { NotebookScreen } from './NotebookScreen';
 import { PlaceProvider } from './place';

@@ -1,8 +1,8 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TabHeader } from '@/components/TabHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, FloatingButton, Screen, Tabs, useWide, type ButtonProps } from '@/ui';
 import { NotebookMenu } from './NotebookMenu';
 import { NotebookViews } from './NotebookViews';

@@ -5,11 +5,11 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { problemWords } from '@/components/account/problemWords';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { Avatar } from '@/components/community';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Card, Icon, PromptDialog, Text, Touchable } from '@/ui';
 
 export const AccountCard = observer(function AccountCard({

@@ -1,7 +1,7 @@
 import Bug from 'lucide-react-native/icons/bug';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Row, Sheet, Text } from '@/ui';
 import { ShareCrashLogButton } from './ShareCrashLogButton';
 import { useCrashLog } from './useCrashLog';

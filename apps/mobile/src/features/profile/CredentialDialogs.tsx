@@ -3,9 +3,9 @@ import { emailChangeSchema, newCredentialsSchema, passwordChangeSchema } from '@
 import { confirmationSchema, type PasswordChange, type SignInMethod } from '@notebook/model';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmailField, Fields, PasswordField } from '@/components/account/Fields';
 import { useAccountForm, type AccountForm } from '@/components/account/useAccountForm';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Dialog, useToast, type ButtonProps } from '@/ui';
 
 interface CredentialDialogProps {

@@ -8,11 +8,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useExport } from '@/components/account/useExport';
 import { useClient } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { useSendOut } from '@/components/SendOut';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section } from '@/ui';
 import { CrashLogRow } from './CrashLogRow';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { problemWords } from '@/components/account/problemWords';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useExport } from '@/components/account/useExport';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, TextField } from '@/ui';
 
 const word = 'DELETE';

@@ -1,9 +1,9 @@
 import type { SignInMethod } from '@notebook/model';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProviderLogo } from '@/components/account/ProviderLogo';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Icon, Text } from '@/ui';
 
 interface MethodRowProps {

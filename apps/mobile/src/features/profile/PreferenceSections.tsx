@@ -1,10 +1,10 @@
 import { languages } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BibleAppSetting } from '@/components/bibleApp';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Section, Segmented, Text, type ChoiceProps } from '@/ui';
 
 const canonSizes = [66, 73] as const;

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AlertSetting } from '@/components/AlertSetting';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Panel } from '@/ui';
 import { AccountCard, NoAccountCard } from './AccountCard';
 import { DataSection, PrivacySection } from './DataSection';

@@ -1,8 +1,8 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useExport } from '@/components/account/useExport';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { restartApp } from '@/platform/crashes';
 import { Button, EmptyState, Loading, Screen, ScreenContent } from '@/ui';
 import { ShareCrashLogButton } from './ShareCrashLogButton';

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
+import { useTranslation } from '@/i18n/useTranslation';
 import { shareFile } from '@/platform/shareSheet';
 import { Button, type ButtonProps } from '@/ui';
 import { useCrashLog } from './useCrashLog';

@@ -1,10 +1,10 @@
 import type { AccountStore } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useExport } from '@/components/account/useExport';
 import { useClient, useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, Text } from '@/ui';
 
 interface SignOutDialogProps {

@@ -1,8 +1,8 @@
 import type { Book } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Chip, ChipRow, Text } from '@/ui';
 
 interface BookChoiceProps {

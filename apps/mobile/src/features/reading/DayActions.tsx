@@ -1,10 +1,10 @@
 import { chapterKeyOf, referenceLabel, type Plan } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
 import { useUndoToast } from '@/components/useUndoToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui';
 
 export interface DayProps {

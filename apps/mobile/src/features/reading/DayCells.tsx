@@ -2,8 +2,8 @@ import type { PlanReading } from '@notebook/client';
 import { chaptersLabel, type PlanDay } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { memo, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { NumberCell, NumberGrid } from '@/ui';
 
 const looks = {

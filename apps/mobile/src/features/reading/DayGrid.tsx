@@ -1,9 +1,9 @@
 import type { PlanReading } from '@notebook/client';
 import { referenceLabel, type Plan, type PlanDay } from '@notebook/model';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, Text, usePainted } from '@/ui';
 import { DayCells } from './DayCells';
 import { DaySheet } from './DaySheet';

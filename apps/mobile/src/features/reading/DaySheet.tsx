@@ -4,11 +4,11 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Icon, IconButton, Sheet, Text, Touchable } from '@/ui';
 import { DayActions, type DayProps } from './DayActions';
 

@@ -2,10 +2,10 @@ import type { PlanReading } from '@notebook/client';
 import { referenceLabel } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Text } from '@/ui';
 import { NotesOnChapter } from './NotesOnChapter';
 

@@ -1,10 +1,10 @@
 import { referenceKey, type Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Text, Touchable, touchTarget } from '@/ui';
 
 interface NotesOnChapterProps {

@@ -1,11 +1,11 @@
 import type { PlanReading } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { useUndoToast } from '@/components/useUndoToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Text, touchTarget } from '@/ui';
 
 /** Where today stands in an active plan. Being behind comes with a way out, not a warning. */

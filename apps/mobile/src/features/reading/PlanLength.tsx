@@ -2,9 +2,9 @@ import type { PlanForm } from '@notebook/client';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '@/components/dateFormats';
 import { DatePicker } from '@/components/DatePicker';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Segmented, Text, TextField } from '@/ui';
 
 /** A plan's length, as a number of days or as the date to finish on. */

@@ -1,6 +1,6 @@
 import type { PlanStanding } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ProgressBar } from '@/ui';
 
 export function PlanProgressBar({ standing }: { standing: PlanStanding }): ReactNode {

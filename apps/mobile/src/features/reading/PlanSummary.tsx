@@ -10,12 +10,12 @@ import {
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { useLanguage } from '@/components/useLanguage';
 import { useUndoToast } from '@/components/useUndoToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Divider, Text } from '@/ui';
 import { NextChapter } from './NextChapter';
 import { PaceLine } from './PaceLine';

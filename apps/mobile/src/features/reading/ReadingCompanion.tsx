@@ -5,10 +5,10 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, announce, Dialog, type ButtonProps } from '@/ui';
 import { NotesOnChapter } from './NotesOnChapter';
 

@@ -1,7 +1,7 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen } from '@/ui';
 
 interface LaunchProblemProps {

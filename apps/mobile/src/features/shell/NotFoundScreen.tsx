@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen } from '@/ui';
 
 export function NotFoundScreen(): ReactNode {

@@ -7,13 +7,13 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
 import { useOpenNoteId } from '@/components/navigation';
 import { panels } from '@/components/TabHeader';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Cover, usePaints, useWide, type TabBarProps } from '@/ui';
 import { TabButton } from './TabButton';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dot, Icon, Text, Touchable, useColors, type IconSource } from '@/ui';
 
 interface TabButtonProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useTranslation } from '@/i18n/useTranslation';
 import { AppearanceProvider, fonts, palettes, Text, useAppearance } from '@/ui';
 import { SamplePage } from './SamplePage';
 

@@ -1,10 +1,10 @@
 import { accountLimits, signInSchema, signUpSchema } from '@notebook/model';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { EmailField, Fields, PasswordField } from '@/components/account/Fields';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, TextField } from '@/ui';
 
 interface CredentialsFormProps {

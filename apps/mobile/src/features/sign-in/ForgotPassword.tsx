@@ -1,9 +1,9 @@
 import { resetRequestSchema } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmailField, Fields } from '@/components/account/Fields';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui';
 import { FrontPage, Lead } from './FrontPage';
 

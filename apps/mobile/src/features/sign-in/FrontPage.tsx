@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, FormScrollView, IconButton, Screen, Text, useWide } from '@/ui';
 import { Cover } from './Cover';
 import { LanguageButton } from './LanguageButton';

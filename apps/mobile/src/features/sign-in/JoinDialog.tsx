@@ -1,6 +1,6 @@
 import type { JoinOffer, NoAccountWork } from '@notebook/client';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, Text } from '@/ui';
 import { useClient } from '@/components/client';
 import { useAccountAction } from '@/components/account/useAccountAction';

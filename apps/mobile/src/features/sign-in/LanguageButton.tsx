@@ -1,9 +1,9 @@
 import { languages } from '@notebook/model';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useClient } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, Menu } from '@/ui';
 
 export function LanguageButton(): ReactNode {

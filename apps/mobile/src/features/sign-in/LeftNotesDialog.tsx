@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useExport } from '@/components/account/useExport';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog } from '@/ui';
 import { enterApp } from './enterApp';
 

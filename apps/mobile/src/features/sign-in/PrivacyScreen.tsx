@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { serverUrl } from '@/platform/serverUrl';
 import { Screen, ScreenContent, Text } from '@/ui';
 

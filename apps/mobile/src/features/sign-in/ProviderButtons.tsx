@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProviderLogo } from '@/components/account/ProviderLogo';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useProviders } from '@/components/account/useProviders';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Text, Touchable, touchTarget, useColors } from '@/ui';
 
 /** They come after the form, which then does not move when the server's offer arrives. */

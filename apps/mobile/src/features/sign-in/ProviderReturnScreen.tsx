@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { problemWords } from '@/components/account/problemWords';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen } from '@/ui';
 import { enterApp } from './enterApp';
 

@@ -1,11 +1,11 @@
 import { passwordResetSchema } from '@notebook/model';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Fields, PasswordField } from '@/components/account/Fields';
 import { refusalCodeOf } from '@/components/account/problemWords';
 import { useAccountForm } from '@/components/account/useAccountForm';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, useToast } from '@/ui';
 import { enterApp } from './enterApp';
 import { FrontPage, Lead } from './FrontPage';

@@ -1,9 +1,9 @@
 import { chapterReference, referenceLabel } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReferenceLabel } from '@/components/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { AppearanceProvider, Divider, fonts, palettes, Text } from '@/ui';
 
 const references = [

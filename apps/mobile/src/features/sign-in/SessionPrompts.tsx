@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner } from '@/ui';
 import { JoinDialog } from './JoinDialog';
 import { LeftNotesDialog } from './LeftNotesDialog';

@@ -1,10 +1,10 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Screen, Tabs } from '@/ui';
 import { CredentialsForm } from './CredentialsForm';
 import { enterApp, safeRoute } from './enterApp';

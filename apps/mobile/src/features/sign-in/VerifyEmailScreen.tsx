@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { problemWords, refusalCodeOf } from '@/components/account/problemWords';
 import { useClient } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Loading } from '@/ui';
 import { enterApp } from './enterApp';
 import { FrontPage, Lead } from './FrontPage';

@@ -3,8 +3,8 @@ import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading } from '@/ui';
 
 interface NoThemesProps {

@@ -2,11 +2,11 @@ import { referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { ReferenceMenu } from '@/components/ReferenceMenu';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, IconButton, Text, Touchable } from '@/ui';
 
 export function ThemePassage({ reference }: { reference: Reference }): ReactNode {

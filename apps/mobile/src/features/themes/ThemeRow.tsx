@@ -2,11 +2,11 @@ import type { Theme } from '@notebook/model';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { SplitRow } from '@/components/SplitRow';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Text } from '@/ui';
 
 export const ThemeRow = observer(function ThemeRow({ theme }: { theme: Theme }): ReactNode {

@@ -6,12 +6,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import Library from 'lucide-react-native/icons/library';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { DetailHeader } from '@/components/DetailHeader';
 import { goTo } from '@/components/navigation';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, Divider, EmptyState, Loading, Screen, Text, useToast } from '@/ui';
 import { ThemePassage } from './ThemePassage';
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { SplitView } from '@/components/SplitView';
+import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { ThemesScreen } from './ThemesScreen';
 

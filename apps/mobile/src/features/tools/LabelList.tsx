@@ -2,10 +2,10 @@ import type { LabelCollection } from '@notebook/client';
 import type { Label, Tag } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { RecycledList } from '@/components/RecycledList';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Divider, Dot, Row, SearchField, Text } from '@/ui';
 
 interface LabelListProps {

@@ -1,8 +1,8 @@
 import type { LabelCollection } from '@notebook/client';
 import type { Label } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PromptDialog } from '@/ui';
 
 interface LabelNameDialogProps {

@@ -1,10 +1,10 @@
 import { noteLimits, referenceKey, type Reference } from '@notebook/model';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { goBack, leaveFor } from '@/components/navigation';
 import { PassageChooser } from '@/components/ReferencePicker';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useToast } from '@/ui';
 
 export function PassageTool(): ReactNode {

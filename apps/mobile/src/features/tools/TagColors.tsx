@@ -1,8 +1,8 @@
 import { tagColors, type Tag } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dot, Touchable, touchTarget, useColors } from '@/ui';
 
 export function TagColors({ tag }: { tag: Tag }): ReactNode {

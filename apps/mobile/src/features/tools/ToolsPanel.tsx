@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Panel, Tabs } from '@/ui';
 import { LabelManager } from './LabelManager';
 import { PassageTool } from './PassageTool';

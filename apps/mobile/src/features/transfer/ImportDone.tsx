@@ -2,7 +2,7 @@ import type { ImportPlan } from '@notebook/client';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { announce, Button, Card, EmptyState, ScreenContent } from '@/ui';
 import { LastImport } from './LastImport';
 import { LeftOut } from './LeftOut';

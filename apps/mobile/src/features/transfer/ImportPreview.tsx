@@ -1,10 +1,10 @@
 import type { ImportPlan } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, centeredColumn, ScreenContent, useColors } from '@/ui';
 import { DateOrderQuestion, LanguageQuestion } from './ImportQuestions';
 import { LeftOut } from './LeftOut';

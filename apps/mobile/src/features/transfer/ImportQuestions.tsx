@@ -1,8 +1,8 @@
 import { languages } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Card, Segmented, Text } from '@/ui';
 
 const dateOrders = ['day-first', 'month-first'] as const;

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Screen } from '@/ui';
 import { ChooseFiles } from './ChooseFiles';
 import { ImportDone } from './ImportDone';

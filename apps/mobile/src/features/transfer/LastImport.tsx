@@ -1,9 +1,9 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, Row, Section } from '@/ui';
 
 export const LastImport = observer(function LastImport(): ReactNode {

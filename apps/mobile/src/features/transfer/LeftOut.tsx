@@ -1,6 +1,6 @@
 import type { Skip, SkipReason } from '@notebook/formats';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Row, Section, Sheet } from '@/ui';
 
 const pageSize = 100;

@@ -1,8 +1,8 @@
 import type { ImportPlan } from '@notebook/client';
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { announce, Card, Text, useColors } from '@/ui';
 
 const counted = ['tags', 'speakers', 'lists', 'planProgress', 'savedThemes'] as const;

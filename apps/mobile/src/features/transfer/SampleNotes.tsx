@@ -1,10 +1,10 @@
 import { noteReferences, referenceKey, referenceLabel, type Note } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormats } from '@/components/dateFormats';
 import { ReferenceLabel } from '@/components/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Section, Text } from '@/ui';
 
 const shown = 3;

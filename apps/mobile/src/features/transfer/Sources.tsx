@@ -5,7 +5,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section } from '@/ui';
 
 const sources = [

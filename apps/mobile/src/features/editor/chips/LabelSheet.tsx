@@ -4,9 +4,9 @@ import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Dot, Row, Sheet, TextField } from '@/ui';
 
 const idsField = { speakers: 'speakerIds', tags: 'tagIds' } as const;

@@ -1,10 +1,10 @@
 import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ReferenceChip } from '@/components/ReferenceChip';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Sheet, type MenuItem } from '@/ui';
 
 interface ReferencesSheetProps {

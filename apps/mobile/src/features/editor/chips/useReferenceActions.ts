@@ -7,9 +7,9 @@ import {
   type Reference,
 } from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useToast, type MenuItem } from '@/ui';
 import { useNoteField } from '../useNoteField';
 

@@ -1,9 +1,9 @@
 import { calendarDateOf, isUnread, type GroupNote, type Reference } from '@notebook/model';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { NoteRow } from '@/components/NoteRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { UnreadMark } from '../UnreadMark';
 
 interface FeedRowProps {

@@ -4,13 +4,13 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { goTo } from '@/components/navigation';
 import { RecycledList } from '@/components/RecycledList';
 import { ShareToggle } from '@/components/ShareSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, SearchField, Sheet, Text } from '@/ui';
 import { useFinder } from './useFinder';
 

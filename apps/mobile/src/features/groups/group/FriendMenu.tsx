@@ -1,9 +1,9 @@
 import type { Friend } from '@notebook/model';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PersonMenu } from '../safety/PersonMenu';
 import { backToGroups } from './WithGroup';
 

@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CommunityGate, NotLoaded, useCommunity } from '@/components/community';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen } from '@/ui';
 
 interface WithGroupProps {

@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useClient, WorkspaceContext } from '@/components/client';
 import { CommunityGate, SignInButtons } from '@/components/community';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen, ScreenContent, Text } from '@/ui';
 import { JoinOffer } from './JoinOffer';
 

@@ -1,9 +1,9 @@
 import { formatInviteCode, readFriendAddress } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClient, useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { serverUrl } from '@/platform/serverUrl';
 import { Card, Text, useToast } from '@/ui';
 import { CommandSheet } from '../CommandSheet';

@@ -1,9 +1,9 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Row, Section } from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { AddFriendSheet } from './AddFriendSheet';

@@ -1,11 +1,11 @@
 import type { GroupStore } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, useNames } from '@/components/community';
 import { SplitRow } from '@/components/SplitRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Text } from '@/ui';
 import { UnreadMark } from '../UnreadMark';
 

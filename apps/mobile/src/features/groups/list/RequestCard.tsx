@@ -1,7 +1,7 @@
 import type { Person } from '@notebook/model';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Card, Text } from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { PersonMenu } from '../safety/PersonMenu';

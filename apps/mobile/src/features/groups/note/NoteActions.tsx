@@ -6,9 +6,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, useToast } from '@/ui';
 import { PersonMenu } from '../safety/PersonMenu';
 

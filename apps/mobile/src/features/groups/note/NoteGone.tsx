@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotLoaded, useNames } from '@/components/community';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen, ScreenContent, Section, Text } from '@/ui';
 
 interface NoteGoneProps {

@@ -3,12 +3,12 @@ import type { GroupNote, Reply } from '@notebook/model';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { FormattedText } from '@/components/FormattedText';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Loading, Text } from '@/ui';
 import { PersonMenu } from '../safety/PersonMenu';
 

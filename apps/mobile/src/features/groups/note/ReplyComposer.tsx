@@ -3,11 +3,11 @@ import { replyLimits } from '@notebook/model';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRules } from '@/components/community';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, IconButton, Input, Text, useColors } from '@/ui';
 import { useCommand } from '../useCommand';
 

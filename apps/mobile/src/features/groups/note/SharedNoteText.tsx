@@ -3,12 +3,12 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Mic from 'lucide-react-native/icons/mic';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { FormattedText } from '@/components/FormattedText';
 import { ReferenceChip } from '@/components/ReferenceChip';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, ChipRow, Divider, Icon, Text, type IconSource } from '@/ui';
 
 const chipsShown = 6;

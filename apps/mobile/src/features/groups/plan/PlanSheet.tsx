@@ -2,11 +2,11 @@ import type { GroupStore } from '@notebook/client';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { DatePicker } from '@/components/DatePicker';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Row, Section, Sheet, Text } from '@/ui';
 import { useCommand } from '../useCommand';
 

@@ -2,10 +2,10 @@ import type { GroupStore } from '@notebook/client';
 import { chapterCountOf, type Plan } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, useNames } from '@/components/community';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, ProgressBar, Section, Text } from '@/ui';
 import { useRoster } from '../group/useRoster';
 

@@ -1,8 +1,8 @@
 import type { GroupStore, PlanReading } from '@notebook/client';
 import { chapterKeyOf, dateOfDay, dayNumberOn, type Plan, type Reference } from '@notebook/model';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export interface GroupDay {
   plan: Plan;

@@ -1,8 +1,8 @@
 import { cleanText, reportDetailsLimit, reportReasons } from '@notebook/model';
 import type { Report, ReportSubject } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Row, Section, Sheet, Text, TextField, useToast } from '@/ui';
 import { useCommand } from '../useCommand';
 

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, RulesList, useCommunity, useNames } from '@/components/community';
 import { DetailHeader } from '@/components/DetailHeader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Screen, ScreenContent, Section, Text } from '@/ui';
 import { CommandButton } from '../CommandButton';
 

@@ -2,10 +2,10 @@ import type { CalendarDate } from '@notebook/model';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { DatePicker } from '@/components/DatePicker';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, ChipRow } from '@/ui';
 
 const ends = ['from', 'to'] as const;

@@ -3,10 +3,10 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Mic from 'lucide-react-native/icons/mic';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, type IconSource } from '@/ui';
 import { TagChip } from './TagChip';
 

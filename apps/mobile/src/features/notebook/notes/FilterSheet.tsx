@@ -1,9 +1,9 @@
 import { noFilters, noteSorts } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Chip, ChipRow, SearchField, Segmented, Sheet, Text } from '@/ui';
 import { DateFilter } from './DateFilter';
 import { TagChip } from './TagChip';

@@ -4,11 +4,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { describeProblem } from '@/components/ReferencePicker/describeProblem';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, floatingButtonClearance, Loading } from '@/ui';
 import { useNewNote } from '../useNewNote';
 

@@ -1,9 +1,9 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Divider, IconButton, SearchField } from '@/ui';
 import { useSearchFieldRef } from '../searchFocus';
 import { FilterChips } from './FilterChips';

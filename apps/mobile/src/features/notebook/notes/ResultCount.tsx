@@ -1,10 +1,10 @@
 import { referenceLabel } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { announce, Text } from '@/ui';
 
 export const ResultCount = observer(function ResultCount(): ReactNode {

@@ -1,10 +1,10 @@
 import type { Book, Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { RecycledList } from '@/components/RecycledList';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Text } from '@/ui';
 import { useNewNote } from '../useNewNote';
 import { ChapterCard } from './ChapterCard';

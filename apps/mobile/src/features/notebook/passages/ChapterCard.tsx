@@ -2,10 +2,10 @@ import { booksOfCanon, chaptersOf, type Book, type Reference } from '@notebook/m
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, IconButton, NumberGrid, Text } from '@/ui';
 import { allBooks, useSetPlace } from '../place';
 import { ChapterCell, shadeOf } from './ChapterCell';

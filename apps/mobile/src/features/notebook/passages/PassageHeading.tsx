@@ -2,10 +2,10 @@ import type { OnPassage } from '@notebook/client';
 import { referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, Text, useColors } from '@/ui';
 
 export function PassageHeading({

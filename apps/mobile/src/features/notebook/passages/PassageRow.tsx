@@ -2,9 +2,9 @@ import type { ListedItem, OnPassage, Query, Searchable } from '@notebook/client'
 import type { GroupNote } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNames } from '@/components/community';
 import { NoteRow } from '@/components/NoteRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { OwnNoteRow, soughtFirst } from '../OwnNoteRow';
 
 type Row = { key: string } & (

@@ -1,0 +1,15 @@
+import { createTranslator } from './createTranslator';
+
+test('counts are written as each language writes them, however often they are asked for', () => {
+  const [en, pt] = [createTranslator('en'), createTranslator('pt')];
+  for (const count of [1, 12_345, 1, 12_345]) {
+    expect(en('common.notes', { count })).toBe(count === 1 ? '1 note' : '12,345 notes');
+    expect(pt('common.notes', { count })).toBe(count === 1 ? '1 nota' : '12.345 notas');
+  }
+});
+
+test('a phrase follows all its values, and not the count alone', () => {
+  const t = createTranslator('en');
+  expect(t('common.places.waiting', { place: 'Groups', count: 2 })).toContain('Groups');
+  expect(t('common.places.waiting', { place: 'Lists', count: 2 })).toContain('Lists');
+});

@@ -1,0 +1,41 @@
+import '@/platform/pluralRules';
+import type { Language } from '@notebook/model';
+import { createInstance, type TFunction } from 'i18next';
+import { en } from './en';
+import { es } from './es';
+import { pt } from './pt';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createTranslator(language: Language): TFunction {
+  const instance = createInstance({
+    lng: language,
+    resources: { en: { translation: en }, pt: { translation: pt }, es: { translation: es } },
+    initAsync: false,
+    // React escapes text itself.
+    interpolation: { escapeValue: false },
+  });
+  void instance.init();
+  // The built-in one makes a new `Intl` format for every number that it has not seen.
+  const numbers = new Intl.NumberFormat(language);
+  instance.services.formatter!.add('number', (value) => numbers.format(value));
+  return remembering(instance.t as Translate) as TFunction;
+}
+
+type Translate = (key: string, values?: object) => string;
+
+/** Screens ask for the same labels and counts over and over. Phrases with users' words are not kept. */
+function remembering(translate: Translate): Translate {
+  const phrases = new Map<string, string>();
+  return (key, values) => {
+    const { count, ...others }: { count?: number } = values ?? {};
+    if (Object.keys(others).length > 0) return translate(key, values);
+    const id = `${key} ${count}`;
+    if (!phrases.has(id)) phrases.set(id, translate(key, values));
+    return phrases.get(id)!;
+  };
+}
