@@ -1,17 +1,16 @@
-import { usePathname } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable, usePaints } from '@/ui';
-import { useOpenDetail } from './SplitView';
+import { useDetailBeside, useOpenDetail } from './SplitView';
 
 interface SplitRowProps {
   path: string;
   children: ReactNode;
 }
 
-/** A row in a `SplitView`'s list, which opens `path` and is highlighted while that or a path below it is open. */
+/** A row in a `SplitView`'s list, which opens `path` and is highlighted while that or a path below it is open beside it. */
 export function SplitRow(props: SplitRowProps): ReactNode {
-  return <DrawnRow {...props} isOpen={`${usePathname()}/`.startsWith(`${props.path}/`)} />;
+  return <DrawnRow {...props} isOpen={`${useDetailBeside()}/`.startsWith(`${props.path}/`)} />;
 }
 
 const DrawnRow = memo(function DrawnRow({

@@ -22,6 +22,7 @@ interface Panes {
 
 const PanesContext = createContext<Panes | null>(null);
 const OpenDetailContext = createContext<(path: string) => void>(router.push);
+const DetailBesideContext = createContext('');
 
 /**
  * The router leaves parameters where the address would show them: `initial` on a screen opened
@@ -46,18 +47,19 @@ export const SplitView = observer(function SplitView({ list, placeholder }: Pane
   const wide = useWide();
   const roomy = useWindowDimensions().width >= 1000;
   const collapsed = useColumnsCollapsed();
+  const pathname = usePathname();
   const panes = useMemo(() => ({ list, placeholder }), [list, placeholder]);
   // This redraws at every change of address, which the navigator need not follow.
   const stack = useMemo(() => <Stack screenListeners={tidyAddress} slides={!wide} />, [wide]);
   return (
-    <OpenDetailContext value={useDetailOpener()}>
+    <OpenDetailContext value={useDetailOpener(pathname)}>
       <View style={styles.columns}>
         {wide && (
           <Cover
             covered={collapsed}
             style={[styles.list, { width: roomy ? 340 : 320, borderColor: colors.line }]}
           >
-            {list}
+            <DetailBesideContext value={pathname}>{list}</DetailBesideContext>
           </Cover>
         )}
         <View style={styles.detail}>
@@ -79,8 +81,12 @@ export function useOpenDetail(): (path: string) => void {
   return useContext(OpenDetailContext);
 }
 
-function useDetailOpener(): (path: string) => void {
-  const pathname = usePathname();
+/** The path that is open beside the list. Empty on a phone, whose rows so ignore the address. */
+export function useDetailBeside(): string {
+  return useContext(DetailBesideContext);
+}
+
+function useDetailOpener(pathname: string): (path: string) => void {
   const current = useRef(pathname);
   useEffect(() => void (current.current = pathname), [pathname]);
   // Beside its list a detail is swapped, so that Back does not walk through every row tapped.

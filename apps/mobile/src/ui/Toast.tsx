@@ -42,6 +42,14 @@ export function useToastsAbove(inSight: boolean): void {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  return (
+    <LayersProvider>
+      <Toasts>{children}</Toasts>
+    </LayersProvider>
+  );
+}
+
+function Toasts({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const [buttonCount, setButtonCount] = useState(0);
   useEffect(() => {
@@ -53,17 +61,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ShowContext value={setToast}>
       <ShownContext value={toast}>
-        <LayersProvider>
-          <ButtonCountContext value={setButtonCount}>{children}</ButtonCountContext>
-          <PageToastHost place={buttonCount > 0 ? 'aboveButton' : 'bottom'} />
-        </LayersProvider>
+        <ButtonCountContext value={setButtonCount}>{children}</ButtonCountContext>
+        <ToastHost covered={useHasOverlay()} place={buttonCount > 0 ? 'aboveButton' : 'bottom'} />
       </ShownContext>
     </ShowContext>
   );
-}
-
-function PageToastHost({ place }: Pick<ToastHostProps, 'place'>): ReactNode {
-  return <ToastHost covered={useHasOverlay()} place={place} />;
 }
 
 interface ToastHostProps {
