@@ -6,7 +6,7 @@ export interface WrittenDocument {
   collection: CollectionName;
   id: string;
   /** As stored; null for a deletion. */
-  body: string | null;
+  body: Buffer | null;
   /** Whether it is a note that is in any group. */
   isShared: boolean;
 }

@@ -18,7 +18,8 @@ export function changeRoutes(api: Api, context: Context, sharing: NoteSharing): 
       schema: { summary: 'Write a batch of documents', body: pushSchema, reply: pushReply },
       preValidation: refuseLongBatch,
     },
-    ({ session, body }) => writeDocuments(context, sharing, session.userId, body),
+    ({ session, body, sentJson }) =>
+      writeDocuments(context, sharing, session.userId, body, sentJson),
   );
 
   api.get(
