@@ -54,6 +54,30 @@ describeServer('the change feed', (server) => {
     await push(user, ...notes(12, { body: 'x'.repeat(100_000) }));
     expect((await pullAll(user)).pages.map((page) => page.changes.length)).toEqual([10, 2]);
     expect((await user.get('/notes')).body.items).toHaveLength(10);
+    await push(user, ...notes(24, { body: 'x'.repeat(100_000) }).slice(12));
+    expect((await user.get('/changes?recent=50')).body.changes).toHaveLength(20);
+  });
+
+  test('starts a page with the last updated notes, which come again in their turn', async () => {
+    const user = await server().signUp();
+    const days = [9, 1, 2, 7, 8, 3, 6];
+    const results = await push(
+      user,
+      ...days.map((day) => opFor(`notes/d${day}`, { updatedAt: `2024-05-0${day}T12:00:00.000Z` })),
+      opFor('tags/newer', { name: 'Newer' }),
+    );
+    await push(user, opFor('notes/d6', null, results[6].rev));
+    const pull = async (query: string) => (await user.get(`/changes?${query}`)).body;
+    const idsIn = async (query: string) => (await pull(query)).changes.map(({ docId }) => docId);
+
+    const [plain, page] = [await pull('limit=3'), await pull('limit=3&recent=100')];
+    Joi.assert(page, changesReply);
+    const next = await pull(`limit=2&after=${page.cursor}`);
+    expect(page).toEqual({ ...plain, changes: [...next.changes.toReversed(), ...plain.changes] });
+    expect(await idsIn('limit=3&recent=2')).toEqual(['d8', 'd9', 'd1', 'd2']);
+    expect(await idsIn('limit=6&recent=9')).toEqual(await idsIn('limit=6'));
+    expect(await idsIn('recent=9')).toEqual(await idsIn(''));
+    expect((await user.get('/changes?recent=101')).status).toBe(400);
   });
 
   test('gives a touched note again, with the same revision', async () => {

@@ -1,8 +1,9 @@
 import type { Change } from '@notebook/model';
 import { sql } from 'kysely';
 import type { Context } from '../Context';
-import { prepared, type Db } from '../db';
+import { prepared, type DatabaseKind, type Db } from '../db';
 import { countFitting } from './countFitting';
+import { documentsIn } from './documentQueries';
 import { positionOf, requireKnownHead, unknownHead } from './knownWrites';
 import { groupIdsAmong, type NoteSharing } from './NoteSharing';
 
@@ -10,6 +11,7 @@ export interface ChangesQuery {
   after: number;
   head: string | null;
   limit: number;
+  recent: number;
 }
 
 type ChangeRow = Omit<Change, 'doc'> & { body: Buffer | string | null };
@@ -27,26 +29,32 @@ const sizesIn = prepared((db, ownerId: string, after: number, upTo: number, limi
   feed(db, ownerId, after, upTo).select(['seq', 'size']).limit(limit),
 );
 
-const changesWith = (body: string) =>
+// SQLite can hand over the stored bytes, which saves decoding them only to encode them again.
+const bodyIn = { sqlite: 'cast(body as blob)', postgres: 'body' };
+
+const changeColumns = (kind: DatabaseKind) =>
+  [
+    'collection',
+    'id as docId',
+    'rev',
+    sql.raw<ChangeRow['body']>(bodyIn[kind]).as('body'),
+  ] as const;
+
+const changesOn = (kind: DatabaseKind) =>
   prepared((db, ownerId: string, after: number, upTo: number) =>
-    feed(db, ownerId, after, upTo).select([
-      'collection',
-      'id as docId',
-      'rev',
-      sql.raw<ChangeRow['body']>(body).as('body'),
-    ]),
+    feed(db, ownerId, after, upTo).select(changeColumns(kind)),
   );
 
-// SQLite can hand over the stored bytes, which saves decoding them only to encode them again.
-const changesIn = { sqlite: changesWith('cast(body as blob)'), postgres: changesWith('body') };
+const changesIn = { sqlite: changesOn('sqlite'), postgres: changesOn('postgres') };
 
 /** A `ChangesPage` as JSON. Stored bodies go into it as they are, never parsed. */
 export async function readChanges(
-  { db, databaseKind }: Context,
+  context: Context,
   sharing: NoteSharing,
   ownerId: string,
-  { after, head, limit }: ChangesQuery,
+  { after, head, limit, recent }: ChangesQuery,
 ): Promise<Buffer> {
+  const { db, databaseKind } = context;
   // Read first and used as the upper bound, so no revision in the page is newer than its head.
   const position = await positionOf(db, ownerId);
   await requireKnownHead(db, ownerId, position, head);
@@ -59,6 +67,10 @@ export async function readChanges(
     const count = countFitting(sizes, limit);
     if (count < sizes.length) cursor = sizes[count - 1]!.seq;
     const rows = await changesIn[databaseKind](db, ownerId, after, cursor);
+    if (recent > 0 && cursor < position.seq) {
+      const later = { after: cursor, upTo: position.seq };
+      rows.unshift(...(await recentNotes(context, ownerId, Math.min(recent, limit), later)));
+    }
     changes = encodeChanges(rows, await groupIdsAmong(sharing, db, ownerId, rows));
   }
   const rest = JSON.stringify({
@@ -71,6 +83,32 @@ export async function readChanges(
     ...changes,
     Buffer.from(`],${rest.slice(1)}`),
   ]);
+}
+
+/** Those of the `count` last updated notes that lie in a stretch of the feed, newest first. */
+async function recentNotes(
+  { db, databaseKind }: Context,
+  ownerId: string,
+  count: number,
+  { after, upTo }: { after: number; upTo: number },
+): Promise<ChangeRow[]> {
+  const notes = documentsIn(db, ownerId, 'notes');
+  const isInStretch = ({ seq }: { seq: number }) => seq > after && seq <= upTo;
+  const newest = await notes
+    .select(['id', 'seq', 'size'])
+    .orderBy('updated_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(count)
+    .execute();
+  const wanted = newest.filter((note) => note.size > 0 && isInStretch(note));
+  const ids = wanted.slice(0, countFitting(wanted, count)).map(({ id }) => id);
+  if (ids.length === 0) return [];
+  const rows = await notes
+    .select(['seq', ...changeColumns(databaseKind)])
+    .where('id', 'in', ids)
+    .execute();
+  // One that was written again meanwhile is now past the page's head.
+  return rows.filter(isInStretch).sort((a, b) => ids.indexOf(a.docId) - ids.indexOf(b.docId));
 }
 
 function encodeChanges(rows: ChangeRow[], shares: Map<string, string[]>): Buffer[] {

@@ -47,6 +47,7 @@ export const knownSchema = Joi.object<KnownRequest>({ revs: tokens, opIds: token
 export const changesQuerySchema = (pageQuerySchema(batchLimits.ops) as Joi.ObjectSchema).keys({
   after: Joi.number().integer().min(0).empty('').default(0),
   head: headParameter,
+  recent: Joi.number().integer().min(0).max(100).empty('').default(0),
 }) as Joi.ObjectSchema<ChangesQuery>;
 
 export const listQuerySchema = pageQuerySchema(100).append<ListQuery>({
