@@ -17,7 +17,7 @@ interface WaitingWrite {
 
 type KeyedWrite = [key: string, write: WaitingWrite];
 
-const writesPerCall = 100;
+const writesPerCall = 50;
 const retryMs = 2000;
 
 /** Writes in the background, and holds on to whatever a full or failing store turns down. */

@@ -1,7 +1,7 @@
 import { batchLimits, noteLimits, sizeProblem } from '@notebook/model';
 import type { CollectionName, Documents, Op, OpResult, Refusal } from '@notebook/model';
 import { runInAction } from 'mobx';
-import type { Clock, SyncService } from '../ports';
+import { yieldToScreen, type Clock, type SyncService } from '../ports';
 import type { Replica } from '../replica';
 import type { Outbox } from './Outbox';
 import { isAboutContent, Pace } from './Pace';
@@ -10,7 +10,7 @@ import { yieldName } from './yieldName';
 type Copy = Documents[CollectionName] | null;
 
 // Freezing a batch happens in one go, and so does sending it. This keeps both short for the screen.
-const mostOps = 100;
+const mostOps = 50;
 const opOverhead = 200;
 const slowestBytesPerMs = 0.5;
 
@@ -20,7 +20,7 @@ export class Uploader {
   constructor(
     private readonly replica: Replica,
     private readonly outbox: Outbox,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
     this.pace = new Pace(batchLimits.bytes / 4, batchLimits.bytes, clock);
   }
@@ -32,6 +32,8 @@ export class Uploader {
     // When the store is failing the batch goes all the same: the server may then be the only safe
     // place, and the worst that a kill can do is double a line.
     await this.replica.isStored();
+    // In a long upload the store's next write begins at this very moment.
+    if (ops.length === mostOps) await yieldToScreen(this.clock);
     if (this.replica.isClosed) return false;
     const { position, records, bulk } = this.replica;
     const longestMs = size / slowestBytesPerMs;

@@ -105,6 +105,7 @@ export class ImportStore {
         await job.pace();
         // Stored first, so that what a kill leaves half done can be undone.
         await this.storeReceipt(receipt);
+        await job.pace();
         await saveImport(plan, workspace, (fraction) => this.advance(fraction, job));
         this.finish({ step: 'done', plan });
       } catch (error) {
