@@ -183,3 +183,26 @@ story('a new device knows that its notebook has yet to arrive', async ({ world, 
   expect(laptop.app.sync.firstPullDone).toBe(true);
   expect(laptop.note(id).body).toBe(sermon);
 });
+
+story('a new device gets the newest notes first, and can write in them meanwhile', async (cast) => {
+  const { world, phone } = cast;
+  for (let count = 0; count < 150; count++) phone.app.notes.create({ body: `Note ${count}` });
+  await world.pass(5000);
+  const newest = phone.app.notes.create({ body: 'Sunday' });
+  await phone.sync();
+
+  const laptop = world.addDevice('laptop');
+  laptop.link.fateOf = ({ path }) => (path.includes('after=') ? 'no-network' : 'delivered');
+  await laptop.launch();
+  await world.pass(5000);
+  expect(laptop.app.sync.firstPullDone).toBe(false);
+  laptop.edit(newest, (body) => `${body}\nAmen`);
+  await world.pass(5000);
+
+  laptop.link.fateOf = () => 'delivered';
+  await world.syncAll();
+  expect(laptop.app.replica.all('notes')).toHaveLength(152);
+  expect([laptop.note(newest).body, phone.note(newest).body]).toEqual(
+    Array(2).fill('Sunday\nAmen'),
+  );
+});

@@ -14,6 +14,8 @@ export interface PullRequest {
   after: string | null;
   head: string | null;
   limit: number;
+  /** How many of the last updated notes may come ahead of their turn, as well as in it. */
+  recent?: number;
 }
 
 export interface LiveListener {

@@ -4,6 +4,7 @@ import type { Replica } from '../replica';
 import { Pace } from './Pace';
 
 const pageSizes = { first: 100, largest: 500 };
+const mostRecent = 25;
 const longestPageMs = 160_000;
 
 export class Downloader {
@@ -21,9 +22,11 @@ export class Downloader {
     const { position, reconciler, records, bulk } = this.replica;
     const { after, head } = position;
     const limit = this.pace.size;
+    // The feed runs from the oldest change, but a new device should open on the newest notes.
+    const recent = after === null ? Math.min(mostRecent, Math.floor(limit / 4)) : undefined;
     const load = { size: limit, canShrink: limit > 1, longestMs: longestPageMs };
     const page = await this.pace.run(load, (timeoutMs) =>
-      service.pull({ after, head, limit }, timeoutMs),
+      service.pull({ after, head, limit, recent }, timeoutMs),
     );
     position.setHead(page.head);
     await bulk.runPart(page.changes, ({ collection, docId, rev, doc }) => {
