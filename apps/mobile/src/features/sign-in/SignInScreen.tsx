@@ -5,7 +5,7 @@ import { useAccountAction } from '@/components/account/useAccountAction';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, Screen, Tabs } from '@/ui';
+import { afterPaint, Button, Screen, Tabs } from '@/ui';
 import { CredentialsForm } from './CredentialsForm';
 import { enterApp, safeRoute } from './enterApp';
 import { ForgotPassword } from './ForgotPassword';
@@ -31,8 +31,8 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const [resuming] = useState(account !== null && !params.next);
   useEffect(() => {
     if (!signedIn || !focused) return;
-    if (resuming) goBack();
-    else enterApp(next);
+    // Opening the account and drawing the app's first screen would make one long stall.
+    return afterPaint(() => (resuming ? goBack() : enterApp(next)));
   }, [signedIn, focused, resuming, next]);
 
   if (signedIn) return <Screen />;
