@@ -45,7 +45,7 @@ function compile<Args extends unknown[], Row>(
 ): Template<Row> {
   const readersByStandIn = new Map<unknown, Reader>();
   const standInFor = (value: unknown, read: Reader): unknown => {
-    if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) {
+    if (typeof value !== 'object' || value === null) {
       // No real value holds NUL.
       const standIn = `\0${readersByStandIn.size}`;
       readersByStandIn.set(standIn, read);

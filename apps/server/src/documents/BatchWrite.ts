@@ -71,8 +71,8 @@ export class BatchWrite {
     return { opId: op.opId, applied, rev: this.staged.revOf(op.target), doc };
   }
 
-  private present({ collection, docId }: CheckedOp, body: Buffer | string | null): OpResult['doc'] {
-    const doc = body && JSON.parse(body.toString());
+  private present({ collection, docId }: CheckedOp, body: string | null): OpResult['doc'] {
+    const doc = body && JSON.parse(body);
     if (doc && collection === 'notes') doc.sharedGroupIds = this.groupIdsOf(docId);
     return doc;
   }

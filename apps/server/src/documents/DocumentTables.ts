@@ -16,11 +16,6 @@ export interface DocumentRow {
   body: string | null;
 }
 
-/** A row on its way into the database, with its body encoded already. */
-export interface StagedRow extends Omit<DocumentRow, 'body'> {
-  body: Buffer | null;
-}
-
 export interface WriteRow {
   owner_id: string;
   seq: number;

@@ -6,7 +6,7 @@ export interface WrittenDocument {
   collection: CollectionName;
   id: string;
   /** As stored; null for a deletion. */
-  body: Buffer | null;
+  body: string | null;
   /** Whether it is a note that is in any group. */
   isShared: boolean;
 }

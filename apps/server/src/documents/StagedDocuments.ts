@@ -2,7 +2,7 @@ import { collections, type CollectionName } from '@notebook/model';
 import { prepared, preparedSlices, type Transaction } from '../db';
 import { targetOf, type CheckedOp } from './checkOp';
 import { documentsIn } from './documentQueries';
-import type { DocumentRow, StagedRow } from './DocumentTables';
+import type { DocumentRow } from './DocumentTables';
 
 type Summary = Pick<DocumentRow, 'collection' | 'id' | 'rev' | 'lookup_key'>;
 
@@ -16,10 +16,10 @@ const findBy = (column: 'id' | 'lookup_key') =>
 const findByIds = findBy('id');
 const findByNames = findBy('lookup_key');
 
-const upsert = prepared((db, rows: StagedRow[]) =>
+const upsert = prepared((db, rows: DocumentRow[]) =>
   db
     .insertInto('documents')
-    .values(({ cast, val }) => rows.map((row) => ({ ...row, body: cast(val(row.body), 'text') })))
+    .values(rows)
     .onConflict((conflict) =>
       conflict.columns(['owner_id', 'collection', 'id']).doUpdateSet(({ ref }) => ({
         rev: ref('excluded.rev'),
@@ -34,7 +34,7 @@ const upsert = prepared((db, rows: StagedRow[]) =>
 
 /** The documents that a batch concerns: read in one go, changed in memory, written in one go. */
 export class StagedDocuments {
-  readonly changed = new Map<string, StagedRow>();
+  readonly changed = new Map<string, DocumentRow>();
   private readonly current = new Map<string, Summary>();
   private readonly nameHolders = new Map<string, string>();
 
@@ -67,7 +67,7 @@ export class StagedDocuments {
     return this.nameHolders.get(targetOf(collection, key));
   }
 
-  async bodyOf({ collection, docId, target }: CheckedOp): Promise<Buffer | string | null> {
+  async bodyOf({ collection, docId, target }: CheckedOp): Promise<string | null> {
     if (!this.current.has(target)) return null;
     const row =
       this.changed.get(target) ??
@@ -78,7 +78,7 @@ export class StagedDocuments {
     return row.body;
   }
 
-  put(row: StagedRow): void {
+  put(row: DocumentRow): void {
     this.changed.set(this.remember(row), row);
   }
 

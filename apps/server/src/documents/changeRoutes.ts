@@ -18,8 +18,7 @@ export function changeRoutes(api: Api, context: Context, sharing: NoteSharing): 
       schema: { summary: 'Write a batch of documents', body: pushSchema, reply: pushReply },
       preValidation: refuseLongBatch,
     },
-    ({ session, body, sentJson }) =>
-      writeDocuments(context, sharing, session.userId, body, sentJson),
+    ({ session, body }) => writeDocuments(context, sharing, session.userId, body),
   );
 
   api.get(

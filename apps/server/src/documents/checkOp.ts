@@ -8,11 +8,11 @@ import type {
   PersonalDocument,
   Refusal,
 } from '@notebook/model';
-import { hasMoreValuesThan, nestingProblem, textProblem, type SentJson } from '../http';
-import type { StagedRow } from './DocumentTables';
+import { hasMoreValuesThan, nestingProblem, textProblem } from '../http';
+import type { DocumentRow } from './DocumentTables';
 import { isSameJson } from './isSameJson';
 
-type Content = Pick<StagedRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
+type Content = Pick<DocumentRow, 'updated_at' | 'lookup_key' | 'size' | 'body'>;
 
 export interface Accepted {
   refusal?: undefined;
@@ -37,7 +37,7 @@ export function targetOf(collection: CollectionName, id: string): string {
   return `${collection}/${id}`;
 }
 
-export function checkOp(op: Op, sent: SentJson): CheckedOp {
+export function checkOp(op: Op): CheckedOp {
   const { opId, collection, docId, baseRev } = op;
   return {
     opId,
@@ -45,11 +45,11 @@ export function checkOp(op: Op, sent: SentJson): CheckedOp {
     docId,
     baseRev,
     target: targetOf(collection, docId),
-    verdict: judge(op, sent),
+    verdict: judge(op),
   };
 }
 
-function judge({ op, collection, docId, payload }: Op, sent: SentJson): Verdict {
+function judge({ op, collection, docId, payload }: Op): Verdict {
   if (op === 'delete') return { content: noContent, asSent: true };
   if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
     return refuse('"payload" must be an object');
@@ -64,23 +64,17 @@ function judge({ op, collection, docId, payload }: Op, sent: SentJson): Verdict 
   const tooDeep = nestingProblem(doc);
   if (tooDeep) return refuse(`The document ${tooDeep}`);
 
-  const asSent = isSameJson(doc, payload);
-  const omitted = collection === 'notes' ? 'sharedGroupIds' : undefined;
-  let body = asSent && sent.bytesOf(payload, omitted);
-  if (!body) {
-    const json = JSON.stringify(omitted ? { ...doc, [omitted]: undefined } : doc);
-    // For the fields that the schema has not cleaned. In JSON, what cannot be stored is a \u escape.
-    const unstorable = json.includes('\\u') && textProblem(doc);
-    if (unstorable) return refuse(`The document ${unstorable}`);
-    body = Buffer.from(json);
-  }
-  const size = body.length;
+  const body = JSON.stringify(collection === 'notes' ? { ...doc, sharedGroupIds: undefined } : doc);
+  // For the fields that the schema has not cleaned. In JSON, what cannot be stored is an escape.
+  const unstorable = body.includes('\\u') && textProblem(doc);
+  if (unstorable) return refuse(`The document ${unstorable}`);
+  const size = Buffer.byteLength(body);
   if (size > documentLimits.bytes) {
     return refuse(`A document holds at most ${documentLimits.bytes} bytes`, 413, 'too-large');
   }
   const content = { updated_at: doc.updatedAt, lookup_key: lookupKey(collection, doc), size, body };
   const sentGroupIds = collection === 'notes' ? (doc as Note).sharedGroupIds : undefined;
-  return { content, asSent, sentGroupIds };
+  return { content, asSent: isSameJson(doc, payload), sentGroupIds };
 }
 
 function refuse(message: string, status = 422, code = 'invalid-document'): Verdict {

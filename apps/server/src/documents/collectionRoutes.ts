@@ -79,10 +79,9 @@ export function collectionRoutes(
         wholeBody: singleWriteSchema.keys({ payload }),
         reply: singleWriteReply,
       },
-      async handler({ session: { userId }, params, body, sentJson }) {
-        const { opId, baseRev, payload, head } = body;
+      async handler({ session, params, body: { opId, baseRev, payload, head } }) {
         const ops = [{ opId, collection, docId: params.id, op, baseRev, payload }];
-        const reply = await writeDocuments(context, sharing, userId, { head, ops }, sentJson);
+        const reply = await writeDocuments(context, sharing, session.userId, { head, ops });
         const result = reply.results[0]!;
         if (!result.refusal) return { ...result, head: reply.head };
         const { status, code, message, ...details } = result.refusal;

@@ -1,7 +1,7 @@
 import { versionsKeptPerNote } from '@notebook/model';
 import { prepared, preparedSlices, type Transaction } from '../db';
 import { documentsIn } from './documentQueries';
-import type { StagedRow } from './DocumentTables';
+import type { DocumentRow } from './DocumentTables';
 
 const versionsOf = prepared((db, ownerId: string, noteIds: string[]) =>
   documentsIn(db, ownerId, 'noteVersions')
@@ -25,7 +25,7 @@ const removeVersions = prepared((db, ownerId: string, ids: string[]) =>
 export async function pruneHistory(
   tx: Transaction,
   ownerId: string,
-  changed: StagedRow[],
+  changed: DocumentRow[],
 ): Promise<void> {
   const noteIds = new Set<string>();
   const unwanted: string[] = [];

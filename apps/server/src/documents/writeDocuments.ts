@@ -1,6 +1,5 @@
 import { collections, type PushReply, type PushRequest } from '@notebook/model';
 import type { Context } from '../Context';
-import type { SentJson } from '../http';
 import { BatchWrite } from './BatchWrite';
 import { checkOp } from './checkOp';
 import { knownOps, requireKnownHead } from './knownWrites';
@@ -15,9 +14,8 @@ export function writeDocuments(
   sharing: NoteSharing,
   ownerId: string,
   request: PushRequest,
-  sent: SentJson,
 ): Promise<PushReply> {
-  const ops = request.ops.map((op) => checkOp(op, sent));
+  const ops = request.ops.map(checkOp);
   return context.transaction(async (tx) => {
     const log = await WriteLog.open(tx, ownerId);
     await requireKnownHead(tx, ownerId, log, request.head);

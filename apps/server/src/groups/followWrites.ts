@@ -42,7 +42,7 @@ export async function followWrites(
 function latest<C extends CollectionName>(written: WrittenDocument[], collection: C) {
   const ofCollection = written.filter((write) => write.collection === collection);
   return new Map<string, Documents[C] | null>(
-    ofCollection.map(({ id, body }) => [id, body && JSON.parse(body.toString())]),
+    ofCollection.map(({ id, body }) => [id, body && JSON.parse(body)]),
   );
 }
 

@@ -9,14 +9,11 @@ import type {
 } from 'fastify';
 import type Joi from 'joi';
 import type { Session } from '../auth';
-import type { SentJson } from './SentJson';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that is not public. */
     session: Session;
-    /** Set on every request that has a body. */
-    sentJson: SentJson;
   }
 
   interface FastifyContextConfig {

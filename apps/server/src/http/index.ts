@@ -1,7 +1,6 @@
 export * from './Api';
 export * from './ApiError';
 export * from './paging';
-export * from './SentJson';
 export * from './storageProblem';
 export * from './errorSchema';
 export * from './someContainer';

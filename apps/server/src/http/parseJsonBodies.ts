@@ -1,28 +1,17 @@
 import { batchLimits } from '@notebook/model';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { isUtf8, transcode } from 'node:buffer';
 import { ApiError, invalidRequest } from './ApiError';
-import { SentJson } from './SentJson';
 import { hasMoreValuesThan, someContainer } from './someContainer';
-
-type Parser = (request: FastifyRequest, bytes: Buffer) => unknown;
 
 /** An empty body is no body, since many HTTP clients name a type even when they send nothing. */
 export function parseJsonBodies(api: FastifyInstance): void {
-  const parseUnlessEmpty = (type: string, parse: Parser) =>
-    api.addContentTypeParser(
-      type,
-      { parseAs: 'buffer' },
-      async (request: FastifyRequest, bytes: Buffer) =>
-        bytes.length === 0 ? undefined : parse(request, bytes),
+  const parseUnlessEmpty = (type: string, parse: (bytes: Buffer) => unknown) =>
+    api.addContentTypeParser(type, { parseAs: 'buffer' }, async (_: unknown, bytes: Buffer) =>
+      bytes.length === 0 ? undefined : parse(bytes),
     );
   api.removeAllContentTypeParsers();
-  api.decorateRequest('sentJson');
-  parseUnlessEmpty('application/json', (request, bytes) => {
-    const body = parseJson(bytes);
-    request.sentJson = new SentJson(bytes, body);
-    return body;
-  });
+  parseUnlessEmpty('application/json', parseJson);
   parseUnlessEmpty('*', () => {
     throw new ApiError(415, 'unsupported-media-type', 'Send the body as application/json');
   });

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import type { CompiledQuery, QueryResult } from 'kysely';
 
 const statementsKept = 600;
-const longestKept = 3000;
+const longestKept = 2500;
 
 /** One connection to the file, which remembers its prepared statements. */
 export class SqliteFile {
