@@ -42,37 +42,36 @@ export class SortedIds {
   private fits(old: string, key: string): boolean {
     const at = this.placeOf(old, this.order, 0);
     const [above, below] = [this.order[at - 1], this.order[at + 1]];
-    return (!above || this.keyOf(above) > key) && (!below || this.keyOf(below) < key);
+    return (!above || this.keys.get(above)! > key) && (!below || this.keys.get(below)! < key);
   }
 
   private settle() {
     const { moved, keys } = this;
     const kept = this.hasStale ? this.order.filter((id) => !moved.has(id)) : this.order;
     const added = [...moved].filter((id) => keys.has(id));
-    added.sort((a, b) => (this.keyOf(a) < this.keyOf(b) ? 1 : -1));
-    const merged: string[] = [];
+    added.sort((a, b) => (keys.get(a)! < keys.get(b)! ? 1 : -1));
+    const pieces: (string | string[])[] = [];
     let next = 0;
     for (const id of added) {
-      for (const at = this.placeOf(this.keyOf(id), kept, next); next < at; next++)
-        merged.push(kept[next]!);
-      merged.push(id);
+      const at = this.placeOf(keys.get(id)!, kept, next);
+      if (at > next) pieces.push(kept.slice(next, at));
+      pieces.push(id);
+      next = at;
     }
-    this.order = merged.concat(kept.slice(next));
+    this.order = ([] as string[]).concat(...pieces, kept.slice(next));
     this.hasStale = false;
     moved.clear();
   }
 
   private placeOf(key: string, ids: readonly string[], from: number): number {
-    let [low, high] = [from, ids.length];
+    const { keys } = this;
+    let low = from;
+    let high = ids.length;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (this.keyOf(ids[middle]!) > key) low = middle + 1;
+      if (keys.get(ids[middle]!)! > key) low = middle + 1;
       else high = middle;
     }
     return low;
-  }
-
-  private keyOf(id: string): string {
-    return this.keys.get(id)!;
   }
 }
