@@ -1,4 +1,5 @@
 import { noteLimits } from '@notebook/model';
+import { autorun } from 'mobx';
 import { expect } from 'vitest';
 import { sermon, twoDeviceStories } from './support/story';
 
@@ -152,4 +153,15 @@ story('a full device says so, and the text still reaches the server', async (cas
   await world.pass(2000);
   expect(phone.app.sync.status).toBe('idle');
   expect(phone.storedUnder()).toContain('Love');
+});
+
+story('whoever shows a note hears of an edit once, and nothing of its upload', async (cast) => {
+  const { world, phone, id } = cast;
+  const seen = [];
+  const stop = autorun(() => seen.push(phone.app.replica.get('notes', id).body));
+  phone.edit(id, (body) => `${body}\nLove`);
+  await world.syncAll();
+  stop();
+  expect(phone.app.sync.unsentCount).toBe(0);
+  expect(seen).toEqual([sermon, `${sermon}\nLove`]);
 });

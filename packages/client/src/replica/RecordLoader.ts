@@ -37,8 +37,8 @@ interface Destination {
 /** Brings the stored records into memory. */
 export class RecordLoader {
   readonly notesBacklog = new Backlog();
-  /** The keys of large collections that were looked up in storage, until all have been. */
-  private lookedUp: Set<string> | null = new Set();
+  /** The ids of each large collection that were looked up in storage, until all have been. */
+  private readonly lookedUp = new Map(largeCollections.map((name) => [name, new Set<string>()]));
   private readonly shelves: Shelf[];
 
   constructor(
@@ -59,8 +59,7 @@ export class RecordLoader {
 
   /** True when storage may hold a record for this id that memory does not. */
   isUnread(collection: CollectionName, id: string): boolean {
-    if (!this.lookedUp || !largeCollections.includes(collection)) return false;
-    return !this.lookedUp.has(keys.records(collection) + id);
+    return this.lookedUp.get(collection)?.has(id) === false;
   }
 
   /** Takes as long for any notebook. Says whether that was all of it. */
@@ -92,7 +91,7 @@ export class RecordLoader {
       const { waiting } = this.into.records.tables[collection];
       for (const id of [...waiting]) if (this.isUnread(collection, id)) this.load(collection, id);
     }
-    this.lookedUp = null;
+    this.lookedUp.clear();
     // A record that is gone never means "delete": the server is asked for everything again.
     const { position, records } = this.into;
     if (position.expectsMoreThan(records.agreedCount)) position.rewind();
@@ -126,10 +125,9 @@ export class RecordLoader {
   }
 
   private load(collection: CollectionName, id: string, value?: string) {
-    const key = keys.records(collection) + id;
     if (largeCollections.includes(collection)) {
       if (!this.isUnread(collection, id)) return;
-      this.lookedUp?.add(key);
+      this.lookedUp.get(collection)!.add(id);
     }
     const decoded = value === undefined ? emptyRecord : decodeRecord(id, value);
     if (!decoded) this.setAside(collection, id, value!);

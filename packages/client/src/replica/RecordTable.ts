@@ -1,5 +1,6 @@
 import { isDeleted, type PersonalDocument } from '@notebook/model';
-import { _isComputingDerivation, createAtom, type IAtom } from 'mobx';
+import { createAtom } from 'mobx';
+import { KeyedAtoms } from './KeyedAtoms';
 import { copyIn, emptyRecord, isEmpty, isWaiting, type ReplicaRecord } from './ReplicaRecord';
 
 /** One collection in memory. Only records that something watches have an observable of their own. */
@@ -9,17 +10,20 @@ export class RecordTable<T extends PersonalDocument> {
   private readonly records = new Map<string, ReplicaRecord<T>>();
   private readonly waitingIds = new Set<string>();
   private shownDocs: readonly T[] | null = null;
-  private readonly watched = new Map<string, IAtom>();
+  private readonly recordAtoms = new KeyedAtoms();
+  /** Apart from the records', since sending a document changes its record twice and it not at all. */
+  private readonly docAtoms = new KeyedAtoms();
   private readonly docsAtom = createAtom('documents');
   private readonly waitingAtom = createAtom('waiting');
 
   record(id: string): ReplicaRecord<T> {
-    if (_isComputingDerivation()) this.atomOf(id).reportObserved();
+    this.recordAtoms.reportObserved(id);
     return this.records.get(id) ?? emptyRecord;
   }
 
   doc(id: string): T | undefined {
-    return shownIn(this.record(id));
+    this.docAtoms.reportObserved(id);
+    return shownIn(this.records.get(id) ?? emptyRecord);
   }
 
   docs(): readonly T[] {
@@ -49,7 +53,7 @@ export class RecordTable<T extends PersonalDocument> {
     if (isEmpty(record)) this.records.delete(id);
     else this.records.set(id, record);
     this.agreedCount += Number(record.baseRev !== null) - Number(before.baseRev !== null);
-    this.watched.get(id)?.reportChanged();
+    this.recordAtoms.reportChanged(id);
     // Once answered, a record that still waits goes to the back, so that none holds up the rest.
     if (before.pending && !record.pending && this.waitingIds.delete(id)) this.waitingIds.add(id);
     if (isWaiting(record) !== isWaiting(before)) {
@@ -59,17 +63,9 @@ export class RecordTable<T extends PersonalDocument> {
     }
     if (shownIn(record) === shownIn(before)) return false;
     this.shownDocs = null;
+    this.docAtoms.reportChanged(id);
     this.docsAtom.reportChanged();
     return true;
-  }
-
-  private atomOf(id: string): IAtom {
-    let atom = this.watched.get(id);
-    if (!atom) {
-      atom = createAtom(id, undefined, () => this.watched.delete(id));
-      this.watched.set(id, atom);
-    }
-    return atom;
   }
 }
 

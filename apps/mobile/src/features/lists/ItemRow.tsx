@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
 /** Only the rows near the screen exist, so 500 items open as quickly as 10. */
 export const itemListProps = {
   keyExtractor: (item: ListItem) => item.id,
-  initialNumToRender: 10,
+  initialNumToRender: 8,
   maxToRenderPerBatch: 4,
   windowSize: 11,
   contentContainerStyle: styles.list,

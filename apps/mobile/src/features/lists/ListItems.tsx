@@ -21,12 +21,17 @@ export function ListItems({ list }: { list: List }): ReactNode {
     }),
     [lists, list.id],
   );
+  // Opening or closing a sheet redraws no row.
+  const rows = useMemo(
+    () => <ItemsView items={items} actions={actions} />,
+    [ItemsView, items, actions],
+  );
   const optionsItem = items.find(({ id }) => id === optionsFor);
   const noteItem = items.find(({ id }) => id === noteFor);
 
   return (
     <>
-      <ItemsView items={items} actions={actions} />
+      {rows}
       {optionsItem && (
         <ItemMenu
           listId={list.id}
