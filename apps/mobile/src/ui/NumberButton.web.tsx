@@ -7,7 +7,7 @@ import { cappedSize, typography } from './typography';
 const { width, gap, radius, outline, padding } = numberLook;
 
 const rules = `
-.number { width: ${width}; min-height: ${touchTarget}px; padding: ${padding + outline}px 0; border: ${gap}px solid transparent;
+.number { margin: 0; width: ${width}; min-height: ${touchTarget}px; padding: ${padding + outline}px 0; border: ${gap}px solid transparent;
   border-radius: ${radius + gap}px; background-clip: padding-box; overflow: hidden; cursor: pointer; touch-action: manipulation;
   font-family: ${typography.chip.fontFamily}; font-weight: ${typography.chip.fontWeight} }
 .number:active { opacity: 0.6 }
@@ -27,7 +27,14 @@ export function NumberButton({
     boxShadow: colors.outline && `inset 0 0 0 ${outline}px ${colors.outline}`,
   };
   return (
-    <button {...props} aria-pressed={selected} onClick={onPress} className="number" style={style}>
+    <button
+      type="button"
+      {...props}
+      aria-pressed={selected}
+      onClick={onPress}
+      className="number"
+      style={style}
+    >
       <style href="number" precedence="default">
         {rules}
       </style>

@@ -1,5 +1,5 @@
 import { collections, type Documents, type CollectionName } from '@notebook/model';
-import type { Clock, SyncService } from '../ports';
+import { yieldToScreen, type Clock, type SyncService } from '../ports';
 import type { Replica } from '../replica';
 import { Pace } from './Pace';
 
@@ -12,7 +12,7 @@ export class Downloader {
 
   constructor(
     private readonly replica: Replica,
-    clock: Clock,
+    private readonly clock: Clock,
   ) {
     this.pace = new Pace(pageSizes.first, pageSizes.largest, clock);
   }
@@ -29,6 +29,8 @@ export class Downloader {
       service.pull({ after, head, limit, recent }, timeoutMs),
     );
     position.setHead(page.head);
+    // Parsing a full page was a task's worth already.
+    if (page.more) await yieldToScreen(this.clock);
     await bulk.runPart(page.changes, ({ collection, docId, rev, doc }) => {
       // A newer server may have collections that this app has not.
       if (!Object.hasOwn(collections, collection)) return;
