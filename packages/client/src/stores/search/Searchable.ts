@@ -7,7 +7,6 @@ import {
   type Span,
 } from '@notebook/model';
 import { foldForSearch, type Query } from './query';
-import type { Glance } from './termPatterns';
 
 /** One version of a note, with what searching derives from it. Each part is derived once, on demand. */
 export class Searchable<N extends ReferencedText = ReferencedText> {
@@ -29,27 +28,15 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
     return (this.knownSpans ??= this.references.map(referenceSpan));
   }
 
-  /**
-   * `hasElsewhere` says whether the note has a term outside its text, as in a tag. `glances`, by
-   * term, spare a text that is not folded yet from being folded now.
-   */
-  matches(
-    query: Query,
-    hasElsewhere?: (term: string, note: N) => boolean,
-    glances?: ReadonlyMap<string, Glance>,
-  ): boolean {
+  /** `hasElsewhere` says whether the note has a term outside its text, as in a tag. */
+  matches(query: Query, hasElsewhere?: (term: string, note: N) => boolean): boolean {
     if (query.spans.length > 0 && distanceBetween(query.spans, this.spans) === Infinity)
       return false;
     for (const term of query.terms) {
-      if (hasElsewhere?.(term, this.note) || this.holds(term, glances)) continue;
+      if (hasElsewhere?.(term, this.note) || this.text.includes(term)) continue;
       return query.book !== null && distanceBetween([query.book], this.spans) < Infinity;
     }
     return true;
-  }
-
-  private holds(term: string, glances?: ReadonlyMap<string, Glance>): boolean {
-    const seen = this.knownText === undefined ? glances?.get(term)?.(this.note) : undefined;
-    return seen ?? this.text.includes(term);
   }
 }
 

@@ -3,7 +3,6 @@ import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { LabelCollection } from '../labels';
 import { foldForSearch, type Query } from './query';
 import type { Searchable } from './Searchable';
-import { glanceFor } from './termPatterns';
 
 export interface NoteFilters {
   /** A note must have all of them. */
@@ -42,7 +41,6 @@ export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels):
     const ids = namedBy.get(term)!;
     return ids.size > 0 && (hasAny(note.tagIds, ids) || hasAny(note.speakerIds, ids));
   };
-  const glances = new Map(query.terms.map((term) => [term, glanceFor(term)]));
   const { from, to } = filters;
 
   return (entry) => {
@@ -50,7 +48,7 @@ export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels):
     if ((from && studyDate < from) || (to && studyDate > to)) return false;
     if (speakers && !hasAny(speakerIds, speakers)) return false;
     for (const tags of tagSets) if (!hasAny(tagIds, tags)) return false;
-    return entry.matches(query, hasLabelNamed, glances);
+    return entry.matches(query, hasLabelNamed);
   };
 }
 

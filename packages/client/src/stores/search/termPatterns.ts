@@ -1,11 +1,7 @@
-import type { ReferencedText } from '@notebook/model';
 import type { StoredTest } from '../../replica';
 import { foldForSearch } from './query';
 
-const accentedLetters = [...'àáâãäåçèéêëìíîïñòóôõöùúûüýÿ'];
-const plainTerm = /^[a-z\d' -]+$/;
-// Every other character that folds to part of a plain term, or to nothing, is among these.
-const unusualLetter = /[\u0100-\u1eff\u212a\u212b]/;
+const accentedLetters = [...'àáâãäåçèéêëìíîïñòóôõöùúûüý'];
 
 /** Finds folded terms in decomposed text, whatever its case and accents. */
 export function anyTermPattern(terms: readonly string[]): RegExp {
@@ -20,29 +16,12 @@ export function anyTermPattern(terms: readonly string[]): RegExp {
  * may decide which notes are searched first and never which are found.
  */
 export function likelyToHold(terms: readonly string[]): StoredTest {
-  const patterns = terms.map(usualSpellings);
-  return (stored) => patterns.every((pattern) => pattern.test(stored));
-}
-
-/** Whether a note's text holds a term once folded, or undefined if only folding it can tell. */
-export type Glance = (note: Pick<ReferencedText, 'title' | 'body'>) => boolean | undefined;
-
-/** A glance takes half as long as folding, and leaves no copy of the text behind. */
-export function glanceFor(term: string): Glance {
-  if (!plainTerm.test(term)) return () => undefined;
-  const pattern = usualSpellings(term);
-  return ({ title, body }) => {
-    if (pattern.test(title) || pattern.test(body)) return true;
-    return unusualLetter.test(title) || unusualLetter.test(body) ? undefined : false;
-  };
-}
-
-function usualSpellings(term: string): RegExp {
   const sourceOf = (letter: string) => {
     const accented = accentedLetters.filter((each) => foldForSearch(each) === letter);
     return accented.length > 0 ? `[${letter}${accented.join('')}]` : letterSource(letter);
   };
-  return new RegExp([...term].map(sourceOf).join(''), 'i');
+  const patterns = terms.map((term) => new RegExp([...term].map(sourceOf).join(''), 'i'));
+  return (stored) => patterns.every((pattern) => pattern.test(stored));
 }
 
 function letterSource(letter: string): string {
