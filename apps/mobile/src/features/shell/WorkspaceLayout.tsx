@@ -2,11 +2,12 @@ import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
+import { panels } from '@/components/TabHeader';
 import { eraseSharedFiles } from '@/platform/shareSheet';
 import { Stack, useFocusRescue } from '@/ui';
 import { StorageFailureBanner } from './StorageFailureBanner';
 
-const panels = /^(profile|tools)\b/;
+const panelRoutes = new RegExp(`^(${panels.map(({ name }) => name).join('|')})\\b`);
 
 /** Everything behind Sign-in. `children` are the features' prompts, which float above any screen. */
 export const WorkspaceLayout = observer(function WorkspaceLayout({
@@ -18,7 +19,7 @@ export const WorkspaceLayout = observer(function WorkspaceLayout({
   return (
     <WorkspaceContext key={workspace.userId} value={workspace}>
       <StorageFailureBanner />
-      <Stack panels={panels} />
+      <Stack panels={panelRoutes} />
       <FocusRescue />
       {children}
     </WorkspaceContext>
