@@ -7,7 +7,7 @@ export interface NumberButtonProps {
   colors: { ground: string; ink: string; outline?: string };
 }
 
-/** The gap lies inside the touch target, so that the targets of a grid meet. */
+/** Seven fit in a row. The gap lies inside the touch target, so that the targets of a grid meet. */
 export const numberLook = { width: '14.28%', gap: 3, radius: 8, outline: 2, padding: 8 } as const;
 
 /** Three digits have less room to grow. */
