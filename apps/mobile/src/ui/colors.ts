@@ -11,6 +11,7 @@ const light = {
   /** Scripture references, and nothing else. */
   reference: '#8A3B1C',
   referenceGround: '#F7E7DA',
+  highlight: '#F9E9A0',
   danger: '#A8261C',
   dangerSoft: '#F9E3DF',
   scrim: 'rgba(34, 31, 26, 0.42)',
@@ -31,6 +32,7 @@ const dark: Colors = {
   accentSoft: '#22382F',
   reference: '#F0B08A',
   referenceGround: '#3A2A20',
+  highlight: '#443C14',
   danger: '#FF9C90',
   dangerSoft: '#3D211E',
   scrim: 'rgba(0, 0, 0, 0.62)',

@@ -10,6 +10,7 @@ header { margin-bottom: 14pt; padding-bottom: 10pt; border-bottom: 0.5pt solid #
 header p { color: #655E52; font: 10pt system-ui, sans-serif }
 p { margin: 0; white-space: pre-wrap } a { color: #1F5C4D }
 hr { border: 0; border-top: 0.5pt solid #DDD5C5 }
+mark { background: #F9E9A0; color: inherit; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 .blank { height: 0.8em }
 .item { display: flex } .item > span:first-child { flex: none; min-width: 1.5em }
 ${[1, 2, 3, 4, 5, 6].map((depth) => `.depth-${depth} { margin-left: ${depth * 1.5}em }`).join(' ')}
@@ -24,6 +25,7 @@ const tagsOfStyles = [
   ['struck', 's'],
   ['italic', 'em'],
   ['bold', 'strong'],
+  ['highlight', 'mark'],
 ] as const;
 
 /** A whole page for the printer. All of the user's text is escaped, and the page loads nothing. */

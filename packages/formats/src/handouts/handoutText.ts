@@ -14,8 +14,9 @@ export function handoutText({ title, byline, blocks, passages }: Handout): strin
 
 function lineOf(block: MarkdownBlock): string {
   const isHeading = block.kind === 'heading';
+  // A message has no headings or highlights, so those words stand out in bold.
   const text = emphasised(
-    isHeading ? block.runs.map((run) => ({ ...run, bold: true })) : block.runs,
+    block.runs.map((run) => (isHeading || run.highlight ? { ...run, bold: true } : run)),
   );
   return plainLine({ ...block, runs: [{ text }] });
 }

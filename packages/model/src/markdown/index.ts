@@ -4,6 +4,7 @@ export { insertWords, toggleBold, toggleItalic } from './inlineCommands';
 export type { StyledSpan, SpanStyle } from './inlineSpans';
 export { cycleChecklist, toggleBullets, toggleCheckbox, toggleHeading } from './lineCommands';
 export * from './lineShape';
+export { Nesting } from './Nesting';
 export * from './parseMarkdown';
 export * from './plainText';
 export * from './styleLine';

@@ -1,13 +1,15 @@
 import type { SyntaxNode } from '@lezer/common';
 import { Autolink, parser, Strikethrough } from '@lezer/markdown';
 import type { Reference } from '../scripture';
+import { highlightSyntax } from './highlightSyntax';
 
 export interface SpanStyle {
   bold?: boolean;
   italic?: boolean;
   struck?: boolean;
+  highlight?: boolean;
   code?: boolean;
-  /** Markup, such as `**`: muted while writing, left out when reading. */
+  /** Markup, such as `**`, which is left out when the text is shown. */
   mark?: boolean;
   /** Always http or https. */
   href?: string;
@@ -17,11 +19,14 @@ export interface SpanStyle {
 export interface StyledSpan extends SpanStyle {
   start: number;
   end: number;
+  /** On a link's label: its marks as they were written, whatever kind of address they hold. */
+  link?: { open: string; close: string };
 }
 
 // Blocks are `lineShape`'s job, so this reads any text as one paragraph.
 const inlineParser = parser.configure([
   Strikethrough,
+  highlightSyntax,
   Autolink,
   {
     remove: [
@@ -32,7 +37,7 @@ const inlineParser = parser.configure([
   },
 ]);
 
-const markup = /[*_~`[\]\\<)]|https?:|www\./g;
+const markup = /\\.?|==|[*_~`[\]<)]|https?:|www\./g;
 
 /** Pairing delimiters is quadratic and nests by recursion. No prose has this many. */
 const mostDelimiters = 600;
@@ -41,9 +46,11 @@ const styleOfNode: Record<string, SpanStyle | undefined> = {
   StrongEmphasis: { bold: true },
   Emphasis: { italic: true },
   Strikethrough: { struck: true },
+  Highlight: { highlight: true },
   InlineCode: { code: true },
   EmphasisMark: { mark: true },
   StrikethroughMark: { mark: true },
+  HighlightMark: { mark: true },
   CodeMark: { mark: true },
 };
 
@@ -78,7 +85,8 @@ export function inlineSpans(text: string, offset = 0): StyledSpan[] {
     if (!open || !close || !parenthesis || !url || url.from < close.to) {
       return visitChildren(node, style);
     }
-    const linked = { ...style, href: webAddress(textOf(url)) };
+    const link = { open: textOf(open), close: text.slice(close.from, node.to) };
+    const linked = { ...style, link, href: webAddress(textOf(url)) };
     const mark = { ...style, mark: true };
     const labelled = close.from > open.to;
     advance(labelled ? open.to : url.from, mark);

@@ -1,5 +1,6 @@
 import type { SpanStyle } from './inlineSpans';
-import { isListItem, type LineKind } from './lineShape';
+import type { LineKind } from './lineShape';
+import { Nesting } from './Nesting';
 import { styleLine, type ReferenceReading, type StyledLine } from './styleLine';
 
 /** Text as it is read: without its markup, and never HTML. */
@@ -13,7 +14,7 @@ export interface MarkdownBlock {
   /** The line's offset in the text. */
   start: number;
   quoted: boolean;
-  /** How many list items it is nested under, up to `deepestNesting`. */
+  /** How many list items it is nested under. */
   depth: number;
   /** A heading's level, or a numbered item's number as written. */
   level: number;
@@ -21,23 +22,17 @@ export interface MarkdownBlock {
   runs: TextRun[];
 }
 
-const deepestNesting = 6;
-
 export function parseMarkdown(text: string, reading?: ReferenceReading): MarkdownBlock[] {
   const blocks: MarkdownBlock[] = [];
-  const openIndents: number[] = [];
+  const nesting = new Nesting();
   let start = 0;
   for (const line of text.split('\n')) {
     const styled = styleLine(line.endsWith('\r') ? line.slice(0, -1) : line, reading);
-    const { kind, quoted, level, checked, indent } = styled;
-    if (kind !== 'blank') {
-      while (openIndents.length > 0 && openIndents.at(-1)! >= indent) openIndents.pop();
-    }
+    const { kind, quoted, level, checked } = styled;
+    const depth = nesting.depthOf(styled);
     if (kind !== 'blank' || (blocks.at(-1)?.kind ?? 'blank') !== 'blank') {
-      const depth = Math.min(openIndents.length, deepestNesting);
       blocks.push({ kind, start, quoted, depth, level, checked, runs: runsOf(line, styled) });
     }
-    if (isListItem(styled)) openIndents.push(indent);
     start += line.length + 1;
   }
   if (blocks.at(-1)?.kind === 'blank') blocks.pop();
@@ -47,7 +42,7 @@ export function parseMarkdown(text: string, reading?: ReferenceReading): Markdow
 function runsOf(line: string, { spans }: StyledLine): TextRun[] {
   return spans
     .filter((span) => !span.mark)
-    .map(({ start, end, ...style }) => ({ ...style, text: line.slice(start, end) }));
+    .map(({ start, end, link: _link, ...style }) => ({ ...style, text: line.slice(start, end) }));
 }
 
 /** What stands before a list item when it is read. Empty for any other block. */

@@ -19,6 +19,7 @@ export function spanStyle(span: SpanStyle, colors: Colors, heavy = false): TextS
     style.color = colors.reference;
     style.backgroundColor = colors.referenceGround;
   }
+  if (span.highlight) style.backgroundColor = colors.highlight;
   if (span.struck) style.textDecorationLine = 'line-through';
   return style;
 }
