@@ -2,6 +2,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { touchTarget } from './layout';
 import { mostGrowthOf, numberLook, type NumberButtonProps } from './numberButtonProps';
+import { useSingleTap } from './taps/singleTaps';
 import { cappedSize, typography } from './typography';
 
 const { width, gap, radius, outline, padding } = numberLook;
@@ -17,9 +18,11 @@ export function NumberButton({
   number,
   colors,
   selected,
+  series,
   onPress,
   ...props
 }: NumberButtonProps): ReactNode {
+  const press = useSingleTap(onPress, series);
   const style = {
     ...(cappedSize(typography.chip, mostGrowthOf(number)) as CSSProperties),
     backgroundColor: colors.ground,
@@ -31,7 +34,7 @@ export function NumberButton({
       type="button"
       {...props}
       aria-pressed={selected}
-      onClick={onPress}
+      onClick={press}
       className="number"
       style={style}
     >

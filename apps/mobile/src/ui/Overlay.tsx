@@ -13,6 +13,7 @@ import { useColors } from './appearance';
 import { AboveKeyboard } from './keyboard';
 import { useLayerIsCovered } from './layers';
 import { InTurn } from './modalQueue';
+import { useSingleTap } from './taps/singleTaps';
 import { ToastHost } from './Toast';
 import { useBrowserBack } from './useBrowserBack';
 import { useFocusReturn } from './useFocusReturn';
@@ -49,6 +50,7 @@ function ShownOverlay({
   const covered = useLayerIsCovered();
   useBrowserBack(covered || presented ? null : onClose);
   useFocusReturn();
+  const tapOutside = useSingleTap(onClose);
   const content = (
     <View style={[styles.fill, dim && { backgroundColor: colors.scrim }]}>
       <AboveKeyboard style={styles.fill}>
@@ -56,7 +58,7 @@ function ShownOverlay({
           {children}
           <ToastHost covered={covered} place={toastAtTop ? 'top' : 'bottom'} />
           {/* Last, so that focus starts on the content. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+          <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={styles.outside} />
         </View>
       </AboveKeyboard>
     </View>

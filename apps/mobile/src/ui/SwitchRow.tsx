@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 import { useColors } from './appearance';
 import { palettes } from './colors';
 import { Row, type RowProps } from './Row';
+import { useSingleTap } from './taps/singleTaps';
 
 const thumb = palettes.light.surface;
 
@@ -13,6 +14,7 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'icon' | 'd
 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  const change = useSingleTap(onChange);
   return (
     <Row
       {...row}
@@ -21,7 +23,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
           aria-label={row.label}
           value={value}
           disabled={Boolean(disabled)}
-          onValueChange={onChange}
+          onValueChange={change}
           trackColor={{ false: colors.muted, true: colors.accent }}
           thumbColor={thumb}
           // react-native-web's own name for the thumb of a switch that is on.

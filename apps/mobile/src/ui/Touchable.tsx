@@ -6,9 +6,10 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { useSingleTap, type SeriesProps } from './taps/singleTaps';
 import { toggleProps } from './toggleProps';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'>, SeriesProps {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -21,13 +22,17 @@ export function Touchable({
   style,
   role = 'button',
   selected,
+  series,
+  onPress,
   ...props
 }: TouchableProps): ReactNode {
+  const press = useSingleTap(onPress, series);
   return (
     <Pressable
       role={role}
       {...toggleProps(role, selected)}
       {...props}
+      onPress={onPress && press}
       style={({ pressed }) => [
         style,
         pressed && { opacity: 0.6 },

@@ -31,6 +31,7 @@ export * from './Segmented';
 export * from './Sheet';
 export * from './SwitchRow';
 export * from './Tabs';
+export { SingleTaps, useSingleTap } from './taps/singleTaps';
 export * from './Text';
 export * from './TextField';
 export * from './textScale';

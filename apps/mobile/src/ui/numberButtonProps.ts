@@ -1,4 +1,6 @@
-export interface NumberButtonProps {
+import type { SeriesProps } from './taps/singleTaps';
+
+export interface NumberButtonProps extends SeriesProps {
   number: number;
   'aria-label': string;
   selected?: boolean;

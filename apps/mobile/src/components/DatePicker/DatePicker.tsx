@@ -46,6 +46,7 @@ export function DatePicker({
       key={name}
       icon={icon}
       size={20}
+      series="months"
       label={t(`editor.calendar.${name}`)}
       onPress={() => setMonth(monthFrom(month, months))}
     />

@@ -1,7 +1,7 @@
 import type { TextRun } from '@notebook/model';
 import type { KeyboardEvent, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { useColors } from '@/ui';
+import { useColors, useSingleTap } from '@/ui';
 import { useWorkspace } from '../client';
 import { spanStyle } from './spanStyle';
 
@@ -9,6 +9,7 @@ export function FormattedRun({ run, heavy }: { run: TextRun; heavy: boolean }): 
   const { bibleLinks, ports } = useWorkspace();
   const style = spanStyle(run, useColors(), heavy);
   const { href, reference, text } = run;
+  const press = useSingleTap(open);
   if (!href && !reference) return <Text style={style}>{text}</Text>;
 
   function open() {
@@ -18,7 +19,7 @@ export function FormattedRun({ run, heavy }: { run: TextRun; heavy: boolean }): 
   // A browser turns Enter into a click only on an anchor.
   const keys = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && open() };
   return (
-    <Text role="link" onPress={open} {...keys} style={[style, !href && styles.reference]}>
+    <Text role="link" onPress={press} {...keys} style={[style, !href && styles.reference]}>
       {text}
     </Text>
   );

@@ -69,12 +69,14 @@ export const FormatBar = memo(function FormatBar({
           <IconButton
             key={name}
             icon={icon}
+            series="format"
             label={t(`editor.format.${name}`)}
             onPress={() => surface.current?.run(command)}
           />
         ))}
         <IconButton
           icon={Undo2}
+          series="undo"
           label={t('editor.format.undo')}
           disabled={!canUndo}
           onPress={() => surface.current?.undo()}

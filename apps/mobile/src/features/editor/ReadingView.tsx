@@ -65,6 +65,7 @@ export const ReadingView = observer(function ReadingView({
             key={name}
             icon={icon}
             label={t(`editor.reading.${name}`)}
+            series="text-size"
             disabled={to === undefined}
             onPress={() => to && device.set('readingTextSize', to)}
           />
