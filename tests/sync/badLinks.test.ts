@@ -67,6 +67,45 @@ for (const [what, fate] of Object.entries({
   });
 }
 
+for (const [status, obstacle] of [
+  [502, 'server'],
+  [504, 'server'],
+  [429, 'server'],
+  [511, 'foreign-reply'],
+  [200, 'foreign-reply'],
+]) {
+  story(`a page with status ${status} is put down to "${obstacle}"`, async (cast) => {
+    const { world, phone, id } = cast;
+    phone.link.fateOf = () => ({ status, text: '<html>Not our server</html>' });
+    phone.edit(id, (body) => `${body}\nLove`);
+    await world.pass(5000);
+    expect(phone.app.sync.obstacle).toBe(obstacle);
+  });
+}
+
+story('on a full device a note says whether the account has its words', async (cast) => {
+  const { world, phone, id } = cast;
+  const status = () => phone.app.notes.statusOf(id).kind;
+  const draft = phone.app.notes.open(id);
+  phone.storage.isFull = true;
+  draft.setBody(`${sermon}\nLove`);
+  await world.pass(500);
+  expect(status()).toBe('sending');
+  await world.pass(1500);
+  expect(status()).toBe('in-account');
+
+  phone.link.isUp = false;
+  draft.setBody(`${sermon}\nLove\nJoy`);
+  await world.pass(2000);
+  expect(status()).toBe('storage-failing');
+  phone.goOnline();
+  await world.pass(500);
+  expect(status()).toBe('in-account');
+  phone.storage.isFull = false;
+  await world.pass(2000);
+  expect(status()).toBe('saved');
+});
+
 story('an expired session pauses sync and never the writing', async (cast) => {
   const { world, phone, tablet, id } = cast;
   phone.link.once(refusal(401, 'unauthorized'));

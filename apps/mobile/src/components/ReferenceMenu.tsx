@@ -6,11 +6,11 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
-import { copyText } from '@/platform/clipboard';
-import { Menu, useToast, useWide, type MenuItem } from '@/ui';
+import { Menu, useWide, type MenuItem } from '@/ui';
 import { AddToListSheet } from './AddToListSheet';
 import { useWorkspace } from './client';
 import { goTo, useOpenNoteId } from './navigation';
+import { useCopy } from './useCopy';
 import { useLanguage } from './useLanguage';
 
 interface ReferenceMenuProps {
@@ -22,7 +22,7 @@ interface ReferenceMenuProps {
 export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuProps): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks, device } = useWorkspace();
-  const toast = useToast();
+  const copy = useCopy();
   const passage = referenceLabel(reference, useLanguage());
   const [choosingList, setChoosingList] = useState(false);
   const wide = useWide();
@@ -61,7 +61,7 @@ export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuP
         {
           icon: Copy,
           label: t('common.copy'),
-          onPress: () => copyText(passage).then(() => toast({ message: t('common.copied') })),
+          onPress: () => copy(passage),
         },
         ...items,
       ]}

@@ -1,8 +1,8 @@
 import type { ApiErrorBody } from '@notebook/model';
 
-/** No answer of ours came: no network, a timeout, or a captive portal's page. */
+/** No answer of ours came: no network, a timeout, a captive portal's page, or a proxy's for the server. */
 export class UnreachableError extends Error {
-  constructor(readonly reason: 'network' | 'timeout' | 'foreign-reply') {
+  constructor(readonly reason: 'network' | 'timeout' | 'foreign-reply' | 'server') {
     super(`The server is unreachable: ${reason}`);
   }
 }
@@ -18,4 +18,10 @@ export class RefusedError extends Error {
     super(message);
     this.code = code;
   }
+}
+
+/** The connection works, and the fault lies at its other end. */
+export function isServerDown(error: unknown): boolean {
+  if (error instanceof UnreachableError) return error.reason === 'server';
+  return error instanceof RefusedError && error.status >= 500;
 }

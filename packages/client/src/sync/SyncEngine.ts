@@ -12,8 +12,8 @@ import { SyncSteps } from './SyncSteps';
 
 export type SyncStatus = 'idle' | 'sending' | 'offline' | 'needs-sign-in' | 'storage-failure';
 
-/** `server` is an answer such as 429 or 503. */
-export type SyncObstacle = UnreachableError['reason'] | 'server' | 'unauthorized';
+/** `server` is an answer such as 429 or 503, the server's own or its proxy's. */
+export type SyncObstacle = UnreachableError['reason'] | 'unauthorized';
 
 const pollMs = { withoutSocket: 5000, otherwise: 60_000 };
 
@@ -31,6 +31,8 @@ export class SyncEngine {
   /** Why another round must follow the one that is running. */
   private wokenBy: 'work' | 'retry' | null = null;
   private isInBackground = false;
+  /** The last step could not be taken without the device's store. */
+  private readonly awaitsStorage = observable.box(false);
   private stopListening: (() => void) | null = null;
   private cancelPoll?: () => void;
 
@@ -54,6 +56,11 @@ export class SyncEngine {
     if (this.replica.storageFailure) return 'storage-failure';
     if (this.obstacle) return this.obstacle === 'unauthorized' ? 'needs-sign-in' : 'offline';
     return this.service && this.unsentCount > this.outbox.refused.length ? 'sending' : 'idle';
+  }
+
+  /** Whether what is written now can be expected to reach the account. */
+  get isGettingThrough(): boolean {
+    return !!this.service && this.replica.loaded && !this.obstacle && !this.awaitsStorage.get();
   }
 
   /** Waiting and refused documents, and share commands. Whole once the replica has loaded. */
@@ -175,8 +182,9 @@ export class SyncEngine {
     this.backoff.wait(() => this.wake());
     if (error instanceof UnreachableError) this.setObstacle(error.reason);
     else if (error instanceof RefusedError) this.setObstacle('server');
+    else if (error instanceof StorageNeededError) runInAction(() => this.awaitsStorage.set(true));
     // A fault of the app's own is left unhandled, so that it reaches the crash log.
-    else if (!(error instanceof StorageNeededError)) void Promise.reject(error);
+    else void Promise.reject(error);
   }
 
   private pause() {
@@ -211,6 +219,9 @@ export class SyncEngine {
   }
 
   private setObstacle(obstacle: SyncObstacle | null) {
-    runInAction(() => (this.obstacle = obstacle));
+    runInAction(() => {
+      this.obstacle = obstacle;
+      this.awaitsStorage.set(false);
+    });
   }
 }

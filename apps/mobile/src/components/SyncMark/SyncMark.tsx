@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,13 +14,17 @@ export const SyncMark = observer(function SyncMark({ noteId }: { noteId: string 
   const { t } = useTranslation();
   const { kind } = useWorkspace().notes.statusOf(noteId);
   const [open, setOpen] = useState(false);
-  const fine = kind === 'saved' || kind === 'on-device';
+  const fine = kind !== 'refused' && kind !== 'storage-failing';
   const color = fine ? 'muted' : 'danger';
   useAnnouncedChange(fine ? null : t(`sync.mark.${kind}`));
   return (
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.mark}>
-        <Icon icon={fine ? Check : CircleAlert} size={15} color={color} />
+        <Icon
+          icon={kind === 'sending' ? CloudUpload : fine ? Check : CircleAlert}
+          size={15}
+          color={color}
+        />
         {/* It changes at every pause in typing, so only faults are announced. */}
         <Text
           aria-live={fine ? 'off' : 'polite'}

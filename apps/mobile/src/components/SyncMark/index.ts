@@ -1,2 +1,3 @@
+export { storageState } from './syncState';
 export { SyncAlert } from './SyncAlert';
 export { SyncMark } from './SyncMark';

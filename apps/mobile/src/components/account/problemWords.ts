@@ -1,4 +1,4 @@
-import { RefusedError, UnreachableError } from '@notebook/client';
+import { isServerDown, RefusedError, UnreachableError } from '@notebook/client';
 import { accountRefusals, type AccountRefusal } from '@notebook/model';
 import type { TFunction } from 'i18next';
 
@@ -13,7 +13,7 @@ export function refusalCodeOf(error: unknown): string | null {
 export function problemWords(error: unknown, t: TFunction): string {
   const code = wordedCodes.find((worded) => worded === refusalCodeOf(error));
   if (code) return t(`account.problems.${code}`);
-  const unreachable =
-    error instanceof UnreachableError || (error instanceof RefusedError && error.status >= 500);
+  if (isServerDown(error)) return t('account.problems.serverDown');
+  const unreachable = error instanceof UnreachableError;
   return t(unreachable ? 'account.problems.unreachable' : 'account.problems.failed');
 }

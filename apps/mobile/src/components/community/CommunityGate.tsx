@@ -48,9 +48,14 @@ export const NotLoaded = observer(function NotLoaded({ onLeave }: CommunityGateP
       </EmptyState>
     );
   }
-  if (community.link.state !== 'offline') return <Loading />;
+  const isDown = community.link.state === 'server-down';
+  if (!isDown && community.link.state !== 'offline') return <Loading />;
   return (
-    <EmptyState icon={CloudOff} title={t('common.offline')} message={t('groups.state.neverLoaded')}>
+    <EmptyState
+      icon={CloudOff}
+      title={t(isDown ? 'common.serverDown.title' : 'common.offline')}
+      message={t(isDown ? 'common.serverDown.loadsLater' : 'groups.state.neverLoaded')}
+    >
       <Button variant="secondary" label={t('common.tryAgain')} onPress={community.refresh} />
     </EmptyState>
   );

@@ -7,9 +7,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
-import { copyText } from '@/platform/clipboard';
-import { Banner, centeredColumn, useToast } from '@/ui';
+import { Banner, centeredColumn } from '@/ui';
 
 /** What happened to the note while nobody was typing, and a device that cannot store it. */
 export const NoteNotices = observer(function NoteNotices({
@@ -18,16 +18,13 @@ export const NoteNotices = observer(function NoteNotices({
   draft: NoteDraft;
 }): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
+  const copyText = useCopy();
   const { notes } = useWorkspace();
   const notice = notes.noticeOf(draft.id);
   const notStored = notes.statusOf(draft.id).kind === 'storage-failing';
   if (!notice && !notStored) return null;
 
-  async function copy() {
-    await copyText([draft.title, draft.body].filter(Boolean).join('\n\n'));
-    toast({ message: t('common.copied') });
-  }
+  const copy = () => copyText([draft.title, draft.body].filter(Boolean).join('\n\n'));
 
   function action() {
     if (notice?.kind === 'split') {
@@ -45,7 +42,7 @@ export const NoteNotices = observer(function NoteNotices({
           tone="danger"
           icon={TriangleAlert}
           message={t('editor.notice.notStored')}
-          action={{ label: t('editor.notice.copy'), onPress: () => void copy() }}
+          action={{ label: t('editor.notice.copy'), onPress: copy }}
         />
       ) : (
         <Banner

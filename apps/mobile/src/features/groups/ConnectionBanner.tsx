@@ -12,6 +12,8 @@ export const ConnectionBanner = observer(function ConnectionBanner(): ReactNode 
   const { state } = useWorkspace().community.link;
   const signIn = useSignIn();
   if (state === 'offline') return <Banner icon={CloudOff} message={t('groups.state.offline')} />;
+  if (state === 'server-down')
+    return <Banner icon={CloudOff} message={t('common.serverDown.lastView')} />;
   if (state !== 'needs-sign-in') return null;
   const action = { label: t('groups.signIn'), onPress: () => signIn() };
   return <Banner message={t('groups.state.expired')} action={action} />;

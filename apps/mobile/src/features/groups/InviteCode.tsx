@@ -4,8 +4,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
-import { copyText } from '@/platform/clipboard';
 import { shareText } from '@/platform/shareSheet';
 import { Button, Text, textSize, useToast } from '@/ui';
 import { useConfirmation } from './useConfirmation';
@@ -21,6 +21,7 @@ interface InviteCodeProps {
 export function InviteCode({ code, send, copy, renew }: InviteCodeProps): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const copyText = useCopy();
   const { confirm, confirmation } = useConfirmation();
   const sayCopied = () => toast({ message: t('common.copied') });
   const sayFailed = () => toast({ message: t('groups.problems.other') });
@@ -40,12 +41,7 @@ export function InviteCode({ code, send, copy, renew }: InviteCodeProps): ReactN
       </Text>
       <Button variant={send.variant} icon={Share} label={send.label} onPress={share} />
       <View style={styles.others}>
-        <Button
-          variant="text"
-          icon={Copy}
-          label={copy.label}
-          onPress={() => copyText(copy.text).then(sayCopied, sayFailed)}
-        />
+        <Button variant="text" icon={Copy} label={copy.label} onPress={() => copyText(copy.text)} />
         <Button
           variant="text"
           icon={RefreshCw}

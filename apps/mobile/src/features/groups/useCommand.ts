@@ -1,4 +1,4 @@
-import { RefusedError, UnreachableError } from '@notebook/client';
+import { isServerDown, RefusedError, UnreachableError } from '@notebook/client';
 import { communityRefusals, type CommunityRefusal } from '@notebook/model';
 import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useToast } from '@/ui';
 
 export function describeProblem(error: unknown, t: TFunction): string {
+  if (isServerDown(error)) return t('common.serverDown.tryLater');
   if (error instanceof UnreachableError) return t('groups.problems.offline');
   if (!(error instanceof RefusedError)) throw error;
   if (error.status === 401) return t('groups.problems.unauthorized');

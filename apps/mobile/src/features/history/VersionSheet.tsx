@@ -1,9 +1,9 @@
 import type { Note, NoteVersion } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
 import { useDateFormats } from '@/components/dateFormats';
+import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
-import { copyText } from '@/platform/clipboard';
-import { Button, Segmented, Sheet, Text, useToast } from '@/ui';
+import { Button, Segmented, Sheet, Text } from '@/ui';
 import { Changes } from './Changes';
 
 interface VersionSheetProps {
@@ -22,10 +22,10 @@ function wholeText({ title, body }: Note | NoteVersion): string {
 export function VersionSheet({ version, note, onRestore, onClose }: VersionSheetProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormats();
-  const toast = useToast();
+  const copyText = useCopy();
   const [view, setView] = useState<(typeof views)[number]>('changes');
   const [before, now] = [wholeText(version), wholeText(note)];
-  const copy = () => copyText(before).then(() => toast({ message: t('common.copied') }));
+  const copy = () => copyText(before);
   return (
     <Sheet
       tall

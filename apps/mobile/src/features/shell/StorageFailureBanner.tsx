@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
+import { storageState } from '@/components/SyncMark';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner } from '@/ui';
 
@@ -10,12 +11,13 @@ import { Banner } from '@/ui';
 export const StorageFailureBanner = observer(function StorageFailureBanner(): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  if (!useWorkspace().replica.storageFailure) return null;
+  const { replica, sync } = useWorkspace();
+  if (!replica.storageFailure) return null;
   return (
     <Banner
       tone="danger"
       icon={TriangleAlert}
-      message={t('sync.state.storage')}
+      message={t(`sync.state.${storageState(sync)}`)}
       style={{ borderRadius: 0, paddingTop: top }}
     />
   );

@@ -48,8 +48,14 @@ export const ThemesScreen = observer(function ThemesScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
         ListHeaderComponent={
-          themes.freshness === 'offline' ? (
-            <Banner icon={CloudOff} message={t('themes.offline')} style={styles.banner} />
+          themes.freshness && themes.freshness !== 'current' ? (
+            <Banner
+              icon={CloudOff}
+              message={t(
+                themes.freshness === 'offline' ? 'themes.offline' : 'common.serverDown.lastView',
+              )}
+              style={styles.banner}
+            />
           ) : null
         }
         ListEmptyComponent={<NoThemes searching={query.trim() !== ''} onShowAll={showAll} />}

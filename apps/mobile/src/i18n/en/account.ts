@@ -28,6 +28,7 @@ export const account = {
     tooLong: 'This is too long',
   },
   problems: {
+    serverDown: "Can't reach sign-in, try again in a few minutes. The server is busy or down.",
     unreachable: "Can't reach sign-in, try again",
     failed: "That didn't work. Try again.",
     unauthorized: 'Your session has ended. Sign in again first.',
@@ -86,7 +87,7 @@ export const account = {
   expired: {
     banner: 'Sign in again to sync. Your writing is saved on this device.',
     title: 'Sign in again',
-    message: 'Your session has ended. What you wrote is safe here, and syncs once you are back.',
+    message: 'Your session has ended. What you wrote is saved here, and syncs once you are back.',
     cannot: "I can't sign in",
   },
   gone: {

@@ -6,6 +6,7 @@ export const common = {
   clear: 'Clear',
   close: 'Close',
   copied: 'Copied',
+  notCopied: 'Nothing was copied. Try again, or select the text and copy it.',
   copy: 'Copy',
   delete: 'Delete',
   dismiss: 'Dismiss',
@@ -55,6 +56,12 @@ export const common = {
       "This device's storage is full or blocked, or was written by a newer version of the app. Nothing was erased. Free some space, allow site data or update the app, then try again.",
   },
   needsHttps: 'Writing and sync work here, but opening the notebook offline needs HTTPS.',
+  serverDown: {
+    title: 'The server is not answering',
+    tryLater: 'The server is busy or down. Try again in a few minutes.',
+    lastView: 'The server is busy or down. Showing what this device has.',
+    loadsLater: 'Your connection works. This will load by itself once the server is back.',
+  },
   update: {
     message: 'A new version is ready.',
     action: 'Update',

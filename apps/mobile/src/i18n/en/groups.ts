@@ -25,7 +25,7 @@ export const groups = {
     toGroups: 'Back to Groups',
     noAccess: 'You no longer have access',
     noAccessWhy:
-      'You left or were removed, or the group was deleted. Your own notes are safe in your notebook.',
+      'You left or were removed, or the group was deleted. Your own notes are still in your notebook.',
   },
   list: {
     emptyTitle: 'Study together',
@@ -126,7 +126,7 @@ export const groups = {
     count_one: '{{count, number}} reply',
     count_other: '{{count, number}} replies',
     none: 'No replies yet. Ask a question, or add a passage.',
-    offline: 'The replies will load once you are back online.',
+    offline: 'The replies will load once the server can be reached.',
     earlier: 'Show earlier replies',
     write: 'Write a reply',
     hint: 'Reply…',

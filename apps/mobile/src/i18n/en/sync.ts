@@ -4,6 +4,8 @@ export const sync = {
     saved: 'Saved',
     'on-device': 'Saved on this device',
     refused: 'Not synced',
+    'in-account': 'Saved to your account',
+    sending: 'Sending…',
     'storage-failing': 'Not saved',
     label: 'Sync: {{state}}',
   },
@@ -13,15 +15,17 @@ export const sync = {
     refused: 'The server turned some changes down. They are still on this device.',
     'no-account': 'You have no account, so your work is on this device only.',
     network:
-      'No connection. Keep writing: your work is safe on this device, and goes up by itself.',
+      'No connection. Keep writing: your work is saved on this device, and goes up by itself.',
     timeout:
-      'The connection is very slow. Your work is safe on this device, and goes up in small parts.',
+      'The connection is very slow. Your work is saved on this device, and goes up in small parts.',
     'foreign-reply':
-      'Something other than the server answered. This Wi-Fi may want you to sign in to it. Your work is safe on this device.',
-    server: 'The server is busy or down. Your work is safe on this device, and goes up by itself.',
+      'Something other than the server answered. This Wi-Fi may want you to sign in to it. Your work is saved on this device.',
+    server: 'The server is busy or down. Your work is saved on this device, and goes up by itself.',
     unauthorized: 'Your session has ended. Keep writing, and sign in again to sync.',
     storage:
-      "This device can't save: its storage is full or failing. Copy your text somewhere safe, and free some space before you close the app.",
+      "This device can't save: its storage is full or failing. Copy your text somewhere else, and free some space before you close the app.",
+    'account-only':
+      "This device's storage is full or failing, so what you write is saved only to your account. Stay online, and free some space.",
     damaged:
       'Some of what this device had stored was damaged. Changes that had not been sent may be missing.',
   },

@@ -31,6 +31,7 @@ export const account: Translation<typeof english> = {
     tooLong: 'El texto es demasiado largo',
   },
   problems: {
+    serverDown: 'El servidor está ocupado o caído. Inténtalo de nuevo en unos minutos.',
     unreachable: 'No se pudo conectar, inténtalo de nuevo',
     failed: 'No funcionó. Inténtalo de nuevo.',
     unauthorized: 'Tu sesión terminó. Primero vuelve a iniciar sesión.',
@@ -91,7 +92,7 @@ export const account: Translation<typeof english> = {
       'Inicia sesión de nuevo para sincronizar. Lo que escribes se guarda en este dispositivo.',
     title: 'Inicia sesión de nuevo',
     message:
-      'Tu sesión terminó. Lo que escribiste está a salvo aquí y se sincroniza cuando vuelvas.',
+      'Tu sesión terminó. Lo que escribiste está guardado aquí y se sincroniza cuando vuelvas.',
     cannot: 'No puedo iniciar sesión',
   },
   gone: {

@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
   clear: 'Borrar',
   close: 'Cerrar',
   copied: 'Copiado',
+  notCopied: 'No se copió nada. Inténtalo de nuevo, o selecciona el texto y cópialo.',
   copy: 'Copiar',
   delete: 'Eliminar',
   dismiss: 'Descartar',
@@ -59,6 +60,12 @@ export const common: Translation<typeof english> = {
   },
   needsHttps:
     'Aquí puedes escribir y sincronizar, pero abrir el cuaderno sin conexión requiere HTTPS.',
+  serverDown: {
+    title: 'El servidor no responde',
+    tryLater: 'El servidor está ocupado o caído. Inténtalo de nuevo en unos minutos.',
+    lastView: 'El servidor está ocupado o caído. Se muestra lo que hay en este dispositivo.',
+    loadsLater: 'Tu conexión funciona. Esto se cargará en cuanto vuelva el servidor.',
+  },
   update: {
     message: 'Hay una nueva versión lista.',
     action: 'Actualizar',

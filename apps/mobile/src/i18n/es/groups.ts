@@ -132,7 +132,7 @@ export const groups: Translation<typeof english> = {
     count_one: '{{count, number}} respuesta',
     count_other: '{{count, number}} respuestas',
     none: 'Aún no hay respuestas. Haz una pregunta o añade un pasaje.',
-    offline: 'Las respuestas se cargarán cuando vuelvas a tener conexión.',
+    offline: 'Las respuestas se cargarán cuando se pueda acceder al servidor.',
     earlier: 'Mostrar respuestas anteriores',
     write: 'Escribe una respuesta',
     hint: 'Responder…',

@@ -2,6 +2,7 @@ import { account } from './account';
 import { common } from './common';
 import { editor } from './editor';
 import { groups } from './groups';
+import { keeping } from './keeping';
 import { lists } from './lists';
 import { notebook } from './notebook';
 import { reading } from './reading';
@@ -16,6 +17,7 @@ export const es = {
   common,
   editor,
   groups,
+  keeping,
   lists,
   notebook,
   reading,

@@ -7,6 +7,8 @@ export const sync: Translation<typeof english> = {
     saved: 'Guardado',
     'on-device': 'Guardado en el dispositivo',
     refused: 'Sin sincronizar',
+    'in-account': 'Guardado en tu cuenta',
+    sending: 'Enviando…',
     'storage-failing': 'No se guardó',
     label: 'Sincronización: {{state}}',
   },
@@ -16,16 +18,18 @@ export const sync: Translation<typeof english> = {
     refused: 'El servidor rechazó algunos cambios. Siguen en este dispositivo.',
     'no-account': 'No tienes cuenta, así que tu trabajo está solo en este dispositivo.',
     network:
-      'Sin conexión. Sigue escribiendo: todo está a salvo en este dispositivo y se enviará automáticamente.',
+      'Sin conexión. Sigue escribiendo: todo queda guardado en este dispositivo y se enviará automáticamente.',
     timeout:
-      'La conexión es muy lenta. Lo que escribes está a salvo en este dispositivo y se enviará por partes.',
+      'La conexión es muy lenta. Lo que escribes queda guardado en este dispositivo y se enviará por partes.',
     'foreign-reply':
-      'Respondió algo que no es el servidor. Puede que esta red wifi pida iniciar sesión. Lo que escribes está a salvo en este dispositivo.',
+      'Respondió algo que no es el servidor. Puede que esta red wifi pida iniciar sesión. Lo que escribes queda guardado en este dispositivo.',
     server:
-      'El servidor está ocupado o caído. Lo que escribes está a salvo en este dispositivo y se enviará automáticamente.',
+      'El servidor está ocupado o caído. Lo que escribes queda guardado en este dispositivo y se enviará automáticamente.',
     unauthorized: 'Tu sesión terminó. Sigue escribiendo e inicia sesión de nuevo para sincronizar.',
     storage:
-      'Este dispositivo no puede guardar: su almacenamiento está lleno o falla. Copia tu texto a un lugar seguro y libera espacio antes de cerrar la app.',
+      'Este dispositivo no puede guardar: su almacenamiento está lleno o falla. Copia tu texto a otro lugar y libera espacio antes de cerrar la app.',
+    'account-only':
+      'El almacenamiento de este dispositivo está lleno o falla, así que lo que escribes se guarda solo en tu cuenta. Mantén la conexión y libera espacio.',
     damaged:
       'Parte de lo guardado en este dispositivo se dañó. Pueden faltar cambios que aún no se habían enviado.',
   },

@@ -31,6 +31,7 @@ export const account: Translation<typeof english> = {
     tooLong: 'O texto é longo demais',
   },
   problems: {
+    serverDown: 'O servidor está ocupado ou fora do ar. Tente de novo em alguns minutos.',
     unreachable: 'Não foi possível conectar, tente de novo',
     failed: 'Não deu certo. Tente de novo.',
     unauthorized: 'Sua sessão terminou. Entre de novo primeiro.',
@@ -89,8 +90,7 @@ export const account: Translation<typeof english> = {
   expired: {
     banner: 'Entre de novo para sincronizar. O que você escreve fica salvo neste aparelho.',
     title: 'Entre de novo',
-    message:
-      'Sua sessão terminou. O que você escreveu está seguro aqui e sincroniza quando voltar.',
+    message: 'Sua sessão terminou. O que você escreveu está salvo aqui e sincroniza quando voltar.',
     cannot: 'Não consigo entrar',
   },
   gone: {

@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
   clear: 'Limpar',
   close: 'Fechar',
   copied: 'Copiado',
+  notCopied: 'Nada foi copiado. Tente de novo, ou selecione o texto e copie.',
   copy: 'Copiar',
   delete: 'Excluir',
   dismiss: 'Dispensar',
@@ -60,6 +61,12 @@ export const common: Translation<typeof english> = {
   },
   needsHttps:
     'Aqui você escreve e sincroniza normalmente, mas abrir o caderno sem conexão exige HTTPS.',
+  serverDown: {
+    title: 'O servidor não está respondendo',
+    tryLater: 'O servidor está ocupado ou fora do ar. Tente de novo em alguns minutos.',
+    lastView: 'O servidor está ocupado ou fora do ar. Mostrando o que há neste aparelho.',
+    loadsLater: 'Sua conexão funciona. Isto será carregado assim que o servidor voltar.',
+  },
   update: {
     message: 'Há uma nova versão pronta.',
     action: 'Atualizar',

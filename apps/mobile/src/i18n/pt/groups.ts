@@ -133,7 +133,7 @@ export const groups: Translation<typeof english> = {
     count_one: '{{count, number}} resposta',
     count_other: '{{count, number}} respostas',
     none: 'Ainda não há respostas. Faça uma pergunta ou indique uma passagem.',
-    offline: 'As respostas serão carregadas quando você tiver conexão.',
+    offline: 'As respostas serão carregadas quando for possível acessar o servidor.',
     earlier: 'Mostrar respostas anteriores',
     write: 'Escreva uma resposta',
     hint: 'Responder…',

@@ -7,6 +7,8 @@ export const sync: Translation<typeof english> = {
     saved: 'Salvo',
     'on-device': 'Salvo neste aparelho',
     refused: 'Não sincronizado',
+    'in-account': 'Salvo na sua conta',
+    sending: 'Enviando…',
     'storage-failing': 'Não foi salvo',
     label: 'Sincronização: {{state}}',
   },
@@ -25,7 +27,9 @@ export const sync: Translation<typeof english> = {
       'O servidor está ocupado ou fora do ar. Tudo fica salvo neste aparelho e será enviado automaticamente.',
     unauthorized: 'Sua sessão terminou. Continue escrevendo e entre de novo para sincronizar.',
     storage:
-      'Este aparelho não consegue salvar: o armazenamento está cheio ou com falha. Copie seu texto para um lugar seguro e libere espaço antes de fechar o app.',
+      'Este aparelho não consegue salvar: o armazenamento está cheio ou com falha. Copie seu texto para outro lugar e libere espaço antes de fechar o app.',
+    'account-only':
+      'O armazenamento deste aparelho está cheio ou com falha, então o que você escreve é salvo só na sua conta. Continue online e libere espaço.',
     damaged:
       'Parte do que estava salvo neste aparelho foi danificada. Podem faltar alterações que ainda não tinham sido enviadas.',
   },

@@ -31,9 +31,9 @@ export class HttpApi {
     // A proxy in front of the server says this with a page of its own.
     if (status === 413) throw new RefusedError(status, { code: 'too-large', message: 'Too large' });
     const reply = parseReply(text);
-    if (status < 300) return reply as T;
+    if (status < 300) return ours(reply as T, reply !== undefined);
     if (isErrorBody(reply)) throw new RefusedError(status, reply);
-    throw new UnreachableError('foreign-reply');
+    throw new UnreachableError(speaksForServer(status) ? 'server' : 'foreign-reply');
   }
 
   private async exchange(method: Method, path: string, options: RequestOptions) {
@@ -78,8 +78,13 @@ function parseReply(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new UnreachableError('foreign-reply');
+    return undefined;
   }
+}
+
+/** As a proxy does when the server behind it is busy or down. 511 is a captive portal's own status. */
+function speaksForServer(status: number): boolean {
+  return status === 429 || (status >= 500 && status !== 511);
 }
 
 function isErrorBody(reply: unknown): reply is ApiErrorBody {

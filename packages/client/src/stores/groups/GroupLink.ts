@@ -1,7 +1,7 @@
 import { action, makeObservable, observable } from 'mobx';
-import { RefusedError, UnreachableError, type GroupService } from '../../ports';
+import { isServerDown, RefusedError, UnreachableError, type GroupService } from '../../ports';
 
-export type LinkState = 'connecting' | 'online' | 'offline' | 'needs-sign-in';
+export type LinkState = 'connecting' | 'online' | 'offline' | 'server-down' | 'needs-sign-in';
 
 /** Every call to the group service passes here, so that screens know how fresh their view is. */
 export class GroupLink {
@@ -18,7 +18,8 @@ export class GroupLink {
       this.setState('online');
       return answer;
     } catch (error) {
-      if (!(error instanceof RefusedError) || error.status >= 500) this.setState('offline');
+      if (isServerDown(error)) this.setState('server-down');
+      else if (!(error instanceof RefusedError)) this.setState('offline');
       else this.setState(error.status === 401 ? 'needs-sign-in' : 'online');
       throw error;
     }

@@ -7,7 +7,10 @@ import { NoteDraft, type NoteFields } from './NoteDraft';
 import type { Trash } from './Trash';
 
 export type NoteStatus =
-  { kind: 'saved' | 'on-device' | 'storage-failing' } | { kind: 'refused'; refusal: Refusal };
+  | { kind: 'saved' | 'on-device' }
+  | { kind: 'refused'; refusal: Refusal }
+  // While the device cannot store: the account has the note, is about to, or nothing has.
+  | { kind: 'in-account' | 'sending' | 'storage-failing' };
 
 /** Creating, opening and deleting notes. Lists of them come from the search stores. */
 export class NoteStore {
@@ -70,11 +73,15 @@ export class NoteStore {
   /** Observable. */
   statusOf(id: string): NoteStatus {
     const { replica, sync } = this.workspace;
-    if (replica.storageFailure) return { kind: 'storage-failing' };
     const refusal = sync.outbox.refusalOf('notes', id);
-    if (refusal) return { kind: 'refused', refusal };
     const { base, local } = replica.records.get('notes', id);
-    return { kind: base && local === undefined ? 'saved' : 'on-device' };
+    const isInAccount = base && local === undefined;
+    if (!replica.storageFailure) {
+      return refusal ? { kind: 'refused', refusal } : { kind: isInAccount ? 'saved' : 'on-device' };
+    }
+    if (isInAccount) return { kind: 'in-account' };
+    const canGo = local && !refusal && fitsNote(local.title, local.body) && sync.isGettingThrough;
+    return { kind: canGo ? 'sending' : 'storage-failing' };
   }
 
   /** Observable. It stays until it is dismissed. */

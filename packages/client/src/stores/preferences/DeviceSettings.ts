@@ -11,6 +11,9 @@ export interface DeviceValues {
   readingTextSize: number;
   columnsCollapsed: boolean;
   httpsNoticeSeen: boolean;
+  /** How many notes there were when the warning that a browser may erase them was dismissed. */
+  keepWarningSeenAt: number;
+  arrivalNoticeSeen: boolean;
 }
 
 const defaults: DeviceValues = {
@@ -20,6 +23,8 @@ const defaults: DeviceValues = {
   readingTextSize: 19,
   columnsCollapsed: false,
   httpsNoticeSeen: false,
+  keepWarningSeenAt: 0,
+  arrivalNoticeSeen: false,
 };
 
 const storageKey = 'settings';

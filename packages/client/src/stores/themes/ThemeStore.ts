@@ -8,6 +8,7 @@ import {
   type Theme,
 } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { isServerDown } from '../../ports';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ListStore } from '../lists';
 
@@ -18,7 +19,7 @@ type Dependencies = Pick<WorkspaceCore, 'ports' | 'area' | 'replica' | 'preferen
 /** The catalogue: the server's latest word, else the one cached, else the starter themes. */
 export class ThemeStore {
   /** How the last attempt to reach the server ended. Null until one has. */
-  freshness: 'current' | 'offline' | null = null;
+  freshness: 'current' | 'offline' | 'server-down' | null = null;
   private catalogue: Theme[] | null = null;
   private refreshing: Promise<void> | null = null;
   private closed = false;
@@ -114,9 +115,13 @@ export class ThemeStore {
       const cached = await this.readCache();
       runInAction(() => (this.catalogue = cached ?? starterThemes()));
     }
-    const themes = await this.workspace.ports.services.catalogue.themes().catch(() => null);
+    let failure: unknown;
+    const themes = await this.workspace.ports.services.catalogue.themes().catch((error) => {
+      failure = error;
+      return null;
+    });
     runInAction(() => {
-      this.freshness = themes ? 'current' : 'offline';
+      this.freshness = themes ? 'current' : isServerDown(failure) ? 'server-down' : 'offline';
       this.catalogue = themes ?? this.catalogue;
     });
     // A late reply must not write to storage that sign-out has erased.
