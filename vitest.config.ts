@@ -3,7 +3,10 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,tests}/**/*.test.ts'],
-    globalSetup: 'apps/server/src/testing/globalSetup.ts',
+    globalSetup: [
+      'tests/released/support/globalSetup.ts',
+      'apps/server/src/testing/globalSetup.ts',
+    ],
     maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -5,9 +5,15 @@ import { FaultyStorage } from '../../../packages/client/src/testing/FaultyStorag
 import { Link } from './Link';
 import type { World } from './World';
 
+export const currentApp = { createHttpServices, createTestPorts, DeviceSettings, openWorkspace };
+
+export type AppBuild = typeof currentApp;
+
 /** The real client on a simulated phone. Only `disk` outlives a kill. */
 export class Device {
   app!: Workspace;
+  /** The code that the next launch runs. */
+  build: AppBuild = currentApp;
   storage!: FaultyStorage;
   isRunning = false;
   clockSkewMs = 0;
@@ -26,14 +32,14 @@ export class Device {
   }
 
   async launch(userId: string | null = this.world.userId) {
-    const { world, link } = this;
+    const { world, link, build } = this;
     let isAlive = true;
     const clock: Clock = {
       now: () => world.clock.now() + this.clockSkewMs,
       after: (ms, run) => world.clock.after(ms, () => isAlive && run()),
     };
     const never = new Promise(() => {});
-    const services = createHttpServices({
+    const services = build.createHttpServices({
       serverUrl: 'http://server',
       clock,
       fetch: ((url: string, init: object) =>
@@ -53,11 +59,11 @@ export class Device {
       this.onKill();
     };
     const newId = () => `${this.name}-${++this.idsMade}`;
-    const ports = createTestPorts({ services, storage: this.storage, clock, newId });
+    const ports = build.createTestPorts({ services, storage: this.storage, clock, newId });
     this.emit = (event) => isAlive && ports.emit(event);
     const owner = { userId, token: () => world.token };
-    const opening = DeviceSettings.open(ports).then((device) =>
-      openWorkspace(ports, device, owner),
+    const opening = build.DeviceSettings.open(ports).then((device) =>
+      build.openWorkspace(ports, device, owner),
     );
     this.app = await world.clock.until(opening);
     this.isRunning = true;

@@ -1,3 +1,4 @@
+import { collectionNames } from '@notebook/model';
 import { observable, runInAction } from 'mobx';
 import { decode, keys } from './storedFormat';
 import type { WriteQueue } from './WriteQueue';
@@ -8,6 +9,11 @@ interface Cursor {
   agreedCount: number;
   /** Whether a pull ever reached the end. */
   caughtUp: boolean;
+}
+
+interface StoredCursor extends Cursor {
+  /** Those that the app knew. It passed over the documents of any other. */
+  collections?: string[];
 }
 
 /** How far the device has followed the server. */
@@ -21,7 +27,9 @@ export class SyncPosition {
   ) {
     const start: Cursor = { after: null, agreedCount: 0, caughtUp: false };
     this.newestRev = decode<string | null>(stored.head) ?? null;
-    this.cursor = observable({ ...start, ...decode<Cursor>(stored.cursor) });
+    const { collections, ...cursor } = { ...start, ...decode<StoredCursor>(stored.cursor) };
+    const skippedNone = collectionNames.every((name) => collections?.includes(name));
+    this.cursor = observable(skippedNone ? cursor : { ...start, caughtUp: cursor.caughtUp });
   }
 
   /** The newest server revision seen. A server that does not know it was restored from a backup. */
@@ -63,6 +71,7 @@ export class SyncPosition {
 
   private store(cursor: Cursor) {
     runInAction(() => Object.assign(this.cursor, cursor));
-    this.writes.set(keys.cursor, 'last', () => JSON.stringify(cursor));
+    const stored: StoredCursor = { ...cursor, collections: collectionNames };
+    this.writes.set(keys.cursor, 'last', () => JSON.stringify(stored));
   }
 }
