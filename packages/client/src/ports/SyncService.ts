@@ -18,6 +18,12 @@ export interface PullRequest {
   recent?: number;
 }
 
+export interface VersionsRequest {
+  /** At most this many, in one page. */
+  limit?: number;
+  timeoutMs?: number;
+}
+
 export interface LiveListener {
   onMessage(message: LiveMessage): void;
   onClose(): void;
@@ -30,7 +36,7 @@ export interface SyncService {
   pull(request: PullRequest, timeoutMs?: number): Promise<ChangesPage>;
   known(request: KnownRequest, timeoutMs?: number): Promise<KnownReply>;
   /** Newest first. */
-  versions(noteId: string): Promise<NoteVersion[]>;
+  versions(noteId: string, request?: VersionsRequest): Promise<NoteVersion[]>;
   /** Refused as `stale-share` if the note has changed since `head`, as by a later unshare. */
   share(noteId: string, groupId: string, head: string | null): Promise<void>;
   unshare(noteId: string, groupId: string): Promise<void>;

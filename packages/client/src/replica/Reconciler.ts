@@ -49,9 +49,11 @@ export class Reconciler {
     current: ServerCopy<Documents[C]>,
     applied: boolean,
   ): void {
-    // History is fetched when it is opened, so what the server has is not kept here too.
-    if (collections[collection].history) this.records.put(collection, id, emptyRecord);
-    else this.takeIn(collection, id, current, applied);
+    if (!collections[collection].history) return this.takeIn(collection, id, current, applied);
+    // A version is a record only until it is sent. One that was written anew meanwhile goes again.
+    const { local, pending } = this.records.get(collection, id);
+    const isRewritten = local && local !== pending?.payload;
+    this.records.put(collection, id, isRewritten ? { ...emptyRecord, local } : emptyRecord);
   }
 
   freeze<C extends CollectionName>(collection: C, id: string, payload: Documents[C] | null): void {

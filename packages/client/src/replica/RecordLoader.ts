@@ -1,4 +1,4 @@
-import { collectionNames, type CollectionName, type Note } from '@notebook/model';
+import { collectionNames, type CollectionName } from '@notebook/model';
 import { yieldToScreen, type Clock, type StorageArea, type StoredEntry } from '../ports';
 import { Backlog } from './Backlog';
 import type { BulkWork } from './BulkWork';
@@ -29,7 +29,8 @@ interface Destination {
   records: RecordStore;
   reconciler: Reconciler;
   position: SyncPosition;
-  trash: StoredMap<Note>;
+  /** What the device keeps beside its records, and the first screen can do without. */
+  laterMaps: readonly Pick<StoredMap<unknown>, 'prefix' | 'load'>[];
   damage: StoredMap<Damage>;
   bulk: BulkWork;
 }
@@ -48,7 +49,7 @@ export class RecordLoader {
     private readonly into: Destination,
   ) {
     this.shelves = [
-      ...[into.trash, into.damage].map((map): Shelf => ({
+      ...into.laterMaps.map((map): Shelf => ({
         prefix: map.prefix,
         load: (entry) => map.load(entry),
         backlog: new Backlog(),

@@ -3,7 +3,9 @@ import {
   timestampOf,
   type CollectionName,
   type Documents,
+  type Label,
   type Note,
+  type Timestamp,
 } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import type { Ports, StorageArea } from '../ports';
@@ -11,10 +13,11 @@ import type { StoredTest } from './Backlog';
 import { BulkWork } from './BulkWork';
 import type { Damage } from './damage';
 import { FirstNotes } from './FirstNotes';
+import { VersionShelf } from './history/VersionShelf';
 import { Reconciler } from './Reconciler';
 import { RecordLoader } from './RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
-import { copyIn, withCopy, type Notice } from './ReplicaRecord';
+import { copyIn, isWaiting, withCopy, type Notice } from './ReplicaRecord';
 import { decode, formatVersion, keys, NewerFormatError } from './storedFormat';
 import { StoredMap } from './StoredMap';
 import { SyncPosition } from './SyncPosition';
@@ -36,6 +39,9 @@ export class Replica {
   isClosed = false;
   /** The deleted notes that this device keeps, by id. */
   readonly trash: StoredMap<Note>;
+  /** Likewise the tags and speakers, by collection and id. */
+  readonly deletedLabels: StoredMap<Label & { deletedAt: Timestamp }>;
+  readonly shelf: VersionShelf;
   /** Share commands that wait to be sent: by note id, then by group id, whether to share. */
   readonly shares: StoredMap<Record<string, boolean>>;
   /** What the user has yet to be told of. */
@@ -57,6 +63,8 @@ export class Replica {
     this.writes = new WriteQueue(area, ports.clock);
     this.bulk = new BulkWork(ports.clock);
     this.trash = new StoredMap(keys.trash, this.writes);
+    this.deletedLabels = new StoredMap(keys.deletedLabels, this.writes);
+    this.shelf = new VersionShelf(area, this.writes);
     this.shares = new StoredMap(keys.shares, this.writes);
     this.damage = new StoredMap(keys.damageNotices, this.writes);
     this.position = new SyncPosition(this.writes, stored);
@@ -91,6 +99,10 @@ export class Replica {
   /** Why the device's store is not working, while it is not. All stays in memory. Observable. */
   get storageFailure(): Error | null {
     return this.writes.failure ?? this.readFailure;
+  }
+
+  get laterMaps(): Pick<StoredMap<unknown>, 'prefix' | 'load'>[] {
+    return [this.trash, this.deletedLabels, this.shelf.list, this.damage];
   }
 
   /** Observable for this one document. Documents are plain and never changed in place. */
@@ -131,6 +143,11 @@ export class Replica {
     return copyIn(this.records.get(collection, id)) !== null;
   }
 
+  /** The server has yet to hear of this device's copy. Observable. */
+  isUnsent(collection: CollectionName, id: string): boolean {
+    return isWaiting(this.records.get(collection, id));
+  }
+
   /** Lets the screen paint on the way. */
   async saveMany<C extends CollectionName>(
     collection: C,
@@ -156,6 +173,8 @@ export class Replica {
       );
     }
     for (const [id, note] of other.trash.entries()) this.trash.set(id, note);
+    for (const [key, label] of other.deletedLabels.entries()) this.deletedLabels.set(key, label);
+    await this.shelf.adopt(other.shelf);
     await this.flush();
   }
 

@@ -1,6 +1,7 @@
 export type { StoredTest } from './Backlog';
 export { BulkWork } from './BulkWork';
 export type { Damage } from './damage';
+export { shelfLimits } from './history/VersionShelf';
 export type { ChangeListener } from './RecordStore';
 export * from './Replica';
 export type { Notice } from './ReplicaRecord';

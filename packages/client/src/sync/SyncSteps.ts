@@ -1,6 +1,7 @@
 import { RefusedError, type Clock, type SyncService } from '../ports';
 import type { Replica } from '../replica';
 import { Downloader } from './Downloader';
+import { HistoryCollector } from './HistoryCollector';
 import type { Outbox } from './Outbox';
 import { RestoreRecovery } from './RestoreRecovery';
 import type { ShareQueue } from './ShareQueue';
@@ -12,6 +13,7 @@ export class SyncSteps {
   private readonly uploader: Uploader;
   private readonly downloader: Downloader;
   private readonly recovery: RestoreRecovery;
+  private readonly history: HistoryCollector;
 
   constructor(
     replica: Replica,
@@ -22,6 +24,7 @@ export class SyncSteps {
     this.uploader = new Uploader(replica, outbox, clock);
     this.downloader = new Downloader(replica, clock);
     this.recovery = new RestoreRecovery(replica, clock);
+    this.history = new HistoryCollector(replica, outbox, clock);
   }
 
   /** Says whether there was anything to do. */
@@ -29,7 +32,8 @@ export class SyncSteps {
     try {
       if (await this.send(service)) this.isPullDue = true;
       else if (this.isPullDue) await this.pull(service);
-      else return false;
+      // Last, so that a long history on a weak link holds up nothing but its own deletion.
+      else return await this.history.fetchNext(service);
     } catch (error) {
       this.isPullDue = true;
       const isRestored = error instanceof RefusedError && error.code === 'unknown-head';

@@ -15,6 +15,8 @@ export interface NoteVersion extends PersonalDocument {
   title: string;
   body: string;
   reason: (typeof versionReasons)[number];
+  /** How many sentences, deleted earlier in the same sitting, were added at the end of `body`. */
+  gathers?: number;
 }
 
 export const noteVersionSchema = documentSchema<NoteVersion>({
@@ -24,7 +26,16 @@ export const noteVersionSchema = documentSchema<NoteVersion>({
   reason: Joi.string()
     .valid(...versionReasons)
     .required(),
+  gathers: Joi.number().integer().min(1),
 });
+
+/** Each id once, as it was last written. Of two from the same moment, the first given stays first. */
+export function newestFirst<V extends PersonalDocument>(versions: readonly V[]): V[] {
+  const ids = new Set<string>();
+  return [...versions]
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+    .filter(({ id }) => !ids.has(id) && ids.add(id));
+}
 
 /** One version, unless the text is past the limit and needs more. None for an empty note. */
 export function newVersions(

@@ -7,7 +7,7 @@ import type {
   PushReply,
   PushRequest,
 } from '@notebook/model';
-import type { LiveListener, PullRequest, SyncService } from '../../ports';
+import type { LiveListener, PullRequest, SyncService, VersionsRequest } from '../../ports';
 import { ours, type HttpApi } from './HttpApi';
 
 export class HttpSyncService implements SyncService {
@@ -30,15 +30,21 @@ export class HttpSyncService implements SyncService {
     return ours(reply, Array.isArray(reply?.revs));
   }
 
-  async versions(noteId: string): Promise<NoteVersion[]> {
+  async versions(
+    noteId: string,
+    { limit, timeoutMs }: VersionsRequest = {},
+  ): Promise<NoteVersion[]> {
     const path = `/notes/${encodeURIComponent(noteId)}/versions`;
     const versions: NoteVersion[] = [];
     let after: string | null = null;
     do {
-      const page: Page<NoteVersion> = await this.api.request('GET', path, { query: { after } });
+      const page: Page<NoteVersion> = await this.api.request('GET', path, {
+        query: { after, limit },
+        timeoutMs,
+      });
       versions.push(...ours(page, Array.isArray(page?.items)).items);
       after = page.next;
-    } while (after);
+    } while (after && !limit);
     return versions;
   }
 

@@ -11,7 +11,14 @@ import type {
   PushRequest,
 } from '@notebook/model';
 import { RefusedError } from '../../ports';
-import type { LiveListener, Ports, PullRequest, StorageArea, SyncService } from '../../ports';
+import type {
+  LiveListener,
+  Ports,
+  PullRequest,
+  StorageArea,
+  SyncService,
+  VersionsRequest,
+} from '../../ports';
 import { LocalDocuments } from './LocalDocuments';
 
 /** Plays the server's part on the device itself, for development and tests. */
@@ -50,8 +57,8 @@ export class LocalSyncService implements SyncService {
     };
   }
 
-  async versions(noteId: string): Promise<NoteVersion[]> {
-    return (await this.open()).versionsOf(noteId);
+  async versions(noteId: string, { limit }: VersionsRequest = {}): Promise<NoteVersion[]> {
+    return (await (await this.open()).versionsOf(noteId)).slice(0, limit);
   }
 
   async share(): Promise<void> {

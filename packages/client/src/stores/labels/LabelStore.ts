@@ -11,17 +11,21 @@ import {
 import { computed, makeObservable } from 'mobx';
 import type { Ports } from '../../ports';
 import type { Replica } from '../../replica';
+import { LabelTrash } from './LabelTrash';
 
 export type LabelCollection = 'tags' | 'speakers';
 export type NameProblem = 'empty' | 'too-long' | 'taken';
 
 /** The tags or the speakers. Notes point to them by id, so nothing here rewrites a note. */
 export class LabelStore<C extends LabelCollection> {
+  readonly trash: LabelTrash<C>;
+
   constructor(
     readonly collection: C,
     private readonly replica: Replica,
     private readonly ports: Pick<Ports, 'clock' | 'newId'>,
   ) {
+    this.trash = new LabelTrash(collection, replica, ports.clock, (name) => this.named(name));
     makeObservable<this, 'byNameKey'>(this, {
       all: computed,
       byNameKey: computed({ keepAlive: true }),
@@ -103,9 +107,8 @@ export class LabelStore<C extends LabelCollection> {
 
   /** Returns the way to undo. */
   remove(id: string): () => void {
-    const label = this.replica.get(this.collection, id);
-    this.replica.remove(this.collection, id);
-    return () => label && this.replica.save(this.collection, label);
+    this.trash.add(id);
+    return () => this.trash.restore(id);
   }
 
   private get byNameKey(): Map<string, Documents[C]> {

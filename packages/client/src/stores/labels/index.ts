@@ -1,1 +1,2 @@
 export * from './LabelStore';
+export * from './LabelTrash';

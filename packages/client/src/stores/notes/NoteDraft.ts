@@ -2,8 +2,8 @@ import { cleanText, mergeText, noteLimits, type Note } from '@notebook/model';
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { continueElsewhere } from './continueElsewhere';
+import { Sitting } from './history/Sitting';
 import type { HistoryStore } from './HistoryStore';
-import { Sitting } from './Sitting';
 
 /** `missing` is a note that never was, or that has been deleted, here or on another device. */
 export type DraftState = 'loading' | 'ready' | 'missing';
@@ -23,6 +23,7 @@ export class NoteDraft {
   note: Note;
   /** Nothing has been entered yet. Closed now, the note is not kept. */
   isNew: boolean;
+  private returns = 0;
   private hasUnstoredText = false;
   private isStoring = false;
   private wasReady = false;
@@ -32,16 +33,18 @@ export class NoteDraft {
 
   constructor(
     private readonly workspace: Pick<WorkspaceCore, 'replica' | 'sync' | 'ports'>,
-    history: HistoryStore,
+    private readonly history: HistoryStore,
     start: { note: Note; isNew: boolean },
     /** To be called once for each `open`. */
     readonly close: () => void,
   ) {
     this.note = start.note;
     this.isNew = start.isNew;
-    this.sitting = new Sitting(history, workspace.ports.clock);
+    this.sitting = new Sitting(history, workspace.ports);
     if (start.isNew) this.show(start.note);
-    makeObservable<this, 'type'>(this, {
+    else history.keepAtHand(start.note.id);
+    makeObservable<this, 'type' | 'returns'>(this, {
+      returns: observable,
       state: observable,
       title: observable,
       body: observable,
@@ -65,6 +68,14 @@ export class NoteDraft {
       title: Math.max(0, this.title.length - noteLimits.title),
       body: Math.max(0, this.body.length - noteLimits.body),
     };
+  }
+
+  /**
+   * Changes when deleted text returns by another way than undo, as by restoring a version. The
+   * editor's undo steps must then be given up, or they would put that text in a second time.
+   */
+  get undoEpoch(): number {
+    return this.returns + this.history.restoresOf(this.id);
   }
 
   setTitle(title: string): void {
@@ -122,6 +133,7 @@ export class NoteDraft {
     const isFirst = this.state !== 'ready';
     if (isFirst || note.title !== this.note.title) this.title = note.title;
     if (isFirst || note.body !== this.note.body) {
+      if (this.sitting.bringsBack(this.note.body, note.body)) this.returns++;
       // Sync stores the draft before it merges, but another store may write without asking.
       const local = this.hasUnstoredText ? this.body : this.note.body;
       this.body = mergeText({ base: this.note.body, local, remote: note.body });
@@ -134,6 +146,10 @@ export class NoteDraft {
   private type(field: 'title' | 'body', text: string) {
     if (!this.wasReady || text === this[field]) return;
     const { sync, ports } = this.workspace;
+    // Words that are deleted before they were ever stored could not be had back from History.
+    if (text.length < this[field].length && this[field].length > this.note[field].length) {
+      this.store();
+    }
     this[field] = text;
     this.hasUnstoredText = true;
     sync.hold(this.id);

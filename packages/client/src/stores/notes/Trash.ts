@@ -1,14 +1,15 @@
-import { dayInMs, isDeleted, timestampOf, type Note } from '@notebook/model';
+import { isDeleted, timestampOf, type Note } from '@notebook/model';
 import { action, computed, makeObservable, observable } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { daysLeftInTrash } from './daysLeftInTrash';
 import type { HistoryStore } from './HistoryStore';
 
 export const undoMs = 5000;
-export const daysInTrash = 30;
 
 /**
  * "Recently deleted". A deleted note first only gets a `deletedAt`, which hides it and keeps it
- * from being uploaded. Once the undo has passed it is removed, and only the copy here is left.
+ * from being uploaded. Once the undo has passed it is removed, and only the copy here is left,
+ * with its history.
  */
 export class Trash {
   /** By note id, oldest first: the way to cancel the removal that ends the undo. */
@@ -53,8 +54,7 @@ export class Trash {
   }
 
   daysLeft(note: Note): number {
-    const left = Math.ceil(daysInTrash - this.ageOf(note) / dayInMs);
-    return Math.max(0, Math.min(daysInTrash, left));
+    return daysLeftInTrash(note.deletedAt!, this.workspace.ports.clock.now());
   }
 
   add(id: string): void {
@@ -78,6 +78,7 @@ export class Trash {
   erase(id: string): void {
     this.finishDeleting(id);
     this.workspace.replica.trash.delete(id);
+    this.history.review(id);
   }
 
   eraseAll(): void {
@@ -121,7 +122,6 @@ export class Trash {
   private finishDeleting(id: string) {
     this.endUndo(id);
     if (this.isHidden(id)) this.workspace.replica.remove('notes', id);
-    if (this.workspace.replica.loaded) this.history.forgetIfGone(id);
   }
 
   private isHidden(id: string): boolean {

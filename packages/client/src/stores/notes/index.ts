@@ -1,5 +1,6 @@
 export * from './createNoteStores';
+export { daysInTrash } from './daysLeftInTrash';
+export * from './history/NoteHistory';
 export * from './NoteDraft';
-export * from './NoteHistory';
 export * from './NoteStore';
 export * from './Trash';

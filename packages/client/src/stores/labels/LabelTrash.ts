@@ -1,0 +1,84 @@
+import { timestampOf, type Documents, type Timestamp } from '@notebook/model';
+import type { Clock } from '../../ports';
+import type { Replica } from '../../replica';
+import { daysLeftInTrash } from '../notes/daysLeftInTrash';
+import type { LabelCollection } from './LabelStore';
+
+export type DeletedLabel<C extends LabelCollection = LabelCollection> = Documents[C] & {
+  deletedAt: Timestamp;
+};
+
+/** Deleted tags or speakers. Notes keep their ids, so one that is restored has its notes again. */
+export class LabelTrash<C extends LabelCollection> {
+  constructor(
+    private readonly collection: C,
+    private readonly replica: Replica,
+    private readonly clock: Clock,
+    private readonly holderOf: (name: string) => Documents[C] | undefined,
+  ) {
+    void replica.whenLoaded().then(() => {
+      for (const label of this.stored) if (!this.isKept(label)) this.erase(label.id);
+    });
+  }
+
+  /** The latest deletion first. Observable. */
+  get labels(): DeletedLabel<C>[] {
+    return this.stored
+      .filter((label) => this.isKept(label))
+      .sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
+  }
+
+  daysLeft({ deletedAt }: DeletedLabel): number {
+    return daysLeftInTrash(deletedAt, this.clock.now());
+  }
+
+  /** How many notes it would return to. Observable. */
+  noteCountOf(id: string): number {
+    const { replica, collection } = this;
+    const ids = new Set([id]);
+    // A set also visits what is added on the way, which finds every label merged into this one.
+    for (const target of ids) {
+      for (const label of replica.all(collection))
+        if (label.mergedInto === target) ids.add(label.id);
+    }
+    const field = collection === 'tags' ? 'tagIds' : 'speakerIds';
+    return replica.all('notes').filter((note) => note[field].some((own) => ids.has(own))).length;
+  }
+
+  add(id: string): void {
+    const label = this.replica.get(this.collection, id);
+    if (!label) return;
+    const deletedAt = timestampOf(this.clock.now());
+    this.replica.deletedLabels.set(this.keyOf(id), { ...label, deletedAt });
+    this.replica.remove(this.collection, id);
+  }
+
+  /** If its name has been given to another since, its notes go to that one. */
+  restore(id: string): void {
+    const deleted = this.labels.find((label) => label.id === id);
+    if (!deleted) return;
+    const { deletedAt: _, ...label } = deleted;
+    const mergedInto = this.holderOf(label.name)?.id ?? null;
+    this.replica.save(this.collection, { ...label, mergedInto } as unknown as Documents[C]);
+    this.erase(id);
+  }
+
+  erase(id: string): void {
+    this.replica.deletedLabels.delete(this.keyOf(id));
+  }
+
+  private get stored(): DeletedLabel<C>[] {
+    return this.replica.deletedLabels
+      .entries()
+      .flatMap(([key, label]) => (key === this.keyOf(label.id) ? (label as DeletedLabel<C>) : []));
+  }
+
+  /** Another device's edit may have brought it back. */
+  private isKept(label: DeletedLabel): boolean {
+    return this.daysLeft(label) > 0 && !this.replica.get(this.collection, label.id);
+  }
+
+  private keyOf(id: string): string {
+    return `${this.collection}/${id}`;
+  }
+}
