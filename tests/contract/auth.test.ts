@@ -1,36 +1,42 @@
 import { createHttpServices, systemClock, type AuthService } from '@notebook/client';
 import { createTestPorts } from '@notebook/client/testing';
+import { proofLifetimeMs } from '@notebook/model';
 import { startTestServer } from '@notebook/server/testing';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startMailbox } from '../../apps/server/src/auth/testing/startMailbox';
 import { LocalAuthService } from '../../packages/client/src/services/local/LocalAuthService';
 
+let clockOffset = 0;
+const clock = { ...systemClock, now: () => Date.now() + clockOffset };
+
 const versions = {
   async http() {
     const mailbox = await startMailbox();
-    const server = await startTestServer({ settings: { SMTP_URL: mailbox.url } });
+    const server = await startTestServer({ settings: { SMTP_URL: mailbox.url }, clock });
     return {
       auth: createHttpServices({ serverUrl: server.url, fetch, clock: systemClock }).auth,
       tokenSentTo: async (email, purpose) => (await mailbox.take(email, purpose)).token,
+      mailEnds: 'sent',
       close: () => server.close().then(mailbox.close),
     };
   },
 
   async local() {
     const tokens = new Map();
-    const auth = new LocalAuthService(createTestPorts(), (email, path) => {
+    const auth = new LocalAuthService({ ...createTestPorts(), clock }, (email, path) => {
       const [route, token] = path.split('#token=');
       tokens.set(email + route, token);
     });
-    return { auth, tokenSentTo: (email, purpose) => tokens.get(`${email}/${purpose}`), close() {} };
+    const tokenSentTo = (email, purpose) => tokens.get(`${email}/${purpose}`);
+    return { auth, tokenSentTo, mailEnds: 'no-mail', close() {} };
   },
 };
 
 describe.each(Object.entries(versions))('the %s AuthService', (_name, open) => {
   let auth: AuthService;
-  let tokenSentTo, close;
-  beforeAll(async () => void ({ auth, tokenSentTo, close } = await open()));
+  let tokenSentTo, mailEnds, close;
+  beforeAll(async () => void ({ auth, tokenSentTo, mailEnds, close } = await open()));
   afterAll(() => close());
 
   const password = 'long enough';
@@ -110,7 +116,9 @@ describe.each(Object.entries(versions))('the %s AuthService', (_name, open) => {
     await refused(change(email, 'wrong'), 403, 'wrong-password');
     await refused(change(taken.email, password), 409, 'email-in-use');
     expect(await change(email, password)).toMatchObject({ email, emailVerified: false });
-    await auth.verifyEmail({ token: await tokenSentTo(email, 'verify-email') });
+    const link = { token: await tokenSentTo(email, 'verify-email') };
+    await auth.verifyEmail(link);
+    await auth.verifyEmail(link);
     expect((await auth.signIn({ email, password })).user.emailVerified).toBe(true);
   });
 
@@ -119,10 +127,36 @@ describe.each(Object.entries(versions))('the %s AuthService', (_name, open) => {
     expect(await auth.requestPasswordReset({ email: newEmail() })).toBeUndefined();
     expect(await auth.requestPasswordReset({ email })).toBeUndefined();
     const reset = { token: await tokenSentTo(email, 'reset-password'), password: 'a new one' };
+    const link = { token: reset.token };
+    expect(await auth.readResetLink(link)).toEqual({ email, emailVerified: false, identities: [] });
     expect((await auth.resetPassword(reset)).user.id).toBe(user.id);
+    await refused(auth.readResetLink(link), 400, 'link-expired');
     await refused(auth.resetPassword(reset), 400, 'link-expired');
     await refused(account.currentUser(), 401, 'unauthorized');
     expect((await auth.signIn({ email, password: 'a new one' })).user.id).toBe(user.id);
+  });
+
+  test('says what became of a mail, and the same for an address without an account', async () => {
+    const { email, account } = await signUp();
+    const ends = (read) =>
+      expect.poll(read, { timeout: 10_000 }).toEqual({ state: mailEnds, contact: null });
+    await ends(() => account.verificationDelivery());
+    for (const address of [email, newEmail()]) {
+      const receipt = randomUUID();
+      await auth.requestPasswordReset({ email: address, receipt });
+      await ends(() => auth.resetDelivery(receipt));
+    }
+  });
+
+  test('asks an older session for the password before it deletes the account', async () => {
+    const { account } = await signUp();
+    expect((await account.proofStanding()).freshForMs).toBeGreaterThan(0);
+    clockOffset += proofLifetimeMs;
+    await refused(account.prove({ currentPassword: 'wrong' }), 403, 'wrong-password');
+    expect(await account.proofStanding()).toEqual({ freshForMs: 0 });
+    await refused(account.delete(), 403, 'proof-needed');
+    await account.prove({ currentPassword: password });
+    await account.delete();
   });
 
   test('deletes the account, tells its other devices, and frees the address', async () => {

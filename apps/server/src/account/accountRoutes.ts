@@ -1,11 +1,13 @@
 import { exportFileName, nameChangeSchema, timestampOf, writeExport } from '@notebook/model';
 import { Readable } from 'node:stream';
 import {
+  AccountMail,
   changeAccount,
   Errands,
   lockSignedInUser,
   readUser,
   removeUser,
+  requireFreshProof,
   updateUser,
 } from '../auth';
 import { exportReply, userReply } from '../auth/replySchemas';
@@ -18,6 +20,7 @@ import { exportPages } from './exportPages';
 export function accountRoutes(api: Api, context: Context): void {
   const { db, clock } = context;
   const errands = new Errands(api, context.log);
+  const mail = new AccountMail(context, errands);
 
   api.patch(
     '/account',
@@ -51,6 +54,8 @@ export function accountRoutes(api: Api, context: Context): void {
     '/account',
     { schema: { summary: 'Deletes the account and all that it owns' } },
     async ({ session }, reply) => {
+      await requireFreshProof(context, session);
+      const owner = await readUser(db, session.userId);
       await context.transaction(async (tx) => {
         const { id } = await lockSignedInUser(tx, session);
         await lockDocuments(tx, id);
@@ -58,6 +63,7 @@ export function accountRoutes(api: Api, context: Context): void {
         await removeUser({ ...context, errands }, tx, id);
       });
       context.eraseDeleted();
+      mail.notifyOfDeletion(owner);
       return reply.status(204).send();
     },
   );

@@ -1,7 +1,7 @@
 import type { Context } from '../Context';
-import type { AccountMail } from './AccountMail';
 import type { Argon2 } from './Argon2';
 import type { Errands } from './Errands';
+import type { AccountMail } from './mail/AccountMail';
 import type { PasswordChecks } from './PasswordChecks';
 import type { Providers } from './providers/Providers';
 

@@ -1,4 +1,4 @@
-import type { IdentityProvider, Language, MailPurpose } from '@notebook/model';
+import type { DeliveryState, IdentityProvider, Language, MailPurpose } from '@notebook/model';
 import type { Generated, Selectable } from 'kysely';
 
 export interface AuthTables {
@@ -11,11 +11,19 @@ export interface AuthTables {
     locale: Generated<Language>;
     created_at: string;
   };
-  sessions: { token_hash: string; user_id: string; expires_at: number };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    expires_at: number;
+    /** When its holder last showed a password, a linked identity or a reset link. */
+    proved_at: number;
+  };
   identities: {
     provider: IdentityProvider;
     subject: string;
     user_id: string;
+    /** As the provider last verified it. It is only shown, in a reset. */
+    email: string | null;
     /** Apple's only: the client that was given `refresh_token`, which is kept to be revoked. */
     client_id: string | null;
     refresh_token: string | null;
@@ -26,6 +34,13 @@ export interface AuthTables {
     purpose: MailPurpose;
     /** A link counts only while this is still the account's address. */
     email: string;
+    expires_at: number;
+  };
+  mail_deliveries: {
+    key_hash: string;
+    /** Null for a reset, whose row is the same whether or not the address has an account. */
+    user_id: string | null;
+    state: DeliveryState;
     expires_at: number;
   };
   provider_attempts: {

@@ -4,6 +4,7 @@ import type { RateRule } from '../limits';
 import type { Argon2 } from './Argon2';
 import { authLimits } from './authLimits';
 import type { UserRow } from './AuthTables';
+import { requireFreshProof } from './proof/freshProof';
 import { refusal } from './refusal';
 import type { Session } from './sessions';
 import { findUser } from './userQueries';
@@ -34,10 +35,10 @@ export class PasswordChecks {
     );
   }
 
-  /** Asks for the account's password, if it has one. Resolves to the hash that it matched. */
+  /** Resolves to the hash that the password matched. An account without one needs a fresh proof. */
   async confirm(session: Session, password = ''): Promise<string | null> {
     const stored = (await findUser(this.context.db, 'id', session.userId))?.password_hash;
-    if (!stored) return null;
+    if (!stored) return requireFreshProof(this.context, session).then(() => null);
     return this.countingFailure([[authLimits.guessesBySession, session.tokenHash]], async () => {
       if (await this.argon2.verify(stored, password)) return stored;
       throw refusal('wrong-password');

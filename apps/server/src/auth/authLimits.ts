@@ -15,4 +15,5 @@ export const authLimits = {
   emailChangesByUser: { name: 'email-changes', max: 10, windowMs: minutes(60) },
   resetMailsByEmail: { name: 'reset-mails', max: 5, windowMs: minutes(60) },
   verificationMailsByEmail: { name: 'verification-mails', max: 5, windowMs: minutes(60) },
+  noticesByEmail: { name: 'notices', max: 20, windowMs: minutes(60) },
 } satisfies Record<string, RateRule>;

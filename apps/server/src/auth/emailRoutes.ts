@@ -4,10 +4,11 @@ import type { AuthContext } from './AuthContext';
 import { authLimits } from './authLimits';
 import type { UserRow } from './AuthTables';
 import { changeAccount } from './changeAccount';
-import { spendMailToken, voidMailTokens } from './mailTokenQueries';
+import { readDelivery } from './mail/deliveryQueries';
+import { lockByMailToken, voidMailTokens } from './mail/mailTokenQueries';
 import { networkOf } from './networkOf';
 import { refusal, refuseDuplicateAs } from './refusal';
-import { userReply } from './replySchemas';
+import { deliveryReply, userReply } from './replySchemas';
 import { readUser, updateUser } from './userQueries';
 
 export function emailRoutes(api: Api, context: AuthContext): void {
@@ -22,7 +23,9 @@ export function emailRoutes(api: Api, context: AuthContext): void {
     async (request, reply) => {
       await limits.take(authLimits.linkRequestsByNetwork, networkOf(request));
       await context.transaction(async (tx) => {
-        const user = await spendMailToken(tx, 'verify-email', request.body.token, clock.now());
+        // The link is not used up: people open it twice, and so do mail scanners before them.
+        const user = await lockByMailToken(tx, 'verify-email', request.body.token, clock.now());
+        if (user.email_verified) return;
         await updateUser(tx, user.id, { email_verified: 1 });
         // Friend requests that waited for this address now reach it.
         live.publish(tx, [user.id], { type: 'social' });
@@ -51,11 +54,20 @@ export function emailRoutes(api: Api, context: AuthContext): void {
         await updateUser(tx, row.id, { email, email_verified: 0 });
         await voidMailTokens(tx, row.id);
       }).catch(refuseDuplicateAs('email-in-use'));
-      // An address that was never confirmed may be a stranger's, and hears nothing more.
-      if (before.email !== email) {
-        mail.announceAddress(user, before.email_verified ? before.email : null);
-      }
+      if (before.email === email) return user;
+      await mail.announceAddress(user);
+      // An address that is replaced unconfirmed is likely a stranger's, and hears nothing more.
+      if (before.email_verified) mail.notify({ ...user, email: before.email }, 'email-changed');
       return user;
+    },
+  );
+
+  api.get(
+    '/account/email/delivery',
+    { schema: { summary: 'What became of the last confirmation mail', reply: deliveryReply } },
+    async ({ session: { userId } }) => {
+      const { email } = await readUser(db, userId);
+      return readDelivery(context, { purpose: 'verify-email', userId, email });
     },
   );
 

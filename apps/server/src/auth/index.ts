@@ -1,13 +1,15 @@
 import { mailLinkLifetimesMs } from '@notebook/model';
 import { MailFolder } from '../mail';
 import type { Subject } from '../Subject';
-import { AccountMail } from './AccountMail';
 import { Argon2 } from './Argon2';
-import { createAuthTables } from './createAuthTables';
 import { emailRoutes } from './emailRoutes';
 import { Errands } from './Errands';
+import { AccountMail } from './mail/AccountMail';
+import { addProofsAndDeliveries } from './migrations/addProofsAndDeliveries';
+import { createAuthTables } from './migrations/createAuthTables';
 import { PasswordChecks } from './PasswordChecks';
 import { passwordRoutes } from './passwordRoutes';
+import { proofRoutes } from './proof/proofRoutes';
 import { identityRoutes } from './providers/identityRoutes';
 import { Providers } from './providers/Providers';
 import { revokeWaiting } from './providers/revocations';
@@ -16,7 +18,9 @@ import { sessionRoutes } from './sessionRoutes';
 
 export { changeAccount, lockSignedInUser } from './changeAccount';
 export { Errands } from './Errands';
+export { AccountMail } from './mail/AccountMail';
 export { networkOf } from './networkOf';
+export { requireFreshProof } from './proof/freshProof';
 export { removeUser } from './removeUser';
 export { authenticate, bearerToken, startSession, type Session } from './sessions';
 export { lockUser, readUser, updateUser } from './userQueries';
@@ -24,6 +28,7 @@ export { lockUser, readUser, updateUser } from './userQueries';
 const expiringTables = [
   'sessions',
   'mail_tokens',
+  'mail_deliveries',
   'provider_attempts',
   'spent_tokens',
   'revocations',
@@ -32,7 +37,7 @@ const expiringTables = [
 export const auth: Subject = {
   name: 'auth',
   order: 20,
-  migrations: [createAuthTables],
+  migrations: [createAuthTables, addProofsAndDeliveries],
 
   async routes(api, serverContext) {
     const errands = new Errands(api, serverContext.log);
@@ -48,6 +53,7 @@ export const auth: Subject = {
     sessionRoutes(api, context);
     passwordRoutes(api, context);
     emailRoutes(api, context);
+    proofRoutes(api, context);
     identityRoutes(api, context);
     await api.register((scope) => webFlowRoutes(scope, context));
   },
@@ -55,6 +61,7 @@ export const auth: Subject = {
   async afterRestore(tx) {
     await tx.deleteFrom('sessions').execute();
     await tx.deleteFrom('mail_tokens').execute();
+    await tx.deleteFrom('mail_deliveries').execute();
     await tx.deleteFrom('provider_attempts').execute();
   },
 

@@ -1,5 +1,6 @@
 import {
   collections,
+  deliveryStates,
   exportedCollections,
   exportFormat,
   identityProviderSchema,
@@ -7,6 +8,7 @@ import {
   noteThemeSchema,
   signInMethods,
 } from '@notebook/model';
+import type { LinkedIdentity, MailDelivery, ResetLink } from '@notebook/model';
 import type { ProviderAttempt, ProviderOffer, Session, User } from '@notebook/model';
 import Joi from 'joi';
 import { flag, listOf, pageReply, text, textOrNull } from '../http/replyParts';
@@ -26,6 +28,19 @@ export const userReply = Joi.object<User, true>({
 });
 
 export const sessionReply = Joi.object<Session, true>({ token: text, user: userReply.required() });
+
+export const deliveryReply = Joi.object<MailDelivery, true>({
+  state: text.valid(...deliveryStates),
+  contact: textOrNull,
+});
+
+export const resetLinkReply = Joi.object<ResetLink, true>({
+  email: text,
+  emailVerified: flag,
+  identities: listOf(
+    Joi.object<LinkedIdentity, true>({ provider: identityProviderSchema, email: textOrNull }),
+  ),
+});
 
 export const providersReply = pageReply(
   Joi.object<ProviderOffer, true>({ provider: identityProviderSchema, webFlow: flag }),

@@ -28,7 +28,7 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
         if (!userId) throw refusal('email-in-use');
         return signInUser(tx, userId, clock.now());
       });
-      mail.announceAddress(session.user);
+      await mail.announceAddress(session.user);
       return session;
     },
   );

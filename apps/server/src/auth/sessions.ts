@@ -18,7 +18,12 @@ export async function startSession(db: Db, userId: string, now: number): Promise
   const token = newToken();
   await db
     .insertInto('sessions')
-    .values({ token_hash: hashToken(token), user_id: userId, expires_at: now + lifetimeMs })
+    .values({
+      token_hash: hashToken(token),
+      user_id: userId,
+      expires_at: now + lifetimeMs,
+      proved_at: now,
+    })
     .execute();
   return token;
 }

@@ -1,3 +1,3 @@
 export * from './Mailer';
 export * from './MailFolder';
-export type { MailKind } from './mailWords';
+export type { NoticeKind } from './noticeWords';

@@ -1,8 +1,8 @@
 import type { Language } from '@notebook/model';
 
-export type MailKind = 'verify-email' | 'reset-password' | 'no-password' | 'email-changed';
+export type MailKind = 'verify-email' | 'reset-password' | 'no-password' | 'no-account';
 
-interface Words {
+export interface Words {
   subject: string;
   /** A link, where the mail has one, stands between the two paragraphs. */
   opening: string;
@@ -20,17 +20,17 @@ export const mailWords: Record<MailKind, Record<Language, Words>> = {
   'verify-email': {
     en: {
       subject: 'Confirm your email',
-      opening: 'Open this link to confirm your email. It works once, for three days.',
+      opening: 'Open this link to confirm your email. It works for three days.',
       closing: 'If you did not ask for this, you can ignore it.',
     },
     pt: {
       subject: 'Confirme seu e-mail',
-      opening: 'Abra este link para confirmar seu e-mail. Ele vale uma vez, por três dias.',
+      opening: 'Abra este link para confirmar seu e-mail. Ele vale por três dias.',
       closing: 'Se você não fez este pedido, pode ignorar esta mensagem.',
     },
     es: {
       subject: 'Confirma tu correo',
-      opening: 'Abre este enlace para confirmar tu correo. Sirve una vez, durante tres días.',
+      opening: 'Abre este enlace para confirmar tu correo. Sirve durante tres días.',
       closing: 'Si no lo pediste, puedes ignorar este mensaje.',
     },
   },
@@ -69,22 +69,23 @@ export const mailWords: Record<MailKind, Record<Language, Words>> = {
       closing: 'Entra de esa forma. Después puedes crear una contraseña en Perfil.',
     },
   },
-  'email-changed': {
+  'no-account': {
     en: {
-      subject: 'Your email was changed',
-      opening: 'Your account now uses another email address.',
-      closing: 'If this was not you, open Profile, change it back and change your password.',
+      subject: 'No account has this email',
+      opening: 'Someone asked to reset a password for this address, but no account has it.',
+      closing: 'If it was you, try your other addresses. If not, you can ignore this.',
     },
     pt: {
-      subject: 'Seu e-mail foi alterado',
-      opening: 'Sua conta agora usa outro endereço de e-mail.',
-      closing: 'Se não foi você, abra o Perfil, volte ao endereço anterior e troque sua senha.',
+      subject: 'Nenhuma conta usa este e-mail',
+      opening: 'Alguém pediu para redefinir a senha deste endereço, mas nenhuma conta o usa.',
+      closing: 'Se foi você, tente seus outros endereços. Se não, pode ignorar esta mensagem.',
     },
     es: {
-      subject: 'Tu correo cambió',
-      opening: 'Tu cuenta ahora usa otra dirección de correo.',
+      subject: 'Ninguna cuenta usa este correo',
+      opening:
+        'Alguien pidió restablecer la contraseña de esta dirección, pero ninguna cuenta la usa.',
       closing:
-        'Si no fuiste tú, abre Perfil, vuelve a la dirección anterior y cambia tu contraseña.',
+        'Si fuiste tú, prueba con tus otras direcciones. Si no, puedes ignorar este mensaje.',
     },
   },
 };

@@ -3,14 +3,18 @@ import type {
   Confirmation,
   Credentials,
   EmailChange,
+  IdentityProof,
+  MailDelivery,
   MailToken,
   NameChange,
   PasswordChange,
   PasswordReset,
+  ProofStanding,
   ProviderAttempt,
   ProviderOffer,
   ProviderProof,
   ProviderSignIn,
+  ResetLink,
   ResetRequest,
   Session,
   SignInMethod,
@@ -28,6 +32,10 @@ export interface AuthService {
   signInWithProvider(proof: ProviderSignIn): Promise<Session>;
   /** Answers alike whether or not the address has an account. */
   requestPasswordReset(request: ResetRequest): Promise<void>;
+  /** What became of the mail that a request gave this `receipt`. */
+  resetDelivery(receipt: string): Promise<MailDelivery>;
+  /** Does not use the link up. */
+  readResetLink(link: MailToken): Promise<ResetLink>;
   /** Ends every earlier session. */
   resetPassword(reset: PasswordReset): Promise<Session>;
   verifyEmail(link: MailToken): Promise<void>;
@@ -37,9 +45,13 @@ export interface AuthService {
 /** What the holder of one session can do. Each change answers with the user as it now stands. */
 export interface AccountService {
   currentUser(): Promise<User>;
+  /** Changing the ways into the account, or deleting it, needs a proof that is still fresh. */
+  proofStanding(): Promise<ProofStanding>;
+  prove(proof: IdentityProof): Promise<ProofStanding>;
   rename(change: NameChange): Promise<User>;
   changeEmail(change: EmailChange): Promise<User>;
   resendVerification(): Promise<void>;
+  verificationDelivery(): Promise<MailDelivery>;
   /** Changes the password or adds one. A change ends the other sessions. */
   setPassword(change: PasswordChange): Promise<User>;
   link(proof: ProviderProof): Promise<User>;

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { languageSchema, textSchema, type Language } from '../text';
+import { identityProviders, type IdentityProvider } from './user';
 
 export const accountLimits = {
   displayName: 80,
@@ -23,7 +24,7 @@ export interface NameChange {
 }
 
 export interface Confirmation {
-  /** Needed where the account has one. */
+  /** Proves who is asking. Some changes need it wherever the account has one. */
   currentPassword?: string;
 }
 
@@ -37,6 +38,10 @@ export interface PasswordChange extends Confirmation {
 
 export interface ResetRequest {
   email: string;
+  /** A random name, by which the asker can learn what became of the mail. */
+  receipt?: string;
+  /** The mail's language, where the address has no account to take one from. */
+  locale?: Language;
 }
 
 export interface MailToken {
@@ -45,6 +50,21 @@ export interface MailToken {
 
 export interface PasswordReset extends MailToken {
   password: string;
+  /** The providers that stay linked. Left out, all do. With an unconfirmed address, none does. */
+  keep?: IdentityProvider[];
+}
+
+/** The account that a reset link is for, and its other ways in. */
+export interface ResetLink {
+  email: string;
+  emailVerified: boolean;
+  identities: LinkedIdentity[];
+}
+
+export interface LinkedIdentity {
+  provider: IdentityProvider;
+  /** The address that the provider knows it by, which tells the owner's from a stranger's. */
+  email: string | null;
 }
 
 /** Converts to the one form in which addresses are stored and compared. */
@@ -89,8 +109,20 @@ export const passwordChangeSchema = confirmationSchema.append<PasswordChange>({
   password: newPassword,
 });
 
-export const resetRequestSchema = Joi.object<ResetRequest>({ email });
+export const receiptSchema = Joi.string().pattern(/^[\w-]{16,100}$/);
+
+export const resetRequestSchema = Joi.object<ResetRequest>({
+  email,
+  receipt: receiptSchema,
+  locale: languageSchema,
+});
 
 export const mailTokenSchema = Joi.object<MailToken>({ token });
 
-export const passwordResetSchema = Joi.object<PasswordReset>({ token, password: newPassword });
+export const passwordResetSchema = Joi.object<PasswordReset>({
+  token,
+  password: newPassword,
+  keep: Joi.array()
+    .max(identityProviders.length)
+    .items(Joi.string().valid(...identityProviders)),
+});

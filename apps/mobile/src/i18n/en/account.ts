@@ -49,6 +49,10 @@ export const account = {
     'identity-in-use': 'That sign-in already belongs to another account.',
     'already-linked': 'Unlink the current one first.',
     'last-method': 'Your last sign-in method cannot be unlinked. Link another first.',
+    'proof-needed': "Your confirmation is too old. Confirm it's you, and try again.",
+    'account-exists':
+      'You already have an account with that email. Sign in the way you did before, or reset your password. Then link Apple or Google in Profile, under Sign-in methods.',
+    'account-remade': 'This email now has a new account on the server.',
   },
   signIn: {
     action: 'Sign in',
@@ -63,32 +67,74 @@ export const account = {
   },
   reset: {
     title: 'Reset your password',
-    message: 'We will email you a link to choose a new one.',
+    message: 'Ask for a link by email, to choose a new one.',
     send: 'Send link',
     sentTitle: 'Check your email',
-    sent: 'If {{email}} has an account, a link is on its way. It works for an hour.',
+    sent: 'If {{email}} has an account with a password, the mail holds a link that works for an hour. Look in spam too.',
     back: 'Back to sign-in',
     chooseTitle: 'Choose a new password',
     chooseMessage: 'Your other devices will be asked to sign in again.',
     save: 'Save password',
     done: 'Password changed',
     askAgain: 'Ask for a new link',
+    sendingTitle: 'Sending…',
+    notSentTitle: 'No email has gone out',
+    checking: 'Checking the link…',
+    otherWays: 'Other ways into this account',
+    keepHint: 'Tick the ones that are yours. The rest are unlinked.',
+    keep: 'Keep {{method}}',
+    allGo:
+      'This email was never confirmed, so saving also unlinks: {{methods}}. You can link yours again in Profile.',
+    doneUnlinked: 'Password changed. Unlinked: {{methods}}.',
   },
   verify: {
     working: 'Confirming your email…',
     doneTitle: 'Email confirmed',
     done: 'You can now reset your password by email, and friends can send you requests.',
-    failedTitle: 'Email not confirmed',
-    expired: 'This link has expired or was already used. Profile can send you a new one.',
-    waiting: 'Confirm your email with the link we sent, so that you can always get back in.',
+    failedTitle: 'The link could not be checked',
+    expired: 'If your email still needs confirming, Profile says so and can send a new link.',
+    waiting: 'Confirm your email, so that you can always get back in.',
     resend: 'Send again',
-    resent: 'Link sent to {{email}}',
+    resent: 'Link sent to {{email}}.',
+    expiredTitle: 'This link no longer works',
+    changed: 'Email changed',
   },
   expired: {
     banner: 'Sign in again to sync. Your writing is saved on this device.',
     title: 'Sign in again',
     message: 'Your session has ended. What you wrote is saved here, and syncs once you are back.',
     cannot: "I can't sign in",
+  },
+  mail: {
+    sending: 'A mail to {{email}} is being sent.',
+    delayed:
+      'The mail to {{email}} could not be sent yet. The server keeps trying for about 20 minutes.',
+    failed: 'The mail to {{email}} was refused or could not be sent. Check the address.',
+    'no-mail': 'This server is not set up to send mail. Whoever runs it can pass you the link.',
+    unknown: 'It is not known whether the mail to {{email}} went out. Ask for it again.',
+    contact: 'For help: {{contact}}',
+    noContact: "For help, ask whoever gave you this app's address.",
+  },
+  proof: {
+    title: "Confirm it's you",
+    message: 'This keeps your account yours, even on a device that was left signed in.',
+    action: 'Confirm',
+    withProvider: 'Confirm with {{provider}}',
+    elsewhere:
+      'Your way of signing in is not available here. Make this change on the device where you first signed in.',
+  },
+  lost: {
+    title: 'Sure that this is how you sign in?',
+    message:
+      'The server may have been restored from a backup older than your account. Your notes are still on this device, and go with you into a new account.',
+    remake: 'Create the account again',
+    remadeTitle: 'Your account was created again',
+    remade:
+      'The notes on this device are from before that. They can join the ones that the account has now.',
+    move: 'Bring my notes into it',
+    stillThere:
+      'An account with this email is still on the server. Reset its password, or sign in another way.',
+    done: 'Your notes are in this account now.',
   },
   gone: {
     banner: 'This account was deleted. Its notes are still on this device.',
@@ -116,6 +162,8 @@ export const account = {
     decline: 'Keep separate',
     done: 'Added to your account',
     later: 'Add work done without an account',
+    waiting: 'What you wrote without an account is on this device, and not in this account yet.',
+    declined: 'Kept on this device. You can add it later in Profile, under Your data.',
   },
   profile: {
     noName: 'Add your name',
@@ -204,7 +252,7 @@ export const account = {
     },
     server: {
       title: 'On the server',
-      text: 'With an account, the server at {{host}} keeps a copy of them and of your notes’ history, with your email, name, preferences, groups and friends. Your password is stored only as a hash. Notes are not end-to-end encrypted: whoever runs the server could read them. Network addresses are kept as hashes, for up to a few hours, to stop password guessing.',
+      text: 'With an account, the server at {{host}} keeps a copy of them and of your notes’ history, with your email, name, linked Apple or Google address, preferences, groups and friends. Your password is stored only as a hash. Notes are not end-to-end encrypted: whoever runs the server could read them. Network addresses are kept as hashes, for up to a few hours, to stop password guessing.',
     },
     people: {
       title: 'What other people see',

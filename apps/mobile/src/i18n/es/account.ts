@@ -52,6 +52,10 @@ export const account: Translation<typeof english> = {
     'identity-in-use': 'Ese acceso ya pertenece a otra cuenta.',
     'already-linked': 'Primero desvincula el actual.',
     'last-method': 'Tu último método de acceso no se puede desvincular. Vincula otro antes.',
+    'proof-needed': 'Tu confirmación venció. Confirma que eres tú e inténtalo de nuevo.',
+    'account-exists':
+      'Ya tienes una cuenta con ese correo. Entra como lo hacías antes, o restablece tu contraseña. Después vincula Apple o Google en Perfil, en Métodos de acceso.',
+    'account-remade': 'Este correo ahora tiene una cuenta nueva en el servidor.',
   },
   signIn: {
     action: 'Iniciar sesión',
@@ -66,26 +70,37 @@ export const account: Translation<typeof english> = {
   },
   reset: {
     title: 'Restablece tu contraseña',
-    message: 'Te enviaremos por correo un enlace para elegir una nueva.',
+    message: 'Pide un enlace por correo para elegir una nueva.',
     send: 'Enviar enlace',
     sentTitle: 'Revisa tu correo',
-    sent: 'Si {{email}} tiene una cuenta, el enlace va en camino. Sirve durante una hora.',
+    sent: 'Si {{email}} tiene una cuenta con contraseña, el mensaje trae un enlace que sirve durante una hora. Mira también en el spam.',
     back: 'Volver al inicio de sesión',
     chooseTitle: 'Elige una contraseña nueva',
     chooseMessage: 'Tus otros dispositivos tendrán que iniciar sesión de nuevo.',
     save: 'Guardar contraseña',
     done: 'Contraseña cambiada',
     askAgain: 'Pedir otro enlace',
+    sendingTitle: 'Enviando…',
+    notSentTitle: 'No salió ningún correo',
+    checking: 'Comprobando el enlace…',
+    otherWays: 'Otros accesos a esta cuenta',
+    keepHint: 'Marca los que son tuyos. Los demás se desvinculan.',
+    keep: 'Conservar {{method}}',
+    allGo:
+      'Este correo nunca se confirmó, así que al guardar también se desvincula: {{methods}}. Puedes volver a vincular en Perfil.',
+    doneUnlinked: 'Contraseña cambiada. Desvinculado: {{methods}}.',
   },
   verify: {
     working: 'Confirmando tu correo…',
     doneTitle: 'Correo confirmado',
     done: 'Ya puedes restablecer tu contraseña por correo y recibir solicitudes de amistad.',
-    failedTitle: 'Correo sin confirmar',
-    expired: 'Este enlace venció o ya se usó. Pide otro en Perfil.',
-    waiting: 'Confirma tu correo con el enlace que enviamos, para no perder nunca el acceso.',
+    failedTitle: 'No se pudo comprobar el enlace',
+    expired: 'Si aún falta confirmar tu correo, Perfil te lo indica y puede enviar otro enlace.',
+    waiting: 'Confirma tu correo para no perder nunca el acceso.',
     resend: 'Reenviar',
-    resent: 'Enlace enviado a {{email}}',
+    resent: 'Se envió un enlace a {{email}}.',
+    expiredTitle: 'Este enlace ya no sirve',
+    changed: 'Correo cambiado',
   },
   expired: {
     banner:
@@ -94,6 +109,39 @@ export const account: Translation<typeof english> = {
     message:
       'Tu sesión terminó. Lo que escribiste está guardado aquí y se sincroniza cuando vuelvas.',
     cannot: 'No puedo iniciar sesión',
+  },
+  mail: {
+    sending: 'Se está enviando un mensaje a {{email}}.',
+    delayed:
+      'El mensaje para {{email}} aún no se pudo enviar. El servidor lo seguirá intentando unos 20 minutos.',
+    failed: 'El mensaje para {{email}} fue rechazado o no se pudo enviar. Revisa la dirección.',
+    'no-mail':
+      'Este servidor no está configurado para enviar correos. Quien lo administra puede darte el enlace.',
+    unknown: 'No se sabe si salió el mensaje para {{email}}. Pídelo de nuevo.',
+    contact: 'Para pedir ayuda: {{contact}}',
+    noContact: 'Para pedir ayuda, habla con quien te dio la dirección de esta app.',
+  },
+  proof: {
+    title: 'Confirma que eres tú',
+    message:
+      'Así tu cuenta sigue siendo tuya, incluso en un dispositivo que quedó con la sesión abierta.',
+    action: 'Confirmar',
+    withProvider: 'Confirmar con {{provider}}',
+    elsewhere:
+      'Tu método de acceso no está disponible aquí. Haz este cambio en el dispositivo donde iniciaste sesión por primera vez.',
+  },
+  lost: {
+    title: '¿Seguro que inicias sesión así?',
+    message:
+      'Puede que el servidor se haya restaurado desde una copia anterior a tu cuenta. Tus notas siguen en este dispositivo y pasan contigo a una cuenta nueva.',
+    remake: 'Crear la cuenta de nuevo',
+    remadeTitle: 'Tu cuenta se creó de nuevo',
+    remade:
+      'Las notas de este dispositivo son de antes. Pueden unirse a las que la cuenta tiene ahora.',
+    move: 'Llevar mis notas a ella',
+    stillThere:
+      'Todavía hay una cuenta con este correo en el servidor. Restablece su contraseña o entra de otra forma.',
+    done: 'Tus notas ya están en esta cuenta.',
   },
   gone: {
     banner: 'Esta cuenta fue eliminada. Sus notas siguen en este dispositivo.',
@@ -120,6 +168,8 @@ export const account: Translation<typeof english> = {
     decline: 'Dejar aparte',
     done: 'Añadido a tu cuenta',
     later: 'Añadir el trabajo hecho sin cuenta',
+    waiting: 'Lo que escribiste sin cuenta está en este dispositivo, y aún no en esta cuenta.',
+    declined: 'Queda en este dispositivo. Puedes añadirlo después en Perfil, en Tus datos.',
   },
   profile: {
     noName: 'Añade tu nombre',
@@ -211,7 +261,7 @@ export const account: Translation<typeof english> = {
     },
     server: {
       title: 'En el servidor',
-      text: 'Con una cuenta, el servidor en {{host}} guarda una copia de ellos y del historial de tus notas, con tu correo, nombre, preferencias, grupos y amigos. Tu contraseña se guarda solo como hash. Las notas no tienen cifrado de extremo a extremo: quien administra el servidor podría leerlas. Las direcciones de red se guardan como hash, por pocas horas, para impedir que adivinen contraseñas.',
+      text: 'Con una cuenta, el servidor en {{host}} guarda una copia de ellos y del historial de tus notas, con tu correo, nombre, dirección vinculada de Apple o Google, preferencias, grupos y amigos. Tu contraseña se guarda solo como hash. Las notas no tienen cifrado de extremo a extremo: quien administra el servidor podría leerlas. Las direcciones de red se guardan como hash, por pocas horas, para impedir que adivinen contraseñas.',
     },
     people: {
       title: 'Lo que ven los demás',

@@ -52,6 +52,10 @@ export const account: Translation<typeof english> = {
     'identity-in-use': 'Esse acesso já pertence a outra conta.',
     'already-linked': 'Desvincule o atual primeiro.',
     'last-method': 'Sua última forma de entrar não pode ser desvinculada. Vincule outra antes.',
+    'proof-needed': 'Sua confirmação expirou. Confirme que é você e tente de novo.',
+    'account-exists':
+      'Você já tem uma conta com esse e-mail. Entre como entrava antes, ou redefina a senha. Depois vincule a Apple ou o Google no Perfil, em Formas de entrar.',
+    'account-remade': 'Este e-mail agora tem uma conta nova no servidor.',
   },
   signIn: {
     action: 'Entrar',
@@ -66,32 +70,76 @@ export const account: Translation<typeof english> = {
   },
   reset: {
     title: 'Redefina sua senha',
-    message: 'Enviaremos por e-mail um link para você escolher uma nova.',
+    message: 'Peça um link por e-mail para escolher uma nova.',
     send: 'Enviar link',
     sentTitle: 'Veja seu e-mail',
-    sent: 'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por uma hora.',
+    sent: 'Se {{email}} tiver uma conta com senha, a mensagem traz um link que vale por uma hora. Veja também o spam.',
     back: 'Voltar para entrar',
     chooseTitle: 'Escolha uma nova senha',
     chooseMessage: 'Seus outros aparelhos precisarão entrar de novo.',
     save: 'Salvar senha',
     done: 'Senha alterada',
     askAgain: 'Pedir um novo link',
+    sendingTitle: 'Enviando…',
+    notSentTitle: 'Nenhum e-mail foi enviado',
+    checking: 'Verificando o link…',
+    otherWays: 'Outras formas de entrar nesta conta',
+    keepHint: 'Marque as que são suas. As demais são desvinculadas.',
+    keep: 'Manter {{method}}',
+    allGo:
+      'Este e-mail nunca foi confirmado, então salvar também desvincula: {{methods}}. Você pode vincular de novo no Perfil.',
+    doneUnlinked: 'Senha alterada. Desvinculado: {{methods}}.',
   },
   verify: {
     working: 'Confirmando seu e-mail…',
     doneTitle: 'E-mail confirmado',
     done: 'Agora você pode redefinir a senha por e-mail e receber pedidos de amizade.',
-    failedTitle: 'E-mail não confirmado',
-    expired: 'Este link expirou ou já foi usado. Peça outro no Perfil.',
-    waiting: 'Confirme seu e-mail pelo link que enviamos, para nunca perder o acesso.',
+    failedTitle: 'Não foi possível verificar o link',
+    expired:
+      'Se o seu e-mail ainda precisar de confirmação, o Perfil avisa e pode enviar outro link.',
+    waiting: 'Confirme seu e-mail para nunca perder o acesso.',
     resend: 'Reenviar',
-    resent: 'Link enviado para {{email}}',
+    resent: 'Um link foi enviado para {{email}}.',
+    expiredTitle: 'Este link não vale mais',
+    changed: 'E-mail alterado',
   },
   expired: {
     banner: 'Entre de novo para sincronizar. O que você escreve fica salvo neste aparelho.',
     title: 'Entre de novo',
     message: 'Sua sessão terminou. O que você escreveu está salvo aqui e sincroniza quando voltar.',
     cannot: 'Não consigo entrar',
+  },
+  mail: {
+    sending: 'Uma mensagem para {{email}} está sendo enviada.',
+    delayed:
+      'A mensagem para {{email}} ainda não pôde ser enviada. O servidor continua tentando por uns 20 minutos.',
+    failed: 'A mensagem para {{email}} foi recusada ou não pôde ser enviada. Confira o endereço.',
+    'no-mail':
+      'Este servidor não está configurado para enviar e-mails. Quem o administra pode lhe passar o link.',
+    unknown: 'Não se sabe se a mensagem para {{email}} saiu. Peça de novo.',
+    contact: 'Para obter ajuda: {{contact}}',
+    noContact: 'Para obter ajuda, fale com quem lhe passou o endereço deste app.',
+  },
+  proof: {
+    title: 'Confirme que é você',
+    message: 'Assim a conta continua sendo sua, mesmo em um aparelho que ficou conectado.',
+    action: 'Confirmar',
+    withProvider: 'Confirmar com {{provider}}',
+    elsewhere:
+      'Sua forma de entrar não está disponível aqui. Faça esta alteração no aparelho em que você entrou pela primeira vez.',
+  },
+  lost: {
+    title: 'Tem certeza de que é assim que você entra?',
+    message:
+      'O servidor pode ter sido restaurado de uma cópia anterior à sua conta. Suas notas continuam neste aparelho e vão com você para uma conta nova.',
+    remake: 'Criar a conta de novo',
+    remadeTitle: 'Sua conta foi criada de novo',
+    remade:
+      'As notas deste aparelho são de antes disso. Elas podem se juntar às que a conta tem agora.',
+    move: 'Levar minhas notas para ela',
+    stillThere:
+      'Ainda há uma conta com este e-mail no servidor. Redefina a senha dela ou entre de outra forma.',
+    done: 'Suas notas agora estão nesta conta.',
   },
   gone: {
     banner: 'Esta conta foi excluída. As notas ainda estão neste aparelho.',
@@ -118,6 +166,8 @@ export const account: Translation<typeof english> = {
     decline: 'Manter separado',
     done: 'Adicionado à sua conta',
     later: 'Adicionar o trabalho feito sem conta',
+    waiting: 'O que você escreveu sem conta está neste aparelho, e ainda não nesta conta.',
+    declined: 'Mantido neste aparelho. Você pode adicionar depois no Perfil, em Seus dados.',
   },
   profile: {
     noName: 'Adicione seu nome',
@@ -207,7 +257,7 @@ export const account: Translation<typeof english> = {
     },
     server: {
       title: 'No servidor',
-      text: 'Com uma conta, o servidor em {{host}} guarda uma cópia deles e do histórico das notas, com seu e-mail, nome, preferências, grupos e amigos. Sua senha é guardada só como hash. As notas não têm criptografia de ponta a ponta: quem administra o servidor poderia lê-las. Endereços de rede são guardados como hash, por poucas horas, para impedir que adivinhem senhas.',
+      text: 'Com uma conta, o servidor em {{host}} guarda uma cópia deles e do histórico das notas, com seu e-mail, nome, endereço vinculado da Apple ou do Google, preferências, grupos e amigos. Sua senha é guardada só como hash. As notas não têm criptografia de ponta a ponta: quem administra o servidor poderia lê-las. Endereços de rede são guardados como hash, por poucas horas, para impedir que adivinhem senhas.',
     },
     people: {
       title: 'O que as outras pessoas veem',

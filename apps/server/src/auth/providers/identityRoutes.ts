@@ -6,8 +6,9 @@ import type { Api } from '../../http';
 import type { AuthContext } from '../AuthContext';
 import { authLimits } from '../authLimits';
 import { changeAccount } from '../changeAccount';
-import { voidMailTokens } from '../mailTokenQueries';
+import { voidMailTokens } from '../mail/mailTokenQueries';
 import { networkOf } from '../networkOf';
+import { requireFreshProof } from '../proof/freshProof';
 import { refusal, refuseDuplicateAs } from '../refusal';
 import { attemptReply, providersReply, sessionReply, userReply } from '../replySchemas';
 import { methodsOf, readUser, signInUser, updateUser } from '../userQueries';
@@ -21,7 +22,7 @@ const methodParams = Joi.object<{ method: SignInMethod }>({
 });
 
 export function identityRoutes(api: Api, context: AuthContext): void {
-  const { clock, limits, providers } = context;
+  const { clock, limits, providers, mail } = context;
   const config = { public: true };
   const count = (request: { ip: string }) =>
     limits.take(authLimits.providerCallsByNetwork, networkOf(request));
@@ -91,6 +92,7 @@ export function identityRoutes(api: Api, context: AuthContext): void {
     },
     async (request) => {
       await count(request);
+      await requireFreshProof(context, request.session);
       const identity = await providers.identify(request.body);
       return changeAccount(context, request.session, async (tx, user) => {
         const holderId = await renewIdentity(tx, identity);
@@ -102,6 +104,8 @@ export function identityRoutes(api: Api, context: AuthContext): void {
         if (user.email && user.email === identity.email) {
           await updateUser(tx, user.id, { email_verified: 1 });
         }
+        const owner = await readUser(tx, user.id);
+        tx.afterCommit(() => mail.notify(owner, 'method-added', identity.provider));
       }).catch(refuseDuplicateAs('identity-in-use'));
     },
   );
@@ -120,17 +124,22 @@ export function identityRoutes(api: Api, context: AuthContext): void {
       const refuseLast = (methods: SignInMethod[]) => {
         if (methods.every((linked) => linked === method)) throw refusal('last-method');
       };
-      refuseLast((await readUser(context.db, session.userId)).providers);
+      const linked = (await readUser(context.db, session.userId)).providers;
+      refuseLast(linked);
       // Otherwise a borrowed session could drop the password, and with it every later question.
       const confirmed =
-        method === 'password' && (await context.passwords.confirm(session, body?.currentPassword));
-      return changeAccount(context, session, async (tx, user) => {
+        method === 'password' || body?.currentPassword
+          ? await context.passwords.confirm(session, body?.currentPassword)
+          : await requireFreshProof(context, session);
+      const changed = await changeAccount(context, session, async (tx, user) => {
         refuseLast(await methodsOf(tx, user));
         if (method !== 'password') return removeIdentities(context, tx, user.id, [method]);
         if (user.password_hash !== confirmed) throw refusal('wrong-password');
         await updateUser(tx, user.id, { password_hash: null });
         await voidMailTokens(tx, user.id, ['reset-password']);
       });
+      if (linked.includes(method)) mail.notify(changed, 'method-removed', method);
+      return changed;
     },
   );
 }

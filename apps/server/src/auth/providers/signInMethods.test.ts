@@ -12,12 +12,26 @@ describeAccounts('sign-in methods', (world) => {
   const begin = async (provider, returnTo) =>
     (await world.server.post('/auth/attempts', { provider, returnTo })).body;
 
-  test('an identity with the address of an account does not enter that account', async () => {
+  test('an identity with the address of an account is told so, and opens nothing until linked', async () => {
     const user = await world.server.signUp();
-    const { body } = await signIn(await google({ email: user.email, email_verified: true }));
-    expect(body.user.id).not.toBe(user.id);
-    expect(body.user.email).toBeNull();
+    const claims = { sub: randomUUID(), email: user.email, email_verified: true };
+    expect((await signIn(await google(claims))).body.code).toBe('account-exists');
     expect((await user.get('/auth/session')).body.providers).toEqual(['password']);
+    await user.post('/account/methods', await google(claims));
+    expect((await signIn(await google(claims))).body.user.id).toBe(user.id);
+  });
+
+  test('an address that the provider has not verified learns nothing of an account', async () => {
+    const { email } = await world.server.signUp();
+    const { body } = await signIn(await google({ email, email_verified: false }));
+    expect(body.user).toMatchObject({ email: null, providers: ['google'] });
+  });
+
+  test("claiming someone's address without a password does not keep them from an account", async () => {
+    const email = `${randomUUID()}@example.org`;
+    await world.callerOf(await signIn(await google())).put('/account/email', { email });
+    const { body } = await signIn(await google({ email, email_verified: true }));
+    expect(body.user).toMatchObject({ email: null, providers: ['google'] });
   });
 
   test('the same subject at two providers is two identities', async () => {
@@ -30,9 +44,11 @@ describeAccounts('sign-in methods', (world) => {
   });
 
   test('two first sign-ins at once make one account', async () => {
-    const sub = randomUUID();
-    const replies = await Promise.all([await google({ sub }), await google({ sub })].map(signIn));
-    expect(replies[0].body.user.id).toBe(replies[1].body.user.id);
+    for (const email of [undefined, `${randomUUID()}@example.org`]) {
+      const claims = { sub: randomUUID(), email, email_verified: true };
+      const replies = await Promise.all([await google(claims), await google(claims)].map(signIn));
+      expect(replies[0].body.user.id).toBe(replies[1].body.user.id);
+    }
   });
 
   test('a linked identity signs in to the account, until it is unlinked', async () => {

@@ -65,6 +65,11 @@ const accountRoutes: Record<string, Trial> = {
     statuses: anyone(400),
     body: () => ({ token: 'guess', password }),
   },
+  'GET /auth/reset-mails/:receipt': {
+    statuses: anyone(200),
+    path: () => `/auth/reset-mails/${randomUUID()}`,
+  },
+  'POST /auth/reset-link': { statuses: anyone(400), body: () => ({ token: 'guess' }) },
   'POST /auth/verify-email': { statuses: anyone(400), body: () => ({ token: 'guess' }) },
   'GET /auth/providers': { statuses: anyone(200) },
   'POST /auth/attempts': { statuses: anyone(400) },
@@ -74,6 +79,9 @@ const accountRoutes: Record<string, Trial> = {
   'PUT /account/password': { statuses: signedIn(200), body: () => ({ password }), spoils },
   'PUT /account/email': { statuses: signedIn(200), body: () => ({ email: newEmail() }), spoils },
   'POST /account/email/resend': { statuses: signedIn(204) },
+  'GET /account/email/delivery': { statuses: signedIn(200) },
+  'GET /account/proof': { statuses: signedIn(200) },
+  'POST /account/proof': { statuses: signedIn(403), body: () => ({ currentPassword: password }) },
   'POST /account/methods': { statuses: signedIn(400) },
   'DELETE /account/methods/:method': {
     statuses: signedIn(409),

@@ -1,12 +1,16 @@
+import { deliveryStates } from '@notebook/model';
 import type {
   AttemptRequest,
   Credentials,
+  MailDelivery,
   MailToken,
   Page,
   PasswordReset,
+  ProofStanding,
   ProviderAttempt,
   ProviderOffer,
   ProviderSignIn,
+  ResetLink,
   ResetRequest,
   Session,
   SignUp,
@@ -45,6 +49,15 @@ export class HttpAuthService implements AuthService {
     return this.api.request('POST', '/auth/request-password-reset', { body });
   }
 
+  resetDelivery(receipt: string): Promise<MailDelivery> {
+    return deliveryFrom(this.api, `/auth/reset-mails/${receipt}`);
+  }
+
+  async readResetLink(body: MailToken): Promise<ResetLink> {
+    const link = await this.api.request<ResetLink>('POST', '/auth/reset-link', { body });
+    return ours(link, Array.isArray(link?.identities));
+  }
+
   resetPassword(body: PasswordReset): Promise<Session> {
     return this.openSession('/auth/reset-password', body);
   }
@@ -59,11 +72,18 @@ export class HttpAuthService implements AuthService {
       const user = await api.request<User>(...request);
       return ours(user, isUser(user));
     };
+    const standingFrom = async (...request: Parameters<HttpApi['request']>) => {
+      const standing = await api.request<ProofStanding>(...request);
+      return ours(standing, typeof standing?.freshForMs === 'number');
+    };
     return {
       currentUser: () => userFrom('GET', '/auth/session'),
+      proofStanding: () => standingFrom('GET', '/account/proof'),
+      prove: (body) => standingFrom('POST', '/account/proof', { body }),
       rename: (body) => userFrom('PATCH', '/account', { body }),
       changeEmail: (body) => userFrom('PUT', '/account/email', { body }),
       resendVerification: () => api.request('POST', '/account/email/resend'),
+      verificationDelivery: () => deliveryFrom(api, '/account/email/delivery'),
       setPassword: (body) => userFrom('PUT', '/account/password', { body }),
       link: (body) => userFrom('POST', '/account/methods', { body }),
       unlink: (method, body) => userFrom('DELETE', `/account/methods/${method}`, { body }),
@@ -80,6 +100,11 @@ export class HttpAuthService implements AuthService {
     const session = await this.api.request<Session>('POST', path, { body });
     return ours(session, typeof session?.token === 'string' && isUser(session.user));
   }
+}
+
+async function deliveryFrom(api: HttpApi, path: string): Promise<MailDelivery> {
+  const delivery = await api.request<MailDelivery>('GET', path);
+  return ours(delivery, deliveryStates.includes(delivery?.state));
 }
 
 function isUser(user: User | undefined): boolean {

@@ -1,17 +1,27 @@
 import {
+  confirmationSchema,
   emailChangeSchema,
   nameChangeSchema,
   passwordChangeSchema,
   userOf,
   type EmailChange,
+  type IdentityProof,
+  type MailDelivery,
   type NameChange,
   type PasswordChange,
+  type ProofStanding,
   type SignInMethod,
   type User,
 } from '@notebook/model';
 import type { AccountService } from '../../ports';
 import { acceptForm } from './acceptForm';
-import { hashLocalPassword, refusal, type LocalAccount, type LocalAccounts } from './LocalAccounts';
+import {
+  hashLocalPassword,
+  refusal,
+  withoutMail,
+  type LocalAccount,
+  type LocalAccounts,
+} from './LocalAccounts';
 
 export class LocalAccountService implements AccountService {
   constructor(
@@ -23,6 +33,19 @@ export class LocalAccountService implements AccountService {
     const accounts = await this.accounts;
     if (accounts.wasDeleted(this.token)) throw refusal('account-gone');
     return userOf(accounts.withToken(this.token).profile);
+  }
+
+  async proofStanding(): Promise<ProofStanding> {
+    return { freshForMs: (await this.accounts).proofFreshForMs(this.token) };
+  }
+
+  async prove(proof: IdentityProof): Promise<ProofStanding> {
+    await this.change((account, accounts) => {
+      if ('provider' in proof) throw refusal('provider-not-offered');
+      confirmPassword(account, acceptForm(confirmationSchema, proof).currentPassword);
+      accounts.markProved(this.token);
+    });
+    return this.proofStanding();
   }
 
   rename(change: NameChange): Promise<User> {
@@ -47,6 +70,11 @@ export class LocalAccountService implements AccountService {
     await this.change((account, accounts) => {
       if (!account.profile.emailVerified) accounts.sendLink(account, 'verify-email');
     });
+  }
+
+  async verificationDelivery(): Promise<MailDelivery> {
+    await this.currentUser();
+    return withoutMail;
   }
 
   setPassword(change: PasswordChange): Promise<User> {
@@ -81,6 +109,7 @@ export class LocalAccountService implements AccountService {
 
   async delete(): Promise<void> {
     const accounts = await this.accounts;
+    if (accounts.proofFreshForMs(this.token) === 0) throw refusal('proof-needed');
     await accounts.remove(accounts.withToken(this.token));
   }
 

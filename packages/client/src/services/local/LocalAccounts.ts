@@ -5,8 +5,10 @@ import {
   accountRefusals,
   mailLinkLifetimesMs,
   mailLinkPath,
+  proofLifetimeMs,
   type Account,
   type AccountRefusal,
+  type MailDelivery,
   type MailPurpose,
 } from '@notebook/model';
 import { RefusedError, type Ports, type StorageArea } from '../../ports';
@@ -20,6 +22,8 @@ export interface LocalAccount {
   profile: Account & { email: string };
   passwordHash: string;
   tokens: string[];
+  /** When each token's holder last showed the password or a reset link. */
+  provedAt?: Record<string, number>;
   links: Partial<Record<MailPurpose, { token: string; expiresAt: number }>>;
 }
 
@@ -29,6 +33,8 @@ interface Stored {
 }
 
 const storageKey = 'accounts';
+
+export const withoutMail: MailDelivery = { state: 'no-mail', contact: null };
 
 export function refusal(code: AccountRefusal): RefusedError {
   const { status, message } = accountRefusals[code];
@@ -66,6 +72,17 @@ export class LocalAccounts {
     throw new RefusedError(401, { code: 'unauthorized', message: 'Sign in again.' });
   }
 
+  markProved(token: string | null): void {
+    const account = this.withToken(token);
+    account.provedAt = { ...account.provedAt, [token!]: this.ports.clock.now() };
+  }
+
+  proofFreshForMs(token: string | null): number {
+    const provedAt = this.withToken(token).provedAt?.[token!];
+    if (provedAt === undefined) return 0;
+    return Math.max(0, provedAt + proofLifetimeMs - this.ports.clock.now());
+  }
+
   wasDeleted(token: string | null): boolean {
     return this.stored.tokensOfDeleted.includes(token ?? '');
   }
@@ -92,15 +109,12 @@ export class LocalAccounts {
     this.deliver(account.profile.email, mailLinkPath(purpose, token));
   }
 
-  /** Following a link of either kind proves the address. */
-  followLink(purpose: MailPurpose, token: string): LocalAccount {
+  withLink(purpose: MailPurpose, token: string): LocalAccount {
     const account = this.stored.accounts.find(({ links }) => {
       const link = links[purpose];
       return link?.token === token && link.expiresAt > this.ports.clock.now();
     });
     if (!account) throw refusal('link-expired');
-    delete account.links[purpose];
-    account.profile.emailVerified = true;
     return account;
   }
 

@@ -6,17 +6,19 @@ import {
   timestampOf,
   userOf,
   type Credentials,
+  type MailDelivery,
   type MailToken,
   type PasswordReset,
   type ProviderAttempt,
   type ProviderOffer,
+  type ResetLink,
   type ResetRequest,
   type Session,
   type SignUp,
 } from '@notebook/model';
 import type { AccountService, AuthService, StorageArea } from '../../ports';
 import { acceptForm } from './acceptForm';
-import { hashLocalPassword, LocalAccounts, refusal } from './LocalAccounts';
+import { hashLocalPassword, LocalAccounts, refusal, withoutMail } from './LocalAccounts';
 import type { LinkDelivery, LocalAccount, LocalPorts } from './LocalAccounts';
 import { LocalAccountService } from './LocalAccountService';
 
@@ -75,9 +77,23 @@ export class LocalAuthService implements AuthService {
     await accounts.save();
   }
 
+  async resetDelivery(): Promise<MailDelivery> {
+    return withoutMail;
+  }
+
+  async readResetLink({ token }: MailToken): Promise<ResetLink> {
+    const { email, emailVerified } = (await this.accounts).withLink(
+      'reset-password',
+      token,
+    ).profile;
+    return { email, emailVerified, identities: [] };
+  }
+
   async resetPassword(reset: PasswordReset): Promise<Session> {
     const { token, password } = acceptForm(passwordResetSchema, reset);
-    const account = (await this.accounts).followLink('reset-password', token);
+    const account = (await this.accounts).withLink('reset-password', token);
+    delete account.links['reset-password'];
+    account.profile.emailVerified = true;
     account.passwordHash = hashLocalPassword(password, account.profile.id);
     account.tokens = [];
     return this.openSession(account);
@@ -85,7 +101,7 @@ export class LocalAuthService implements AuthService {
 
   async verifyEmail({ token }: MailToken): Promise<void> {
     const accounts = await this.accounts;
-    accounts.followLink('verify-email', token);
+    accounts.withLink('verify-email', token).profile.emailVerified = true;
     await accounts.save();
   }
 
@@ -105,8 +121,10 @@ export class LocalAuthService implements AuthService {
 
   private async openSession(account: LocalAccount) {
     const token = this.ports.newId();
+    const accounts = await this.accounts;
     account.tokens.push(token);
-    await (await this.accounts).save();
+    accounts.markProved(token);
+    await accounts.save();
     return { token, user: userOf(account.profile) };
   }
 }

@@ -1,6 +1,6 @@
 import type { ColumnDefinitionBuilder } from 'kysely';
-import type { Db } from '../db';
-import { belongsTo, required } from '../db/columns';
+import type { Db } from '../../db';
+import { belongsTo, required } from '../../db/columns';
 
 const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
 const user = belongsTo('users.id');

@@ -1,9 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startTestServer } from '../testing';
-import { describeAccounts, hour } from './testing/describeAccounts';
-import { startMailbox } from './testing/startMailbox';
+import { startTestServer } from '../../testing';
+import { describeAccounts, hour } from '../testing/describeAccounts';
+import { startMailbox } from '../testing/startMailbox';
 
 const PUBLIC_URL = 'https://notes.example.org';
 
@@ -11,8 +11,8 @@ describeAccounts(
   'links in mail',
   (world) => {
     const askForReset = (email) => world.server.post('/auth/request-password-reset', { email });
-    const reset = (token) =>
-      world.server.post('/auth/reset-password', { token, password: 'a new one' });
+    const reset = (token, keep?) =>
+      world.server.post('/auth/reset-password', { token, password: 'a new one', keep });
     const verify = (token) => world.server.post('/auth/verify-email', { token });
 
     async function resetTokenFor({ email }) {
@@ -94,12 +94,40 @@ describeAccounts(
       });
     });
 
-    test('a reset unlinks providers only where the address was never confirmed', async () => {
+    test('a confirmation link can be opened again, until the address changes', async () => {
+      const user = await world.server.signUp();
+      const { token } = await world.mailbox.take(user.email);
+      expect([(await verify(token)).status, (await verify(token)).status]).toEqual([204, 204]);
+      const change = { email: `new-${user.email}`, currentPassword: user.password };
+      await user.put('/account/email', change);
+      expect((await verify(token)).body.code).toBe('link-expired');
+    });
+
+    test('a reset shows the linked providers, and removes those that are not kept', async () => {
+      const user = await world.server.signUp();
+      await verify((await world.mailbox.take(user.email)).token);
+      const stranger = { email: 'stranger@example.org', email_verified: true };
+      await user.post('/account/methods', await world.issuer.googleProof(stranger));
+      await user.post('/account/methods', await world.appleProof());
+      const token = await resetTokenFor(user);
+      expect((await world.server.post('/auth/reset-link', { token })).body).toEqual({
+        email: user.email,
+        emailVerified: true,
+        identities: [
+          { provider: 'apple', email: null },
+          { provider: 'google', email: stranger.email },
+        ],
+      });
+      expect((await reset(token, ['apple'])).body.user.providers).toEqual(['password', 'apple']);
+      await world.mailbox.take(user.email, 'no longer be opened with Google');
+    });
+
+    test('a reset unlinks even kept providers where the address was never confirmed', async () => {
       const providersAfterReset = async (confirmed) => {
         const user = await world.server.signUp();
         if (confirmed) await verify((await world.mailbox.take(user.email)).token);
         await user.post('/account/methods', await world.issuer.googleProof());
-        return (await reset(await resetTokenFor(user))).body.user.providers;
+        return (await reset(await resetTokenFor(user), ['google'])).body.user.providers;
       };
       expect(await providersAfterReset(true)).toEqual(['password', 'google']);
       expect(await providersAfterReset(false)).toEqual(['password']);

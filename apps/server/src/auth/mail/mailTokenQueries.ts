@@ -1,10 +1,10 @@
 import { mailLinkLifetimesMs, type MailPurpose } from '@notebook/model';
-import type { Db, Transaction } from '../db';
-import type { Recipient } from '../mail';
-import type { UserRow } from './AuthTables';
-import { refusal } from './refusal';
-import { hashToken, newToken } from './tokens';
-import { lockUser } from './userQueries';
+import type { Db, Transaction } from '../../db';
+import type { Recipient } from '../../mail';
+import type { UserRow } from '../AuthTables';
+import { refusal } from '../refusal';
+import { hashToken, newToken } from '../tokens';
+import { findUser, lockUser } from '../userQueries';
 
 export async function issueMailToken(
   db: Db,
@@ -21,24 +21,32 @@ export async function issueMailToken(
   return token;
 }
 
-/** Uses up the token, and the user's others of its purpose. Resolves to the user, locked. */
-export async function spendMailToken(
-  tx: Transaction,
+/** The user whose link this is, while it works. The link is not used up. */
+export async function readMailToken(
+  db: Db,
   purpose: MailPurpose,
   token: string,
   now: number,
-): Promise<UserRow> {
-  const link = await tx
-    .deleteFrom('mail_tokens')
+): Promise<UserRow & { email: string }> {
+  const link = await db
+    .selectFrom('mail_tokens')
+    .select(['user_id', 'email'])
     .where('token_hash', '=', hashToken(token))
     .where('purpose', '=', purpose)
     .where('expires_at', '>', now)
-    .returning(['user_id', 'email'])
     .executeTakeFirst();
-  const user = link && (await lockUser(tx, link.user_id));
+  const user = link && (await findUser(db, 'id', link.user_id));
   if (!user || user.email !== link.email) throw refusal('link-expired');
-  await voidMailTokens(tx, user.id, [purpose]);
-  return user;
+  return { ...user, email: link.email };
+}
+
+/** As `readMailToken`, with the user locked. It is read again, since the lock may have waited. */
+export async function lockByMailToken(
+  tx: Transaction,
+  ...link: [purpose: MailPurpose, token: string, now: number]
+): Promise<UserRow> {
+  await lockUser(tx, (await readMailToken(tx, ...link)).id);
+  return readMailToken(tx, ...link);
 }
 
 export async function voidMailTokens(
