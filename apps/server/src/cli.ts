@@ -1,7 +1,4 @@
 #!/usr/bin/env node
-// First: what V8 learns from joi while the schemas load, it never unlearns.
-import './tuneV8';
-
 import { fileURLToPath } from 'node:url';
 import { runCommand } from './command/runCommand';
 import { OperatorError } from './OperatorError';

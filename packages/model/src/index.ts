@@ -13,3 +13,4 @@ export * from './preferences';
 export * from './scripture';
 export * from './text';
 export * from './themes';
+export * from './writes';

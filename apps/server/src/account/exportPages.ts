@@ -1,6 +1,6 @@
 import type { ExportedCollection, PersonalDocument } from '@notebook/model';
 import type { Db } from '../db';
-import { documentsIn } from '../documents';
+import { documentsIn, withServerFields } from '../documents';
 import { noteSharing } from '../groups';
 
 const pageSize = 100;
@@ -20,12 +20,8 @@ export async function* exportPages(
       .limit(pageSize)
       .execute();
     if (rows.length === 0) return;
-    const ids = rows.map(({ id }) => id);
-    const shares = collection === 'notes' && (await noteSharing.groupIdsOf(db, ownerId, ids));
-    yield rows.map(({ id, body }) => ({
-      ...JSON.parse(body!),
-      ...(shares && { sharedGroupIds: shares.get(id) ?? [] }),
-    }));
-    after = ids.at(-1)!;
+    const docs = rows.map(({ body }) => JSON.parse(body!));
+    yield await withServerFields(noteSharing, db, ownerId, collection, docs);
+    after = rows.at(-1)!.id;
   }
 }

@@ -25,13 +25,3 @@ export interface NoteSharing {
   /** The members' shape of someone else's note. Null is a 404; it may also throw a refusal. */
   readAsMember(context: Context, readerId: string, noteId: string): Promise<object | null>;
 }
-
-export async function groupIdsAmong(
-  sharing: NoteSharing,
-  db: Db,
-  ownerId: string,
-  documents: { collection: CollectionName; docId: string }[],
-): Promise<Map<string, string[]>> {
-  const noteIds = documents.filter((doc) => doc.collection === 'notes').map((doc) => doc.docId);
-  return noteIds.length > 0 ? sharing.groupIdsOf(db, ownerId, noteIds) : new Map();
-}

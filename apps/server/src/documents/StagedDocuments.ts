@@ -1,6 +1,5 @@
-import { collections, type CollectionName } from '@notebook/model';
+import { collections, targetOf, type CheckedOp, type CollectionName } from '@notebook/model';
 import { prepared, preparedSlices, type Transaction } from '../db';
-import { targetOf, type CheckedOp } from './checkOp';
 import { documentsIn } from './documentQueries';
 import type { DocumentRow } from './DocumentTables';
 
@@ -52,9 +51,7 @@ export class StagedDocuments {
         own.map((op) => op.docId),
       );
       if (!collections[collection].uniqueNames) continue;
-      const names = own.flatMap(({ verdict }) =>
-        verdict.refusal ? [] : (verdict.content.lookup_key ?? []),
-      );
+      const names = own.flatMap(({ content }) => content?.lookupKey ?? []);
       await this.loadWith(findByNames, collection, names);
     }
   }

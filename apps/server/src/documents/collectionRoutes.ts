@@ -4,7 +4,7 @@ import type { Context } from '../Context';
 import { ApiError, forbidden, notFound, type Api } from '../http';
 import { readDocuments } from './documentQueries';
 import { listDocuments } from './listDocuments';
-import { groupIdsAmong, type NoteSharing } from './NoteSharing';
+import type { NoteSharing } from './NoteSharing';
 import { listReply, singleWriteReply } from './replySchemas';
 import {
   documentParams as params,
@@ -12,6 +12,7 @@ import {
   listQuerySchema,
   singleWriteSchema,
 } from './requestSchemas';
+import { withServerFields } from './ServerFields';
 import { writeDocuments } from './writeDocuments';
 
 export function collectionRoutes(
@@ -21,27 +22,23 @@ export function collectionRoutes(
   collection: CollectionName,
 ): void {
   const { db } = context;
-  const { schema, history: isHistory } = collections[collection];
-  const isNotes = collection === 'notes';
+  const { schema, history, shareable } = collections[collection];
 
   async function present(ownerId: string, docs: PersonalDocument[]): Promise<object[]> {
-    const named = docs.map(({ id }) => ({ collection, docId: id }));
-    const shares = await groupIdsAmong(sharing, db, ownerId, named);
-    return docs.map((doc) => ({
-      ...doc,
-      ownerId,
-      ...(isNotes && { sharedGroupIds: shares.get(doc.id) ?? [] }),
-    }));
+    const whole = await withServerFields(sharing, db, ownerId, collection, docs);
+    return whole.map((doc) => ({ ...doc, ownerId }));
   }
 
   api.get(
-    isHistory ? '/notes/:id/versions' : `/${collection}`,
+    history ? `/${history.of}/:id/versions` : `/${collection}`,
     {
       schema: {
-        summary: isHistory ? "List a note's earlier versions" : `List your ${collection}`,
+        summary: history
+          ? `List the earlier versions of one of ${history.of}`
+          : `List your ${collection}`,
         querystring: listQuerySchema,
         reply: listReply(collection),
-        ...(isHistory && { params }),
+        ...(history && { params }),
       },
     },
     async ({ session: { userId }, query, params }) => {
@@ -57,7 +54,7 @@ export function collectionRoutes(
     { schema: { summary: `Read one of ${collection}`, params, reply: schema } },
     async ({ session: { userId }, params: { id } }) => {
       const [own] = await present(userId, await readDocuments(db, userId, collection, [id]));
-      const doc = own ?? (isNotes && (await sharing.readAsMember(context, userId, id)));
+      const doc = own ?? (shareable && (await sharing.readAsMember(context, userId, id)));
       if (!doc) throw notFound();
       return doc;
     },

@@ -1,11 +1,12 @@
-import type { Change } from '@notebook/model';
+import { collectionNames, collections, type Change } from '@notebook/model';
 import { sql } from 'kysely';
 import type { Context } from '../Context';
 import { prepared, type DatabaseKind, type Db } from '../db';
 import { countFitting } from './countFitting';
 import { documentsIn } from './documentQueries';
 import { positionOf, requireKnownHead, unknownHead } from './knownWrites';
-import { groupIdsAmong, type NoteSharing } from './NoteSharing';
+import type { NoteSharing } from './NoteSharing';
+import { ServerFields } from './ServerFields';
 
 export interface ChangesQuery {
   after: number;
@@ -16,13 +17,15 @@ export interface ChangesQuery {
 
 type ChangeRow = Omit<Change, 'doc'> & { body: Buffer | string | null };
 
+const histories = collectionNames.filter((name) => collections[name].history);
+
 const feed = (db: Db, ownerId: string, after: number, upTo: number) =>
   db
     .selectFrom('documents')
     .where('owner_id', '=', ownerId)
     .where('seq', '>', after)
     .where('seq', '<=', upTo)
-    .where('collection', '!=', 'noteVersions')
+    .where('collection', 'not in', histories)
     .orderBy('seq');
 
 const sizesIn = prepared((db, ownerId: string, after: number, upTo: number, limit: number) =>
@@ -47,7 +50,7 @@ const changesOn = (kind: DatabaseKind) =>
 
 const changesIn = { sqlite: changesOn('sqlite'), postgres: changesOn('postgres') };
 
-/** A `ChangesPage` as JSON. Stored bodies go into it as they are, never parsed. */
+/** A `ChangesPage` as JSON. Stored bodies go into it unparsed, which halves a first sync. */
 export async function readChanges(
   context: Context,
   sharing: NoteSharing,
@@ -71,7 +74,7 @@ export async function readChanges(
       const later = { after: cursor, upTo: position.seq };
       rows.unshift(...(await recentNotes(context, ownerId, Math.min(recent, limit), later)));
     }
-    changes = encodeChanges(rows, await groupIdsAmong(sharing, db, ownerId, rows));
+    changes = encodeChanges(rows, await ServerFields.read(sharing, db, ownerId, rows));
   }
   const rest = JSON.stringify({
     cursor: String(cursor),
@@ -111,15 +114,15 @@ async function recentNotes(
   return rows.filter(isInStretch).sort((a, b) => ids.indexOf(a.docId) - ids.indexOf(b.docId));
 }
 
-function encodeChanges(rows: ChangeRow[], shares: Map<string, string[]>): Buffer[] {
+function encodeChanges(rows: ChangeRow[], serverFields: ServerFields): Buffer[] {
   const close = Buffer.from('}');
   return rows.flatMap(({ collection, docId, rev, body }, at) => {
     // Ids and revisions hold no character that JSON escapes.
     const open = `${at > 0 ? ',' : ''}{"collection":"${collection}","docId":"${docId}","rev":"${rev}","doc":`;
     if (body === null) return Buffer.from(`${open}null}`);
     const bytes = typeof body === 'string' ? Buffer.from(body) : body;
-    if (collection !== 'notes') return [Buffer.from(open), bytes, close];
-    const shared = `{"sharedGroupIds":${JSON.stringify(shares.get(docId) ?? [])},`;
-    return [Buffer.from(open + shared), bytes.subarray(1), close];
+    const added = serverFields.of(collection, docId);
+    const start = added ? `${JSON.stringify(added).slice(0, -1)},` : '{';
+    return [Buffer.from(open + start), bytes.subarray(1), close];
   });
 }

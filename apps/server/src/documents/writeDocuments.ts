@@ -1,10 +1,10 @@
-import { collections, type PushReply, type PushRequest } from '@notebook/model';
+import { checkOp, collections, type PushReply, type PushRequest } from '@notebook/model';
 import type { Context } from '../Context';
 import { BatchWrite } from './BatchWrite';
-import { checkOp } from './checkOp';
 import { knownOps, requireKnownHead } from './knownWrites';
-import { groupIdsAmong, type NoteSharing } from './NoteSharing';
+import type { NoteSharing } from './NoteSharing';
 import { pruneHistory } from './pruneHistory';
+import { ServerFields } from './ServerFields';
 import { StagedDocuments } from './StagedDocuments';
 import { WriteLog } from './WriteLog';
 
@@ -27,8 +27,8 @@ export function writeDocuments(
       ownerId,
       ops.map(({ opId }) => opId),
     );
-    const shares = await groupIdsAmong(sharing, tx, ownerId, ops);
-    const batch = new BatchWrite(log, staged, appliedOps, shares);
+    const serverFields = await ServerFields.read(sharing, tx, ownerId, ops);
+    const batch = new BatchWrite(log, staged, appliedOps, serverFields);
 
     const results = [];
     for (const op of ops) results.push(await batch.decide(op));

@@ -1,8 +1,8 @@
+import { storageProblem } from '@notebook/model';
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { invalidRequest } from './ApiError';
 import { parseJsonBodies } from './parseJsonBodies';
-import { storageProblem } from './storageProblem';
 
 /** No handler sees input that its joi schemas refuse or that a database would. */
 export function checkInput(api: FastifyInstance): void {

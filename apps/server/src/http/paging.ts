@@ -1,7 +1,6 @@
-import type { Page } from '@notebook/model';
+import { storageProblem, type Page } from '@notebook/model';
 import Joi from 'joi';
 import { invalidRequest } from './ApiError';
-import { storageProblem } from './storageProblem';
 
 export interface PageQuery {
   after?: string;

@@ -2,6 +2,7 @@ import type Joi from 'joi';
 import { listSchema, type List } from '../lists';
 import { mergeListItems, mergeSet, type FieldRules } from '../merge';
 import { noteMergeRules, noteSchema, noteVersionSchema, speakerSchema, tagSchema } from '../notes';
+import { versionsKeptPerNote } from '../notes';
 import type { Note, NoteVersion, Speaker, Tag } from '../notes';
 import { customPlanSchema, planProgressSchema, settleProgress } from '../plans';
 import type { CustomPlan, PlanProgress } from '../plans';
@@ -36,10 +37,15 @@ export interface Collection<T> {
   blank?(): T;
   /** Fields that only the server sets, with their values before it has. */
   serverFields?: Partial<T>;
+  /** It can be shared with groups, which the server lists in its `sharedGroupIds`. */
+  shareable?: true;
   /** The server refuses a second document with the same `nameKey`. */
   uniqueNames?: true;
-  /** Uploaded like the rest, but left out of the change feed and the export. */
-  history?: true;
+  /**
+   * Earlier versions of another collection's documents, each naming its own in `idField`. They are
+   * uploaded like the rest, but left out of the change feed and the export.
+   */
+  history?: { of: CollectionName; idField: keyof T; kept: number };
 }
 
 /** Sync, storage, routes and export all read this one table. Uploads go in its order. */
@@ -52,8 +58,12 @@ export const collections: { [C in CollectionName]: Collection<Documents[C]> } = 
     // Both sides changed it, so whoever deleted it had not seen the other's edit.
     afterMerge: (note) => ({ ...note, deletedAt: null }),
     serverFields: { sharedGroupIds: [] },
+    shareable: true,
   },
-  noteVersions: { schema: noteVersionSchema, history: true },
+  noteVersions: {
+    schema: noteVersionSchema,
+    history: { of: 'notes', idField: 'noteId', kept: versionsKeptPerNote },
+  },
   lists: { schema: listSchema, merge: { items: mergeListItems } },
   customPlans: { schema: customPlanSchema },
   planProgress: {

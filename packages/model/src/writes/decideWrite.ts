@@ -1,0 +1,37 @@
+import type { Refusal } from '../api';
+import { collections } from '../documents';
+import type { CheckedOp, Content } from './checkOp';
+
+/** What is stored that bears on one op. */
+export interface Standing {
+  /** The target that an op of this id was applied to, if one was. */
+  appliedTo: string | undefined;
+  rev: string | null;
+  /** The document of the op's collection that has this unique name. */
+  holderOfName(key: string): string | undefined;
+}
+
+/** Either something to store, or an answer that changes nothing. */
+export type WriteDecision =
+  { store: Content } | { store?: undefined; applied: boolean; refusal?: Refusal };
+
+/** The one rule for taking a write, for the server and for its stand-in on a device. */
+export function decideWrite(op: CheckedOp, standing: Standing): WriteDecision {
+  const { history, uniqueNames } = collections[op.collection];
+  if (standing.appliedTo === op.target) return { applied: true };
+  if (standing.appliedTo) {
+    const message = 'This opId was already used for another document';
+    return { applied: false, refusal: { status: 422, code: 'op-reused', message } };
+  }
+  if (op.refusal) return { applied: false, refusal: op.refusal };
+  // Devices do not pull history, so they have no revision of it to name.
+  if (op.baseRev !== standing.rev && !history) return { applied: false };
+
+  const name = uniqueNames && op.content.lookupKey;
+  const existingId = name && standing.holderOfName(name);
+  if (existingId && existingId !== op.docId) {
+    const message = 'Another one has that name';
+    return { applied: false, refusal: { status: 409, code: 'name-taken', message, existingId } };
+  }
+  return { store: op.content };
+}

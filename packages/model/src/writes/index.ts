@@ -1,0 +1,4 @@
+export * from './checkOp';
+export * from './decideWrite';
+export * from './jsonProblems';
+export * from './surplusHistory';
