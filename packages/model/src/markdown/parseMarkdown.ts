@@ -1,3 +1,4 @@
+import { scanNote } from '../scripture';
 import type { SpanStyle } from './inlineSpans';
 import type { LineKind } from './lineShape';
 import { Nesting } from './Nesting';
@@ -26,8 +27,11 @@ export function parseMarkdown(text: string, reading?: ReferenceReading): Markdow
   const blocks: MarkdownBlock[] = [];
   const nesting = new Nesting();
   let start = 0;
-  for (const line of text.split('\n')) {
-    const styled = styleLine(line.endsWith('\r') ? line.slice(0, -1) : line, reading);
+  const inNote =
+    reading?.title === undefined ? [] : scanNote({ ...reading, title: reading.title, body: text });
+  for (const [at, line] of text.split('\n').entries()) {
+    const bare = line.endsWith('\r') ? line.slice(0, -1) : line;
+    const styled = styleLine(bare, reading, 0, bare.length, inNote[at + 1]);
     const { kind, quoted, level, checked } = styled;
     const depth = nesting.depthOf(styled);
     if (kind !== 'blank' || (blocks.at(-1)?.kind ?? 'blank') !== 'blank') {

@@ -1,8 +1,12 @@
 export * from './canon';
+export * from './context/correctReference';
+export * from './context/NoteScanner';
+export { isDismissed, type NoteContext } from './context/placeReferences';
 export * from './noteReferences';
 export * from './readPassage';
 export * from './reference';
 export * from './referenceLabel';
 export * from './referenceSpan';
+export * from './scanner/findNamedReferences';
 export * from './scanner/findReferences';
 export * from './suggestBooks';

@@ -63,7 +63,7 @@ test('a reference covers every chapter from its first to its last', () => {
   expect(chaptersOf(passage('ROM 7:14-9:4'))).toEqual([7, 8, 9]);
 });
 
-test("a note's references are the picked and the typed, each once, less the dismissed", () => {
+test("a note's references are the title's, the picked and the typed, each once, less the dismissed", () => {
   const references = noteReferences({
     title: 'Rm 8',
     body: 'Jo 3.16, Marcos 2 e de novo Romanos 8',
@@ -71,5 +71,5 @@ test("a note's references are the picked and the typed, each once, less the dism
     references: [passage('JHN 3:16')],
     dismissedReferences: ['MRK 2', 'JHN 3:16'],
   });
-  expect(references.map(referenceKey)).toEqual(['JHN 3:16', 'ROM 8']);
+  expect(references.map(referenceKey)).toEqual(['ROM 8', 'JHN 3:16']);
 });

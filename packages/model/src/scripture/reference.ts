@@ -25,6 +25,16 @@ export function referenceProblem(reference: Reference): ReferenceProblem | null 
   return null;
 }
 
+/** Editions differ, so this only weighs one reading against another and never makes one invalid. */
+export function referenceExists(reference: Reference): boolean {
+  const { bookCode, chapter, verseStart, verseEnd, chapterEnd = chapter } = reference;
+  return (
+    !referenceProblem(reference) &&
+    (verseStart ?? 1) <= (versesIn(bookCode, chapter) ?? 0) &&
+    (verseEnd ?? 1) <= (versesIn(bookCode, chapterEnd) ?? 0)
+  );
+}
+
 /** Equal for references to the same passage, as in `ROM 7:14-8:4`. */
 export function referenceKey(reference: Reference): string {
   return `${reference.bookCode} ${passageNumbers(reference, '-')}`;

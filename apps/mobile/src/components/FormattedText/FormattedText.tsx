@@ -18,16 +18,25 @@ const blocksAtATime = 60;
 export function FormattedText({
   text,
   language,
+  title,
+  references,
   dismissedReferences,
+  mainPassage,
   size = 17,
   onToggleItem,
 }: FormattedTextProps): ReactNode {
   const instalments = useMemo(() => {
-    const blocks = parseMarkdown(text, { language, dismissedReferences });
+    const blocks = parseMarkdown(text, {
+      language,
+      title,
+      references,
+      dismissedReferences,
+      mainPassage,
+    });
     return Array.from({ length: Math.ceil(blocks.length / blocksAtATime) }, (_, index) =>
       blocks.slice(index * blocksAtATime, (index + 1) * blocksAtATime),
     );
-  }, [text, language, dismissedReferences]);
+  }, [text, language, title, references, dismissedReferences, mainPassage]);
   const [drawn, setDrawn] = useState(1);
   useEffect(() => {
     if (drawn >= instalments.length) return;

@@ -1,7 +1,8 @@
 import {
-  noteReferences,
+  notePassages,
   referenceSpan,
   spansOverlap,
+  type NotePassages,
   type Reference,
   type ReferencedText,
   type Span,
@@ -11,7 +12,7 @@ import { foldForSearch, type Query } from './query';
 /** One version of a note, with what searching derives from it. Each part is derived once, on demand. */
 export class Searchable<N extends ReferencedText = ReferencedText> {
   private knownText: string | undefined;
-  private knownReferences: Reference[] | undefined;
+  private knownPassages: NotePassages | undefined;
   private knownSpans: Span[] | undefined;
 
   constructor(readonly note: N) {}
@@ -20,12 +21,17 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
     return (this.knownText ??= foldForSearch(`${this.note.title}\n${this.note.body}`));
   }
 
-  get references(): Reference[] {
-    return (this.knownReferences ??= noteReferences(this.note));
+  get passages(): NotePassages {
+    return (this.knownPassages ??= notePassages(this.note));
   }
 
+  get references(): Reference[] {
+    return this.passages.chips;
+  }
+
+  /** Of every reference, with or without a chip. The main passage comes first. */
   get spans(): Span[] {
-    return (this.knownSpans ??= this.references.map(referenceSpan));
+    return (this.knownSpans ??= this.passages.cited.map(referenceSpan));
   }
 
   /** `hasElsewhere` says whether the note has a term outside its text, as in a tag. */

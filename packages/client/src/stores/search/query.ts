@@ -1,6 +1,6 @@
 import {
   bookReference,
-  findReferences,
+  findNamedReferences,
   foldText,
   readPassage,
   referenceSpan,
@@ -36,7 +36,7 @@ export function parseQuery(text: string, language: Language): Query {
     return { ...queryOf(termsOf(text), []), book: referenceSpan(bookReference(reading.bookCode)) };
   }
   // Quotes ask for the very words, even those that spell a reference.
-  const found = /["“]/.test(text) ? [] : findReferences(text, language);
+  const found = /["“]/.test(text) ? [] : findNamedReferences(text, language);
   const rest = [...found, null].map((next, at) => text.slice(found[at - 1]?.end, next?.start));
   return queryOf(
     termsOf(rest.join(' ')),

@@ -39,10 +39,9 @@ function buildLexicon(language: Language, borrowedFrom: readonly Language[]): Le
       for (const spelling of isAbbreviation ? abbreviations[from] : names) {
         // Folded, Portuguese "Jó" is "Jo". The scanner tells them apart by the accent.
         if (spelling === 'jo' && book.code === 'JOB') continue;
-        add(lexicon, spelling, book, {
-          isAbbreviation,
-          ambiguity: ambiguities.get(spelling) ?? 'none',
-        });
+        const traits = { isAbbreviation, ambiguity: ambiguities.get(spelling) ?? 'none' };
+        add(lexicon, spelling, book, traits);
+        if (spelling.includes(' ')) add(lexicon, spelling.replaceAll(' ', ''), book, traits);
       }
     }
   };

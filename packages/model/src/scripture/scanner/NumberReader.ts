@@ -37,6 +37,11 @@ export class NumberReader {
       : this.passage(step.value, step, null);
   }
 
+  /** Verses whose chapter the text leaves out. It is 0 in the reference. */
+  verses(step: Step): Passage {
+    return this.passage(0, step, step);
+  }
+
   next(previous: Passage): Passage | null {
     const step = stepAfter(this.scan.text, previous.last);
     if (!step || !this.isListed(step, previous)) return null;
@@ -112,9 +117,24 @@ export class NumberReader {
     if (step.joint === ':' || step.joint === ',')
       return !step.loose || this.standsAlone(step) ? step : null;
     if (step.joint === '.') return !step.loose || closesPhrase(text, step) ? step : null;
+    if (step.joint === 'range')
+      return !lenient && this.isHyphenedVerse(chapter, step) ? step : null;
     if (step.joint !== 'space' || !this.standsAlone(step)) return null;
     // Dictation and hurried thumbs leave the mark out: "John 3 16".
-    return lenient || (closesPhrase(text, step) && this.hasVerse(chapter, step)) ? step : null;
+    const endsThere =
+      closesPhrase(text, step) || (step.value > 1 && followingOf(this.scan, step) === 'sentence');
+    return lenient || (endsThere && this.hasVerse(chapter, step)) ? step : null;
+  }
+
+  /** "Jeremías 29-11" can be no range of chapters. */
+  private isHyphenedVerse(chapter: Step, step: Step): boolean {
+    const { maxChapters } = this.book;
+    if (maxChapters === 1 || step.loose || step.glued || this.scan.text[step.start] === '0')
+      return false;
+    if (stepAfter(this.scan.text, step)?.joint === ':') return false;
+    return (
+      (step.value <= chapter.value || step.value > maxChapters) && this.hasVerse(chapter, step)
+    );
   }
 
   /** A comma comes before a verse in "Mt 7, 1" and before a chapter in "Psalms 23, 91". */
@@ -123,6 +143,9 @@ export class NumberReader {
     if (this.book.maxChapters === 1) return chapter.value > 1 || (step.loose && language === 'en');
     const after = stepAfter(text, step);
     if (after?.joint === ':' && !after.loose) return true;
+    // Psalters letter their settings: "Psalm 145b, 88a".
+    const isSung = chapter.end > chapter.digitsEnd || (step.loose && !this.hasVerse(chapter, step));
+    if (this.book.code === 'PSA' && isSung && step.value <= this.book.maxChapters) return true;
     if (step.value <= chapter.value || step.value > this.book.maxChapters) return false;
     const countsUp =
       step.value === chapter.value + 1 &&
@@ -161,8 +184,12 @@ export class NumberReader {
 
   private isListed(step: Step, previous: Passage): boolean {
     if (step.joint === ',' || step.joint === ';' || step.joint === 'and') return true;
-    if (step.joint === '.' && previous.reference.verseStart !== null) {
-      return !step.loose || (this.verseMark === ',' && closesPhrase(this.scan.text, step));
+    const { verseStart, verseEnd } = previous.reference;
+    if ((step.joint === '.' || step.joint === '(') && verseStart !== null) {
+      const goesUp = step.value >= (verseEnd ?? verseStart + 1);
+      const goesOn =
+        closesPhrase(this.scan.text, step) || stepAfter(this.scan.text, step)?.joint === '.';
+      return !step.loose || (goesOn && (goesUp || (this.verseMark === ',' && step.joint === '.')));
     }
     return (
       step.joint === 'space' &&

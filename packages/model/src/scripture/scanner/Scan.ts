@@ -1,5 +1,5 @@
 import type { Language } from '../../text';
-import type { Lexicon } from '../names/lexicon';
+import { lexiconOf, type Lexicon } from '../names/lexicon';
 
 /** One pass over one text. */
 export interface Scan {
@@ -8,6 +8,12 @@ export interface Scan {
   lexicon: Lexicon;
   /** The end of the last reference. What lies before it is taken. */
   floor: number;
+  /** Where the last name and number end that were taken for a person's. */
+  personEnd?: number;
   /** The whole text is meant as references, so none of it is prose. */
   lenient: boolean;
+}
+
+export function proseScan(text: string, language: Language): Scan {
+  return { text, language, lexicon: lexiconOf(language), floor: 0, lenient: false };
 }

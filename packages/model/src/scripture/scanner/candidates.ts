@@ -8,7 +8,7 @@ export interface Candidate {
   at: number;
 }
 
-const wordAndGap = `(${letter}{1,20})([.,:#º°*_${spaces}]{0,5})`;
+const wordAndGap = `(${letter}{1,20})([.,:#º°*_(${spaces}]{0,7})`;
 const digitAfterWord = new RegExp(`\\d(?<=${wordAndGap}\\d)`, 'g');
 const numberWordAt = anchored(`(?<=${wordAndGap})${numberWord}`, 'i');
 

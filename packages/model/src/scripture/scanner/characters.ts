@@ -11,6 +11,8 @@ export const dashes = '\\-\\u2010-\\u2015\\u2212\\ufe63\\uff0d';
 export const letter = `[${letters}]`;
 export const someSpace = `[${spaces}]{0,4}`;
 export const space = `[${spaces}]{1,4}`;
+/** Bold and italics may open or close anywhere in a reference, and exports escape its marks. */
+export const markup = '[*_\\\\]{0,3}';
 export const wordEnd = `(?![${letters}])`;
 
 /** A pattern that is tried at one position only, so its cost never depends on the text's length. */

@@ -7,6 +7,7 @@ import { ordinalOf, spellingsOf } from '../names/spellings';
 import { chapterReference, referenceKey, referenceProblem } from '../reference';
 import { referenceLabel } from '../referenceLabel';
 import { anyReference } from '../testing/anyReference';
+import { findNamedReferences } from './findNamedReferences';
 import { findReferences } from './findReferences';
 
 const anyLanguage = fc.constantFrom(...languages);
@@ -20,20 +21,23 @@ const read = (name) =>
     .split('\n');
 
 describe('model-labelled cases', () => {
-  const misread = read('misread.txt');
+  const misread = new Set(read('misread.txt'));
 
-  test.each(['kinds', 'sermon-notes', 'small-groups', 'journals', 'bulletins', 'margins'])(
-    '%s read as labelled, but for those known to be misread',
-    (name) => {
-      const cases = read(`${name}.jsonl`).map((line) => JSON.parse(line));
-      const wrong = cases.filter(
-        ({ text, locale, expect }) => `${keysIn(text, locale)}` !== `${expect}`,
-      );
-      expect(wrong.map(({ text }) => text)).toEqual(
-        cases.map(({ text }) => text).filter((text) => misread.includes(text)),
-      );
-    },
-  );
+  test.each([
+    'kinds',
+    'sermon-notes',
+    'small-groups',
+    'journals',
+    'bulletins',
+    'margins',
+    'real-writing',
+  ])('%s read as labelled, but for those known to be misread', (name) => {
+    const wrong = read(`${name}.jsonl`)
+      .map((line) => JSON.parse(line))
+      .filter(({ text, locale, expect }) => `${keysIn(text, locale)}` !== `${expect}`)
+      .map(({ text }) => text);
+    expect(wrong.filter((text) => !misread.has(text))).toEqual([]);
+  });
 });
 
 test('the label of every chapter reads back as itself in each language', () => {
@@ -90,7 +94,7 @@ test('every name and abbreviation names its own book', () => {
 });
 
 const fragments =
-  'John Jo Jó Ps is os 1 2 3 16 200 1ª I cap. chapter three verse v of de and a the 23rd Psalm Jude Cor Samuel : . , ; - – ( ) / ff \n \r \0 \ud83d \u0301 İ constructor'.split(
+  'John Jo Jó Ps is os 1 2 3 16 200 1ª I cap. chapter three verse v of de and a the 23rd Psalm Jude Cor Samuel : . , ; - – ( ) / * # VIII Gensis v. vv. ff \n \r \0 \ud83d \u0301 İ constructor'.split(
     ' ',
   );
 const anyText = fc
@@ -114,7 +118,9 @@ test('any text gives valid references, in order, that never overlap or span a li
   fc.assert(property, { seed: 3, numRuns: 5000 });
 });
 
-test('scanning line by line finds the same as scanning the whole', () => {
+test('references that name their book depend on their own line alone', () => {
+  const keysIn = (text, language) =>
+    findNamedReferences(text, language).map((found) => referenceKey(found.reference));
   const property = fc.property(anyText, anyLanguage, (text, language) => {
     expect(text.split('\n').flatMap((line) => keysIn(line, language))).toEqual(
       keysIn(text, language),

@@ -1,13 +1,22 @@
 import type { Language } from '../../text';
-import { lexiconOf } from '../names/lexicon';
-import { scanText, type FoundReference } from './scanText';
+import { placeReferences } from '../context/placeReferences';
+import { readLine } from '../context/readLine';
+import type { FoundReference } from './scanText';
 
 export type { FoundReference };
 
 /**
- * The references typed in a text, in order, with offsets into it. Full names are read in every
- * language and abbreviations in `language`. No reference spans a line break.
+ * The references in a whole note whose first line is its title, in order and with offsets into
+ * the text: those that name a book, and those such as "v. 22" whose passage the note makes sure.
  */
 export function findReferences(text: string, language: Language): FoundReference[] {
-  return scanText({ text, language, lexicon: lexiconOf(language), floor: 0, lenient: false });
+  const lines = text.split('\n').map((line) => readLine(line, language));
+  const all: FoundReference[] = [];
+  let offset = 0;
+  placeReferences(lines, { language }).forEach((inLine, at) => {
+    for (const found of inLine)
+      all.push({ ...found, start: offset + found.start, end: offset + found.end });
+    offset += lines[at]!.text.length + 1;
+  });
+  return all;
 }

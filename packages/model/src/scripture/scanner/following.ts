@@ -40,7 +40,9 @@ export function followingOf({ text, language }: Scan, step: Step): Following {
       ? 'unit'
       : 'nothing';
   }
-  if (units.has(word) || months.has(word) || typed === 'May') return 'unit';
+  // A heading goes on in capitals: "Matthew 24 May Have Two Parts", "Genesis 1 Days of Creation".
+  if (typed === 'May') return second === '' || followers.has(second) ? 'unit' : 'nothing';
+  if (months.has(word) || (units.has(word) && !(isCapital && second))) return 'unit';
   if (word === 'de' || word === 'of') {
     if (months.has(second)) return 'unit';
     return word === 'of' || partOfMany.test(second) ? 'things' : 'sentence';
@@ -69,7 +71,7 @@ export function namesDocument(text: string, step: Step): boolean {
 
 const bookAt = anchored(
   `\\.?${someSpace}(?:(?:${titleWord})${space}){0,7}?(?!(?:${titleWord})${space}${letter})(${letter}{1,20})` +
-    `(?:\\.?${someSpace}(?:(\\d{1,3})([:.,]\\d)?|((?:${chapterWord})${wordEnd})))?`,
+    `(?:\\.?${someSpace}(\\d{1,3})([:.,]\\d)?|[.,]?${someSpace}((?:${chapterWord})${wordEnd}))?`,
   'i',
 );
 const ordinalSuffixAt = anchored(

@@ -6,7 +6,7 @@ import { countingLabels, months } from './words';
 
 const titles = `(?:(?<![${letters}\\d])(?:${titleWord})${space}){0,7}`;
 const ordinalAndTitles = anchored(
-  `(?<=(?<![${letters}\\d]|\\d[:./])((?:${ordinal})([.${spaces}]{0,4})(${titles})))`,
+  `(?<=(?<![${letters}\\d]|\\d[:./])((?:${ordinal})([.*_${spaces}]{0,7})(${titles})))`,
   'i',
 );
 const namesALetter = new RegExp(`^(?:|de${someSpace}|.*(?:carta|ep[ií]st|letter).*)$`, 'i');

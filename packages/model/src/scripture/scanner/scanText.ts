@@ -1,18 +1,23 @@
-import { versesIn } from '../canon';
-import { referenceProblem, type Reference } from '../reference';
+import { referenceExists, referenceProblem, type Reference } from '../reference';
 import { compareReferences } from '../referenceSpan';
 import type { Scan } from './Scan';
 import { candidatesIn } from './candidates';
 import { anchored, dashes, letters, someSpace, space } from './characters';
 import { ofWord, rangeWord, verseWord } from './connectives';
 import { isListedTime, isProse } from './prose/isProse';
+import { leadInOf } from './prose/leadIn';
 import { openingAt, type Opening } from './openings';
 import { NumberReader, type Passage } from './NumberReader';
+import { markRuns } from './runs';
 
 export interface FoundReference {
   start: number;
   end: number;
   reference: Reference;
+  /** The rest of the note made it a reference, as with "v. 22". */
+  inContext?: true;
+  /** The whole of a run of verses that it is part of, such as "Sal 95, 1-2a. 2b-3. 7-8a". */
+  run?: Reference;
 }
 
 const rangeGap = new RegExp(`^${someSpace}(?:[${dashes}]|${rangeWord})${someSpace}$`, 'i');
@@ -23,51 +28,61 @@ const versesBefore = anchored(
 );
 
 /** A lenient scan also returns passages that do not exist, so that the caller can say why. */
-export function scanText(scan: Scan): FoundReference[] {
+export function scanText(scan: Scan, doubted?: FoundReference[]): FoundReference[] {
   const found: FoundReference[] = [];
   for (const { word, gap, at } of candidatesIn(scan.text)) {
     const opening = at < scan.floor ? null : openingAt(scan, word, gap, at);
-    if (opening) readOpening(scan, opening, found);
+    if (opening) readOpening(scan, opening, found, doubted);
   }
   return found;
 }
 
-function readOpening(scan: Scan, opening: Opening, found: FoundReference[]): void {
-  const { mention, step, nameEnd } = opening;
+function readOpening(
+  scan: Scan,
+  opening: Opening,
+  found: FoundReference[],
+  doubted?: FoundReference[],
+): void {
+  const { step, nameEnd } = opening;
+  let { mention } = opening;
   let reader = new NumberReader(scan, mention.book);
   let passage: Passage | null = reader.first(step);
-  if (mention.rival && !exists(passage.reference)) {
-    const rivalReader = new NumberReader(scan, mention.rival);
+  if (mention.rival && !referenceExists(passage.reference)) {
+    const rivalReader = new NumberReader(scan, mention.rival.book);
     const rival = rivalReader.first(step);
-    const isBetter = exists(rival.reference) || referenceProblem(passage.reference) !== null;
-    if (isBetter) [reader, passage] = [rivalReader, rival];
+    const isSameName = mention.rival.start === mention.start;
+    const isBetter = isSameName
+      ? referenceExists(rival.reference) || referenceProblem(passage.reference)
+      : referenceExists(rival.reference) &&
+        referenceProblem(passage.reference) &&
+        isAfterLabel(scan, mention.start);
+    if (isBetter) [mention, reader, passage] = [mention.rival, rivalReader, rival];
   }
-  if (!scan.lenient && (referenceProblem(passage.reference) || isProse(scan, mention, passage)))
-    return;
-
   const first = { start: mention.start, end: passage.last.end, reference: passage.reference };
+  if (!scan.lenient && referenceProblem(passage.reference)) return;
+  if (!scan.lenient && isProse(scan, mention, passage)) {
+    if (mention.ambiguity === 'person') scan.personEnd = first.end;
+    doubted?.push(first);
+    return;
+  }
+
   if (first.reference.verseStart === null) takeVersesBefore(scan, first);
   if (!joinRange(scan.text, found.at(-1), first)) found.push(first);
+  const listStart = found.length - 1;
   while ((passage = reader.next(passage))) {
     if (!scan.lenient && (referenceProblem(passage.reference) || isListedTime(scan, passage)))
       break;
     found.push({ start: passage.first.start, end: passage.last.end, reference: passage.reference });
   }
+  if (found.length > listStart + 1) markRuns(scan.text, found.slice(listStart));
   const last = found.at(-1)!;
   scan.floor = last.end = Math.max(last.end, nameEnd ?? 0);
 }
 
-/** Verse counts choose between two books of one abbreviation, and never reject. */
-function exists({
-  bookCode,
-  chapter,
-  verseStart,
-  verseEnd,
-  chapterEnd = chapter,
-}: Reference): boolean {
+/** "Reason 2 John 10:10", but not "Read 2 John 10:10", which is a slip. */
+function isAfterLabel(scan: Scan, start: number): boolean {
   return (
-    (verseStart ?? 1) <= (versesIn(bookCode, chapter) ?? 0) &&
-    (verseEnd ?? 1) <= (versesIn(bookCode, chapterEnd) ?? 0)
+    start > 0 && scan.text[start - 1] === ' ' && !/reading|pointer/.test(leadInOf(scan, start))
   );
 }
 

@@ -1,8 +1,8 @@
-import { anchored, dashes, letter, letters, someSpace, space, wordEnd } from './characters';
+import { anchored, dashes, letter, letters, markup, someSpace, space, wordEnd } from './characters';
 import { andWord, chapterWord, fromWord, rangeWord, verseWord } from './connectives';
 import { numberWord, valueOfNumberWords } from './numberWords';
 
-export type Joint = ':' | '.' | ',' | ';' | 'range' | 'and' | 'space';
+export type Joint = ':' | '.' | ',' | ';' | '(' | 'range' | 'and' | 'space';
 
 /** One number of a reference, and how it is joined to the one before. */
 export interface Step {
@@ -22,16 +22,18 @@ export interface Step {
   next?: Step | null;
 }
 
-const suffix = `(?:(?:[a-e]{1,3}|${someSpace}(?:ff|ss|sgs?|sigs?)|[fs])(?![${letters}\\d]))?`;
+const isVerse = `(?<=:\\d{1,3}(?:[-–,/]\\d{1,3}){0,4})`;
+const part = `[a-e]{1,3}|[fs]|${isVerse}[ªºgi-l]| [a-d](?=[-–]\\d|[).,;]|$)`;
+const suffix = `(?:(?:${part}|${someSpace}(?:ff|ss|sgs?|sigs?))(?![${letters}\\d]))?`;
 const inner = `(?:v{1,2}\\.?|a)\\d`;
-const glue = `(?=((?!${inner})${letter}|[%ªº°@€$]|[/'’]\\d|[.,]\\d{3}(?!\\d)(?<=[.,](?:0..|[2-9]..)))?)`;
+const glue = `(?=((?!${inner})${letter}|[%ªº°@€$]|['’]\\d|(?!${isVerse})/\\d|[.,]\\d{3}(?!\\d)(?<=[.,](?:0..|[2-9]..)))?)`;
 const number = `(\\d{1,3})(?!\\d)(${suffix})${glue}`;
 
 const numberAt = anchored(number, 'i');
-const tightStepAt = anchored(`([:.,;\\-–])${number}`, 'i');
+const tightStepAt = anchored(`(${markup}([:.,;/\\-–])${markup})${number}`, 'i');
 const looseStepAt = anchored(
   `(${someSpace}([:：.,;(~${dashes}]|--)?${someSpace}` +
-    `(?:(?:(${andWord})|(${rangeWord})|(${fromWord}))${wordEnd}${someSpace})?` +
+    `(?:(?:(${andWord})|(${rangeWord})|(${fromWord}))${wordEnd}${someSpace})?${markup}` +
     `(?:(?:(${verseWord})|(${chapterWord}))\\.?${someSpace}(?:(?:${fromWord})${space})?)?)` +
     `(?:${number}|(${numberWord}))`,
   'i',
@@ -53,17 +55,29 @@ export function stepAfter(text: string, step: Step): Step | null {
 
 function readStep(text: string, at: number): Step | null {
   const tight = tightStepAt(text, at);
-  if (tight) return digitStep(jointOf(tight[1]!), false, null, at + 1, tight, 2);
+  if (tight) return digitStep(jointOf(tight[2]!), false, null, at + tight[1]!.length, tight, 3);
   const match = looseStepAt(text, at);
   if (!match) return null;
   const between = match[1]!;
   const unit = match[7] ? 'chapter' : match[6] || match[5] ? 'verse' : null;
   const mark = match[2];
-  if (mark === '(' && !match[6]) return null;
-  const joint = match[4] ? 'range' : match[3] ? 'and' : mark ? jointOf(mark) : 'space';
+  const isAside = mark === '(' && !match[6];
+  if (isAside && !rangeInBracketsAt(text, at + between.length)) return null;
+  const joint = match[4]
+    ? 'range'
+    : match[3]
+      ? 'and'
+      : isAside
+        ? '('
+        : mark
+          ? jointOf(mark)
+          : 'space';
   const start = at + between.length;
   if (match[11]) return match[6] || match[7] ? wordStep(joint, unit, start, match[11]) : null;
   const step = digitStep(joint, between !== mark, unit, start, match, 8);
+  // In "1:27 vs 2:7" the word is "versus".
+  if (match[6] && /^vs$/i.test(match[6]) && text[step.end] === ':' && tightStepAt(text, step.end))
+    return { ...step, joint: 'and', unit: null };
   // "del 1 al 16" gives verses, but "at 7" and "del 5 de mayo" do not.
   const isBareFrom = match[5] && !match[6] && !match[7];
   return isBareFrom && (/^(?:at|el|nos?|en el)$/i.test(match[5]!) || !rangeWordAt(text, step.end))
@@ -71,10 +85,12 @@ function readStep(text: string, at: number): Step | null {
     : step;
 }
 
+const rangeInBracketsAt = anchored(`(?<=\\()\\d{1,3}[a-e]?[${dashes}]\\d{1,3}[a-e]?\\)`);
 const rangeWordAt = anchored(`${space}(?:${rangeWord})${space}\\d`, 'i');
 
 function jointOf(mark: string): Joint {
   if (mark === ':' || mark === '.' || mark === ',' || mark === ';') return mark;
+  if (mark === '/') return 'and';
   return mark === '：' ? ':' : mark === '(' ? 'space' : 'range';
 }
 

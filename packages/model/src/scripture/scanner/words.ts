@@ -25,7 +25,13 @@ export const pointers = wordSet('see in ver veja vejam vide vease vea em en');
 
 /** Skipped on the way back to a word that says something. */
 export const personLinks = wordSet(`
-  to with w up off for a ao o com c para pro pra dom dr padre al con el don`);
+  to with w up off for a ao o com c para pro pra dom dr padre al con el don
+  brother sister son irmao irma filho filha hermano hermana hijo hija`);
+
+/** Before a name: a clause starts, so the name may be its subject. */
+export const conjunctions = wordSet(`
+  if when what while whereas because since until how why where although though unless whether
+  but so as think believe`);
 
 export const topicLinks = wordSet(`
   of on from at about also through according st saint
@@ -36,15 +42,23 @@ export const personCues = wordSet(`
   call called calling phone phoned ring rang texted email emailed meet met meeting pick picked
   drop dropped collect visit visited give gave given giving owe owes owed pay paid lend lent loaned
   send sent ask asked tell told remind bring brought buy bought sold handed offer offered invite
-  invited beat lunch dinner breakfast coffee appointment rehearsal practice ride shift interview
-  saw got made showed wrote thanked reminded uncle aunt cousin brother sister mr mrs coach thanks dear little baby son
+  invited beat
+  saw got made showed wrote thanked reminded uncle aunt cousin mr mrs coach thanks dear little baby
   ligar liguei ligue telefonar buscar busquei pegar levar levei encontrar encontrei encontro
   visitar visitei dei deu dar devo deve pagar paguei pagou emprestei emprestar mandei mandar enviar
-  enviei pedi pedir avisar entregar entreguei comprei comprar vendi reuniao almoco jantar cafe
-  ensaio consulta carona tio tia primo irmao irma filho filha sr sra
+  enviei pedi pedir avisar entregar entreguei comprei comprar vendi tio tia primo sr sra
   llamar llame llama recoger llevar lleve di dio debo debe pague pago preste prestar mande envie
-  entregue compre conoci cita reunion almuerzo cena desayuno ensayo hermano hermana hijo hija vuelo
-  viaje autobus tren`);
+  entregue compre conoci vuelo viaje autobus tren`);
+
+/** Before "with" and a name: it is a person. "La santa cena Mateo 26,26" has no "con". */
+export const occasions = wordSet(`
+  lunch dinner breakfast coffee appointment rehearsal practice ride shift interview
+  reuniao almoco jantar cafe ensaio consulta carona
+  cita reunion almuerzo cena desayuno ensayo`);
+
+/** Before names, even with a colon or "of": their numbers are ages, dates or scores. */
+export const rosters = wordSet(`
+  ages birthday birthdays scores seats idades aniversario placar edades cumpleanos marcador`);
 
 /** Before a name: it is a street, a building or a version of a document. */
 export const placeCues = wordSet(`

@@ -63,6 +63,8 @@ export const SharedNoteText = observer(function SharedNoteText({
           <FormattedText
             text={note.body}
             language={note.language}
+            title={note.title}
+            references={note.references}
             dismissedReferences={note.dismissedReferences}
           />
         </>

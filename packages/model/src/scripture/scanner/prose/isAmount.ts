@@ -35,7 +35,19 @@ export function isAmount(suspect: Suspect): boolean {
     suspect.leadIn === 'study' || (suspect.leadIn === 'pointer' && !mention.isAbbreviation);
   if (isIntroduced && !suspect.isLowerCase) return false;
   if (mention.ambiguity === 'label' || suspect.leadIn === 'person') return true;
-  return countsWhatFollows(suspect, following) || isEverydayWord(suspect);
+  return (
+    isItemOfOtherList(suspect) || countsWhatFollows(suspect, following) || isEverydayWord(suspect)
+  );
+}
+
+/** "Daniel 8, Ester 5" after the first was a person, "Brasil 500, Ap. 12" and "Ex. 1: o pai" */
+function isItemOfOtherList({ scan, mention, passage, leadIn }: Suspect): boolean {
+  if (mention.ambiguity === 'person') return mention.start - (scan.personEnd ?? -9) <= 2;
+  if (mention.ambiguity !== 'word' || !mention.isAbbreviation) return false;
+  const isExample = /^ex$/i.test(mention.word) && scan.text[passage.last.end] === ':';
+  return (
+    (isExample && passage.last.value < 6) || (leadIn === 'number' && /^apt?$/i.test(mention.word))
+  );
 }
 
 /** In "Mark 2 or 3 pages" the words after the 3 speak for both numbers. */
@@ -46,11 +58,12 @@ function lastOfPair({ scan }: Suspect, step: Step): Step {
   return isPair && !/[-–—]/.test(scan.text.slice(step.end, next.start)) ? next : step;
 }
 
-/** "Mateus 18h30", "Juan 4 pm", "Lucas 11-5555", and "Mark 3b", since only a verse has parts. */
+/** "Mateus 18h30", "Juan 4 pm", "Lucas 11-5555", and "Mark 3b", since only verses and psalms have parts. */
 function isOtherKindOfNumber({ scan, mention, passage, runsIntoLongerNumber }: Suspect): boolean {
   const { first } = passage;
   const hasPart = /^[a-e]+$|^s$/i.test(scan.text.slice(first.digitsEnd, first.end));
-  if (first.glued || (hasPart && mention.book.maxChapters > 1)) return true;
+  const { maxChapters, code } = mention.book;
+  if (first.glued || (hasPart && maxChapters > 1 && code !== 'PSA')) return true;
   return runsIntoLongerNumber || clockSuffixAt(scan.text, first.end) !== null;
 }
 
@@ -85,10 +98,13 @@ function isParticle(suspect: Suspect, following: Following): boolean {
 function countsWhatFollows(suspect: Suspect, following: Following): boolean {
   const { scan, mention, passage } = suspect;
   const { ambiguity } = mention;
-  if (following === 'things' && !isHeading(suspect)) return true;
+  if (ambiguity === 'noun' && !suspect.isLowerCase && suspect.leadIn !== 'opening') return false;
+  if (following === 'things' && suspect.leadIn !== 'clause' && !isHeading(suspect)) return true;
   // A name that opens a clause is its subject, so a verb follows. But "Mark" may be the verb.
-  if (following === 'unsure' && (suspect.leadIn !== 'opening' || ambiguity === 'word')) return true;
-  if (ambiguity !== 'person' && namesDocument(scan.text, passage.last)) return true;
+  const isSubject =
+    suspect.leadIn === 'clause' || (suspect.leadIn === 'opening' && ambiguity !== 'word');
+  if (following === 'unsure' && !isSubject) return true;
+  if (ambiguity === 'word' && namesDocument(scan.text, passage.last)) return true;
   if (moreDigitsAt(scan.text, passage.last.end) && !startsSomethingNew(suspect)) return true;
   return timeOfDayAt(scan.text, passage.last.end) !== null;
 }

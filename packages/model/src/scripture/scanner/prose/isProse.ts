@@ -14,6 +14,7 @@ export function isProse(scan: Scan, mention: BookMention, passage: Passage): boo
   const isSpelledOut = verse?.unit || (first.unit && !first.glued);
   if (isSpelledOut) return false;
   const suspect = new Suspect(scan, mention, passage);
+  if (mention.isGuess && !verse && mention.ambiguity !== 'none') return true;
   return verse ? isTimeOrDecimal(suspect, verse) : isAmount(suspect);
 }
 

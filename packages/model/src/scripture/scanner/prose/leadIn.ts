@@ -2,12 +2,15 @@ import type { Scan } from '../Scan';
 import { anchored, foldWord, letter, letters, spaces } from '../characters';
 import { andWord } from '../connectives';
 import {
+  conjunctions,
   determiners,
+  occasions,
   personCues,
   personLinks,
   placeCues,
   pointers,
   readingVerbs,
+  rosters,
   studyNouns,
   topicLinks,
 } from '../words';
@@ -18,6 +21,8 @@ export type LeadIn =
   | 'opening'
   /** "read", "cf.", or another reference just before. */
   | 'reading'
+  /** "if", "what", "until" */
+  | 'clause'
   | 'study'
   | 'pointer'
   | 'person'
@@ -35,6 +40,8 @@ export function leadInOf({ text, floor }: Scan, nameStart: number): LeadIn {
   let at = nameStart;
   // A gift goes "to" a person, but "the son of Luke 15" and "a meeting on John 4" name books.
   let mayBePerson = true;
+  // "Rua de São João 15" is an address, but "drawing on Daniel 7" is none.
+  let mayBePlace = true;
   for (let skipped = 0; skipped < 3; skipped++) {
     const match = tokenBefore(text, at);
     if (!match) return skipped === 0 ? 'opening' : 'other';
@@ -42,14 +49,21 @@ export function leadInOf({ text, floor }: Scan, nameStart: number): LeadIn {
     const mark = match[2]![0]!;
     // A full stop after a short word may only abbreviate it: "cf.", "Av.".
     if (mark === '.' && word.length > 4) return 'opening';
-    const isPersonCue = mayBePerson && mark !== ':' && mark !== ',' && personCues.has(word);
+    const isPersonCue =
+      mayBePerson &&
+      mark !== ':' &&
+      mark !== ',' &&
+      (personCues.has(word) || (skipped > 0 && occasions.has(word)));
     if (readingVerbs.has(word) && !(isPersonCue && skipped > 0)) return 'reading';
     if (studyNouns.has(word)) return 'study';
+    if (rosters.has(word)) return 'person';
     if (mark === ':') return 'opening';
-    if (placeCues.has(word)) return 'place';
+    if (mayBePlace && placeCues.has(word)) return 'place';
     if (mark === ',') return word <= '9' ? 'number' : 'other';
     if (isPersonCue) return 'person';
     if (skipped === 0 && pointers.has(word)) return 'pointer';
+    if (skipped === 0 && conjunctions.has(word)) return 'clause';
+    mayBePlace &&= /^(?:d[eoa]|del|sao|san|santo|st|saint|dom|don|dr|padre)$/.test(word);
     mayBePerson &&= !topicLinks.has(word);
     if (!personLinks.has(word) && !topicLinks.has(word)) {
       if (mark === '.') return 'opening';

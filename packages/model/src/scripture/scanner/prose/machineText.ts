@@ -1,9 +1,9 @@
 import type { Scan } from '../Scan';
 import { anchored, letters } from '../characters';
 
-const runBefore = anchored('(?<=([^\\s[<>"“«]{1,200}))');
+const runBefore = anchored('(?<=([^\\s[<>)"“«]{1,200}))');
 const addressMark =
-  /:\/\/|www\.|@|\\|^[~.]*\/|\w\.[a-z]{2,4}\/|[?&]\w+=|[a-z\d]_$|\w\/\w+\/|^[\w+/=-]{24}/i;
+  /:\/\/|www\.|@|\\(?![(*_])|^[~.]*\/|\w\.[a-z]{2,4}\/|[?&]\w+=|[a-z\d]_$|\w\/\w+\/|^[\w+/=-]{24}/i;
 const fileOrHostAt = anchored(
   '[\\w-]{0,40}(?:@\\w|\\.(?:jpe?g|png|gif|heic|svg|pdf|docx?|pptx?|xlsx?|odt|txt|md|csv|zip|' +
     'mp[34]|m4a|wav|mov|html?|php|com|org|net)\\b)',

@@ -1,0 +1,157 @@
+import type { Language } from '../../text';
+import { findBook } from '../canon';
+import { chapterReference, referenceExists, type Reference } from '../reference';
+import { foldWord } from '../scanner/characters';
+import type { FoundReference } from '../scanner/scanText';
+import { Anchors, same } from './Anchors';
+import { booksNamedIn } from './booksNamedIn';
+import { citationOf, isHeading, versesAt, type Citation } from './citation';
+import * as clues from './clues';
+import { mayBeSung, mayBeTime } from './isLookalike';
+import type { Mention } from './Mention';
+
+const songPart = /^\W*(?:chorus|bridge|refrain|coro|refrao|ponte|puente|estribillo)\b/;
+
+/** Reads a note from the top, and gives each mention its passage or, in doubt, none. */
+export class ContextReader {
+  private readonly anchors = new Anchors();
+  private line = 0;
+  private text = '';
+  /** The book that the title or a heading names without a chapter. */
+  private titleBook: string | undefined;
+  private titleIsOnOtherWork = false;
+  private isOnOtherWork = false;
+  private isOnSong = false;
+  private hasBareRanges = false;
+
+  constructor(private readonly language: Language) {}
+
+  startLine(text: string, line: number): void {
+    this.text = text;
+    this.line = line;
+    if (line > 0 && !isHeading(text)) {
+      this.isOnSong ||= songPart.test(foldWord(text.slice(0, 20)));
+      return;
+    }
+    const title = text.slice(0, 200);
+    const words = foldWord(title);
+    this.anchors.openSection();
+    this.isOnSong = clues.song.test(words);
+    this.isOnOtherWork = this.titleIsOnOtherWork || clues.otherWork.test(words);
+    if (line === 0) this.titleIsOnOtherWork = this.isOnOtherWork;
+    const books = booksNamedIn(title, this.language).filter((book) =>
+      line === 0 ? book.endsPhrase || !book.isDoubtful : title.split(' ').length <= 3,
+    );
+    if (books.length !== 1) return;
+    this.titleBook = books[0]!.code;
+    if (findBook(this.titleBook)!.maxChapters === 1) this.pick(chapterReference(this.titleBook, 1));
+  }
+
+  /** A passage that the note is on without saying so in a line. */
+  pick(reference: Reference): void {
+    this.anchors.add({ reference, start: 0, end: 0, line: -1, role: 'text', isAside: false });
+  }
+
+  cite(found: FoundReference): void {
+    const citation = citationOf(this.text, this.line, found);
+    if (citation.role === 'text' || citation.role === 'line') this.isOnSong = false;
+    this.anchors.add(citation);
+  }
+
+  place(mention: Mention): FoundReference[] {
+    const anchor = mention.isVerse ? this.placeVerses(mention) : this.placeChapter(mention);
+    if (!anchor) return [];
+    const placed: FoundReference[] = [];
+    for (const { start, end, reference: numbers } of mention.items) {
+      const chapter = numbers.chapter || anchor.chapter;
+      const reference = { ...numbers, bookCode: anchor.bookCode, chapter };
+      if (!referenceExists(reference)) break;
+      placed.push({ start, end, reference, inContext: true });
+    }
+    if (mention.isVerse) this.anchors.use(anchor);
+    else if (placed[0]) this.cite(placed[0]);
+    return placed;
+  }
+
+  private placeVerses(mention: Mention): Reference | null {
+    const verses = mention.first.reference;
+    const { last } = this.anchors;
+    if (!last || verses.chapterEnd) return null;
+    if (!mention.label) {
+      this.hasBareRanges ||= verses.verseEnd !== null;
+      return (this.hasBareRanges && this.anchors.home(verses)) || null;
+    }
+    if (this.isOnSong && mayBeSung(mention) && /^vers/.test(mention.label) && last.line < this.line)
+      return null;
+    const before = clues.sentenceBefore(this.text, mention.start);
+    const placed = this.isOnThisLine(last, mention)
+      ? this.placeAfter(last, mention)
+      : this.anchors.place(verses, this.line);
+    // "Isaiah says so in verse 5" is not about a passage from Luke.
+    const named = booksNamedIn(before, this.language).filter((book) => !book.isDoubtful);
+    return named.length > 0 && last.reference.bookCode === named[0]!.code
+      ? same(placed, last.reference)
+      : placed;
+  }
+
+  /** Verses that follow a reference on its line. */
+  private placeAfter(last: Citation, { start, first }: Mention): Reference | null {
+    const verses = first.reference;
+    const home = this.anchors.home(verses);
+    const words = clues.wordsBefore(this.text, start);
+    const inside = versesAt(last.reference, verses);
+    if (clues.there.test(words) && inside) return inside;
+    if (home && clues.back.test(words)) return home;
+    if (this.isInSentence(last, start)) {
+      if (inside) return inside;
+      const beside = versesAt(last.reference, verses, 3);
+      if (home) return beside ? same(home, beside) : home;
+      return versesAt(last.reference, verses, 200);
+    }
+    if (inside) return home && last.role !== 'line' ? same(home, inside) : inside;
+    return this.anchors.place(verses, this.line);
+  }
+
+  private placeChapter(mention: Mention): Reference | null {
+    const { start, first } = mention;
+    if (this.isOnOtherWork && !first.verse) return null;
+    const within = (bookCode: string | undefined) => {
+      const reference = { ...first.reference, bookCode: bookCode ?? '' };
+      return referenceExists(reference) ? reference : null;
+    };
+    const { last, book } = this.anchors;
+    const [byTitle, byAnchor] = [within(this.titleBook), within(book?.code)];
+    const disagree = byTitle && byAnchor && book!.isDeclared && !same(byTitle, byAnchor);
+    const home = disagree
+      ? null
+      : this.titleBook && !book?.isDeclared
+        ? byTitle
+        : (byTitle ?? byAnchor);
+    if (mayBeTime(mention) && first.verse!.value % 15 === 0 && !byTitle) {
+      const isInside = home && this.anchors.home({ ...first.reference, chapter: 0 });
+      if (!isInside || !same(isInside, home)) return null;
+    }
+    const named = booksNamedIn(clues.sentenceBefore(this.text, start), this.language).at(-1);
+    if (named && named.code !== home?.bookCode && named.code !== this.titleBook) {
+      const isAuthor = named.code === 'LUK' && home?.bookCode === 'ACT';
+      if (isAuthor) return home;
+      return named.isDoubtful && home ? null : within(named.code);
+    }
+    if (!last || !this.isOnThisLine(last, mention)) return home;
+    const byLast = within(last.reference.bookCode);
+    if (!byLast || !home) return byLast ?? home;
+    return this.isInSentence(last, start) && !byTitle ? byLast : same(home, byLast);
+  }
+
+  /** What stood in brackets that have closed is done with. */
+  private isOnThisLine(last: Citation, { start }: Mention): boolean {
+    if (last.line !== this.line) return false;
+    return (
+      !last.isAside || (start - last.end < 40 && !this.text.slice(last.end, start).includes(')'))
+    );
+  }
+
+  private isInSentence({ end }: Citation, at: number): boolean {
+    return clues.sentenceBefore(this.text, at).length >= at - end;
+  }
+}

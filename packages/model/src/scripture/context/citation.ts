@@ -1,0 +1,65 @@
+import { referenceExists, type Reference } from '../reference';
+import { referenceSpan } from '../referenceSpan';
+import type { FoundReference } from '../scanner/scanText';
+import * as clues from './clues';
+
+/** How much a reference says of what the lines after it are about, from most to least. */
+export type Role = 'text' | 'heading' | 'line' | 'prose' | 'passing';
+
+export interface Citation extends FoundReference {
+  line: number;
+  role: Role;
+  /** It stands in brackets. */
+  isAside: boolean;
+}
+
+const heading = /^\s*(?:#{1,6} |\*\*[^*]+\*\*:?\s*$)/;
+const labelOnly = /^(?:\*\*|\d{1,2}[.)] )?(?:[^.:(]{1,30}[:–—-]\**\s*)?\**$/;
+
+export function isHeading(text: string): boolean {
+  return heading.test(text.slice(0, 200));
+}
+
+export function citationOf(text: string, line: number, found: FoundReference): Citation {
+  const before = clues.wordsBefore(text, found.start);
+  const isAside = before.lastIndexOf('(') > before.lastIndexOf(')');
+  return { ...found, line, isAside, role: roleOf(text, line, found, before, isAside) };
+}
+
+function roleOf(
+  text: string,
+  line: number,
+  { start, reference }: FoundReference,
+  before: string,
+  isAside: boolean,
+): Role {
+  const lead = clues.lastWords(before, 3);
+  if (line === 0) return 'text';
+  if (clues.citing.test(lead)) return 'passing';
+  if (isHeading(text)) return 'heading';
+  if (isAside) return 'passing';
+  if (start < 40 && clues.mainText.test(lead)) return 'text';
+  if (clues.turning.test(clues.lastWords(before, 4)) && !isShort(reference)) return 'line';
+  const opening = start < 40 ? text.slice(0, start) : '.';
+  return labelOnly.test(opening) && !/^\s|^[-*•+>] /.test(opening) ? 'line' : 'prose';
+}
+
+/** A proof text rather than a passage to walk through. */
+export function isShort(reference: Reference): boolean {
+  const { from, to } = referenceSpan(reference);
+  return to - from < 3;
+}
+
+/** The verses in the anchor's chapter, if they start within `margin` verses of the anchor. */
+export function versesAt(anchor: Reference, verses: Reference, margin = 0): Reference | null {
+  const { bookCode, chapter, chapterEnd = chapter } = anchor;
+  if (chapterEnd > chapter + 1) return null;
+  const { from, to } = referenceSpan(anchor);
+  const fitting = [...new Set([chapter, chapterEnd])]
+    .map((each) => ({ ...verses, bookCode, chapter: each }))
+    .filter((placed) => {
+      const at = referenceSpan(placed).from;
+      return referenceExists(placed) && at >= from - margin && at <= to + margin;
+    });
+  return fitting.length === 1 ? fitting[0]! : null;
+}
