@@ -1,6 +1,7 @@
 import { createHttpServices, DeviceSettings, openWorkspace } from '@notebook/client';
 import type { Clock, LifecycleEvent, Workspace } from '@notebook/client';
 import { createTestPorts, MemoryStorage } from '@notebook/client/testing';
+import { withNoAccountReplica } from '../../../packages/client/src/stores/account/JoinOffer';
 import { FaultyStorage } from '../../../packages/client/src/testing/FaultyStorage';
 import { Link } from './Link';
 import type { World } from './World';
@@ -79,6 +80,30 @@ export class Device {
     await this.launch();
   }
 
+  /** Erases the account from the device. */
+  async signOut() {
+    const { app, world } = this;
+    await world.clock.until(app.close().then(() => app.area.erase()));
+    this.kill();
+  }
+
+  /** Moves the account's notebook out, and goes on without an account. */
+  async keepWithoutAccount() {
+    await this.withNoAccountReplica((own) => own.adopt(this.app.replica));
+    await this.signOut();
+    await this.launch(null);
+  }
+
+  /** Signs in, and after `meanwhile` adds the work done without an account. */
+  async joinAgain(meanwhile: () => unknown = () => {}) {
+    await this.world.clock.until(this.app.close());
+    await this.relaunch();
+    await meanwhile();
+    await this.withNoAccountReplica((own, area) =>
+      this.app.replica.adopt(own).then(() => area.erase()),
+    );
+  }
+
   goOffline() {
     this.link.isUp = false;
     this.link.dropSockets();
@@ -117,5 +142,9 @@ export class Device {
   storedUnder(keys = /^/) {
     const entries = [...this.disk.areas.values()].flatMap((area) => [...area.values]);
     return entries.flatMap(([key, value]) => (keys.test(key) ? value : [])).join('\n');
+  }
+
+  private withNoAccountReplica(job: Parameters<typeof withNoAccountReplica>[1]) {
+    return this.world.clock.until(withNoAccountReplica(this.app.ports, job));
   }
 }

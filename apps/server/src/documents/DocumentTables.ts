@@ -26,8 +26,19 @@ export interface WriteRow {
   target: string | null;
 }
 
+export interface RefillRow {
+  owner_id: string;
+  target: string;
+  /** The revision that the last refill made. `copy_of` holds only while it is the document's. */
+  rev: string;
+  /** JSON: the lost revisions that the document grew out of. */
+  includes: string;
+  copy_of: string | null;
+}
+
 export interface DocumentTables {
   change_counters: { owner_id: string; seq: number; head: string | null };
   documents: DocumentRow;
   writes: WriteRow;
+  refills: RefillRow;
 }

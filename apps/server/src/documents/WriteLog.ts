@@ -5,16 +5,19 @@ import type { WriteRow } from './DocumentTables';
 import type { Position } from './knownWrites';
 import { createCounter, insertWrites, lockCounter, setCounter } from './writeLogQueries';
 
+/** By account, the revision that this process made last. It must not come back with a backup. */
+const lastMade = new Map<string, string>();
+
 /**
  * An account's writes, in order. Opening it locks the account's counter row until the commit,
  * so writes become visible in the order of their numbers and a cursor never skips one.
  */
 export class WriteLog implements Position {
-  private readonly added: WriteRow[] = [];
+  readonly added: WriteRow[] = [];
 
   private constructor(
     private readonly tx: Transaction,
-    private readonly ownerId: string,
+    readonly ownerId: string,
     public seq: number,
     public head: string | null,
   ) {}
@@ -30,10 +33,15 @@ export class WriteLog implements Position {
     }
   }
 
-  /** The random part tells this write from one that had its number before a restore. */
+  /**
+   * The random part, the run, tells this write from one that had its number before a restore.
+   * A run goes on only from the revision made last, so no restore can make it fork.
+   */
   append(opId: string | null, target: string | null): WriteRow {
     this.seq += 1;
-    this.head = `${this.seq}-${randomUUID().slice(-12)}`;
+    const source = this.head === lastMade.get(this.ownerId) ? this.head : randomUUID();
+    this.head = `${this.seq}-${source.slice(-12)}`;
+    lastMade.set(this.ownerId, this.head);
     const write = { owner_id: this.ownerId, seq: this.seq, rev: this.head, op_id: opId, target };
     this.added.push(write);
     return write;

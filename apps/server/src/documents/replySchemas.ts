@@ -9,8 +9,10 @@ const resultSchema = Joi.object({ opId: text, applied: flag, rev: textOrNull, do
 
 export const singleWriteReply = resultSchema.keys({ head: textOrNull });
 
+const refill = Joi.object({ includes: listOf(text), copyOf: textOrNull });
+
 export const pushReply = Joi.object({
-  results: listOf(resultSchema.keys({ refusal: errorSchema })),
+  results: listOf(resultSchema.keys({ refusal: errorSchema, refill })),
   cursor: Joi.string(),
   head: textOrNull,
 });

@@ -1,4 +1,4 @@
-import { batchLimits, collectionNames, idSchema, knownLimit } from '@notebook/model';
+import { batchLimits, collectionNames, idSchema, knownLimit, refillLimit } from '@notebook/model';
 import type { KnownRequest, Op, PushRequest } from '@notebook/model';
 import Joi from 'joi';
 import { pageQuerySchema } from '../http';
@@ -35,6 +35,10 @@ export const pushSchema = Joi.object<PushRequest>({
           .required(),
         docId: idSchema.required(),
         op: Joi.string().valid('upsert', 'delete').required(),
+        refill: Joi.object({
+          includes: Joi.array().max(refillLimit).items(token).required(),
+          copyOf: rev,
+        }).unknown(),
       }).unknown(),
     )
     .required(),

@@ -5,6 +5,7 @@ import { knownOps, requireKnownHead } from './knownWrites';
 import type { NoteSharing } from './NoteSharing';
 import { pruneHistory } from './pruneHistory';
 import { ServerFields } from './ServerFields';
+import { exchangeRefills } from './refills/exchangeRefills';
 import { StagedDocuments } from './StagedDocuments';
 import { WriteLog } from './WriteLog';
 
@@ -32,6 +33,8 @@ export function writeDocuments(
 
     const results = [];
     for (const op of ops) results.push(await batch.decide(op));
+
+    await exchangeRefills(tx, log, request.ops, results);
 
     const changed = [...staged.changed.values()];
     if (changed.length > 0) {

@@ -8,17 +8,27 @@ import {
   type DocumentVersions,
   type FindDocument,
   type Note,
+  type Refill,
 } from '@notebook/model';
 import isEqual from 'fast-deep-equal';
 import type { Ports } from '../ports';
 import { isAncestor, withAncestor } from './lineage';
 import type { RecordStore } from './RecordStore';
-import { copyIn, emptyRecord, withCopy, type Notice, type RecordOf } from './ReplicaRecord';
+import { includesLostBase, refillOf, withBaseLost } from './refill';
+import {
+  copyIn,
+  emptyRecord,
+  isWaiting,
+  withCopy,
+  type Notice,
+  type RecordOf,
+} from './ReplicaRecord';
 
 /** A document as the server has it now. A null `rev` is one that it never had. */
 export interface ServerCopy<T> {
   rev: string | null;
   doc: T | null;
+  refill?: Refill;
 }
 
 /** Merges that follow each other this closely are one run, and keep one pair of versions. */
@@ -36,10 +46,10 @@ export class Reconciler {
   ) {}
 
   pulled<C extends CollectionName>(collection: C, id: string, current: ServerCopy<Documents[C]>) {
-    const { pending, base, baseRev } = this.records.get(collection, id);
+    const { pending, lostBase, base, baseRev } = this.records.get(collection, id);
     // Only its answer says what a pending op's record is to be merged against. The loop has every
-    // op answered before it pulls, so no change is missed by this.
-    if (pending || (baseRev === current.rev && isEqual(base, current.doc))) return;
+    // op answered before it pulls, so no change is missed by this. A refill is yet to be sent.
+    if (pending || lostBase || (baseRev === current.rev && isEqual(base, current.doc))) return;
     this.takeIn(collection, id, current);
   }
 
@@ -58,7 +68,8 @@ export class Reconciler {
 
   freeze<C extends CollectionName>(collection: C, id: string, payload: Documents[C] | null): void {
     const record = this.records.get(collection, id);
-    const pending = { opId: this.ports.newId(), baseRev: record.baseRev, payload };
+    const refill = refillOf(collection, record, payload);
+    const pending = { opId: this.ports.newId(), baseRev: record.baseRev, payload, refill };
     this.records.put(collection, id, { ...record, pending });
   }
 
@@ -67,11 +78,17 @@ export class Reconciler {
     this.records.put(collection, id, withCopy(collection, record, copyIn(record)));
   }
 
-  /** Adds a copy that has no past in common with the one here. */
-  join<C extends CollectionName>(collection: C, doc: Documents[C]): void {
-    const record = this.freshRecord(collection, doc.id);
-    const versions = { base: null, local: doc, remote: copyIn(record) };
-    this.storeMerge(collection, doc.id, record, versions);
+  /** Adds the record of another replica, whose past this one's server may never have known. */
+  join<C extends CollectionName>(collection: C, id: string, other: RecordOf<C>): void {
+    const record = this.freshRecord(collection, id);
+    const joining = withBaseLost(collection, other);
+    const { lostBase } = joining;
+    // The server can tell which copy is the later, and sends its own again with the answer.
+    const isOnlyPulled = !isWaiting(record) && !record.lineage;
+    if (lostBase && isOnlyPulled) return this.records.put(collection, id, joining);
+    const base = lostBase && isAncestor(record.lineage, lostBase.rev) ? lostBase.doc : null;
+    const versions = { base, local: copyIn(joining), remote: copyIn(record) };
+    this.storeMerge(collection, id, record, versions);
   }
 
   /** For a copy that was saved before storage had been searched for its id. */
@@ -82,23 +99,27 @@ export class Reconciler {
 
   /** For a base that a restored server no longer has: the device's copy will refill it. */
   forgetBase<C extends CollectionName>(collection: C, id: string): void {
-    const { pending: _, ...record } = this.records.get(collection, id);
-    const lineage = withAncestor(record.lineage, record.baseRev!, Infinity);
-    const baseless = { ...record, base: null, baseRev: null, lineage };
-    this.records.put(collection, id, withCopy(collection, baseless, copyIn(record)));
+    this.records.put(collection, id, withBaseLost(collection, this.records.get(collection, id)));
   }
 
   private takeIn<C extends CollectionName>(
     collection: C,
     id: string,
-    { rev, doc }: ServerCopy<Documents[C]>,
+    { rev, doc, refill }: ServerCopy<Documents[C]>,
     applied = false,
   ) {
     const { pending, ...record } = this.freshRecord(collection, id);
     let base = applied && pending ? pending.payload : record.base;
-    if (rev === null || isAncestor(record.lineage, rev)) base = doc;
+    if (includesLostBase(record, refill)) base = record.lostBase!.doc;
+    else if (
+      rev === null ||
+      [rev, refill?.copyOf ?? rev].some((past) => isAncestor(record.lineage, past))
+    )
+      base = doc;
+    const isRefilled = includesLostBase(record, applied ? pending?.refill : refill);
+    const lostBase = isRefilled ? undefined : record.lostBase;
     const lineage = rev === null ? undefined : lineageAfter(record, { rev, doc });
-    const agreed = { ...record, base: doc, baseRev: rev, lineage };
+    const agreed = { ...record, base: doc, baseRev: rev, lineage, lostBase };
     this.storeMerge(collection, id, agreed, { base, local: copyIn(record), remote: doc });
   }
 

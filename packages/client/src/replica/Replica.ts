@@ -168,9 +168,11 @@ export class Replica {
     for (const collection of collectionNames) {
       // Dated before all else, the newcomer's preferences lose to any that the account chose.
       const date = collection === 'preferences' && { updatedAt: timestampOf(0) };
-      await this.bulk.run(other.all(collection), (doc) =>
-        this.reconciler.join(collection, { ...doc, ...date }),
-      );
+      await this.bulk.run(other.records.tables[collection].ids(), (id) => {
+        const doc = other.get(collection, id);
+        const local = doc ? { ...doc, ...date } : null;
+        this.reconciler.join(collection, id, { ...other.records.get(collection, id), local });
+      });
     }
     for (const [id, note] of other.trash.entries()) this.trash.set(id, note);
     for (const [key, label] of other.deletedLabels.entries()) this.deletedLabels.set(key, label);

@@ -4,6 +4,7 @@ import {
   type CollectionName,
   type Documents,
   type PersonalDocument,
+  type Refill,
 } from '@notebook/model';
 import type { Lineage } from './lineage';
 
@@ -12,6 +13,7 @@ export interface PendingOp<T = PersonalDocument> {
   opId: string;
   baseRev: string | null;
   payload: T | null;
+  refill?: Refill;
 }
 
 export type Notice = { kind: 'combined' | 'returned' } | { kind: 'split'; otherId: string };
@@ -25,6 +27,8 @@ export interface ReplicaRecord<T = PersonalDocument> {
   readonly local?: T | null;
   readonly pending?: PendingOp<T>;
   readonly lineage?: Lineage;
+  /** A base that the server forgot. The record waits until the server's copy has taken it in. */
+  readonly lostBase?: { rev: string; doc: T | null };
   readonly notice?: Notice;
 }
 
@@ -53,7 +57,8 @@ export function withCopy<C extends CollectionName>(
 ): RecordOf<C> {
   const { local: _, ...rest } = record;
   // A pending op may yet move the base, and a restored server may hold what was deleted here.
-  const isBaseSure = !record.pending && (record.baseRev !== null || !record.lineage);
+  const isBaseSure =
+    !record.pending && !record.lostBase && (record.baseRev !== null || !record.lineage);
   if (isBaseSure && isSameContent(collection, copy, record.base)) return rest;
   return { ...rest, local: copy && withServerFields(collection, copy, record.base) };
 }

@@ -1,3 +1,5 @@
+import { includesRevision, withRevision } from '@notebook/model';
+
 /**
  * Earlier revisions that the device's copy grew out of. When a restored server offers one of them,
  * it is the copy's past and not a rival, so deleted lines and notes do not come back.
@@ -14,10 +16,14 @@ const lastingMs = 10 * 60_000;
 export function withAncestor(lineage: Lineage | undefined, rev: string, stoodMs: number): Lineage {
   const { recent = [], lasting = [] } = lineage ?? {};
   return stoodMs < lastingMs
-    ? { recent: [...recent, rev].slice(-kept.recent), lasting }
-    : { recent, lasting: [...lasting, rev].slice(-kept.lasting) };
+    ? { recent: withRevision(recent, rev, kept.recent), lasting }
+    : { recent, lasting: withRevision(lasting, rev, kept.lasting) };
+}
+
+export function ancestorsIn(lineage: Lineage | undefined): string[] {
+  return lineage ? [...lineage.recent, ...lineage.lasting] : [];
 }
 
 export function isAncestor(lineage: Lineage | undefined, rev: string): boolean {
-  return lineage !== undefined && (lineage.recent.includes(rev) || lineage.lasting.includes(rev));
+  return includesRevision(ancestorsIn(lineage), rev);
 }

@@ -25,23 +25,25 @@ export class NewerFormatError extends Error {
   }
 }
 
+/** A copy that is the same as `local` is left out. */
 export function encodeRecord(record: ReplicaRecord): string {
-  const { pending, local } = record;
-  const isSameCopy = pending && pending.payload === local;
-  return JSON.stringify(
-    isSameCopy ? { ...record, pending: { ...pending, payload: undefined } } : record,
-  );
+  const { pending, lostBase, local } = record;
+  return JSON.stringify({
+    ...record,
+    pending: pending && pending.payload === local ? { ...pending, payload: undefined } : pending,
+    lostBase: lostBase && lostBase.doc === local ? { rev: lostBase.rev } : lostBase,
+  });
 }
 
 /** Undefined for a damaged value. */
 export function decodeRecord(id: string, value: string): ReplicaRecord | undefined {
   const record = decode<ReplicaRecord>(value);
   if (!record || (record.baseRev !== null && typeof record.baseRev !== 'string')) return undefined;
-  const { base, local = null, pending } = record;
+  const { base, local = null, pending, lostBase } = record;
   if (![base, local].every((copy) => copy === null || copy?.id === id)) return undefined;
-  return pending && pending.payload === undefined
-    ? { ...record, pending: { ...pending, payload: local } }
-    : record;
+  if (pending && pending.payload === undefined) pending.payload = local;
+  if (lostBase && lostBase.doc === undefined) lostBase.doc = local;
+  return record;
 }
 
 /** Undefined for a missing or damaged value. */

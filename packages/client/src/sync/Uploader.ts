@@ -80,9 +80,14 @@ export class Uploader {
     return { ops, size };
   }
 
-  private settle(op: Op, { applied, rev, doc = op.payload, refusal }: OpResult) {
+  private settle(op: Op, { applied, rev, doc = op.payload, refusal, refill }: OpResult) {
     if (refusal) return this.refuse(op, refusal);
-    this.replica.reconciler.answered(op.collection, op.docId, { rev, doc: doc as Copy }, applied);
+    this.replica.reconciler.answered(
+      op.collection,
+      op.docId,
+      { rev, doc: doc as Copy, refill },
+      applied,
+    );
   }
 
   private refuse({ collection, docId, payload }: Op, refusal: Refusal) {

@@ -5,6 +5,14 @@ export interface ApiErrorBody {
   message: string;
 }
 
+/** The past of a document whose revisions a restore has taken from the server. */
+export interface Refill {
+  /** Revisions that the document grew out of. */
+  includes: string[];
+  /** The lost revision that it equals, if nobody has changed it since. */
+  copyOf: string | null;
+}
+
 export interface Op {
   opId: string;
   collection: CollectionName;
@@ -12,6 +20,7 @@ export interface Op {
   op: 'upsert' | 'delete';
   baseRev: string | null;
   payload: PersonalDocument | null;
+  refill?: Refill;
 }
 
 export interface Refusal extends ApiErrorBody {
@@ -27,6 +36,8 @@ export interface OpResult {
   /** The document as it now stands: null once deleted, left out when it is what was sent. */
   doc?: PersonalDocument | null;
   refusal?: Refusal;
+  /** For an op with a `refill` that was not applied: the past of `doc`. */
+  refill?: Refill;
 }
 
 export interface PushRequest {
@@ -83,6 +94,9 @@ export const liveCloseCodes = { unauthorized: 4401, tryAgain: 1013 } as const;
 
 /** For a whole document, the fields that the server does not know included. */
 export const documentLimits = { bytes: 2_000_000, values: 20_000, nesting: 16 } as const;
+
+/** The most revisions that a `Refill` may name. */
+export const refillLimit = 100;
 
 /** The most revisions, and the most ops, that one `KnownRequest` may ask about. */
 export const knownLimit = 100_000;
