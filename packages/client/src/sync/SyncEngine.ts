@@ -110,6 +110,12 @@ export class SyncEngine {
     while (this.round) await this.round;
   }
 
+  /** Syncs, and says whether the server has just shown that it holds all that is not unsent. */
+  async confirm(): Promise<boolean> {
+    await this.syncNow();
+    return this.isActive && !this.steps.isPullDue;
+  }
+
   /** After the same user has signed in again. */
   resume(): void {
     if (!this.stopListening) return;

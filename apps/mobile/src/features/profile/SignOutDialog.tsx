@@ -1,6 +1,7 @@
-import type { AccountStore } from '@notebook/client';
+import { SignOutCheck, type AccountStore } from '@notebook/client';
+import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useExport } from '@/components/account/useExport';
 import { useClient, useWorkspace } from '@/components/client';
@@ -12,54 +13,92 @@ interface SignOutDialogProps {
   onClose(): void;
 }
 
-/** Tries once more to send what is waiting, and turns into the plain question if that works. */
+const mostRepliesShown = 3;
+
+/** Tries once more to send what is waiting, and is the plain question only if the server has it all. */
 export const SignOutDialog = observer(function SignOutDialog({
   account,
   onClose,
 }: SignOutDialogProps): ReactNode {
   const { t } = useTranslation();
   const { session } = useClient();
-  const { sync, replica } = useWorkspace();
+  const workspace = useWorkspace();
+  const { sync, replica } = workspace;
   const exporting = useExport();
   const { busy, run } = useAccountAction();
-  useEffect(() => void sync.syncNow(), [sync]);
+  const [check] = useState(() => new SignOutCheck(workspace));
+  const isBlocked = sync.obstacle !== null;
+  useEffect(() => void check.run(), [check, isBlocked]);
+  const isCancelled = useRef(false);
 
-  const signOut = {
-    // Until the notebook has loaded, nobody knows what is unsent.
-    busy: busy || (!replica.loaded && !replica.storageFailure),
-    onPress: () => run(() => session.signOut()),
-  };
-  const count = sync.unsentCount;
-  const question =
-    account.standing === 'gone'
-      ? { title: t('account.gone.eraseTitle'), message: t('account.gone.eraseMessage') }
-      : count > 0 && {
-          title: t('account.signOut.unsentTitle'),
-          message: t('account.signOut.unsent', { count }),
-        };
+  function close() {
+    isCancelled.current = true;
+    onClose();
+  }
+
+  // The answer on show may be minutes old.
+  async function signOutIfSafe() {
+    if ((await check.run()) && !isCancelled.current) await session.signOut();
+  }
+
   const trashWarning = replica.trash.entries().length > 0 && (
     <Text color="muted">{t('account.signOut.trash')}</Text>
   );
 
-  return question ? (
+  if (!check.isRisky && account.standing === 'valid') {
+    return (
+      <Dialog
+        title={t('account.signOut.title')}
+        message={t(`account.signOut.${check.server === 'confirmed' ? 'message' : 'checking'}`)}
+        actions={[{ label: t('account.signOut.action'), busy, onPress: () => run(signOutIfSafe) }]}
+        onClose={close}
+      >
+        {trashWarning}
+      </Dialog>
+    );
+  }
+
+  const count = sync.unsentCount;
+  const { replies } = check;
+  const isExpired = account.standing === 'expired';
+  const hasUnsent = count + replies.length > 0;
+  const reasons = [
+    count > 0 && t('account.signOut.unsent', { count }),
+    (isExpired || check.server === 'unconfirmed') && t('account.signOut.unconfirmed'),
+    isExpired && t('account.signOut.signInFirst'),
+    replies.length > 0 && t('account.signOut.replies', { count: replies.length }),
+  ];
+  const question =
+    account.standing === 'gone'
+      ? { title: t('account.gone.eraseTitle'), message: t('account.gone.eraseMessage') }
+      : {
+          title: t(`account.signOut.${hasUnsent ? 'unsentTitle' : 'unconfirmedTitle'}`),
+          message: reasons.filter(Boolean).join('\n\n'),
+        };
+  const signIn = () => {
+    close();
+    router.push('/sign-in');
+  };
+
+  return (
     <Dialog
       {...question}
       actions={[
+        ...(isExpired ? [{ label: t('account.signIn.action'), onPress: signIn }] : []),
         exporting,
-        { ...signOut, label: t('account.signOut.discard'), variant: 'dangerText' },
+        {
+          label: t('account.signOut.discard'),
+          variant: 'dangerText',
+          busy,
+          onPress: () => run(() => session.signOut()),
+        },
       ]}
-      closeLabel={t('account.signOut.stay')}
-      onClose={onClose}
+      closeLabel={t(isExpired ? 'common.notNow' : 'account.signOut.stay')}
+      onClose={close}
     >
-      {trashWarning}
-    </Dialog>
-  ) : (
-    <Dialog
-      title={t('account.signOut.title')}
-      message={t('account.signOut.message')}
-      actions={[{ ...signOut, label: t('account.signOut.action') }]}
-      onClose={onClose}
-    >
+      {replies.slice(0, mostRepliesShown).map((body, index) => (
+        <Text key={index} numberOfLines={2}>{`“${body}”`}</Text>
+      ))}
       {trashWarning}
     </Dialog>
   );

@@ -218,6 +218,15 @@ export const account = {
     unsent_one: '{{count, number}} change exists only on this device. Signing out now erases it.',
     unsent_other:
       '{{count, number}} changes exist only on this device. Signing out now erases them.',
+    checking: 'Checking that your account has all your notes…',
+    unconfirmedTitle: 'Your notes may exist only here',
+    unconfirmed:
+      'The server has not confirmed that it has all your notes. Signing out erases them from this device, and any that it lacks are lost for good.',
+    signInFirst: 'Sign in again first, and this device sends whatever is missing.',
+    replies_one:
+      'A reply that you began has not been sent. Signing out erases it. An export keeps it as a note.',
+    replies_other:
+      '{{count, number}} replies that you began have not been sent. Signing out erases them. An export keeps them as notes.',
     stay: 'Stay signed in',
     discard: 'Discard and sign out',
   },

@@ -226,6 +226,15 @@ export const account: Translation<typeof english> = {
       '{{count, number}} cambio existe solo en este dispositivo. Si cierras sesión ahora, se borra.',
     unsent_other:
       '{{count, number}} cambios existen solo en este dispositivo. Si cierras sesión ahora, se borran.',
+    checking: 'Comprobando que tu cuenta tiene todas tus notas…',
+    unconfirmedTitle: 'Puede que tus notas solo estén aquí',
+    unconfirmed:
+      'El servidor no ha confirmado que tiene todas tus notas. Al cerrar sesión se borran de este dispositivo, y las que le falten al servidor se pierden para siempre.',
+    signInFirst: 'Primero vuelve a iniciar sesión, y este dispositivo enviará lo que falte.',
+    replies_one:
+      'Una respuesta que empezaste no se ha enviado. Al cerrar sesión se borra. La exportación la guarda como nota.',
+    replies_other:
+      '{{count, number}} respuestas que empezaste no se han enviado. Al cerrar sesión se borran. La exportación las guarda como notas.',
     stay: 'Mantener la sesión',
     discard: 'Descartar y cerrar sesión',
   },

@@ -223,6 +223,15 @@ export const account: Translation<typeof english> = {
       '{{count, number}} alteração existe só neste aparelho. Se sair agora, ela é apagada.',
     unsent_other:
       '{{count, number}} alterações existem só neste aparelho. Se sair agora, elas são apagadas.',
+    checking: 'Verificando se a sua conta tem todas as suas notas…',
+    unconfirmedTitle: 'Suas notas podem existir só aqui',
+    unconfirmed:
+      'O servidor não confirmou que tem todas as suas notas. Ao sair, elas são apagadas deste aparelho, e as que faltarem no servidor se perdem para sempre.',
+    signInFirst: 'Entre de novo primeiro, e este aparelho envia o que faltar.',
+    replies_one:
+      'Uma resposta que você começou não foi enviada. Ao sair, ela é apagada. A exportação a guarda como nota.',
+    replies_other:
+      '{{count, number}} respostas que você começou não foram enviadas. Ao sair, elas são apagadas. A exportação as guarda como notas.',
     stay: 'Continuar na conta',
     discard: 'Descartar e sair',
   },

@@ -77,7 +77,7 @@ export class SessionStore {
     });
   }
 
-  /** Erases the account from the device, unsent work included: ask about that first. */
+  /** Erases the account from the device, unsent work included: run a `SignOutCheck` first. */
   signOut(): Promise<void> {
     return this.inTurn(() => this.leave(null));
   }
@@ -95,6 +95,7 @@ export class SessionStore {
       await workspace.replica.flush();
       await withNoAccountReplica(this.ports, async (replica) => {
         await replica.adopt(workspace.replica);
+        await replica.saveMany('notes', await workspace.community.unsentReplies());
         await replica.flush();
       });
       await this.leave({ user: null });

@@ -1,7 +1,7 @@
 import { calendarDateOf, exportFileName, timestampOf, userOf, writeExport } from '@notebook/model';
 import type { ExportedCollection, User } from '@notebook/model';
 import { yieldToScreen } from '../../ports';
-import type { WorkspaceCore } from '../../workspace';
+import type { Workspace } from '../../workspace';
 
 export interface ExportFile {
   name: string;
@@ -11,17 +11,18 @@ export interface ExportFile {
 
 const documentsPerSlice = 100;
 
-/** Everything on the device, unsent edits included. It needs no network. */
+/** Everything on the device, unsent edits and replies included. It needs no network. */
 export async function exportNotebook(
-  { replica, preferences, ports }: WorkspaceCore,
+  { replica, preferences, community, ports }: Workspace,
   user: User | null,
 ): Promise<ExportFile> {
   // Flushing moves open drafts into the replica. A full device is the best reason to go on.
   await replica.flush().catch(() => {});
   await replica.whenLoaded();
+  const replies = await community.unsentReplies();
 
   async function* pagesOf(collection: ExportedCollection) {
-    const documents = replica.all(collection);
+    const documents = [...replica.all(collection), ...(collection === 'notes' ? replies : [])];
     for (let start = 0; start < documents.length; start += documentsPerSlice) {
       if (start > 0) await yieldToScreen(ports.clock);
       yield documents.slice(start, start + documentsPerSlice);

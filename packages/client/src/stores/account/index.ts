@@ -4,3 +4,4 @@ export * from './exportNotebook';
 export type { JoinOffer, NoAccountWork } from './JoinOffer';
 export * from './ProviderFlow';
 export * from './SessionStore';
+export * from './SignOutCheck';

@@ -1,14 +1,15 @@
-import type { Community, Friend, GroupNote } from '@notebook/model';
+import type { Community, Friend, GroupNote, Note } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { coalesce } from './coalesce';
 import { GroupCache } from './GroupCache';
 import { GroupLink, ignoreServiceError } from './GroupLink';
 import { GroupStore } from './GroupStore';
+import { noteOfReply } from './noteOfReply';
 
 export type Availability = 'ready' | 'needs-account' | 'needs-server';
 
-type Owner = Pick<WorkspaceCore, 'userId' | 'token' | 'ports' | 'area'>;
+type Owner = Pick<WorkspaceCore, 'userId' | 'token' | 'ports' | 'area' | 'replica' | 'preferences'>;
 
 /** One person's groups and friends, as the server last told them. */
 export class CommunityStore {
@@ -90,6 +91,13 @@ export class CommunityStore {
     return this.waiting.groups + this.waiting.friends;
   }
 
+  /** The replies being written, as notes that are not in the notebook. */
+  async unsentReplies(): Promise<Note[]> {
+    await this.whenLoaded;
+    const all = await Promise.all([...this.stores.values()].map((group) => this.repliesIn(group)));
+    return all.flat();
+  }
+
   /** Resolves once the list of groups and friends is fresh. Feeds follow in the background. */
   readonly refresh = coalesce(async () => {
     await this.whenLoaded;
@@ -121,12 +129,26 @@ export class CommunityStore {
   async forget(groupId: string): Promise<void> {
     const group = this.find(groupId);
     runInAction(() => this.stores.delete(groupId));
+    if (group) await this.keepReplies(group);
     await group?.erase();
     await this.store();
   }
 
   close(): void {
     this.cache.close();
+  }
+
+  private async repliesIn(group: GroupStore) {
+    const drafts = (await group.unsentReplies()).filter(({ body }) => body.trim() !== '');
+    return drafts.map((draft) => noteOfReply(draft, this.owner));
+  }
+
+  /** They are the user's own words, and a restore can take a group away unasked. */
+  private async keepReplies(group: GroupStore) {
+    const notes = await this.repliesIn(group);
+    if (notes.length === 0) return;
+    await this.owner.replica.saveMany('notes', notes);
+    await this.owner.replica.isStored();
   }
 
   private async show({ groups, ...overview }: Community) {

@@ -21,6 +21,11 @@ export class GroupCache {
     return stored === undefined ? null : parse<T>(stored);
   }
 
+  async all<T>(prefix: string): Promise<T[]> {
+    const entries = await this.area.scan(this.prefix + prefix).catch(() => []);
+    return entries.flatMap(([, stored]) => parse<T>(stored) ?? []);
+  }
+
   /** A page at a time, so that a long feed does not hold up the screen. Damage reads as null. */
   async *pages<T>(prefix: string): AsyncGenerator<(T | null)[]> {
     let after: string | undefined;

@@ -15,7 +15,7 @@ import { Feed } from './Feed';
 import type { GroupCache } from './GroupCache';
 import { endsAccess, ignoreServiceError, type GroupLink } from './GroupLink';
 import { RemoteView } from './RemoteView';
-import { Thread } from './Thread';
+import { Thread, type Draft } from './Thread';
 
 export interface GroupSource {
   userId: string | null;
@@ -83,6 +83,13 @@ export class GroupStore {
       threads.set(shareId, new Thread({ groupId: this.id, shareId }, parts));
     }
     return threads.get(shareId)!;
+  }
+
+  /** A full device holds the newest only in memory. */
+  async unsentReplies(): Promise<Draft[]> {
+    const stored = await this.source.cache.all<Draft>('draft/');
+    const open = [...this.threads.values()].flatMap(({ draft }) => draft ?? []);
+    return [...open, ...stored.filter(({ id }) => !open.some((draft) => draft.id === id))];
   }
 
   /** Shows at once, also offline. The reader's other devices hear of it from the server. */

@@ -6,7 +6,7 @@ import type { GroupCache } from './GroupCache';
 import type { GroupLink } from './GroupLink';
 import { RemoteView } from './RemoteView';
 
-interface Draft {
+export interface Draft {
   /** Kept until the text changes, so that sending again after a lost answer adds no second reply. */
   id: string;
   body: string;

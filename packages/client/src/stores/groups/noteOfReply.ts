@@ -1,0 +1,18 @@
+import { calendarDateOf, noteSchema, timestampOf, type Note } from '@notebook/model';
+import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { Draft } from './Thread';
+
+/** A reply that cannot be sent lives on as a private note. Keeping it twice makes one note. */
+export function noteOfReply(
+  { id, body }: Draft,
+  { ports, preferences }: Pick<WorkspaceCore, 'ports' | 'preferences'>,
+): Note {
+  const now = ports.clock.now();
+  const dates = { studyDate: calendarDateOf(now), updatedAt: timestampOf(now) };
+  const blank = noteSchema.validate({
+    id: `reply-${id}`,
+    language: preferences.language,
+    ...dates,
+  });
+  return { ...blank.value, body };
+}
