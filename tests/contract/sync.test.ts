@@ -83,6 +83,22 @@ describe.each(Object.entries(versions))('the %s SyncService', (_name, open) => {
     ]);
   });
 
+  test('refuses an op id used for another document, a mismatched id, and what is past a limit', async () => {
+    const first = op('notes/n1', {});
+    await push(first);
+    const results = await push(
+      { ...op('notes/n2', {}), opId: first.opId },
+      op('notes/n3', { id: 'n1' }),
+      op('notes/n4', { unknown: 'x'.repeat(2_000_000) }),
+    );
+    expect(results.map(({ refusal }) => refusal.code)).toEqual([
+      'op-reused',
+      'invalid-document',
+      'too-large',
+    ]);
+    expect((await pull()).changes).toHaveLength(1);
+  });
+
   test('names the tag that has a name already, and takes the second once it is merged', async () => {
     const [, second] = await push(op('tags/t1', { name: 'Fé' }), op('tags/t2', { name: ' FÉ' }));
     expect(second.refusal).toMatchObject({ status: 409, code: 'name-taken', existingId: 't1' });

@@ -1,10 +1,9 @@
 import {
   collections,
-  nameKey,
-  versionsKeptPerNote,
+  lookupKeyOf,
+  surplusHistory,
   type Change,
   type CollectionName,
-  type Label,
   type NoteVersion,
   type PersonalDocument,
 } from '@notebook/model';
@@ -45,19 +44,23 @@ export class LocalDocuments {
     return values.map((value) => JSON.parse(value!));
   }
 
-  async holderOfName(collection: CollectionName, name: string): Promise<string | undefined> {
-    const labels = await this.scan<StoredChange>(`documents/${collection}/`);
-    return labels.find(({ doc }) => {
-      const label = doc as Label | null;
-      return label && !label.mergedInto && nameKey(label.name) === nameKey(name);
-    })?.docId;
+  async targetOfOp(opId: string): Promise<string | undefined> {
+    return (await this.area.read([`ops/${opId}`]))[0];
+  }
+
+  async holdersOfNames(collection: CollectionName): Promise<Map<string | null, string>> {
+    const stored = await this.scan<StoredChange>(`documents/${collection}/`);
+    return new Map(stored.map(({ doc, docId }) => [doc && lookupKeyOf(collection, doc), docId]));
   }
 
   async versionsOf(noteId: string): Promise<NoteVersion[]> {
     return (await this.read<NoteVersion[]>(`versions/${noteId}`)) ?? [];
   }
 
-  async write(opId: string, { collection, docId, rev, doc }: Change): Promise<void> {
+  async write(
+    { opId, target }: { opId: string; target: string },
+    { collection, docId, rev, doc }: Change,
+  ): Promise<void> {
     const seq = (await this.position()).seq + 1;
     const content = collections[collection].history
       ? await this.versionWrites(doc)
@@ -66,7 +69,7 @@ export class LocalDocuments {
       ['position', JSON.stringify({ seq, head: rev })],
       [`revs/${rev}`, ''],
       ...content,
-      [`ops/${opId}`, ''],
+      [`ops/${opId}`, target],
     ]);
   }
 
@@ -85,9 +88,12 @@ export class LocalDocuments {
 
   private async versionWrites(doc: PersonalDocument | null): Promise<StorageWrite[]> {
     const version = doc as NoteVersion | null;
-    if (!version || (await this.find('notes', version.noteId))?.doc === null) return [];
+    if (!version) return [];
+    const isDeleted = (await this.find('notes', version.noteId))?.doc === null;
     const others = (await this.versionsOf(version.noteId)).filter(({ id }) => id !== version.id);
-    const kept = [version, ...others].slice(0, versionsKeptPerNote);
+    const all = [version, ...others];
+    const surplus = surplusHistory('noteVersions', all, isDeleted);
+    const kept = all.filter((each) => !surplus.includes(each));
     return [[`versions/${version.noteId}`, JSON.stringify(kept)]];
   }
 

@@ -1,9 +1,8 @@
-import { collections } from '@notebook/model';
+import { checkOp, collections, decideWrite } from '@notebook/model';
 import type {
   ChangesPage,
   KnownReply,
   KnownRequest,
-  Label,
   NoteVersion,
   Op,
   OpResult,
@@ -83,29 +82,21 @@ export class LocalSyncService implements SyncService {
   }
 
   private async decide(documents: LocalDocuments, op: Op): Promise<OpResult> {
-    const { opId, collection, docId } = op;
-    const { schema, history, uniqueNames, serverFields } = collections[collection];
+    const checked = checkOp(op);
+    const { opId, collection, docId, target } = checked;
+    const { uniqueNames, serverFields } = collections[collection];
     const { rev = null, doc: current = null } = (await documents.find(collection, docId)) ?? {};
-    const unchanged = { opId, applied: false, rev, doc: current };
-    if ((await documents.known('ops', [opId])).length > 0) return { ...unchanged, applied: true };
+    const names = uniqueNames && (await documents.holdersOfNames(collection));
+    const decision = decideWrite(checked, {
+      appliedTo: await documents.targetOfOp(opId),
+      rev,
+      holderOfName: (key) => names?.get(key),
+    });
+    if (!decision.store) return { opId, ...decision, rev, doc: current };
 
-    const checked = op.op === 'delete' ? null : schema.validate({ ...op.payload, id: docId });
-    if (checked?.error) {
-      const { message } = checked.error;
-      return { ...unchanged, refusal: { status: 422, code: 'invalid-document', message } };
-    }
-    if (op.baseRev !== rev && !history) return unchanged;
-
-    const doc = checked && { ...checked.value, ...serverFields };
-    const label = uniqueNames && (doc as Label | null);
-    const existingId =
-      label && !label.mergedInto && (await documents.holderOfName(collection, label.name));
-    if (existingId && existingId !== docId) {
-      const message = 'Another one has that name';
-      return { ...unchanged, refusal: { status: 409, code: 'name-taken', message, existingId } };
-    }
+    const doc = decision.store.doc && { ...decision.store.doc, ...serverFields };
     const change = { collection, docId, rev: this.ports.newId(), doc };
-    await documents.write(opId, change);
+    await documents.write({ opId, target }, change);
     return { opId, applied: true, rev: change.rev, doc };
   }
 }
