@@ -1,7 +1,6 @@
 import type {
   FastifyBaseLogger,
   FastifyInstance,
-  FastifySchema,
   FastifyTypeProvider,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
@@ -23,7 +22,6 @@ declare module 'fastify' {
   }
 
   interface FastifySchema {
-    summary?: string;
     /** For OpenAPI only: the body with the parts that the handler checks itself. */
     wholeBody?: Joi.Schema;
     /** For OpenAPI only. */
@@ -41,7 +39,6 @@ export interface ApiRoute {
   /** As in `/api/groups/:id/feed`. */
   url: string;
   public: boolean;
-  schema?: FastifySchema;
 }
 
 export type Api = FastifyInstance<

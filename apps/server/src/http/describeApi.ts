@@ -1,67 +1,51 @@
+import swagger from '@fastify/swagger';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import type Joi from 'joi';
-import { errorSchema, type ApiRoute } from '../http';
 import { version } from '../version';
+import { errorSchema } from './errorSchema';
 
-interface JsonSchema {
-  properties?: Record<string, unknown>;
-  required?: string[];
-}
-
-/** OpenAPI 3.1, from the same joi schemas that check each request. */
-export function openApiDocument(routes: ApiRoute[]): object {
-  const paths: Record<string, Record<string, object>> = {};
-  for (const route of routes) {
-    const path = route.url.replace(/:(\w+)/g, '{$1}');
-    paths[path] = { ...paths[path], [route.method.toLowerCase()]: operationOf(route) };
-  }
-  return {
-    openapi: '3.1.0',
-    info: { title: 'Bible Study Notebook', version },
-    security: [{ session: [] }],
-    paths,
-    components: {
-      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-      responses: { Refusal: { description: 'A refusal', content: asContent(errorSchema) } },
+/** Serves OpenAPI 3.1 for the routes mounted after this, from the joi schemas that check them. */
+export async function describeApi(api: FastifyInstance): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Bible Study Notebook', version },
+      security: [{ session: [] }],
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
-  };
+    transform: ({ url, schema = {}, route }) => ({
+      url,
+      schema: operationOf(url, schema, route.config?.public),
+    }),
+  });
+  api.get(
+    '/openapi.json',
+    { config: { public: true }, schema: { summary: 'This API as OpenAPI' } },
+    async () => api.swagger(),
+  );
 }
 
-function operationOf({ url, schema = {}, public: isPublic }: ApiRoute): object {
-  const body = (schema.wholeBody ?? schema.body) as Joi.Schema | undefined;
-  const params = jsonSchemaOf(schema.params as Joi.Schema | undefined);
-  const query = jsonSchemaOf(schema.querystring as Joi.Schema | undefined);
+function operationOf(url: string, schema: FastifySchema, isPublic = false): FastifySchema {
   return {
+    hide: url.endsWith('*'),
     summary: schema.summary,
-    tags: [url.split('/')[2]],
+    tags: [url.split('/')[2]!],
     security: isPublic ? [] : undefined,
-    parameters: [
-      ...Array.from(url.matchAll(/:(\w+)/g), ([, name]) => ({
-        name,
-        in: 'path',
-        required: true,
-        schema: params.properties?.[name!] ?? { type: 'string' },
-      })),
-      ...Object.entries(query.properties ?? {}).map(([name, schema]) => ({
-        name,
-        in: 'query',
-        required: query.required?.includes(name) ?? false,
-        schema,
-      })),
-    ],
-    requestBody: body && { required: true, content: asContent(body) },
-    responses: {
-      '2XX': { description: 'Done', content: schema.reply && asContent(schema.reply) },
-      default: { $ref: '#/components/responses/Refusal' },
+    params: jsonSchemaOf(schema.params),
+    querystring: jsonSchemaOf(schema.querystring),
+    body: jsonSchemaOf(schema.wholeBody ?? schema.body),
+    response: {
+      '2XX': { description: 'Done', ...(jsonSchemaOf(schema.reply) ?? { type: 'null' }) },
+      default: { description: 'A refusal', ...jsonSchemaOf(errorSchema) },
     },
   };
 }
 
-function asContent(schema: Joi.Schema): object {
-  return { 'application/json': { schema: jsonSchemaOf(schema) } };
-}
-
-function jsonSchemaOf(schema?: Joi.Schema): JsonSchema {
-  const exported = schema?.['~standard'].jsonSchema.input({ target: 'draft-2020-12' }) ?? {};
+function jsonSchemaOf(schema: unknown): object | undefined {
+  if (!schema) return undefined;
+  const exported = (schema as Joi.Schema)['~standard'].jsonSchema.input({
+    target: 'draft-2020-12',
+  });
   // joi exports a default that is taken from another field as its own reference object.
   const withoutReferences = (key: string, value: { display?: string } | null) =>
     key === 'default' && value?.display ? undefined : value;

@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { authenticate, bearerToken } from '../auth';
 import type { Context } from '../Context';
 import { liveRoute } from '../live/liveRoute';
-import { openApiDocument } from '../openapi/openApiDocument';
 import type { Subject } from '../Subject';
 import type { Api, ApiRoute } from './Api';
 import { ApiError, notFound, unauthorized } from './ApiError';
 import { checkInput } from './checkInput';
 import { compressReplies } from './compressReplies';
+import { describeApi } from './describeApi';
 import { gatherRequests } from './gatherRequests';
 
 /** Adds each route to `routes` as it is mounted. */
@@ -18,9 +18,9 @@ export async function mountApi(
   subjects: Subject[],
   routes: ApiRoute[],
 ): Promise<void> {
-  api.addHook('onRoute', ({ method, url, config, schema }) => {
+  api.addHook('onRoute', ({ method, url, config }) => {
     if (method === 'HEAD' || url.endsWith('*')) return;
-    routes.push({ method: String(method), url, public: config?.public ?? false, schema });
+    routes.push({ method: String(method), url, public: config?.public ?? false });
   });
   gatherRequests(api);
   checkInput(api);
@@ -37,6 +37,7 @@ export async function mountApi(
     request.session = session;
   });
 
+  await describeApi(api);
   api.get(
     '/health',
     { config: { public: true }, schema: { summary: 'Answers 200 when the database does' } },
@@ -46,16 +47,6 @@ export async function mountApi(
       });
       return { status: 'ok' };
     },
-  );
-
-  let description: string | undefined;
-  api.get(
-    '/openapi.json',
-    { config: { public: true }, schema: { summary: 'This API as OpenAPI' } },
-    (_request, reply) =>
-      reply
-        .type('application/json')
-        .send((description ??= JSON.stringify(openApiDocument(routes)))),
   );
 
   // Otherwise the web app would answer for an unknown address under /api.
