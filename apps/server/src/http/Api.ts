@@ -1,6 +1,7 @@
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifySchema,
   FastifyTypeProvider,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
@@ -39,6 +40,7 @@ export interface ApiRoute {
   /** As in `/api/groups/:id/feed`. */
   url: string;
   public: boolean;
+  schema?: FastifySchema;
 }
 
 export type Api = FastifyInstance<

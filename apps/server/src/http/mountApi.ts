@@ -18,9 +18,9 @@ export async function mountApi(
   subjects: Subject[],
   routes: ApiRoute[],
 ): Promise<void> {
-  api.addHook('onRoute', ({ method, url, config }) => {
+  api.addHook('onRoute', ({ method, url, config, schema }) => {
     if (method === 'HEAD' || url.endsWith('*')) return;
-    routes.push({ method: String(method), url, public: config?.public ?? false });
+    routes.push({ method: String(method), url, public: config?.public ?? false, schema });
   });
   gatherRequests(api);
   checkInput(api);
