@@ -4,6 +4,7 @@ export * from './bibleApps';
 export * from './calendar';
 export * from './documents';
 export * from './groups';
+export * from './history';
 export * from './lists';
 export * from './markdown';
 export * from './merge';

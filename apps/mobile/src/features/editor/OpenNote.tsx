@@ -51,7 +51,7 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
         {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}
         <View style={reading ? styles.hidden : styles.shown}>
           <NoteToolbar draft={draft} onShare={share} onRead={read} onDelete={onDelete} />
-          <WritingView draft={draft} onShare={share} />
+          <WritingView key={draft.undoEpoch} draft={draft} onShare={share} />
         </View>
         {sharing && <ShareSheet noteId={draft.id} onClose={() => setSharing(false)} />}
       </Screen>

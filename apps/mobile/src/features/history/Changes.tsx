@@ -1,4 +1,4 @@
-import { diffLines, type LineRun } from '@notebook/model';
+import { compareTexts } from '@notebook/model';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -14,23 +14,32 @@ const contextLines = 2;
 export function Changes({ before, after }: { before: string; after: string }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const runs = useMemo(() => diffLines(before, after), [before, after]);
+  const passages = useMemo(() => compareTexts(before, after), [before, after]);
   if (before === after) return <Text color="muted">{t('sync.history.same')}</Text>;
   return (
     <View style={styles.runs}>
-      {runs.map(({ kind, lines }, index) =>
-        kind === 'same' ? (
-          <Unchanged key={index} lines={lines} />
+      {passages.map((passage, index) =>
+        passage.kind === 'same' ? (
+          <Unchanged key={index} lines={passage.lines} />
         ) : (
           <View
             key={index}
-            style={[styles.changed, { backgroundColor: colors[looks[kind].ground] }]}
+            style={[styles.changed, { backgroundColor: colors[looks[passage.kind].ground] }]}
           >
-            <Text variant="chip" color={looks[kind].ink}>
-              {t(`sync.history.${kind}`)}
+            <Text variant="chip" color={looks[passage.kind].ink}>
+              {t(`sync.history.${passage.kind}`)}
             </Text>
             <Text selectable variant="writing">
-              {lines.join('\n')}
+              {passage.words.map(({ text, isChanged }, at) => (
+                <Text
+                  key={at}
+                  variant="writing"
+                  color={isChanged ? 'ink' : 'muted'}
+                  style={isChanged && passage.words.length > 1 && styles.amongOthers}
+                >
+                  {text}
+                </Text>
+              ))}
             </Text>
           </View>
         ),
@@ -40,11 +49,11 @@ export function Changes({ before, after }: { before: string; after: string }): R
 }
 
 /** A long stretch keeps only its ends, so that the changes are in sight. */
-function Unchanged({ lines }: Pick<LineRun, 'lines'>): ReactNode {
+function Unchanged({ lines }: { lines: string[] }): ReactNode {
   const { t } = useTranslation();
   const hidden = lines.length - 2 * contextLines;
   const paragraph = (shown: string[]) => (
-    <Text variant="writing" color="muted" style={styles.same}>
+    <Text variant="writing" color="muted" numberOfLines={3} style={styles.same}>
       {shown.join('\n')}
     </Text>
   );
@@ -63,5 +72,6 @@ function Unchanged({ lines }: Pick<LineRun, 'lines'>): ReactNode {
 const styles = StyleSheet.create({
   runs: { gap: 4 },
   changed: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 8 },
+  amongOthers: { textDecorationLine: 'underline' },
   same: { paddingHorizontal: 12 },
 });

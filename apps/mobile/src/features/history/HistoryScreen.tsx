@@ -1,4 +1,4 @@
-import type { NoteVersion } from '@notebook/model';
+import { describeVersions, type DescribedVersion, type NoteVersion } from '@notebook/model';
 import { useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
@@ -21,6 +21,9 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
   const history = useMemo(() => workspace.history.of(id), [workspace, id]);
   const [shown, setShown] = useState<NoteVersion | null>(null);
   const note = workspace.replica.get('notes', id);
+  const { state, versions } = history;
+  const obstacle = state === 'loading' || state === 'ready' ? null : state;
+  const rows = useMemo(() => (note ? describeVersions(versions, note) : []), [versions, note]);
   const parent = `/notes/${id}`;
 
   function restore(version: NoteVersion) {
@@ -28,6 +31,14 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
     setShown(null);
     toast({ message: t('sync.history.restored') });
     goBack(parent);
+  }
+
+  function detailOf({ version, side, difference }: DescribedVersion): string {
+    const reason = side
+      ? t('sync.history.mergeSide', { side })
+      : t(`sync.history.reasons.${version.gathers ? 'deletions' : version.reason}`);
+    if (!difference) return reason;
+    return `${reason}\n${t(`sync.history.${difference.kind}`, { words: difference.words })}`;
   }
 
   function content(): ReactNode {
@@ -38,25 +49,25 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
         <Loading />
       );
     }
-    if (history.versions.length === 0) {
-      if (history.state === 'loading') return <Loading />;
+    if (rows.length === 0) {
+      if (state === 'loading') return <Loading />;
       return (
         <EmptyState
           icon={History}
-          title={t('sync.history.empty')}
+          title={t(obstacle ? 'sync.history.noneHere' : 'sync.history.empty')}
           message={t('sync.history.explanation')}
         />
       );
     }
     return (
       <Section title={note.title || t('common.untitled')} footer={t('sync.history.explanation')}>
-        {history.versions.map((version) => (
+        {rows.map((row) => (
           <Row
-            key={version.id}
+            key={row.version.id}
             chevron
-            label={dates.moment(version.updatedAt)}
-            detail={t(`sync.history.reasons.${version.reason}`)}
-            onPress={() => setShown(version)}
+            label={dates.moment(row.version.updatedAt)}
+            detail={detailOf(row)}
+            onPress={() => setShown(row.version)}
           />
         ))}
       </Section>
@@ -67,11 +78,15 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
     <Screen>
       <DetailHeader title={t('sync.history.title')} parent={parent} />
       <ScreenContent>
-        {history.state === 'offline' && (
+        {obstacle && (
           <Banner
             icon={CloudOff}
-            message={t('sync.history.offline')}
-            action={{ label: t('common.tryAgain'), onPress: () => void history.reload() }}
+            message={t(`sync.history.obstacles.${obstacle}`)}
+            action={
+              obstacle === 'signed-out'
+                ? undefined
+                : { label: t('common.tryAgain'), onPress: () => void history.reload() }
+            }
           />
         )}
         {content()}

@@ -1,9 +1,7 @@
-import { plainExcerpt, type Note } from '@notebook/model';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWorkspace } from '@/components/client';
 import { RecycledList } from '@/components/RecycledList';
 import { DetailHeader } from '@/components/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -20,30 +18,31 @@ import {
   Text,
   useToast,
 } from '@/ui';
+import { useDeletedItems, type DeletedItem } from './useDeletedItems';
 
 export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): ReactNode {
   const { t } = useTranslation();
-  const { trash } = useWorkspace();
+  const items = useDeletedItems();
   const toast = useToast();
-  const [shown, setShown] = useState<Note | null>(null);
-  const [erasing, setErasing] = useState<Note[] | null>(null);
-  const titleOf = (note: Note) => note.title || plainExcerpt(note.body, 40) || t('common.untitled');
+  const [shown, setShown] = useState<DeletedItem | null>(null);
+  const [erasing, setErasing] = useState<DeletedItem[] | null>(null);
 
-  function restore(note: Note) {
-    trash.restore(note.id);
+  function restore(item: DeletedItem) {
+    item.restore();
     setShown(null);
     toast({ message: t('sync.trash.restored') });
   }
 
-  function erase(notes: Note[]) {
-    notes.forEach(({ id }) => trash.erase(id));
+  function erase(chosen: DeletedItem[]) {
+    chosen.forEach((item) => item.erase());
     setErasing(null);
     afterOverlayCloses(() => setShown(null));
   }
 
+  const areNotes = erasing?.every(({ note }) => note);
   const question = erasing && (
     <Dialog
-      title={t('sync.trash.eraseTitle', { count: erasing.length })}
+      title={t(`sync.trash.${areNotes ? 'eraseTitle' : 'eraseItems'}`, { count: erasing.length })}
       message={t('sync.trash.eraseMessage')}
       actions={[{ label: t('sync.trash.erase'), variant: 'danger', onPress: () => erase(erasing) }]}
       onClose={() => setErasing(null)}
@@ -54,7 +53,7 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
     <Screen>
       <View style={styles.column}>
         <DetailHeader title={t('sync.trash.title')} parent="/notes" />
-        {trash.notes.length === 0 ? (
+        {items.length === 0 ? (
           <EmptyState
             icon={Trash}
             title={t('sync.trash.empty')}
@@ -62,8 +61,8 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
           />
         ) : (
           <RecycledList
-            data={trash.notes}
-            keyExtractor={(note) => note.id}
+            data={items}
+            keyExtractor={(item) => item.key}
             ItemSeparatorComponent={Divider}
             contentContainerStyle={styles.list}
             ListHeaderComponent={
@@ -74,21 +73,21 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
                 <Button
                   variant="dangerText"
                   label={t('sync.trash.eraseAll')}
-                  onPress={() => setErasing(trash.notes)}
+                  onPress={() => setErasing(items)}
                 />
               </View>
             }
-            renderItem={({ item: note }) => (
+            renderItem={({ item }) => (
               <Row
-                label={titleOf(note)}
-                detail={t('sync.trash.daysLeft', { count: trash.daysLeft(note) })}
-                onPress={() => setShown(note)}
+                label={item.title}
+                detail={item.detail()}
+                onPress={() => setShown(item)}
                 trailing={
                   <Button
                     variant="text"
                     label={t('sync.trash.restore')}
-                    aria-label={t('sync.trash.restoreNote', { title: titleOf(note) })}
-                    onPress={() => restore(note)}
+                    aria-label={t('sync.trash.restoreNote', { title: item.title })}
+                    onPress={() => restore(item)}
                   />
                 }
               />
@@ -98,7 +97,7 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
       </View>
       {shown ? (
         <Sheet
-          title={titleOf(shown)}
+          title={shown.title}
           onClose={() => setShown(null)}
           footer={
             <>
@@ -111,9 +110,13 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
             </>
           }
         >
-          <Text selectable variant="writing">
-            {shown.body}
-          </Text>
+          {shown.note ? (
+            <Text selectable variant="writing">
+              {shown.note.body}
+            </Text>
+          ) : (
+            <Text color="muted">{shown.detail()}</Text>
+          )}
           {question}
         </Sheet>
       ) : (

@@ -1,4 +1,4 @@
-import type { Note, NoteVersion } from '@notebook/model';
+import { wholeTextOf, type Note, type NoteVersion } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
 import { useDateFormats } from '@/components/dateFormats';
 import { useCopy } from '@/components/useCopy';
@@ -15,16 +15,12 @@ interface VersionSheetProps {
 
 const views = ['changes', 'text'] as const;
 
-function wholeText({ title, body }: Note | NoteVersion): string {
-  return title === '' ? body : `${title}\n\n${body}`;
-}
-
 export function VersionSheet({ version, note, onRestore, onClose }: VersionSheetProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormats();
   const copyText = useCopy();
   const [view, setView] = useState<(typeof views)[number]>('changes');
-  const [before, now] = [wholeText(version), wholeText(note)];
+  const [before, now] = [wholeTextOf(version), wholeTextOf(note)];
   const copy = () => copyText(before);
   return (
     <Sheet
@@ -38,6 +34,11 @@ export function VersionSheet({ version, note, onRestore, onClose }: VersionSheet
         </>
       }
     >
+      {version.gathers !== undefined && (
+        <Text variant="small" color="muted">
+          {t('sync.history.gathered', { count: version.gathers })}
+        </Text>
+      )}
       <Segmented
         label={t('sync.history.view')}
         options={views.map((value) => ({ value, label: t(`sync.history.${value}`) }))}

@@ -3,6 +3,7 @@ import type { Label, Tag } from '@notebook/model';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -17,12 +18,18 @@ interface LabelSheetProps {
   onClose(): void;
 }
 
-export function LabelSheet({ collection, label, onClose }: LabelSheetProps): ReactNode {
+export const LabelSheet = observer(function LabelSheet({
+  collection,
+  label,
+  onClose,
+}: LabelSheetProps): ReactNode {
   const { t } = useTranslation();
-  const store = useWorkspace()[collection];
+  const workspace = useWorkspace();
+  const store = workspace[collection];
   const toast = useToast();
   const [step, setStep] = useState<'choose' | 'rename' | 'merge'>('choose');
   const { id, name } = label;
+  const count = workspace.noteIndex.countsByLabel(collection).get(id) ?? 0;
 
   function finish(message: string, undo: () => void) {
     onClose();
@@ -47,7 +54,7 @@ export function LabelSheet({ collection, label, onClose }: LabelSheetProps): Rea
   return (
     <Sheet title={name} onClose={onClose}>
       {'color' in label && <TagColors tag={label} />}
-      <Section>
+      <Section footer={count > 0 ? t('tools.deleteDetail', { count }) : undefined}>
         <Row icon={Pencil} label={t('common.rename')} onPress={() => setStep('rename')} />
         {store.all.length > 1 && (
           <Row icon={Merge} label={t('tools.merge')} onPress={() => setStep('merge')} />
@@ -64,4 +71,4 @@ export function LabelSheet({ collection, label, onClose }: LabelSheetProps): Rea
       )}
     </Sheet>
   );
-}
+});

@@ -62,16 +62,30 @@ export const sync = {
   history: {
     title: 'History',
     empty: 'No earlier versions yet',
+    noneHere: 'No versions on this device',
     explanation:
-      'A version is kept before each sitting, each large deletion and each merge. The newest 50 stay.',
-    offline: 'Offline. Only the versions on this device are shown.',
+      'A version is kept before each sitting, each deleted sentence and each merge. The newest 50 stay.',
+    obstacles: {
+      offline: 'Offline. These are the versions on this device; the server may have more.',
+      'signed-out':
+        'Your session has ended. Until you sign in again, only the versions on this device are shown.',
+      server:
+        'The server is not answering. These are the versions on this device; it may have more.',
+    },
     gone: 'This note is not here any more',
     reasons: {
       sitting: "Before a sitting's edits",
-      deletion: 'Before a large deletion',
+      deletion: 'Before a deletion',
+      deletions: 'Before several deletions',
       merge: 'Before combining two devices',
       restore: 'Before a version was restored',
     },
+    mergeSide: 'Before combining two devices: copy {{side}} of 2',
+    with: 'With “{{words}}”',
+    without: 'Without “{{words}}”',
+    gathered_one: 'A sentence deleted earlier in this sitting is added at the end.',
+    gathered_other:
+      '{{count, number}} sentences deleted earlier in this sitting are added at the end.',
     changes: 'What changed since',
     text: 'Whole text',
     view: 'View',
@@ -87,7 +101,7 @@ export const sync = {
     title: 'Recently deleted',
     deleted: 'Note deleted',
     empty: 'Nothing deleted lately',
-    explanation: 'Notes you delete stay on this device for 30 days.',
+    explanation: 'Notes, tags and speakers you delete stay on this device for 30 days.',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     restore: 'Restore',
@@ -97,6 +111,8 @@ export const sync = {
     eraseAll: 'Erase all',
     eraseTitle_one: 'Erase this note for good?',
     eraseTitle_other: 'Erase {{count, number}} notes for good?',
+    eraseItems_one: 'Erase this for good?',
+    eraseItems_other: 'Erase {{count, number}} items for good?',
     eraseMessage: 'This cannot be undone.',
   },
 };

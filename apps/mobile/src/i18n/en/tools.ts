@@ -20,7 +20,11 @@ export const tools = {
   merge: 'Merge into…',
   mergeTitle: 'Merge “{{name}}” into',
   merged: '“{{name}}” is now “{{into}}”',
-  deleted: '“{{name}}” deleted. Its notes stay.',
+  deleteDetail_one:
+    'Deleting takes it off {{count, number}} note. You can bring it back for 30 days.',
+  deleteDetail_other:
+    'Deleting takes it off {{count, number}} notes. You can bring it back for 30 days.',
+  deleted: '“{{name}}” is in Recently deleted. Its notes stay.',
   taken: 'That name is in use. To make the two one, merge them.',
   tags: {
     title: 'Tags',

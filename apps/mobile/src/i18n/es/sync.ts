@@ -66,16 +66,31 @@ export const sync: Translation<typeof english> = {
   history: {
     title: 'Historial',
     empty: 'Aún no hay versiones anteriores',
+    noneHere: 'No hay versiones en este dispositivo',
     explanation:
-      'Se guarda una versión antes de cada sesión de escritura, de cada borrado grande y de cada combinación. Quedan las 50 más recientes.',
-    offline: 'Sin conexión. Solo se muestran las versiones de este dispositivo.',
+      'Se guarda una versión antes de cada sesión de escritura, de cada frase borrada y de cada combinación. Quedan las 50 más recientes.',
+    obstacles: {
+      offline:
+        'Sin conexión. Estas son las versiones de este dispositivo; el servidor puede tener más.',
+      'signed-out':
+        'Tu sesión terminó. Hasta que vuelvas a iniciarla, solo se muestran las versiones de este dispositivo.',
+      server:
+        'El servidor no responde. Estas son las versiones de este dispositivo; allí puede haber más.',
+    },
     gone: 'Esta nota ya no está aquí',
     reasons: {
       sitting: 'Antes de una sesión de escritura',
-      deletion: 'Antes de un borrado grande',
+      deletion: 'Antes de un borrado',
+      deletions: 'Antes de varios borrados',
       merge: 'Antes de combinar dos dispositivos',
       restore: 'Antes de restaurar una versión',
     },
+    mergeSide: 'Antes de combinar dos dispositivos: copia {{side}} de 2',
+    with: 'Con «{{words}}»',
+    without: 'Sin «{{words}}»',
+    gathered_one: 'Al final se añade una frase borrada antes en esta sesión de escritura.',
+    gathered_other:
+      'Al final se añaden {{count, number}} frases borradas antes en esta sesión de escritura.',
     changes: 'Qué cambió después',
     text: 'Texto completo',
     view: 'Vista',
@@ -91,7 +106,8 @@ export const sync: Translation<typeof english> = {
     title: 'Eliminadas recientemente',
     deleted: 'Nota eliminada',
     empty: 'No has eliminado nada últimamente',
-    explanation: 'Las notas que eliminas quedan en este dispositivo durante 30 días.',
+    explanation:
+      'Las notas, etiquetas y predicadores que eliminas quedan en este dispositivo durante 30 días.',
     daysLeft_one: 'Queda {{count}} día',
     daysLeft_other: 'Quedan {{count}} días',
     restore: 'Restaurar',
@@ -101,6 +117,8 @@ export const sync: Translation<typeof english> = {
     eraseAll: 'Borrar todo',
     eraseTitle_one: '¿Borrar esta nota para siempre?',
     eraseTitle_other: '¿Borrar {{count, number}} notas para siempre?',
+    eraseItems_one: '¿Borrar este elemento para siempre?',
+    eraseItems_other: '¿Borrar {{count, number}} elementos para siempre?',
     eraseMessage: 'No se puede deshacer.',
   },
 };

@@ -24,7 +24,11 @@ export const tools: Translation<typeof english> = {
   merge: 'Combinar con…',
   mergeTitle: 'Combinar «{{name}}» con',
   merged: '«{{name}}» ahora es «{{into}}»',
-  deleted: 'Eliminaste «{{name}}». Sus notas se conservan.',
+  deleteDetail_one:
+    'Al eliminar, se quita de {{count, number}} nota. Puedes restaurar durante 30 días.',
+  deleteDetail_other:
+    'Al eliminar, se quita de {{count, number}} notas. Puedes restaurar durante 30 días.',
+  deleted: '«{{name}}» está en Eliminadas recientemente. Sus notas se conservan.',
   taken: 'Ese nombre ya está en uso. Para unir los dos, combínalos.',
   tags: {
     title: 'Etiquetas',

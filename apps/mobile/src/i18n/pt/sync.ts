@@ -66,16 +66,29 @@ export const sync: Translation<typeof english> = {
   history: {
     title: 'Histórico',
     empty: 'Ainda não há versões anteriores',
+    noneHere: 'Nenhuma versão neste aparelho',
     explanation:
-      'Uma versão é guardada antes de cada sessão de escrita, de cada grande exclusão e de cada junção. Ficam as 50 mais recentes.',
-    offline: 'Sem conexão. Só aparecem as versões deste aparelho.',
+      'Uma versão é guardada antes de cada sessão de escrita, de cada frase excluída e de cada junção. Ficam as 50 mais recentes.',
+    obstacles: {
+      offline: 'Sem conexão. Estas são as versões deste aparelho; o servidor pode ter mais.',
+      'signed-out':
+        'Sua sessão terminou. Até você entrar de novo, só aparecem as versões deste aparelho.',
+      server: 'O servidor não responde. Estas são as versões deste aparelho; ele pode ter mais.',
+    },
     gone: 'Esta nota não está mais aqui',
     reasons: {
       sitting: 'Antes de uma sessão de escrita',
-      deletion: 'Antes de uma grande exclusão',
+      deletion: 'Antes de uma exclusão',
+      deletions: 'Antes de várias exclusões',
       merge: 'Antes de juntar dois aparelhos',
       restore: 'Antes de restaurar uma versão',
     },
+    mergeSide: 'Antes de juntar dois aparelhos: cópia {{side}} de 2',
+    with: 'Com “{{words}}”',
+    without: 'Sem “{{words}}”',
+    gathered_one: 'Uma frase excluída antes nesta sessão de escrita foi acrescentada no fim.',
+    gathered_other:
+      '{{count, number}} frases excluídas antes nesta sessão de escrita foram acrescentadas no fim.',
     changes: 'O que mudou depois',
     text: 'Texto completo',
     view: 'Visualização',
@@ -91,7 +104,7 @@ export const sync: Translation<typeof english> = {
     title: 'Excluídas recentemente',
     deleted: 'Nota excluída',
     empty: 'Nada foi excluído recentemente',
-    explanation: 'As notas que você exclui ficam neste aparelho por 30 dias.',
+    explanation: 'Notas, etiquetas e pregadores excluídos ficam neste aparelho por 30 dias.',
     daysLeft_one: 'Resta {{count}} dia',
     daysLeft_other: 'Restam {{count}} dias',
     restore: 'Restaurar',
@@ -101,6 +114,8 @@ export const sync: Translation<typeof english> = {
     eraseAll: 'Apagar tudo',
     eraseTitle_one: 'Apagar esta nota para sempre?',
     eraseTitle_other: 'Apagar {{count, number}} notas para sempre?',
+    eraseItems_one: 'Apagar este item para sempre?',
+    eraseItems_other: 'Apagar {{count, number}} itens para sempre?',
     eraseMessage: 'Não é possível desfazer.',
   },
 };

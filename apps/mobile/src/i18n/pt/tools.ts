@@ -24,7 +24,10 @@ export const tools: Translation<typeof english> = {
   merge: 'Juntar com…',
   mergeTitle: 'Juntar “{{name}}” com',
   merged: '“{{name}}” agora é “{{into}}”',
-  deleted: 'Você excluiu “{{name}}”. As notas continuam.',
+  deleteDetail_one: 'Ao excluir, sai de {{count, number}} nota. Você pode restaurar por 30 dias.',
+  deleteDetail_other:
+    'Ao excluir, sai de {{count, number}} notas. Você pode restaurar por 30 dias.',
+  deleted: '“{{name}}” está em Excluídas recentemente. As notas continuam.',
   taken: 'Esse nome já está em uso. Para unir os dois, use Juntar.',
   tags: {
     title: 'Etiquetas',

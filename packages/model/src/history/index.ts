@@ -1,0 +1,2 @@
+export * from './compareTexts';
+export * from './describeVersions';
