@@ -1,7 +1,14 @@
 import type Joi from 'joi';
 import { listSchema, type List } from '../lists';
-import { mergeListItems, mergeSet, type FieldRules } from '../merge';
-import { noteMergeRules, noteSchema, noteVersionSchema, speakerSchema, tagSchema } from '../notes';
+import { mergeListItems, mergeSet, type FieldRules, type Versions } from '../merge';
+import {
+  markConflicts,
+  noteMergeRules,
+  noteSchema,
+  noteVersionSchema,
+  speakerSchema,
+  tagSchema,
+} from '../notes';
 import { versionsKeptPerNote } from '../notes';
 import type { Note, NoteVersion, Speaker, Tag } from '../notes';
 import { customPlanSchema, planProgressSchema, settleProgress } from '../plans';
@@ -32,7 +39,7 @@ export interface Collection<T> {
   schema: Joi.ObjectSchema<T>;
   merge?: FieldRules<T>;
   /** Works out again what follows from the merged fields. */
-  afterMerge?(merged: T, find: FindDocument): T;
+  afterMerge?(merged: T, find: FindDocument, versions: Versions<T>): T;
   /** What every device starts from, so that a default is never taken for a choice. */
   blank?(): T;
   /** Fields that only the server sets, with their values before it has. */
@@ -56,7 +63,7 @@ export const collections: { [C in CollectionName]: Collection<Documents[C]> } = 
     schema: noteSchema,
     merge: noteMergeRules,
     // Both sides changed it, so whoever deleted it had not seen the other's edit.
-    afterMerge: (note) => ({ ...note, deletedAt: null }),
+    afterMerge: (note, _find, versions) => markConflicts({ ...note, deletedAt: null }, versions),
     serverFields: { sharedGroupIds: [] },
     shareable: true,
   },

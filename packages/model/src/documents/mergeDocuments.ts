@@ -35,8 +35,9 @@ export function mergeDocuments<C extends CollectionName>(
 
   const { merge, afterMerge, blank } = collections[collection];
   const localIsLater = local.updatedAt > remote.updatedAt;
-  const fields = mergeFields({ base: base ?? blank?.(), local, remote }, localIsLater, merge);
-  const merged = afterMerge?.(fields, find) ?? fields;
+  const versions = { base: base ?? blank?.(), local, remote };
+  const fields = mergeFields(versions, localIsLater, merge);
+  const merged = afterMerge?.(fields, find, versions) ?? fields;
   // A copy that was too large already stays as it is, and is dealt with where it was made.
   if (sizeProblem(collection, merged) && !sizeProblem(collection, local)) {
     return { doc: remote, outcome: 'overflow' };

@@ -6,4 +6,9 @@ export interface Versions<T> {
   remote: T;
 }
 
-export type MergeRule<T> = (versions: Versions<T>, localIsLater: boolean) => T;
+/** `wholes` are what the values are fields of. */
+export type MergeRule<T, Whole> = (
+  versions: Versions<T>,
+  localIsLater: boolean,
+  wholes: Versions<Whole>,
+) => T;

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { MergeRule, Versions } from './Versions';
 
 /** What to do with a field that both sides changed. Without a rule, the later side's stands. */
-export type FieldRules<T> = { [K in keyof T]?: MergeRule<T[K]> };
+export type FieldRules<T> = { [K in keyof T]?: MergeRule<T[K], T> };
 
 /** Goes by the fields that are there, so those of a newer app are carried through. */
 export function mergeFields<T extends object>(
@@ -16,7 +16,7 @@ export function mergeFields<T extends object>(
     const rule = (Object.hasOwn(rules, field) && rules[field]) || takeLater;
     if (isEqual(versions.local, versions.base)) merged[field] = versions.remote;
     else if (isEqual(versions.remote, versions.base)) merged[field] = versions.local;
-    else merged[field] = rule(versions, localIsLater);
+    else merged[field] = rule(versions, localIsLater, { base, local, remote });
     if (merged[field] === undefined) delete merged[field];
   }
   return merged;

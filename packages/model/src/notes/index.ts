@@ -1,3 +1,7 @@
+export { markConflicts } from './conflicts/mergeConflicts';
+export { conflictKey, type NoteConflict } from './conflicts/noteConflict';
+export * from './conflicts/openConflicts';
+export * from './conflicts/settleConflict';
 export * from './fitNoteText';
 export * from './label';
 export * from './note';

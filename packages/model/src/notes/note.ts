@@ -8,6 +8,7 @@ import {
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
 import { referenceSchema, type Reference } from '../scripture';
 import { languageSchema, textSchema, type Language } from '../text';
+import { noteConflictSchema, type NoteConflict } from './conflicts/noteConflict';
 
 export const noteLimits = {
   title: 200,
@@ -24,6 +25,8 @@ export type NoteTheme = 'auto' | 'light';
 export interface Note extends PersonalDocument {
   title: string;
   body: string;
+  /** What a merge left for the writer to settle. Absent when there is nothing. */
+  conflicts?: NoteConflict[];
   /** Decides what the abbreviations in the text mean, whatever the interface language. */
   language: Language;
   studyDate: CalendarDate;
@@ -47,6 +50,7 @@ export const noteSchema = documentSchema<Note>({
   title: textSchema(noteLimits.title).allow('').default(''),
   // `allow('')` would hash the whole text, to look it up among the allowed values.
   body: textSchema(noteLimits.body).min(0).default(''),
+  conflicts: Joi.array().items(noteConflictSchema),
   language: languageSchema.default('en'),
   studyDate: calendarDateSchema.default(Joi.ref('createdAt', { adjust: (at) => at.slice(0, 10) })),
   speakerIds: Joi.array().items(idSchema).max(noteLimits.speakers).default([]),

@@ -1,5 +1,13 @@
-import { cleanText, mergeText, noteLimits, type Note } from '@notebook/model';
-import { action, makeObservable, observable, observableRef } from 'mobx';
+import {
+  cleanText,
+  followConflicts,
+  mergeText,
+  noteLimits,
+  openConflicts,
+  settleConflict,
+} from '@notebook/model';
+import type { ConflictChoice, Note, NoteConflict } from '@notebook/model';
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { continueElsewhere } from './continueElsewhere';
 import { Sitting } from './history/Sitting';
@@ -50,6 +58,7 @@ export class NoteDraft {
       body: observable,
       note: observableRef,
       isNew: observable,
+      conflicts: computed,
       type: action,
       update: action,
       store: action,
@@ -76,6 +85,17 @@ export class NoteDraft {
    */
   get undoEpoch(): number {
     return this.returns + this.history.restoresOf(this.id);
+  }
+
+  /** What merges have left for the writer to settle, on this device or another. */
+  get conflicts(): NoteConflict[] {
+    return openConflicts(this.note);
+  }
+
+  settle(conflict: NoteConflict, choice: ConflictChoice): void {
+    this.store();
+    this.update({ conflicts: [], ...settleConflict(this.note, conflict, choice) });
+    this.flush();
   }
 
   setTitle(title: string): void {
@@ -162,7 +182,8 @@ export class NoteDraft {
     const { replica } = this.workspace;
     this.cancelStore?.();
     this.cancelStore = null;
-    const edited = { ...this.note, title: cleanText(this.title), body: cleanText(this.body) };
+    const typed = { title: cleanText(this.title), body: cleanText(this.body) };
+    const edited = followConflicts(this.note, { ...this.note, ...typed });
     if (this.isNew) this.sitting.begin();
     else if (this.hasUnstoredText) this.sitting.beforeStoring(this.note, edited);
     this.hasUnstoredText = false;
