@@ -2,7 +2,7 @@ import type { StorageWrite } from '@notebook/client';
 import { assertActiveTab } from './activeTab.web';
 import { newId } from './newId';
 
-interface SetAside {
+export interface SetAside {
   id: string;
   writes: readonly StorageWrite[];
 }
@@ -29,7 +29,7 @@ export class SetAsideWrites {
   }
 
   read(): SetAside | null {
-    const found: SetAside | null = JSON.parse(localStorage.getItem(this.key) ?? 'null');
+    const found = parse(localStorage.getItem(this.key));
     this.id = found?.id ?? null;
     return found;
   }
@@ -37,5 +37,13 @@ export class SetAsideWrites {
   clear(): void {
     localStorage.removeItem(this.key);
     this.id = null;
+  }
+}
+
+function parse(stored: string | null): SetAside | null {
+  try {
+    return JSON.parse(stored ?? 'null');
+  } catch {
+    return null;
   }
 }
