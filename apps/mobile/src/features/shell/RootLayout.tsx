@@ -15,6 +15,7 @@ import {
   AppearanceProvider,
   KeyboardProvider,
   palettes,
+  SingleTaps,
   Stack,
   TextScaleProvider,
   ToastProvider,
@@ -54,12 +55,14 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
             <ClientContext value={client}>
               <KeyboardProvider>
                 <TextScaleProvider>
-                  <ToastProvider>
-                    <Boundary>
-                      <Stack />
-                    </Boundary>
-                    <WebAppNotices />
-                  </ToastProvider>
+                  <SingleTaps>
+                    <ToastProvider>
+                      <Boundary>
+                        <Stack />
+                      </Boundary>
+                      <WebAppNotices />
+                    </ToastProvider>
+                  </SingleTaps>
                 </TextScaleProvider>
               </KeyboardProvider>
             </ClientContext>
