@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
+import { useKeeping } from '@/platform/keeping';
 import { Banner, Button, Sheet } from '@/ui';
 import { useWorkspace } from '../client';
+import { WaysToKeep } from '../keeping';
 import { DamagedWork } from './DamagedWork';
 import { isFault, syncState } from './syncState';
 import { UnsentWork } from './UnsentWork';
@@ -12,7 +14,9 @@ export const SyncSheet = observer(function SyncSheet({ onClose }: { onClose(): v
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [busy, setBusy] = useState(false);
+  const { mayBeErased } = useKeeping();
   const state = syncState(workspace);
+  const isAtRisk = workspace.userId === null && mayBeErased;
 
   function signIn() {
     onClose();
@@ -27,7 +31,7 @@ export const SyncSheet = observer(function SyncSheet({ onClose }: { onClose(): v
 
   const action =
     workspace.userId === null || workspace.sync.obstacle === 'unauthorized' ? (
-      <Button label={t('sync.signIn')} onPress={signIn} />
+      <Button variant={isAtRisk ? 'text' : 'primary'} label={t('sync.signIn')} onPress={signIn} />
     ) : (
       <Button variant="secondary" label={t('sync.syncNow')} busy={busy} onPress={syncNow} />
     );
@@ -38,6 +42,7 @@ export const SyncSheet = observer(function SyncSheet({ onClose }: { onClose(): v
         message={t(`sync.state.${state}`)}
       />
       <DamagedWork onLeave={onClose} />
+      {isAtRisk && <WaysToKeep onLeave={onClose} />}
       {workspace.userId !== null && <UnsentWork onLeave={onClose} />}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
+import { AskToKeep } from '@/components/keeping';
 import { panels } from '@/components/TabHeader';
 import { eraseSharedFiles } from '@/platform/shareSheet';
 import { Stack, useFocusRescue } from '@/ui';
@@ -21,6 +22,7 @@ export const WorkspaceLayout = observer(function WorkspaceLayout({
       <StorageFailureBanner />
       <Stack panels={panelRoutes} />
       <FocusRescue />
+      <AskToKeep />
       {children}
     </WorkspaceContext>
   );

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { KeepingNotice } from '@/components/keeping';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Divider, IconButton, SearchField } from '@/ui';
 import { useSearchFieldRef } from '../searchFocus';
@@ -17,6 +18,7 @@ const fullHintFrom = 336;
 export const NotesTab = memo(function NotesTab(): ReactNode {
   return (
     <>
+      <KeepingNotice />
       <SearchBar />
       <FilterChips />
       <ResultCount />

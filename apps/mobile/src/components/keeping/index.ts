@@ -1,0 +1,3 @@
+export * from './AskToKeep';
+export * from './KeepingNotice';
+export * from './WaysToKeep';
