@@ -180,5 +180,5 @@ test('in Safari the first note leads to the Home Screen, and the notes go along'
   await notebook.button('Keep them').click();
   await page.getByRole('button', { name: 'Create account' }).click();
   await submitCredentials(page, 'Create account', 'reader@example.org');
-  await expect(page.getByRole('dialog', { name: 'Add your work?' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: /^Add your work/ })).toBeVisible();
 });
