@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { hasReleasedApp, releasedAppMissing } from '../released/support/releasedApp';
 import { Fuzzer } from './fuzzer/Fuzzer';
 
 const usage = `Usage: npm run fuzz -- [--runs N] [--from SEED] [--trace]
@@ -13,7 +14,9 @@ const { runs, from, trace } = readOptions();
 // In memory the database waits for no disk, which is most of a run's time otherwise.
 if (existsSync('/dev/shm')) process.env.TMPDIR = '/dev/shm';
 
+if (!hasReleasedApp) console.warn(releasedAppMissing);
 const fuzzer = await Fuzzer.start();
+const usageBefore = process.cpuUsage();
 const failed: number[] = [];
 let done = 0;
 // Stopping between seeds leaves no database behind.
@@ -30,7 +33,9 @@ while (done < runs && !isStopped) {
 }
 await fuzzer.close();
 
-console.log(`${done} seeds from ${from}, ${failed.length} failed`);
+const { user, system } = process.cpuUsage(usageBefore);
+const cost = `${((user + system) / 1e6 / done).toFixed(2)} s of CPU a seed`;
+console.log(`${done} seeds from ${from}, ${failed.length} failed, ${cost}`);
 if (failed.length > 0) {
   console.log(`To see one: npm run fuzz -- --from ${failed[0]} --runs 1 --trace`);
   process.exitCode = 1;

@@ -1,3 +1,4 @@
+import { SyncEngine } from '@notebook/client';
 import { collections, takeLater } from '@notebook/model';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Reconciler } from '../../packages/client/src/replica/Reconciler';
@@ -35,10 +36,23 @@ describe('the fuzzer notices', () => {
     await expect(runSeeds(1)).rejects.toThrow(/^Lost/);
   });
 
+  test('a sign-out that takes an empty queue for proof', async () => {
+    vi.spyOn(SyncEngine.prototype, 'confirm').mockResolvedValue(true);
+    await expect(runSeeds(10)).rejects.toThrow(/^Lost/);
+  });
+
+  test("a refill that ignores the past of the server's copy", async () => {
+    const { answered } = Reconciler.prototype;
+    vi.spyOn(Reconciler.prototype, 'answered').mockImplementation(function (name, id, current, ok) {
+      answered.call(this, name, id, { ...current, refill: undefined }, ok);
+    });
+    await expect(runSeeds(1)).rejects.toThrow(/^Undone/);
+  });
+
   test("a device that takes its own upload for someone else's", async () => {
     const { answered } = Reconciler.prototype;
-    vi.spyOn(Reconciler.prototype, 'answered').mockImplementation(function (name, id, current) {
-      answered.call(this, name, id, current, false);
+    vi.spyOn(Reconciler.prototype, 'answered').mockImplementation(function (name, id, current, ok) {
+      answered.call(this, name, id, current, ok && Boolean(this.records.get(name, id).lostBase));
     });
     await expect(runSeeds(5)).rejects.toThrow(/^Doubled/);
   });

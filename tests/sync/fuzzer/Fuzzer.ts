@@ -1,12 +1,17 @@
 import { startTestServer, type TestServer } from '@notebook/server/testing';
+import { hasReleasedApp, loadReleasedApp } from '../../released/support/releasedApp';
+import type { AppBuild } from '../support/Device';
 import { World, type Account } from '../support/World';
 import type { User } from './Action';
 import { checkPromises } from './checkPromises';
+import { checkRefill } from './checkRefill';
 import { collectionActions } from './collectionActions';
 import { Dice } from './Dice';
+import { leavingActions } from './leavingActions';
 import { Ledger } from './Ledger';
 import { Mishaps } from './Mishaps';
 import { noteActions } from './noteActions';
+import { startOnRelease, upgrade } from './upgrading';
 
 const stepsPerRun = 90;
 const pausesMs = [0, 0, 0, 40, 120, 120, 350, 350, 1100, 1100, 2500, 7000];
@@ -18,11 +23,13 @@ export class Fuzzer {
     private readonly server: TestServer,
     private readonly account: Account,
     private readonly emptyAccount: Awaited<ReturnType<TestServer['backUp']>>,
+    private readonly released: AppBuild | null,
   ) {}
 
   static async start() {
     const server = await startTestServer({ settings: { LOG_LEVEL: 'error' } });
-    return new Fuzzer(server, await server.signUp(), await server.backUp());
+    const released = hasReleasedApp ? await loadReleasedApp() : null;
+    return new Fuzzer(server, await server.signUp(), await server.backUp(), released);
   }
 
   /** Throws when a promise is broken. Every fifth seed has one device, and the rest have three. */
@@ -34,6 +41,11 @@ export class Fuzzer {
     const ledger = new Ledger(world);
     const mishaps = new Mishaps(world, dice, ledger);
     const users = new Map<string, User>();
+    if (seed % 3 === 0 && this.released) {
+      startOnRelease(world, this.released, dice);
+      mishaps.actions.push(upgrade);
+    }
+    if (seed % 2 === 0) mishaps.actions.push(...leavingActions(world, mishaps, dice));
     try {
       await mishaps.backUp();
       for (const device of world.devices) await device.launch();
@@ -51,6 +63,9 @@ export class Fuzzer {
       mishaps.end();
       await settle(world, users);
       await checkPromises(world, ledger);
+      if (seed % 2 === 1 && world.devices.length > 1) {
+        await checkRefill(world, { dice, ledger, actions: userActions, trace });
+      }
     } finally {
       world.end();
     }

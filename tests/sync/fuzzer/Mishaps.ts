@@ -68,6 +68,19 @@ export class Mishaps {
     this.backups.push(await this.world.server.backUp());
   }
 
+  async replaceBackups() {
+    this.backups = [await this.world.server.backUp()];
+  }
+
+  /** Runs `job` on a store that works, and excuses no loss if it ends the app. */
+  async sparing(device: Device, job: () => Promise<void>) {
+    const { onKill } = device;
+    Object.assign(device.storage, { isFull: false, writesLeft: Infinity });
+    device.onKill = () => this.fullSince.delete(device);
+    await job();
+    device.onKill = onKill;
+  }
+
   end() {
     for (const device of this.world.devices) {
       device.link.fateOf = () => 'delivered';
@@ -80,7 +93,7 @@ export class Mishaps {
     if (!this.fullSince.has(device)) this.fullSince.set(device, this.world.clock.now());
   }
 
-  private async restore() {
+  async restore() {
     const index = this.dice.below(this.backups.length);
     await this.world.restore(this.backups[index]);
     // Going forward again, to a backup of what was undone, is like a second writer.

@@ -27,6 +27,9 @@ describeAccounts('the account', (world) => {
     await user.write('/speakers/s1', { name: 'Trace of a speaker' });
     const own = await share(user, group.id, { body: 'Trace of a note', speakerIds: ['s1'] }, 'n1');
     await user.write('/noteVersions/v1', { noteId: 'n1', body: 'Trace of old', reason: 'sitting' });
+    const refill = { includes: ['9-lost'], copyOf: null };
+    const op = { opId: 'refill', collection: 'lists', docId: 'l1', op: 'delete', refill };
+    await user.post('/changes', { ops: [op] });
     const others = await share(group.member, group.id);
     await user.put(`${others.replies}/r1`, { body: 'Trace of a reply' });
     const report = { kind: 'note', groupId: group.id, reason: 'spam' };
