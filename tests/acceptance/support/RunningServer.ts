@@ -1,5 +1,5 @@
 import getPort from 'get-port';
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -43,6 +43,11 @@ export class RunningServer {
       child.stdout.on('data', (output) => `${output}`.includes(`:${this.port}`) && resolve());
       child.on('exit', (code) => reject(new Error(`The server exited with ${code}`)));
     });
+  }
+
+  /** One of the operator's commands, on this server's data. */
+  run(...args: string[]) {
+    execFileSync(process.execPath, [command, ...args], { env: { DATA_DIR: this.dataDir } });
   }
 
   async stop() {
