@@ -1,5 +1,5 @@
 import { compareTexts } from '@notebook/model';
-import { useMemo, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Text, useColors } from '@/ui';
@@ -31,14 +31,16 @@ export function Changes({ before, after }: { before: string; after: string }): R
             </Text>
             <Text selectable variant="writing">
               {passage.words.map(({ text, isChanged }, at) => (
-                <Text
-                  key={at}
-                  variant="writing"
-                  color={isChanged ? 'ink' : 'muted'}
-                  style={isChanged && passage.words.length > 1 && styles.amongOthers}
-                >
-                  {text}
-                </Text>
+                <Fragment key={at}>
+                  <Text
+                    variant="writing"
+                    color={isChanged ? 'ink' : 'muted'}
+                    style={isChanged && passage.words.length > 1 && styles.amongOthers}
+                  >
+                    {text.trimEnd()}
+                  </Text>
+                  {text.slice(text.trimEnd().length)}
+                </Fragment>
               ))}
             </Text>
           </View>

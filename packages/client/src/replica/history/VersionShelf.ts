@@ -119,7 +119,8 @@ export class VersionShelf {
 
   private remove(noteId: string, id: string) {
     this.unstored.delete(keyOf(noteId, id));
-    this.writes.set(keyOf(noteId, id), 'change', null);
+    // Ahead of the list, for the reason that a version is written after it.
+    this.writes.set(keyOf(noteId, id), 'head', null);
   }
 }
 

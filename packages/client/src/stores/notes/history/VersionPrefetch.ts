@@ -4,18 +4,19 @@ import { shelfLimits } from '../../../replica';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 
 /** Long enough for another device's versions to have followed its edit up. */
-const waitMs = 10_000;
+const waitMs = 1000;
 /** While another device types, its note changes every second. */
-const restMs = 2 * 60_000;
+const restMs = 30_000;
 const mostWanted = 20;
 
 /** Versions are in no change feed. This shelves those of notes opened here or changed elsewhere. */
 export class VersionPrefetch {
   /** The most recent last. */
   private wanted: string[] = [];
-  /** By note id, the note's `updatedAt` when its versions were last fetched. */
-  private readonly fetchedAsOf = new Map<string, string | undefined>();
-  private cancelRound: (() => void) | null = null;
+  /** By note id: when its versions were last asked for, and its `updatedAt` then. */
+  private readonly fetched = new Map<string, { at: number; asOf?: string }>();
+  private next: { delayMs: number; cancel(): void } | null = null;
+  private isRunning = false;
   private readonly stopListening: (() => void)[];
 
   constructor(private readonly workspace: Pick<WorkspaceCore, 'replica' | 'sync' | 'ports'>) {
@@ -37,10 +38,10 @@ export class VersionPrefetch {
 
   /** Shelves them too. Needs an account. */
   async fetch(noteId: string, limit?: number): Promise<NoteVersion[]> {
-    const { replica, sync } = this.workspace;
+    const { replica, sync, ports } = this.workspace;
     const asOf = replica.get('notes', noteId)?.updatedAt;
     const versions = await sync.service!.versions(noteId, { limit });
-    this.fetchedAsOf.set(noteId, asOf);
+    this.fetched.set(noteId, { at: ports.clock.now(), asOf });
     void replica.whenLoaded().then(() => {
       if (replica.get('notes', noteId)) replica.shelf.add(noteId, versions);
     });
@@ -50,32 +51,39 @@ export class VersionPrefetch {
   close(): void {
     for (const stop of this.stopListening) stop();
     this.wanted = [];
-    this.cancelRound?.();
+    this.next?.cancel();
   }
 
   private schedule(delayMs: number) {
-    if (this.wanted.length === 0) return;
-    this.cancelRound ??= this.workspace.ports.clock.after(delayMs, () => void this.runRound());
+    if (this.isRunning || this.wanted.length === 0) return;
+    if (this.next && this.next.delayMs <= delayMs) return;
+    this.next?.cancel();
+    const cancel = this.workspace.ports.clock.after(delayMs, () => void this.runRound());
+    this.next = { delayMs, cancel };
   }
 
   private async runRound() {
-    const { replica, sync } = this.workspace;
+    this.next = null;
+    this.isRunning = true;
     try {
-      for (const noteId of [...this.wanted].reverse()) {
-        // The user's own work has the link first.
-        if (sync.status !== 'idle' || replica.isClosed) break;
-        const asOf = replica.get('notes', noteId)?.updatedAt;
-        if (asOf && asOf !== this.fetchedAsOf.get(noteId)) {
-          await this.fetch(noteId, shelfLimits.versions);
-        }
-        const isCurrent = replica.get('notes', noteId)?.updatedAt === asOf;
-        if (isCurrent) this.wanted = this.wanted.filter((id) => id !== noteId);
-      }
+      for (let noteId; (noteId = this.nextDue());) await this.fetch(noteId, shelfLimits.versions);
     } catch (error) {
       if (!(error instanceof UnreachableError || error instanceof RefusedError)) throw error;
     } finally {
-      this.cancelRound = null;
+      this.isRunning = false;
       this.schedule(restMs);
     }
+  }
+
+  private nextDue(): string | undefined {
+    const { replica, sync, ports } = this.workspace;
+    this.wanted = this.wanted.filter((id) => {
+      const note = replica.get('notes', id);
+      return note && note.updatedAt !== this.fetched.get(id)?.asOf;
+    });
+    if (sync.obstacle) return undefined;
+    const hasRested = (id: string) =>
+      Math.abs(ports.clock.now() - (this.fetched.get(id)?.at ?? -Infinity)) >= restMs;
+    return this.wanted.filter(hasRested).at(-1);
   }
 }
