@@ -137,7 +137,10 @@ test('in Safari the first note leads to the Home Screen, and the notes go along'
   const warning = page.getByText('Only this browser has your notes');
   const hasAsked = () => page.evaluate(() => sessionStorage.asked === '1');
   await startWithoutAccount(page);
-  await expect(page.getByText('No notes yet')).toBeVisible();
+  await notebook.button('Keep them').click();
+  await expect(page.getByText('Or start on the Home Screen')).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await notebook.button('Dismiss').click();
   expect([await hasAsked(), await warning.count()]).toEqual([false, 0]);
 
   const editor = await writeNote(page, 'First Sunday');

@@ -22,34 +22,33 @@ export const KeepingNotice = observer(function KeepingNotice(): ReactNode {
   if (userId !== null || !replica.loaded || !(mayBeErased || homeScreen)) return null;
   // Derived, or the notice would be redrawn at every save.
   const count = computed(() => replica.all('notes').length).get();
+  const isEmpty = count === 0;
+  const isArriving = isEmpty && homeScreen === 'running-there';
+  // In Safari the best time to move is before there is anything to carry.
+  const isDue = isEmpty
+    ? homeScreen !== null && !device.get('arrivalNoticeSeen')
+    : count >= device.get('keepWarningSeenAt') * growth;
+  if (!isDue || !(isArriving || mayBeErased)) return null;
 
-  if (count === 0) {
-    if (homeScreen !== 'running-there' || device.get('arrivalNoticeSeen')) return null;
-    return (
-      <>
-        <Banner
-          tone="accent"
-          message={t('keeping.arriving.notice')}
-          action={{ label: t('keeping.arriving.action'), onPress: () => setOpen(true) }}
-          onDismiss={() => device.set('arrivalNoticeSeen', true)}
-          style={styles.notice}
-        />
-        {open && <ArrivalSheet onClose={close} />}
-      </>
-    );
-  }
-  if (!mayBeErased || count < device.get('keepWarningSeenAt') * growth) return null;
+  const warning = isEmpty ? 'keeping.earlyWarning' : 'keeping.warning';
+  const dismiss = () =>
+    isEmpty ? device.set('arrivalNoticeSeen', true) : device.set('keepWarningSeenAt', count);
   return (
     <>
       <Banner
-        message={t('keeping.warning')}
-        action={{ label: t('keeping.action'), onPress: () => setOpen(true) }}
-        onDismiss={() => device.set('keepWarningSeenAt', count)}
+        tone={isArriving ? 'accent' : 'neutral'}
+        message={t(isArriving ? 'keeping.arriving.notice' : warning)}
+        action={{
+          label: t(isArriving ? 'keeping.arriving.action' : 'keeping.action'),
+          onPress: () => setOpen(true),
+        }}
+        onDismiss={dismiss}
         style={styles.notice}
       />
-      {open && (
+      {open && isArriving && <ArrivalSheet onClose={close} />}
+      {open && !isArriving && (
         <Sheet title={t('keeping.title')} onClose={close}>
-          <WaysToKeep onLeave={close} />
+          <WaysToKeep isEmpty={isEmpty} onLeave={close} />
         </Sheet>
       )}
     </>

@@ -9,12 +9,19 @@ import { Steps } from './Steps';
 
 const homeScreenSteps = ['export', 'add', 'import'] as const;
 
+interface WaysToKeepProps {
+  /** There are no notes to carry yet. */
+  isEmpty?: boolean;
+  onLeave(): void;
+}
+
 /** An account, and the best way without one that this browser has. */
-export function WaysToKeep({ onLeave }: { onLeave(): void }): ReactNode {
+export function WaysToKeep({ isEmpty, onLeave }: WaysToKeepProps): ReactNode {
   const { t } = useTranslation();
   const { homeScreen, install } = useKeeping();
   const exporting = useExport();
-  const otherWay = homeScreen === 'can-add' ? 'homeScreen' : install ? 'install' : 'copy';
+  const homeScreenWay = isEmpty ? 'startThere' : 'homeScreen';
+  const otherWay = homeScreen === 'can-add' ? homeScreenWay : install ? 'install' : 'copy';
 
   function createAccount() {
     onLeave();
@@ -36,7 +43,7 @@ export function WaysToKeep({ onLeave }: { onLeave(): void }): ReactNode {
         {otherWay === 'install' ? (
           <Button variant="secondary" label={t('keeping.install.action')} onPress={install} />
         ) : (
-          <Button variant="secondary" {...exporting} />
+          !isEmpty && <Button variant="secondary" {...exporting} />
         )}
       </Way>
     </>
@@ -44,7 +51,7 @@ export function WaysToKeep({ onLeave }: { onLeave(): void }): ReactNode {
 }
 
 interface WayProps {
-  name: 'account' | 'homeScreen' | 'install' | 'copy';
+  name: 'account' | 'homeScreen' | 'startThere' | 'install' | 'copy';
   children: ReactNode;
 }
 

@@ -1,5 +1,6 @@
 export const keeping = {
   warning: 'Only this browser has your notes, and it may erase them.',
+  earlyWarning: 'This browser may erase your notes after a week without a visit.',
   action: 'Keep them',
   title: 'Keep your notes',
   why: 'A browser may erase what a site has stored, when space runs low or after some time without a visit. Safari does so after seven days.',
@@ -18,6 +19,11 @@ export const keeping = {
     export: 'Export your notes to a file, with the button below.',
     add: 'In the browser’s Share menu, choose Add to Home Screen (on a Mac, Add to Dock).',
     import: 'Open the notebook from there, choose Import notes and pick the file.',
+  },
+  startThere: {
+    title: 'Or start on the Home Screen',
+    message:
+      'The notebook lasts there. In the browser’s Share menu, choose Add to Home Screen (on a Mac, Add to Dock), and write in that app.',
   },
   copy: {
     title: 'Or keep a copy',

@@ -3,6 +3,7 @@ import type { Translation } from '../Translation';
 
 export const keeping: Translation<typeof english> = {
   warning: 'Solo este navegador tiene tus notas, y puede borrarlas.',
+  earlyWarning: 'Este navegador puede borrar tus notas tras una semana sin visitas.',
   action: 'Conservarlas',
   title: 'Conserva tus notas',
   why: 'Un navegador puede borrar lo que un sitio guardó, cuando falta espacio o tras un tiempo sin visitas. Safari lo hace a los siete días.',
@@ -21,6 +22,11 @@ export const keeping: Translation<typeof english> = {
     export: 'Exporta tus notas a un archivo, con el botón de abajo.',
     add: 'En el menú Compartir del navegador, elige Agregar a Inicio (en un Mac, Agregar al Dock).',
     import: 'Abre el cuaderno desde allí, toca Importar notas y elige el archivo.',
+  },
+  startThere: {
+    title: 'O empieza en la pantalla de inicio',
+    message:
+      'Allí el cuaderno se conserva. En el menú Compartir del navegador, elige Agregar a Inicio (en un Mac, Agregar al Dock) y escribe en esa app.',
   },
   copy: {
     title: 'O guarda una copia',

@@ -3,6 +3,7 @@ import type { Translation } from '../Translation';
 
 export const keeping: Translation<typeof english> = {
   warning: 'Só este navegador tem suas notas, e ele pode apagá-las.',
+  earlyWarning: 'Este navegador pode apagar suas notas após uma semana sem visitas.',
   action: 'Guardar as notas',
   title: 'Guarde suas notas',
   why: 'Um navegador pode apagar o que um site guardou, quando falta espaço ou depois de um tempo sem visitas. O Safari faz isso após sete dias.',
@@ -21,6 +22,11 @@ export const keeping: Translation<typeof english> = {
     export: 'Exporte suas notas para um arquivo, com o botão abaixo.',
     add: 'No menu Compartilhar do navegador, escolha Adicionar à Tela de Início (no Mac, Adicionar ao Dock).',
     import: 'Abra o caderno por lá, toque em Importar notas e escolha o arquivo.',
+  },
+  startThere: {
+    title: 'Ou comece na Tela de Início',
+    message:
+      'Lá o caderno permanece. No menu Compartilhar do navegador, escolha Adicionar à Tela de Início (no Mac, Adicionar ao Dock) e escreva nesse app.',
   },
   copy: {
     title: 'Ou guarde uma cópia',
