@@ -10,15 +10,19 @@ export interface Translation {
 }
 
 /**
- * Link templates. `{c}` is the chapter, `{v}` and `{w}` the first and last verse, `{ver}` the
- * translation and `{lang}` the language. Any other name is a column of `bookIds.json`.
- * A number after a colon pads with zeros.
+ * Link templates. `{c}` is the chapter, `{v}` and `{w}` the first and last verse, `{d}` the
+ * last chapter, `{ver}` the translation and `{lang}` the language. Any other name is a column of
+ * `bookIds.json`. A number after a colon pads with zeros.
  */
 export interface LinkForms {
   chapter: string;
   verse: string;
   /** Without it a range opens at its first verse. */
   range?: string;
+  /** Without it a range into a later chapter opens from its first verse to that chapter's end. */
+  across?: string;
+  /** Whole chapters, where `across` with every verse would read badly. */
+  chapters?: string;
 }
 
 export interface BibleApp extends LinkForms {

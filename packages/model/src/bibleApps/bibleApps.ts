@@ -23,6 +23,7 @@ function jwForms(address: string): LinkForms {
     chapter: `${chapter}000`,
     verse: `${chapter}{v:3}`,
     range: `${chapter}{v:3}-{number:2}{c:3}{w:3}`,
+    across: `${chapter}{v:3}-{number:2}{d:3}{w:3}`,
   };
 }
 
@@ -68,6 +69,7 @@ const installedApps: BibleApp[] = [
     name: 'Accordance',
     kind: 'app',
     ...growing('accord://read/{accordance}_{c}', ':{v}', '-{w}'),
+    across: 'accord://read/{accordance}_{c}:{v}-{accordance}_{d}:{w}',
   },
   {
     id: 'jw-library',
@@ -89,6 +91,7 @@ const installedApps: BibleApp[] = [
     kind: 'app',
     onlyOn: 'android',
     ...growing('https://read.andbible.org/{osis}.{c}', '.{v}', '-{osis}.{c}.{w}'),
+    across: 'https://read.andbible.org/{osis}.{c}.{v}-{osis}.{d}.{w}',
   },
   {
     id: 'mysword',
@@ -108,18 +111,18 @@ export const defaultReader: BibleApp = {
   translations: youVersionTranslations,
 };
 
+const gatewayChapter = 'https://www.biblegateway.com/passage/?search={english}%20{c}';
+const stepChapter = 'https://www.stepbible.org/?q=version={ver}@reference={osis}.{c}';
+
 const webReaders: BibleApp[] = [
   defaultReader,
   {
     id: 'bible-gateway',
     name: 'Bible Gateway',
     kind: 'web',
-    ...growing(
-      'https://www.biblegateway.com/passage/?search={english}%20{c}',
-      '%3A{v}',
-      '-{w}',
-      '&version={ver}',
-    ),
+    ...growing(gatewayChapter, '%3A{v}', '-{w}', '&version={ver}'),
+    across: `${gatewayChapter}%3A{v}-{d}%3A{w}&version={ver}`,
+    chapters: `${gatewayChapter}-{d}&version={ver}`,
     translations: bibleGatewayTranslations,
   },
   {
@@ -158,7 +161,8 @@ const webReaders: BibleApp[] = [
     id: 'step-bible',
     name: 'STEP Bible',
     kind: 'web',
-    ...growing('https://www.stepbible.org/?q=version={ver}@reference={osis}.{c}', '.{v}', '-{w}'),
+    ...growing(stepChapter, '.{v}', '-{w}'),
+    across: `${stepChapter}.{v}-{osis}.{d}.{w}`,
     translations: stepTranslations,
   },
   {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { books } from '../scripture';
+import { books, parseReferenceKey } from '../scripture';
 import { bibleApps, bibleLink, customLink, findBibleApp, templateProblem, webLink } from '.';
 
 const reader = { language: 'en', canonSize: 66, translationId: null };
@@ -32,6 +32,30 @@ describe('a link to a Bible app', () => {
     ['biblia-catolica', 'https://www.bibliacatolica.com.br/biblia-ave-maria/i-sao-joao/3/16/'],
   ])('uses the form of %s', (id, expected) => {
     expect(link(id, passage('1JN', 3, 16, 18))).toBe(expected);
+  });
+
+  test.each([
+    ['bible-gateway', 'ROM 7:14-8:4', 'search=Romans%207%3A14-8%3A4&'],
+    ['bible-gateway', 'MAT 5-7', 'search=Matthew%205-7&'],
+    ['step-bible', 'ROM 7:14-8:4', 'reference=Rom.7.14-Rom.8.4'],
+    ['andbible', 'MAT 5-7', '/Matt.5.1-Matt.7.29'],
+    ['jw-library', 'ROM 7:14-8:4', 'bible=45007014-45008004'],
+    ['accordance', 'ROM 7:14-8:4', '/Romans_7:14-Romans_8:4'],
+    ['bible-com', 'ROM 7:14-8:4', '/ROM.7.14-25'],
+    ['olive-tree', 'ROM 7:14-8:4', '/45.7.14'],
+  ])('%s opens %s whole, or else from its first verse', (id, key, expected) => {
+    expect(link(id, parseReferenceKey(key))).toContain(expected);
+  });
+
+  test.each([
+    ['59', 'bible-gateway', 'version=ESV'],
+    ['NKJV', 'blue-letter-web', '/nkjv/'],
+    ['NVI-PT', 'bible-com', '/129/'],
+    ['NVI', 'bible-com', '/128/'],
+    ['rvr60', 'bible-gateway', 'version=RVR1960'],
+    ['3034', 'bible-gateway', 'version=NIV'],
+  ])('keeps translation %s in %s, where that has it', (translationId, id, expected) => {
+    expect(link(id, passage('JHN', 3), { translationId })).toContain(expected);
   });
 
   test('opens a chapter without a verse', () => {
@@ -78,6 +102,17 @@ describe('a custom template', () => {
   test('is filled with the book, chapter and verse', () => {
     expect(customLink('myapp://read/{book} {chapter}:{verse}?id={code}', passage('1JN', 3))).toBe(
       'myapp://read/1%20John%203:1?id=1JN',
+    );
+  });
+
+  test.each([
+    ['ROM 7:14-8:4', '7.14-8.4'],
+    ['MAT 5-7', '5.1-7.29'],
+    ['JHN 3:16', '3.16-3.16'],
+  ])('is given the end of %s', (key, numbers) => {
+    const template = 'myapp://{code}/{chapter}.{verse}-{endChapter}.{endVerse}';
+    expect(customLink(template, parseReferenceKey(key))).toBe(
+      `myapp://${key.slice(0, 3)}/${numbers}`,
     );
   });
 

@@ -1,8 +1,9 @@
-import { findBook, type CanonSize, type Reference } from '../scripture';
+import { findBook, versesIn, type CanonSize, type Reference } from '../scripture';
 import type { Language } from '../text';
 import type { BibleApp, LinkForms, Translation } from './bibleApp';
-import { defaultReader, findBibleApp } from './bibleApps';
+import { bibleApps, defaultReader, findBibleApp } from './bibleApps';
 import bookIds from './bookIds.json';
+import { isSameEdition } from './translations';
 
 /** What a link needs to know of the person who will open it. */
 export interface Reader {
@@ -11,6 +12,8 @@ export interface Reader {
   translationId: string | null;
   onAndroid?: boolean;
 }
+
+const everyTranslation = bibleApps.flatMap((app) => app.translations ?? []);
 
 export function idsOfBook(bookCode: string): Record<string, string | undefined> {
   return { usfm: bookCode, ...(bookIds as Record<string, object>)[bookCode] };
@@ -21,16 +24,19 @@ export function bibleLink(app: BibleApp, reference: Reference, reader: Reader): 
   const needsCatholic = isOnlyInCatholicBibles(reference);
   const translation = translationFor(app, reader, needsCatholic);
   if (needsCatholic && !app.catholic && !translation?.catholic) return null;
+  const forms = (reader.onAndroid && app.onAndroid) || app;
+  const part = openablePart(forms, reference);
+  const end = endOf(part);
   const values: Record<string, string | number | null | undefined> = {
     ...idsOfBook(reference.bookCode),
     c: reference.chapter,
-    v: reference.verseStart,
-    w: reference.verseEnd,
+    v: reference.verseStart ?? 1,
+    d: end.chapter,
+    w: end.verse,
     ver: translation?.id,
     lang: app.languageCodes?.[reader.language],
   };
-  const forms = (reader.onAndroid && app.onAndroid) || app;
-  return formFor(forms, reference).replace(/\{(\w+)(?::(\d))?\}/g, (_, name: string, width = 0) =>
+  return formFor(forms, part).replace(/\{(\w+)(?::(\d))?\}/g, (_, name: string, width = 0) =>
     // A slash in a book id is part of the path.
     encodeURI(`${values[name]}`.padStart(Number(width), '0')),
   );
@@ -50,7 +56,9 @@ export function translationFor(
   needsCatholic = false,
 ): Translation | undefined {
   const all = app.translations ?? [];
-  const chosen = all.find(({ id }) => id === reader.translationId);
+  // It may have been chosen in another reader, which has its own id for it.
+  const picked = everyTranslation.find(({ id }) => id === reader.translationId);
+  const chosen = picked && all.find((each) => isSameEdition(each, picked));
   if (chosen && (chosen.catholic || !needsCatholic)) return chosen;
   const inLanguage = all.filter(({ language }) => language === (chosen ?? reader).language);
   const catholic = needsCatholic || reader.canonSize === 73;
@@ -64,12 +72,26 @@ function isOnlyInCatholicBibles({ bookCode, chapter }: Reference): boolean {
   return !book || book.section === 'deuterocanonical' || chapter > book.chapters;
 }
 
+/** Where a passage ends, with a whole chapter's last verse filled in. */
+export function endOf(reference: Reference): { chapter: number; verse: number } {
+  const { bookCode, chapter, chapterEnd = chapter, verseStart, verseEnd } = reference;
+  const verse = verseEnd ?? (chapterEnd === chapter ? verseStart : null);
+  return { chapter: chapterEnd, verse: verse ?? versesIn(bookCode, chapterEnd) ?? 1 };
+}
+
+/** The passage, or as much of its start as the reader's links can say. */
+function openablePart(forms: LinkForms, reference: Reference): Reference {
+  const { chapterEnd, ...start } = reference;
+  if (forms.across || (chapterEnd ?? start.chapter) === start.chapter) return reference;
+  const verseEnd = start.verseStart && (versesIn(start.bookCode, start.chapter) ?? null);
+  return { ...start, verseEnd };
+}
+
 function formFor(
   forms: LinkForms,
   { chapter, chapterEnd = chapter, verseStart, verseEnd }: Reference,
 ): string {
+  if (chapterEnd !== chapter) return (verseStart === null && forms.chapters) || forms.across!;
   if (verseStart === null) return forms.chapter;
-  // A lone verse of a longer passage would hide the rest of it.
-  if (chapterEnd !== chapter) return forms.range ? forms.chapter : forms.verse;
   return (verseEnd !== null && verseEnd > verseStart && forms.range) || forms.verse;
 }

@@ -78,3 +78,15 @@ export const bibliaCatolicaTranslations = inLanguage(
     ['Matos Soares', 'biblia-matos-soares-1956'],
   ],
 );
+
+const otherNames: Record<string, string> = {
+  DRA: 'Douay-Rheims',
+  RVR60: 'RVR1960',
+  RVR1995: 'RVR95',
+  DHH: 'DHH94I',
+};
+
+export function isSameEdition(a: Translation, b: Translation): boolean {
+  const nameOf = ({ name }: Translation) => otherNames[name] ?? name;
+  return a.language === b.language && nameOf(a) === nameOf(b);
+}

@@ -49,7 +49,7 @@ export const scripture = {
     title: 'Custom link',
     detail: 'For any other app or site',
     label: 'Link template',
-    hint: 'Use {book} (the English name) or {code} (as in JHN), {chapter} and {verse}.',
+    hint: 'Use {book} (the English name) or {code} (as in JHN), {chapter} and {verse}. For the end of a range, add {endChapter} and {endVerse}.',
     example: 'https://example.org/{book}/{chapter}/{verse}',
     try: 'Try it',
     didNotOpen: 'Nothing on this device opened that link.',
@@ -57,6 +57,7 @@ export const scripture = {
     'forbidden-scheme':
       "That kind of link is not allowed. Use https:// or a Bible app's own scheme.",
     'no-book': 'Add {book} or {code} where the book goes.',
-    'unknown-placeholder': 'Only {book}, {code}, {chapter} and {verse} can be filled in.',
+    'unknown-placeholder':
+      'Only {book}, {code}, {chapter}, {verse}, {endChapter} and {endVerse} can be filled in.',
   },
 };

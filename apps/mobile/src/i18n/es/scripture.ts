@@ -52,7 +52,7 @@ export const scripture: Translation<typeof english> = {
     title: 'Enlace personalizado',
     detail: 'Para cualquier otra app o sitio',
     label: 'Plantilla de enlace',
-    hint: 'Usa {book} (el nombre en inglés) o {code} (como JHN), {chapter} y {verse}.',
+    hint: 'Usa {book} (el nombre en inglés) o {code} (como JHN), {chapter} y {verse}. Para el final de un pasaje, añade {endChapter} y {endVerse}.',
     example: 'https://example.org/{book}/{chapter}/{verse}',
     try: 'Probar',
     didNotOpen: 'Ninguna app de este dispositivo pudo abrir ese enlace.',
@@ -60,6 +60,7 @@ export const scripture: Translation<typeof english> = {
     'forbidden-scheme':
       'Ese tipo de enlace no está permitido. Usa https:// o el esquema de una app de la Biblia.',
     'no-book': 'Pon {book} o {code} donde va el libro.',
-    'unknown-placeholder': 'Solo se pueden rellenar {book}, {code}, {chapter} y {verse}.',
+    'unknown-placeholder':
+      'Solo se pueden rellenar {book}, {code}, {chapter}, {verse}, {endChapter} y {endVerse}.',
   },
 };

@@ -52,7 +52,7 @@ export const scripture: Translation<typeof english> = {
     title: 'Link personalizado',
     detail: 'Para qualquer outro app ou site',
     label: 'Modelo de link',
-    hint: 'Use {book} (o nome em inglês) ou {code} (como JHN), {chapter} e {verse}.',
+    hint: 'Use {book} (o nome em inglês) ou {code} (como JHN), {chapter} e {verse}. Para o fim de um trecho, acrescente {endChapter} e {endVerse}.',
     example: 'https://example.org/{book}/{chapter}/{verse}',
     try: 'Testar',
     didNotOpen: 'Nenhum app deste aparelho conseguiu abrir esse link.',
@@ -60,6 +60,7 @@ export const scripture: Translation<typeof english> = {
     'forbidden-scheme':
       'Esse tipo de link não é permitido. Use https:// ou o esquema de um app da Bíblia.',
     'no-book': 'Ponha {book} ou {code} no lugar do livro.',
-    'unknown-placeholder': 'Só {book}, {code}, {chapter} e {verse} podem ser preenchidos.',
+    'unknown-placeholder':
+      'Só {book}, {code}, {chapter}, {verse}, {endChapter} e {endVerse} podem ser preenchidos.',
   },
 };
