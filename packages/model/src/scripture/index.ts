@@ -4,6 +4,7 @@ export * from './context/NoteScanner';
 export { isDismissed, type NoteContext } from './context/placeReferences';
 export * from './noteReferences';
 export * from './readPassage';
+export * from './readReferenceList';
 export * from './reference';
 export * from './referenceLabel';
 export * from './referenceSpan';

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { readPassage, readReferenceList } from './readPassage';
+import { readPassage } from './readPassage';
+import { readReferenceList } from './readReferenceList';
 import { referenceKey } from './reference';
 import { suggestBooks } from './suggestBooks';
 
@@ -69,6 +70,18 @@ test('a pasted list gives its references, and the pieces that were none', () => 
     'JHN 8:12',
   ]);
   expect(list.unread).toEqual(['Jude 2:1', 'Hezekiah 4:2']);
+});
+
+test.each([
+  ['We meet at 7. Supper is 5 dollars', 'en', [], ['We meet at 7. Supper is 5 dollars']],
+  ['os 12 discípulos\nos 12', 'pt', ['HOS 12'], ['os 12 discípulos']],
+  ['Rm 8 – no condemnation\nWe also read John 3:16.', 'en', ['ROM 8', 'JHN 3:16'], []],
+  ['John 3:16, Hezekiah 4:2, Mark 1', 'en', ['JHN 3:16', 'MRK 1'], ['Hezekiah 4:2']],
+  ['1 John 1:9\nhttps://example.org/?search=1%20John%201%3A9', 'en', ['1JN 1:9'], []],
+  ['Mark 1\n\nhttps://example.org/1JN.1.9', 'en', ['MRK 1'], ['https://example.org/1JN.1.9']],
+])('pasting %j reads sentences as a note does, and no links', (text, language, keys, unread) => {
+  const list = readReferenceList(text, language);
+  expect([list.references.map(referenceKey), list.unread]).toEqual([keys, unread]);
 });
 
 test.each([

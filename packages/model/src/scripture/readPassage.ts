@@ -1,7 +1,7 @@
 import type { Language } from '../text';
-import { widerLexiconOf } from './names/lexicon';
 import { referenceProblem, type Reference, type ReferenceProblem } from './reference';
-import { scanText, type FoundReference } from './scanner/scanText';
+import { lenientScan } from './scanner/Scan';
+import { scanText } from './scanner/scanText';
 import { suggestBooks } from './suggestBooks';
 
 export type PassageReading =
@@ -35,35 +35,8 @@ export function readPassage(typed: string, language: Language): PassageReading {
   return { kind: 'references', references };
 }
 
-export interface ReferenceList {
-  references: Reference[];
-  /** The pieces between semicolons or line breaks that hold no reference, or an impossible one. */
-  unread: string[];
-}
-
-/** For a pasted list, read as leniently as `readPassage` reads. */
-export function readReferenceList(text: string, language: Language): ReferenceList {
-  const found = scanLeniently(text, language);
-  const list: ReferenceList = { references: [], unread: [] };
-  let next = 0;
-  for (const { 0: piece, index } of text.matchAll(/[^;\r\n]+/g)) {
-    const inPiece = [];
-    while (found[next] && found[next]!.start < index + piece.length)
-      inPiece.push(found[next++]!.reference);
-    const valid = inPiece.filter((reference) => !referenceProblem(reference));
-    for (const reference of valid) list.references.push(reference);
-    const isRead = valid.length > 0 && valid.length === inPiece.length;
-    if (!isRead && piece.trim() !== '') list.unread.push(piece.trim());
-  }
-  return list;
-}
-
-function scanLeniently(text: string, language: Language): FoundReference[] {
-  return scanText({ text, language, lexicon: widerLexiconOf(language), floor: 0, lenient: true });
-}
-
 function readWhole(text: string, language: Language): Reference[] | null {
-  const found = scanLeniently(text, language);
+  const found = scanText(lenientScan(text, language));
   const gaps = [...found, null].map((next, at) => text.slice(found[at - 1]?.end, next?.start));
   const isWhole = found.length > 0 && gaps.every((gap) => filler.test(gap));
   return isWhole ? found.map(({ reference }) => reference) : null;

@@ -3,7 +3,7 @@ import { findBook } from '../canon';
 import { chapterReference, referenceExists, type Reference } from '../reference';
 import { foldWord } from '../scanner/characters';
 import type { FoundReference } from '../scanner/scanText';
-import { Anchors, same } from './Anchors';
+import { Anchors, nearby, reach, same } from './Anchors';
 import { booksNamedIn } from './booksNamedIn';
 import { citationOf, isHeading, versesAt, type Citation } from './citation';
 import * as clues from './clues';
@@ -20,6 +20,7 @@ export class ContextReader {
   /** The book that the title or a heading names without a chapter. */
   private titleBook: string | undefined;
   private titleIsOnOtherWork = false;
+  private titleIsOnSong = false;
   private isOnOtherWork = false;
   private isOnSong = false;
   private hasBareRanges = false;
@@ -38,7 +39,8 @@ export class ContextReader {
     this.anchors.openSection();
     this.isOnSong = clues.song.test(words);
     this.isOnOtherWork = this.titleIsOnOtherWork || clues.otherWork.test(words);
-    if (line === 0) this.titleIsOnOtherWork = this.isOnOtherWork;
+    if (line === 0)
+      [this.titleIsOnOtherWork, this.titleIsOnSong] = [this.isOnOtherWork, this.isOnSong];
     const books = booksNamedIn(title, this.language).filter((book) =>
       line === 0 ? book.endsPhrase || !book.isDoubtful : title.split(' ').length <= 3,
     );
@@ -54,12 +56,15 @@ export class ContextReader {
 
   cite(found: FoundReference): void {
     const citation = citationOf(this.text, this.line, found);
-    if (citation.role === 'text' || citation.role === 'line') this.isOnSong = false;
+    if (/text|turn|line/.test(citation.role)) this.isOnSong = this.titleIsOnSong && this.line > 0;
     this.anchors.add(citation);
   }
 
   place(mention: Mention): FoundReference[] {
     const anchor = mention.isVerse ? this.placeVerses(mention) : this.placeChapter(mention);
+    // Chapters that come before any book is named are of a book that the scanner does not know.
+    if (!anchor && mention.label && !mention.isVerse && !this.anchors.last && !this.titleBook)
+      this.isOnOtherWork = true;
     if (!anchor) return [];
     const placed: FoundReference[] = [];
     for (const { start, end, reference: numbers } of mention.items) {
@@ -68,7 +73,7 @@ export class ContextReader {
       if (!referenceExists(reference)) break;
       placed.push({ start, end, reference, inContext: true });
     }
-    if (mention.isVerse) this.anchors.use(anchor);
+    if (mention.isVerse) this.anchors.walk(anchor, this.line);
     else if (placed[0]) this.cite(placed[0]);
     return placed;
   }
@@ -81,9 +86,12 @@ export class ContextReader {
       this.hasBareRanges ||= verses.verseEnd !== null;
       return (this.hasBareRanges && this.anchors.home(verses)) || null;
     }
-    if (this.isOnSong && mayBeSung(mention) && /^vers/.test(mention.label) && last.line < this.line)
-      return null;
+    if (this.isOnSong && mayBeSung(mention) && last.line < this.line) {
+      if (/^vers/.test(mention.label) || !this.anchors.home(verses)) return null;
+    }
     const before = clues.sentenceBefore(this.text, mention.start);
+    const home = clues.back.test(foldWord(before)) && this.anchors.home(verses);
+    if (home) return home;
     const placed = this.isOnThisLine(last, mention)
       ? this.placeAfter(last, mention)
       : this.anchors.place(verses, this.line);
@@ -101,15 +109,17 @@ export class ContextReader {
     const words = clues.wordsBefore(this.text, start);
     const inside = versesAt(last.reference, verses);
     if (clues.there.test(words) && inside) return inside;
-    if (home && clues.back.test(words)) return home;
+
+    const beside = versesAt(last.reference, verses, nearby);
     if (this.isInSentence(last, start)) {
       if (inside) return inside;
-      const beside = versesAt(last.reference, verses, 3);
       if (home) return beside ? same(home, beside) : home;
-      return versesAt(last.reference, verses, 200);
+      return versesAt(last.reference, verses, reach);
     }
-    if (inside) return home && last.role !== 'line' ? same(home, inside) : inside;
-    return this.anchors.place(verses, this.line);
+    if (inside) return home && !/turn|line/.test(last.role) ? same(home, inside) : inside;
+    return beside && !home && last.role !== 'passing'
+      ? beside
+      : this.anchors.place(verses, this.line);
   }
 
   private placeChapter(mention: Mention): Reference | null {
@@ -121,13 +131,11 @@ export class ContextReader {
     };
     const { last, book } = this.anchors;
     const [byTitle, byAnchor] = [within(this.titleBook), within(book?.code)];
-    const disagree = byTitle && byAnchor && book!.isDeclared && !same(byTitle, byAnchor);
-    const home = disagree
-      ? null
-      : this.titleBook && !book?.isDeclared
-        ? byTitle
-        : (byTitle ?? byAnchor);
-    if (mayBeTime(mention) && first.verse!.value % 15 === 0 && !byTitle) {
+    const isFirm = book?.role === 'text' || book?.role === 'heading';
+    let home = this.titleBook && (!book || book.role === 'prose') ? byTitle : (byTitle ?? byAnchor);
+    if (byTitle && byAnchor && isFirm) home = same(byTitle, byAnchor);
+    const roundness = this.text[start - 1] === '(' ? 15 : 5;
+    if (mayBeTime(mention) && first.verse!.value % roundness === 0 && !byTitle) {
       const isInside = home && this.anchors.home({ ...first.reference, chapter: 0 });
       if (!isInside || !same(isInside, home)) return null;
     }

@@ -4,7 +4,7 @@ import type { FoundReference } from '../scanner/scanText';
 import * as clues from './clues';
 
 /** How much a reference says of what the lines after it are about, from most to least. */
-export type Role = 'text' | 'heading' | 'line' | 'prose' | 'passing';
+export type Role = 'text' | 'heading' | 'turn' | 'line' | 'prose' | 'passing';
 
 export interface Citation extends FoundReference {
   line: number;
@@ -29,7 +29,7 @@ export function citationOf(text: string, line: number, found: FoundReference): C
 function roleOf(
   text: string,
   line: number,
-  { start, reference }: FoundReference,
+  { start, reference, inContext }: FoundReference,
   before: string,
   isAside: boolean,
 ): Role {
@@ -38,16 +38,22 @@ function roleOf(
   if (clues.citing.test(lead)) return 'passing';
   if (isHeading(text)) return 'heading';
   if (isAside) return 'passing';
-  if (start < 40 && clues.mainText.test(lead)) return 'text';
-  if (clues.turning.test(clues.lastWords(before, 4)) && !isShort(reference)) return 'line';
+  if (start < 60 && !inContext && clues.mainText.test(lead)) return 'text';
+  if (clues.turning.test(clues.lastWords(before, 4)) && !isShort(reference)) return 'turn';
   const opening = start < 40 ? text.slice(0, start) : '.';
-  return labelOnly.test(opening) && !/^\s|^[-*•+>] /.test(opening) ? 'line' : 'prose';
+  if (!labelOnly.test(opening) || /^\s|^[-*•+>] /.test(opening)) return 'prose';
+  return inContext && reference.verseStart === null ? 'turn' : 'line';
 }
 
 /** A proof text rather than a passage to walk through. */
 export function isShort(reference: Reference): boolean {
+  return lengthOf(reference) <= 3;
+}
+
+/** In verses, where a whole chapter counts as very many. */
+export function lengthOf(reference: Reference): number {
   const { from, to } = referenceSpan(reference);
-  return to - from < 3;
+  return to - from + 1;
 }
 
 /** The verses in the anchor's chapter, if they start within `margin` verses of the anchor. */

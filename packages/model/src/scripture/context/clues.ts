@@ -10,7 +10,7 @@ function anyOf(words: string): RegExp {
 /** Songs and poems have verses too. */
 export const song = anyOf(`
   hymns? hymnal songs?(?!_(?:in|of)) chorus bridge stanzas? poem sonnet lyrics sing sang sung
-  choir band rehearsal setlist piano anthem carol
+  choir band rehearsal set_?list worship_set piano anthem carol
   hinos? hinario harpa musicas? cancao louvor refrao estrofes? poema soneto cantar cantamos
   ensaio banda teclado violao
   himnos? himnario cancion canto coro estrofas? ensayo guitarra`);
@@ -18,13 +18,13 @@ export const song = anyOf(`
 /** Other books have chapters too. */
 export const otherWork = anyOf(`
   book_club novel textbook workbook manual handbook guide booklet course catechism confessions?
-  institutes commentary biography homework isbn pages pp(?=\\.) (?:his|her|new|\\w+['’]s)_book
+  institutes commentary biography homework bylaws isbn pages pp(?=\\.) (?:his|her|new|\\w+['’]s)_book
   clube apostila revista curso catecismo confissao confissoes comentario biografia paginas? pag
   romance tarefa seu_livro estatuto regimento enciclica episodio
   club_de novela cuaderno folleto guia confesion confesiones tarea su_libro temporada`);
 
 export const version = anyOf(`
-  version deck slides file draft app software update updated firmware release logo pdf doc
+  version budget deck slides file draft app software update updated firmware release logo pdf doc
   versao arquivo aplicativo rascunho planilha archivo aplicacion borrador programa`);
 
 export const clock = anyOf(`
@@ -36,26 +36,33 @@ export const clock = anyOf(`
   servicio misa reunion almuerzo cena desayuno ensayo grabacion empieza viernes jueves miercoles
   martes lunes`);
 
+/** Anywhere before "(3-5)", it counts something other than verses. */
 export const tally = anyOf(`
-  ages? aged grades? score won lost pages pp questions? slides? weeks? days? years? kids teens
-  idades? anos placar paginas? perguntas? semanas? dias? criancas
-  edades edad resultado marcador preguntas? ninos`);
+  ages aged score scores won beat pages pp tournament
+  idades? placar paginas torneio edades resultado marcador torneo`);
+
+/** The same, just before it. */
+export const counted = anyOf(`
+  grades? questions? slides? weeks? days? years? kids teens people lost
+  anos perguntas? semanas? dias? criancas pessoas preguntas? ninos personas`);
 
 /** After "verse 3 of", these still mean the Bible. */
 export const scripture = anyOf(`
-  letter epistle gospel passage text psalm chapter reading same this_book the_book(?!_\\w)
+  letter epistle gospel passage text psalm chapter reading same course this_book the_book(?!_\\w)
   carta epistola evangelho passagem texto salmo capitulo cap leitura mesmo novo
   evangelio pasaje lectura mismo nuevo`);
 
 /** Before a reference: it is only cited. */
 export const citing = anyOf(`
-  cf cfr cp see compare also like echoes quotes quoting parallel cross ref refs
+  cf cfr cp see compare also like echoes quotes quoting parallel cross ref refs background illustration
+  contexto ilustracao ilustracion trasfondo
   ver veja vide conferir compar\\w+ tambem lembra cita citando apoio vease tambien recuerda apoyo`);
 
 /** Before a reference: the note goes there. */
 export const turning = anyOf(`
-  turn turned turning open opened went moved go now then
-  abra abram abrimos vamos agora depois abran vayamos pasamos ahora luego`);
+  turn turned turning open opened went moved go read reading today
+  abra abram abrimos vamos passou lemos ler leitura hoje
+  abran vayamos pasamos leimos leer lectura hoy`);
 
 /** Before a reference: it is what the note is about. */
 export const mainText = anyOf(`
@@ -64,7 +71,9 @@ export const mainText = anyOf(`
   pasaje predica predicacion mensaje evangelio`);
 
 export const there = anyOf('there ali alli ahi');
-export const back = anyOf('back our voltando nosso nossa volviendo nuestro nuestra');
+export const back = anyOf(`
+  back_(?:in|to|at) our_(?:text|passage) voltando noss[oa]_(?:texto|passagem)
+  volviendo nuestro_(?:texto|pasaje)`);
 
 const reach = 90;
 const upToSentenceEnd = /^.*(?:(?:[a-z]{4}|[\d)*_])\.|[!?;])\s/;

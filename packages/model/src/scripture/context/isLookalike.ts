@@ -1,4 +1,5 @@
 import type { Scan } from '../scanner/Scan';
+import { anchored, foldWord } from '../scanner/characters';
 import { followingOf } from '../scanner/following';
 import { isListedTime } from '../scanner/prose/isProse';
 import { leadInOf } from '../scanner/prose/leadIn';
@@ -8,8 +9,13 @@ import { stepAfter } from '../scanner/steps';
 import * as clues from './clues';
 import type { Mention } from './Mention';
 
-const ofSomething = /^[*_)]* (?:of|from|de|del|do|da|deste|desse) (.{1,24})/;
-const outlineItem = /^\s*(?:#|[-*•+] |\*\*|(?:\d{1,2}|[ivx]{1,4}|[a-z])[.)] )/i;
+// "Cap. 2 de muerte a vida" has no owner, since no article or title follows its "de".
+const ownerAt = anchored(
+  `[*_)]* (?:of|from|del|d[oa]|des[ts]e|de(?= (?:[^a-zà-ú]|(?:l[ao]s?|um|una?|sua?|seu|est?[ea]) ))) (.{1,24})`,
+);
+/** "Silent Night, verse 1", unless it is a point of an outline. */
+const titleBefore = /(?:[A-Z][a-z]+ )(?:[a-z]{1,3} ){0,2}[A-Z][a-z]+(?:,|:) $/;
+const outlinePoint = /^\s*(?:#|\*\*|(?:\d{1,2}|[ivx]{1,4}|[a-z])[.)] )/i;
 const afterTitle = /[*_"”»],? \(?$/;
 
 /** Whether its own line shows the mention to be a hymn's verse, a time, a score or a version. */
@@ -18,23 +24,37 @@ export function isLookalike(scan: Scan, mention: Mention): boolean {
   if (isMachineText(scan, start, end) || isListedTime(scan, first)) return true;
   const before = clues.wordsBefore(scan.text, start);
   const after = clues.wordsAfter(scan.text, end);
-  const owner = ofSomething.exec(after)?.[1];
-  if (owner && !clues.scripture.test(owner)) return true;
+  const owner = ownerAt(scan.text, end)?.[1];
+  if (owner && !clues.scripture.test(foldWord(owner))) return true;
   if (/^vers[ií]c/.test(label)) return false;
   if (!label && followingOf(scan, first.last) === 'unit') return true;
   if (!label && (afterTitle.test(before) || clues.otherWork.test(before))) {
     // An outline's points are often in bold.
     if (!/\*\* \($/.test(before)) return true;
   }
+  if (label && !first.verse && (!isVerse || mayBeSung(mention)) && followsTitle(scan.text, start))
+    return true;
   if (!isVerse) {
     return label && !first.verse
       ? clues.otherWork.test(`${before} ${after}`) ||
           (afterTitle.test(before) && !/\*\*/.test(before))
       : !label && isOtherPair(scan, mention, before, after);
   }
-  if (!label) return !isOutlineRange(scan.text, before, after);
+  // "Use the equipment (13-17)"
+  if (!label)
+    return (
+      !after.startsWith(')') ||
+      clues.tally.test(before) ||
+      clues.counted.test(clues.lastWords(before, 2))
+    );
   if (mayBeSung(mention) && clues.song.test(`${before} ${after}`)) return true;
   return isVersionOrMatch(scan, mention, before);
+}
+
+function followsTitle(text: string, at: number): boolean {
+  return (
+    titleBefore.test(text.slice(Math.max(0, at - 50), at)) && !outlinePoint.test(text.slice(0, 20))
+  );
 }
 
 /** No hymn has a ninth verse. */
@@ -66,7 +86,9 @@ function isOtherPair(scan: Scan, mention: Mention, before: string, after: string
   if (!verse || timeOfDayAt(scan.text, last.end)) return true;
   const isBracketed = /\((?:[a-z]{2,7}\.? )?$/.test(before);
   if (verse.joint !== ':') {
-    const isWhole = isBracketed && /^[);,]/.test(after);
+    const isWhole = isBracketed
+      ? /^[);,]/.test(after)
+      : /\b(?:e[mn]|cf\.) $/.test(before) && verse.joint === '.';
     return !isWhole || (scan.language === 'en' && last === verse);
   }
   if (mayBeTime(mention)) {
@@ -76,10 +98,4 @@ function isOtherPair(scan: Scan, mention: Mention, before: string, after: string
   }
   if (isBracketed || last !== verse) return false;
   return !/^(?:opening|pointer|reading|study)$/.test(leadInOf(scan, mention.start));
-}
-
-/** "II. Use the equipment (13-17)" */
-function isOutlineRange(text: string, before: string, after: string): boolean {
-  if (!outlineItem.test(text.slice(0, 20)) || !after.startsWith(')')) return false;
-  return !clues.tally.test(clues.lastWords(before, 2));
 }

@@ -30,6 +30,7 @@ const likenesses: ((typed: string, known: Known) => boolean)[] = [
     entry.isAbbreviation || word.length < 5
       ? word.length > 3 && isSwapOf(typed, word)
       : isSlipOf(typed, word, word.length > 8 ? 2 : 1),
+  (typed, { word }) => typed === `${word}s` && !/.[aeiou]/.test(word),
   (typed, { word, isOwnName }) => isOwnName && isSqueezeOf(typed, word),
 ];
 

@@ -1,7 +1,7 @@
 import { versesIn, type Book } from '../canon';
 import type { Reference } from '../reference';
 import type { Scan } from './Scan';
-import { anchored } from './characters';
+import { anchored, wordEnd } from './characters';
 import { closesPhrase, followingOf, opensNextBook } from './following';
 import { stepAfter, type Step } from './steps';
 
@@ -25,7 +25,7 @@ export class NumberReader {
   ) {}
 
   first(typed: Step): Passage {
-    const step = this.book.code === 'PSA' ? inHebrewNumbering(this.scan.text, typed) : typed;
+    const step = this.book.code === 'PSA' ? psalmNumber(this.scan.text, typed) : typed;
     const verse = this.verseAfter(step);
     if (verse) return this.passage(step.value, step, verse);
     const isVerse =
@@ -216,10 +216,13 @@ export class NumberReader {
   }
 }
 
+/** Psalters letter the settings of a long psalm up to "119w". */
+const settingAt = anchored(`[gi-w]${wordEnd}`, 'i');
 const otherNumberAt = anchored(` ?\\((\\d{1,3})\\)`);
 
 /** Missals give a psalm both its numbers, "Sl 22(23)". Bible apps go by the higher one. */
-function inHebrewNumbering(text: string, step: Step): Step {
+function psalmNumber(text: string, step: Step): Step {
+  if (step.glued && settingAt(text, step.end)) return { ...step, end: step.end + 1, glued: false };
   const match = otherNumberAt(text, step.end);
   if (!match || Math.abs(+match[1]! - step.value) !== 1) return step;
   const end = step.end + match[0].length;

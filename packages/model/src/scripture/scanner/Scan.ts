@@ -1,5 +1,5 @@
 import type { Language } from '../../text';
-import { lexiconOf, type Lexicon } from '../names/lexicon';
+import { lexiconOf, widerLexiconOf, type Lexicon } from '../names/lexicon';
 
 /** One pass over one text. */
 export interface Scan {
@@ -16,4 +16,8 @@ export interface Scan {
 
 export function proseScan(text: string, language: Language): Scan {
   return { text, language, lexicon: lexiconOf(language), floor: 0, lenient: false };
+}
+
+export function lenientScan(text: string, language: Language): Scan {
+  return { text, language, lexicon: widerLexiconOf(language), floor: 0, lenient: true };
 }

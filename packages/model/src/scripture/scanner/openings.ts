@@ -3,7 +3,7 @@ import { bookGuessedFrom, bookNamedBy, type BookMention } from './bookMention';
 import type { Scan } from './Scan';
 import { anchored, letter, letters, someSpace, space, spaces } from './characters';
 import { chapterWord, ofWord, ordinal, titleWord, verseWord } from './connectives';
-import { closesPhrase, opensNextBook } from './following';
+import { followingOf, opensNextBook } from './following';
 import { firstStep, stepAfter, type Step } from './steps';
 
 /** A book and the first number that belongs to it. */
@@ -114,8 +114,9 @@ function allowsGap(scan: Scan, mention: BookMention, gap: string, step: Step): b
   if (verse.joint === ',' && /[,(]/.test(gap)) {
     // "Lucas, 9, 23" and "Isaías (47, 1)"
     const hasVerse = verse.value <= (versesIn(mention.book.code, step.value) ?? 0);
-    const endsThere =
-      !verse.loose || closesPhrase(scan.text, verse) || scan.text[verse.end] === '.';
+    const endsThere = verse.loose
+      ? /nothing|sentence/.test(followingOf(scan, verse))
+      : mention.ambiguity !== 'person' || verse.value > 9 || gap.includes('(');
     return scan.language !== 'en' && hasVerse && endsThere && !isEverydayWord(mention);
   }
   if (verse.loose) return false;

@@ -32,7 +32,7 @@ const number = `(\\d{1,3})(?!\\d)(${suffix})${glue}`;
 const numberAt = anchored(number, 'i');
 const tightStepAt = anchored(`(${markup}([:.,;/\\-–])${markup})${number}`, 'i');
 const looseStepAt = anchored(
-  `(${someSpace}([:：.,;(~${dashes}]|--)?${someSpace}` +
+  `((?:(?<=\\(\\d{1,3}[-–]\\d{1,3})\\)|,(?= ?\\())?${someSpace}([:：.,;(~${dashes}]|--)?${someSpace}` +
     `(?:(?:(${andWord})|(${rangeWord})|(${fromWord}))${wordEnd}${someSpace})?${markup}` +
     `(?:(?:(${verseWord})|(${chapterWord}))\\.?${someSpace}(?:(?:${fromWord})${space})?)?)` +
     `(?:${number}|(${numberWord}))`,
@@ -75,6 +75,8 @@ function readStep(text: string, at: number): Step | null {
   const start = at + between.length;
   if (match[11]) return match[6] || match[7] ? wordStep(joint, unit, start, match[11]) : null;
   const step = digitStep(joint, between !== mark, unit, start, match, 8);
+  // "João 4. No versículo 4" starts a new sentence.
+  if (mark === '.' && (match[3] ?? match[4] ?? match[5])) return null;
   // In "1:27 vs 2:7" the word is "versus".
   if (match[6] && /^vs$/i.test(match[6]) && text[step.end] === ':' && tightStepAt(text, step.end))
     return { ...step, joint: 'and', unit: null };

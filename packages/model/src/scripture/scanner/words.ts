@@ -26,12 +26,12 @@ export const pointers = wordSet('see in ver veja vejam vide vease vea em en');
 /** Skipped on the way back to a word that says something. */
 export const personLinks = wordSet(`
   to with w up off for a ao o com c para pro pra dom dr padre al con el don
-  brother sister son irmao irma filho filha hermano hermana hijo hija`);
+  little baby brother sister son irmao irma filho filha hermano hermana hijo hija`);
 
 /** Before a name: a clause starts, so the name may be its subject. */
 export const conjunctions = wordSet(`
   if when what while whereas because since until how why where although though unless whether
-  but so as think believe`);
+  but so as that here there now yet even only indeed perhaps maybe think believe notice`);
 
 export const topicLinks = wordSet(`
   of on from at about also through according st saint
@@ -43,7 +43,7 @@ export const personCues = wordSet(`
   drop dropped collect visit visited give gave given giving owe owes owed pay paid lend lent loaned
   send sent ask asked tell told remind bring brought buy bought sold handed offer offered invite
   invited beat
-  saw got made showed wrote thanked reminded uncle aunt cousin mr mrs coach thanks dear little baby
+  saw got made showed wrote thanked reminded uncle aunt cousin mr mrs coach thanks dear
   ligar liguei ligue telefonar buscar busquei pegar levar levei encontrar encontrei encontro
   visitar visitei dei deu dar devo deve pagar paguei pagou emprestei emprestar mandei mandar enviar
   enviei pedi pedir avisar entregar entreguei comprei comprar vendi tio tia primo sr sra

@@ -45,7 +45,9 @@ function isWeakGuess(suspect: Suspect, { isRoundTime, isDecimal }: Shape): boole
   const isNumbered = mention.book.code[0]! <= '3';
   const isLong = mention.word.length > 5 && mention.ambiguity !== 'person';
   const isRange = passage.last !== passage.verse && passage.last.joint === 'range';
-  const isVouchedFor = isNumbered || isLong || isRange || suspect.isCued || suspect.isSetOff;
+  const isNoWord = !/.[aeiouyáéíóúãê]/i.test(mention.word);
+  const isVouchedFor =
+    isNumbered || isLong || isNoWord || isRange || suspect.isCued || suspect.isSetOff;
   return !isVouchedFor && (isRoundTime || (isDecimal && passage.verse!.value % 5 === 0));
 }
 
@@ -71,7 +73,9 @@ function isScoreOrDate({ scan, leadIn, isCued, mention }: Suspect, verse: Step):
     verse.value <= 12 &&
     leadIn !== 'opening' &&
     /\w $/.test(scan.text.slice(mention.start - 2, mention.start));
-  return !isName || isMonth || followingOf(scan, verse) !== 'nothing';
+  // English has scores in this form, and hardly any references.
+  const goesOn = followingOf(scan, verse) !== 'nothing' && scan.language === 'en';
+  return !isName || isMonth || goesOn;
 }
 
 /** "Marcos 6:30 de la tarde", "Lunch with John 12:30", "Paguei ao Daniel 10,50", "Draft Rev 2.1" */
@@ -95,7 +99,8 @@ function hasItsOtherMeaning(suspect: Suspect, verse: Step, shape: Shape): boolea
     // "Jue 19:30", "Mar 5, 6", "12 Mar 10:20"
     if (!referenceExists(passage.reference) || clockSuffixAt(suspect.scan.text, verse.digitsEnd))
       return true;
-    if (suspect.isCued || suspect.isSetOff) return shape.isClock && verse.value === 30;
+    if (leadIn !== 'occasion' && (suspect.isCued || suspect.isSetOff))
+      return shape.isClock && verse.value === 30;
     const isRange = passage.last !== verse;
     return isQuarterHour || (verse.loose && !isRange) || (shape.isClock && leadIn === 'number');
   }

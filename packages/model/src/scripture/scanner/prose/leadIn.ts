@@ -26,6 +26,8 @@ export type LeadIn =
   | 'study'
   | 'pointer'
   | 'person'
+  /** "rehearsal", "lunch" */
+  | 'occasion'
   | 'place'
   | 'determiner'
   | 'number'
@@ -57,12 +59,13 @@ export function leadInOf({ text, floor }: Scan, nameStart: number): LeadIn {
     if (readingVerbs.has(word) && !(isPersonCue && skipped > 0)) return 'reading';
     if (studyNouns.has(word)) return 'study';
     if (rosters.has(word)) return 'person';
+    if (skipped === 0 && occasions.has(word)) return 'occasion';
     if (mark === ':') return 'opening';
     if (mayBePlace && placeCues.has(word)) return 'place';
     if (mark === ',') return word <= '9' ? 'number' : 'other';
     if (isPersonCue) return 'person';
     if (skipped === 0 && pointers.has(word)) return 'pointer';
-    if (skipped === 0 && conjunctions.has(word)) return 'clause';
+    if (skipped === 0 && (conjunctions.has(word) || word.endsWith('ly'))) return 'clause';
     mayBePlace &&= /^(?:d[eoa]|del|sao|san|santo|st|saint|dom|don|dr|padre)$/.test(word);
     mayBePerson &&= !topicLinks.has(word);
     if (!personLinks.has(word) && !topicLinks.has(word)) {
