@@ -149,7 +149,11 @@ test('work done without an account or a signal joins an account after asking', a
   await signIn(page);
   await expect(page.getByRole('dialog')).toContainText('without an account: 1 note');
   await expectAccessible(page);
+  await page.mouse.click(5, 5);
+  await expect(shown(page, 'not in this account yet')).toBeVisible();
+  await button(page, 'Choose what to do').click();
   await button(page, 'Keep separate').click();
+  await expect(shown(page, 'You can add it later in Profile')).toBeVisible();
   await expect(shown(page, 'Saved by grace')).toBeVisible();
   expect(await titlesOf(account)).toEqual(['Saved by grace']);
 

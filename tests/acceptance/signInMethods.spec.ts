@@ -1,20 +1,8 @@
 import type { Page } from '@playwright/test';
-import { startIssuer } from '../../apps/server/src/auth/testing/startIssuer';
-import { startMailbox } from '../../apps/server/src/auth/testing/startMailbox';
-import { test as base, expect, expectAccessible, password, tablet } from './support';
+import { expect, expectAccessible, password, tablet } from './support';
 import { ProfilePage } from './support/ProfilePage';
 import { signIn, signUp, submitCredentials } from './support/signIn';
-
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
-  async outside({}, use) {
-    const [issuer, mailbox] = await Promise.all([startIssuer(), startMailbox()]);
-    await use({ issuer, mailbox });
-    await Promise.all([issuer.close(), mailbox.close()]);
-  },
-  serverSettings: ({ outside: { issuer, mailbox } }, use) =>
-    use({ ...issuer.settings, SMTP_URL: mailbox.url }),
-});
+import { testWithOutside as test } from './support/testWithOutside';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
@@ -31,17 +19,15 @@ test('a forgotten password is reset by mail, once, and other sessions end', asyn
   await expect(page.getByText(`If ${account.email} has an account`)).toBeVisible();
 
   const { link } = await outside.mailbox.take(account.email, '/reset-password');
-  const choosePassword = async () => {
-    await page.goto(link);
-    await page.getByLabel('New password').fill('an evening psalm');
-    await page.keyboard.press('Enter');
-  };
-  await choosePassword();
+  await page.goto(link);
+  await expect(page.getByText(`For the account of ${account.email}`)).toBeVisible();
+  await page.getByLabel('New password').fill('an evening psalm');
+  await page.keyboard.press('Enter');
   await expect(page.getByText('No notes yet').first()).toBeVisible();
   await expect(account.list('notes')).rejects.toThrow('401');
 
   await (await new ProfilePage(page).open()).signOut();
-  await choosePassword();
+  await page.goto(link);
   await expect(page.getByText('This link has expired')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Ask for a new link').click();
@@ -73,7 +59,10 @@ test('a mistyped address is mended and confirmed, and the name and password chan
   await profile.choose('Save');
   await expect(page.getByText('Password changed')).toBeVisible();
 
-  await page.goto((await outside.mailbox.take('reader@example.org')).link);
+  await expect(page.getByText('Link sent to reader@example.org')).toBeVisible();
+  await page.goto((await outside.mailbox.take('reader@example.org', '/verify-email')).link);
+  await expect(page.getByText('Email confirmed')).toBeVisible();
+  await page.reload();
   await expect(page.getByText('Email confirmed')).toBeVisible();
   const body = { email: 'reader@example.org', password: 'an evening psalm' };
   const { user } = await server.call('POST', '/auth/sign-in', { body });

@@ -1,7 +1,7 @@
 import { createHttpServices, DeviceSettings, openWorkspace } from '@notebook/client';
 import type { Clock, LifecycleEvent, Workspace } from '@notebook/client';
 import { createTestPorts, MemoryStorage } from '@notebook/client/testing';
-import { withNoAccountReplica } from '../../../packages/client/src/stores/account/JoinOffer';
+import { withReplicaOf } from '../../../packages/client/src/stores/account/withReplicaOf';
 import { FaultyStorage } from '../../../packages/client/src/testing/FaultyStorage';
 import { Link } from './Link';
 import type { World } from './World';
@@ -144,7 +144,7 @@ export class Device {
     return entries.flatMap(([key, value]) => (keys.test(key) ? value : [])).join('\n');
   }
 
-  private withNoAccountReplica(job: Parameters<typeof withNoAccountReplica>[1]) {
-    return this.world.clock.until(withNoAccountReplica(this.app.ports, job));
+  private withNoAccountReplica(job: Parameters<typeof withReplicaOf>[2]) {
+    return this.world.clock.until(withReplicaOf(null, this.app.ports, job));
   }
 }

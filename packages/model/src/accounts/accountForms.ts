@@ -103,6 +103,10 @@ export const nameChangeSchema = Joi.object<NameChange>({
 
 export const confirmationSchema = Joi.object<Confirmation>({ currentPassword: password });
 
+export const passwordProofSchema = Joi.object<Required<Confirmation>>({
+  currentPassword: password.required(),
+});
+
 export const emailChangeSchema = confirmationSchema.append<EmailChange>({ email });
 
 export const passwordChangeSchema = confirmationSchema.append<PasswordChange>({

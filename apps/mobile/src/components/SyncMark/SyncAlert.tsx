@@ -7,6 +7,7 @@ import { computed } from 'mobx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton } from '@/ui';
+import { useSessionNotice } from '../account/useSessionNotice';
 import { useWorkspace } from '../client';
 import { SyncSheet } from './SyncSheet';
 import { isFault, syncState, type SyncState } from './syncState';
@@ -30,9 +31,10 @@ export const SyncAlert = observer(function SyncAlert(): ReactNode {
   const [open, setOpen] = useState(false);
   // Derived, or the mark would be redrawn for every note of an import.
   const state = computed(() => stateToShow(workspace)).get();
+  const saidElsewhere = useSessionNotice() && state === 'unauthorized';
   return (
     <>
-      {state && (
+      {state && !saidElsewhere && (
         <IconButton
           icon={isFault(state) ? CloudAlert : state === 'sending' ? CloudUpload : CloudOff}
           color={isFault(state) ? 'danger' : 'muted'}

@@ -2,7 +2,13 @@ import { isServerDown, RefusedError, UnreachableError } from '@notebook/client';
 import { accountRefusals, type AccountRefusal } from '@notebook/model';
 import type { TFunction } from 'i18next';
 
-const otherCodes = ['unauthorized', 'rate-limited', 'other-account', 'unstored-work'] as const;
+const otherCodes = [
+  'unauthorized',
+  'rate-limited',
+  'other-account',
+  'account-remade',
+  'unstored-work',
+] as const;
 const wordedCodes = [...(Object.keys(accountRefusals) as AccountRefusal[]), ...otherCodes];
 
 export function refusalCodeOf(error: unknown): string | null {

@@ -6,6 +6,7 @@ import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading } from '@/ui';
+import { useSessionNotice } from '../account/useSessionNotice';
 import { useWorkspace } from '../client';
 import { useCommunity } from './useCommunity';
 
@@ -41,7 +42,10 @@ export const NotLoaded = observer(function NotLoaded({ onLeave }: CommunityGateP
   const { t } = useTranslation();
   const { community } = useWorkspace();
   const signIn = useSignIn(onLeave);
+  // A sheet covers the app's own notice.
+  const saidElsewhere = useSessionNotice() && !onLeave;
   if (community.link.state === 'needs-sign-in') {
+    if (saidElsewhere) return <EmptyState icon={Users} title={t('account.expired.notLoaded')} />;
     return (
       <EmptyState icon={Users} title={t('groups.state.expired')}>
         <Button label={t('groups.signIn')} onPress={() => signIn()} />

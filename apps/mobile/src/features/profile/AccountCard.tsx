@@ -1,16 +1,15 @@
 import type { AccountStore } from '@notebook/client';
 import { accountLimits } from '@notebook/model';
 import { router } from 'expo-router';
-import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { problemWords } from '@/components/account/problemWords';
-import { useAccountAction } from '@/components/account/useAccountAction';
 import { Avatar } from '@/components/community';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Card, Icon, PromptDialog, Text, Touchable } from '@/ui';
+import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 
 export const AccountCard = observer(function AccountCard({
   account,
@@ -19,14 +18,14 @@ export const AccountCard = observer(function AccountCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, emailVerified } = account.user;
-  const { run } = useAccountAction();
   const [naming, setNaming] = useState(false);
-  useEffect(() => void account.refresh(), [account]);
+  useEffect(() => {
+    void account.refresh();
+    void account.checkProof();
+  }, [account]);
 
   const label = t('account.fields.name');
   const name = displayName || t('account.profile.noName');
-  const resend = () =>
-    run(() => account.resendVerification(), t('account.verify.resent', { email }));
   return (
     <Card>
       <Touchable
@@ -58,13 +57,7 @@ export const AccountCard = observer(function AccountCard({
         />
       ) : (
         email !== null &&
-        !emailVerified && (
-          <Banner
-            icon={MailWarning}
-            message={t('account.verify.waiting')}
-            action={{ label: t('account.verify.resend'), onPress: resend }}
-          />
-        )
+        !emailVerified && <ConfirmEmailBanner key={email} account={account} email={email} />
       )}
       {naming && (
         <PromptDialog

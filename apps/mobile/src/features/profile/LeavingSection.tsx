@@ -2,17 +2,19 @@ import type { AccountStore } from '@notebook/client';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section } from '@/ui';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { routeToChange, useOpenChange } from './methods/useOpenChange';
+import { WithProof } from './methods/WithProof';
 import { SignOutDialog } from './SignOutDialog';
 
 export function LeavingSection({ account }: { account: AccountStore }): ReactNode {
   const { t } = useTranslation();
   const { run } = useAccountAction();
-  const [asking, setAsking] = useState<'sign-out' | 'delete' | null>(null);
+  const [asking, setAsking] = useOpenChange<'sign-out' | 'delete'>(['delete']);
   const close = () => setAsking(null);
   return (
     <>
@@ -35,7 +37,11 @@ export function LeavingSection({ account }: { account: AccountStore }): ReactNod
         />
       </Section>
       {asking === 'sign-out' && <SignOutDialog account={account} onClose={close} />}
-      {asking === 'delete' && <DeleteAccountDialog onClose={close} />}
+      {asking === 'delete' && (
+        <WithProof account={account} next={routeToChange(asking)} onClose={close}>
+          <DeleteAccountDialog onClose={close} />
+        </WithProof>
+      )}
     </>
   );
 }

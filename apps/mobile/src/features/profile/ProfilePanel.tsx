@@ -8,7 +8,7 @@ import { Panel } from '@/ui';
 import { AccountCard, NoAccountCard } from './AccountCard';
 import { DataSection, PrivacySection } from './DataSection';
 import { LeavingSection } from './LeavingSection';
-import { MethodsSection } from './MethodsSection';
+import { MethodsSection } from './methods/MethodsSection';
 import { PreferenceSections } from './PreferenceSections';
 
 export const ProfilePanel = observer(function ProfilePanel(): ReactNode {

@@ -15,13 +15,17 @@ export function JoinDialog({ join, work }: { join: JoinOffer; work: NoAccountWor
     work.plans > 0 && t('account.join.plans', { count: work.plans }),
   ].filter(Boolean);
   const accept = () => run(() => join.accept(), t('account.join.done'));
+  const decline = () => run(() => join.decline(), t('account.join.declined'));
   return (
     <Dialog
       title={t('account.join.title')}
       message={t('account.join.message', { work: counts.join(', ') || t('account.join.settings') })}
-      actions={[{ label: t('account.join.accept'), busy, onPress: accept }]}
-      closeLabel={t('account.join.decline')}
-      onClose={() => run(() => join.decline())}
+      actions={[
+        { label: t('account.join.accept'), busy, onPress: accept },
+        { label: t('account.join.decline'), onPress: decline },
+      ]}
+      closeLabel={t('common.notNow')}
+      onClose={() => join.postpone()}
     >
       <Text variant="small" color="muted">
         {t('account.join.consequence', { account: user?.email ?? t('account.join.yourAccount') })}

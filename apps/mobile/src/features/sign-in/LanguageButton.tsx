@@ -19,7 +19,7 @@ export function LanguageButton(): ReactNode {
     onPress() {
       const preferences = session.workspace?.preferences;
       if (preferences?.values.locale) preferences.update({ locale: value });
-      else device.set('language', value);
+      else device.chooseLanguage(value);
     },
   }));
   return (

@@ -1,11 +1,14 @@
+import type { IdentityProvider } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { problemWords } from '@/components/account/problemWords';
 import { ProviderLogo } from '@/components/account/ProviderLogo';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useProviders } from '@/components/account/useProviders';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Text, Touchable, touchTarget, useColors } from '@/ui';
+import { Banner, Text, Touchable, touchTarget, useColors } from '@/ui';
+import { LostWithProvider } from './LostWithProvider';
 
 /** They come after the form, which then does not move when the server's offer arrives. */
 export const ProviderButtons = observer(function ProviderButtons({
@@ -17,11 +20,20 @@ export const ProviderButtons = observer(function ProviderButtons({
   const { surface, line } = useColors();
   const { offered, start } = useProviders();
   const { busy, run } = useAccountAction();
-  return offered.map((provider) => (
+  const [failure, setFailure] = useState<{ provider: IdentityProvider; error: unknown } | null>(
+    null,
+  );
+
+  function signIn(provider: IdentityProvider) {
+    setFailure(null);
+    return start(provider, 'signIn', next).catch((error) => setFailure({ provider, error }));
+  }
+
+  const buttons = offered.map((provider) => (
     <Touchable
       key={provider}
       disabled={busy}
-      onPress={() => run(() => start(provider, 'signIn', next))}
+      onPress={() => run(() => signIn(provider))}
       style={[styles.button, { backgroundColor: surface, borderColor: line }]}
     >
       <ProviderLogo provider={provider} />
@@ -30,6 +42,13 @@ export const ProviderButtons = observer(function ProviderButtons({
       </Text>
     </Touchable>
   ));
+  return (
+    <>
+      {buttons}
+      {failure && <Banner tone="danger" message={problemWords(failure.error, t)} />}
+      {failure && <LostWithProvider {...failure} next={next} />}
+    </>
+  );
 });
 
 export function OrRule(): ReactNode {

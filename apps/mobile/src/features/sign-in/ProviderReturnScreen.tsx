@@ -1,3 +1,4 @@
+import type { ReturnedFlow } from '@notebook/client';
 import { useLocalSearchParams } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -6,25 +7,27 @@ import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen } from '@/ui';
 import { enterApp } from './enterApp';
+import { LostWithProvider } from './LostWithProvider';
 
 /** Where a provider's own page sends the user back to. */
 export function ProviderReturnScreen(): ReactNode {
   const { t } = useTranslation();
   const { providers } = useClient().session;
   const { nonce, code } = useLocalSearchParams<{ nonce?: string; code?: string }>();
-  const [failure, setFailure] = useState<{ next?: string; error?: unknown } | null>(null);
+  const [failure, setFailure] = useState<{ flow?: ReturnedFlow | null; error?: unknown } | null>(
+    null,
+  );
 
   useEffect(() => {
-    let next: string | undefined;
+    let flow: ReturnedFlow | null;
     async function finish() {
-      const flow = await providers.takeWeb(nonce);
+      flow = await providers.takeWeb(nonce);
       if (!flow) return setFailure({});
-      next = flow.next;
       // Without a code the user backed out, which needs no message.
       if (code) await flow.finish(code);
-      enterApp(next);
+      enterApp(flow.next);
     }
-    finish().catch((error) => setFailure({ next, error }));
+    finish().catch((error) => setFailure({ flow, error }));
   }, [providers, nonce, code]);
 
   return (
@@ -37,7 +40,17 @@ export function ProviderReturnScreen(): ReactNode {
             failure.error ? problemWords(failure.error, t) : t('account.signIn.notBegunHere')
           }
         >
-          <Button label={t('account.signIn.continue')} onPress={() => enterApp(failure.next)} />
+          {failure.flow?.intent === 'signIn' && (
+            <LostWithProvider
+              provider={failure.flow.provider}
+              error={failure.error}
+              next={failure.flow.next}
+            />
+          )}
+          <Button
+            label={t('account.signIn.continue')}
+            onPress={() => enterApp(failure.flow?.next)}
+          />
         </EmptyState>
       ) : (
         <Loading label={t('account.signIn.finishing')} />

@@ -1,7 +1,9 @@
-import { router } from 'expo-router';
+import type { AccountStore, JoinOffer } from '@notebook/client';
+import { router, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSessionNotice } from '@/components/account/useSessionNotice';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner } from '@/ui';
@@ -11,37 +13,47 @@ import { LeftNotesDialog } from './LeftNotesDialog';
 /** What the session has to ask, whichever screen is showing. */
 export const SessionPrompts = observer(function SessionPrompts(): ReactNode {
   const { account, join } = useClient().session;
+  const ended = useSessionNotice();
+  const work = join && !join.declined && join.work;
   return (
     <>
-      {account && account.standing !== 'valid' && (
-        <EndedSession key={account.standing} gone={account.standing === 'gone'} />
-      )}
-      {join?.work && !join.declined && <JoinDialog join={join} work={join.work} />}
+      {ended && account && <EndedSession account={account} gone={account.standing === 'gone'} />}
+      {work && !join.postponed && <JoinDialog join={join} work={work} />}
+      {work && join.postponed && !ended && <WorkLeftOut join={join} />}
     </>
   );
 });
 
 /** A banner and never a dialog, which would take the keyboard from someone who is writing. */
-function EndedSession({ gone }: { gone: boolean }): ReactNode {
+function EndedSession({ account, gone }: { account: AccountStore; gone: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const [dismissed, setDismissed] = useState(false);
   const [choosing, setChoosing] = useState(false);
-  if (dismissed) return null;
+  // Profile covers this place, and so has the same notice in its own page.
+  if (usePathname() === '/profile') return null;
   return (
     <>
-      <Banner
-        tone="accent"
+      <BottomBanner
         message={t(gone ? 'account.gone.banner' : 'account.expired.banner')}
         action={
           gone
             ? { label: t('account.gone.choose'), onPress: () => setChoosing(true) }
             : { label: t('account.signIn.action'), onPress: () => router.push('/sign-in') }
         }
-        onDismiss={() => setDismissed(true)}
-        style={{ borderRadius: 0, paddingBottom: bottom }}
+        onDismiss={() => account.dismissNotice()}
       />
       {choosing && <LeftNotesDialog onClose={() => setChoosing(false)} />}
     </>
   );
+}
+
+/** Stays until the question is answered: the notes that it is about are out of sight. */
+function WorkLeftOut({ join }: { join: JoinOffer }): ReactNode {
+  const { t } = useTranslation();
+  const action = { label: t('account.gone.choose'), onPress: () => join.askAgain() };
+  return <BottomBanner message={t('account.join.waiting')} action={action} />;
+}
+
+function BottomBanner(props: ComponentProps<typeof Banner>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <Banner tone="accent" {...props} style={{ borderRadius: 0, paddingBottom: bottom }} />;
 }

@@ -8,9 +8,9 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { afterPaint, Button, Screen, Tabs } from '@/ui';
 import { CredentialsForm } from './CredentialsForm';
 import { enterApp, safeRoute } from './enterApp';
-import { ForgotPassword } from './ForgotPassword';
 import { FrontPage, Lead } from './FrontPage';
 import { LeftNotesDialog } from './LeftNotesDialog';
+import { ForgotPassword } from './mail/ForgotPassword';
 import { OrRule, ProviderButtons } from './ProviderButtons';
 
 /** For someone signed out, someone without an account, and someone whose session has ended. */

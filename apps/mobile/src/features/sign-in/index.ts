@@ -1,6 +1,6 @@
 export { PrivacyScreen } from './PrivacyScreen';
 export { ProviderReturnScreen } from './ProviderReturnScreen';
-export { ResetPasswordScreen } from './ResetPasswordScreen';
+export { ResetPasswordScreen } from './mail/ResetPasswordScreen';
 export { SessionPrompts } from './SessionPrompts';
 export { SignInScreen } from './SignInScreen';
-export { VerifyEmailScreen } from './VerifyEmailScreen';
+export { VerifyEmailScreen } from './mail/VerifyEmailScreen';

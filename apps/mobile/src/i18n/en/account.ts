@@ -73,6 +73,7 @@ export const account = {
     sent: 'If {{email}} has an account with a password, the mail holds a link that works for an hour. Look in spam too.',
     back: 'Back to sign-in',
     chooseTitle: 'Choose a new password',
+    forAccount: 'For the account of {{email}}.',
     chooseMessage: 'Your other devices will be asked to sign in again.',
     save: 'Save password',
     done: 'Password changed',
@@ -103,6 +104,7 @@ export const account = {
     banner: 'Sign in again to sync. Your writing is saved on this device.',
     title: 'Sign in again',
     message: 'Your session has ended. What you wrote is saved here, and syncs once you are back.',
+    notLoaded: 'This loads once you are signed in.',
     cannot: "I can't sign in",
   },
   mail: {

@@ -76,6 +76,7 @@ export const account: Translation<typeof english> = {
     sent: 'Si {{email}} tiene una cuenta con contraseña, el mensaje trae un enlace que sirve durante una hora. Mira también en el spam.',
     back: 'Volver al inicio de sesión',
     chooseTitle: 'Elige una contraseña nueva',
+    forAccount: 'Para la cuenta de {{email}}.',
     chooseMessage: 'Tus otros dispositivos tendrán que iniciar sesión de nuevo.',
     save: 'Guardar contraseña',
     done: 'Contraseña cambiada',
@@ -108,6 +109,7 @@ export const account: Translation<typeof english> = {
     title: 'Inicia sesión de nuevo',
     message:
       'Tu sesión terminó. Lo que escribiste está guardado aquí y se sincroniza cuando vuelvas.',
+    notLoaded: 'Esto se cargará cuando inicies sesión.',
     cannot: 'No puedo iniciar sesión',
   },
   mail: {

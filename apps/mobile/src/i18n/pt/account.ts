@@ -76,6 +76,7 @@ export const account: Translation<typeof english> = {
     sent: 'Se {{email}} tiver uma conta com senha, a mensagem traz um link que vale por uma hora. Veja também o spam.',
     back: 'Voltar para entrar',
     chooseTitle: 'Escolha uma nova senha',
+    forAccount: 'Para a conta de {{email}}.',
     chooseMessage: 'Seus outros aparelhos precisarão entrar de novo.',
     save: 'Salvar senha',
     done: 'Senha alterada',
@@ -107,6 +108,7 @@ export const account: Translation<typeof english> = {
     banner: 'Entre de novo para sincronizar. O que você escreve fica salvo neste aparelho.',
     title: 'Entre de novo',
     message: 'Sua sessão terminou. O que você escreveu está salvo aqui e sincroniza quando voltar.',
+    notLoaded: 'Isto carrega quando você entrar.',
     cannot: 'Não consigo entrar',
   },
   mail: {

@@ -1,4 +1,4 @@
-import { confirmationSchema, providerProofSchema } from '@notebook/model';
+import { passwordProofSchema, providerProofSchema } from '@notebook/model';
 import type { IdentityProof, ProofStanding } from '@notebook/model';
 import Joi from 'joi';
 import type { Transaction } from '../../db';
@@ -14,7 +14,7 @@ import type { Session } from '../sessions';
 import { proofFreshForMs } from './freshProof';
 
 const identityProofSchema = Joi.alternatives<IdentityProof>(
-  confirmationSchema.or('currentPassword'),
+  passwordProofSchema,
   providerProofSchema,
 ).required();
 

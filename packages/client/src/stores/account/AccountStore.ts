@@ -1,6 +1,8 @@
 import type {
   Confirmation,
   EmailChange,
+  IdentityProof,
+  MailDelivery,
   PasswordChange,
   ProviderProof,
   SignInMethod,
@@ -9,13 +11,21 @@ import type {
 import { makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 import { RefusedError, type AccountService } from '../../ports';
 import type { WorkspaceCore } from '../../workspace';
+import { carryLanguage } from './carryLanguage';
 
 /** `expired` and `gone` pause sync and nothing else. */
 export type Standing = 'valid' | 'expired' | 'gone';
 
+// A change takes a while to type, and a provider's page to go through.
+const timeForChangeMs = 3 * 60_000;
+
 /** The signed-in user. Changes need the server, and throw as `AuthService` does. */
 export class AccountStore {
   standing: Standing = 'valid';
+  /** The notice of an ended session was put away, until the standing next changes. */
+  noticeDismissed = false;
+  /** When the session's proof of identity lapses. Null until the server has said. */
+  provedUntil: number | null = null;
   private changes = 0;
 
   constructor(
@@ -23,8 +33,14 @@ export class AccountStore {
     private readonly workspace: WorkspaceCore,
     private readonly remember: (user: User) => Promise<void>,
   ) {
-    makeObservable(this, { user: observableRef, standing: observable });
+    makeObservable(this, {
+      user: observableRef,
+      standing: observable,
+      noticeDismissed: observable,
+      provedUntil: observable,
+    });
     const { ports, sync, onClose } = workspace;
+    onClose(carryLanguage(workspace, user));
     onClose(ports.lifecycle.subscribe((event) => event === 'foreground' && void this.refresh()));
     onClose(
       reaction(
@@ -44,6 +60,29 @@ export class AccountStore {
       if (changesBefore !== this.changes || !endsSession(error)) return;
       this.setStanding(error.code === 'account-gone' ? 'gone' : 'expired');
     }
+  }
+
+  dismissNotice(): void {
+    runInAction(() => (this.noticeDismissed = true));
+  }
+
+  /** Whether to ask who this is, before a change to the ways into the account. */
+  needsProof(): boolean {
+    const now = this.workspace.ports.clock.now();
+    return this.provedUntil !== null && this.provedUntil - now < timeForChangeMs;
+  }
+
+  /** Without an answer nothing is asked, and a change that needs a proof is refused for one. */
+  async checkProof(): Promise<void> {
+    const changesBefore = this.changes;
+    const standing = await this.service.proofStanding().catch(() => null);
+    if (standing && changesBefore === this.changes) this.setProvedFor(standing.freshForMs);
+  }
+
+  async prove(proof: IdentityProof): Promise<void> {
+    const { freshForMs } = await this.ask((service) => service.prove(proof));
+    this.changes++;
+    this.setProvedFor(freshForMs);
   }
 
   rename(displayName: string): Promise<void> {
@@ -70,6 +109,10 @@ export class AccountStore {
     return this.ask((service) => service.resendVerification());
   }
 
+  verificationDelivery(): Promise<MailDelivery> {
+    return this.service.verificationDelivery();
+  }
+
   signOutOthers(): Promise<void> {
     return this.ask((service) => service.signOutOthers());
   }
@@ -88,7 +131,8 @@ export class AccountStore {
     this.changes++;
     runInAction(() => {
       this.user = user;
-      this.standing = 'valid';
+      this.provedUntil = null;
+      this.setStanding('valid');
     });
     this.workspace.sync.resume();
   }
@@ -108,6 +152,7 @@ export class AccountStore {
       return await request(this.service);
     } catch (error) {
       if (endsSession(error)) await this.refresh();
+      if (error instanceof RefusedError && error.code === 'proof-needed') this.setProvedFor(0);
       throw error;
     }
   }
@@ -125,7 +170,14 @@ export class AccountStore {
   }
 
   private setStanding(standing: Standing) {
-    runInAction(() => (this.standing = standing));
+    runInAction(() => {
+      if (standing !== this.standing) this.noticeDismissed = false;
+      this.standing = standing;
+    });
+  }
+
+  private setProvedFor(ms: number) {
+    runInAction(() => (this.provedUntil = this.workspace.ports.clock.now() + ms));
   }
 }
 

@@ -1,28 +1,14 @@
 import { exportedCollections } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
-import type { Ports, StorageArea } from '../../ports';
-import { Replica } from '../../replica';
-import { areaNameOf, type WorkspaceCore } from '../../workspace';
+import type { Replica } from '../../replica';
+import type { WorkspaceCore } from '../../workspace';
 import type { JoinAnswer, SessionVault } from './SessionVault';
+import { withReplicaOf } from './withReplicaOf';
 
 export interface NoAccountWork {
   notes: number;
   lists: number;
   plans: number;
-}
-
-export async function withNoAccountReplica<T>(
-  ports: Ports,
-  job: (replica: Replica, area: StorageArea) => Promise<T>,
-): Promise<T> {
-  const area = await ports.storage.open(areaNameOf(null));
-  const replica = await Replica.open(area, ports);
-  try {
-    await replica.whenLoaded();
-    return await job(replica, area);
-  } finally {
-    await replica.close();
-  }
 }
 
 /** Work done on this device without an account joins the signed-in one only after asking. */
@@ -31,13 +17,15 @@ export class JoinOffer {
   work: NoAccountWork | null = null;
   /** Declined work stays on the device, and can still be joined from Profile. */
   declined = false;
+  /** The question was put away unanswered. The next launch asks it again. */
+  postponed = false;
 
   constructor(
     private readonly workspace: WorkspaceCore,
     private readonly vault: SessionVault,
     private readonly inTurn: (job: () => Promise<void>) => Promise<void>,
   ) {
-    makeObservable(this, { work: observableRef, declined: observable });
+    makeObservable(this, { work: observableRef, declined: observable, postponed: observable });
   }
 
   /** Finds the work, and finishes a join that a kill cut short. */
@@ -46,7 +34,7 @@ export class JoinOffer {
     // If the join fails again, the work is still there and is offered again.
     if (answer === 'accepted') await this.accept().catch(() => {});
     await this.inTurn(async () => {
-      const work = await withNoAccountReplica(this.workspace.ports, async (own) => workIn(own));
+      const work = await withReplicaOf(null, this.workspace.ports, async (own) => workIn(own));
       runInAction(() => {
         this.work = work;
         this.declined = answer === 'declined';
@@ -58,7 +46,7 @@ export class JoinOffer {
     return this.inTurn(async () => {
       const { ports, replica } = this.workspace;
       await this.keepAnswer('accepted');
-      const oldArea = await withNoAccountReplica(ports, async (other, area) => {
+      const oldArea = await withReplicaOf(null, ports, async (other, area) => {
         await replica.adopt(other);
         await replica.flush();
         return area;
@@ -74,8 +62,12 @@ export class JoinOffer {
     return this.inTurn(() => this.keepAnswer('declined'));
   }
 
+  postpone(): void {
+    runInAction(() => (this.postponed = true));
+  }
+
   askAgain(): void {
-    runInAction(() => (this.declined = false));
+    runInAction(() => (this.declined = this.postponed = false));
   }
 
   private keepAnswer(joinAnswer: JoinAnswer | undefined) {

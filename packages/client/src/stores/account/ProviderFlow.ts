@@ -7,7 +7,8 @@ import type {
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { RefusedError, type Ports } from '../../ports';
 
-export type ProviderIntent = 'signIn' | 'link';
+/** `move` signs in with the device's notes, for an account that the server lost. */
+export type ProviderIntent = 'signIn' | 'link' | 'prove' | 'move';
 
 /** A phone's own sign-in sheet. Resolves to null when the user closes it. */
 export type NativePrompt = (
@@ -25,9 +26,13 @@ interface WebFlow extends WebFlowRequest {
   nonce: string;
 }
 
+export interface ReturnedFlow extends Pick<WebFlowRequest, 'provider' | 'intent' | 'next'> {
+  finish(code: string): Promise<void>;
+}
+
 const webFlowKey = 'web-flow';
 
-/** Signing in with Apple or Google, or linking one of them. */
+/** Signing in with Apple or Google, linking one of them, or proving by one who this is. */
 export class ProviderFlow {
   /** Empty until the server has said which providers it is set up for. */
   offered: ProviderOffer[] = [];
@@ -67,14 +72,17 @@ export class ProviderFlow {
   }
 
   /** Takes the flow that `nonce` came back for, once. Null for one this device did not begin. */
-  async takeWeb(
-    nonce: string | undefined,
-  ): Promise<{ next: string; finish(code: string): Promise<void> } | null> {
+  async takeWeb(nonce: string | undefined): Promise<ReturnedFlow | null> {
     const flow: WebFlow | null = JSON.parse((await this.ports.secrets.read(webFlowKey)) ?? 'null');
     if (!flow || flow.nonce !== nonce) return null;
     await this.ports.secrets.write(webFlowKey, null);
     const { provider, intent, secret, next } = flow;
-    return { next, finish: (code) => this.present[intent]({ provider, code, secret }) };
+    return {
+      provider,
+      intent,
+      next,
+      finish: (code) => this.present[intent]({ provider, code, secret }),
+    };
   }
 
   private get auth() {

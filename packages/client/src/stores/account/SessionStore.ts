@@ -1,12 +1,14 @@
 import type { Credentials, PasswordReset, Session, SignUp, User } from '@notebook/model';
+import type { MailDelivery, ProviderProof, ResetLink } from '@notebook/model';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { RefusedError, type Ports } from '../../ports';
 import { openWorkspace, type Workspace } from '../../workspace';
 import type { DeviceSettings } from '../preferences';
 import { AccountStore } from './AccountStore';
-import { JoinOffer, withNoAccountReplica } from './JoinOffer';
+import { JoinOffer } from './JoinOffer';
 import { ProviderFlow } from './ProviderFlow';
 import { SessionVault, type Occupant } from './SessionVault';
+import { withReplicaOf } from './withReplicaOf';
 
 /** Who is using the device, and every way in which that changes. */
 export class SessionStore {
@@ -25,12 +27,13 @@ export class SessionStore {
     private readonly vault: SessionVault,
   ) {
     makeObservable(this, { workspace: observableRef, account: observableRef, join: observableRef });
+    const signInBy = (proof: ProviderProof, existingOnly: boolean) =>
+      this.auth.signInWithProvider({ ...proof, locale: device.language, existingOnly });
     this.providers = new ProviderFlow(ports, {
       link: async (proof) => this.account?.link(proof),
-      signIn: async (proof) => {
-        const request = { ...proof, locale: device.language, existingOnly: this.user !== null };
-        await this.enter(() => this.auth.signInWithProvider(request));
-      },
+      prove: async (proof) => this.account?.prove(proof),
+      signIn: (proof) => this.enter(() => signInBy(proof, this.user !== null)),
+      move: (proof) => this.enter(() => signInBy(proof, false), { moving: true }),
     });
   }
 
@@ -55,8 +58,34 @@ export class SessionStore {
     await this.enter(() => this.auth.signIn(credentials));
   }
 
-  requestPasswordReset(email: string): Promise<void> {
-    return this.auth.requestPasswordReset({ email });
+  /** For an account that the server lost: makes it anew, with this device's notes. */
+  async remakeAccount(credentials: Credentials): Promise<void> {
+    const form = {
+      ...credentials,
+      displayName: this.user?.displayName,
+      locale: this.device.language,
+    };
+    await this.enter(() => this.auth.signUp(form), { moving: true });
+  }
+
+  /** For an account that another device made anew: signs in to it, with this device's notes. */
+  async moveToAccount(credentials: Credentials): Promise<void> {
+    await this.enter(() => this.auth.signIn(credentials), { moving: true });
+  }
+
+  /** Resolves to the receipt, by which `resetDelivery` follows the mail. */
+  async requestPasswordReset(email: string): Promise<string> {
+    const receipt = this.ports.newId();
+    await this.auth.requestPasswordReset({ email, receipt, locale: this.device.language });
+    return receipt;
+  }
+
+  resetDelivery(receipt: string): Promise<MailDelivery> {
+    return this.auth.resetDelivery(receipt);
+  }
+
+  readResetLink(token: string): Promise<ResetLink> {
+    return this.auth.readResetLink({ token });
   }
 
   async resetPassword(reset: PasswordReset): Promise<void> {
@@ -90,14 +119,8 @@ export class SessionStore {
   /** For an account that is gone: its notes stay, as work done without an account. */
   keepWithoutAccount(): Promise<void> {
     return this.inTurn(async () => {
-      const { account, workspace } = this;
-      if (!account || !workspace) return;
-      await workspace.replica.flush();
-      await withNoAccountReplica(this.ports, async (replica) => {
-        await replica.adopt(workspace.replica);
-        await replica.saveMany('notes', await workspace.community.unsentReplies());
-        await replica.flush();
-      });
+      if (!this.account) return;
+      await this.copyWorkTo(null);
       await this.leave({ user: null });
     });
   }
@@ -110,7 +133,7 @@ export class SessionStore {
     return this.ports.services.auth;
   }
 
-  private async enter(openSession: () => Promise<Session>) {
+  private async enter(openSession: () => Promise<Session>, { moving = false } = {}) {
     await this.storeNoAccountWork();
     const session = await openSession();
     await this.inTurn(async () => {
@@ -120,8 +143,12 @@ export class SessionStore {
         return this.showOccupant();
       }
       if (this.account.user.id !== session.user.id) {
+        const { user, standing } = this.account;
+        const isSuccessor = standing !== 'valid' && user.email === session.user.email;
+        if (isSuccessor && moving) return this.moveTo(session);
         this.endOnServer(session.token);
-        throw new RefusedError(409, { code: 'other-account', message: 'Sign out first.' });
+        const code = isSuccessor && user.email !== null ? 'account-remade' : 'other-account';
+        throw new RefusedError(409, { code, message: 'Sign out first.' });
       }
       // On a full device the token lasts until the app closes, which lets sync save the writing.
       await this.vault.keepSession(session).catch(() => {});
@@ -137,12 +164,29 @@ export class SessionStore {
     });
   }
 
-  private async leave(next: Occupant) {
+  /** The copy is stored before the old account is erased, so a kill in between loses nothing. */
+  private async moveTo(session: Session) {
+    await this.copyWorkTo(session.user.id);
+    await this.leave({ ...this.vault.occupant, user: session.user }, session);
+  }
+
+  private async copyWorkTo(userId: string | null) {
+    const workspace = this.workspace!;
+    await workspace.replica.flush();
+    await withReplicaOf(userId, this.ports, async (replica) => {
+      await replica.adopt(workspace.replica);
+      await replica.saveMany('notes', await workspace.community.unsentReplies());
+      await replica.flush();
+    });
+  }
+
+  private async leave(next: Occupant, nextSession?: Session) {
     const { user, workspace } = this;
     if (!user || !workspace) return;
     const { token } = this.vault;
     try {
       await this.vault.erase(user.id, next, () => this.release(workspace));
+      if (nextSession) await this.vault.keepSession(nextSession);
     } finally {
       this.endOnServer(token);
       await this.showOccupant();

@@ -5,6 +5,8 @@ import type { Ports, StorageArea } from '../../ports';
 export interface DeviceValues {
   /** The last language chosen here, for the screens before sign-in. */
   language: Language | null;
+  /** It was chosen on the front page, and no account has taken it yet. */
+  languageAwaitsAccount: boolean;
   /** Overrides the account's Bible app on a device that lacks it. */
   bibleAppId: string | null;
   noteSort: 'updated' | 'studyDate' | 'bible';
@@ -18,6 +20,7 @@ export interface DeviceValues {
 
 const defaults: DeviceValues = {
   language: null,
+  languageAwaitsAccount: false,
   bibleAppId: null,
   noteSort: 'updated',
   readingTextSize: 19,
@@ -51,6 +54,12 @@ export class DeviceSettings {
 
   get language(): Language {
     return isLanguage(this.values.language) ? this.values.language : this.deviceLanguage();
+  }
+
+  /** For the front page, where no account is there yet to keep the choice. */
+  chooseLanguage(language: Language): void {
+    this.set('language', language);
+    this.set('languageAwaitsAccount', true);
   }
 
   get<K extends keyof DeviceValues>(key: K): DeviceValues[K] {

@@ -1,15 +1,20 @@
 import type { AccountStore } from '@notebook/client';
-import { signInMethods, type SignInMethod } from '@notebook/model';
+import { signInMethods, type IdentityProvider, type SignInMethod } from '@notebook/model';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useProviders } from '@/components/account/useProviders';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Row, Section } from '@/ui';
+import { afterOverlayCloses, Row, Section } from '@/ui';
 import { EmailDialog, PasswordDialog, UnlinkDialog } from './CredentialDialogs';
 import { MethodRow } from './MethodRow';
+import { routeToChange, useOpenChange } from './useOpenChange';
+import { WithProof } from './WithProof';
+
+const unlinkings = signInMethods.map((method) => `unlink-${method}` as const);
+const changes = ['email', 'password', ...unlinkings] as const;
 
 export const MethodsSection = observer(function MethodsSection({
   account,
@@ -19,8 +24,9 @@ export const MethodsSection = observer(function MethodsSection({
   const { t } = useTranslation();
   const { offered, start } = useProviders();
   const { run } = useAccountAction();
-  const [editing, setEditing] = useState<'email' | 'password' | null>(null);
-  const [unlinking, setUnlinking] = useState<SignInMethod | null>(null);
+  const [editing, setEditing] = useOpenChange(changes);
+  const [linking, setLinking] = useState<IdentityProvider | null>(null);
+  const unlinking = signInMethods.find((method) => editing === `unlink-${method}`);
   const { providers: linked, email } = account.user;
   const shown = signInMethods.filter(
     (method) => method === 'password' || linked.includes(method) || offered.includes(method),
@@ -28,7 +34,12 @@ export const MethodsSection = observer(function MethodsSection({
 
   function link(method: SignInMethod) {
     if (method === 'password') setEditing('password');
-    else void run(() => start(method, 'link', '/profile'));
+    else setLinking(method);
+  }
+
+  function beginLink(provider: IdentityProvider) {
+    setLinking(null);
+    afterOverlayCloses(() => run(() => start(provider, 'link', '/profile')));
   }
 
   const close = () => setEditing(null);
@@ -44,7 +55,7 @@ export const MethodsSection = observer(function MethodsSection({
             method={method}
             linked={linked}
             onLink={() => link(method)}
-            onUnlink={() => setUnlinking(method)}
+            onUnlink={() => setEditing(`unlink-${method}`)}
           />
         ))}
         <Row
@@ -62,11 +73,29 @@ export const MethodsSection = observer(function MethodsSection({
           />
         )}
       </Section>
-      {editing === 'email' && <EmailDialog account={account} onClose={close} />}
-      {editing === 'password' && <PasswordDialog account={account} onClose={close} />}
-      {unlinking && (
-        <UnlinkDialog account={account} method={unlinking} onClose={() => setUnlinking(null)} />
+      {editing && (
+        <WithProof
+          account={account}
+          next={routeToChange(editing)}
+          exempt={unlinking ? unlinking === 'password' : linked.includes('password')}
+          onClose={close}
+        >
+          {editing === 'email' && <EmailDialog account={account} onClose={close} />}
+          {editing === 'password' && <PasswordDialog account={account} onClose={close} />}
+          {unlinking && <UnlinkDialog account={account} method={unlinking} onClose={close} />}
+        </WithProof>
+      )}
+      {linking && (
+        <WithProof account={account} next="/profile" onClose={() => setLinking(null)}>
+          <AtOnce run={() => beginLink(linking)} />
+        </WithProof>
       )}
     </>
   );
 });
+
+/** A change that has no dialog of its own. `run` unmounts it. */
+function AtOnce({ run }: { run(): void }): ReactNode {
+  useEffect(run, [run]);
+  return null;
+}

@@ -3,8 +3,8 @@ import { problemWords, refusalCodeOf } from '@/components/account/problemWords';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Loading } from '@/ui';
-import { enterApp } from './enterApp';
-import { FrontPage, Lead } from './FrontPage';
+import { enterApp } from '../enterApp';
+import { FrontPage, Lead } from '../FrontPage';
 import { useMailToken } from './useMailToken';
 
 export function VerifyEmailScreen(): ReactNode {
@@ -41,7 +41,7 @@ export function VerifyEmailScreen(): ReactNode {
   return (
     <FrontPage>
       <Lead
-        title={t('account.verify.failedTitle')}
+        title={t(dead ? 'account.verify.expiredTitle' : 'account.verify.failedTitle')}
         message={dead ? t('account.verify.expired') : problemWords(outcome.error, t)}
       />
       {!dead && <Button label={t('common.tryAgain')} onPress={() => setTries(tries + 1)} />}

@@ -1,12 +1,13 @@
 import type { AccountStore } from '@notebook/client';
 import { emailChangeSchema, newCredentialsSchema, passwordChangeSchema } from '@notebook/model';
 import { confirmationSchema, type PasswordChange, type SignInMethod } from '@notebook/model';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { EmailField, Fields, PasswordField } from '@/components/account/Fields';
-import { useAccountForm, type AccountForm } from '@/components/account/useAccountForm';
+import { EmailField, PasswordField } from '@/components/account/Fields';
+import { useAccountForm } from '@/components/account/useAccountForm';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, Dialog, useToast, type ButtonProps } from '@/ui';
+import { useToast } from '@/ui';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
+import { FormDialog } from './FormDialog';
 
 interface CredentialDialogProps {
   account: AccountStore;
@@ -21,8 +22,7 @@ export function EmailDialog({ account, onClose }: CredentialDialogProps): ReactN
   const initial = { email: email ?? '', ...(hasPassword && { currentPassword: '' }) };
   const form = useAccountForm(emailChangeSchema, initial, async (change) => {
     await account.changeEmail(change);
-    if (change.email !== email)
-      toast({ message: t('account.verify.resent', { email: change.email }) });
+    if (change.email !== email) toast({ message: t('account.verify.changed') });
     onClose();
   });
   const title = t(email === null ? 'account.methods.addEmail' : 'account.methods.changeEmail');
@@ -59,10 +59,6 @@ export function PasswordDialog({ account, onClose }: CredentialDialogProps): Rea
       onClose();
     },
   );
-  function askForReset() {
-    onClose();
-    router.push('/sign-in?mode=forgot');
-  }
 
   return (
     <FormDialog
@@ -81,9 +77,7 @@ export function PasswordDialog({ account, onClose }: CredentialDialogProps): Rea
         />
       )}
       <PasswordField isNew label={t('account.fields.newPassword')} {...form.field('password')} />
-      {hasPassword && (
-        <Button variant="text" label={t('account.signIn.forgot')} onPress={askForReset} />
-      )}
+      {hasPassword && <ForgotPasswordButton onLeave={onClose} />}
     </FormDialog>
   );
 }
@@ -115,26 +109,5 @@ export function UnlinkDialog({
         />
       )}
     </FormDialog>
-  );
-}
-
-interface FormDialogProps {
-  action?: ButtonProps;
-  title: string;
-  message?: string;
-  form: AccountForm;
-  onClose(): void;
-  children: ReactNode;
-}
-
-function FormDialog({ form, action, children, ...dialog }: FormDialogProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Dialog
-      {...dialog}
-      actions={[{ label: t('common.save'), ...action, busy: form.busy, onPress: form.submit }]}
-    >
-      <Fields form={form}>{children}</Fields>
-    </Dialog>
   );
 }

@@ -1,0 +1,19 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+/** The address that opens Profile with this change's dialog up. */
+export function routeToChange(change: string): string {
+  return `/profile?change=${change}`;
+}
+
+/** Which change's dialog is up. It outlives a visit to a provider's page, which reloads the app. */
+export function useOpenChange<T extends string>(
+  resumable: readonly T[],
+): [T | null, (change: T | null) => void] {
+  const { change } = useLocalSearchParams<{ change?: string }>();
+  const resumed = resumable.find((known) => known === change) ?? null;
+  useEffect(() => {
+    if (resumed) router.setParams({ change: undefined });
+  }, [resumed]);
+  return useState(resumed);
+}
