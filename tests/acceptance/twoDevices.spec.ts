@@ -2,7 +2,7 @@ import { expect, test } from './support';
 import { EditorPage } from './support/EditorPage';
 import { signIn } from './support/signIn';
 
-test('two browsers edit one note offline, and both end up with every word', async ({
+test('two browsers edit one note offline, keep every word, and settle a sentence that both changed', async ({
   page,
   server,
   newDevice,
@@ -26,7 +26,35 @@ test('two browsers edit one note offline, and both end up with every word', asyn
   await second.page.context().setOffline(false);
 
   for (const editor of [first, second]) await editor.expectText('Amazing Grace\nFaith alone');
-  await expect(second.page.getByText('Combined edits from two devices').first()).toBeVisible();
+  for (const editor of [first, second]) await expect(editor.button('Review')).toBeHidden();
+
+  await second.page.context().setOffline(true);
+  await first.write({ title: 'On grace' });
+  await first.body.press('Control+Home');
+  await first.write({ body: 'His ' });
+  await expect
+    .poll(() => account.list('notes'))
+    .toMatchObject([{ body: 'His Amazing Grace\nFaith alone' }]);
+  await second.write({ title: 'On faith' });
+  await second.body.press('Control+Home');
+  await second.write({ body: 'Such ' });
+  await second.page.context().setOffline(false);
+  for (const editor of [first, second]) {
+    await editor.expectText('His Amazing Grace\nSuch Amazing Grace\nFaith alone');
+    await expect(editor.pane.getByText('the same words in 2 places')).toBeVisible();
+  }
+
+  await first.button('Review').click();
+  const sheet = first.page.getByRole('dialog', { name: 'Choose what to keep' });
+  await expect(sheet).toContainText('On grace');
+  await sheet.getByRole('button', { name: 'Keep both' }).click();
+  await expect(sheet).toContainText('Such Amazing Grace');
+  await sheet.getByRole('button', { name: 'Keep that' }).click();
+  for (const editor of [first, second]) {
+    await editor.expectText('Such Amazing Grace\nFaith alone');
+    await expect(editor.title).toHaveValue('On faith / On grace');
+    await expect(editor.button('Review')).toBeHidden();
+  }
 });
 
 test('words typed behind a captive portal outlast a reload, and go up afterwards', async ({

@@ -20,7 +20,7 @@ for (const first of ['phone', 'tablet']) {
       expect(device.note(id).body).toBe('From the phone\nGrace\nHope\nFrom the tablet');
     }
     const second = first === 'phone' ? tablet : phone;
-    expect(second.app.notes.noticeOf(id)).toEqual({ kind: 'combined' });
+    expect(second.app.notes.noticeOf(id)).toBeUndefined();
     const { versions } = await cast[first].historyOf(id);
     const originals = versions.filter(({ reason }) => reason === 'merge').map(({ body }) => body);
     expect(originals.sort()).toEqual([`From the phone\n${sermon}`, 'Grace\nHope\nFrom the tablet']);

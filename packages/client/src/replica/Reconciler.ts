@@ -138,7 +138,7 @@ export class Reconciler {
     const { doc, outcome } = mergeDocuments(collection, versions, find);
     let notice: Notice | undefined = doc ? record.notice : undefined;
     if (outcome !== 'plain' && outcome !== 'overflow' && collection === 'notes') {
-      if (this.keepOriginals(versions as DocumentVersions<Note>)) notice = { kind: 'combined' };
+      this.keepOriginals(versions as DocumentVersions<Note>);
     }
     if (outcome === 'returned') notice = { kind: 'returned' };
     if (outcome === 'overflow') {
@@ -150,23 +150,20 @@ export class Reconciler {
     this.records.put(collection, id, withCopy(collection, { ...record, notice }, doc));
   }
 
-  /** Says whether both sides had changed the note's text. */
-  private keepOriginals({ base, local, remote }: DocumentVersions<Note>): boolean {
-    if (!local || !remote) return false;
-    if ([base, remote].some((other) => isSameText(local, other)) || isSameText(remote, base)) {
-      return false;
-    }
+  /** History gets both sides' text, if both had changed it. */
+  private keepOriginals({ base, local, remote }: DocumentVersions<Note>) {
+    if (!local || !remote || isSameText(remote, base)) return;
+    if (isSameText(local, base) || isSameText(local, remote)) return;
     const { clock, newId } = this.ports;
     const isInRun = clock.now() - (this.lastCombinedAt.get(local.id) ?? -Infinity) < mergeRunMs;
     this.lastCombinedAt.set(local.id, clock.now());
     const losesTitle = new Set([base?.title, local.title, remote.title]).size === 3;
-    if (isInRun && !losesTitle) return true;
+    if (isInRun && !losesTitle) return;
     for (const original of [remote, local]) {
       for (const version of newVersions(original, 'merge', timestampOf(clock.now()), newId)) {
         this.records.put('noteVersions', version.id, { ...emptyRecord, local: version });
       }
     }
-    return true;
   }
 }
 

@@ -16,6 +16,7 @@ export interface PendingOp<T = PersonalDocument> {
   refill?: Refill;
 }
 
+/** No merge makes `combined`, but one stored by an earlier release is still shown. */
 export type Notice = { kind: 'combined' | 'returned' } | { kind: 'split'; otherId: string };
 
 /** All that the device knows of one document. It is one stored value, so it changes atomically. */

@@ -10,6 +10,7 @@ import { useWorkspace } from '@/components/client';
 import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, centeredColumn } from '@/ui';
+import { ConflictNotice } from './conflicts/ConflictNotice';
 
 /** What happened to the note while nobody was typing, and a device that cannot store it. */
 export const NoteNotices = observer(function NoteNotices({
@@ -22,7 +23,13 @@ export const NoteNotices = observer(function NoteNotices({
   const { notes } = useWorkspace();
   const notice = notes.noticeOf(draft.id);
   const notStored = notes.statusOf(draft.id).kind === 'storage-failing';
-  if (!notice && !notStored) return null;
+  if (!notice && !notStored) {
+    return (
+      draft.conflicts.length > 0 && (
+        <ConflictNotice draft={draft} style={[centeredColumn, styles.notices]} />
+      )
+    );
+  }
 
   const copy = () => copyText([draft.title, draft.body].filter(Boolean).join('\n\n'));
 

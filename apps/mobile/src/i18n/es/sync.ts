@@ -63,6 +63,27 @@ export const sync: Translation<typeof english> = {
     noAccess: 'Ya no tienes acceso',
     invalid: 'Una parte es demasiado larga o no es válida. Edítalo y se enviará de nuevo.',
   },
+  conflicts: {
+    notice_one: 'Dos dispositivos cambiaron el mismo fragmento.',
+    notice_other: 'Dos dispositivos cambiaron los mismos {{count, number}} fragmentos.',
+    review: 'Revisar',
+    title: 'Elige qué conservar',
+    kind: {
+      pair: 'Esta frase se cambió en dos dispositivos. Por ahora, la nota tiene las dos versiones.',
+      joined: 'Un dispositivo cambió esta frase mientras el otro le añadía palabras.',
+      deleted:
+        'Un dispositivo eliminó esta frase mientras el otro la cambiaba. Por ahora se queda.',
+      title:
+        'Cada dispositivo le puso un título distinto a esta nota. Por ahora tiene la primera versión.',
+    },
+    together: 'Juntas, como está la nota ahora:',
+    keepThis: 'Conservar esta',
+    keepThat: 'Conservar esta otra',
+    keepBoth: 'Conservar las dos',
+    delete: 'Eliminar la frase',
+    after_one: 'Después de esta queda una',
+    after_other: 'Después de esta quedan {{count, number}}',
+  },
   history: {
     title: 'Historial',
     empty: 'Aún no hay versiones anteriores',

@@ -63,6 +63,26 @@ export const sync: Translation<typeof english> = {
     noAccess: 'Você não tem mais acesso',
     invalid: 'Uma parte é longa demais ou inválida. Edite, e o envio é refeito.',
   },
+  conflicts: {
+    notice_one: 'Dois aparelhos alteraram o mesmo trecho.',
+    notice_other: 'Dois aparelhos alteraram os mesmos {{count, number}} trechos.',
+    review: 'Revisar',
+    title: 'Escolha o que manter',
+    kind: {
+      pair: 'Esta frase foi alterada em dois aparelhos. Por enquanto, a nota tem as duas versões.',
+      joined: 'Um aparelho alterou esta frase enquanto o outro acrescentou palavras a ela.',
+      deleted: 'Um aparelho excluiu esta frase enquanto o outro a alterou. Por enquanto, ela fica.',
+      title:
+        'Cada aparelho deu um título diferente a esta nota. Por enquanto, vale a primeira versão.',
+    },
+    together: 'Juntas, como a nota está agora:',
+    keepThis: 'Manter esta',
+    keepThat: 'Manter esta outra',
+    keepBoth: 'Manter as duas',
+    delete: 'Excluir a frase',
+    after_one: 'Depois desta, falta uma',
+    after_other: 'Depois desta, faltam {{count, number}}',
+  },
   history: {
     title: 'Histórico',
     empty: 'Ainda não há versões anteriores',
