@@ -9,6 +9,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Text, Touchable, touchTarget, useAnnouncedChange } from '@/ui';
 import { useWorkspace } from './client';
 import { useNames } from './community';
+import { SuspendedShares } from './suspension';
 
 const states: ShareState[] = ['shared', 'sharing', 'unsharing'];
 
@@ -37,12 +38,15 @@ export const NoteAudience = observer(function NoteAudience({
   const words = isPrivate ? t('groups.share.onlyYou') : phrases.join(' · ');
   useAnnouncedChange(words);
   return (
-    <Touchable onPress={onPress} style={styles.line}>
-      <Icon icon={isPrivate ? Lock : isPending ? Clock : Users} size={15} color={color} />
-      <Text aria-live="polite" variant="chip" color={color} style={styles.words}>
-        {words}
-      </Text>
-    </Touchable>
+    <>
+      <Touchable onPress={onPress} style={styles.line}>
+        <Icon icon={isPrivate ? Lock : isPending ? Clock : Users} size={15} color={color} />
+        <Text aria-live="polite" variant="chip" color={color} style={styles.words}>
+          {words}
+        </Text>
+      </Touchable>
+      <SuspendedShares noteId={noteId} />
+    </>
   );
 });
 

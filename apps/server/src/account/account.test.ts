@@ -5,7 +5,7 @@ import { addGroup, addPerson, befriend, share } from '../groups/testing/people';
 
 /** Tables that never name a user. A new table joins this list, or the life lived below. */
 const impersonal =
-  /^(kysely_.*|theme.*|catalogue.*|rate_limits|provider_attempts|spent_tokens|revocations|share_removals)$/;
+  /^(kysely_.*|theme.*|catalogue.*|rate_limits|provider_attempts|spent_tokens|revocations|share_removals|restores)$/;
 
 describeAccounts('the account', (world) => {
   async function tablesNaming(traces: RegExp) {
@@ -46,6 +46,8 @@ describeAccounts('the account', (world) => {
     await user.post('/friends/requests', { email: 'nobody@example.org' });
     await stranger.post('/friends/requests', { email: user.email });
     await user.put(`/blocks/${group.owner.id}`);
+    await group.member.put(`/blocks/${user.id}`);
+    await group.member.delete(`/blocks/${user.id}`);
     return { user, heir: group.member, owned };
   }
 
@@ -92,6 +94,7 @@ describeAccounts('the account', (world) => {
       'exportedAt',
       'user',
       ...exportedCollections,
+      'replies',
     ]);
     expect(body.notes.map(({ id }) => id).sort()).toEqual([...ids, 'shared'].sort());
     expect(body.notes).toContainEqual((await owner.get('/notes/shared')).body);

@@ -13,7 +13,8 @@ import {
 import { exportReply, userReply } from '../auth/replySchemas';
 import type { Context } from '../Context';
 import { lockDocuments } from '../documents';
-import { authorRenamed, removeFromCommunity } from '../groups';
+import { authorRenamed, ownReplies, removeFromCommunity } from '../groups';
+import { ownRepliesReply } from '../groups/replySchemas';
 import type { Api } from '../http';
 import { exportPages } from './exportPages';
 
@@ -34,13 +35,19 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.get(
     '/account/export',
-    { schema: { summary: 'All personal data, as one JSON file', reply: exportReply } },
+    {
+      schema: {
+        summary: 'All personal data, as one JSON file',
+        reply: exportReply.keys({ replies: ownRepliesReply }),
+      },
+    },
     async ({ session: { userId } }, reply) => {
       const exportedAt = timestampOf(clock.now());
       const text = writeExport({
         user: await readUser(db, userId),
         exportedAt,
         pagesOf: (collection) => exportPages(db, userId, collection),
+        replies: ownReplies(db, userId),
       });
       const name = exportFileName(exportedAt.slice(0, 10));
       return reply

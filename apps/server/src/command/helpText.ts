@@ -2,8 +2,8 @@ import type Joi from 'joi';
 import { settingsSchema } from '../settings';
 import { commands, type Command } from './commands';
 
-export function usageOf({ name, takesFile }: Command): string {
-  return takesFile ? `${name} FILE` : name;
+export function usageOf({ name, operands = [] }: Command): string {
+  return [name, ...operands].join(' ');
 }
 
 export function helpText(): string {

@@ -16,11 +16,11 @@ export async function runCommand(args: string[], environment: Environment): Prom
   const [option] = Object.keys(values);
   if (option) throw new OperatorError(`There is no option "${option}". See --help.`);
 
-  const [name = 'serve', ...files] = positionals;
+  const [name = 'serve', ...operands] = positionals;
   const command = commands.find((command) => command.name === name);
   if (!command) throw new OperatorError(`There is no command "${name}". See --help.`);
-  if (files.length !== (command.takesFile ? 1 : 0)) {
+  if (operands.length !== (command.operands?.length ?? 0)) {
     throw new OperatorError(`Usage: bible-study-notebook ${usageOf(command)}`);
   }
-  return command.run(readSettings(environment), files[0] ?? '');
+  return command.run(readSettings(environment), ...operands);
 }

@@ -8,5 +8,7 @@ export const friends: Subject = {
   order: 70,
   migrations: [createFriendTables],
   routes: friendRoutes,
+  // Each is made anew when it is next asked for.
+  afterRestore: async (tx) => void (await tx.deleteFrom('friend_codes').execute()),
   sweep: dropOldRequests,
 };

@@ -1,7 +1,7 @@
 import type { Community } from '@notebook/model';
 import Joi from 'joi';
 import { groupReply, personReply } from '../groups/replySchemas';
-import { listOf, text, textOrNull } from '../http/replyParts';
+import { count, listOf, text, textOrNull } from '../http/replyParts';
 
 export const communityReply = Joi.object<Community, true>({
   groups: listOf(groupReply),
@@ -10,8 +10,17 @@ export const communityReply = Joi.object<Community, true>({
   incoming: listOf(Joi.object({ id: text, from: personReply, createdAt: text })),
   outgoing: listOf(Joi.object({ id: text, to: text, createdAt: text })),
   blocked: listOf(personReply),
+  suspendedShares: listOf(
+    Joi.object({
+      noteId: text,
+      groupId: text,
+      cause: text.valid('restore', 'deletion'),
+      replyCount: count,
+    }),
+  ),
   friendCode: text,
   contact: textOrNull,
+  asOf: text,
 });
 
 export const outcomeReply = Joi.object({ status: text.valid('pending', 'accepted') });

@@ -9,6 +9,10 @@ export interface GroupRow {
   /** Counts the group's changes. It is raised under the row's lock, so no reader skips one. */
   seq: number;
   created_at: string;
+  /** Who must confirm the members after a restore. Until then the group shows nothing. */
+  awaits: 'owner' | 'friends' | 'operator' | null;
+  /** The first of two friends to confirm. */
+  confirmed_by: string | null;
 }
 
 export interface MembershipRow {
@@ -33,8 +37,12 @@ export interface ShareRow {
   /** The note's `speakerIds` and their names, as JSON, so that a feed page is one query. */
   speaker_ids: string;
   speakers: string;
-  /** 1 while the note's deletion can still be undone. */
+  /** 1 while the share is suspended, or its note has a `deletedAt`. */
   hidden: number;
+  /** Why the note counts as unshared, with its replies kept. `undoable` precedes `deletion`. */
+  suspension: 'undoable' | 'deletion' | 'restore' | null;
+  /** When a deleted note's replies are removed. */
+  expires_at: string | null;
   shared_at: string;
   shared_seq: number;
   /** The group's `seq` when what members see of the note last changed. */

@@ -4,7 +4,7 @@ import { prepared, type Db } from '../db';
 import { blockedBy } from '../safety/blockQueries';
 import { refusal } from './refusal';
 
-/** Shares with their notes, less those by people whom the reader has blocked. */
+/** Shares with their notes, less those in unconfirmed groups and by people whom the reader has blocked. */
 export function sharesFor(db: Db, readerId: string) {
   return db
     .selectFrom('shares')
@@ -14,6 +14,8 @@ export function sharesFor(db: Db, readerId: string) {
         .on('documents.collection', '=', 'notes')
         .onRef('documents.id', '=', 'shares.note_id'),
     )
+    .innerJoin('groups', 'groups.id', 'shares.group_id')
+    .where('groups.awaits', 'is', null)
     .where('shares.owner_id', 'not in', blockedBy(db, readerId));
 }
 
@@ -82,6 +84,7 @@ export async function readAsMember(
     .selectFrom('shares')
     .select('id')
     .where('note_id', '=', noteId)
+    .where('suspension', 'is', null)
     .where('group_id', 'not in', joined)
     .limit(1)
     .executeTakeFirst();

@@ -1,15 +1,16 @@
 import type { CollectionName, Documents } from '@notebook/model';
+import type { Context } from '../Context';
 import type { Transaction } from '../db';
 import type { WrittenDocument } from '../documents';
 import { seatsOf } from './access';
-import { announceChange, type Live } from './announceChange';
+import { announceChange } from './announceChange';
 import { countRead, setChaptersRead } from './groupPlans';
 import { planOf } from './groupQueries';
 import type { ShareRow } from './GroupTables';
-import { removeShares } from './shareRemoval';
 import { sharesOfNotes } from './shareQueries';
 import { shareFieldsOf } from './sharing';
 import { speakerNames } from './speakerNames';
+import { suspendShare } from './suspension/suspendedShares';
 
 interface GroupChange {
   groupId: string;
@@ -18,18 +19,19 @@ interface GroupChange {
 
 /** Carries someone's writes to their notes, speakers and progress on to the groups that show them. */
 export async function followWrites(
-  context: Live,
+  context: Context,
   tx: Transaction,
   ownerId: string,
   written: WrittenDocument[],
 ): Promise<void> {
   const sharedNotes = latest(
-    written.filter(({ isShared }) => isShared),
+    // A deleted note may have suspended shares, whose 30 days now begin.
+    written.filter(({ isShared, body }) => isShared || body === null),
     'notes',
   );
   const changes = [
     ...(latest(written, 'speakers').size > 0 ? await speakerChanges(tx, ownerId) : []),
-    ...(await noteChanges(tx, ownerId, sharedNotes)),
+    ...(await noteChanges(context, tx, ownerId, sharedNotes)),
     ...(await progressChanges(tx, ownerId, latest(written, 'planProgress'))),
   ];
   // Groups are locked in one order, so that two writers never wait for each other.
@@ -52,17 +54,21 @@ function stamp(tx: Transaction, shareId: string, fields: Partial<ShareRow>) {
   return tx.updateTable('shares').set(fields).where('id', '=', shareId).execute();
 }
 
-async function noteChanges(tx: Transaction, ownerId: string, notes: Latest<'notes'>) {
+async function noteChanges(
+  context: Context,
+  tx: Transaction,
+  ownerId: string,
+  notes: Latest<'notes'>,
+) {
   const shares = await sharesOfNotes(tx, ownerId, [...notes.keys()]);
-  return shares.map(({ id, note_id, group_id }): GroupChange => {
-    const note = notes.get(note_id);
-    return {
-      groupId: group_id,
-      apply: async (seq) =>
-        note
-          ? stamp(tx, id, { ...(await shareFieldsOf(tx, ownerId, note)), seq })
-          : removeShares(tx, group_id, seq, { id }),
-    };
+  return shares.flatMap((share): GroupChange[] => {
+    const note = notes.get(share.note_id);
+    if (note && share.suspension !== null) return [];
+    const apply = async (seq: number) =>
+      note
+        ? stamp(tx, share.id, { ...(await shareFieldsOf(tx, ownerId, note)), seq })
+        : suspendShare(context, tx, { ...share, seq }, 'deletion');
+    return [{ groupId: share.group_id, apply }];
   });
 }
 
@@ -71,6 +77,7 @@ async function speakerChanges(tx: Transaction, ownerId: string) {
     .selectFrom('shares')
     .select(['id', 'group_id', 'speaker_ids', 'speakers'])
     .where('owner_id', '=', ownerId)
+    .where('suspension', 'is', null)
     .where('speaker_ids', '!=', '[]')
     .execute();
   const namesByIds = new Map<string, string>();

@@ -3,6 +3,7 @@ import { prepared, type Db } from '../db';
 import { findSeat, seatsOf, type Seat } from './access';
 import { writeCursor } from './feedCursor';
 import type { GroupRow } from './GroupTables';
+import { awaitedBy, isInDoubt } from './suspension/confirming';
 
 export async function groupsOf(db: Db, userId: string): Promise<Group[]> {
   const seats = await seatsOf(db, userId)
@@ -64,8 +65,9 @@ function groupOf(seat: Seat, memberCount: number): Group {
     inviteCode: seat.owner_id === seat.user_id ? seat.invite_code : null,
     createdAt: seat.created_at,
     memberCount,
-    plan: planOf(seat),
+    plan: isInDoubt(seat) ? null : planOf(seat),
     followsPlan: seat.chapters_read !== null,
+    awaits: awaitedBy(seat),
     cursor: writeCursor(seat),
   };
 }

@@ -1,6 +1,5 @@
 import type { NoteSharing } from '../documents';
 import type { Subject } from '../Subject';
-import { clearShares } from './clearShares';
 import { createGroupTables } from './createGroupTables';
 import { readAsMember } from './feedQueries';
 import { feedRoutes } from './feedRoutes';
@@ -10,19 +9,32 @@ import { memberRoutes } from './memberRoutes';
 import { planRoutes } from './planRoutes';
 import { replyRoutes } from './replyRoutes';
 import { groupIdsOf } from './shareQueries';
+import { addSuspensions } from './suspension/addSuspensions';
+import { eraseExpiredShares } from './suspension/erasing';
+import { suspendGroups } from './suspension/suspendGroups';
+import { suspensionRoutes } from './suspension/suspensionRoutes';
 
 export * from './accountChanges';
+export * from './ownReplies';
 
 export const groups: Subject = {
   name: 'groups',
   order: 60,
-  migrations: [createGroupTables],
+  migrations: [createGroupTables, addSuspensions],
   routes(api, context) {
-    for (const mount of [groupRoutes, memberRoutes, feedRoutes, replyRoutes, planRoutes]) {
+    for (const mount of [
+      groupRoutes,
+      memberRoutes,
+      feedRoutes,
+      replyRoutes,
+      planRoutes,
+      suspensionRoutes,
+    ]) {
       mount(api, context);
     }
   },
-  afterRestore: clearShares,
+  afterRestore: suspendGroups,
+  sweep: eraseExpiredShares,
 };
 
 export const noteSharing: NoteSharing = {

@@ -83,6 +83,8 @@ export async function endMembership(
     .execute();
   await announceChange(context, tx, groupId, {
     ...(seat.owner_id === userId && { owner_id: longestStanding.user_id }),
+    // Whoever inherits an unconfirmed group may be the very person who had been removed from it.
+    ...(seat.owner_id === userId && seat.awaits !== null && { awaits: 'operator' }),
     ...(renewCode && { invite_code: await unusedGroupCode(tx) }),
   });
   if (accountEnds) return;

@@ -2,6 +2,7 @@ import type { Roster } from '@notebook/model';
 import type { Db } from '../db';
 import type { Seat } from './access';
 import { inviteesOf } from './invitations';
+import { isInDoubt } from './suspension/confirming';
 
 export async function readRoster(db: Db, reader: Seat): Promise<Roster> {
   const rows = await db
@@ -11,13 +12,16 @@ export async function readRoster(db: Db, reader: Seat): Promise<Roster> {
     .where('group_id', '=', reader.id)
     .orderBy('position')
     .execute();
+  const isShown = ({ user_id }: { user_id: string }) =>
+    !isInDoubt(reader) || [reader.user_id, reader.owner_id].includes(user_id);
+  const showsProgress = reader.chapters_read !== null && reader.awaits === null;
   return {
-    members: rows.map((row) => ({
+    members: rows.filter(isShown).map((row) => ({
       id: row.user_id,
       displayName: row.display_name,
       role: row.user_id === reader.owner_id ? 'owner' : 'member',
       joinedAt: row.joined_at,
-      chaptersRead: reader.chapters_read === null ? null : row.chapters_read,
+      chaptersRead: showsProgress ? row.chapters_read : null,
     })),
     invited: reader.user_id === reader.owner_id ? await inviteesOf(db, reader.id) : [],
   };

@@ -20,6 +20,7 @@ export const groupReply = Joi.object<Group, true>({
   memberCount: count,
   plan: groupPlanSchema.allow(null).required(),
   followsPlan: flag,
+  awaits: textOrNull.valid('you', 'owner', 'friend', 'operator'),
   cursor: text,
 });
 
@@ -72,6 +73,18 @@ export const feedChangesReply = Joi.object({
   cursor: text,
   more: flag,
 });
+
+export const ownRepliesReply = listOf(
+  Joi.object({
+    id: text,
+    ownerId: text,
+    groupId: text,
+    shareId: text,
+    body: text,
+    language: languageSchema.required(),
+    createdAt: text,
+  }),
+);
 
 export const repliesReply = pageReply(
   Joi.object<Reply, true>({

@@ -6,7 +6,8 @@ export async function groupIdsOf(
   noteIds: string[],
 ): Promise<Map<string, string[]>> {
   const byNote = new Map<string, string[]>();
-  for (const { note_id, group_id } of await sharesOfNotes(db, ownerId, noteIds)) {
+  for (const { note_id, group_id, suspension } of await sharesOfNotes(db, ownerId, noteIds)) {
+    if (suspension !== null) continue;
     byNote.set(note_id, [...(byNote.get(note_id) ?? []), group_id]);
   }
   return byNote;
@@ -16,7 +17,7 @@ export async function groupIdsOf(
 const sharesOfSome = prepared((db, ownerId: string, noteIds: string[]) =>
   db
     .selectFrom('shares')
-    .select(['id', 'note_id', 'group_id'])
+    .select(['id', 'owner_id', 'note_id', 'group_id', 'suspension'])
     .where('owner_id', '=', ownerId)
     .where('note_id', 'in', noteIds)
     .orderBy('note_id')

@@ -5,7 +5,7 @@ import type { Db, Transaction } from '../db';
 import { hasNoteChangedSince, lockDocuments, readDocuments, touchNotes } from '../documents';
 import { ApiError } from '../http';
 import { lockSeat, type Seat } from './access';
-import { announceChange } from './announceChange';
+import { announceChange, type Live } from './announceChange';
 import type { ShareRow } from './GroupTables';
 import { refusal } from './refusal';
 import { removeShares } from './shareRemoval';
@@ -43,10 +43,11 @@ export function shareNote(
   return withNoteAndSeat(context, target, async (tx) => {
     const [note] = await readDocuments(tx, userId, 'notes', [noteId]);
     if (!note) throw refusal('not-found');
-    if ((await sharesOfNote(tx, target)).some((share) => share.owner_id === userId)) return;
-    if (head !== null && (await hasNoteChangedSince(tx, userId, noteId, head))) {
-      throw new ApiError(409, 'stale-share', 'The note has changed since this head; pull first');
-    }
+    const own = (await sharesOfNote(tx, target)).find((share) => share.owner_id === userId);
+    if (own?.suspension === null) return;
+    await requireUnchanged(tx, userId, noteId, head);
+    await touchNotes(context, tx, userId, [noteId]);
+    if (own) return resumeShare(context, tx, own, note);
     const seq = await announceChange(context, tx, groupId);
     await tx
       .insertInto('shares')
@@ -61,8 +62,35 @@ export function shareNote(
         seq,
       })
       .execute();
-    await touchNotes(context, tx, userId, [noteId]);
   });
+}
+
+export async function requireUnchanged(
+  tx: Transaction,
+  userId: string,
+  noteId: string,
+  head: string | null,
+): Promise<void> {
+  if (head !== null && (await hasNoteChangedSince(tx, userId, noteId, head))) {
+    throw new ApiError(409, 'stale-share', 'The note has changed since this head; pull first');
+  }
+}
+
+/** The note takes its old place in the feed, with its replies and read marks. */
+export async function resumeShare(
+  context: Live,
+  tx: Transaction,
+  share: Pick<ShareRow, 'id' | 'group_id' | 'owner_id'>,
+  note: Note,
+): Promise<void> {
+  const seq = await announceChange(context, tx, share.group_id);
+  const fields = await shareFieldsOf(tx, share.owner_id, note);
+  await tx
+    .updateTable('shares')
+    .set({ ...fields, suspension: null, expires_at: null, seq })
+    .where('id', '=', share.id)
+    .execute();
+  context.live.publish(tx, [share.owner_id], { type: 'social' });
 }
 
 /**
@@ -84,6 +112,7 @@ export function unshareNote(
     if (![share.owner_id, seat.owner_id].includes(target.userId)) throw refusal('author-only');
     await removeShares(tx, seat.id, await announceChange(context, tx, seat.id), { id: share.id });
     await touchNotes(context, tx, share.owner_id, [target.noteId]);
+    if (share.suspension !== null) context.live.publish(tx, [share.owner_id], { type: 'social' });
   });
 }
 
@@ -102,7 +131,7 @@ function withNoteAndSeat(
 function sharesOfNote(db: Db, { groupId, noteId }: NoteInGroup) {
   return db
     .selectFrom('shares')
-    .select(['id', 'owner_id'])
+    .select(['id', 'group_id', 'owner_id', 'suspension'])
     .where('note_id', '=', noteId)
     .where('group_id', '=', groupId)
     .orderBy('shared_seq')

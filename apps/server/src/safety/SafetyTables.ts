@@ -17,6 +17,10 @@ export interface ReportRow {
 }
 
 export interface SafetyTables {
-  blocks: { user_id: string; blocked_id: string };
+  /** `known_as` is the name that a device gave when it restored the block of a stranger. */
+  blocks: { user_id: string; blocked_id: string; known_as: string | null };
+  /** These two tell a block that a restore lost from one that a device has not seen lifted. */
+  lifted_blocks: { user_id: string; blocked_id: string; lifted_at: string };
+  restores: { restored_at: string };
   reports: ReportRow;
 }

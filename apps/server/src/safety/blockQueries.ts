@@ -17,9 +17,10 @@ export async function isBlocked(db: Db, userId: string, otherId: string): Promis
 
 export function blockedPeople(db: Db, userId: string): Promise<Person[]> {
   return db
-    .selectFrom('users')
-    .select(['id', 'display_name as displayName'])
-    .where('id', 'in', blockedBy(db, userId))
-    .orderBy('display_name')
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blocked_id')
+    .select((eb) => ['id', eb.fn.coalesce('known_as', 'display_name').as('displayName')])
+    .where('user_id', '=', userId)
+    .orderBy('displayName')
     .execute();
 }

@@ -1,3 +1,4 @@
+import { timestampOf, type RememberedBlock } from '@notebook/model';
 import type { Context } from '../Context';
 import type { Transaction } from '../db';
 import { endFriendship } from '../friends/befriending';
@@ -16,11 +17,51 @@ export function block(context: Context, userId: string, otherId: string): Promis
     if (await isBlocked(tx, userId, otherId)) return;
     // The list of blocked people shows names, so a stranger's id must not get onto it.
     if (!(await hasMet(tx, userId, otherId))) throw refusal('not-found');
-    await tx.insertInto('blocks').values({ user_id: userId, blocked_id: otherId }).execute();
-    await endFriendship(context, tx, userId, otherId);
-    await dropInvitationsFrom(tx, otherId, userId);
-    await voidFeeds(context, tx, userId, otherId);
+    await addBlock(context, tx, userId, otherId, null);
   });
+}
+
+/** Puts back a block that a restore lost. One that the user has lifted since stays lifted. */
+export function restoreBlock(
+  context: Context,
+  userId: string,
+  otherId: string,
+  { displayName, seenAt }: RememberedBlock,
+): Promise<void> {
+  return context.transaction(async (tx) => {
+    if (otherId === userId) throw refusal('own-address');
+    if (!(await lockPeople(tx, [userId, otherId])) || (await isBlocked(tx, userId, otherId)))
+      return;
+    const restored = tx
+      .selectFrom('restores')
+      .selectAll()
+      .where('restored_at', '>=', seenAt ?? '');
+    const lifted = tx
+      .selectFrom('lifted_blocks')
+      .selectAll()
+      .where((eb) => eb.and({ user_id: userId, blocked_id: otherId }))
+      .where('lifted_at', '>=', seenAt ?? '');
+    if (!(await restored.executeTakeFirst()) || (await lifted.executeTakeFirst())) return;
+    // They may have met after the backup. The user is then shown only the name that they knew.
+    const knownAs = (await hasMet(tx, userId, otherId)) ? null : displayName;
+    await addBlock(context, tx, userId, otherId, knownAs);
+  });
+}
+
+async function addBlock(
+  context: Context,
+  tx: Transaction,
+  userId: string,
+  otherId: string,
+  known_as: string | null,
+) {
+  await tx
+    .insertInto('blocks')
+    .values({ user_id: userId, blocked_id: otherId, known_as })
+    .execute();
+  await endFriendship(context, tx, userId, otherId);
+  await dropInvitationsFrom(tx, otherId, userId);
+  await voidFeeds(context, tx, userId, otherId);
 }
 
 export function unblock(context: Context, userId: string, otherId: string): Promise<void> {
@@ -30,6 +71,14 @@ export function unblock(context: Context, userId: string, otherId: string): Prom
     await tx
       .deleteFrom('blocks')
       .where((eb) => eb.and({ user_id: userId, blocked_id: otherId }))
+      .execute();
+    const lifted_at = timestampOf(context.clock.now());
+    await tx
+      .insertInto('lifted_blocks')
+      .values({ user_id: userId, blocked_id: otherId, lifted_at })
+      .onConflict((conflict) =>
+        conflict.columns(['user_id', 'blocked_id']).doUpdateSet({ lifted_at }),
+      )
       .execute();
     // What they asked while blocked stays unseen.
     await declineRequests(tx, otherId, userId);

@@ -1,10 +1,10 @@
-import { reportSchema, type Report } from '@notebook/model';
+import { rememberedBlockSchema, reportSchema, type Report } from '@notebook/model';
 import Joi from 'joi';
 import type { Context } from '../Context';
 import { done, idsNamed } from '../groups/routeParts';
 import type { Api } from '../http';
 import { textOrNull } from '../http/replyParts';
-import { block, unblock } from './blocking';
+import { block, restoreBlock, unblock } from './blocking';
 import { fileReport } from './reporting';
 
 const reporting = { name: 'report', max: 30, windowMs: 3_600_000 };
@@ -21,6 +21,19 @@ export function safetyRoutes(api: Api, context: Context): void {
     '/blocks/:userId',
     { schema: { summary: 'Unblock someone', params } },
     ({ session, params }, reply) => done(reply, unblock(context, session.userId, params.userId)),
+  );
+
+  api.post(
+    '/blocks/:userId/restore',
+    {
+      schema: {
+        summary: 'Put back a block that a restore of the server lost',
+        params,
+        body: rememberedBlockSchema.required(),
+      },
+    },
+    ({ session, params, body }, reply) =>
+      done(reply, restoreBlock(context, session.userId, params.userId, body)),
   );
 
   api.post(

@@ -10,6 +10,7 @@ import type {
   NewReply,
   Page,
   ReadMark,
+  RememberedBlock,
   Reply,
   Report,
   Roster,
@@ -30,6 +31,7 @@ export interface GroupService {
   rename(groupId: string, name: string): Promise<void>;
   renewInviteCode(groupId: string): Promise<void>;
   handOver(groupId: string, userId: string): Promise<void>;
+  confirmMembers(groupId: string): Promise<void>;
   delete(groupId: string): Promise<void>;
 
   roster(groupId: string): Promise<Roster>;
@@ -60,5 +62,7 @@ export interface GroupService {
   renewFriendCode(): Promise<void>;
 
   setBlocked(userId: string, blocked: boolean): Promise<void>;
+  /** The server ignores it unless a restore is what lost the block. */
+  restoreBlock(userId: string, block: RememberedBlock): Promise<void>;
   report(report: Report): Promise<void>;
 }

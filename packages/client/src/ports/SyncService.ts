@@ -40,6 +40,12 @@ export interface SyncService {
   /** Refused as `stale-share` if the note has changed since `head`, as by a later unshare. */
   share(noteId: string, groupId: string, head: string | null): Promise<void>;
   unshare(noteId: string, groupId: string): Promise<void>;
+  /** Takes a note out of all its groups, and keeps the replies. */
+  withdraw(noteId: string): Promise<void>;
+  /** Can be refused as `stale-share` too. */
+  undoWithdrawal(noteId: string, head: string | null): Promise<void>;
+  /** Those that are kept for notes which the account has deleted. */
+  eraseReplies(noteIds: string[]): Promise<void>;
   /** One connection, which says `ready` first. Returns the way to close it unheard. */
   listen(listener: LiveListener): () => void;
 }

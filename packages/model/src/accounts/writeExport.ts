@@ -15,13 +15,15 @@ export type NotebookExport = typeof exportFormat & { exportedAt: Timestamp; user
   [C in ExportedCollection]: (Documents[C] & { ownerId: string | null })[];
 };
 
-type Pages = Iterable<readonly PersonalDocument[]> | AsyncIterable<readonly PersonalDocument[]>;
+type Pages<T = PersonalDocument> = Iterable<readonly T[]> | AsyncIterable<readonly T[]>;
 
 export interface ExportSource {
   /** Null for work done without an account. */
   user: User | null;
   exportedAt: Timestamp;
   pagesOf(collection: ExportedCollection): Pages;
+  /** The user's own replies in groups, which only the server holds whole. */
+  replies?: Pages<object>;
 }
 
 /** The JSON text of a `NotebookExport`, a page at a time, so that nobody has to hold it whole. */
@@ -30,23 +32,28 @@ export async function* writeExport(source: ExportSource): AsyncGenerator<string>
   const ownerId = user?.id ?? null;
   yield JSON.stringify({ ...exportFormat, exportedAt, user }).slice(0, -1);
   for (const collection of exportedCollections) {
-    yield `,\n"${collection}":[`;
-    let separator = '\n';
-    for await (const page of source.pagesOf(collection)) {
-      const lines = page.filter(isKept).map((doc) => JSON.stringify({ ...doc, ownerId }));
-      if (lines.length === 0) continue;
-      yield separator + lines.join(',\n');
-      separator = ',\n';
-    }
-    yield ']';
+    yield* writeList(collection, source.pagesOf(collection), ownerId);
   }
+  if (source.replies) yield* writeList('replies', source.replies, ownerId);
   yield '}\n';
+}
+
+async function* writeList(name: string, pages: Pages<object>, ownerId: string | null) {
+  yield `,\n"${name}":[`;
+  let separator = '\n';
+  for await (const page of pages) {
+    const lines = page.filter(isKept).map((doc) => JSON.stringify({ ...doc, ownerId }));
+    if (lines.length === 0) continue;
+    yield separator + lines.join(',\n');
+    separator = ',\n';
+  }
+  yield ']';
 }
 
 export function exportFileName(date: string): string {
   return `${exportFormat.format}-${date}.json`;
 }
 
-function isKept(doc: PersonalDocument): boolean {
+function isKept(doc: object): boolean {
   return !('deletedAt' in doc && doc.deletedAt);
 }

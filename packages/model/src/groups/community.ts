@@ -1,5 +1,7 @@
+import type { Timestamp } from '../calendar';
 import type { Friend, IncomingRequest, OutgoingRequest } from './friend';
 import type { Group, Invitation, Person } from './group';
+import type { SuspendedShare } from './suspension';
 
 /** Everyone a person is connected to, in one reply, so that polling costs one request. */
 export interface Community {
@@ -10,9 +12,12 @@ export interface Community {
   incoming: IncomingRequest[];
   outgoing: OutgoingRequest[];
   blocked: Person[];
+  suspendedShares: SuspendedShare[];
   friendCode: string;
   /** How to reach whoever runs the server. */
   contact: string | null;
+  /** By the server's clock. */
+  asOf: Timestamp;
 }
 
 /** The refusals that the app has words for, with their HTTP status. */

@@ -32,6 +32,8 @@ export interface Group {
   memberCount: number;
   plan: GroupPlan | null;
   followsPlan: boolean;
+  /** After a restore the group shows nothing. This is who has yet to confirm its members. */
+  awaits: 'you' | 'owner' | 'friend' | 'operator' | null;
   /** Differs from the cursor of a cached feed when there are changes to fetch. */
   cursor: string;
 }

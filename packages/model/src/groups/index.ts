@@ -5,3 +5,4 @@ export * from './group';
 export * from './inviteCode';
 export * from './reply';
 export * from './report';
+export * from './suspension';

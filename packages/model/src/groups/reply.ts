@@ -18,6 +18,12 @@ export interface Reply extends NewReply {
   createdAt: Timestamp;
 }
 
+/** A reply in its author's export. */
+export interface OwnReply extends Omit<Reply, 'author'> {
+  groupId: string;
+  shareId: string;
+}
+
 export const newReplySchema = Joi.object<NewReply>({
   body: textSchema(replyLimits.body).trim().required(),
   language: languageSchema.default('en'),

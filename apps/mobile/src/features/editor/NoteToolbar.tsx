@@ -6,6 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncMark } from '@/components/SyncMark';
+import { SharedWarning } from '@/components/suspension';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, IconButton, useAppearance, useToast } from '@/ui';
 import { NoteHeader } from './NoteHeader';
@@ -63,7 +64,9 @@ export const NoteToolbar = observer(function NoteToolbar({
           message={t('editor.delete.message', { days: daysInTrash })}
           actions={[{ label: t('common.delete'), variant: 'danger', onPress: onDelete }]}
           onClose={() => setConfirming(false)}
-        />
+        >
+          <SharedWarning noteId={id} />
+        </Dialog>
       )}
     </NoteHeader>
   );

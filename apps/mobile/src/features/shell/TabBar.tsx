@@ -77,7 +77,8 @@ const TabList = observer(function TabList({
   style,
 }: BarProps & Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
-  const { community } = useWorkspace();
+  const { community, sharing } = useWorkspace();
+  const attention = community.attention + (sharing.unconfirmed.length > 0 ? 1 : 0);
   return (
     <View role="tablist" aria-label={t('common.places.label')} style={style}>
       {tabs.map(({ name, icon }) => (
@@ -86,7 +87,7 @@ const TabList = observer(function TabList({
           icon={icon}
           label={t(`common.places.${name}`)}
           selected={name === current}
-          waiting={name === 'groups' ? community.attention : 0}
+          waiting={name === 'groups' ? attention : 0}
           onPress={() => navigate(name)}
         />
       ))}

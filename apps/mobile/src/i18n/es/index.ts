@@ -7,6 +7,7 @@ import { lists } from './lists';
 import { notebook } from './notebook';
 import { reading } from './reading';
 import { scripture } from './scripture';
+import { suspension } from './suspension';
 import { sync } from './sync';
 import { themes } from './themes';
 import { tools } from './tools';
@@ -22,6 +23,7 @@ export const es = {
   notebook,
   reading,
   scripture,
+  suspension,
   sync,
   themes,
   tools,

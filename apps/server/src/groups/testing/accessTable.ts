@@ -144,6 +144,17 @@ const groupRoutes: Record<string, Trial> = {
     path: inGroup('/notes/shared'),
     spoils,
   },
+  'PUT /groups/:id/confirmation': { statuses: members(204), path: inGroup('/confirmation') },
+  'PUT /notes/:id/withdrawal': {
+    statuses: signedIn(204),
+    path: () => '/notes/shared/withdrawal',
+    spoils,
+  },
+  'DELETE /notes/:id/withdrawal': {
+    statuses: signedIn(204),
+    path: () => '/notes/shared/withdrawal',
+  },
+  'POST /shares/erase': { statuses: signedIn(204), body: () => ({ noteIds: ['shared'] }) },
   'GET /groups/:id/feed': { statuses: members(200), path: inGroup('/feed') },
   'GET /groups/:id/changes': { statuses: members(200), path: inGroup('/changes?after=0.0.0') },
   'POST /groups/:id/reads': {
@@ -183,6 +194,11 @@ const groupRoutes: Record<string, Trial> = {
   'PUT /blocks/:userId': {
     statuses: [204, 204, 404, 404, 401],
     path: (s) => `/blocks/${s.bystander.id}`,
+  },
+  'POST /blocks/:userId/restore': {
+    statuses: signedIn(204),
+    path: (s) => `/blocks/${s.bystander.id}/restore`,
+    body: () => ({}),
   },
   'DELETE /blocks/:userId': { statuses: signedIn(204), path: (s) => `/blocks/${s.bystander.id}` },
   'POST /friends/requests': { statuses: signedIn(200), body: () => ({ email: newEmail() }) },

@@ -34,6 +34,9 @@ export class HttpGroupService implements GroupService {
   handOver: Calls['handOver'] = (id, userId) =>
     this.api.request('PUT', path('groups', id, 'owner'), { body: { userId } });
 
+  confirmMembers: Calls['confirmMembers'] = (id) =>
+    this.api.request('PUT', path('groups', id, 'confirmation'));
+
   delete: Calls['delete'] = (id) => this.api.request('DELETE', path('groups', id));
 
   roster: Calls['roster'] = (id) => this.api.request('GET', path('groups', id, 'members'));
@@ -97,6 +100,9 @@ export class HttpGroupService implements GroupService {
 
   setBlocked: Calls['setBlocked'] = (userId, blocked) =>
     this.api.request(blocked ? 'PUT' : 'DELETE', path('blocks', userId));
+
+  restoreBlock: Calls['restoreBlock'] = (userId, body) =>
+    this.api.request('POST', path('blocks', userId, 'restore'), { body });
 
   report: Calls['report'] = (body) => this.api.request('POST', '/reports', { body });
 }

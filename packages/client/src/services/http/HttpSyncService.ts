@@ -48,14 +48,24 @@ export class HttpSyncService implements SyncService {
     return versions;
   }
 
-  async share(noteId: string, groupId: string, head: string | null): Promise<void> {
-    const reply = await this.api.request('PUT', sharePath(noteId, groupId), { query: { head } });
-    ours(reply, reply === undefined);
+  share(noteId: string, groupId: string, head: string | null): Promise<void> {
+    return command(this.api.request('PUT', sharePath(noteId, groupId), { query: { head } }));
   }
 
-  async unshare(noteId: string, groupId: string): Promise<void> {
-    const reply = await this.api.request('DELETE', sharePath(noteId, groupId));
-    ours(reply, reply === undefined);
+  unshare(noteId: string, groupId: string): Promise<void> {
+    return command(this.api.request('DELETE', sharePath(noteId, groupId)));
+  }
+
+  withdraw(noteId: string): Promise<void> {
+    return command(this.api.request('PUT', withdrawalPath(noteId)));
+  }
+
+  undoWithdrawal(noteId: string, head: string | null): Promise<void> {
+    return command(this.api.request('DELETE', withdrawalPath(noteId), { query: { head } }));
+  }
+
+  eraseReplies(noteIds: string[]): Promise<void> {
+    return command(this.api.request('POST', '/shares/erase', { body: { noteIds } }));
   }
 
   listen(listener: LiveListener): () => void {
@@ -74,6 +84,15 @@ export class HttpSyncService implements SyncService {
       socket.close();
     };
   }
+}
+
+async function command(request: Promise<unknown>): Promise<void> {
+  const reply = await request;
+  ours(reply, reply === undefined);
+}
+
+function withdrawalPath(noteId: string): string {
+  return `/notes/${encodeURIComponent(noteId)}/withdrawal`;
 }
 
 function sharePath(noteId: string, groupId: string): string {

@@ -68,6 +68,11 @@ export class LocalSyncService implements SyncService {
     return this.share();
   }
 
+  // Nothing is shared here, so there is nothing to withdraw or erase.
+  async withdraw(): Promise<void> {}
+  async undoWithdrawal(): Promise<void> {}
+  async eraseReplies(): Promise<void> {}
+
   /** No other device can write here, so there is never more to say. */
   listen(listener: LiveListener): () => void {
     return this.ports.clock.after(0, () => listener.onMessage({ type: 'ready' }));

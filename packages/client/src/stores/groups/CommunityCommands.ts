@@ -34,6 +34,7 @@ export class CommunityCommands {
   rename = (id: string, name: string) => this.run((s) => s.rename(id, cleanText(name)));
   renewInviteCode = (id: string) => this.run((s) => s.renewInviteCode(id));
   handOver = (id: string, userId: string) => this.run((s) => s.handOver(id, userId));
+  confirmMembers = (id: string) => this.run((s) => s.confirmMembers(id));
   removeMember = (id: string, userId: string) => this.run((s) => s.removeMember(id, userId));
   leave = (id: string, onGone?: () => void) =>
     this.end(id, onGone, (s) => s.removeMember(id, this.workspace.userId!));

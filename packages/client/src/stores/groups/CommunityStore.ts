@@ -2,6 +2,7 @@ import type { Community, Friend, GroupNote, Note } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { coalesce } from './coalesce';
+import { fetchCommunity } from './fetchCommunity';
 import { GroupCache } from './GroupCache';
 import { GroupLink, ignoreServiceError } from './GroupLink';
 import { GroupStore } from './GroupStore';
@@ -77,12 +78,13 @@ export class CommunityStore {
     return this.overview?.blocked.some((person) => person.id === userId) ?? false;
   }
 
-  /** Unread notes, and invitations and requests that wait for an answer. */
+  /** Unread notes, and invitations, requests and confirmations that wait for an answer. */
   get waiting(): { groups: number; friends: number } {
     const { invitations = [], incoming = [] } = this.overview ?? {};
     const waiting = { groups: invitations.length, friends: incoming.length };
     for (const { details, feed } of this.stores.values()) {
-      waiting[details.kind === 'group' ? 'groups' : 'friends'] += feed.unreadCount;
+      waiting[details.kind === 'group' ? 'groups' : 'friends'] +=
+        feed.unreadCount + (details.awaits === 'you' ? 1 : 0);
     }
     return waiting;
   }
@@ -103,7 +105,7 @@ export class CommunityStore {
     await this.whenLoaded;
     if (this.availability !== 'ready' || this.cache.isClosed) return;
     const community = await this.link
-      .call((groups) => groups.community())
+      .call((groups) => fetchCommunity(groups, this.overview))
       .catch(ignoreServiceError);
     if (!community || this.cache.isClosed) return;
     await this.show(community);

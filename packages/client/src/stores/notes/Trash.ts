@@ -17,7 +17,7 @@ export class Trash {
   private readonly stopListening: (() => void)[];
 
   constructor(
-    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'ports'>,
+    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'ports' | 'sync'>,
     private readonly history: HistoryStore,
   ) {
     makeObservable<this, 'review' | 'finishDeleting'>(this, {
@@ -58,25 +58,29 @@ export class Trash {
   }
 
   add(id: string): void {
-    const { replica, ports } = this.workspace;
+    const { replica, ports, sync } = this.workspace;
     const note = replica.get('notes', id);
     if (!note) return;
     const deleted = { ...note, deletedAt: timestampOf(ports.clock.now()) };
     replica.trash.set(id, deleted);
     replica.save('notes', deleted, { keepUpdatedAt: true });
+    sync.shares.withdraw(note);
   }
 
-  /** Undoes too. During the undo the server has heard nothing, so the note keeps its shares. */
+  /** Undoes too. Only an undo shares the note again by itself. */
   restore(id: string): void {
-    const { replica } = this.workspace;
+    const { replica, sync } = this.workspace;
     // Drops the copy here if the note has come back, so that it cannot replace a newer one.
     if (replica.get('notes', id)) this.review(id);
     const note = replica.trash.get(id);
-    if (note) replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
+    if (!note) return;
+    if (this.undoTimers.has(id)) sync.shares.undoWithdrawal(note);
+    replica.save('notes', { ...note, deletedAt: null }, { keepUpdatedAt: true });
   }
 
   erase(id: string): void {
     this.finishDeleting(id);
+    this.workspace.sync.shares.eraseReplies(id);
     this.workspace.replica.trash.delete(id);
     this.history.review(id);
   }

@@ -8,10 +8,11 @@ import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { DetailHeader } from '@/components/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
-import { centeredColumn, IconButton, Screen, Tabs, Text } from '@/ui';
+import { Button, centeredColumn, IconButton, Screen, Tabs, Text } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { FeedList } from '../feed/FeedList';
 import { PlanSection } from '../plan/PlanSection';
+import { UnconfirmedGroup } from '../suspension/UnconfirmedGroup';
 import { FriendMenu } from './FriendMenu';
 import { GroupMenu } from './GroupMenu';
 import { InviteSheet } from './InviteSheet';
@@ -31,7 +32,9 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const [inviting, setInviting] = useState(false);
   const isPair = group.details.kind === 'pair';
-  const section = (!isPair && sections.find((name) => name === tab)) || 'notes';
+  const section = group.details.awaits
+    ? null
+    : (!isPair && sections.find((name) => name === tab)) || 'notes';
   const invite = group.isOwner ? () => setInviting(true) : undefined;
   return (
     <Screen>
@@ -47,18 +50,35 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
             {t('groups.friend.between')}
           </Text>
         ) : (
-          <Tabs
-            label={t('groups.group.sections')}
-            options={sections.map((value) => ({ value, label: t(`groups.group.${value}`) }))}
-            value={section}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
+          section && (
+            <Tabs
+              label={t('groups.group.sections')}
+              options={sections.map((value) => ({ value, label: t(`groups.group.${value}`) }))}
+              value={section}
+              onChange={(value) => router.setParams({ tab: value })}
+            />
+          )
         )}
         <ConnectionBanner />
       </View>
+      {section === null && <UnconfirmedGroup group={group} />}
       {section === 'notes' && <FeedList group={group} onInvite={invite} />}
       {section === 'plan' && <PlanSection group={group} />}
-      {section === 'members' && <MemberList group={group} onInvite={invite} />}
+      {section === 'members' && (
+        <MemberList
+          group={group}
+          action={
+            invite && (
+              <Button
+                variant="secondary"
+                icon={UserRoundPlus}
+                label={t('groups.invite.title')}
+                onPress={invite}
+              />
+            )
+          }
+        />
+      )}
       {inviting && <InviteSheet group={group} onClose={() => setInviting(false)} />}
     </Screen>
   );

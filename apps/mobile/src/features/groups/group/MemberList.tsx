@@ -2,30 +2,31 @@ import type { GroupStore } from '@notebook/client';
 import { calendarDateOf, type Member } from '@notebook/model';
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, NotLoaded, useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { RecycledList } from '@/components/RecycledList';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, centeredColumn, Row } from '@/ui';
+import { centeredColumn, Row } from '@/ui';
 import { PersonMenu } from '../safety/PersonMenu';
 import type { Confirm } from '../useConfirmation';
 import { useRoster } from './useRoster';
 
 interface MemberListProps {
   group: GroupStore;
-  onInvite?(): void;
+  header?: ReactElement;
+  /** The button under the last member. */
+  action?: ReactNode;
 }
 
 export const MemberList = observer(function MemberList({
   group,
-  onInvite,
+  header,
+  action,
 }: MemberListProps): ReactNode {
-  const { t } = useTranslation();
   const roster = useRoster(group);
   if (!roster) return <NotLoaded />;
   return (
@@ -34,18 +35,8 @@ export const MemberList = observer(function MemberList({
       keyExtractor={(member) => member.id}
       // Keyed, so that a recycled row never keeps a question that was about someone else.
       renderItem={({ item }) => <MemberRow key={item.id} group={group} member={item} />}
-      ListFooterComponent={
-        <View style={[centeredColumn, styles.footer]}>
-          {onInvite && (
-            <Button
-              variant="secondary"
-              icon={UserRoundPlus}
-              label={t('groups.invite.title')}
-              onPress={onInvite}
-            />
-          )}
-        </View>
-      }
+      ListHeaderComponent={header}
+      ListFooterComponent={<View style={[centeredColumn, styles.footer]}>{action}</View>}
     />
   );
 });

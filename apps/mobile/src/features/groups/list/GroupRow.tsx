@@ -14,9 +14,16 @@ export const GroupRow = observer(function GroupRow({ group }: { group: GroupStor
   const { t } = useTranslation();
   const { community, userId } = useWorkspace();
   const names = useNames();
-  const { id, kind, memberCount, ownerId } = group.details;
+  const { id, kind, memberCount, ownerId, awaits } = group.details;
   const [latest] = group.feed.notes;
   const { unreadCount } = group.feed;
+
+  function news() {
+    if (awaits) return t(`suspension.group.row.${awaits === 'you' ? 'you' : 'other'}`);
+    if (!latest) return t('groups.feed.emptyTitle');
+    return `${names.ofAuthor(latest.author)}: ${latest.title || t('common.untitled')}`;
+  }
+
   return (
     <SplitRow path={`/groups/${id}`}>
       <View style={styles.row}>
@@ -25,10 +32,8 @@ export const GroupRow = observer(function GroupRow({ group }: { group: GroupStor
           <Text variant="heading" numberOfLines={2}>
             {names.ofGroup(id)}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {latest
-              ? `${names.ofAuthor(latest.author)}: ${latest.title || t('common.untitled')}`
-              : t('groups.feed.emptyTitle')}
+          <Text variant="small" color={awaits === 'you' ? 'accent' : 'muted'} numberOfLines={1}>
+            {news()}
           </Text>
           {kind === 'group' && (
             <Text variant="caption" color="muted">

@@ -10,6 +10,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Screen, Tabs } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
+import { UnconfirmedShares } from '../suspension/UnconfirmedShares';
 import { FriendList } from './FriendList';
 import { GroupList } from './GroupList';
 
@@ -47,6 +48,7 @@ const GroupsAndFriends = observer(function GroupsAndFriends(): ReactNode {
           ]}
         />
         {!detailShowsBanner && <ConnectionBanner />}
+        <UnconfirmedShares />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.content}>{shown === 'groups' ? <GroupList /> : <FriendList />}</View>

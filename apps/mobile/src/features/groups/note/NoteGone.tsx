@@ -18,20 +18,24 @@ export const NoteGone = observer(function NoteGone({ group, thread }: NoteGonePr
   const { t } = useTranslation();
   const name = useNames().ofGroup(group.id);
   const parent = `/groups/${group.id}`;
+  const back = (
+    <Button label={t('groups.note.backTo', { name })} onPress={() => router.dismissTo(parent)} />
+  );
   return (
     <Screen>
       <DetailHeader parent={parent} />
       <ScreenContent>
-        {group.feed.isWhole ? (
+        {group.details.awaits ? (
+          <EmptyState icon={EyeOff} title={t('suspension.group.row.other')}>
+            {back}
+          </EmptyState>
+        ) : group.feed.isWhole ? (
           <EmptyState
             icon={EyeOff}
             title={t('groups.note.goneTitle')}
             message={t('groups.note.gone')}
           >
-            <Button
-              label={t('groups.note.backTo', { name })}
-              onPress={() => router.dismissTo(parent)}
-            />
+            {back}
           </EmptyState>
         ) : (
           <NotLoaded />

@@ -1,0 +1,3 @@
+export * from './SharedWarning';
+export * from './SuspendedShares';
+export * from './useDeclining';
