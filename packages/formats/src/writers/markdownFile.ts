@@ -1,4 +1,4 @@
-import { referenceLabel, type Note } from '@notebook/model';
+import { referenceKey, referenceLabel, type Note } from '@notebook/model';
 import { stringify } from 'yaml';
 import { ownIdKey, ownIdOf } from '../readers/markdown/ownFrontMatter';
 
@@ -23,6 +23,7 @@ export function markdownFile(note: NamedNote): string {
     pinned: note.pinned || undefined,
     theme: note.theme === 'auto' ? undefined : note.theme,
     dismissed: unlessEmpty(note.dismissedReferences),
+    'main-passage': note.mainPassage ? referenceKey(note.mainPassage) : undefined,
     [ownIdKey]: ownIdOf(note),
   };
   // One line a value, so that no title can hold a line that closes the front matter.

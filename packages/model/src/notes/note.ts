@@ -36,6 +36,8 @@ export interface Note extends PersonalDocument {
   references: Reference[];
   /** `referenceKey`s of typed references that the writer said are none. */
   dismissedReferences: string[];
+  /** Where the writer chose one. Otherwise `notePassages` derives it. */
+  mainPassage?: Reference | null;
   theme: NoteTheme;
   pinned: boolean;
   /** A read-only view of the server's share rows. Writing it shares nothing. */
@@ -60,6 +62,7 @@ export const noteSchema = documentSchema<Note>({
     .items(textSchema(40))
     .max(noteLimits.dismissedReferences)
     .default([]),
+  mainPassage: referenceSchema.allow(null),
   theme: noteThemeSchema,
   pinned: Joi.boolean().default(false),
   sharedGroupIds: Joi.array().items(idSchema).max(noteLimits.shares).default([]),

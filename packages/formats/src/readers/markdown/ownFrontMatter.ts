@@ -1,4 +1,4 @@
-import { noteSchema, type Note } from '@notebook/model';
+import { noteSchema, parseReferenceKey, type Note } from '@notebook/model';
 import { textChecksum } from '../../notes/fingerprint';
 import { sourceNote, type SourceNote } from '../../notes/SourceNote';
 import { textsOf, type MarkdownParts } from './frontMatter';
@@ -18,6 +18,7 @@ export function readOwnMarkdown({ fields, body }: MarkdownParts): SourceNote | u
   const [id = ''] = ownId.split('/');
   if (ownId !== ownIdOf({ id, title, body })) return undefined;
 
+  const mainPassage = parseReferenceKey(textsOf(fields.get('main-passage'))[0] ?? '');
   const result = noteSchema.validate({
     id,
     studyDate: fields.get('date'),
@@ -27,6 +28,7 @@ export function readOwnMarkdown({ fields, body }: MarkdownParts): SourceNote | u
     theme: fields.get('theme'),
     pinned: fields.get('pinned'),
     dismissedReferences: textsOf(fields.get('dismissed')),
+    ...(mainPassage && { mainPassage }),
   });
   if (result.error) return undefined;
   const { tagIds, speakerIds, references, ...own } = result.value;

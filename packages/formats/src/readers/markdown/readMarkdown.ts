@@ -21,7 +21,7 @@ const fieldKeys = {
   passages: /^(?:references?|passages?|scriptures?|referencias?|passagem|pasaje)$/,
   pinned: /^pinned$/,
   language: /^language$/,
-  bookkeeping: /^(?:notebookid|dismissed|cssclass(?:es)?|latitude|longitude|altitude)$/,
+  bookkeeping: /^(?:notebookid|dismissed|mainpassage|cssclass(?:es)?|latitude|longitude|altitude)$/,
 };
 
 type Field = keyof typeof fieldKeys;

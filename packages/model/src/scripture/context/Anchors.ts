@@ -104,7 +104,7 @@ export class Anchors {
   /** A line of its own may open a new passage, or only cite one under the note's. Both hold the verses. */
   private innerOrOuter(inner: Reference | null, outer: Reference): Reference | null {
     const isOpened = ({ role, reference }: Citation) =>
-      role !== 'line' || reference.verseStart === null || this.isWalking(reference);
+      /text|turn/.test(role) || reference.verseStart === null || this.isWalking(reference);
     if (this.local.some(isOpened)) return inner;
     const isCited = this.local.length > 1 || this.isCrossReference(this.local[0]!);
     if (this.carriesOn(outer)) return isCited ? outer : same(inner, outer);
@@ -186,6 +186,6 @@ function agreed(group: Citation[], verses: Reference, margin = 0): Reference | n
   return placed.every((each) => same(each, placed[0]!)) ? placed[0] : null;
 }
 
-export function same(a: Reference | null, b: Reference): Reference | null {
-  return a?.bookCode === b.bookCode && a.chapter === b.chapter ? a : null;
+export function same(a: Reference | null, b: Reference | null): Reference | null {
+  return a && a.bookCode === b?.bookCode && a.chapter === b.chapter ? a : null;
 }
