@@ -135,6 +135,32 @@ story(
   },
 );
 
+story('a note kept without an account leaves no words behind when erased', async (cast) => {
+  const { world, tablet, id } = cast;
+  await tablet.keepWithoutAccount();
+  tablet.app.notes.remove(id);
+  tablet.app.trash.erase(id);
+  await world.pass(1000);
+  expect(tablet.storedUnder()).not.toContain('Faith');
+
+  await tablet.joinAgain();
+  await expectEverywhere(world, []);
+});
+
+story('two devices that join a new account undo nothing either', async (cast) => {
+  const { world, phone, tablet } = cast;
+  const { correctAndDelete } = await writeAfterBackup(cast);
+  await phone.keepWithoutAccount();
+  await tablet.keepWithoutAccount();
+  const { id: userId, token } = await world.server.signUp();
+  Object.assign(world, { userId, token });
+  await phone.joinAgain();
+  await correctAndDelete();
+  await tablet.joinAgain();
+
+  await expectEverywhere(world, [corrected]);
+});
+
 story('a second restore of one backup is not taken for the past of the first', async (cast) => {
   const { world, phone, tablet, id } = cast;
   const backup = await world.server.backUp();

@@ -8,13 +8,12 @@ import {
   type DocumentVersions,
   type FindDocument,
   type Note,
-  type Refill,
 } from '@notebook/model';
 import isEqual from 'fast-deep-equal';
 import type { Ports } from '../ports';
 import { isAncestor, withAncestor } from './lineage';
 import type { RecordStore } from './RecordStore';
-import { includesLostBase, refillOf, withBaseLost } from './refill';
+import { commonPast, includesLostBase, refillOf, withBaseLost } from './refill';
 import {
   copyIn,
   emptyRecord,
@@ -22,14 +21,8 @@ import {
   withCopy,
   type Notice,
   type RecordOf,
+  type ServerCopy,
 } from './ReplicaRecord';
-
-/** A document as the server has it now. A null `rev` is one that it never had. */
-export interface ServerCopy<T> {
-  rev: string | null;
-  doc: T | null;
-  refill?: Refill;
-}
 
 /** Merges that follow each other this closely are one run, and keep one pair of versions. */
 const mergeRunMs = 5 * 60_000;
@@ -105,17 +98,12 @@ export class Reconciler {
   private takeIn<C extends CollectionName>(
     collection: C,
     id: string,
-    { rev, doc, refill }: ServerCopy<Documents[C]>,
+    current: ServerCopy<Documents[C]>,
     applied = false,
   ) {
     const { pending, ...record } = this.freshRecord(collection, id);
-    let base = applied && pending ? pending.payload : record.base;
-    if (includesLostBase(record, refill)) base = record.lostBase!.doc;
-    else if (
-      rev === null ||
-      [rev, refill?.copyOf ?? rev].some((past) => isAncestor(record.lineage, past))
-    )
-      base = doc;
+    const { rev, doc, refill } = current;
+    const base = commonPast(record, current, applied && pending ? pending.payload : record.base);
     const isRefilled = includesLostBase(record, applied ? pending?.refill : refill);
     const lostBase = isRefilled ? undefined : record.lostBase;
     const lineage = rev === null ? undefined : lineageAfter(record, { rev, doc });

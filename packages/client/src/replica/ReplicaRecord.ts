@@ -19,6 +19,20 @@ export interface PendingOp<T = PersonalDocument> {
 /** No merge makes `combined`, but one stored by an earlier release is still shown. */
 export type Notice = { kind: 'combined' | 'returned' } | { kind: 'split'; otherId: string };
 
+/** A document as the server has it now. A null `rev` is one that it never had. */
+export interface ServerCopy<T> {
+  rev: string | null;
+  doc: T | null;
+  refill?: Refill;
+}
+
+export interface LostBase<T> {
+  rev: string;
+  doc: T | null;
+  /** The user deleted the document, so `doc` was dropped: without an account it would stay for good. */
+  isErased?: true;
+}
+
 /** All that the device knows of one document. It is one stored value, so it changes atomically. */
 export interface ReplicaRecord<T = PersonalDocument> {
   /** The last copy agreed with the server. Null with a `baseRev` is an agreed deletion. */
@@ -29,7 +43,7 @@ export interface ReplicaRecord<T = PersonalDocument> {
   readonly pending?: PendingOp<T>;
   readonly lineage?: Lineage;
   /** A base that the server forgot. The record waits until the server's copy has taken it in. */
-  readonly lostBase?: { rev: string; doc: T | null };
+  readonly lostBase?: LostBase<T>;
   readonly notice?: Notice;
 }
 
@@ -61,6 +75,13 @@ export function withCopy<C extends CollectionName>(
   const isBaseSure =
     !record.pending && !record.lostBase && (record.baseRev !== null || !record.lineage);
   if (isBaseSure && isSameContent(collection, copy, record.base)) return rest;
+  if (!copy && rest.lostBase?.doc) {
+    return {
+      ...rest,
+      lostBase: { rev: rest.lostBase.rev, doc: null, isErased: true },
+      local: null,
+    };
+  }
   return { ...rest, local: copy && withServerFields(collection, copy, record.base) };
 }
 

@@ -31,7 +31,7 @@ export function encodeRecord(record: ReplicaRecord): string {
   return JSON.stringify({
     ...record,
     pending: pending && pending.payload === local ? { ...pending, payload: undefined } : pending,
-    lostBase: lostBase && lostBase.doc === local ? { rev: lostBase.rev } : lostBase,
+    lostBase: lostBase && lostBase.doc === local ? { ...lostBase, doc: undefined } : lostBase,
   });
 }
 
