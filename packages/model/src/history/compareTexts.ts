@@ -10,7 +10,7 @@ export interface Words {
 export type ComparedPassage =
   { kind: 'same'; lines: string[] } | { kind: 'removed' | 'added'; words: Words[] };
 
-const wordPattern = /\s*\S+\s*/g;
+const wordPattern = /\S+\s*|\s+/g;
 const contextWords = 5;
 /** Lines with fewer words in common are a rewrite, where a shared "the" is only noise. */
 const leastShared = 1 / 3;

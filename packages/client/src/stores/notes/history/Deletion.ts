@@ -6,7 +6,6 @@ const large = { always: 200, ifHalf: 20 };
 const ofSentence = { share: 0.75, always: 30 };
 
 const sentences = /[\p{L}\p{N}](?:[^\n.!?…]|[.!?…](?=[^\s.!?…]))*[.!?…]*/gu;
-const moreThanAWord = /\p{L}.*(?:\s\S|[.!?…]$)/u;
 
 /** One stretch of text being deleted. Holding Backspace is one deletion, however many saves it spans. */
 export class Deletion {
@@ -42,7 +41,7 @@ export class Deletion {
       const at = lineStart + match.index;
       const isTouched = at < end && at + sentence.length > start;
       const least = Math.min(ofSentence.always, sentence.length * ofSentence.share);
-      const counts = at < this.from.title.length || moreThanAWord.test(sentence);
+      const counts = at < this.from.title.length || isMoreThanAWord(sentence);
       return isTouched && counts && end - start >= least && !left.includes(sentence)
         ? sentence
         : [];
@@ -63,6 +62,10 @@ export class Deletion {
     Object.assign(this, { after, start, end });
     return true;
   }
+}
+
+function isMoreThanAWord(text: string): boolean {
+  return /\p{L}/u.test(text) && /\s|[.!?…]$/.test(text);
 }
 
 export function wholeText({ title, body }: Note): string {
