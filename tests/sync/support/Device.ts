@@ -17,6 +17,7 @@ export class Device {
   build: AppBuild = currentApp;
   storage!: FaultyStorage;
   isRunning = false;
+  hasGroups = false;
   clockSkewMs = 0;
   storageDelayMs = 0;
   onKill = () => {};
@@ -50,7 +51,7 @@ export class Device {
       } as any,
     });
     // The groups' own requests would make each seed depend on code that is not under test.
-    services.groups = () => null;
+    if (!this.hasGroups) services.groups = () => null;
     this.storage = new FaultyStorage(clock, this.disk);
     this.storage.delayMs = this.storageDelayMs;
     this.storage.onDeath = () => {

@@ -11,7 +11,6 @@ type Backup = Awaited<ReturnType<TestServer['backUp']>>;
 
 /** One account's devices and the real server code, in one process and on one clock. */
 export class World {
-  readonly clock = new FakeClock();
   readonly devices: Device[] = [];
   readonly userId: string;
   token: string;
@@ -20,6 +19,7 @@ export class World {
   constructor(
     readonly server: TestServer,
     account: Account,
+    readonly clock = new FakeClock(),
   ) {
     this.userId = account.id;
     this.token = account.token!;

@@ -66,12 +66,8 @@ async function addBlock(
 
 export function unblock(context: Context, userId: string, otherId: string): Promise<void> {
   return context.transaction(async (tx) => {
-    await lockPeople(tx, [userId, otherId]);
-    if (!(await isBlocked(tx, userId, otherId))) return;
-    await tx
-      .deleteFrom('blocks')
-      .where((eb) => eb.and({ user_id: userId, blocked_id: otherId }))
-      .execute();
+    if (!(await lockPeople(tx, [userId, otherId]))) return;
+    // Also where a restore has lost the block, or a device would put it back.
     const lifted_at = timestampOf(context.clock.now());
     await tx
       .insertInto('lifted_blocks')
@@ -79,6 +75,11 @@ export function unblock(context: Context, userId: string, otherId: string): Prom
       .onConflict((conflict) =>
         conflict.columns(['user_id', 'blocked_id']).doUpdateSet({ lifted_at }),
       )
+      .execute();
+    if (!(await isBlocked(tx, userId, otherId))) return;
+    await tx
+      .deleteFrom('blocks')
+      .where((eb) => eb.and({ user_id: userId, blocked_id: otherId }))
       .execute();
     // What they asked while blocked stays unseen.
     await declineRequests(tx, otherId, userId);

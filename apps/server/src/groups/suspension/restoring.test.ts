@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { runCommand } from '../../command/runCommand';
-import { subjects } from '../../subjects';
 import { describeServer } from '../../testing';
 import {
   addGroup,
@@ -11,15 +10,10 @@ import {
   refused,
   share,
 } from '../testing/people';
+import { restoreKeepingSessions } from '../testing/restoreKeepingSessions';
 
 describeServer('groups after a restore', (server) => {
-  /** As the command does it, except that sessions last. */
-  async function restore(backup?) {
-    if (backup) await server().restore(backup);
-    await server().context.transaction(async (tx) => {
-      for (const { name, afterRestore } of subjects) if (name !== 'auth') await afterRestore?.(tx);
-    });
-  }
+  const restore = (backup?) => restoreKeepingSessions(server(), backup);
   // The command shares the server's thread here, so it could not wait for SQLite's lock.
   const run = (...args) =>
     server()
