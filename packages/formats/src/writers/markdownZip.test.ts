@@ -33,6 +33,12 @@ test('any notes come back from their zip exactly as they were', async () => {
   );
 });
 
+test('a chosen main passage comes back', async () => {
+  const mainPassage = { bookCode: 'ROM', chapter: 7, verseStart: 14, verseEnd: 4, chapterEnd: 8 };
+  const back = await read('notes.zip', await wholeZip([{ ...note, mainPassage }]));
+  expect(back.notes).toMatchObject([{ mainPassage }]);
+});
+
 test('a file opens with plain front matter', async () => {
   const files = unzipSync(await wholeZip([note]));
   expect(strFromU8(files['Romans 8.1.md'])).toMatch(

@@ -27,8 +27,9 @@ export function notePassages(note: ReferencedText, scanner?: NoteScanner): NoteP
     note.mainPassage ??
     (inTitle ? chipOf(inTitle) : (note.references[0] ?? (first && chipOf(first))));
   const leading = main ? [main, ...note.references] : [];
-  const chips = eachOnce([...leading, ...named.map(chipOf)]);
-  if (named.length < typed.length) addOutlying(chips, typed);
+  const own = [...leading, ...named.map(chipOf)];
+  const inContext = typed.filter((found) => found.inContext).map(chipOf);
+  const chips = eachOnce(inContext.length > 0 ? [...own, ...outlying(own, inContext)] : own);
   const cited = eachOnce([...leading, ...typed.map(({ reference }) => reference)]);
   return { main: main ?? null, chips, cited };
 }
@@ -43,18 +44,17 @@ function chipOf({ reference, run }: FoundReference): Reference {
 }
 
 /** A reference in context gets a chip only where no other holds it. */
-function addOutlying(chips: Reference[], typed: FoundReference[]): void {
-  const spansByBook = new Map<string, ReturnType<typeof referenceSpan>[]>();
-  const spansOf = ({ bookCode }: Reference) =>
-    spansByBook.get(bookCode) ?? spansByBook.set(bookCode, []).get(bookCode)!;
-  for (const chip of chips) spansOf(chip).push(referenceSpan(chip));
-  for (const reference of eachOnce(typed.filter((each) => each.inContext).map(chipOf))) {
-    const span = referenceSpan(reference);
-    const spans = spansOf(reference);
-    if (spans.some(({ from, to }) => from <= span.from && span.to <= to)) continue;
-    spans.push(span);
-    chips.push(reference);
+function outlying(chips: Reference[], inContext: Reference[]): Reference[] {
+  const widestFirst = [...chips, ...inContext]
+    .map((reference) => ({ reference, ...referenceSpan(reference) }))
+    .sort((a, b) => a.from - b.from || b.to - a.to);
+  const outermost = new Set<Reference>();
+  let covered = 0;
+  for (const { reference, to } of widestFirst) {
+    if (to > covered) outermost.add(reference);
+    covered = Math.max(covered, to);
   }
+  return inContext.filter((reference) => outermost.has(reference));
 }
 
 function eachOnce(references: Reference[]): Reference[] {

@@ -10,7 +10,7 @@ import * as clues from './clues';
 import { mayBeSung, mayBeTime } from './isLookalike';
 import type { Mention } from './Mention';
 
-const songPart = /^\W*(?:chorus|bridge|refrain|coro|refrao|ponte|puente|estribillo)\b/;
+const songPart = /^\W{0,4}(?:chorus|bridge|refrain|coro|refr[aã]o|ponte|puente|estribillo)\b/i;
 
 /** Reads a note from the top, and gives each mention its passage or, in doubt, none. */
 export class ContextReader {
@@ -31,7 +31,7 @@ export class ContextReader {
     this.text = text;
     this.line = line;
     if (line > 0 && !isHeading(text)) {
-      this.isOnSong ||= songPart.test(foldWord(text.slice(0, 20)));
+      this.isOnSong ||= songPart.test(text);
       return;
     }
     const title = text.slice(0, 200);

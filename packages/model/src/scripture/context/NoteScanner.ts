@@ -1,7 +1,7 @@
 import type { Language } from '../../text';
 import type { FoundReference } from '../scanner/scanText';
 import { placeReferences, type NoteContext } from './placeReferences';
-import { readLine, type Line } from './readLine';
+import { readLine, readLines, type Line } from './readLine';
 
 export interface ScannedNote extends NoteContext {
   title: string;
@@ -16,7 +16,9 @@ export class NoteScanner {
   /** As `scanNote`. */
   scan(note: ScannedNote): FoundReference[][] {
     const previous = note.language === this.language ? this.known : undefined;
-    const lines = linesOf(note).map((text) => previous?.get(text) ?? readLine(text, note.language));
+    const lines = [note.title, ...note.body.split('\n')].map(
+      (text) => previous?.get(text) ?? readLine(text, note.language),
+    );
     this.known = new Map(lines.map((line) => [line.text, line]));
     this.language = note.language;
     return placeReferences(lines, note);
@@ -25,12 +27,6 @@ export class NoteScanner {
 
 /** The references of the title, then of each line of the body, with offsets into their line. */
 export function scanNote(note: ScannedNote): FoundReference[][] {
-  return placeReferences(
-    linesOf(note).map((text) => readLine(text, note.language)),
-    note,
-  );
-}
-
-function linesOf({ title, body }: ScannedNote): string[] {
-  return [title, ...body.split('\n')];
+  const { title, body, language } = note;
+  return placeReferences([readLine(title, language)].concat(readLines(body, language)), note);
 }

@@ -1,6 +1,7 @@
 import type { Book } from '../canon';
 import { NumberReader, type Passage } from '../scanner/NumberReader';
 import type { Scan } from '../scanner/Scan';
+import { spelledNumbersIn } from '../scanner/candidates';
 import { anchored, letters, someSpace, space } from '../scanner/characters';
 import { chapterWord, ofWord, verseWord } from '../scanner/connectives';
 import { isListedTime } from '../scanner/prose/isProse';
@@ -9,7 +10,7 @@ import { firstStep, stepAfter, type Step } from '../scanner/steps';
 import { isLookalike } from './isLookalike';
 import type { Mention } from './Mention';
 
-const numberStart = /\d+|(?:hapter|[tc]ulo|ers[eo]) (?=[a-z])/g;
+const digits = /\d+/g;
 const unitBefore = anchored(
   `(?<=(?<![${letters}\\d/=#@-])((?:(${verseWord})|(${chapterWord}))\\.?${someSpace}))`,
   'i',
@@ -21,22 +22,29 @@ const bareStartAt = anchored(`(?<![^\\s(*_[])(?:\\d{1,3}[:.,]\\d|(?<=\\()\\d{1,3
 const someBook = { code: '', chapters: 0, maxChapters: 150 } as Book;
 
 /** The references without a book in one line, outside the stretches that have one. */
-export function findMentions(scan: Scan, ...taken: FoundReference[][]): Mention[] {
-  const stretches = taken.flat().sort((a, b) => a.start - b.start);
+export function findMentions(
+  scan: Scan,
+  named: FoundReference[],
+  doubted: FoundReference[],
+): Mention[] {
+  const stretches = doubted[0] ? [...named, ...doubted].sort((a, b) => a.start - b.start) : named;
   const mentions: Mention[] = [];
   let next = 0;
-  numberStart.lastIndex = 0;
-  for (let match; (match = numberStart.exec(scan.text));) {
-    const at = match[0].endsWith(' ') ? numberStart.lastIndex : match.index;
+  for (const at of numberStarts(scan.text)) {
     while (stretches[next] && stretches[next]!.end <= at) next++;
     const floor = Math.max(stretches[next - 1]?.end ?? 0, mentions.at(-1)?.end ?? 0);
     const ceiling = stretches[next]?.start ?? Infinity;
-    const mention = at < ceiling ? mentionAt({ ...scan, floor }, at, ceiling) : null;
+    const mention = at >= floor && at < ceiling && mentionAt({ ...scan, floor }, at, ceiling);
     if (mention) mentions.push(mention);
-    const end = at < ceiling ? (mention?.end ?? 0) : stretches[next]!.end;
-    numberStart.lastIndex = Math.max(numberStart.lastIndex, end);
   }
   return mentions;
+}
+
+function numberStarts(text: string): number[] {
+  const starts = spelledNumbersIn(text).map(({ at }) => at);
+  digits.lastIndex = 0;
+  for (let match; (match = digits.exec(text));) starts.push(match.index);
+  return starts.sort((a, b) => a - b);
 }
 
 function mentionAt(scan: Scan, at: number, ceiling: number): Mention | null {

@@ -18,12 +18,14 @@ export function placeReferences(lines: readonly Line[], note: NoteContext): Foun
   const dismissed = new Set(note.dismissedReferences);
   const picked = new Set(references.map(referenceKey));
   const isKept = (found: FoundReference) => !isDismissed(found, dismissed);
-  const reader = lines.some(({ mentions }) => mentions.length > 0) && new ContextReader(language);
+  const reader = new ContextReader(language);
+  let lastMention = lines.length - 1;
+  while (lines[lastMention]?.mentions.length === 0) lastMention--;
 
   return lines.map(({ text, named, doubted, mentions }, line) => {
     let found = dismissed.size > 0 ? named.filter(isKept) : named;
     if (doubted.length > 0 && picked.size > 0) found = withPicked(found, doubted, picked);
-    if (!reader) return found;
+    if (line > lastMention) return found;
     reader.startLine(text, line);
     const placed: FoundReference[] = [];
     for (const each of mentions.length > 0 ? inOrder([...found, ...mentions]) : found) {

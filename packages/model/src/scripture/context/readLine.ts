@@ -1,4 +1,5 @@
 import type { Language } from '../../text';
+import { spelledNumbersIn } from '../scanner/candidates';
 import { proseScan } from '../scanner/Scan';
 import { scanText, type FoundReference } from '../scanner/scanText';
 import { findMentions } from './findMentions';
@@ -13,10 +14,22 @@ export interface Line {
   mentions: Mention[];
 }
 
-const mayHoldNumber = /\d|hapter |[tc]ulo |salm |almo |ers[eo] /;
+const digit = /\d/;
+const none: never[] = [];
+
+/** Most lines hold no number, so those are passed over as cheaply as can be. */
+export function readLines(text: string, language: Language): Line[] {
+  const spellsNumbers = spelledNumbersIn(text).length > 0;
+  return text
+    .split('\n')
+    .map((line) =>
+      spellsNumbers || digit.test(line)
+        ? readLine(line, language)
+        : { text: line, named: none, doubted: none, mentions: none },
+    );
+}
 
 export function readLine(text: string, language: Language): Line {
-  if (!mayHoldNumber.test(text)) return { text, named: [], doubted: [], mentions: [] };
   const scan = proseScan(text, language);
   const doubted: FoundReference[] = [];
   const named = scanText(scan, doubted);

@@ -31,6 +31,8 @@ describe('model-labelled cases', () => {
     'bulletins',
     'margins',
     'real-writing',
+    'outlines',
+    'transcripts',
   ])('%s read as labelled, but for those known to be misread', (name) => {
     const wrong = read(`${name}.jsonl`)
       .map((line) => JSON.parse(line))

@@ -1,6 +1,6 @@
 import type { Language } from '../../text';
 import { placeReferences } from '../context/placeReferences';
-import { readLine } from '../context/readLine';
+import { readLines } from '../context/readLine';
 import type { FoundReference } from './scanText';
 
 export type { FoundReference };
@@ -10,12 +10,13 @@ export type { FoundReference };
  * the text: those that name a book, and those such as "v. 22" whose passage the note makes sure.
  */
 export function findReferences(text: string, language: Language): FoundReference[] {
-  const lines = text.split('\n').map((line) => readLine(line, language));
+  const lines = readLines(text, language);
   const all: FoundReference[] = [];
   let offset = 0;
   placeReferences(lines, { language }).forEach((inLine, at) => {
-    for (const found of inLine)
-      all.push({ ...found, start: offset + found.start, end: offset + found.end });
+    inLine.forEach((found) =>
+      all.push({ ...found, start: offset + found.start, end: offset + found.end }),
+    );
     offset += lines[at]!.text.length + 1;
   });
   return all;

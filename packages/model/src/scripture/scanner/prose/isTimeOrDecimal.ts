@@ -63,7 +63,8 @@ function shapeOf(chapter: Step, verse: Step): Shape {
 }
 
 /** "John 21-15 in the second set", "Juan 14-10", "call john 3 16 now" */
-function isScoreOrDate({ scan, leadIn, isCued, mention }: Suspect, verse: Step): boolean {
+function isScoreOrDate(suspect: Suspect, verse: Step): boolean {
+  const { scan, leadIn, isCued, mention } = suspect;
   if (isCued) return false;
   if (leadIn === 'person' || leadIn === 'place') return true;
   const isName =
@@ -74,8 +75,8 @@ function isScoreOrDate({ scan, leadIn, isCued, mention }: Suspect, verse: Step):
     leadIn !== 'opening' &&
     /\w $/.test(scan.text.slice(mention.start - 2, mention.start));
   // English has scores in this form, and hardly any references.
-  const goesOn = followingOf(scan, verse) !== 'nothing' && scan.language === 'en';
-  return !isName || isMonth || goesOn;
+  const standsAlone = suspect.isSetOff || (leadIn === 'opening' && closesPhrase(scan.text, verse));
+  return !isName || isMonth || (scan.language === 'en' && !standsAlone);
 }
 
 /** "Marcos 6:30 de la tarde", "Lunch with John 12:30", "Paguei ao Daniel 10,50", "Draft Rev 2.1" */
