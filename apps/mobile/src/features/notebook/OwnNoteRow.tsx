@@ -1,10 +1,14 @@
 import type { Query } from '@notebook/client';
-import { referencesOverlap, type Reference } from '@notebook/model';
+import { openConflicts, referencesOverlap, type Reference } from '@notebook/model';
+import GitMerge from 'lucide-react-native/icons/git-merge';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { NoteRow } from '@/components/NoteRow';
+import { useTranslation } from '@/i18n/useTranslation';
+import { Icon } from '@/ui';
 
 interface OwnNoteRowProps {
   id: string;
@@ -27,10 +31,20 @@ export const OwnNoteRow = observer(function OwnNoteRow({ id, sought }: OwnNoteRo
       caption={[dates.near(note.studyDate), ...speakerNames].join(' · ')}
       tags={tags.resolveAll(note.tagIds)}
       pinned={note.pinned}
+      mark={openConflicts(note).length > 0 && <ConflictMark />}
       terms={sought.terms}
     />
   );
 });
+
+function ConflictMark(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="img" aria-label={t('sync.conflicts.notice', { count: 1 })}>
+      <Icon icon={GitMerge} size={15} color="accent" />
+    </View>
+  );
+}
 
 /** A row has room for two references, so it leads with those for which it was found. */
 export function soughtFirst(references: Reference[], passages: Reference[]): Reference[] {
