@@ -2,7 +2,8 @@ import { forEachGap, matchLines } from '../merge/matchLines';
 import { changeBetween, type TextChange } from './textChange';
 
 const lines = /[^\n]*\n|[^\n]+/g;
-const words = /\S+\s*|\s+/g;
+// With the space before it, so that words which arrive go ahead of a space that was just typed.
+const words = / ?\S+|\s/g;
 
 /** Matching words costs more than matching lines, and a longer change is a rewrite anyway. */
 const longestMatchedByWord = 10_000;

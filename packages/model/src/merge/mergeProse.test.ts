@@ -22,6 +22,7 @@ describe('combines without a mark', () => merges([], [
   ['a typo and an added sentence', 'We recieve it.', 'We recieve it. So rest', 'We receive it.', 'We receive it. So rest'],
   ['a typo and words before the full stop', 'We recieve it.', 'We receive it.', 'We recieve it by faith.', 'We receive it by faith.'],
   ['a typo that is the whole line', 'recieve', 'receive|New', 'recieve it', 'receive it|New'],
+  ['a typo and the rest of a word', 'We recieve gra', 'We receive gra', 'We recieve grace now', 'We receive grace now'],
   ['an accent and added words', 'A oracao', 'A oração', 'A oracao, sempre', 'A oração, sempre'],
   ['the same fix with different words added', 'Teh way', 'The way home', 'The way up', 'The way up home'],
   ['edits to different sentences', 'One is here. Two is there.', 'One is not here. Two is there.', 'One is here. Two was there!', 'One is not here. Two was there!'],
@@ -56,6 +57,7 @@ describe('keeps both forms of', () => merges(['pair'], [
   ['one corrected sentence, and of no other', 'Hear. We are saved by our works alone. Amen.', 'Hear. We are not saved by our works alone. Amen.', 'Hear. We are saved by our faith alone. Amen.', 'Hear. We are saved by our faith alone. We are not saved by our works alone. Amen.'],
   ['an item, both ticked', '- [ ] Call Ann now', '- [x] Call Bob now', '- [ ] Ring Ann now', '- [x] Ring Ann now|- [x] Call Bob now'],
   ['a last sentence, which would run together', 'Yes. He is here', 'Yes. He was here', 'Yes. She is here', 'Yes. She is here|He was here'],
+  ['a rewritten sentence whose last word grew', 'We can', 'We cannot', 'They can', 'They can|We cannot'],
   ['a reference', 'Leia Jo 3.16 hoje', 'Leia Jo 4.16 hoje', 'Leia Jo 3.17 hoje', 'Leia Jo 3.17 hoje|Leia Jo 4.16 hoje'],
   ['a sentence around an abbreviation', 'In v. 5 he sings', 'Only in v. 5 he sings', 'In v. 5 she sings', 'In v. 5 she sings|Only in v. 5 he sings'],
   ['a reference that added words would change', 'Read 1', 'Read 1 John 4:8', 'Read 1 Peter 2:9', 'Read 1 Peter 2:9|Read 1 John 4:8'],
@@ -70,6 +72,7 @@ describe('marks for a look', () => {
   merges(['joined'], [
     ['words added to a rewritten sentence', 'We are saved', 'We are not saved', 'We are saved by works', 'We are not saved by works'],
     ['a short word changed by one letter', 'It is now so', 'It is not so', 'It is now so for us', 'It is not so for us'],
+    ['an opposite made by one letter', 'He ever fails', 'He never fails', 'He ever fails us', 'He never fails us'],
     ['a changed number', 'About 3000', 'About 5000', 'About 3000 men', 'About 5000 men'],
   ]);
   merges(['deleted'], [

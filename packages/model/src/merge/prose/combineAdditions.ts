@@ -28,8 +28,9 @@ export function combineAdditions(forms: Forms): Combined | undefined {
   const [ours, theirs] = [endingOf(base, local), endingOf(base, remote)];
   if (ours.stem !== theirs.stem && ours.stem !== base && theirs.stem !== base) {
     // The same edit twice, with more words after one. A shorter form of the base is a deletion.
-    const text = longerForm(local, remote);
-    return text && !base.startsWith(text === local ? remote : local) ? { text } : undefined;
+    const longer = !base.startsWith(local) && !base.startsWith(remote) && longerForm(local, remote);
+    const text = longer || finishWord(base, local, theirs) || finishWord(base, remote, ours);
+    return text && keepsReferences(text, forms) ? { text } : undefined;
   }
   const { stem, isRewrite } = ours.stem === base ? theirs : ours;
   // Ours last, where the writer at this device is still typing.
@@ -64,6 +65,15 @@ export function longerForm(a: string, b: string): string | undefined {
 
 function isExtension(text: string, longer: string): boolean {
   return longer.startsWith(text) && wholeWords.test(longer.slice(text.length));
+}
+
+/** A pause in typing can upload half a word. Its rest joins a mere respelling, and nothing more. */
+function finishWord(base: string, form: string, other: Ending): string | undefined {
+  const half = base.slice(base.lastIndexOf(' ') + 1);
+  const rest = form.startsWith(base) ? form.slice(base.length) : '';
+  const isFinished = /^\p{L}+$/u.test(half) && /^\p{L}/u.test(rest);
+  if (!isFinished || other.isRewrite || !other.stem.endsWith(` ${half}`)) return undefined;
+  return append(other.stem + rest, other.added);
 }
 
 function endingOf(base: string, form: string): Ending {

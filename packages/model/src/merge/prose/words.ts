@@ -31,8 +31,10 @@ export function isRespelling(before: string, after: string): boolean {
   const changed = longer - head - tail;
   const isSwap =
     changed === 2 && shorter === longer && a[head] === b[head + 1] && a[head + 1] === b[head];
-  // A change at the start is how opposites are made: "moral" and "amoral".
-  return isSwap || (head > 0 && longer >= 4 && changed <= (longer >= 7 ? 2 : 1));
+  // One letter at the start makes opposites: "amoral", "imoral", "never", "night" for "light".
+  const isSafeStart =
+    head > 0 || (tail === shorter && changed === 1 && !/^[ain]/.test(a.length > b.length ? a : b));
+  return isSwap || (isSafeStart && longer >= 4 && changed <= (longer >= 7 ? 2 : 1));
 }
 
 /** A question mark and a striking out change what is said, so they stay. */
