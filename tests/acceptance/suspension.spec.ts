@@ -23,7 +23,9 @@ test('deleting a shared note warns, withdraws it, and keeps its replies for its 
   await signIn(page, leader.email);
   const author = new GroupsPage(page);
   await author.button('Delete note').click();
-  await expect(author.text(/shared with Wednesday group.* Its 2 replies are hidden/)).toBeVisible();
+  await expect(
+    author.text(/shared with Wednesday group.* Its 2 replies will be hidden/),
+  ).toBeVisible();
   await author.choice('Delete').click();
   await expect.poll(() => feedOf(member)).toEqual([]);
   await expect.poll(() => leader.list('notes'), { timeout: 20_000 }).toEqual([]);

@@ -1,9 +1,9 @@
 export const suspension = {
   deleting: 'This note is shared with {{names}}. Deleting it takes it from them too.',
   deletingReplies_one:
-    'Its reply is hidden, and returns if you restore the note and share it again within {{days}} days.',
+    'Its reply will be hidden, and returns if you restore the note and share it again within {{days}} days.',
   deletingReplies_other:
-    'Its {{count, number}} replies are hidden, and return if you restore the note and share it again within {{days}} days.',
+    'Its {{count, number}} replies will be hidden, and return if you restore the note and share it again within {{days}} days.',
   was: {
     deletion: 'This note was shared with {{name}} until it was deleted.',
     restore: 'This note was shared with {{name}} in the backup from which the server was restored.',

@@ -21,6 +21,7 @@ export const UnconfirmedShares = observer(function UnconfirmedShares(): ReactNod
         tone="accent"
         message={t('suspension.review.ask', { count: shares.length })}
         action={{ label: t('suspension.review.open'), onPress: () => setReviewing(true) }}
+        style={styles.banner}
       />
       {reviewing && <ReviewSheet shares={shares} onClose={() => setReviewing(false)} />}
     </>
@@ -112,4 +113,7 @@ function ReviewSheet({ shares, onClose }: ReviewSheetProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ why: { paddingHorizontal: 16, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  banner: { marginBottom: 8 },
+  why: { paddingHorizontal: 16, paddingVertical: 4 },
+});
