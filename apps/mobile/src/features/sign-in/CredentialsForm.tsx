@@ -30,6 +30,7 @@ export function CredentialsForm({ signingUp, email, onForgot }: CredentialsFormP
       const code = refusalCodeOf(error);
       const remade = code === 'account-remade';
       const couldBeOwn =
+        session.account?.standing === 'expired' &&
         credentials.email === session.user?.email &&
         credentials.password.length >= accountLimits.shortestPassword;
       if (remade || (code === 'wrong-credentials' && couldBeOwn)) setLost({ credentials, remade });

@@ -17,7 +17,7 @@ export function LostWithProvider({ provider, error, next }: LostWithProviderProp
   const { start } = useProviders();
   const code = refusalCodeOf(error);
   const remade = code === 'account-remade';
-  const wasLinked = account?.standing !== 'valid' && account?.user.providers.includes(provider);
+  const wasLinked = account?.standing === 'expired' && account.user.providers.includes(provider);
   if (!remade && !(code === 'identity-unknown' && wasLinked)) return null;
   return <LostAccountCard remade={remade} move={() => start(provider, 'move', next)} />;
 }

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { afterPaint } from '@/ui';
 
 /** The address that opens Profile with this change's dialog up. */
 export function routeToChange(change: string): string {
@@ -12,8 +13,14 @@ export function useOpenChange<T extends string>(
 ): [T | null, (change: T | null) => void] {
   const { change } = useLocalSearchParams<{ change?: string }>();
   const resumed = resumable.find((known) => known === change) ?? null;
+  const [open, setOpen] = useState<T | null>(null);
   useEffect(() => {
-    if (resumed) router.setParams({ change: undefined });
+    if (!resumed) return;
+    // Opened together with the panel, the dialog would count as the one beneath it.
+    return afterPaint(() => {
+      setOpen(resumed);
+      router.setParams({ change: undefined });
+    });
   }, [resumed]);
-  return useState(resumed);
+  return [open, setOpen];
 }
