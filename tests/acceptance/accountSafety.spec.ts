@@ -92,11 +92,12 @@ test('an account that the server lost gets one prompt, and one step back in', as
   page,
   server,
 }) => {
-  const { email } = await server.account();
+  const { email, list } = await server.account();
   await signIn(page);
   await new NotebookPage(page).newNote();
   await new EditorPage(page).write({ title: 'After the backup' });
   await button(page, 'Back').click();
+  await expect.poll(() => list('notes')).toMatchObject([{ title: 'After the backup' }]);
   alter(server, 'delete from users');
   await page.reload();
 

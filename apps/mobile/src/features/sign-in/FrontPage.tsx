@@ -10,11 +10,13 @@ import { LanguageButton } from './LanguageButton';
 
 interface FrontPageProps {
   onBack?(): void;
+  /** Gives the cover's room on a phone to what has to be read. */
+  compact?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen before the notebook: its cover, above or beside one form. */
-export function FrontPage({ onBack, children }: FrontPageProps): ReactNode {
+export function FrontPage({ onBack, compact, children }: FrontPageProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   const paddingBottom = useSafeAreaInsets().bottom + (wide ? 16 : 8);
@@ -41,7 +43,7 @@ export function FrontPage({ onBack, children }: FrontPageProps): ReactNode {
             <LanguageButton />
           </View>
           <View style={[styles.column, wide && styles.middle]}>
-            {!wide && <Cover />}
+            {!wide && !compact && <Cover />}
             {children}
           </View>
           <Button

@@ -30,7 +30,7 @@ export function LostAccountCard({ remade, move }: LostAccountCardProps): ReactNo
 
   if (problem) return <Banner tone="danger" message={problem} />;
   return (
-    <Card role="status">
+    <Card role="status" style={{ maxWidth: 400 }}>
       <Text role="heading" variant="heading">
         {t(remade ? 'account.lost.remadeTitle' : 'account.lost.title')}
       </Text>

@@ -12,7 +12,7 @@ import { LostWithProvider } from './LostWithProvider';
 /** Where a provider's own page sends the user back to. */
 export function ProviderReturnScreen(): ReactNode {
   const { t } = useTranslation();
-  const { providers } = useClient().session;
+  const { providers, account } = useClient().session;
   const { nonce, code } = useLocalSearchParams<{ nonce?: string; code?: string }>();
   const [failure, setFailure] = useState<{ flow?: ReturnedFlow | null; error?: unknown } | null>(
     null,
@@ -48,6 +48,7 @@ export function ProviderReturnScreen(): ReactNode {
             />
           )}
           <Button
+            variant={account?.standing === 'expired' ? 'text' : 'primary'}
             label={t('account.signIn.continue')}
             onPress={() => enterApp(failure.flow?.next)}
           />

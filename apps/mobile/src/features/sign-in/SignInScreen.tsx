@@ -44,7 +44,10 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   ];
   const startWithoutAccount = () => session.startWithoutAccount().then(() => enterApp(next));
   return (
-    <FrontPage onBack={workspace && !starting.busy ? () => goBack() : undefined}>
+    <FrontPage
+      compact={account !== null}
+      onBack={workspace && !starting.busy ? () => goBack() : undefined}
+    >
       {account ? (
         <Lead title={t('account.expired.title')} message={t('account.expired.message')} />
       ) : (

@@ -24,6 +24,7 @@ export const MethodsSection = observer(function MethodsSection({
   const { t } = useTranslation();
   const { offered, start } = useProviders();
   const { run } = useAccountAction();
+  const visit = useAccountAction();
   const [editing, setEditing] = useOpenChange(changes);
   const [linking, setLinking] = useState<IdentityProvider | null>(null);
   const unlinking = signInMethods.find((method) => editing === `unlink-${method}`);
@@ -34,12 +35,13 @@ export const MethodsSection = observer(function MethodsSection({
 
   function link(method: SignInMethod) {
     if (method === 'password') setEditing('password');
-    else setLinking(method);
+    // Asked anew, since a refusal would come only after the provider's page.
+    else void run(() => account.checkProof().then(() => setLinking(method)));
   }
 
   function beginLink(provider: IdentityProvider) {
     setLinking(null);
-    afterOverlayCloses(() => run(() => start(provider, 'link', '/profile')));
+    afterOverlayCloses(() => visit.run(() => start(provider, 'link', '/profile')));
   }
 
   const close = () => setEditing(null);
