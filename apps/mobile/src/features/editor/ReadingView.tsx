@@ -88,6 +88,7 @@ export const ReadingView = observer(function ReadingView({
             {...reading}
             title={title}
             references={note.references}
+            mainPassage={note.mainPassage}
             size={size}
             onToggleItem={toggleItem}
           />
