@@ -5,6 +5,7 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { newId } from './newId';
 import { reminders } from './reminders';
+import { scheduler } from './scheduler';
 import { createSecrets } from './secrets';
 import { serverUrl } from './serverUrl';
 import { createStorage } from './storage';
@@ -24,6 +25,7 @@ export function createPorts(): Ports {
   return {
     ...basics,
     services,
+    scheduler,
     secrets: createSecrets(basics.storage),
     lifecycle,
     links,

@@ -1,8 +1,7 @@
-import { yieldToScreen } from '@notebook/client';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { clock } from './clock';
+import { scheduler } from './scheduler';
 
 export interface SharedFile {
   /** Already safe as a file name. */
@@ -23,10 +22,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.create({ overwrite: true });
-  for (const part of Array.isArray(content) ? content : [content]) {
-    file.write(part, { append: true });
-    await yieldToScreen(clock);
-  }
+  await scheduler.each([content].flat(), (part) => file.write(part, { append: true }));
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

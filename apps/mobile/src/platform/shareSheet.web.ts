@@ -1,6 +1,5 @@
-import { yieldToScreen } from '@notebook/client';
 import { copyText } from './clipboard';
-import { clock } from './clock';
+import { scheduler } from './scheduler';
 import type { SharedFile } from './shareSheet';
 
 export async function shareText(text: string, title?: string): Promise<'shared' | 'copied'> {
@@ -14,11 +13,8 @@ export async function shareText(text: string, title?: string): Promise<'shared' 
 }
 
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const blobs = [];
-  for (const part of Array.isArray(content) ? content : [content]) {
-    blobs.push(new Blob([part as BlobPart]));
-    await yieldToScreen(clock);
-  }
+  const blobs: Blob[] = [];
+  await scheduler.each([content].flat(), (part) => blobs.push(new Blob([part as BlobPart])));
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
   link.download = name;

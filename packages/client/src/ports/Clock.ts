@@ -1,6 +1,6 @@
 export interface Clock {
   now(): number;
-  /** Returns the way to cancel. */
+  /** With 0 ms, as soon as the screen has had its turn. Returns the way to cancel. */
   after(ms: number, run: () => void): () => void;
 }
 
@@ -11,8 +11,3 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
-
-/** Awaited between slices of long work, so that the screen can paint and take input. */
-export function yieldToScreen(clock: Clock): Promise<void> {
-  return new Promise((resolve) => clock.after(0, resolve));
-}

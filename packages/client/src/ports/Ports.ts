@@ -1,4 +1,5 @@
 import type { Language } from '@notebook/model';
+import type { Scheduler } from '../scheduler';
 import type { AuthService } from './AuthService';
 import type { CatalogueService } from './CatalogueService';
 import type { Clock } from './Clock';
@@ -26,6 +27,7 @@ export interface Ports {
   storage: Storage;
   secrets: Secrets;
   clock: Clock;
+  scheduler: Scheduler;
   newId(): string;
   lifecycle: Lifecycle;
   links: Links;

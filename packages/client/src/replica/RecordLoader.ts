@@ -1,7 +1,7 @@
 import { collectionNames, type CollectionName } from '@notebook/model';
-import { yieldToScreen, type Clock, type StorageArea, type StoredEntry } from '../ports';
+import type { StorageArea, StoredEntry } from '../ports';
+import type { Task } from '../scheduler';
 import { Backlog } from './Backlog';
-import type { BulkWork } from './BulkWork';
 import { damageIn, type Damage } from './damage';
 import type { RecordStore } from './RecordStore';
 import { emptyRecord, type RecordOf } from './ReplicaRecord';
@@ -32,7 +32,6 @@ interface Destination {
   /** What the device keeps beside its records, and the first screen can do without. */
   laterMaps: readonly Pick<StoredMap<unknown>, 'prefix' | 'load'>[];
   damage: StoredMap<Damage>;
-  bulk: BulkWork;
 }
 
 /** Brings the stored records into memory. */
@@ -44,7 +43,6 @@ export class RecordLoader {
 
   constructor(
     private readonly area: StorageArea,
-    private readonly clock: Clock,
     private readonly writes: WriteQueue,
     private readonly into: Destination,
   ) {
@@ -75,13 +73,13 @@ export class RecordLoader {
   }
 
   /** After a failure, calling it again carries on from where it was. */
-  async loadRest(isWanted: () => boolean): Promise<void> {
+  async loadRest(task: Task): Promise<void> {
     for (const shelf of this.shelves) {
       const { backlog } = shelf;
-      while (!(shelf.isRead && backlog.isEmpty) && isWanted()) {
-        await yieldToScreen(this.clock);
+      while (!shelf.isRead || !backlog.isEmpty) {
+        await task.pause();
         if (!shelf.isRead && !backlog.hasUrgent) backlog.add(await this.readPage(shelf, pageSize));
-        await this.into.bulk.runPart(backlog.take(pageSize), shelf.load);
+        await task.each(backlog.take(pageSize), shelf.load);
       }
     }
   }

@@ -1,6 +1,7 @@
 import { noteSchema, timestampOf } from '@notebook/model';
 import { autorun } from 'mobx';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { Scheduler } from '../scheduler';
 import { FakeClock } from '../testing/FakeClock';
 import { FaultyStorage } from '../testing/FaultyStorage';
 import { NewerFormatError, Replica } from './index';
@@ -14,7 +15,7 @@ const stored = () => storage.disk.areas.get('user').values;
 async function launch() {
   storage?.die();
   storage = new FaultyStorage(clock, storage?.disk);
-  const ports = { clock, newId: () => crypto.randomUUID() };
+  const ports = { clock, scheduler: new Scheduler(clock), newId: () => crypto.randomUUID() };
   replica = await Replica.open(await storage.open('user'), ports);
 }
 

@@ -9,8 +9,8 @@ import {
 } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import type { Ports, StorageArea } from '../ports';
+import type { Task } from '../scheduler';
 import type { StoredTest } from './Backlog';
-import { BulkWork } from './BulkWork';
 import type { Damage } from './damage';
 import { FirstNotes } from './FirstNotes';
 import { VersionShelf } from './history/VersionShelf';
@@ -28,7 +28,7 @@ export interface SaveOptions {
   keepUpdatedAt?: boolean;
 }
 
-type ReplicaPorts = Pick<Ports, 'clock' | 'newId'>;
+type ReplicaPorts = Pick<Ports, 'clock' | 'newId' | 'scheduler'>;
 
 const readRetryMs = 2000;
 
@@ -46,13 +46,13 @@ export class Replica {
   readonly shares: StoredMap<Record<string, boolean>>;
   /** What the user has yet to be told of. */
   readonly damage: StoredMap<Damage>;
-  readonly bulk: BulkWork;
   /** These three are for sync. Stores use the methods below. */
   readonly records: RecordStore;
   readonly reconciler: Reconciler;
   readonly position: SyncPosition;
   private readonly writes: WriteQueue;
   private readonly loader: RecordLoader;
+  private readonly loading: Task;
   private readFailure: Error | null = null;
 
   private constructor(
@@ -61,7 +61,7 @@ export class Replica {
     stored: { head?: string; cursor?: string },
   ) {
     this.writes = new WriteQueue(area, ports.clock);
-    this.bulk = new BulkWork(ports.clock);
+    this.loading = ports.scheduler.start();
     this.trash = new StoredMap(keys.trash, this.writes);
     this.deletedLabels = new StoredMap(keys.deletedLabels, this.writes);
     this.shelf = new VersionShelf(area, this.writes);
@@ -70,7 +70,7 @@ export class Replica {
     this.position = new SyncPosition(this.writes, stored);
     this.records = new RecordStore(this.writes);
     this.reconciler = new Reconciler(this.records, ports);
-    this.loader = new RecordLoader(area, ports.clock, this.writes, this);
+    this.loader = new RecordLoader(area, this.writes, this);
     makeObservable<this, 'readFailure'>(this, { loaded: observable, readFailure: observableRef });
   }
 
@@ -155,7 +155,7 @@ export class Replica {
     options?: SaveOptions,
   ): Promise<void> {
     if (!this.loaded) await this.whenLoaded();
-    await this.bulk.run(docs, (doc) => this.save(collection, doc, options));
+    await this.ports.scheduler.each(docs, (doc) => this.save(collection, doc, options));
   }
 
   /**
@@ -168,7 +168,7 @@ export class Replica {
     for (const collection of collectionNames) {
       // Dated before all else, the newcomer's preferences lose to any that the account chose.
       const date = collection === 'preferences' && { updatedAt: timestampOf(0) };
-      await this.bulk.run(other.records.tables[collection].ids(), (id) => {
+      await this.ports.scheduler.each(other.records.tables[collection].ids(), (id) => {
         const doc = other.get(collection, id);
         const local = doc ? { ...doc, ...date } : null;
         this.reconciler.join(collection, id, { ...other.records.get(collection, id), local });
@@ -228,7 +228,7 @@ export class Replica {
 
   async close(): Promise<void> {
     this.isClosed = true;
-    this.bulk.finish();
+    this.loading.cancel();
     await this.flush().catch(() => {});
     await this.writes.close();
   }
@@ -243,11 +243,12 @@ export class Replica {
 
   private async loadRest() {
     try {
-      await this.loader.loadRest(() => !this.isClosed);
+      await this.loader.loadRest(this.loading);
       if (!this.isClosed) this.finishLoading();
     } catch (error) {
+      if (this.isClosed) return;
       this.failRead(error);
-      if (!this.isClosed) this.ports.clock.after(readRetryMs, () => void this.loadRest());
+      this.ports.clock.after(readRetryMs, () => void this.loadRest());
     }
   }
 
@@ -258,7 +259,7 @@ export class Replica {
   private finishLoading() {
     this.loader.finish();
     runInAction(() => {
-      this.bulk.finish();
+      this.loading.finish();
       this.loaded = true;
       this.readFailure = null;
     });

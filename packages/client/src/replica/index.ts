@@ -1,5 +1,4 @@
 export type { StoredTest } from './Backlog';
-export { BulkWork } from './BulkWork';
 export type { Damage } from './damage';
 export { shelfLimits } from './history/VersionShelf';
 export type { ChangeListener } from './RecordStore';

@@ -1,5 +1,5 @@
 import { collectionNames } from '@notebook/model';
-import type { Clock, SyncService } from '../ports';
+import type { Ports, SyncService } from '../ports';
 import type { Replica } from '../replica';
 import { Pace } from './Pace';
 
@@ -12,9 +12,9 @@ export class RestoreRecovery {
 
   constructor(
     private readonly replica: Replica,
-    clock: Clock,
+    private readonly ports: Pick<Ports, 'clock' | 'scheduler'>,
   ) {
-    this.pace = new Pace(mostRevsAsked, mostRevsAsked, clock);
+    this.pace = new Pace(mostRevsAsked, mostRevsAsked, ports.clock);
   }
 
   /** Also when the stored head is lost, since a restore would then go unnoticed. */
@@ -44,7 +44,7 @@ export class RestoreRecovery {
       agreed.map(({ rev }) => rev),
     );
     const forgotten = agreed.filter(({ rev }) => !known.has(rev));
-    await this.replica.bulk.run(forgotten, ({ collection, id }) =>
+    await this.ports.scheduler.each(forgotten, ({ collection, id }) =>
       reconciler.forgetBase(collection, id),
     );
     position.rewind();

@@ -40,11 +40,11 @@ export class SyncEngine {
   constructor(
     private readonly replica: Replica,
     readonly service: SyncService | null,
-    private readonly ports: Pick<Ports, 'clock' | 'lifecycle'>,
+    private readonly ports: Pick<Ports, 'clock' | 'scheduler' | 'lifecycle'>,
   ) {
     this.outbox = new Outbox(replica);
     this.shares = new ShareQueue(replica, () => this.wake());
-    this.steps = new SyncSteps(replica, this.outbox, this.shares, ports.clock);
+    this.steps = new SyncSteps(replica, this.outbox, this.shares, ports);
     this.backoff = new Backoff(ports.clock);
     const listener = { onMessage: this.hear.bind(this), onDrop: () => this.pullSoon() };
     this.live = service && new LiveChannel(service, ports.clock, listener);

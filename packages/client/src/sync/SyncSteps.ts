@@ -1,4 +1,4 @@
-import { RefusedError, type Clock, type SyncService } from '../ports';
+import { RefusedError, type Ports, type SyncService } from '../ports';
 import type { Replica } from '../replica';
 import { Downloader } from './Downloader';
 import { HistoryCollector } from './HistoryCollector';
@@ -19,12 +19,12 @@ export class SyncSteps {
     replica: Replica,
     outbox: Outbox,
     private readonly shares: ShareQueue,
-    clock: Clock,
+    ports: Pick<Ports, 'clock' | 'scheduler'>,
   ) {
-    this.uploader = new Uploader(replica, outbox, clock);
-    this.downloader = new Downloader(replica, clock);
-    this.recovery = new RestoreRecovery(replica, clock);
-    this.history = new HistoryCollector(replica, outbox, clock);
+    this.uploader = new Uploader(replica, outbox, ports);
+    this.downloader = new Downloader(replica, ports);
+    this.recovery = new RestoreRecovery(replica, ports);
+    this.history = new HistoryCollector(replica, outbox, ports.clock);
   }
 
   /** Says whether there was anything to do. */

@@ -1,8 +1,9 @@
 import { batchLimits, noteLimits, sizeProblem } from '@notebook/model';
 import type { CollectionName, Documents, Op, OpResult, Refusal } from '@notebook/model';
 import { runInAction } from 'mobx';
-import { yieldToScreen, type Clock, type SyncService } from '../ports';
+import type { Ports, SyncService } from '../ports';
 import type { Replica } from '../replica';
+import type { Task } from '../scheduler';
 import type { Outbox } from './Outbox';
 import { isAboutContent, Pace } from './Pace';
 import { yieldName } from './yieldName';
@@ -16,13 +17,15 @@ const slowestBytesPerMs = 0.5;
 
 export class Uploader {
   private readonly pace: Pace;
+  private readonly task: Task;
 
   constructor(
     private readonly replica: Replica,
     private readonly outbox: Outbox,
-    private readonly clock: Clock,
+    { clock, scheduler }: Pick<Ports, 'clock' | 'scheduler'>,
   ) {
     this.pace = new Pace(batchLimits.bytes / 4, batchLimits.bytes, clock);
+    this.task = scheduler.start();
   }
 
   /** Says whether there was anything to send. */
@@ -33,9 +36,9 @@ export class Uploader {
     // place, and the worst that a kill can do is double a line.
     await this.replica.isStored();
     // In a long upload the store's next write begins at this very moment.
-    if (ops.length === mostOps) await yieldToScreen(this.clock);
+    if (ops.length === mostOps) await this.task.pause();
     if (this.replica.isClosed) return false;
-    const { position, records, bulk } = this.replica;
+    const { position, records } = this.replica;
     const longestMs = size / slowestBytesPerMs;
     try {
       const reply = await this.pace.run(
@@ -43,9 +46,10 @@ export class Uploader {
         (timeoutMs) => service.push({ head: position.head, after: position.after, ops }, timeoutMs),
       );
       position.setHead(reply.head);
-      await bulk.runPart([...ops.entries()], ([index, op]) =>
+      await this.task.each([...ops.entries()], ([index, op]) =>
         this.settle(op, reply.results[index]!),
       );
+      this.task.finish();
       // Given when nobody else wrote meanwhile, and saves pulling the batch straight back.
       if (reply.cursor) position.advance(reply.cursor, records.agreedCount, true);
     } catch (error) {

@@ -1,4 +1,5 @@
 import { systemClock, type LifecycleEvent, type Ports } from '../ports';
+import { Scheduler } from '../scheduler';
 import { createLocalServices } from '../services/local/createLocalServices';
 import { DeviceSettings } from '../stores/preferences';
 import { openWorkspace } from '../workspace';
@@ -16,6 +17,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
   };
   const ports: Ports = {
     services: createLocalServices(basics),
+    scheduler: new Scheduler(basics.clock),
     secrets: new MemorySecrets(),
     lifecycle: {
       subscribe(listener) {

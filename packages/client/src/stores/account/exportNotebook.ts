@@ -1,6 +1,5 @@
 import { calendarDateOf, exportFileName, timestampOf, userOf, writeExport } from '@notebook/model';
 import type { ExportedCollection, User } from '@notebook/model';
-import { yieldToScreen } from '../../ports';
 import type { Workspace } from '../../workspace';
 
 export interface ExportFile {
@@ -9,7 +8,7 @@ export interface ExportFile {
   parts: string[];
 }
 
-const documentsPerSlice = 100;
+const documentsPerPart = 100;
 
 /** Everything on the device, unsent edits and replies included. It needs no network. */
 export async function exportNotebook(
@@ -20,12 +19,13 @@ export async function exportNotebook(
   await replica.flush().catch(() => {});
   await replica.whenLoaded();
   const replies = await community.unsentReplies();
+  const task = ports.scheduler.start();
 
   async function* pagesOf(collection: ExportedCollection) {
     const documents = [...replica.all(collection), ...(collection === 'notes' ? replies : [])];
-    for (let start = 0; start < documents.length; start += documentsPerSlice) {
-      if (start > 0) await yieldToScreen(ports.clock);
-      yield documents.slice(start, start + documentsPerSlice);
+    for (let start = 0; start < documents.length; start += documentsPerPart) {
+      await task.pace();
+      yield documents.slice(start, start + documentsPerPart);
     }
   }
 

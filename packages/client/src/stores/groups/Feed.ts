@@ -1,6 +1,6 @@
 import { isUnread, type GroupNote, type ReadMark } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import { yieldToScreen, type Clock } from '../../ports';
+import type { Task } from '../../scheduler';
 import type { GroupCache } from './GroupCache';
 
 export interface FeedPosition {
@@ -58,14 +58,14 @@ export class Feed {
     return this.byShareId.get(shareId);
   }
 
-  async load(clock: Clock): Promise<void> {
+  async load(task: Task): Promise<void> {
     const position = await this.cache.read<FeedPosition>('position');
     if (!position) return this.clear();
     const stored: GroupNote[] = [];
     for await (const page of this.cache.pages<GroupNote>('note/')) {
       if (page.includes(null)) return this.clear();
       stored.push(...(page as GroupNote[]));
-      await yieldToScreen(clock);
+      await task.pause();
     }
     runInAction(() => {
       for (const note of stored) this.byShareId.set(note.shareId, note);

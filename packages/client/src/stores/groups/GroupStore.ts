@@ -21,7 +21,7 @@ export interface GroupSource {
   userId: string | null;
   link: GroupLink;
   cache: GroupCache;
-  ports: Pick<Ports, 'clock' | 'newId'>;
+  ports: Pick<Ports, 'scheduler' | 'clock' | 'newId'>;
   onAccessEnded(): Promise<void>;
 }
 
@@ -40,7 +40,7 @@ export class GroupStore {
     const { link, cache, ports } = source;
     this.id = details.id;
     this.feed = new Feed(cache);
-    this.whenLoaded = this.feed.load(ports.clock).catch(() => this.feed.clear());
+    this.whenLoaded = this.feed.load(ports.scheduler.start()).catch(() => this.feed.clear());
     this.roster = new RemoteView({
       link,
       cache,

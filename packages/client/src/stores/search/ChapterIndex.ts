@@ -1,6 +1,6 @@
 import { chaptersOf, referenceKey, type Reference } from '@notebook/model';
 import { createAtom } from 'mobx';
-import type { BulkWork } from '../../replica';
+import type { Scheduler } from '../../scheduler';
 
 const nobody: ReadonlySet<string> = new Set();
 
@@ -10,7 +10,7 @@ export class ChapterIndex {
   private readonly referencesById = new Map<string, readonly Reference[]>();
   private readonly atom = createAtom('ChapterIndex');
 
-  constructor(private readonly bulk: BulkWork) {}
+  constructor(private readonly scheduler: Scheduler) {}
 
   /** Without a chapter, those anywhere in the book. */
   idsIn(bookCode: string, chapter?: number): ReadonlySet<string> {
@@ -42,7 +42,7 @@ export class ChapterIndex {
     }
     if (references.length > 0) this.referencesById.set(id, references);
     else this.referencesById.delete(id);
-    this.bulk.reportChanged(this.atom);
+    this.scheduler.reportChanged(this.atom);
   }
 }
 

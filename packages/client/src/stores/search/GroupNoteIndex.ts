@@ -1,21 +1,20 @@
 import type { GroupNote } from '@notebook/model';
-import type { BulkWork } from '../../replica';
+import type { Scheduler, Steps } from '../../scheduler';
 import { ChapterIndex } from './ChapterIndex';
 import type { Searchable } from './Searchable';
 import type { Searchables } from './Searchables';
-import type { Slicer } from './Slicer';
 
 /** The passages of other people's notes, by share id. */
 export class GroupNoteIndex {
   readonly chapters: ChapterIndex;
   private entries = new Map<string, Searchable<GroupNote>>();
+  private cancelScan?: () => void;
 
   constructor(
-    private readonly slicer: Slicer,
+    private readonly scheduler: Scheduler,
     private readonly searchables: Searchables,
-    private readonly bulk: BulkWork,
   ) {
-    this.chapters = new ChapterIndex(bulk);
+    this.chapters = new ChapterIndex(scheduler);
   }
 
   entry(shareId: string): Searchable<GroupNote> | undefined {
@@ -28,13 +27,11 @@ export class GroupNoteIndex {
     const entries = new Map(notes.map((note) => [note.shareId, this.searchables.of(note)]));
     this.entries = entries;
     for (const shareId of old.keys()) if (!entries.has(shareId)) this.chapters.set(shareId, []);
-    const waiting = entries.values();
-    this.slicer.now(() => {
-      const { value: entry } = waiting.next();
-      if (this.entries !== entries) return false;
-      if (entry) this.bulk.step(() => this.chapters.set(entry.note.shareId, entry.references));
-      else this.bulk.finish();
-      return entry !== undefined;
-    });
+    this.cancelScan?.();
+    this.cancelScan = this.scheduler.spawn('awaited', this.scan());
+  }
+
+  private *scan(): Steps {
+    for (const [shareId, entry] of this.entries) yield this.chapters.set(shareId, entry.references);
   }
 }

@@ -11,15 +11,16 @@ export interface Found<N> {
   query: Query | null;
 }
 
-type Surroundings = Pick<WorkspaceCore & SearchStores, 'preferences' | 'slicer' | 'searchables'>;
+type Surroundings = Pick<WorkspaceCore & SearchStores, 'preferences' | 'ports' | 'searchables'>;
 
 /** A search box over a list of notes, by words or passage. The list keeps its order. */
 export class NoteFinder<N extends ReferencedText> {
   text = '';
   /** While a search runs, its first results, or until it has any those of the one before. */
   found: Found<N>;
-  /** Of the search that is under way. */
-  private running: object | null = null;
+  /** True while more results may come. */
+  isRunning = false;
+  private cancelSweep?: () => void;
   /** The text whose results are all in `found`. */
   private settledText: string | null = null;
   private readonly foldedNames = new Map<string, string>();
@@ -31,17 +32,12 @@ export class NoteFinder<N extends ReferencedText> {
     private readonly namesOn: (note: N) => string[] = () => [],
   ) {
     this.found = { notes: source(), query: null };
-    makeObservable<this, 'running'>(this, {
+    makeObservable(this, {
       text: observable,
       found: observableRef,
-      running: observableRef,
+      isRunning: observable,
       setText: action,
     });
-  }
-
-  /** True while more results may come. Observable. */
-  get isRunning(): boolean {
-    return this.running !== null;
   }
 
   setText(text: string): void {
@@ -61,22 +57,23 @@ export class NoteFinder<N extends ReferencedText> {
     );
     return action(() => {
       stop();
-      this.running = null;
+      this.cancelSweep?.();
+      this.isRunning = false;
     });
   }
 
   private search(all: readonly N[], text: string) {
-    const { preferences, slicer, searchables } = this.workspace;
+    const { preferences, ports, searchables } = this.workspace;
+    this.cancelSweep?.();
     if (!text) return this.settle({ notes: all, query: null }, text);
     const query = parseQuery(text, preferences.language);
     // When only the notes changed, cutting the list back to its start would lose the reader's place.
     const isNew = text !== this.settledText;
     const notes: N[] = [];
-    this.running = query;
-    sweep(slicer, {
+    this.isRunning = true;
+    const steps = sweep({
       candidates: all,
       mayPause: true,
-      isCurrent: () => this.running === query,
       judge: (some) =>
         notes.push(...some.filter((note) => searchables.of(note).matches(query, this.isNamed))),
       showFirst: () => {
@@ -88,12 +85,13 @@ export class NoteFinder<N extends ReferencedText> {
       },
       showAll: () => this.settle({ notes, query }, text),
     });
+    this.cancelSweep = ports.scheduler.spawn('input', steps);
   }
 
   private settle(found: Found<N>, text: string) {
     this.found = found;
     this.settledText = text;
-    this.running = null;
+    this.isRunning = false;
   }
 
   private readonly isNamed = (term: string, note: N): boolean => {

@@ -1,15 +1,15 @@
 import type { Note } from '@notebook/model';
 import { makeObservable, observable, when } from 'mobx';
+import type { Steps } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { LabelCollection } from '../labels';
 import { ChapterIndex } from './ChapterIndex';
 import { sortKey } from './noteOrder';
 import type { Searchable } from './Searchable';
 import type { Searchables } from './Searchables';
-import type { Slicer } from './Slicer';
 import { SortedIds } from './SortedIds';
 
-type Source = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers' | 'onClose'>;
+type Source = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers' | 'ports' | 'onClose'>;
 
 const labelIdFields = { tags: 'tagIds', speakers: 'speakerIds' } as const;
 
@@ -25,20 +25,20 @@ export class NoteIndex {
 
   constructor(
     private readonly source: Source,
-    slicer: Slicer,
     private readonly searchables: Searchables,
   ) {
     makeObservable(this, { isComplete: observable });
     const { replica, onClose } = source;
-    this.chapters = new ChapterIndex(replica.bulk);
-    this.recent = new SortedIds(replica.bulk);
+    const { scheduler } = source.ports;
+    this.chapters = new ChapterIndex(scheduler);
+    this.recent = new SortedIds(scheduler);
     for (const note of replica.all('notes')) this.update(note.id);
     onClose(replica.onChange((collection, id) => collection === 'notes' && this.update(id)));
     // Reading the notes from storage comes first. A search derives what it needs by itself.
     onClose(
       when(
         () => replica.loaded,
-        () => this.catchUp(slicer),
+        () => onClose(scheduler.spawn('idle', this.catchUp())),
       ),
     );
   }
@@ -78,19 +78,13 @@ export class NoteIndex {
     else this.unindexed.add(id);
   }
 
-  private catchUp(slicer: Slicer) {
-    const { bulk } = this.source.replica;
-    const waiting = this.unindexed.values();
-    const job = () => {
-      const { done, value: id } = waiting.next();
-      if (done) {
-        this.isComplete = true;
-        bulk.finish();
-      } else if (this.unindexed.delete(id)) bulk.step(() => this.index(id, true));
-      return !done;
-    };
-    if (this.unindexed.size === 0) slicer.now(job);
-    else slicer.later(job);
+  private *catchUp(): Steps {
+    if (this.unindexed.size > 0) yield 'pause';
+    for (const id of this.unindexed) {
+      this.unindexed.delete(id);
+      yield this.index(id, true);
+    }
+    this.isComplete = true;
   }
 
   /** A note being written changes too often for its text to be folded ahead of a search. */

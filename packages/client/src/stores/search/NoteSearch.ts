@@ -15,7 +15,6 @@ import { noFilters, noteMatcher, type NoteFilters, type NoteMatcher } from './no
 import { closestFirstKey, sortKey, type NoteSort } from './noteOrder';
 import { parseQuery, type Query } from './query';
 import { distanceBetween } from './Searchable';
-import type { Slicer } from './Slicer';
 import { SortedIds } from './SortedIds';
 import { sweep } from './sweep';
 import { likelyToHold } from './termPatterns';
@@ -35,11 +34,11 @@ export class NoteSearch {
   private chosenFilters = noFilters;
   /** Null while the list is simply every note, the last updated first. */
   private run: Run | null = null;
+  private cancelSweep?: () => void;
 
   constructor(
     private readonly workspace: WorkspaceCore,
     private readonly index: NoteIndex,
-    private readonly slicer: Slicer,
   ) {
     makeObservable<this, 'chosenFilters' | 'run' | 'firstResults'>(this, {
       text: observable,
@@ -55,6 +54,7 @@ export class NoteSearch {
       clear: action,
     });
     const { replica, onClose } = workspace;
+    onClose(() => this.cancelSweep?.());
     onClose(
       reaction(
         () => this.plan(),
@@ -150,14 +150,15 @@ export class NoteSearch {
       query,
       sort,
       matcher: noteMatcher(query, filters, this.workspace),
-      found: new SortedIds(this.workspace.replica.bulk),
+      found: new SortedIds(this.workspace.ports.scheduler),
     };
   }
 
   private start(run: Run | null) {
+    this.cancelSweep?.();
     this.run = run;
     this.firstResults = run && [];
-    const { replica } = this.workspace;
+    const { replica, ports } = this.workspace;
     const terms = run?.query.terms ?? [];
     if (!replica.loaded) replica.loadSooner(terms.length > 0 ? likelyToHold(terms) : null);
     if (!run) return;
@@ -165,15 +166,15 @@ export class NoteSearch {
     const { index } = this;
     const ids =
       passages.length > 0 && index.isComplete ? index.chapters.idsNear(passages) : index.recent.ids;
-    sweep(this.slicer, {
+    const steps = sweep({
       candidates: ids,
       // Passages are ranked, so their first screenful is known only at the end.
       mayPause: passages.length === 0,
-      isCurrent: () => this.run === run,
       judge: (some) => some.forEach((id) => this.judge(run, id)),
       showFirst: () => (this.firstResults = run.found.ids).length,
       showAll: () => (this.firstResults = null),
     });
+    this.cancelSweep = ports.scheduler.spawn('input', steps);
   }
 
   private judge({ query, sort, matcher, found }: Run, id: string) {

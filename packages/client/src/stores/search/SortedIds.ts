@@ -1,5 +1,5 @@
 import { createAtom } from 'mobx';
-import type { BulkWork } from '../../replica';
+import type { Scheduler } from '../../scheduler';
 import { screenful } from './sweep';
 
 // Sorting more at once would be a long task.
@@ -13,7 +13,7 @@ export class SortedIds {
   private order: readonly string[] = [];
   private hasStale = false;
 
-  constructor(private readonly bulk: BulkWork) {}
+  constructor(private readonly scheduler: Scheduler) {}
 
   /** Observable. The same array for as long as the order is the same. */
   get ids(): readonly string[] {
@@ -35,7 +35,7 @@ export class SortedIds {
     if (this.moved.size >= mostUnsettled) this.settle();
     // Nobody is kept waiting before an empty screen.
     if (this.keys.size <= screenful) this.atom.reportChanged();
-    else this.bulk.reportChanged(this.atom);
+    else this.scheduler.reportChanged(this.atom);
   }
 
   /** The note being written stays on top, so most saves disturb nobody. */

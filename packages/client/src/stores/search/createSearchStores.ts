@@ -6,24 +6,21 @@ import { NoteIndex } from './NoteIndex';
 import { NoteSearch } from './NoteSearch';
 import { PassageStore } from './PassageStore';
 import { Searchables } from './Searchables';
-import { Slicer } from './Slicer';
 
 export interface SearchStores {
   noteIndex: NoteIndex;
   search: NoteSearch;
   passages: PassageStore;
-  /** These two are for a `NoteFinder`. */
-  slicer: Slicer;
+  /** For a `NoteFinder`. */
   searchables: Searchables;
 }
 
 export function createSearchStores(workspace: WorkspaceCore & GroupStores): SearchStores {
   const { replica, community, ports, onClose } = workspace;
-  const slicer = new Slicer(ports.clock);
   const searchables = new Searchables();
-  const noteIndex = new NoteIndex(workspace, slicer, searchables);
-  const groupNotes = new GroupNoteIndex(slicer, searchables, replica.bulk);
-  const search = new NoteSearch(workspace, noteIndex, slicer);
+  const noteIndex = new NoteIndex(workspace, searchables);
+  const groupNotes = new GroupNoteIndex(ports.scheduler, searchables);
+  const search = new NoteSearch(workspace, noteIndex);
   onClose(
     reaction(
       () => community.groupNotes,
@@ -31,7 +28,7 @@ export function createSearchStores(workspace: WorkspaceCore & GroupStores): Sear
       { fireImmediately: true },
     ),
   );
-  onClose(() => slicer.close());
+  onClose(() => groupNotes.replace([]));
   const passages = new PassageStore(replica, noteIndex, groupNotes);
-  return { noteIndex, search, passages, slicer, searchables };
+  return { noteIndex, search, passages, searchables };
 }

@@ -58,8 +58,9 @@ test("the list is redrawn seldom while notes arrive in bulk, and at once for the
   const { search, replica, notes } = workspace;
   const drawn: number[] = [];
   const stop = autorun(() => drawn.push(search.results.length));
+  const task = workspace.ports.scheduler.start();
   const arrive = (batch) =>
-    replica.bulk.runPart(
+    task.each(
       Array.from({ length: 50 }, (_, at) => noteSchema.validate({ id: `${batch}${at}` }).value),
       (note) => replica.save('notes', note),
     );
@@ -69,7 +70,7 @@ test("the list is redrawn seldom while notes arrive in bulk, and at once for the
   await arrive('d');
   notes.remove('a0');
   await arrive('e');
-  replica.bulk.finish();
+  task.finish();
   stop();
   expect(drawn).toEqual([0, 50, 150, 199, 249]);
 });

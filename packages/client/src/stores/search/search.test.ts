@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { autorun, observable, runInAction, when } from 'mobx';
 import { afterEach, expect, test } from 'vitest';
 import { systemClock } from '../../ports';
-import { BulkWork } from '../../replica';
+import { Scheduler } from '../../scheduler';
 import { createSearchStores } from './createSearchStores';
 import { excerptAround, highlight } from './highlight';
 import { SortedIds } from './SortedIds';
@@ -195,7 +195,7 @@ test('an excerpt starts near the match, which is marked as it was written', () =
 test('sorted ids stay sorted through any changes, read at any time', () => {
   const change = fc.tuple(fc.nat(12), fc.option(fc.nat(9)), fc.boolean());
   const property = fc.property(fc.array(change, { maxLength: 60, size: 'max' }), (changes) => {
-    const [sorted, keys] = [new SortedIds(new BulkWork(systemClock)), new Map()];
+    const [sorted, keys] = [new SortedIds(new Scheduler(systemClock)), new Map()];
     for (const [id, rank, isRead] of changes) {
       keys.set(`${id}`, rank === null ? null : `${rank} ${id}`);
       sorted.set(`${id}`, keys.get(`${id}`));

@@ -1,16 +1,14 @@
-import type { Slicer } from './Slicer';
+import type { Steps } from '../../scheduler';
 
 /** One pass of a search over notes. */
 export interface Sweep<T> {
   /** Those most likely to top the results come first. */
   candidates: readonly T[];
-  /** False once another search has taken its place. */
-  isCurrent(): boolean;
   judge(candidates: readonly T[]): void;
   /** Shows what was found so far, and says how many that is. */
   showFirst(): number;
   showAll(): void;
-  /** Whether the rest may wait while the first screenful is drawn. */
+  /** Whether the first screenful is drawn before the rest is searched. */
   mayPause: boolean;
 }
 
@@ -22,17 +20,15 @@ const searchedAtOnce = 500;
  * Searches in slices, so the first screenful comes as soon among many notes as among few. It then
  * stands still until the end, so the list is drawn only twice.
  */
-export function sweep<T>(slicer: Slicer, search: Sweep<T>): void {
+export function* sweep<T>(search: Sweep<T>): Steps {
   const { candidates } = search;
-  let next = 0;
-  let isShort = true;
-  const job = () => {
-    if (!search.isCurrent()) return false;
-    search.judge(candidates.slice(next, (next += notesPerStep)));
-    if (next >= candidates.length) search.showAll();
-    else if (isShort) isShort = search.showFirst() < screenful;
-    return next < candidates.length;
-  };
   const mayPause = search.mayPause && candidates.length > searchedAtOnce;
-  slicer.now(job, () => mayPause && !isShort);
+  let isShort = true;
+  for (let next = 0; ;) {
+    search.judge(candidates.slice(next, (next += notesPerStep)));
+    if (next >= candidates.length) return search.showAll();
+    const isJustFull: boolean = isShort && search.showFirst() >= screenful;
+    if (isJustFull) isShort = false;
+    yield isJustFull && mayPause ? 'pause' : undefined;
+  }
 }

@@ -43,7 +43,7 @@ export async function undoImport(
   receipt: ImportReceipt,
   workspace: WorkspaceCore,
 ): Promise<UndoResult> {
-  const { replica } = workspace;
+  const { replica, ports } = workspace;
   await replica.whenLoaded();
   replica.flushDrafts();
   const result = { removed: 0, spared: 0, unsure: 0 };
@@ -52,7 +52,7 @@ export async function undoImport(
     collection: C,
     isNeeded: (doc: Documents[C]) => boolean,
   ) {
-    await replica.bulk.run(receipt.added[collection] ?? [], ([id, stamp]) => {
+    await ports.scheduler.each(receipt.added[collection] ?? [], ([id, stamp]) => {
       const doc = replica.get(collection, id);
       if (!doc) return;
       const { base, pending } = replica.records.get(collection, id);

@@ -1,10 +1,10 @@
 import type { DateOrder, ImportContents, ImportFile } from '@notebook/formats';
 import type { Language } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { TaskCancelled, type Task } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan } from './ImportPlan';
 import { receiptFor, undoImport, type ImportReceipt, type UndoResult } from './ImportReceipt';
-import { Job, JobCancelled } from './Job';
 import { planImport } from './planImport';
 import { saveImport } from './saveImport';
 import { settlePlan } from './settlePlan';
@@ -34,7 +34,7 @@ export class ImportStore {
   receipt: ImportReceipt | null = null;
   private files: readonly ImportFile[] = [];
   private contents: ImportContents | null = null;
-  private job?: Job;
+  private task?: Task;
   private running: Promise<void> = Promise.resolve();
 
   constructor(private readonly workspace: WorkspaceCore) {
@@ -95,18 +95,18 @@ export class ImportStore {
   async confirm(): Promise<void> {
     const { plan: previewed, workspace } = this;
     if (!previewed || this.step !== 'preview') return;
-    await this.run('saving', async (job) => {
+    await this.run('saving', async (task) => {
       await this.enter();
       const earlier = this.receipt;
       const plan = await settlePlan(previewed, workspace);
       const fileNames = this.files.map((file) => file.name);
       const receipt = receiptFor(plan, fileNames, workspace);
       try {
-        await job.pace();
+        await task.pace();
         // Stored first, so that what a kill leaves half done can be undone.
         await this.storeReceipt(receipt);
-        await job.pace();
-        await saveImport(plan, workspace, (fraction) => this.advance(fraction, job));
+        await task.pace();
+        await saveImport(plan, workspace, task, (fraction) => this.setPercent(fraction));
         this.finish({ step: 'done', plan });
       } catch (error) {
         this.set({ step: 'undoing' });
@@ -114,7 +114,7 @@ export class ImportStore {
         await this.storeReceipt(earlier).catch(() => {});
         const stopped = result.spared + result.unsure > 0 ? 'undone' : 'cancelled';
         this.finish({
-          outcome: { kind: error instanceof JobCancelled ? stopped : 'storage-full', ...result },
+          outcome: { kind: error instanceof TaskCancelled ? stopped : 'storage-full', ...result },
         });
       }
     });
@@ -136,7 +136,7 @@ export class ImportStore {
 
   /** Stops whatever is going on, and returns to choosing files. */
   async cancel(): Promise<void> {
-    this.job?.cancel();
+    this.task?.cancel();
     const wasSaving = this.step === 'saving';
     await this.running;
     if (!wasSaving) this.finish({});
@@ -144,35 +144,35 @@ export class ImportStore {
 
   private preview(step: 'reading' | 'recounting'): Promise<void> {
     if (step === 'reading') this.contents = null;
-    return this.run(step, async (job) => {
+    return this.run(step, async (task) => {
       try {
         const { readImport } = await import('@notebook/formats');
         this.contents ??= await readImport(this.files, {
           dateOrder: this.dateOrder,
-          pace: job.pace,
+          pace: task.pace,
           onProgress: (fraction) => this.setPercent(fraction * readingShare),
         });
         const plan = await planImport(this.contents, this.language, this.workspace, (fraction) =>
-          this.advance(readingShare + fraction * (1 - readingShare), job),
+          this.advance(readingShare + fraction * (1 - readingShare), task),
         );
         const ambiguous = plan.skipped.note.find(({ reason }) => reason === 'ambiguous-date');
         this.set({ step: 'preview', plan, ambiguousDate: this.ambiguousDate ?? ambiguous?.detail });
       } catch (error) {
-        if (!(error instanceof JobCancelled)) this.giveUp();
+        if (!(error instanceof TaskCancelled)) this.giveUp();
       }
     });
   }
 
-  private run(step: ImportStep, work: (job: Job) => Promise<void>): Promise<void> {
-    this.job?.cancel();
-    const job = (this.job = new Job(this.workspace.ports.clock));
+  private run(step: ImportStep, work: (task: Task) => Promise<void>): Promise<void> {
+    this.task?.cancel();
+    const task = (this.task = this.workspace.ports.scheduler.start());
     this.set({ step, percent: 0, outcome: null });
-    return (this.running = this.running.then(() => work(job)));
+    return (this.running = this.running.then(() => work(task)).finally(() => task.finish()));
   }
 
-  private advance(fraction: number, job: Job): Promise<void> {
+  private advance(fraction: number, task: Task): Promise<void> {
     this.setPercent(fraction);
-    return job.pace();
+    return task.pace();
   }
 
   private setPercent(fraction: number) {

@@ -1,7 +1,6 @@
 import type { NamedNote } from '@notebook/formats';
 import { calendarDateOf, exportFormat, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import { Job } from './Job';
 
 export interface MarkdownExport {
   name: string;
@@ -15,7 +14,7 @@ export async function exportMarkdown(
   { replica, tags, speakers, ports }: WorkspaceCore,
   chosen?: readonly Note[],
 ): Promise<MarkdownExport> {
-  const { pace } = new Job(ports.clock);
+  const { pace } = ports.scheduler.start();
   const { markdownZip } = await import('@notebook/formats');
   await pace();
   await replica.whenLoaded();

@@ -1,0 +1,4 @@
+import { Scheduler } from '@notebook/client';
+import { clock } from './clock';
+
+export const scheduler = new Scheduler(clock);

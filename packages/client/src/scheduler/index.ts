@@ -1,0 +1,2 @@
+export * from './Scheduler';
+export * from './Task';
