@@ -6,17 +6,18 @@ export type FieldRules<T> = { [K in keyof T]?: MergeRule<T[K], T> };
 
 /** Goes by the fields that are there, so those of a newer app are carried through. */
 export function mergeFields<T extends object>(
-  { base, local, remote }: Versions<T>,
+  wholes: Versions<T>,
   localIsLater: boolean,
   rules: FieldRules<T> = {},
 ): T {
+  const { base, local, remote } = wholes;
   const merged = { ...local, ...remote };
   for (const field of Object.keys(merged) as (keyof T)[]) {
     const versions = { base: base?.[field], local: local[field], remote: remote[field] };
     const rule = (Object.hasOwn(rules, field) && rules[field]) || takeLater;
     if (isEqual(versions.local, versions.base)) merged[field] = versions.remote;
     else if (isEqual(versions.remote, versions.base)) merged[field] = versions.local;
-    else merged[field] = rule(versions, localIsLater, { base, local, remote });
+    else merged[field] = rule(versions, localIsLater, wholes);
     if (merged[field] === undefined) delete merged[field];
   }
   return merged;

@@ -76,6 +76,7 @@ describe('marks for a look', () => {
     ['a changed number', 'About 3000', 'About 5000', 'About 3000 men', 'About 5000 men'],
   ]);
   merges(['deleted'], [
+    ['an edit of a deleted sentence, apart from an unfinished one', 'We sing a psalm. He is here.', 'We sing a', 'We sing a psalm. He was here.', 'We sing a|He was here.'],
     ['an edit of a deleted sentence', 'One. Two is here. End.', 'One. End.', 'One. Two was here. End.', 'One. Two was here. End.'],
   ]);
 });

@@ -3,6 +3,7 @@ import { lineShape } from '../markdown/lineShape';
 import { layOut } from './prose/layOut';
 import type { TextConflict } from './prose/Piece';
 import { SentenceMerge } from './prose/SentenceMerge';
+import { withoutCommonEnds } from './prose/withoutCommonEnds';
 import type { Versions } from './Versions';
 
 export type { TextConflict };
@@ -20,8 +21,10 @@ export function mergeProse(versions: Versions<string>): MergedProse {
   const { base = '', local, remote } = versions;
   if (local === remote || local === base) return { text: remote, conflicts: [] };
   if (remote === base) return { text: local, conflicts: [] };
-  const merged = mergeSentences(versions, false);
-  return tearsEmphasis(merged, versions) ? mergeSentences(versions, true) : merged;
+  const { head, middle, tail } = withoutCommonEnds(versions);
+  let merged = mergeSentences(middle, false);
+  if (tearsEmphasis(merged, middle)) merged = mergeSentences(middle, true);
+  return { ...merged, text: [...head, merged.text, ...tail].join('\n') };
 }
 
 export function mergeText(versions: Versions<string>): string {

@@ -4,7 +4,6 @@ import { combineAdditions, combineBeforeStop, longerForm } from './combineAdditi
 import { interleave, type Loose } from './interleave';
 import { mergeMarkers } from './layOut';
 import { sides, type Form, type Forms, type Piece, type Side } from './Piece';
-import { splitSentences } from './splitSentences';
 import { Version } from './Version';
 import { wordsOf } from './words';
 
@@ -124,14 +123,13 @@ export class SentenceMerge {
     return false;
   }
 
-  /** Side by side in a paragraph. On two lines if they are the line, or would read as one. */
+  /** Side by side in a paragraph, or on two lines if they are the whole line. */
   private bothForms(row: Shared, forms: SharedForms): Piece[] {
     const [first, second] = [forms.remote.text, forms.local.text];
     const isLine = sides.every((side) => !forms[side].gap && this[side].endsLine(row[side]));
-    const staysApart = splitSentences(`${first} ${second}`).some(({ end }) => end === first.length);
     return [
       { ...forms, text: first, conflict: { kind: 'pair', forms: [first, second] } },
-      { ...forms, text: second, startsLine: isLine || !staysApart },
+      { ...forms, text: second, startsLine: isLine },
     ];
   }
 

@@ -1,12 +1,12 @@
 import { lineShape } from '../../markdown/lineShape';
 import type { Form, Forms, Piece } from './Piece';
+import { splitSentences } from './splitSentences';
 
 /** The merged lines. Their breaks, markers and spaces are merged apart from the words. */
 export function layOut(pieces: readonly Piece[]): string[] {
   const lines: Piece[][] = [];
   pieces.forEach((piece, index) => {
-    if (index === 0 || (piece.startsLine ?? breaksBetween(pieces[index - 1]!, piece)))
-      lines.push([]);
+    if (startsLine(pieces, index)) lines.push([]);
     lines.at(-1)!.push(piece);
   });
   return lines.map((line) => {
@@ -33,6 +33,15 @@ function changed(forms: Forms, read: (form: Form) => string, remoteWins = false)
   );
   if (local === undefined || remote === undefined) return (local ?? remote)!;
   return local === base || (remoteWins && remote !== base) ? remote : local;
+}
+
+function startsLine(pieces: readonly Piece[], index: number): boolean {
+  const [earlier, before, piece] = [pieces[index - 2], pieces[index - 1], pieces[index]!];
+  if (!before || (piece.startsLine ?? breaksBetween(before, piece))) return true;
+  if (!piece.conflict && !before.conflict && earlier?.conflict?.kind !== 'pair') return false;
+  // A sentence in question must not run together with the one beside it.
+  const sentences = splitSentences(`${before.text} ${piece.text}`);
+  return !sentences.some(({ end }) => end === before.text.length);
 }
 
 function breaksBetween(before: Piece, after: Piece): boolean {

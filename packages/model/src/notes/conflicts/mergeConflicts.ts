@@ -6,11 +6,19 @@ import { followConflicts, openConflicts } from './openConflicts';
 /** Far inside what the server takes for one document. Past them both forms are kept unmarked. */
 const conflictLimits = { count: 200, characters: 100_000 };
 
+/** One merge asks twice: for the body, and then for its marks. */
+const mergedBodies = new WeakMap<Versions<MarkedText>, MergedProse>();
+
+export function mergeBodies(notes: Versions<MarkedText>): MergedProse {
+  if (!mergedBodies.has(notes)) mergedBodies.set(notes, mergeReopening(notes));
+  return mergedBodies.get(notes)!;
+}
+
 /**
  * Where the devices settled a pair for different forms, each deleted the one that the other kept.
  * Without the pair in the base both forms are new, so they stay and the question is put again.
  */
-export function mergeBodies({ base, local, remote }: Versions<MarkedText>): MergedProse {
+function mergeReopening({ base, local, remote }: Versions<MarkedText>): MergedProse {
   let body = base?.body;
   const reopened: MergedProse['conflicts'] = [];
   if (base?.conflicts) {
