@@ -18,8 +18,9 @@ export async function checkPromises(world: World, ledger: Ledger) {
     }
   }
 
-  // History does not count: a word must be where the user would look for it.
-  const words = wordsIn(onServer);
+  // History and a conflict's mark do not count: a word must be where the user would look for it.
+  const notes = onServer.notes.map(({ conflicts: _, ...note }) => note);
+  const words = wordsIn({ ...onServer, notes });
   const ticks = onServer.planProgress.flatMap(({ planId, readKeys }) =>
     readKeys.map((key: string) => tickName(planId, key)),
   );

@@ -1,4 +1,6 @@
+import { lineShape } from '@notebook/model';
 import { action, type User } from './Action';
+import { wordsIn } from './Ledger';
 
 function open(user: User, id: string | undefined) {
   user.draft?.close();
@@ -22,6 +24,15 @@ function changeLines(user: User, change: (lines: string[], at: number) => void) 
   draft.setBody(lines.join('\n'));
 }
 
+/** The words of one line, so that two devices often meet in a sentence. */
+function changeWords(user: User, change: (words: string[], at: number) => void) {
+  changeLines(user, (lines, line) => {
+    const words = lines[line]!.split(' ');
+    change(words, user.dice.below(words.length));
+    lines[line] = words.join(' ');
+  });
+}
+
 const word = ({ ledger, device }: User) => ledger.word(device);
 
 export const noteActions = [
@@ -34,6 +45,33 @@ export const noteActions = [
   action('adds to a line', 14, (user) =>
     changeLines(user, (lines, at) => (lines[at] += ` ${word(user)}`)),
   ),
+  action('adds a word inside a line', 8, (user) =>
+    changeWords(user, (words, at) => words.splice(at, 0, word(user))),
+  ),
+  action('replaces a word', 4, (user) =>
+    changeWords(user, (words, at) => user.ledger.deletedInSight(words.splice(at, 1, word(user)))),
+  ),
+  action('ends a sentence or a line after a word', 6, (user) =>
+    changeWords(user, (words, at) => (words[at] += user.dice.pick(['.', '.', '?', '.\n'])!)),
+  ),
+  action('joins two lines', 2, (user) =>
+    changeLines(user, (lines, at) => lines.splice(at, 2, lines.slice(at, at + 2).join(' '))),
+  ),
+  action("changes a line's marker", 3, (user) =>
+    changeLines(user, (lines, at) => {
+      const marker = user.dice.pick(['', '## ', '- [ ] ', '- [x] ']);
+      lines[at] = marker + lines[at]!.slice(lineShape(lines[at]!).contentStart);
+    }),
+  ),
+  action('settles a conflict', 6, (user) => {
+    const draft = writing(user);
+    // The released app has no such list.
+    const conflict = user.dice.pick(draft.conflicts ?? []);
+    if (!conflict) return;
+    draft.settle(conflict, user.dice.pick([0, 1, 'both'] as const)!);
+    // Only what the sheet showed may go.
+    user.ledger.deletedInSight(wordsIn(conflict).filter((it) => !draft.body.includes(it)));
+  }),
   action('adds a line like others', 4, (user) =>
     changeLines(user, (lines, at) => lines.splice(at, 0, user.dice.pick(['', 'Amen'])!)),
   ),
