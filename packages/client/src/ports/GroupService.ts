@@ -8,6 +8,7 @@ import type {
   GroupPlan,
   GroupPreview,
   NewReply,
+  OwnReply,
   Page,
   ReadMark,
   RememberedBlock,
@@ -48,6 +49,7 @@ export interface GroupService {
   removeNote(groupId: string, noteId: string, authorId: string): Promise<void>;
 
   replies(place: SharePlace, after: string | null): Promise<Page<Reply>>;
+  ownReplies(after: string | null): Promise<Page<OwnReply>>;
   sendReply(place: SharePlace, replyId: string, reply: NewReply): Promise<void>;
   deleteReply(place: SharePlace, replyId: string): Promise<void>;
 

@@ -1,6 +1,7 @@
 import { calendarDateOf, exportFileName, timestampOf, userOf, writeExport } from '@notebook/model';
 import type { ExportedCollection, User } from '@notebook/model';
 import type { Workspace } from '../../workspace';
+import { sentReplies } from '../groups/sentReplies';
 
 export interface ExportFile {
   name: string;
@@ -10,7 +11,7 @@ export interface ExportFile {
 
 const documentsPerPart = 100;
 
-/** Everything on the device, unsent edits and replies included. It needs no network. */
+/** Everything on the device, unsent edits and replies included. Only sent replies need the network. */
 export async function exportNotebook(
   { replica, preferences, community, ports }: Workspace,
   user: User | null,
@@ -18,20 +19,21 @@ export async function exportNotebook(
   // Flushing moves open drafts into the replica. A full device is the best reason to go on.
   await replica.flush().catch(() => {});
   await replica.whenLoaded();
-  const replies = await community.unsentReplies();
+  const drafts = await community.unsentReplies();
   const task = ports.scheduler.start();
 
   async function* pagesOf(collection: ExportedCollection) {
-    const documents = [...replica.all(collection), ...(collection === 'notes' ? replies : [])];
+    const documents = [...replica.all(collection), ...(collection === 'notes' ? drafts : [])];
     for (let start = 0; start < documents.length; start += documentsPerPart) {
       await task.pace();
       yield documents.slice(start, start + documentsPerPart);
     }
   }
 
+  const replies = await sentReplies(community.link);
   const now = ports.clock.now();
   const parts: string[] = [];
   const source = { user: user && userOf(user, preferences.values), exportedAt: timestampOf(now) };
-  for await (const part of writeExport({ ...source, pagesOf })) parts.push(part);
+  for await (const part of writeExport({ ...source, pagesOf, replies })) parts.push(part);
   return { name: exportFileName(calendarDateOf(now)), parts };
 }
