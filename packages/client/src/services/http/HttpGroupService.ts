@@ -68,7 +68,8 @@ export class HttpGroupService implements GroupService {
   replies: Calls['replies'] = (place, after) =>
     this.api.request('GET', repliesPath(place), { query: { after } });
 
-  ownReplies: Calls['ownReplies'] = (after) => this.api.request('GET', '/replies', { query: { after } });
+  ownReplies: Calls['ownReplies'] = (after) =>
+    this.api.request('GET', '/replies', { query: { after } });
 
   sendReply: Calls['sendReply'] = (place, replyId, body) =>
     this.api.request('PUT', repliesPath(place, replyId), { body });
