@@ -3,7 +3,8 @@ module.exports = {
   overrides: [
     {
       // Each format's libraries start when first used: all at once, they would stall the screen.
-      test: (file) => /packages[\\/]formats[\\/]/.test(file ?? ''),
+      // So does the editor, which is drawn after the first screen.
+      test: (file) => /packages[\\/]formats[\\/]|EditorHost\.tsx$/.test(file ?? ''),
       presets: [
         ['babel-preset-expo', { disableImportExportTransform: false, lazyImports: () => true }],
       ],

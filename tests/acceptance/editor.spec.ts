@@ -46,7 +46,7 @@ test('9. a light note in dark mode has a light page and dark toolbar icons', asy
 
   await expect(editor.pane).toHaveCSS('background-color', 'rgb(255, 253, 248)');
   await expect(editor.body).toHaveCSS('color', 'rgb(34, 31, 26)');
-  for (const name of ['Back', 'Always light', 'Share with a group', 'Delete note', 'Bold']) {
+  for (const name of ['Back', 'Always light', 'Share with a group', 'Delete note', 'Highlight']) {
     await expect(editor.button(name).locator('svg')).toHaveCSS('stroke', 'rgb(34, 31, 26)');
   }
   await expect.poll(stored).toMatchObject({ theme: 'light' });
@@ -140,5 +140,5 @@ test('the reading view formats the note, opens references, and runs nothing in i
 
   await page.reload();
   await editor.button('Edit').click();
-  await expect(editor.body).toContainText('- [x] Read');
+  await expect(editor.body.locator('.md-done')).toHaveText('Read Rom 8:1');
 });

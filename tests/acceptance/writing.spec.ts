@@ -1,5 +1,6 @@
 import { expect, expectAccessible, phone, test } from './support';
 import { EditorPage } from './support/EditorPage';
+import { followLink } from './support/followLink';
 import { NotebookPage } from './support/NotebookPage';
 import { openNote } from './support/openNote';
 import { startWithoutAccount } from './support/signIn';
@@ -24,7 +25,7 @@ test('a new note is written with lists, formatting and undo, and outlasts a relo
   const { keyboard } = page;
 
   await keyboard.type('Sermon notes\nPoints');
-  await editor.button('Heading').click();
+  await editor.format('Heading');
   await keyboard.type('\n1. A new ');
   await keyboard.press('ControlOrMeta+b');
   await keyboard.type('standing');
@@ -34,53 +35,69 @@ test('a new note is written with lists, formatting and undo, and outlasts a relo
   await keyboard.press('End');
   await keyboard.type('\n\nPray');
   await editor.button('Checklist').click();
-  await editor.button('Bold').click();
+  await editor.button('Quote').click();
   await editor.button('Undo typing').click();
   await expect(editor.body).toBeFocused();
-  await editor.body.getByText('[ ]').click();
+  await keyboard.press('ControlOrMeta+Enter');
 
   await editor.button('Insert a reference').click();
   await keyboard.type('jn 3:16\n');
   await expect(editor.body).toBeFocused();
   await keyboard.type('daily');
 
-  const text = '## Points\n1. A new **standing**\n2. *Freedom*\n- [x] Pray John 3:16 daily';
+  const text = 'Points\nA new standing\nFreedom\nPray John 3:16 daily';
   await editor.expectText(text);
   await expect(editor.body.locator('.md-reference')).toHaveText('John 3:16');
+  await expectAccessible(page);
   await editor.title.click();
   await expect(editor.pane.getByText('Saved on this device')).toBeVisible();
   await page.reload();
   await expect(editor.title).toHaveValue('Sermon notes');
   await editor.expectText(text);
+
+  await editor.button('Back').click();
+  await page.getByRole('button', { name: 'Profile' }).click();
+  await page.getByRole('switch', { name: 'Show formatting marks' }).click();
+  await page.goBack();
+  await new NotebookPage(page).row('Sermon notes').click();
+  await editor.body.press('ControlOrMeta+End');
+  await keyboard.type(' *now*\n');
+  await editor.expectText(
+    '## Points\n1. A new **standing**\n2. *Freedom*\n- [x] Pray John 3:16 daily *now*\n- [ ] ',
+  );
 });
 
-test('dead keys and composition leave the caret where it is', async ({ page, server }) => {
-  const { editor } = await openNote(page, server, { language: 'pt', body: '**A** de  1:21' });
-  const ime = await page.context().newCDPSession(page);
-  async function compose(...steps: string[]) {
-    for (const text of steps) {
-      await ime.send('Input.imeSetComposition', {
-        text,
-        selectionStart: text.length,
-        selectionEnd: text.length,
-      });
-    }
-    await ime.send('Input.insertText', { text: steps.at(-1)! });
-  }
-
-  await editor.body.press('ControlOrMeta+Home');
-  for (let step = 0; step < 3; step++) await page.keyboard.press('ArrowRight');
-  await compose(' ', ' a', ' aç', ' aç~', ' açã', ' ação');
-  await page.keyboard.press('End');
-  for (let step = 0; step < 5; step++) await page.keyboard.press('ArrowLeft');
-  await page.keyboard.type('J');
-  await compose('´', 'ó');
-  await expect(editor.body.locator('.md-reference')).toHaveText('Jó 1:21');
+test('words are found all through a long note, and the reference at the caret opens', async ({
+  page,
+  server,
+}) => {
+  const body = `A **ora**ção\n${'Outra linha.\n'.repeat(400)}ORAÇÃO, no v. 26`;
+  const { editor } = await openNote(page, server, { title: 'Romanos 8', language: 'pt', body });
+  await editor.chooseFromMenu('Find in note');
+  await expect(page.getByRole('searchbox', { name: 'Find in note' })).toBeFocused();
+  await page.keyboard.type('oracao');
+  await expect(editor.pane.getByText('1 of 2')).toBeVisible();
+  await expectAccessible(page);
+  await editor.button('Previous match').click();
+  await expect(editor.body.locator('.md-current')).toHaveText('ORAÇÃO');
+  await expect(editor.body.locator('.md-current')).toBeInViewport();
+  await page.keyboard.press('Escape');
   await page.keyboard.type('!');
-  await editor.expectText('**A ação** de Jó! 1:21');
+  await expect(editor.body.locator('.cm-line').last()).toHaveText('ORAÇÃO!, no v. 26');
 
+  await page.keyboard.press('End');
+  const offered = page.getByTestId('at-caret').getByRole('button', { name: /^Romans 8:26/ });
+  expect(await followLink(offered)).toMatch(/rom.*8.26/i);
+});
+
+test('a dead key leaves the caret where it is in the title', async ({ page, server }) => {
+  const { editor } = await openNote(page, server);
+  const ime = await page.context().newCDPSession(page);
   await editor.title.press('Home');
-  await compose('´', 'É');
+  for (const text of ['´', 'É']) {
+    await ime.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+  }
+  await ime.send('Input.insertText', { text: 'É' });
   await page.keyboard.type(' ');
   await expect(editor.title).toHaveValue('É No condemnation');
 });
@@ -103,14 +120,12 @@ test("another device's edits show without moving the caret, and undo leaves them
   await page.keyboard.type(' two');
   await changeElsewhere({ body: 'Zero!\none\ntwo by\nthree\nfour' });
   await page.context().setOffline(false);
-  await expect(page.getByText('Combined edits from two devices')).toBeVisible();
+  await expect(editor.body).toContainText('Zero!');
   await page.keyboard.type('s');
   await editor.expectText('Zero!\none\ntwo by twos\nthree\nfour');
 
   while (await editor.button('Undo typing').isEnabled()) await editor.button('Undo typing').click();
   await editor.expectText('Zero!\none\ntwo\nthree\nfour');
-  await editor.button('History').click();
-  await expect(page).toHaveURL(/\/history/);
 });
 
 test('neither new chips nor the keyboard take the line being typed out of place', async ({

@@ -27,9 +27,16 @@ export class EditorPage {
     if (body !== undefined) await this.body.pressSequentially(body);
   }
 
-  /** Only the lines near the screen are in the page, so this is for short notes. */
+  /** As it is shown. Only the lines near the screen are in the page, so this is for short notes. */
   async expectText(text: string) {
     await expect(this.body.locator('.cm-line')).toHaveText(text.split('\n'));
+  }
+
+  /** Presses a button of the formatting bar, under "Aa" if need be. */
+  async format(name: string) {
+    await expect(this.button('Highlight')).toBeVisible();
+    if (await this.button(name).isHidden()) await this.button('More styles').click();
+    await this.button(name).click();
   }
 
   async addSpeaker(name: string) {

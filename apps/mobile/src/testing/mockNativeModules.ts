@@ -9,6 +9,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The editor's page does not run here. A test plays its part through this view's messages.
+jest.mock('react-native-webview', () => require('./WebViewStandIn'));
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://localhost:8081/' }),
+}));
 jest.mock('@react-native-google-signin/google-signin', () => ({ GoogleSignin: {} }));
 
 // There is no native layout to measure here, so every list and row is given a size.

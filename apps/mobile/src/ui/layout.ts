@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 export const touchTarget = 44;
 
 const twoColumnsFrom = 768;
-const textMeasure = 720;
+export const textMeasure = 720;
 
 /** Width alone decides phone or tablet. */
 export function useWide(): boolean {

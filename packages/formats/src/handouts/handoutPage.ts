@@ -1,4 +1,5 @@
-import { listMarker, type MarkdownBlock, type TextRun } from '@notebook/model';
+import { listMarker, type MarkdownBlock } from '@notebook/model';
+import { escapeHtml, runsToHtml } from '../html/runsToHtml';
 import type { Handout } from './Handout';
 
 const styles = `
@@ -10,7 +11,7 @@ header { margin-bottom: 14pt; padding-bottom: 10pt; border-bottom: 0.5pt solid #
 header p { color: #655E52; font: 10pt system-ui, sans-serif }
 p { margin: 0; white-space: pre-wrap } a { color: #1F5C4D }
 hr { border: 0; border-top: 0.5pt solid #DDD5C5 }
-mark { background: #F9E9A0; color: inherit; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+main { -webkit-print-color-adjust: exact; print-color-adjust: exact }
 .blank { height: 0.8em }
 .item { display: flex } .item > span:first-child { flex: none; min-width: 1.5em }
 ${[1, 2, 3, 4, 5, 6].map((depth) => `.depth-${depth} { margin-left: ${depth * 1.5}em }`).join(' ')}
@@ -20,24 +21,16 @@ main:not(:empty) + ul { margin-top: 16pt; padding-top: 10pt; border-top: 0.5pt s
 main:not(:empty) + ul li { display: inline-block; margin: 0 1.2em 0 0 }
 ul { margin: 0; padding: 0; list-style: none } li { margin-bottom: 8pt; break-inside: avoid }`;
 
-const tagsOfStyles = [
-  ['code', 'code'],
-  ['struck', 's'],
-  ['italic', 'em'],
-  ['bold', 'strong'],
-  ['highlight', 'mark'],
-] as const;
-
 /** A whole page for the printer. All of the user's text is escaped, and the page loads nothing. */
 export function handoutPage({ language, title, byline, blocks, passages }: Handout): string {
   const items = passages.map(
     ({ label, link, comment }) =>
-      `<li><a class="reference" href="${escape(link)}">${escape(label)}</a><p>${escape(comment)}</p></li>`,
+      `<li><a class="reference" href="${escapeHtml(link)}">${escapeHtml(label)}</a><p>${escapeHtml(comment)}</p></li>`,
   );
   return `<!doctype html>
-<html lang="${language}"><head><meta charset="utf-8"><title>${escape(title || byline)}</title>
+<html lang="${language}"><head><meta charset="utf-8"><title>${escapeHtml(title || byline)}</title>
 <style>${styles}</style></head><body>
-<header><h1>${escape(title)}</h1><p>${escape(byline)}</p></header>
+<header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(byline)}</p></header>
 <main>${blocks.map(blockHtml).join('\n')}</main>${items.length > 0 ? `<ul>${items.join('\n')}</ul>` : ''}
 </body></html>`;
 }
@@ -45,7 +38,7 @@ export function handoutPage({ language, title, byline, blocks, passages }: Hando
 function blockHtml(block: MarkdownBlock): string {
   const { kind, level, depth, quoted } = block;
   if (kind === 'rule') return '<hr>';
-  const text = block.runs.map(runHtml).join('');
+  const text = runsToHtml(block.runs);
   if (kind === 'heading') return level <= 2 ? `<h2>${text}</h2>` : `<h3>${text}</h3>`;
 
   const marker = listMarker(block);
@@ -57,15 +50,4 @@ function blockHtml(block: MarkdownBlock): string {
   ];
   const content = marker ? `<span>${marker} </span><span>${text}</span>` : text;
   return `<p class="${classes.filter(Boolean).join(' ')}">${content}</p>`;
-}
-
-function runHtml(run: TextRun): string {
-  let html = escape(run.text);
-  for (const [style, tag] of tagsOfStyles) if (run[style]) html = `<${tag}>${html}</${tag}>`;
-  if (run.href) return `<a href="${escape(run.href)}">${html}</a>`;
-  return run.reference ? `<span class="reference">${html}</span>` : html;
-}
-
-function escape(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

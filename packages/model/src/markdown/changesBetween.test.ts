@@ -29,19 +29,13 @@ describe('a change from outside', () => {
 
   it('turns any text into any other without splitting an emoji', () => {
     fc.assert(
-      fc.property(texts, texts, fc.nat(12), (before, after, caret) => {
+      fc.property(texts, texts, (before, after) => {
         const changes = changesBetween(before, after);
         expect(changes.reduceRight(applyChange, before)).toBe(after);
         expect(changes.some(({ text }) => /[\ud800-\udfff]/u.test(text))).toBe(false);
-        expect(applyChange(before, changeBetween(before, after, caret))).toBe(after);
+        expect(applyChange(before, changeBetween(before, after))).toBe(after);
       }),
       { seed: 1, numRuns: 1000 },
     );
-  });
-});
-
-describe('a typed change', () => {
-  it('is placed at the caret when it could be in several places', () => {
-    expect(changeBetween('- a\n\nb', '- a\n\n\nb', 3)).toEqual({ start: 3, end: 3, text: '\n' });
   });
 });

@@ -1,12 +1,9 @@
-export * from './breakLine';
 export * from './changesBetween';
-export { insertWords, toggleBold, toggleItalic } from './inlineCommands';
+export * from './editing';
 export type { StyledSpan, SpanStyle } from './inlineSpans';
-export { cycleChecklist, toggleBullets, toggleCheckbox, toggleHeading } from './lineCommands';
 export * from './lineShape';
 export { Nesting } from './Nesting';
 export * from './parseMarkdown';
 export * from './plainText';
 export * from './styleLine';
 export * from './textChange';
-export * from './UndoHistory';

@@ -37,7 +37,7 @@ const inlineParser = parser.configure([
   },
 ]);
 
-const markup = /\\.?|==|[*_~`[\]<)]|https?:|www\./g;
+const markup = /\\.?|==|\*\*?|[_~`[\]<)]|https?:|www\./g;
 
 /** Pairing delimiters is quadratic and nests by recursion. No prose has this many. */
 const mostDelimiters = 600;

@@ -53,8 +53,8 @@ function pieceEnd(line: string, start: number): number {
   if (line.length - start <= pieceLength) return line.length;
   const middle = start + pieceLength / 2;
   const secondHalf = line.slice(middle, start + pieceLength);
-  const sentenceEnd = secondHalf.search(/[.!?] [A-ZÀ-Ý¿¡]/);
-  if (sentenceEnd >= 0) return middle + sentenceEnd + 2;
+  const sentenceEnd = /[.!?][*=~]* (?=[*=~]*[A-ZÀ-Ý¿¡])/.exec(secondHalf);
+  if (sentenceEnd) return middle + sentenceEnd.index + sentenceEnd[0].length;
   // Failing a space, anywhere but inside an emoji.
   return middle + (secondHalf.lastIndexOf(' ') + 1 || secondHalf.search(/[^\udc00-\udfff]|$/));
 }

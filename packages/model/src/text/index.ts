@@ -1,4 +1,5 @@
 export * from './cleanText';
+export * from './findTerms';
 export * from './foldText';
 export * from './language';
 export * from './nameKey';

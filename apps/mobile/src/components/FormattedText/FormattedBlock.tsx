@@ -5,7 +5,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, textSize, Touchable, touchTarget, useColors } from '@/ui';
 import { FormattedRun } from './FormattedRun';
-import { headingScale } from './spanStyle';
+import { headingScale } from './headingScale';
 
 interface FormattedBlockProps {
   block: MarkdownBlock;

@@ -1,2 +1,1 @@
 export * from './FormattedText';
-export * from './spanStyle';

@@ -2,9 +2,8 @@ import type { SpanStyle } from '@notebook/model';
 import type { TextStyle } from 'react-native';
 import { fonts, type Colors } from '@/ui';
 
-/** How a stretch of a note looks, while writing and while reading. `heavy` is for a heading's. */
+/** How a stretch of a note looks when it is read. `heavy` is for a heading's. */
 export function spanStyle(span: SpanStyle, colors: Colors, heavy = false): TextStyle {
-  if (span.mark) return { color: colors.muted, fontFamily: fonts.regular };
   const style: TextStyle = {};
   if (span.bold || span.reference || heavy) {
     style.fontFamily = span.italic ? fonts.boldItalic : fonts.bold;
@@ -22,9 +21,4 @@ export function spanStyle(span: SpanStyle, colors: Colors, heavy = false): TextS
   if (span.highlight) style.backgroundColor = colors.highlight;
   if (span.struck) style.textDecorationLine = 'line-through';
   return style;
-}
-
-/** A heading's size, as a multiple of the text's. */
-export function headingScale(level: number): number {
-  return [1.35, 1.18][level - 1] ?? 1.06;
 }

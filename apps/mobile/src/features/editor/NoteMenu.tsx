@@ -8,6 +8,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
@@ -19,9 +20,14 @@ import { useNoteField } from './useNoteField';
 interface NoteMenuProps {
   draft: NoteDraft;
   onRead(): void;
+  onFind(): void;
 }
 
-export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuProps): ReactNode {
+export const NoteMenu = observer(function NoteMenu({
+  draft,
+  onRead,
+  onFind,
+}: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
   const { notes } = useWorkspace();
   const { shareNote, printNote } = useSendOut();
@@ -47,6 +53,7 @@ export const NoteMenu = observer(function NoteMenu({ draft, onRead }: NoteMenuPr
         title={title.trim() || t('common.untitled')}
         items={[
           { label: t('editor.menu.read'), icon: BookOpenText, ...withNote(onRead) },
+          { label: t('editor.find.open'), icon: TextSearch, ...withNote(onFind) },
           {
             label: t(pinned ? 'editor.menu.unpin' : 'editor.menu.pin'),
             icon: pinned ? PinOff : Pin,

@@ -18,6 +18,7 @@ interface NoteToolbarProps {
   draft: NoteDraft;
   onShare(): void;
   onRead(): void;
+  onFind(): void;
   onDelete(): void;
 }
 
@@ -25,6 +26,7 @@ export const NoteToolbar = observer(function NoteToolbar({
   draft,
   onShare,
   onRead,
+  onFind,
   onDelete,
 }: NoteToolbarProps): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +59,7 @@ export const NoteToolbar = observer(function NoteToolbar({
         label={t('editor.delete.action')}
         onPress={draft.isNew ? onDelete : () => setConfirming(true)}
       />
-      <NoteMenu draft={draft} onRead={onRead} />
+      <NoteMenu draft={draft} onRead={onRead} onFind={onFind} />
       {confirming && (
         <Dialog
           title={t('editor.delete.title')}

@@ -7,8 +7,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ShareSheet } from '@/components/ShareSheet';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
 import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
+import { FindShortcut } from './bar/FindShortcut';
 import { NoteToolbar } from './NoteToolbar';
 import { ReadingView } from './ReadingView';
+import { Surface } from './surface';
 import { useNoteField } from './useNoteField';
 import { WritingView } from './WritingView';
 
@@ -25,9 +27,13 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const fillsScreen = !useWide() || collapsed;
   const reading = useLocalSearchParams().view === 'reading';
   const [sharing, setSharing] = useState(false);
+  const [surface] = useState(() => new Surface(draft.id));
+
+  const find = () => surface.find({ terms: [] });
 
   function read() {
     draft.flush();
+    surface.blur();
     Keyboard.dismiss();
     router.setParams({ view: 'reading' });
   }
@@ -50,9 +56,16 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
         )}
         {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}
         <View style={reading ? styles.hidden : styles.shown}>
-          <NoteToolbar draft={draft} onShare={share} onRead={read} onDelete={onDelete} />
-          <WritingView key={draft.undoEpoch} draft={draft} onShare={share} />
+          <NoteToolbar
+            draft={draft}
+            onShare={share}
+            onRead={read}
+            onFind={find}
+            onDelete={onDelete}
+          />
+          <WritingView draft={draft} surface={surface} onShare={share} />
         </View>
+        {!reading && <FindShortcut onFind={find} />}
         {sharing && <ShareSheet noteId={draft.id} onClose={() => setSharing(false)} />}
       </Screen>
     </AppearanceProvider>

@@ -1,80 +1,93 @@
 import { chapterReference } from '@notebook/model';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
 import { openTestApp } from '@/testing/openTestApp';
-import { fonts, palettes } from '@/ui';
+import { injected } from '@/testing/WebViewStandIn';
+import { Surface } from './surface';
+import { EditorHost } from './surface/EditorHost';
 import { WritingView } from './WritingView';
 
-const setSelection = ((TextInput as any).prototype.setSelection = jest.fn());
 let close;
 
 async function openNote(fields = {}) {
   const { render, workspace } = await openTestApp();
   const draft = workspace.notes.open(workspace.notes.create(fields));
-  render(<WritingView draft={draft} onShare={() => {}} />);
+  const surface = new Surface(draft.id);
+  const page = (isOpen) => (
+    <EditorHost>
+      {isOpen && <WritingView draft={draft} surface={surface} onShare={() => {}} />}
+    </EditorHost>
+  );
+  render(page(true));
   close = workspace.close;
-  await screen.findByLabelText('Bold');
-  const body = screen.getByLabelText('Note text');
-  const select = (start, end = start) =>
-    fireEvent(body, 'selectionChange', { nativeEvent: { selection: { start, end } } });
-  return { workspace, draft, body, select };
+  await screen.findByLabelText('Highlight');
+
+  const webView = () => screen.getByTestId('web-view', { includeHiddenElements: true });
+  const post = (type, data) =>
+    act(() => webView().props.onMessage({ nativeEvent: { data: JSON.stringify({ type, data }) } }));
+  const received = () =>
+    injected.flatMap((script) => JSON.parse(/\.receive\((.*)\)$/.exec(script)?.[1] ?? '[]'));
+  const say = (message) =>
+    post('$$native_action', {
+      actionId: 'send',
+      args: [{ visit: received().findLast(({ type }) => type === 'open')?.visit, ...message }],
+    });
+  post('$$register_dom_imperative_handle_props', ['receive']);
+  say({ type: 'ready' });
+  const leave = () => screen.rerender(page(false));
+  return { workspace, draft, webView, received, say, leave };
 }
 
-beforeEach(() => setSelection.mockClear());
+const status = (fields) => ({ type: 'status', status: { focused: true, styles: [], ...fields } });
+
+beforeEach(() => void injected.splice(0));
 afterEach(() => act(close));
 
 describe('writing on a phone', () => {
-  it('opens a new note with the keyboard up, spellcheck and capitals on', async () => {
-    const { body } = await openNote();
+  it('hands the web view its text in a message, and lets it load nothing else', async () => {
+    const { webView, received } = await openNote({ body: 'By grace' });
+    expect(received()[0]).toMatchObject({ type: 'open', text: 'By grace' });
+    expect(JSON.stringify(webView().props.injectedJavaScriptObject)).not.toContain('grace');
+    const mayLoad = webView().props.onShouldStartLoadWithRequest;
+    expect(mayLoad({ url: 'file:///android_asset/www.bundle/0a1b.html' })).toBe(true);
+    expect(mayLoad({ url: 'https://example.org/_expo/@dom/' })).toBe(false);
+  });
+
+  it('opens a new note in its title, and goes on to the text', async () => {
+    const { received } = await openNote();
     expect(screen.getByLabelText('Title')).toHaveProp('autoFocus', true);
-    expect(body.props).toMatchObject({ spellCheck: true, autoCapitalize: 'sentences' });
+    fireEvent(screen.getByLabelText('Title'), 'submitEditing');
+    expect(received().at(-1).type).toBe('focus');
   });
 
-  it('styles markdown and references as they are typed, and never sets the caret', async () => {
-    const { body, draft } = await openNote();
-    fireEvent.changeText(body, 'A **new** life, Rom 8:1');
+  it("sends the bar's commands, and shows what is at the caret", async () => {
+    const { received, say } = await openNote({ body: 'By grace' });
+    fireEvent.press(screen.getByLabelText('Highlight'));
+    expect(received().at(-1)).toMatchObject({ type: 'command', name: 'highlight' });
 
-    expect(draft.body).toBe('A **new** life, Rom 8:1');
-    expect(within(body).getByText('new')).toHaveStyle({ fontFamily: fonts.bold });
-    expect(within(body).getByText('Rom 8:1')).toHaveStyle({ color: palettes.light.reference });
-    expect(setSelection).not.toHaveBeenCalled();
-    expect(body).not.toHaveProp('selection');
-  });
-
-  it('leaves a very long note plain', async () => {
-    const { body } = await openNote({ body: 'A **new** life\n'.repeat(2000) });
-    expect(within(body).queryByText('new')).toBeNull();
-    expect(body).toHaveTextContent(/^A \*\*new\*\* life/);
-  });
-
-  it('continues a list on Enter', async () => {
-    const { body, draft } = await openNote({ body: '1. Grace' });
-    fireEvent(body, 'keyPress', { nativeEvent: { key: 'Enter' } });
-    fireEvent.changeText(body, '1. Grace\n');
-
-    expect(draft.body).toBe('1. Grace\n2. ');
-    expect(setSelection).toHaveBeenLastCalledWith(12, 12);
-  });
-
-  it('formats the selection from the bar, and undoes it', async () => {
-    const { draft, select } = await openNote({ body: 'by grace' });
     expect(screen.getByLabelText('Undo typing')).toBeDisabled();
-    select(3, 8);
-    fireEvent.press(screen.getByLabelText('Bold'));
-    expect(draft.body).toBe('by **grace**');
-    expect(setSelection).toHaveBeenLastCalledWith(5, 10);
-
-    fireEvent.press(screen.getByLabelText('Undo typing'));
-    expect(draft.body).toBe('by grace');
+    say(status({ canUndo: true, reference: chapterReference('ROM', 8) }));
+    expect(screen.getByLabelText('Undo typing')).toBeEnabled();
+    expect(within(screen.getByTestId('at-caret')).getByText('Romans 8')).toBeOnTheScreen();
   });
 
-  it('keeps the caret in its word when a line arrives above it', async () => {
-    const { workspace, draft, body, select } = await openNote({ body: 'by grace' });
-    select(5);
-    act(() => workspace.replica.save('notes', { ...draft.note, body: 'Saved\nby grace' }));
+  it('stores what was typed when the text loses focus', async () => {
+    const { workspace, draft, say } = await openNote();
+    say(status());
+    say({ type: 'changes', seen: 0, changes: [[0, 'Amen']] });
+    expect(draft.body).toBe('Amen');
+    say(status({ focused: false }));
+    expect(workspace.replica.get('notes', draft.id)?.body).toBe('Amen');
+  });
 
-    expect(body).toHaveTextContent('Saved by grace');
-    expect(setSelection).toHaveBeenLastCalledWith(11, 11);
+  it('keeps the editor alive, and the draft open for its last key, when the note is left', async () => {
+    const { workspace, draft, webView, say, leave } = await openNote({ body: 'Ame' });
+    const before = webView();
+    leave();
+    act(draft.close);
+    say({ type: 'changes', seen: 0, changes: [3, [0, 'n']] });
+    say({ type: 'closed' });
+    expect(workspace.replica.get('notes', draft.id)?.body).toBe('Amen');
+    expect(webView()).toBe(before);
   });
 
   it('says so when a note has all the references it can pick', async () => {
@@ -99,12 +112,5 @@ describe('writing on a phone', () => {
       body: 'Mark 2:1 and more',
       dismissedReferences: [],
     });
-  });
-
-  it('stores what was typed when the field loses focus', async () => {
-    const { workspace, draft, body } = await openNote();
-    fireEvent.changeText(body, 'Amen');
-    fireEvent(body, 'blur');
-    expect(workspace.replica.get('notes', draft.id)?.body).toBe('Amen');
   });
 });

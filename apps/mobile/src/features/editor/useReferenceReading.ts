@@ -1,11 +1,17 @@
 import type { NoteDraft } from '@notebook/client';
 import type { ReferenceReading } from '@notebook/model';
+import { compareStructural, computed } from 'mobx';
 import { useMemo } from 'react';
-import { useNoteField } from './useNoteField';
 
-/** The same object from one save to the next, so that saving restyles no line. */
+/** For an observer. The same object from one save to the next, so that saving restyles no line. */
 export function useReferenceReading(draft: NoteDraft): ReferenceReading {
-  const language = useNoteField(draft, 'language');
-  const dismissedReferences = useNoteField(draft, 'dismissedReferences');
-  return useMemo(() => ({ language, dismissedReferences }), [language, dismissedReferences]);
+  return useMemo(
+    () => computed(() => readingOf(draft.note), { equals: compareStructural }),
+    [draft],
+  ).get();
+}
+
+function readingOf(note: ReferenceReading): ReferenceReading {
+  const { title, language, references, dismissedReferences, mainPassage } = note;
+  return { title, language, references, dismissedReferences, mainPassage };
 }

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { BibleAppSetting } from '@/components/bibleApp';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Section, Segmented, Text, type ChoiceProps } from '@/ui';
+import { Section, Segmented, SwitchRow, Text, type ChoiceProps } from '@/ui';
 
 const canonSizes = [66, 73] as const;
 
 export const PreferenceSections = observer(function PreferenceSections(): ReactNode {
   const { t } = useTranslation();
-  const { preferences } = useWorkspace();
+  const { preferences, device } = useWorkspace();
   const noteThemes = [
     { value: 'auto', label: t('account.profile.followApp') },
     { value: 'light', label: t('account.profile.alwaysLight') },
@@ -30,6 +30,12 @@ export const PreferenceSections = observer(function PreferenceSections(): ReactN
           options={noteThemes}
           value={preferences.values.noteThemeDefault}
           onChange={(noteThemeDefault) => preferences.update({ noteThemeDefault })}
+        />
+        <SwitchRow
+          label={t('editor.showMarks.label')}
+          detail={t('editor.showMarks.detail')}
+          value={device.get('showMarks')}
+          onChange={(shown) => device.set('showMarks', shown)}
         />
       </Section>
       <Section title={t('account.profile.scripture')} footer={t('account.profile.canonHint')}>

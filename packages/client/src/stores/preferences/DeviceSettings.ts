@@ -12,6 +12,8 @@ export interface DeviceValues {
   noteSort: 'updated' | 'studyDate' | 'bible';
   readingTextSize: number;
   columnsCollapsed: boolean;
+  /** Shows Markdown's marks while writing. */
+  showMarks: boolean;
   httpsNoticeSeen: boolean;
   /** How many notes there were when the warning that a browser may erase them was dismissed. */
   keepWarningSeenAt: number;
@@ -25,6 +27,7 @@ const defaults: DeviceValues = {
   noteSort: 'updated',
   readingTextSize: 19,
   columnsCollapsed: false,
+  showMarks: false,
   httpsNoticeSeen: false,
   keepWarningSeenAt: 0,
   arrivalNoticeSeen: false,

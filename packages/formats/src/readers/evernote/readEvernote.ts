@@ -1,12 +1,12 @@
 import type { EntryText } from '../../files/EntryText';
 import type { Findings } from '../../Findings';
+import { htmlToMarkdown } from '../../html/htmlToMarkdown';
 import { importLimits } from '../../importLimits';
 import { checklistLine } from '../../notes/checklist';
 import { titleFromFirstLine } from '../../notes/cutText';
 import { sourceNote, type SourceNote } from '../../notes/SourceNote';
 import { Unreadable } from '../../Skip';
 import { enexRecords, type EnexRecord } from './enexRecords';
-import { enmlToMarkdown } from './enmlToMarkdown';
 
 export function isEvernote(head: string): boolean {
   return /^\s*<[?!e]/i.test(head) && /<en-export[\s/>]/i.test(head.slice(0, 4000));
@@ -26,7 +26,7 @@ export async function readEvernote(text: EntryText, findings: Findings): Promise
 
 function noteOf(record: EnexRecord, name: string, findings: Findings): SourceNote {
   if (record.problem) throw new Unreadable(record.problem);
-  const { markdown, media, encrypted } = enmlToMarkdown(record.content);
+  const { markdown, media, encrypted } = htmlToMarkdown(record.content);
   const tasks = record.tasks.map(({ title, done }) => checklistLine(title, done)).join('\n');
   const body = [markdown, tasks].filter(Boolean).join('\n\n');
   const note = sourceNote({

@@ -1,103 +1,45 @@
-import { reaction } from 'mobx';
-import {
-  useEffect,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, Text, TextInput } from 'react-native';
-import { typography, useColors } from '@/ui';
-import { NativeField, type FieldView } from './NativeField';
-import { StyledLines } from './StyledLines';
-import type { SurfaceProps } from './surfaceTypes';
-import { useProseInput } from './useProseInput';
+import type { ReferenceReading } from '@notebook/model';
+import { observer } from 'mobx-react-lite';
+import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PortalHost } from 'react-native-teleport';
+import { useWorkspace } from '@/components/client';
+import { useTranslation } from '@/i18n/useTranslation';
+import { useAppearance } from '@/ui';
+import type { Surface } from './bridge/Surface';
+import { filling, useSharedEditor } from './EditorHost';
 
-/** A native field lays out all its spans again on each keystroke, so a longer text stays plain. */
-const longestStyled = 12_000;
-const settleMs = 250;
-
-export function TextSurface({
-  ref,
-  source,
-  reading,
-  label,
-  placeholder,
-  autoFocus,
-  onFocusChange,
-  onCanUndoChange,
-}: SurfaceProps): ReactNode {
-  const colors = useColors();
-  const input = useRef<TextInput>(null);
-  const [view, setView] = useState<FieldView>(() => ({ text: source.text }));
-  const [field] = useState(() => new NativeField(source, setView));
-
-  useLayoutEffect(
-    () =>
-      reaction(
-        () => source.text,
-        (text) => field.receive(text),
-        { fireImmediately: true },
-      ),
-    [source, field],
-  );
-
-  useEffect(() => {
-    onCanUndoChange(field.canUndo);
-    const { selection } = view;
-    if (!selection) return;
-    const placeCaret = () => input.current?.setSelection(selection.start, selection.end);
-    placeCaret();
-    // Android may run that command before it has the new text.
-    const frame = requestAnimationFrame(placeCaret);
-    const timer = setTimeout(() => field.settle(), settleMs);
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [view, field, onCanUndoChange]);
-
-  useImperativeHandle(ref, () => ({
-    focus: () => input.current?.focus(),
-    run(command) {
-      input.current?.focus();
-      field.run(command);
-    },
-    undo: () => field.undo(),
-  }));
-
-  return (
-    <TextInput
-      ref={input}
-      {...useProseInput()}
-      autoFocus={autoFocus}
-      aria-label={label}
-      placeholder={placeholder}
-      onChangeText={(text) => field.typed(text, Date.now())}
-      onSelectionChange={({ nativeEvent }) => field.select(nativeEvent.selection)}
-      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Enter' && field.enterPressed()}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
-      style={[typography.writing, styles.input, { color: colors.ink }]}
-    >
-      <Text>
-        {view.text.length > longestStyled ? (
-          view.text
-        ) : (
-          <StyledLines text={view.text} reading={reading} />
-        )}
-      </Text>
-    </TextInput>
-  );
+interface TextSurfaceProps extends PropsWithChildren {
+  surface: Surface;
+  reading: ReferenceReading;
 }
 
-const styles = StyleSheet.create({
-  input: {
-    flexGrow: 1,
-    paddingTop: 14,
-    paddingBottom: 96,
-    paddingHorizontal: 0,
-    textAlignVertical: 'top',
-  },
+/** Where a note's text is written. It fills the room that is left and scrolls by itself. `children` lie over it. */
+export const TextSurface = observer(function TextSurface({
+  surface,
+  reading,
+  children,
+}: TextSurfaceProps): ReactNode {
+  const { t } = useTranslation();
+  const editor = useSharedEditor();
+  const name = useId();
+  const [label, placeholder] = [t('editor.body'), t('editor.bodyHint')];
+  const appearance = useAppearance();
+  const textScale = useWindowDimensions().fontScale;
+  const showMarks = useWorkspace().device.get('showMarks');
+
+  useLayoutEffect(
+    () => surface.configure({ label, placeholder, appearance, textScale, showMarks, reading }),
+    [surface, label, placeholder, appearance, textScale, showMarks, reading],
+  );
+  useLayoutEffect(() => editor.add({ name, surface }), [editor, name, surface]);
+
+  return (
+    <View style={styles.room}>
+      <PortalHost name={name} style={filling} />
+      {children}
+    </View>
+  );
 });
+
+const styles = StyleSheet.create({ room: { flex: 1, minHeight: 112 } });

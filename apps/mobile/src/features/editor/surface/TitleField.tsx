@@ -3,8 +3,13 @@ import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { cappedSize, mostGrowth, typography, useColors } from '@/ui';
-import type { TextSource } from './surfaceTypes';
 import { useProseInput } from './useProseInput';
+
+/** `text` is observable, so typing re-renders nothing around the field. */
+export interface TextSource {
+  readonly text: string;
+  write(text: string): void;
+}
 
 interface TitleFieldProps {
   source: TextSource;

@@ -1,35 +1,21 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { centeredColumn, useColors } from '@/ui';
-import type { WritingFrameProps } from './surfaceTypes';
 
-const roomBelowCaret = 32;
-
-/** Keeps the caret above both the keyboard and the bar. */
-export function WritingFrame({ children, bar }: WritingFrameProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const backgroundColor = useColors().surface;
-  const [barHeight, setBarHeight] = useState(0);
-  return (
-    <>
-      <KeyboardAwareScrollView
-        bottomOffset={barHeight + roomBelowCaret}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={[centeredColumn, styles.page]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: bottom }}
-        style={{ paddingBottom: bottom, backgroundColor }}
-      >
-        <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>{bar}</View>
-      </KeyboardStickyView>
-    </>
-  );
+export interface WritingFrameProps extends PropsWithChildren {
+  /** Stays at the bottom, and rides on the keyboard. */
+  bar: ReactNode;
 }
 
-const styles = StyleSheet.create({ page: { flexGrow: 1 } });
+/** Ends above the keyboard, so that the text never has to scroll out from under it. */
+export function WritingFrame({ children, bar }: WritingFrameProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View style={{ flex: 1, paddingBottom: Math.max(bottom, keyboard) }}>
+      {children}
+      {bar}
+    </View>
+  );
+}

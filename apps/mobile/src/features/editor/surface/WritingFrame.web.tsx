@@ -1,24 +1,20 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { MouseEvent, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AboveKeyboard, centeredColumn } from '@/ui';
-import type { WritingFrameProps } from './surfaceTypes';
-
-/** The text surface finds its page by this, to watch it shrink. */
-const marked = { dataSet: { writingPage: '' } };
+import { AboveKeyboard } from '@/ui';
+import type { WritingFrameProps } from './WritingFrame';
 
 /** Ends where the visual viewport does, which is above the keyboard. */
 export function WritingFrame({ children, bar }: WritingFrameProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <AboveKeyboard style={[styles.frame, { paddingBottom: bottom }]}>
-      <ScrollView {...marked} contentContainerStyle={[centeredColumn, styles.page]}>
-        {children}
-      </ScrollView>
-      {/* A press on the bar leaves the focus in the text, so the keyboard stays up. */}
-      <div onMouseDown={(event) => event.preventDefault()}>{bar}</div>
+    <AboveKeyboard style={{ flex: 1, paddingBottom: bottom }}>
+      {children}
+      <div onMouseDown={keepFocus}>{bar}</div>
     </AboveKeyboard>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, page: { flexGrow: 1 } });
+/** A press on the bar's buttons leaves the focus in the text, so the keyboard stays up. */
+function keepFocus(event: MouseEvent) {
+  if (!(event.target instanceof HTMLInputElement)) event.preventDefault();
+}

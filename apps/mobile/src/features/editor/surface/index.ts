@@ -1,4 +1,5 @@
-export type { SurfaceHandle, TextSource } from './surfaceTypes';
+export type { EditorStatus } from './bridge/messages';
+export { Surface } from './bridge/Surface';
 export { TextSurface } from './TextSurface';
-export { TitleField } from './TitleField';
+export { TitleField, type TextSource } from './TitleField';
 export { WritingFrame } from './WritingFrame';

@@ -1,2 +1,0 @@
-/** A phone's text field is native, and needs no warming. */
-export function useWarmSurface(): void {}
