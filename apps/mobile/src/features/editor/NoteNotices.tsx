@@ -23,13 +23,10 @@ export const NoteNotices = observer(function NoteNotices({
   const { notes } = useWorkspace();
   const notice = notes.noticeOf(draft.id);
   const notStored = notes.statusOf(draft.id).kind === 'storage-failing';
-  if (!notice && !notStored) {
-    return (
-      draft.conflicts.length > 0 && (
-        <ConflictNotice draft={draft} style={[centeredColumn, styles.notices]} />
-      )
-    );
+  if (!notStored && draft.conflicts.length > 0) {
+    return <ConflictNotice draft={draft} style={[centeredColumn, styles.notices]} />;
   }
+  if (!notice && !notStored) return null;
 
   const copy = () => copyText([draft.title, draft.body].filter(Boolean).join('\n\n'));
 

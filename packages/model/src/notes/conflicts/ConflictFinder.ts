@@ -39,12 +39,13 @@ export class ConflictFinder {
     return this.rangesOf(text).length > 0;
   }
 
-  /** The conflict as it stands after an edit of `earlierBody`, which may have been to its text. */
-  follow(conflict: NoteConflict, earlierBody: () => ConflictFinder): NoteConflict | undefined {
+  /** The conflict as it stands after an edit of the `earlier` note, which may have been to its text. */
+  follow(conflict: NoteConflict, earlier: () => ConflictFinder): NoteConflict | undefined {
     if (this.find(conflict)) return conflict;
+    if (!earlier().find(conflict)) return undefined;
     const { title, body } = this.note;
     const isEditOf = (form: string) => (text: string) =>
-      likeness(text, form) >= leastLikeness && !earlierBody().has(text);
+      likeness(text, form) >= leastLikeness && !earlier().has(text);
     const [first, second] = conflict.forms;
     if (conflict.kind === 'title') {
       return title.startsWith(first) && title !== second

@@ -61,6 +61,13 @@ test('a lost title can be had back, alone or with the other', () => {
   expect(third.conflicts.map(({ forms }) => forms.join())).toEqual(['Hope,Faith', 'Hope,Grace']);
 });
 
+test("a title's mark follows typing at its end, and is not revived once it is stale", () => {
+  const note = merge({}, { title: 'Grace' }, { title: 'Faith' });
+  const longer = { ...note, title: 'Faith (2)' };
+  expect(choose(followConflicts(note, longer), 'both').title).toBe('Faith (2) / Grace');
+  expect(edit(longer, '', 'Text')).not.toHaveProperty('conflicts');
+});
+
 test('a mark follows an edit of either form, also through a merge', () => {
   const [local, remote] = [
     edit(inParagraph, 'pray now', 'pray hard now'),
