@@ -9,6 +9,9 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'tests/**'];
 const app = 'apps/mobile/src';
+const server = 'apps/server/src';
+// From the ground up.
+const subjects = 'documents catalogue auth live relations groups friends safety account'.split(' ');
 const features = readdirSync(new URL(`${app}/features`, import.meta.url));
 const platformCode = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'];
 
@@ -44,10 +47,32 @@ export default defineConfig(
   // Imports run one way: mobile → client → formats → model ← server.
   forbidImports('packages/model', [...platformCode, '@notebook/*']),
   forbidImports('packages/formats', [...platformCode, '@notebook/*', '!@notebook/model']),
-  forbidImports('packages/client', [...platformCode, '@notebook/{server,mobile}']),
+  forbidImports('packages/client', [...platformCode, '@notebook/server', '@notebook/mobile']),
   forbidImports('apps/server', ['@notebook/*', '!@notebook/model']),
   forbidImports(`${app}/ui`, ['@notebook/client', '@notebook/formats']),
 
+  {
+    files: [`${server}/**`],
+    ignores: tests,
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }],
+      // Within the server: assembly → subjects → foundations. A subject imports only lower ones.
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: `${server}/foundations`, from: `${server}/subjects` },
+            { target: [`${server}/foundations`, `${server}/subjects`], from: `${server}/assembly` },
+            ...subjects.map((subject, floor) => ({
+              target: `${server}/subjects/${subject}`,
+              from: `${server}/subjects`,
+              except: subjects.slice(0, floor + 1).map((lower) => `./${lower}`),
+            })),
+          ],
+        },
+      ],
+    },
+  },
   {
     files: ['apps/mobile/**/*.{ts,tsx}'],
     ignores: tests,

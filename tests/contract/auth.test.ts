@@ -4,7 +4,7 @@ import { proofLifetimeMs } from '@notebook/model';
 import { startTestServer } from '@notebook/server/testing';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { startMailbox } from '../../apps/server/src/auth/testing/startMailbox';
+import { startMailbox } from '../../apps/server/src/subjects/auth/testing/startMailbox';
 import { LocalAuthService } from '../../packages/client/src/services/local/LocalAuthService';
 
 let clockOffset = 0;

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
-import { runCommand } from './command/runCommand';
-import { OperatorError } from './OperatorError';
+import { runCommand } from './assembly/command/runCommand';
+import { OperatorError } from './foundations/OperatorError';
 
 const WEB_DIR = process.env.WEB_DIR || fileURLToPath(new URL('web', import.meta.url));
 

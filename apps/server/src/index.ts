@@ -1,2 +1,2 @@
-export * from './createServer';
-export { readSettings, type Settings } from './settings';
+export * from './assembly/createServer';
+export { readSettings, type Settings } from './foundations/settings';

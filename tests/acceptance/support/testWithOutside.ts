@@ -1,5 +1,5 @@
-import { startIssuer } from '../../../apps/server/src/auth/testing/startIssuer';
-import { startMailbox } from '../../../apps/server/src/auth/testing/startMailbox';
+import { startIssuer } from '../../../apps/server/src/subjects/auth/testing/startIssuer';
+import { startMailbox } from '../../../apps/server/src/subjects/auth/testing/startMailbox';
 import { test } from './test';
 
 /** The server has a mail server and an identity provider beside it. */

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { runCommand } from '../../../apps/server/src/command/runCommand';
+import { runCommand } from '../../../apps/server/src/assembly/command/runCommand';
 
 export const frozenFile = (name: string) =>
   readFileSync(new URL(`../fixtures/${name}`, import.meta.url));

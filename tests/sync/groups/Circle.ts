@@ -1,6 +1,6 @@
 import type { TestServer } from '@notebook/server/testing';
-import { addGroup } from '../../../apps/server/src/groups/testing/people';
-import { restoreKeepingSessions } from '../../../apps/server/src/groups/testing/restoreKeepingSessions';
+import { addGroup } from '../../../apps/server/src/subjects/groups/testing/people';
+import { restoreKeepingSessions } from '../../../apps/server/src/subjects/groups/testing/restoreKeepingSessions';
 import { FakeClock } from '../../../packages/client/src/testing/FakeClock';
 import type { Device } from '../support/Device';
 import { World } from '../support/World';

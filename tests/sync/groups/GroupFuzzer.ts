@@ -1,5 +1,5 @@
 import { startTestServer, type TestServer } from '@notebook/server/testing';
-import { addGroup } from '../../../apps/server/src/groups/testing/people';
+import { addGroup } from '../../../apps/server/src/subjects/groups/testing/people';
 import { hasReleasedApp, loadReleasedApp } from '../../released/support/releasedApp';
 import { action } from '../fuzzer/Action';
 import { Dice } from '../fuzzer/Dice';

@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { groups } from '../../../apps/server/src/groups';
+import { groups } from '../../../apps/server/src/subjects/groups';
 import { GroupFuzzer } from './GroupFuzzer';
 
 let fuzzer;

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import type { Environment } from '../settings';
+import type { Environment } from '../foundations/settings';
 import { TestCaller } from './TestCaller';
 
 export { buildServer } from '../../../../scripts/steps/buildServer.js';

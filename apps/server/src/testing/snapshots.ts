@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { replaceTables, type Row } from '../backup/replaceTables';
-import type { Context } from '../Context';
-import { tablesInOrder } from '../db/tablesInOrder';
+import { replaceTables, type Row } from '../assembly/backup/replaceTables';
+import type { Context } from '../foundations/Context';
+import { tablesInOrder } from '../foundations/db/tablesInOrder';
 
 /** The rows of every table, parents first. */
 export type Snapshot = Map<string, Row[]>;

@@ -1,7 +1,7 @@
-import { createServer } from '../createServer';
-import type { Clock } from '../Context';
-import type { DatabaseKind } from '../db';
-import { readSettings, type Environment } from '../settings';
+import { createServer } from '../assembly/createServer';
+import type { Clock } from '../foundations/Context';
+import type { DatabaseKind } from '../foundations/db';
+import { readSettings, type Environment } from '../foundations/settings';
 import { restoreSnapshot, takeSnapshot, type Snapshot } from './snapshots';
 import { TestCaller } from './TestCaller';
 import { createTestDatabase } from './testDatabases';

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import type { DatabaseKind } from '../db';
+import type { DatabaseKind } from '../foundations/db';
 
 const clusterUrl = process.env.TEST_POSTGRES_URL ?? 'none';
 

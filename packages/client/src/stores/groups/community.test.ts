@@ -1,7 +1,7 @@
 import { isUnread } from '@notebook/model';
 import { startTestServer, type TestServer } from '@notebook/server/testing';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { addGroup, share } from '../../../../../apps/server/src/groups/testing/people';
+import { addGroup, share } from '../../../../../apps/server/src/subjects/groups/testing/people';
 import { openTestWorkspace } from '../../testing';
 import { NoteFinder } from '../search';
 import { openMember } from './testing/openMember';

@@ -1,6 +1,6 @@
 import { startTestServer, type TestServer } from '@notebook/server/testing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { addGroup, share } from '../../../../../apps/server/src/groups/testing/people';
+import { addGroup, share } from '../../../../../apps/server/src/subjects/groups/testing/people';
 import { exportNotebook, SignOutCheck } from '../account';
 import { openMember } from './testing/openMember';
 

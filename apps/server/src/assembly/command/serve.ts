@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import type { Context } from '../../foundations/Context';
+import { createServer } from '../createServer';
+import { localUrl } from '../openContext';
+import { OperatorError } from '../../foundations/OperatorError';
+import type { Settings } from '../../foundations/settings';
+import { subjects } from '../subjects';
+
+const sweepEveryMs = 3_600_000;
+// Container runtimes kill a process ten seconds after asking it to stop.
+const graceMs = 8000;
+
+/** Resolves once it has been asked to stop and has answered the requests under way. */
+export async function serve(settings: Settings): Promise<string> {
+  const { app, context } = await createServer({ settings });
+  try {
+    // The line below says it once, and without JSON.
+    app.log.level = 'silent';
+    await app.listen({ port: settings.PORT, host: settings.HOST });
+    app.log.level = settings.LOG_LEVEL;
+  } catch (error) {
+    await app.close();
+    throw listenError(error as NodeJS.ErrnoException, settings);
+  }
+  const askedToStop = Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
+  console.log(`Bible Study Notebook is running at ${localUrl(app, settings)}`);
+  console.log(`Its data is in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`);
+
+  let sweeping = sweep(context);
+  const sweeper = setInterval(() => (sweeping = sweep(context)), sweepEveryMs);
+  await askedToStop;
+  // A terminal sends Ctrl+C to this process, and so may the script that started it.
+  process.on('SIGINT', () => {}).on('SIGTERM', () => {});
+  clearInterval(sweeper);
+  setTimeout(() => process.exit(1), graceMs).unref();
+  await sweeping;
+  await app.close();
+  return 'Stopped';
+}
+
+async function sweep(context: Context): Promise<void> {
+  for (const subject of subjects) {
+    await subject.sweep?.(context).catch((err) => {
+      context.log.error({ err, subject: subject.name }, 'Could not remove expired rows');
+    });
+  }
+  context.eraseDeleted();
+}
+
+function listenError({ code }: NodeJS.ErrnoException, { HOST, PORT }: Settings): OperatorError {
+  return new OperatorError(
+    code === 'EADDRINUSE'
+      ? `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`
+      : `Cannot listen on ${HOST}, port ${PORT} (${code}). Check HOST and PORT.`,
+  );
+}

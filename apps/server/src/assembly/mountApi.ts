@@ -1,0 +1,61 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { authenticate, bearerToken } from '../subjects/auth';
+import type { Context } from '../foundations/Context';
+import { liveRoute } from '../subjects/live/liveRoute';
+import type { Subject } from '../foundations/Subject';
+import type { Api, ApiRoute } from '../foundations/http/Api';
+import { ApiError, notFound, unauthorized } from '../foundations/http/errors/ApiError';
+import { checkInput } from '../foundations/http/checkInput';
+import { compressReplies } from '../foundations/http/compressReplies';
+import { describeApi } from '../foundations/http/describeApi';
+import { gatherRequests } from '../foundations/http/gatherRequests';
+
+/** Adds each route to `routes` as it is mounted. */
+export async function mountApi(
+  api: FastifyInstance,
+  context: Context,
+  subjects: Subject[],
+  routes: ApiRoute[],
+): Promise<void> {
+  api.addHook('onRoute', ({ method, url, config, schema }) => {
+    if (method === 'HEAD' || url.endsWith('*')) return;
+    routes.push({ method: String(method), url, public: config?.public ?? false, schema });
+  });
+  gatherRequests(api);
+  checkInput(api);
+  await compressReplies(api);
+  api.decorateRequest('session');
+
+  // Before the body is read, so that a stranger cannot make the server parse a large one.
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    if (request.routeOptions.config.public) return;
+    const token = bearerToken(request.headers.authorization);
+    const session = token && (await authenticate(context, token));
+    if (!session) throw unauthorized();
+    request.session = session;
+  });
+
+  await describeApi(api);
+  api.get(
+    '/health',
+    { config: { public: true }, schema: { summary: 'Answers 200 when the database does' } },
+    async () => {
+      await sql`select 1`.execute(context.db).catch(() => {
+        throw new ApiError(503, 'database-unavailable', 'The database does not answer');
+      });
+      return { status: 'ok' };
+    },
+  );
+
+  // Otherwise the web app would answer for an unknown address under /api.
+  api.all('/*', { config: { public: true } }, () => {
+    throw notFound();
+  });
+
+  liveRoute(api, context);
+  for (const subject of subjects) {
+    await api.register(async (scope) => subject.routes?.(scope as Api, context));
+  }
+}

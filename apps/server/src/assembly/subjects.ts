@@ -1,0 +1,20 @@
+import { account } from '../subjects/account';
+import { auth } from '../subjects/auth';
+import { catalogue } from '../subjects/catalogue';
+import { documentsSubject } from '../subjects/documents/documentsSubject';
+import { friends } from '../subjects/friends';
+import { groups, sharingHooks } from '../subjects/groups';
+import { limits } from '../foundations/limits/limitsSubject';
+import { safety } from '../subjects/safety';
+import type { Subject } from '../foundations/Subject';
+
+export const subjects: Subject[] = [
+  limits,
+  auth,
+  account,
+  documentsSubject(sharingHooks),
+  catalogue,
+  groups,
+  friends,
+  safety,
+];

@@ -1,0 +1,28 @@
+import Joi from 'joi';
+import { OperatorError } from '../OperatorError';
+import { mailSettings, type MailSettings } from './mailSettings';
+import { providerSettings, type ProviderSettings } from './providerSettings';
+import { safetySettings, type SafetySettings } from './safetySettings';
+import { serverSettings, type ServerSettings } from './serverSettings';
+
+export type Settings = ServerSettings & MailSettings & ProviderSettings & SafetySettings;
+
+export type Environment = Record<string, string | undefined>;
+
+export const settingsSchema = Joi.object<Settings>({
+  ...serverSettings,
+  ...mailSettings,
+  ...providerSettings,
+  ...safetySettings,
+}).and('ANDROID_PACKAGE', 'ANDROID_CERT_SHA256');
+
+export function readSettings(environment: Environment): Settings {
+  // Compose files pass an unset variable as an empty one.
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { value, error } = settingsSchema.validate(given, {
+    stripUnknown: true,
+    errors: { wrap: { label: false } },
+  });
+  if (error) throw new OperatorError(`Bad setting: ${error.message}`);
+  return value;
+}

@@ -1,4 +1,0 @@
-export * from './Api';
-export * from './ApiError';
-export * from './paging';
-export * from './errorSchema';

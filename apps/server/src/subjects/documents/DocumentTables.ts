@@ -1,0 +1,46 @@
+import type { CollectionName } from '@notebook/model';
+
+export interface DocumentRow {
+  owner_id: string;
+  collection: CollectionName;
+  id: string;
+  rev: string;
+  /** Its place in the owner's change feed. */
+  seq: number;
+  updated_at: string;
+  /** A tag's or speaker's name key, or the id of the note that a version belongs to. */
+  lookup_key: string | null;
+  /** The bytes of `body`, so that a page can be sized without reading any. */
+  size: number;
+  /** JSON without `ownerId` and `sharedGroupIds`; null once deleted. */
+  body: string | null;
+}
+
+export interface WriteRow {
+  owner_id: string;
+  seq: number;
+  rev: string;
+  /** Null where the server itself moved the feed on, as when a note is shared. */
+  op_id: string | null;
+  /** What the op wrote, as `collection/id`. */
+  target: string | null;
+}
+
+export interface RefillRow {
+  owner_id: string;
+  target: string;
+  /** The revision that the last refill made. `copy_of` holds only while it is the document's. */
+  rev: string;
+  /** JSON: the lost revisions that the document grew out of. */
+  includes: string;
+  copy_of: string | null;
+}
+
+declare module '../../foundations/db/Tables' {
+  interface Tables {
+    change_counters: { owner_id: string; seq: number; head: string | null };
+    documents: DocumentRow;
+    writes: WriteRow;
+    refills: RefillRow;
+  }
+}

@@ -1,0 +1,5 @@
+export { documentsIn, readDocuments } from './documentQueries';
+export type { SharingHooks, WrittenDocument } from './SharingHooks';
+export { headParameter } from './routes/requestSchemas';
+export { withServerFields } from './ServerFields';
+export * from './writing/touchNotes';

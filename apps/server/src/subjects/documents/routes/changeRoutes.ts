@@ -1,0 +1,67 @@
+import { batchLimits, type KnownReply, type KnownRequest } from '@notebook/model';
+import type { Context } from '../../../foundations/Context';
+import type { Db } from '../../../foundations/db';
+import { ApiError, type Api } from '../../../foundations/http';
+import { knownOps, knownRevs, positionOf } from '../writing/knownWrites';
+import type { SharingHooks } from '../SharingHooks';
+import { readChanges } from '../reading/readChanges';
+import { changesResponse, knownResponse, pushResponse } from './responseSchemas';
+import { changesQuerySchema, knownSchema, largestWriteRequest, pushSchema } from './requestSchemas';
+import { writeDocuments } from '../writing/writeDocuments';
+
+export function changeRoutes(api: Api, context: Context, sharing: SharingHooks): void {
+  api.post(
+    '/changes',
+    {
+      bodyLimit: largestWriteRequest,
+      config: { screensOwnBody: true },
+      schema: { summary: 'Write a batch of documents', body: pushSchema, reply: pushResponse },
+      preValidation: refuseLongBatch,
+    },
+    ({ session, body }) => writeDocuments(context, sharing, session.userId, body),
+  );
+
+  api.get(
+    '/changes',
+    {
+      schema: {
+        summary: 'Read what changed after a cursor',
+        querystring: changesQuerySchema,
+        reply: changesResponse,
+      },
+    },
+    async ({ session, query }, reply) => {
+      const page = await readChanges(context, sharing, session.userId, query);
+      return reply.type('application/json; charset=utf-8').send(page);
+    },
+  );
+
+  api.post(
+    '/changes/known',
+    {
+      bodyLimit: largestWriteRequest,
+      schema: {
+        summary: 'Ask which revisions and ops survived a restore',
+        body: knownSchema,
+        reply: knownResponse,
+      },
+    },
+    ({ session, body }) => findKnown(context.db, session.userId, body),
+  );
+}
+
+// Before the schema, which would check every op before counting them.
+async function refuseLongBatch({ body }: { body: unknown }): Promise<void> {
+  const { ops } = (body ?? {}) as { ops?: unknown };
+  if (Array.isArray(ops) && ops.length > batchLimits.ops) {
+    throw new ApiError(413, 'too-large', `A batch holds at most ${batchLimits.ops} ops`);
+  }
+}
+
+async function findKnown(db: Db, ownerId: string, asked: KnownRequest): Promise<KnownReply> {
+  const revs = await knownRevs(db, ownerId, asked.revs);
+  const opIds = [...(await knownOps(db, ownerId, asked.opIds)).keys()];
+  // Read last, so that it is no older than anything reported as known.
+  const { head } = await positionOf(db, ownerId);
+  return { revs, opIds, head };
+}

@@ -1,0 +1,52 @@
+import { checkOp, collections, type PushReply, type PushRequest } from '@notebook/model';
+import type { Context } from '../../../foundations/Context';
+import { BatchWrite } from './BatchWrite';
+import { knownOps, requireKnownHead } from './knownWrites';
+import type { SharingHooks } from '../SharingHooks';
+import { pruneHistory } from './pruneHistory';
+import { ServerFields } from '../ServerFields';
+import { exchangeRefills } from '../refills/exchangeRefills';
+import { StagedDocuments } from './StagedDocuments';
+import { WriteLog } from './WriteLog';
+
+/** The one way in for personal documents. It resolves only once the writes are on disk. */
+export function writeDocuments(
+  context: Context,
+  sharing: SharingHooks,
+  ownerId: string,
+  request: PushRequest,
+): Promise<PushReply> {
+  const ops = request.ops.map(checkOp);
+  return context.transaction(async (tx) => {
+    const log = await WriteLog.open(tx, ownerId);
+    await requireKnownHead(tx, ownerId, log, request.head);
+    const caughtUp = request.after !== undefined && (request.after ?? '0') === String(log.seq);
+    const staged = new StagedDocuments(tx, ownerId);
+    await staged.load(ops);
+    const appliedOps = await knownOps(
+      tx,
+      ownerId,
+      ops.map(({ opId }) => opId),
+    );
+    const serverFields = await ServerFields.read(sharing, tx, ownerId, ops);
+    const batch = new BatchWrite(log, staged, appliedOps, serverFields);
+
+    const results = [];
+    for (const op of ops) results.push(await batch.decide(op));
+
+    await exchangeRefills(tx, log, request.ops, results);
+
+    const changed = [...staged.changed.values()];
+    if (changed.length > 0) {
+      await staged.save();
+      await log.save();
+      await pruneHistory(tx, ownerId, changed);
+      await sharing.documentsWritten(context, tx, ownerId, batch.written);
+    }
+    // A resent op counts too: the instance that applied it may have died before saying so.
+    if (results.some(({ applied }, at) => applied && !collections[ops[at]!.collection].history)) {
+      context.live.publish(tx, [ownerId], { type: 'account' });
+    }
+    return { results, head: log.head, ...(caughtUp && { cursor: String(log.seq) }) };
+  });
+}

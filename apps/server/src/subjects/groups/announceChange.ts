@@ -1,0 +1,35 @@
+import type { Context } from '../../foundations/Context';
+import type { Transaction } from '../../foundations/db';
+import type { GroupRow } from './GroupTables';
+
+export type Live = Pick<Context, 'live'>;
+
+/**
+ * Counts a change to a group, with any `fields` that it sets, and tells whoever is a member
+ * at this point. Returns the number to stamp changed shares with.
+ */
+export async function announceChange(
+  { live }: Live,
+  tx: Transaction,
+  groupId: string,
+  fields: Partial<GroupRow> = {},
+): Promise<number> {
+  const group = await tx
+    .updateTable('groups')
+    .set((eb) => ({ ...fields, seq: eb('seq', '+', 1) }))
+    .where('id', '=', groupId)
+    .returning('seq')
+    .executeTakeFirst();
+  live.publish(tx, await memberIdsOf(tx, groupId), { type: 'group', groupId });
+  // A group deleted while this waited for its lock has no shares left to stamp.
+  return group?.seq ?? 0;
+}
+
+export async function memberIdsOf(tx: Transaction, groupId: string): Promise<string[]> {
+  const rows = await tx
+    .selectFrom('memberships')
+    .select('user_id')
+    .where('group_id', '=', groupId)
+    .execute();
+  return rows.map((row) => row.user_id);
+}

@@ -1,0 +1,43 @@
+import type { SharingHooks } from '../documents';
+import type { Subject } from '../../foundations/Subject';
+import { createGroupTables } from './createGroupTables';
+import { readAsMember } from './feed/feedQueries';
+import { feedRoutes } from './feed/feedRoutes';
+import { followWrites } from './shares/followWrites';
+import { groupRoutes } from './groupRoutes';
+import { memberRoutes } from './members/memberRoutes';
+import { planRoutes } from './plans/planRoutes';
+import { replyRoutes } from './replies/replyRoutes';
+import { groupIdsOf } from './shares/shareQueries';
+import { addSuspensions } from './suspension/addSuspensions';
+import { eraseExpiredShares } from './suspension/erasing';
+import { suspendGroups } from './suspension/suspendGroups';
+import { suspensionRoutes } from './suspension/suspensionRoutes';
+
+export * from './replies/ownReplies';
+
+export const groups: Subject = {
+  name: 'groups',
+  order: 60,
+  migrations: [createGroupTables, addSuspensions],
+  routes(api, context) {
+    for (const mount of [
+      groupRoutes,
+      memberRoutes,
+      feedRoutes,
+      replyRoutes,
+      planRoutes,
+      suspensionRoutes,
+    ]) {
+      mount(api, context);
+    }
+  },
+  afterRestore: suspendGroups,
+  sweep: eraseExpiredShares,
+};
+
+export const sharingHooks: SharingHooks = {
+  groupIdsOf,
+  documentsWritten: followWrites,
+  readAsMember: ({ db }, readerId, noteId) => readAsMember(db, readerId, noteId),
+};

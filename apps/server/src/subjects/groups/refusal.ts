@@ -1,0 +1,24 @@
+import { communityRefusals, type CommunityRefusal } from '@notebook/model';
+import { ApiError } from '../../foundations/http';
+
+const messages: Record<CommunityRefusal, string> = {
+  'no-access': 'You no longer have access',
+  'owner-only': "Only the group's owner can do this",
+  'author-only': "Only its author or the group's owner can do this",
+  'not-a-friend': 'Only a friend can be invited',
+  'unknown-code': 'Nobody has this invite code',
+  'not-found': 'There is no such thing',
+  'own-address': 'This code or address is your own',
+  'already-friends': 'You are already friends',
+  'already-asked': 'You have already sent this request',
+  'blocked-by-you': 'You have blocked this person',
+  'group-full': 'The group is full',
+  'too-many-groups': 'You are in too many groups',
+  'too-many-friends': 'There are too many friends or open requests',
+  'too-many-replies': 'The note has too many replies',
+  'no-plan': "This is not the group's plan",
+};
+
+export function refusal(code: CommunityRefusal): ApiError {
+  return new ApiError(communityRefusals[code], code, messages[code]);
+}

@@ -1,0 +1,107 @@
+import type { CollectionName, Documents } from '@notebook/model';
+import type { Context } from '../../../foundations/Context';
+import type { Transaction } from '../../../foundations/db';
+import type { WrittenDocument } from '../../documents';
+import { seatsOf } from '../access';
+import { announceChange } from '../announceChange';
+import { countRead, setChaptersRead } from '../plans/groupPlans';
+import { planOf } from '../groupQueries';
+import type { ShareRow } from '../GroupTables';
+import { sharesOfNotes } from './shareQueries';
+import { shareFieldsOf } from './sharing';
+import { speakerNames } from './speakerNames';
+import { suspendShare } from '../suspension/suspendedShares';
+
+interface GroupChange {
+  groupId: string;
+  apply(seq: number): Promise<unknown>;
+}
+
+/** Carries someone's writes to their notes, speakers and progress on to the groups that show them. */
+export async function followWrites(
+  context: Context,
+  tx: Transaction,
+  ownerId: string,
+  written: WrittenDocument[],
+): Promise<void> {
+  const sharedNotes = latest(
+    // A deleted note may have suspended shares, whose 30 days now begin.
+    written.filter(({ isShared, body }) => isShared || body === null),
+    'notes',
+  );
+  const changes = [
+    ...(latest(written, 'speakers').size > 0 ? await speakerChanges(tx, ownerId) : []),
+    ...(await noteChanges(context, tx, ownerId, sharedNotes)),
+    ...(await progressChanges(tx, ownerId, latest(written, 'planProgress'))),
+  ];
+  // Groups are locked in one order, so that two writers never wait for each other.
+  for (const groupId of [...new Set(changes.map((change) => change.groupId))].sort()) {
+    const seq = await announceChange(context, tx, groupId);
+    for (const change of changes) if (change.groupId === groupId) await change.apply(seq);
+  }
+}
+
+function latest<C extends CollectionName>(written: WrittenDocument[], collection: C) {
+  const ofCollection = written.filter((write) => write.collection === collection);
+  return new Map<string, Documents[C] | null>(
+    ofCollection.map(({ id, body }) => [id, body && JSON.parse(body)]),
+  );
+}
+
+type Latest<C extends CollectionName> = ReturnType<typeof latest<C>>;
+
+function stamp(tx: Transaction, shareId: string, fields: Partial<ShareRow>) {
+  return tx.updateTable('shares').set(fields).where('id', '=', shareId).execute();
+}
+
+async function noteChanges(
+  context: Context,
+  tx: Transaction,
+  ownerId: string,
+  notes: Latest<'notes'>,
+) {
+  const shares = await sharesOfNotes(tx, ownerId, [...notes.keys()]);
+  return shares.flatMap((share): GroupChange[] => {
+    const note = notes.get(share.note_id);
+    if (note && share.suspension !== null) return [];
+    const apply = async (seq: number) =>
+      note
+        ? stamp(tx, share.id, { ...(await shareFieldsOf(tx, ownerId, note)), seq })
+        : suspendShare(context, tx, { ...share, seq }, 'deletion');
+    return [{ groupId: share.group_id, apply }];
+  });
+}
+
+async function speakerChanges(tx: Transaction, ownerId: string) {
+  const shares = await tx
+    .selectFrom('shares')
+    .select(['id', 'group_id', 'speaker_ids', 'speakers'])
+    .where('owner_id', '=', ownerId)
+    .where('suspension', 'is', null)
+    .where('speaker_ids', '!=', '[]')
+    .execute();
+  const namesByIds = new Map<string, string>();
+  for (const ids of new Set(shares.map((share) => share.speaker_ids))) {
+    namesByIds.set(ids, JSON.stringify(await speakerNames(tx, ownerId, JSON.parse(ids))));
+  }
+  return shares.flatMap((share): GroupChange[] => {
+    const speakers = namesByIds.get(share.speaker_ids);
+    if (speakers === share.speakers) return [];
+    return [{ groupId: share.group_id, apply: (seq) => stamp(tx, share.id, { speakers, seq }) }];
+  });
+}
+
+async function progressChanges(tx: Transaction, userId: string, plans: Latest<'planProgress'>) {
+  if (plans.size === 0) return [];
+  const following = () => seatsOf(tx, userId).where('chapters_read', 'is not', null);
+  return (await following().execute()).flatMap((seat): GroupChange[] => {
+    const progress = plans.get(planOf(seat)!.planId);
+    if (progress === undefined || countRead(progress) === seat.chapters_read) return [];
+    async function apply() {
+      // Read again under the lock: the owner may just have changed the plan, which ends consent.
+      const still = await following().where('groups.id', '=', seat.id).executeTakeFirst();
+      if (still) await setChaptersRead(tx, still, countRead(progress));
+    }
+    return [{ groupId: seat.id, apply }];
+  });
+}
