@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { describeServer } from '../../../testing';
-import { authorRenamed } from '..';
+import { authorRenamed } from '../../account/communityChanges';
 import { addGroup, feedOf, refused, share } from '../testing/people';
 
 describeServer('sharing', (server) => {
