@@ -1,13 +1,12 @@
 import {
   collections,
+  historyOf,
   mergeDocuments,
-  newVersions,
   timestampOf,
   type CollectionName,
   type Documents,
   type DocumentVersions,
   type FindDocument,
-  type Note,
 } from '@notebook/model';
 import isEqual from 'fast-deep-equal';
 import type { Ports } from '../ports';
@@ -23,9 +22,6 @@ import {
   type RecordOf,
   type ServerCopy,
 } from './ReplicaRecord';
-
-/** Merges that follow each other this closely are one run, and keep one pair of versions. */
-const mergeRunMs = 5 * 60_000;
 
 /** Every merge goes through here. Nothing in it awaits, so no keystroke can fall in between. */
 export class Reconciler {
@@ -125,9 +121,7 @@ export class Reconciler {
     const find: FindDocument = (name, wanted) => this.records.tables[name].doc(wanted);
     const { doc, outcome } = mergeDocuments(collection, versions, find);
     let notice: Notice | undefined = doc ? record.notice : undefined;
-    if (outcome !== 'plain' && outcome !== 'overflow' && collection === 'notes') {
-      this.keepOriginals(versions as DocumentVersions<Note>);
-    }
+    if (outcome !== 'plain' && outcome !== 'overflow') this.keepOriginals(collection, versions);
     if (outcome === 'returned') notice = { kind: 'returned' };
     if (outcome === 'overflow') {
       const second = { ...versions.local!, id: this.ports.newId() };
@@ -138,25 +132,22 @@ export class Reconciler {
     this.records.put(collection, id, withCopy(collection, { ...record, notice }, doc));
   }
 
-  /** History gets both sides' text, if both had changed it. */
-  private keepOriginals({ base, local, remote }: DocumentVersions<Note>) {
-    if (!local || !remote || isSameText(remote, base)) return;
-    if (isSameText(local, base) || isSameText(local, remote)) return;
-    const { clock, newId } = this.ports;
-    const isInRun = clock.now() - (this.lastCombinedAt.get(local.id) ?? -Infinity) < mergeRunMs;
-    this.lastCombinedAt.set(local.id, clock.now());
-    const losesTitle = new Set([base?.title, local.title, remote.title]).size === 3;
-    if (isInRun && !losesTitle) return;
-    for (const original of [remote, local]) {
-      for (const version of newVersions(original, 'merge', timestampOf(clock.now()), newId)) {
-        this.records.put('noteVersions', version.id, { ...emptyRecord, local: version });
-      }
+  private keepOriginals<C extends CollectionName>(
+    collection: C,
+    { base, local, remote }: DocumentVersions<Documents[C]>,
+  ) {
+    if (!local || !remote) return;
+    const [now, key] = [this.ports.clock.now(), `${collection}/${local.id}`];
+    const sinceLastMs = now - (this.lastCombinedAt.get(key) ?? -Infinity);
+    const kept = collections[collection].originals?.(
+      { base: base ?? undefined, local, remote },
+      { at: timestampOf(now), sinceLastMs, newId: this.ports.newId },
+    );
+    if (kept) this.lastCombinedAt.set(key, now);
+    for (const version of kept ?? []) {
+      this.records.put(historyOf(collection)!, version.id, { ...emptyRecord, local: version });
     }
   }
-}
-
-function isSameText(a: Note, b: Note | null): boolean {
-  return a.title === b?.title && a.body === b.body;
 }
 
 function lineageAfter<C extends CollectionName>(

@@ -1,7 +1,7 @@
-import { collectionNames, type CollectionName } from '@notebook/model';
+import { collectionNames, collections, type CollectionName } from '@notebook/model';
 import type { StorageArea, StoredEntry } from '../ports';
 import type { Task } from '../scheduler';
-import { Backlog } from './Backlog';
+import { Backlog, type StoredTest } from './Backlog';
 import { damageIn, type Damage } from './damage';
 import type { RecordStore } from './RecordStore';
 import { emptyRecord, type RecordOf } from './ReplicaRecord';
@@ -11,8 +11,7 @@ import type { StoredMap } from './StoredMap';
 import type { SyncPosition } from './SyncPosition';
 import type { WriteQueue } from './WriteQueue';
 
-/** These grow with the notebook, so they are read after the first screen is up. */
-const largeCollections: readonly CollectionName[] = ['notes', 'noteVersions'];
+const largeCollections = collectionNames.filter((name) => collections[name].large);
 
 const firstPageSize = 20;
 const pageSize = 200;
@@ -36,7 +35,6 @@ interface Destination {
 
 /** Brings the stored records into memory. */
 export class RecordLoader {
-  readonly notesBacklog = new Backlog();
   /** The ids of each large collection that were looked up in storage, until all have been. */
   private readonly lookedUp = new Map(largeCollections.map((name) => [name, new Set<string>()]));
   private readonly shelves: Shelf[];
@@ -62,10 +60,10 @@ export class RecordLoader {
   }
 
   /** Takes as long for any notebook. Says whether that was all of it. */
-  async loadFirst(noteIds: readonly string[]): Promise<boolean> {
-    const small = collectionNames.filter((name) => !largeCollections.includes(name));
+  async loadFirst(listed: CollectionName, topIds: readonly string[]): Promise<boolean> {
+    const small = collectionNames.filter((name) => !collections[name].large);
     await Promise.all([
-      this.fetch('notes', noteIds),
+      this.fetch(listed, topIds),
       ...small.map((collection) => this.loadPage(this.shelfOf(collection))),
       ...this.shelves.map((shelf) => this.loadPage(shelf, firstPageSize)),
     ]);
@@ -82,6 +80,10 @@ export class RecordLoader {
         await task.each(backlog.take(pageSize), shelf.load);
       }
     }
+  }
+
+  seek(collection: CollectionName, isSought: StoredTest | null): void {
+    this.shelves.find(({ prefix }) => prefix === keys.records(collection))?.backlog.seek(isSought);
   }
 
   /** Stores whatever was saved under an id that storage turned out not to hold. */
@@ -107,7 +109,7 @@ export class RecordLoader {
     const prefix = keys.records(collection);
     return {
       prefix,
-      backlog: collection === 'notes' ? this.notesBacklog : new Backlog(),
+      backlog: new Backlog(),
       load: ([key, value]) => this.load(collection, key.slice(prefix.length), value),
     };
   }
@@ -124,7 +126,7 @@ export class RecordLoader {
   }
 
   private load(collection: CollectionName, id: string, value?: string) {
-    if (largeCollections.includes(collection)) {
+    if (collections[collection].large) {
       if (!this.isUnread(collection, id)) return;
       this.lookedUp.get(collection)!.add(id);
     }
@@ -138,7 +140,7 @@ export class RecordLoader {
 
   /** What is left of its text stays on the device, and the server's copy is pulled again. */
   private setAside(collection: CollectionName, id: string, value: string) {
-    this.writes.set(`${keys.damaged}${collection}/${id}`, 'keepsake', () => value);
+    this.writes.set(`${keys.damaged}${collection}/${id}`, 'safeguard', () => value);
     const damage = damageIn(collection, id, value);
     if (damage) this.into.damage.set(`${collection}/${id}`, damage);
     this.into.position.rewind();

@@ -13,7 +13,7 @@ type Tables = { [C in CollectionName]: RecordTable<Documents[C]> };
 export class RecordStore {
   readonly tables = Object.fromEntries(
     collectionNames.map((collection) => [collection, new RecordTable()]),
-  ) as Tables;
+  ) as unknown as Tables;
   /** Hear of each change to what readers see. */
   readonly changeListeners = new Set<ChangeListener>();
   /** Hear of each write that leaves something to send. */
@@ -39,7 +39,7 @@ export class RecordStore {
 
   put<C extends CollectionName>(collection: C, id: string, record: RecordOf<C>): void {
     // A new record may hold what another is about to lose: a version, or half of a split note.
-    const turn = this.get(collection, id) === emptyRecord ? 'keepsake' : 'change';
+    const turn = this.get(collection, id) === emptyRecord ? 'safeguard' : 'change';
     const encode = isEmpty(record) ? null : () => encodeRecord(record);
     this.writes.set(keys.records(collection) + id, turn, encode);
     this.show(collection, id, record);

@@ -1,40 +1,30 @@
 import { isDeleted, type PersonalDocument } from '@notebook/model';
-import { createAtom } from 'mobx';
-import { KeyedAtoms } from './KeyedAtoms';
+import { createAtom, observable, untracked } from 'mobx';
 import { copyIn, emptyRecord, isEmpty, isWaiting, type ReplicaRecord } from './ReplicaRecord';
 
-/** One collection in memory. Only records that something watches have an observable of their own. */
+/** One collection in memory. */
 export class RecordTable<T extends PersonalDocument> {
   /** How many records the server is known to hold. */
   agreedCount = 0;
-  private readonly records = new Map<string, ReplicaRecord<T>>();
+  private readonly records = observable.map<string, ReplicaRecord<T>>([], { deep: false });
   private readonly waitingIds = new Set<string>();
   private shownDocs: readonly T[] | null = null;
-  private readonly recordAtoms = new KeyedAtoms();
-  /** Apart from the records', since sending a document changes its record twice and it not at all. */
-  private readonly docAtoms = new KeyedAtoms();
+  /** Apart from the records, since sending a document changes its record twice and it not at all. */
+  private readonly shown = observable.map<string, T>([], { deep: false });
   private readonly docsAtom = createAtom('documents');
   private readonly waitingAtom = createAtom('waiting');
 
   record(id: string): ReplicaRecord<T> {
-    this.recordAtoms.reportObserved(id);
     return this.records.get(id) ?? emptyRecord;
   }
 
   doc(id: string): T | undefined {
-    this.docAtoms.reportObserved(id);
-    return shownIn(this.records.get(id) ?? emptyRecord);
+    return this.shown.get(id);
   }
 
   docs(): readonly T[] {
     this.docsAtom.reportObserved();
-    if (this.shownDocs) return this.shownDocs;
-    const docs: T[] = [];
-    this.records.forEach((record) => {
-      const doc = shownIn(record);
-      if (doc) docs.push(doc);
-    });
-    return (this.shownDocs = docs);
+    return (this.shownDocs ??= untracked(() => [...this.shown.values()]));
   }
 
   ids(): string[] {
@@ -53,7 +43,6 @@ export class RecordTable<T extends PersonalDocument> {
     if (isEmpty(record)) this.records.delete(id);
     else this.records.set(id, record);
     this.agreedCount += Number(record.baseRev !== null) - Number(before.baseRev !== null);
-    this.recordAtoms.reportChanged(id);
     // Once answered, a record that still waits goes to the back, so that none holds up the rest.
     if (before.pending && !record.pending && this.waitingIds.delete(id)) this.waitingIds.add(id);
     if (isWaiting(record) !== isWaiting(before)) {
@@ -61,9 +50,11 @@ export class RecordTable<T extends PersonalDocument> {
       else this.waitingIds.delete(id);
       this.waitingAtom.reportChanged();
     }
-    if (shownIn(record) === shownIn(before)) return false;
+    const doc = shownIn(record);
+    if (doc === shownIn(before)) return false;
     this.shownDocs = null;
-    this.docAtoms.reportChanged(id);
+    if (doc) this.shown.set(id, doc);
+    else this.shown.delete(id);
     this.docsAtom.reportChanged();
     return true;
   }

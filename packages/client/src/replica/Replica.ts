@@ -1,5 +1,6 @@
 import {
   collectionNames,
+  historyOf,
   timestampOf,
   type CollectionName,
   type Documents,
@@ -91,7 +92,7 @@ export class Replica {
     replica.onChange((collection, id) => {
       if (collection === 'notes') firstNotes.update(id, replica.get('notes', id));
     });
-    if (await replica.loader.loadFirst(firstIds)) replica.finishLoading();
+    if (await replica.loader.loadFirst('notes', firstIds)) replica.finishLoading();
     else void replica.loadRest();
     return replica;
   }
@@ -126,7 +127,7 @@ export class Replica {
 
   /** While the notebook is loading, the notes that pass the test are loaded ahead of the others. */
   loadSooner(isSought: StoredTest | null): void {
-    this.loader.notesBacklog.seek(isSought);
+    this.loader.seek('notes', isSought);
   }
 
   save<C extends CollectionName>(collection: C, doc: Documents[C], options?: SaveOptions): void {
@@ -146,6 +147,19 @@ export class Replica {
   /** The server has yet to hear of this device's copy. Observable. */
   isUnsent(collection: CollectionName, id: string): boolean {
     return isWaiting(this.records.get(collection, id));
+  }
+
+  /** The server has it, or may have by now. */
+  wasSent(collection: CollectionName, id: string): boolean {
+    const { base, pending } = this.records.get(collection, id);
+    return Boolean(base ?? pending);
+  }
+
+  /** What is in Recently deleted leaves the server only once its versions are on this device. */
+  awaitsHistory(collection: CollectionName, id: string): boolean {
+    const { base, local } = this.records.get(collection, id);
+    const isDeletion = local === null && !!base && !!historyOf(collection);
+    return isDeletion && !!this.trash.get(id) && !this.shelf.isCollected(id);
   }
 
   /** Lets the screen paint on the way. */

@@ -22,7 +22,7 @@ export class StoredMap<T> {
 
   /** Reaches storage before any change to a record made with it. */
   set(id: string, value: T): void {
-    this.writes.set(this.prefix + id, 'keepsake', () => JSON.stringify(value));
+    this.writes.set(this.prefix + id, 'safeguard', () => JSON.stringify(value));
     runInAction(() => this.map.set(id, value));
   }
 

@@ -3,10 +3,10 @@ import type { Clock, StorageArea, StorageWrite } from '../ports';
 
 /**
  * The app can be killed between any two writes, so what waits is written in this order:
- * `head`, which vouches for every revision after it; then whatever keeps a copy of text that a
- * `change` is about to replace; then the changes; `last`, whatever says that they were made.
+ * `head`, which vouches for every revision after it; a `safeguard`, which keeps a copy of text that
+ * a `change` is about to replace; then the changes; `last`, whatever says that they were made.
  */
-const turns = ['head', 'keepsake', 'change', 'last'] as const;
+const turns = ['head', 'safeguard', 'change', 'last'] as const;
 export type WriteTurn = (typeof turns)[number];
 
 interface WaitingWrite {
@@ -81,8 +81,8 @@ export class WriteQueue {
   }
 
   private enqueue(key: string, write: WaitingWrite) {
-    const staysKeepsake = write.encode && this.waiting.get(key)?.turn === 'keepsake';
-    this.waiting.set(key, staysKeepsake ? { ...write, turn: 'keepsake' } : write);
+    const staysSafeguard = write.encode && this.waiting.get(key)?.turn === 'safeguard';
+    this.waiting.set(key, staysSafeguard ? { ...write, turn: 'safeguard' } : write);
   }
 
   private waitingInOrder(): KeyedWrite[] {

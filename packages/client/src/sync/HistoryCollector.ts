@@ -1,6 +1,5 @@
 import { RefusedError, type Clock, type SyncService } from '../ports';
 import type { Replica } from '../replica';
-import type { Outbox } from './Outbox';
 import { isAboutContent, Pace } from './Pace';
 
 const longestMs = 160_000;
@@ -11,7 +10,6 @@ export class HistoryCollector {
 
   constructor(
     private readonly replica: Replica,
-    private readonly outbox: Outbox,
     clock: Clock,
   ) {
     this.pace = new Pace(1, 1, clock);
@@ -20,7 +18,9 @@ export class HistoryCollector {
   /** Says whether there was anything to fetch. */
   async fetchNext(service: SyncService): Promise<boolean> {
     const { records, shelf } = this.replica;
-    const id = [...records.tables.notes.waiting].find((id) => this.outbox.awaitsHistory(id));
+    const id = [...records.tables.notes.waiting].find((id) =>
+      this.replica.awaitsHistory('notes', id),
+    );
     if (id === undefined) return false;
     const versions = await this.pace
       .run({ size: 1, canShrink: false, longestMs }, (timeoutMs) =>
@@ -34,7 +34,7 @@ export class HistoryCollector {
         throw error;
       });
     // It may have been erased or restored meanwhile.
-    if (this.outbox.awaitsHistory(id)) shelf.collect(id, versions);
+    if (this.replica.awaitsHistory('notes', id)) shelf.collect(id, versions);
     return true;
   }
 }

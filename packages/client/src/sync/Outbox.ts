@@ -1,5 +1,5 @@
 import { collectionNames, collections, isDeleted } from '@notebook/model';
-import type { CollectionName, NoteVersion, PersonalDocument, Refusal } from '@notebook/model';
+import type { CollectionName, PersonalDocument, Refusal } from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Replica } from '../replica';
 
@@ -84,23 +84,17 @@ export class Outbox {
     }
   }
 
-  /** A note in Recently deleted leaves the server only once its versions are on this device. */
-  awaitsHistory(noteId: string): boolean {
-    const { records, trash, shelf } = this.replica;
-    const { base, local } = records.get('notes', noteId);
-    return local === null && !!base && !!trash.get(noteId) && !shelf.isCollected(noteId);
-  }
-
   private isDue(collection: CollectionName, id: string): boolean {
     const { records } = this.replica;
     const { local, pending } = records.get(collection, id);
     if (pending) return true;
     if (this.parked.size > 0 && this.refusalOf(collection, id)) return false;
-    if (!local) return collection !== 'notes' || !this.awaitsHistory(id);
-    if (collections[collection].history) {
-      // The server drops the versions of a note that it has been told to delete.
-      const note = records.get('notes', (local as NoteVersion).noteId);
-      return note.base !== null && note.pending?.payload !== null;
+    if (!local) return !this.replica.awaitsHistory(collection, id);
+    const { history } = collections[collection];
+    if (history) {
+      // The server drops the versions of a document that it has been told to delete.
+      const owner = records.get(history.of, local[history.idField as keyof typeof local]);
+      return owner.base !== null && owner.pending?.payload !== null;
     }
     // A note stays here while it is being typed, and while its deletion can be undone.
     return collection !== 'notes' || !(this.heldNotes.has(id) || isDeleted(local));

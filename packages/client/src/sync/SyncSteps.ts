@@ -24,7 +24,7 @@ export class SyncSteps {
     this.uploader = new Uploader(replica, outbox, ports);
     this.downloader = new Downloader(replica, ports);
     this.recovery = new RestoreRecovery(replica, ports);
-    this.history = new HistoryCollector(replica, outbox, ports.clock);
+    this.history = new HistoryCollector(replica, ports.clock);
   }
 
   /** Says whether there was anything to do. */

@@ -6,7 +6,7 @@ import type { Replica } from '../replica';
 import type { Task } from '../scheduler';
 import type { Outbox } from './Outbox';
 import { isAboutContent, Pace } from './Pace';
-import { yieldName } from './yieldName';
+import { mergeIntoNamesake } from './mergeIntoNamesake';
 
 type Copy = Documents[CollectionName] | null;
 
@@ -99,7 +99,7 @@ export class Uploader {
     // An edit made since then makes a new op.
     if (this.replica.records.get(collection, docId).local !== payload) return;
     if (refusal.existingId && (collection === 'tags' || collection === 'speakers')) {
-      return yieldName(this.replica, this.outbox, collection, docId, refusal.existingId);
+      return mergeIntoNamesake(this.replica, this.outbox, collection, docId, refusal.existingId);
     }
     this.outbox.park(collection, docId, payload, sizeRefusal(collection, payload) ?? refusal);
   }

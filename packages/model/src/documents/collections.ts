@@ -3,6 +3,7 @@ import { listSchema, type List } from '../lists';
 import { mergeListItems, mergeSet, type FieldRules, type Versions } from '../merge';
 import {
   markConflicts,
+  mergeOriginals,
   noteMergeRules,
   noteSchema,
   noteVersionSchema,
@@ -10,7 +11,7 @@ import {
   tagSchema,
 } from '../notes';
 import { versionsKeptPerNote } from '../notes';
-import type { Note, NoteVersion, Speaker, Tag } from '../notes';
+import type { MergeOccasion, Note, NoteVersion, Speaker, Tag } from '../notes';
 import { customPlanSchema, planProgressSchema, settleProgress } from '../plans';
 import type { CustomPlan, PlanProgress } from '../plans';
 import { preferencesId, preferencesSchema, type Preferences } from '../preferences';
@@ -40,6 +41,10 @@ export interface Collection<T> {
   merge?: FieldRules<T>;
   /** Works out again what follows from the merged fields. */
   afterMerge?(merged: T, find: FindDocument, versions: Versions<T>): T;
+  /** What its history is to keep of two sides that were merged. Null if only one had a say. */
+  originals?(versions: Versions<T>, occasion: MergeOccasion): NoteVersion[] | null;
+  /** It grows with the notebook, so a device reads it after the first screen is up. */
+  large?: true;
   /** What every device starts from, so that a default is never taken for a choice. */
   blank?(): T;
   /** Fields that only the server sets, with their values before it has. */
@@ -64,11 +69,14 @@ export const collections: { [C in CollectionName]: Collection<Documents[C]> } = 
     merge: noteMergeRules,
     // Both sides changed it, so whoever deleted it had not seen the other's edit.
     afterMerge: (note, _find, versions) => markConflicts({ ...note, deletedAt: null }, versions),
+    originals: mergeOriginals,
+    large: true,
     serverFields: { sharedGroupIds: [] },
     shareable: true,
   },
   noteVersions: {
     schema: noteVersionSchema,
+    large: true,
     history: { of: 'notes', idField: 'noteId', kept: versionsKeptPerNote },
   },
   lists: { schema: listSchema, merge: { items: mergeListItems } },

@@ -4,6 +4,7 @@ export * from './conflicts/openConflicts';
 export * from './conflicts/settleConflict';
 export * from './fitNoteText';
 export * from './label';
+export * from './mergeOriginals';
 export * from './note';
 export * from './noteMergeRules';
 export * from './noteVersion';

@@ -109,7 +109,7 @@ export class VersionShelf {
   private write(version: NoteVersion) {
     const key = keyOf(version.noteId, version.id);
     this.unstored.set(key, version);
-    this.writes.set(key, 'keepsake', () => JSON.stringify(version));
+    this.writes.set(key, 'safeguard', () => JSON.stringify(version));
     // After a failure the queue tries again by itself, and the copy here stays readable meanwhile.
     this.writes.flush().then(
       () => this.unstored.get(key) === version && this.unstored.delete(key),

@@ -55,8 +55,7 @@ export async function undoImport(
     await ports.scheduler.each(receipt.added[collection] ?? [], ([id, stamp]) => {
       const doc = replica.get(collection, id);
       if (!doc) return;
-      const { base, pending } = replica.records.get(collection, id);
-      const unsure = receipt.mayBeOnServer && (base || pending);
+      const unsure = receipt.mayBeOnServer && replica.wasSent(collection, id);
       const spared = stampOf(doc) !== stamp || isNeeded(doc);
       if (collection === 'notes') result[unsure ? 'unsure' : spared ? 'spared' : 'removed']++;
       if (unsure || spared) return;

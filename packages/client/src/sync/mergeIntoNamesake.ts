@@ -3,7 +3,7 @@ import type { Replica } from '../replica';
 import type { Outbox } from './Outbox';
 
 /** The server has another tag or speaker with this one's name: the two become one. */
-export function yieldName(
+export function mergeIntoNamesake(
   replica: Replica,
   outbox: Outbox,
   collection: 'tags' | 'speakers',
