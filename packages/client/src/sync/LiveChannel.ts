@@ -3,11 +3,8 @@ import { observable, runInAction } from 'mobx';
 import { requestTimeoutMs, type Clock, type SyncService } from '../ports';
 import { Backoff } from './Backoff';
 
-interface Listener {
-  onMessage(message: LiveMessage): void;
-  /** A connection that was working has ended. */
-  onDrop(): void;
-}
+/** `ready` comes after each reconnection, when news was missed. `dropped` ends one that worked. */
+export type LiveNews = LiveMessage | { type: 'dropped' };
 
 /** Keeps the live socket open, reconnecting by itself. */
 export class LiveChannel {
@@ -19,7 +16,7 @@ export class LiveChannel {
   constructor(
     private readonly service: SyncService,
     private readonly clock: Clock,
-    private readonly listener: Listener,
+    private readonly tell: (news: LiveNews) => void,
   ) {
     this.backoff = new Backoff(clock);
   }
@@ -59,14 +56,14 @@ export class LiveChannel {
       this.backoff.reset();
       runInAction(() => this.isReady.set(true));
     }
-    this.listener.onMessage(message);
+    this.tell(message);
   }
 
   private lose() {
     const wasConnected = this.connected;
     this.disconnect();
     this.backoff.wait(() => this.connect());
-    if (wasConnected) this.listener.onDrop();
+    if (wasConnected) this.tell({ type: 'dropped' });
   }
 
   private disconnect() {

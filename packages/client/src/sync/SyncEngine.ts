@@ -1,10 +1,8 @@
-import type { LiveMessage } from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
-import { RefusedError, UnreachableError } from '../ports';
-import type { LifecycleEvent, Ports, SyncService } from '../ports';
+import type { Ports, SyncService } from '../ports';
 import type { Replica } from '../replica';
 import { Backoff } from './Backoff';
-import { LiveChannel } from './LiveChannel';
+import { Connection, obstacleIn, type News, type SyncObstacle } from './Connection';
 import { Outbox } from './Outbox';
 import { StorageNeededError } from './RestoreRecovery';
 import { ShareQueue } from './ShareQueue';
@@ -12,46 +10,39 @@ import { SyncSteps } from './SyncSteps';
 
 export type SyncStatus = 'idle' | 'sending' | 'offline' | 'needs-sign-in' | 'storage-failure';
 
-/** `server` is an answer such as 429 or 503, the server's own or its proxy's. */
-export type SyncObstacle = UnreachableError['reason'] | 'unauthorized';
-
-const pollMs = { withoutSocket: 5000, otherwise: 60_000 };
-
 /** Decides when to sync. It makes one request at a time, and never discards anything. */
 export class SyncEngine {
   readonly outbox: Outbox;
   readonly shares: ShareQueue;
-  /** What stopped the last request, until one succeeds. Observable. */
-  obstacle: SyncObstacle | null = null;
+  readonly connection: Connection;
   private readonly steps: SyncSteps;
   private readonly backoff: Backoff;
-  private readonly live: LiveChannel | null;
-  private readonly liveListeners = new Set<(message: LiveMessage) => void>();
   private round: Promise<void> | null = null;
   /** Why another round must follow the one that is running. */
   private wokenBy: 'work' | 'retry' | null = null;
-  private isInBackground = false;
   /** The last step could not be taken without the device's store. */
   private readonly awaitsStorage = observable.box(false);
   private stopListening: (() => void) | null = null;
-  private cancelPoll?: () => void;
 
   /** `service` is null without an account: work is then stored and never sent. */
   constructor(
     private readonly replica: Replica,
     readonly service: SyncService | null,
-    private readonly ports: Pick<Ports, 'clock' | 'scheduler' | 'lifecycle'>,
+    ports: Pick<Ports, 'clock' | 'scheduler' | 'lifecycle'>,
   ) {
     this.outbox = new Outbox(replica);
     this.shares = new ShareQueue(replica, () => this.wake());
     this.steps = new SyncSteps(replica, this.outbox, this.shares, ports);
     this.backoff = new Backoff(ports.clock);
-    const listener = { onMessage: this.hear.bind(this), onDrop: () => this.pullSoon() };
-    this.live = service && new LiveChannel(service, ports.clock, listener);
-    makeObservable(this, { obstacle: observable, status: computed, unsentCount: computed });
+    this.connection = new Connection(service, ports);
+    makeObservable(this, { status: computed, unsentCount: computed });
   }
 
-  /** Observable, like every getter here. */
+  /** What stopped the last request, until one succeeds. Observable, like every getter here. */
+  get obstacle(): SyncObstacle | null {
+    return this.connection.obstacleTo('notebook') ?? null;
+  }
+
   get status(): SyncStatus {
     if (this.replica.storageFailure) return 'storage-failure';
     if (this.obstacle) return this.obstacle === 'unauthorized' ? 'needs-sign-in' : 'offline';
@@ -79,19 +70,19 @@ export class SyncEngine {
   }
 
   get liveConnected(): boolean {
-    return this.live?.connected ?? false;
+    return this.connection.live?.connected ?? false;
   }
 
   start(): void {
     if (!this.service || this.stopListening) return;
     const wake = () => this.wake();
-    const unsubscribe = this.ports.lifecycle.subscribe((event) => this.onLifecycle(event));
+    const unsubscribe = this.connection.follow('notebook', (news) => this.hear(news));
     this.replica.records.waitingListeners.add(wake);
     this.stopListening = () => {
       unsubscribe();
       this.replica.records.waitingListeners.delete(wake);
     };
-    this.live?.open();
+    this.connection.live?.open();
     this.wake();
   }
 
@@ -120,7 +111,7 @@ export class SyncEngine {
   resume(): void {
     if (!this.stopListening) return;
     this.setObstacle(null);
-    this.live?.open();
+    this.connection.live?.open();
     this.retry();
   }
 
@@ -132,12 +123,6 @@ export class SyncEngine {
   release(noteId: string): void {
     this.outbox.release(noteId);
     this.wake();
-  }
-
-  /** Hears all that the socket says. `ready` comes after each reconnection, when news was missed. */
-  onLive(listener: (message: LiveMessage) => void): () => void {
-    this.liveListeners.add(listener);
-    return () => this.liveListeners.delete(listener);
   }
 
   private get isActive() {
@@ -169,7 +154,7 @@ export class SyncEngine {
         if (!(await this.steps.takeNext(this.service!))) continue;
         this.backoff.reset();
         this.setObstacle(null);
-        this.schedulePoll();
+        if (this.isActive) this.connection.pollLater('notebook', true, () => this.pullSoon());
         this.wokenBy ??= 'work';
       } catch (error) {
         this.fail(error);
@@ -181,13 +166,10 @@ export class SyncEngine {
   private fail(error: unknown) {
     // The request began before a reconnection or a new sign-in, so its failure says nothing.
     if (!this.isActive || this.wokenBy === 'retry') return;
-    if (error instanceof RefusedError && error.status === 401) {
-      this.setObstacle('unauthorized');
-      return this.pause();
-    }
-    this.backoff.wait(() => this.wake());
-    if (error instanceof UnreachableError) this.setObstacle(error.reason);
-    else if (error instanceof RefusedError) this.setObstacle('server');
+    const obstacle = obstacleIn(error);
+    if (obstacle === 'unauthorized') this.pause();
+    else this.backoff.wait(() => this.wake());
+    if (obstacle) this.setObstacle(obstacle);
     else if (error instanceof StorageNeededError) runInAction(() => this.awaitsStorage.set(true));
     // A fault of the app's own is left unhandled, so that it reaches the crash log.
     else void Promise.reject(error);
@@ -195,38 +177,22 @@ export class SyncEngine {
 
   private pause() {
     this.backoff.reset();
-    this.cancelPoll?.();
-    this.live?.close();
+    this.connection.cancelPoll('notebook');
+    this.connection.live?.close();
   }
 
-  private schedulePoll() {
-    this.cancelPoll?.();
+  private hear({ type }: News) {
     if (!this.isActive) return;
-    const isEager = !this.liveConnected && !this.isInBackground;
-    const delay = isEager ? pollMs.withoutSocket : pollMs.otherwise;
-    this.cancelPoll = this.ports.clock.after(delay, () => this.pullSoon());
-  }
-
-  private hear(message: LiveMessage) {
-    if (message.type === 'ready') this.retry();
-    if (message.type === 'account') this.pullSoon();
-    this.liveListeners.forEach((listener) => listener(message));
-  }
-
-  private onLifecycle(event: LifecycleEvent) {
-    if (event === 'background' || event === 'foreground') {
-      this.isInBackground = event === 'background';
-    }
-    if (!this.isActive || event === 'background') return;
     // A server on the same machine still answers, so only a failed request proves "offline".
-    if (event === 'offline') return this.pullSoon();
-    if (event === 'online' || !this.liveConnected) this.live?.open();
-    this.retry();
+    if (type === 'account' || type === 'dropped' || type === 'offline') this.pullSoon();
+    if (type === 'online' || (type === 'foreground' && !this.liveConnected))
+      this.connection.live?.open();
+    if (type === 'online' || type === 'foreground' || type === 'ready') this.retry();
   }
 
   private setObstacle(obstacle: SyncObstacle | null) {
     runInAction(() => {
-      this.obstacle = obstacle;
+      this.connection.report('notebook', obstacle);
       this.awaitsStorage.set(false);
     });
   }

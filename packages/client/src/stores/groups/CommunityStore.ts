@@ -10,8 +10,6 @@ import { noteOfReply } from './noteOfReply';
 
 export type Availability = 'ready' | 'needs-account' | 'needs-server';
 
-type Owner = Pick<WorkspaceCore, 'userId' | 'token' | 'ports' | 'area' | 'replica' | 'preferences'>;
-
 /** One person's groups and friends, as the server last told them. */
 export class CommunityStore {
   readonly availability: Availability;
@@ -22,10 +20,10 @@ export class CommunityStore {
   private readonly cache: GroupCache;
   private readonly whenLoaded: Promise<void>;
 
-  constructor(private readonly owner: Owner) {
+  constructor(private readonly owner: WorkspaceCore) {
     const service = owner.ports.services.groups(owner.token);
     this.availability = !service ? 'needs-server' : owner.userId ? 'ready' : 'needs-account';
-    this.link = new GroupLink(service);
+    this.link = new GroupLink(service, owner.sync.connection);
     this.cache = new GroupCache(owner.area);
     makeObservable(this, {
       overview: observableRef,

@@ -1,32 +1,34 @@
-import { action, makeObservable, observable } from 'mobx';
-import { isServerDown, RefusedError, UnreachableError, type GroupService } from '../../ports';
+import { RefusedError, UnreachableError, type GroupService } from '../../ports';
+import { obstacleIn, type Connection } from '../../sync/Connection';
 
 export type LinkState = 'connecting' | 'online' | 'offline' | 'server-down' | 'needs-sign-in';
 
 /** Every call to the group service passes here, so that screens know how fresh their view is. */
 export class GroupLink {
-  state: LinkState = 'connecting';
+  constructor(
+    private readonly service: GroupService | null,
+    private readonly connection: Connection,
+  ) {}
 
-  constructor(private readonly service: GroupService | null) {
-    makeObservable(this, { state: observable, setState: action });
+  get state(): LinkState {
+    const obstacle = this.connection.obstacleTo('groups');
+    if (!obstacle) return obstacle === null ? 'online' : 'connecting';
+    if (obstacle === 'unauthorized') return 'needs-sign-in';
+    return obstacle === 'server' ? 'server-down' : 'offline';
   }
 
   async call<T>(request: (service: GroupService) => Promise<T>): Promise<T> {
     try {
       if (!this.service) throw new UnreachableError('network');
       const answer = await request(this.service);
-      this.setState('online');
+      this.connection.report('groups', null);
       return answer;
     } catch (error) {
-      if (isServerDown(error)) this.setState('server-down');
-      else if (!(error instanceof RefusedError)) this.setState('offline');
-      else this.setState(error.status === 401 ? 'needs-sign-in' : 'online');
+      // A command that is turned down has still been answered.
+      const isAnswer = error instanceof RefusedError && error.status < 500 && error.status !== 401;
+      this.connection.report('groups', isAnswer ? null : (obstacleIn(error) ?? 'network'));
       throw error;
     }
-  }
-
-  setState(state: LinkState): void {
-    this.state = state;
   }
 }
 

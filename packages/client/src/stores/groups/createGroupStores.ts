@@ -3,24 +3,24 @@ import type { NoteStores } from '../notes';
 import { CommunityCommands } from './CommunityCommands';
 import { CommunityStore } from './CommunityStore';
 import { LiveUpdates } from './LiveUpdates';
-import { NoteSharing } from './NoteSharing';
+import { SharingStore } from './SharingStore';
 
 export interface GroupStores {
   community: CommunityStore;
   communityCommands: CommunityCommands;
   communityUpdates: LiveUpdates;
-  sharing: NoteSharing;
+  sharing: SharingStore;
 }
 
 export function createGroupStores(workspace: WorkspaceCore & NoteStores): GroupStores {
   const community = new CommunityStore(workspace);
-  const communityUpdates = new LiveUpdates(community, workspace);
+  const communityUpdates = new LiveUpdates(community, workspace.sync.connection);
   workspace.onClose(() => community.close());
   if (community.availability === 'ready') workspace.onClose(communityUpdates.start());
   return {
     community,
     communityCommands: new CommunityCommands(community, workspace),
     communityUpdates,
-    sharing: new NoteSharing(community, workspace),
+    sharing: new SharingStore(community, workspace),
   };
 }

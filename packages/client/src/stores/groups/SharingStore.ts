@@ -8,7 +8,7 @@ import type { CommunityStore } from './CommunityStore';
 export type ShareState = 'shared' | 'sharing' | 'unsharing';
 
 /** Between the notebook and groups: who sees a note, and copies of other people's. */
-export class NoteSharing {
+export class SharingStore {
   constructor(
     private readonly community: CommunityStore,
     private readonly workspace: WorkspaceCore & NoteStores,
