@@ -12,7 +12,7 @@ import { dismissalMs } from '@/platform/dismissal';
 import { useColors } from './appearance';
 import { AboveKeyboard } from './keyboard';
 import { useLayerIsCovered } from './layers';
-import { InTurn } from './modalQueue';
+import { QueuedModal } from './modalQueue';
 import { useSingleTap } from './taps/singleTaps';
 import { ToastHost } from './Toast';
 import { useBrowserBack } from './useBrowserBack';
@@ -34,7 +34,7 @@ interface OverlayProps {
 /** Holds focus, and closes on Escape, on Back and on a tap outside. Open while it is mounted. */
 export function Overlay(props: OverlayProps): ReactNode {
   const overlay = <ShownOverlay {...props} />;
-  return Platform.OS === 'ios' && !props.presented ? <InTurn>{overlay}</InTurn> : overlay;
+  return Platform.OS === 'ios' && !props.presented ? <QueuedModal>{overlay}</QueuedModal> : overlay;
 }
 
 function ShownOverlay({

@@ -1,9 +1,9 @@
 import { createContext, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ModalQueue } from './modalQueue';
-import { noLine, useLineUp } from './useLineUp';
+import { noneMounted, useMountOrder } from './useMountOrder';
 
 /** The ids of the open overlays, lowest first. */
-const LayersContext = createContext(noLine);
+const LayersContext = createContext(noneMounted);
 
 export function LayersProvider({ children }: PropsWithChildren): ReactNode {
   return (
@@ -19,8 +19,6 @@ export function useHasOverlay(): boolean {
 
 /** Counts the caller as an overlay, and says whether a later one covers it. */
 export function useLayerIsCovered(): boolean {
-  const line = useContext(LayersContext);
-  const id = useLineUp(line);
-  const [layers] = line;
+  const [layers, id] = useMountOrder(useContext(LayersContext));
   return layers.includes(id) && layers.at(-1) !== id;
 }

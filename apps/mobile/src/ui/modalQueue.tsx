@@ -7,9 +7,9 @@ import {
   type ReactNode,
 } from 'react';
 import { dismissalMs } from '@/platform/dismissal';
-import { noLine, useLineUp } from './useLineUp';
+import { noneMounted, useMountOrder } from './useMountOrder';
 
-const QueueContext = createContext(noLine);
+const QueueContext = createContext(noneMounted);
 
 /** The page, or a modal. On iOS each presents one modal at a time and drops a second unseen. */
 export function ModalQueue({ children }: PropsWithChildren): ReactNode {
@@ -17,10 +17,8 @@ export function ModalQueue({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Holds a modal back until those before it in its queue have gone. */
-export function InTurn({ children }: PropsWithChildren): ReactNode {
-  const line = useContext(QueueContext);
-  const id = useLineUp(line);
-  const [queue] = line;
+export function QueuedModal({ children }: PropsWithChildren): ReactNode {
+  const [queue, id] = useMountOrder(useContext(QueueContext));
   const [waiting, setWaiting] = useState(false);
   const behind = queue.length > 0 && queue[0] !== id;
   if (behind && !waiting) setWaiting(true);
