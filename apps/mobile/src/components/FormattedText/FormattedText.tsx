@@ -1,6 +1,7 @@
 import { parseMarkdown, type MarkdownBlock, type ReferenceReading } from '@notebook/model';
-import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePainted } from '@/ui';
 import { FormattedBlock } from './FormattedBlock';
 
 interface FormattedTextProps extends ReferenceReading {
@@ -38,11 +39,7 @@ export function FormattedText({
     );
   }, [text, language, title, references, dismissedReferences, mainPassage]);
   const [drawn, setDrawn] = useState(1);
-  useEffect(() => {
-    if (drawn >= instalments.length) return;
-    const timer = setTimeout(() => setDrawn(drawn + 1), 16);
-    return () => clearTimeout(timer);
-  }, [drawn, instalments.length]);
+  if (usePainted(`${drawn}`) && drawn < instalments.length) setDrawn(drawn + 1);
   return (
     <View>
       {instalments.slice(0, drawn).map((blocks, index) => (

@@ -8,6 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import type { TextInput } from 'react-native';
+import { afterPaint } from '@/ui';
 
 const SearchFocusContext = createContext<
   [isWanted: boolean, setWanted: (wanted: boolean) => void] | null
@@ -28,12 +29,11 @@ export function useSearchFieldRef(): RefObject<TextInput | null> {
   const field = useRef<TextInput>(null);
   useEffect(() => {
     if (!isWanted) return;
-    // A frame later, a list that was hidden behind a note has been shown again.
-    const frame = requestAnimationFrame(() => {
+    // By then a list that was hidden behind a note has been shown again.
+    return afterPaint(() => {
       field.current?.focus();
       setWanted(false);
     });
-    return () => cancelAnimationFrame(frame);
   }, [isWanted, setWanted]);
   return field;
 }
