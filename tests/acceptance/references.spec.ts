@@ -22,6 +22,20 @@ async function openedBy(page, control) {
   return url;
 }
 
+test('a verse in context opens in the main passage, and adds no chip', async ({ page, server }) => {
+  const { account, editor } = await openNote(page, server);
+  const mainPassage = { bookCode: 'ROM', chapter: 8, verseStart: null, verseEnd: null };
+  const body = 'Creation groans (v. 22), as in Gensis 3:17.';
+  await account.create('notes', [{ id: 'groans', title: 'Waiting', body, mainPassage }]);
+  await page.goto('/notes');
+  await page.getByText('Waiting').click();
+  await expect(editor.button('Genesis 3:17')).toBeVisible();
+  await expect(editor.button('Romans 8:22')).toHaveCount(0);
+
+  await editor.chooseFromMenu('Reading view');
+  expect(await openedBy(page, page.getByRole('link', { name: 'v. 22' }))).toContain('ROM.8.22');
+});
+
 test('3. the picker rejects Jude 2, because Jude has 1 chapter', async ({ page, server }) => {
   const { editor } = await openNote(page, server);
   await editor.button('Add reference').click();

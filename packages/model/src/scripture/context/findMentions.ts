@@ -1,7 +1,6 @@
 import type { Book } from '../canon';
 import { NumberReader, type Passage } from '../scanner/NumberReader';
 import type { Scan } from '../scanner/Scan';
-import { spelledNumbersIn } from '../scanner/candidates';
 import { anchored, letters, someSpace, space } from '../scanner/characters';
 import { chapterWord, ofWord, verseWord } from '../scanner/connectives';
 import { isListedTime } from '../scanner/prose/isProse';
@@ -10,7 +9,6 @@ import { firstStep, stepAfter, type Step } from '../scanner/steps';
 import { isLookalike } from './isLookalike';
 import type { Mention } from './Mention';
 
-const digits = /\d+/g;
 const unitBefore = anchored(
   `(?<=(?<![${letters}\\d/=#@-])((?:(${verseWord})|(${chapterWord}))\\.?${someSpace}))`,
   'i',
@@ -24,13 +22,14 @@ const someBook = { code: '', chapters: 0, maxChapters: 150 } as Book;
 /** The references without a book in one line, outside the stretches that have one. */
 export function findMentions(
   scan: Scan,
+  numberStarts: number[],
   named: FoundReference[],
   doubted: FoundReference[],
 ): Mention[] {
   const stretches = doubted[0] ? [...named, ...doubted].sort((a, b) => a.start - b.start) : named;
   const mentions: Mention[] = [];
   let next = 0;
-  for (const at of numberStarts(scan.text)) {
+  for (const at of numberStarts) {
     while (stretches[next] && stretches[next]!.end <= at) next++;
     const floor = Math.max(stretches[next - 1]?.end ?? 0, mentions.at(-1)?.end ?? 0);
     const ceiling = stretches[next]?.start ?? Infinity;
@@ -38,13 +37,6 @@ export function findMentions(
     if (mention) mentions.push(mention);
   }
   return mentions;
-}
-
-function numberStarts(text: string): number[] {
-  const starts = spelledNumbersIn(text).map(({ at }) => at);
-  digits.lastIndex = 0;
-  for (let match; (match = digits.exec(text));) starts.push(match.index);
-  return starts.sort((a, b) => a - b);
 }
 
 function mentionAt(scan: Scan, at: number, ceiling: number): Mention | null {

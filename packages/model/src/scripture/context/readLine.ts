@@ -14,24 +14,36 @@ export interface Line {
   mentions: Mention[];
 }
 
-const digit = /\d/;
 const none: never[] = [];
 
-/** Most lines hold no number, so those are passed over as cheaply as can be. */
 export function readLines(text: string, language: Language): Line[] {
-  const spellsNumbers = spelledNumbersIn(text).length > 0;
-  return text
-    .split('\n')
-    .map((line) =>
-      spellsNumbers || digit.test(line)
-        ? readLine(line, language)
-        : { text: line, named: none, doubted: none, mentions: none },
-    );
+  const starts = numberStarts(text);
+  let [lineStart, next] = [0, 0];
+  return text.split('\n').map((line) => {
+    const inLine: number[] = [];
+    while (next < starts.length && starts[next]! < lineStart + line.length)
+      inLine.push(starts[next++]! - lineStart);
+    lineStart += line.length + 1;
+    return readLine(line, language, inLine);
+  });
 }
 
-export function readLine(text: string, language: Language): Line {
+export function readLine(text: string, language: Language, starts = numberStarts(text)): Line {
+  if (starts.length === 0) return { text, named: none, doubted: none, mentions: none };
   const scan = proseScan(text, language);
   const doubted: FoundReference[] = [];
   const named = scanText(scan, doubted);
-  return { text, named, doubted, mentions: findMentions(scan, named, doubted) };
+  return { text, named, doubted, mentions: findMentions(scan, starts, named, doubted) };
+}
+
+/** In order. Without a JIT, ten native searches are much quicker than one pattern. */
+function numberStarts(text: string): number[] {
+  const starts = spelledNumbersIn(text).map(({ at }) => at);
+  for (const digit of '0123456789') {
+    for (let at = text.indexOf(digit); at >= 0; at = text.indexOf(digit, at + 1)) {
+      const before = text[at - 1] ?? ' ';
+      if (before < '0' || before > '9') starts.push(at);
+    }
+  }
+  return starts.sort((a, b) => a - b);
 }
