@@ -1,3 +1,4 @@
+import { exportNotebook } from '@notebook/client';
 import { startTestServer } from '@notebook/server/testing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { hasReleasedApp, loadReleasedApp } from '../../released/support/releasedApp';
@@ -84,6 +85,17 @@ story('erasing offline removes the replies once the device is back', async (cast
   await pass();
   expect(await kept()).toEqual([]);
   expect(leader.storedUnder(/^replica\/shares/)).toBe('');
+});
+
+story("a hidden reply is in its author's export, which also works offline", async (cast) => {
+  const { circle, leader, member, id, pass } = cast;
+  const exported = async () =>
+    JSON.parse((await circle.clock.until(exportNotebook(member.app, null))).parts.join(''));
+  leader.app.notes.remove(id);
+  await pass(8000);
+  expect((await exported()).replies).toMatchObject([{ body: 'Amen' }]);
+  member.link.isUp = false;
+  expect(await exported()).not.toHaveProperty('replies');
 });
 
 story('a device puts back the block that a restore lost', async (cast) => {

@@ -13,7 +13,7 @@ import { exportResponse, userResponse } from '../auth/responseSchemas';
 import type { Context } from '../../foundations/Context';
 import { lockDocuments } from '../documents';
 import { ownReplies } from '../groups';
-import { ownRepliesResponse } from '../groups/responseSchemas';
+import { exportedReplies } from '../groups/responseSchemas';
 import { BackgroundTasks, type Api } from '../../foundations/http';
 import { authorRenamed, removeFromCommunity } from './communityChanges';
 import { exportPages } from './exportPages';
@@ -40,7 +40,7 @@ export function accountRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary: 'All personal data, as one JSON file',
-        reply: exportResponse.keys({ replies: ownRepliesResponse }),
+        reply: exportResponse.keys({ replies: exportedReplies }),
       },
     },
     async ({ session: { userId } }, reply) => {

@@ -84,17 +84,18 @@ export const feedChangesResponse = Joi.object({
   more: flag,
 });
 
-export const ownRepliesResponse = listOf(
-  Joi.object({
-    id: text,
-    ownerId: text,
-    groupId: text,
-    shareId: text,
-    body: text,
-    language: languageSchema.required(),
-    createdAt: text,
-  }),
-);
+const ownReply = Joi.object({
+  id: text,
+  groupId: text,
+  shareId: text,
+  body: text,
+  language: languageSchema.required(),
+  createdAt: text,
+});
+
+export const ownRepliesResponse = pageResponse(ownReply);
+
+export const exportedReplies = listOf(ownReply.keys({ ownerId: text }));
 
 export const repliesResponse = pageResponse(
   Joi.object<Reply, true>({

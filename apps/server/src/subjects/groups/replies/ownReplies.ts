@@ -1,23 +1,47 @@
-import type { Language, OwnReply } from '@notebook/model';
+import type { Language, OwnReply, Page } from '@notebook/model';
+import Joi from 'joi';
 import type { Db } from '../../../foundations/db';
-import { seatsOf } from '../access';
+import { pageOf, readPosition, type PageQuery } from '../../../foundations/http';
 
-/** All that someone has replied, a group at a time. Hidden replies are theirs too. */
+/** All that someone has replied, by group. Hidden replies are theirs too. */
+export async function listOwnReplies(
+  db: Db,
+  userId: string,
+  { after, limit }: PageQuery,
+): Promise<Page<OwnReply>> {
+  const [groupId, seq] = after
+    ? readPosition<[string, number]>(after, Joi.string(), Joi.number().integer())
+    : ['', 0];
+  const joined = db.selectFrom('memberships').select('group_id').where('user_id', '=', userId);
+  const rows = await db
+    .selectFrom('replies')
+    .selectAll()
+    .where('group_id', 'in', joined)
+    .where('author_id', '=', userId)
+    .where((eb) => eb(eb.refTuple('group_id', 'seq'), '>', eb.tuple(groupId, seq)))
+    .orderBy('group_id')
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute();
+  const { items, next } = pageOf(rows, limit, (row) => [row.group_id, row.seq]);
+  return {
+    items: items.map((row) => ({
+      id: row.id,
+      groupId: row.group_id,
+      shareId: row.share_id,
+      body: row.body,
+      language: row.language as Language,
+      createdAt: row.created_at,
+    })),
+    next,
+  };
+}
+
 export async function* ownReplies(db: Db, userId: string): AsyncGenerator<OwnReply[]> {
-  for (const { id: groupId } of await seatsOf(db, userId).execute()) {
-    const rows = await db
-      .selectFrom('replies')
-      .selectAll()
-      .where((eb) => eb.and({ group_id: groupId, author_id: userId }))
-      .orderBy('seq')
-      .execute();
-    yield rows.map(({ id, share_id, body, language, created_at }) => ({
-      id,
-      groupId,
-      shareId: share_id,
-      body,
-      language: language as Language,
-      createdAt: created_at,
-    }));
-  }
+  let after: string | undefined;
+  do {
+    const page = await listOwnReplies(db, userId, { after, limit: 200 });
+    yield page.items;
+    after = page.next ?? undefined;
+  } while (after);
 }

@@ -2,8 +2,9 @@ import { newReplySchema } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import { pageQuerySchema, type Api } from '../../../foundations/http';
 import { asMember, requireSeat } from '../access';
+import { listOwnReplies } from './ownReplies';
 import { addReply, deleteReply, listReplies } from './replies';
-import { repliesResponse } from '../responseSchemas';
+import { ownRepliesResponse, repliesResponse } from '../responseSchemas';
 import { done, idsNamed } from '../routeParts';
 
 const replying = { name: 'reply', max: 60, windowMs: 60_000 };
@@ -11,6 +12,18 @@ const params = idsNamed('id', 'shareId', 'replyId');
 
 export function replyRoutes(api: Api, context: Context): void {
   const { db } = context;
+
+  api.get(
+    '/replies',
+    {
+      schema: {
+        summary: 'List your own replies, hidden ones too',
+        reply: ownRepliesResponse,
+        querystring: pageQuerySchema(200),
+      },
+    },
+    ({ session, query }) => listOwnReplies(db, session.userId, query),
+  );
 
   api.get(
     '/groups/:id/shares/:shareId/replies',

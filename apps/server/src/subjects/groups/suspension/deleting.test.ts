@@ -95,6 +95,17 @@ describeServer(
       }
     });
 
+    test('own replies come in pages, each once', async () => {
+      const { member, note } = await withReply();
+      await member.put(`${note.replies}/r2`, { body: 'And 8:2' });
+      const first = (await member.get('/replies?limit=1')).body;
+      const second = (await member.get(`/replies?limit=1&after=${first.next}`)).body;
+      expect([first, second]).toMatchObject([
+        { items: [{ id: 'r1' }] },
+        { items: [{ id: 'r2' }], next: null },
+      ]);
+    });
+
     test('after 30 days the server removes them, unless the note was shared again', async () => {
       daysAhead = 0;
       const [gone, back] = [await withReply(), await withReply()];

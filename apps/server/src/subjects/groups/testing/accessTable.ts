@@ -154,6 +154,7 @@ const groupRoutes: Record<string, Trial> = {
     statuses: signedIn(204),
     path: () => '/notes/shared/withdrawal',
   },
+  'GET /replies': { statuses: signedIn(200) },
   'POST /shares/erase': { statuses: signedIn(204), body: () => ({ noteIds: ['shared'] }) },
   'GET /groups/:id/feed': { statuses: members(200), path: inGroup('/feed') },
   'GET /groups/:id/changes': { statuses: members(200), path: inGroup('/changes?after=0.0.0') },
