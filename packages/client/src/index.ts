@@ -7,6 +7,7 @@ export * from './services/local/createLocalServices';
 export * from './stores/account';
 export * from './stores/groups';
 export * from './stores/labels';
+export * from './stores/notebook/NotebookStore';
 export * from './stores/notes';
 export * from './stores/preferences';
 export * from './stores/reading';

@@ -30,12 +30,10 @@ export function useSendOut(): SendOut {
 
   async function handoutOf(subject: Note | List): Promise<Handout> {
     const { listHandout, noteHandout } = await loadHandouts();
-    const { bibleLinks, replica, speakers } = workspace;
+    const { bibleLinks, notebook, speakers } = workspace;
     const context = { language, webLink: bibleLinks.webLinkOf.bind(bibleLinks) };
     if ('items' in subject) return listHandout(subject, context);
-    // The last words typed may still be in the open draft.
-    replica.flushDrafts();
-    const note = replica.get('notes', subject.id) ?? subject;
+    const note = notebook.latest(subject.id) ?? subject;
     const names = speakers.resolveAll(note.speakerIds).map(({ name }) => name);
     return noteHandout(note, [dates.full(note.studyDate), ...names].join(' · '), context);
   }

@@ -2,6 +2,7 @@ import type { Ports } from '../ports';
 import { Replica } from '../replica';
 import { createGroupStores, type GroupStores } from '../stores/groups';
 import { LabelStore } from '../stores/labels';
+import { NotebookStore } from '../stores/notebook/NotebookStore';
 import { createNoteStores, type NoteStores } from '../stores/notes';
 import { PreferencesStore, type DeviceSettings } from '../stores/preferences';
 import { createReadingStores, type ReadingStores } from '../stores/reading';
@@ -39,6 +40,7 @@ export async function openWorkspace(
     ports,
     area,
     replica,
+    notebook: new NotebookStore(replica),
     sync,
     device,
     preferences,

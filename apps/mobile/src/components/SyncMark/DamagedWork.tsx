@@ -1,4 +1,4 @@
-import type { Damage } from '@notebook/client';
+import type { DamagedDocument } from '@notebook/client';
 import { plainExcerpt } from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
@@ -16,12 +16,10 @@ export const DamagedWork = observer(function DamagedWork({
   onLeave(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { replica, notes } = useWorkspace();
+  const { notebook, notes } = useWorkspace();
 
-  function rowOf([key, { collection, id, remains }]: [string, Damage]) {
-    const doc = replica.get(collection, id);
+  function rowOf({ collection, id, remains, doc, dismiss }: DamagedDocument) {
     const name = doc ? nameOf({ collection, doc }, t) : plainExcerpt(remains, 60);
-    const dismiss = () => replica.damage.delete(key);
     const keep = () => {
       const noteId = notes.create({ body: remains });
       dismiss();
@@ -30,7 +28,7 @@ export const DamagedWork = observer(function DamagedWork({
     };
     return (
       <Row
-        key={key}
+        key={`${collection}/${id}`}
         label={name || t(`sync.kinds.${collection}`)}
         detail={t(remains ? 'sync.damaged.keep' : 'sync.damaged.illegible')}
         chevron={remains !== ''}
@@ -40,6 +38,6 @@ export const DamagedWork = observer(function DamagedWork({
     );
   }
 
-  const rows = replica.damage.entries().map(rowOf);
+  const rows = notebook.damaged.map(rowOf);
   return rows.length > 0 && <Section title={t('sync.damaged.title')}>{rows}</Section>;
 });

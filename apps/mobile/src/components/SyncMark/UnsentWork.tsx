@@ -19,7 +19,7 @@ export const UnsentWork = observer(function UnsentWork({
   onLeave(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { sync, replica } = useWorkspace();
+  const { sync, notebook } = useWorkspace();
   const waiting = sync.outbox.documents.filter(({ refusal }) => !refusal);
 
   function documentRow(unsent: UnsentDocument) {
@@ -52,7 +52,7 @@ export const UnsentWork = observer(function UnsentWork({
     return (
       <Row
         key={`${noteId}/${groupId}`}
-        label={replica.get('notes', noteId)?.title || t('common.untitled')}
+        label={notebook.note(noteId)?.title || t('common.untitled')}
         detail={[t(shared ? 'sync.share' : 'sync.unshare'), refusal && reasonOf(refusal, t)]
           .filter(Boolean)
           .join(' · ')}

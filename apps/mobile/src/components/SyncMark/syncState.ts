@@ -6,9 +6,9 @@ export type SyncState =
   SyncObstacle | StorageState | 'damaged' | 'no-account' | 'refused' | 'sending' | 'idle';
 
 /** The one thing most worth saying about sync just now. */
-export function syncState({ sync, replica, userId }: Workspace): SyncState {
+export function syncState({ sync, notebook, userId }: Workspace): SyncState {
   if (sync.status === 'storage-failure') return storageState(sync);
-  if (replica.damage.entries().length > 0) return 'damaged';
+  if (notebook.damaged.length > 0) return 'damaged';
   if (userId === null) return 'no-account';
   if (sync.obstacle) return sync.obstacle;
   if (sync.outbox.refused.length + sync.shares.refused.length > 0) return 'refused';

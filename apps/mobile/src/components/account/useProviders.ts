@@ -32,7 +32,7 @@ export function useProviders(): Providers {
       if (prompt) return providers.runNative(provider, intent, prompt);
       const url = await providers.beginWeb({ provider, intent, next, returnTo: webFlowReturnsTo });
       // A browser leaves the page, and with it whatever is not stored yet.
-      await session.workspace?.replica.flush();
+      await session.workspace?.notebook.flush();
       const route = await openWebFlow(url);
       if (route) router.push(route);
     },

@@ -15,13 +15,13 @@ const growth = 3;
 /** For someone without an account in a browser. It stands above the list, never in a note. */
 export const KeepingNotice = observer(function KeepingNotice(): ReactNode {
   const { t } = useTranslation();
-  const { userId, replica, device } = useWorkspace();
+  const { userId, notebook, device } = useWorkspace();
   const { mayBeErased, homeScreen } = useKeeping();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  if (userId !== null || !replica.loaded || !(mayBeErased || homeScreen)) return null;
+  if (userId !== null || !notebook.isLoaded || !(mayBeErased || homeScreen)) return null;
   // Derived, or the notice would be redrawn at every save.
-  const count = computed(() => replica.all('notes').length).get();
+  const count = computed(() => notebook.notes.length).get();
   const isEmpty = count === 0;
   const isArriving = isEmpty && homeScreen === 'running-there';
   // In Safari the best time to move is before there is anything to carry.

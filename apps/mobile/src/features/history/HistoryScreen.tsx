@@ -20,7 +20,7 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
   const toast = useToast();
   const history = useMemo(() => workspace.history.of(id), [workspace, id]);
   const [shown, setShown] = useState<NoteVersion | null>(null);
-  const note = workspace.replica.get('notes', id);
+  const note = workspace.notebook.note(id);
   const { state, versions } = history;
   const obstacle = state === 'loading' || state === 'ready' ? null : state;
   const rows = useMemo(() => (note ? describeVersions(versions, note) : []), [versions, note]);
@@ -43,7 +43,7 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
 
   function content(): ReactNode {
     if (!note) {
-      return workspace.replica.loaded ? (
+      return workspace.notebook.isLoaded ? (
         <EmptyState icon={History} title={t('sync.history.gone')} />
       ) : (
         <Loading />

@@ -14,7 +14,7 @@ export function RecoveryScreen(): ReactNode {
   const exporting = useExport();
   const [writing, setWriting] = useState<'safe' | 'unsaved' | null>(null);
   useEffect(() => {
-    Promise.resolve(workspace?.replica.flush()).then(
+    Promise.resolve(workspace?.notebook.flush()).then(
       () => setWriting('safe'),
       () => setWriting('unsaved'),
     );

@@ -20,7 +20,7 @@ async function open(
   let client: Client | undefined;
   let lost = false;
   const owner = {
-    release: async () => client?.session.workspace?.replica.flush(),
+    release: async () => client?.session.workspace?.notebook.flush(),
     onLost() {
       lost = true;
       report({ state: 'other-tab' });

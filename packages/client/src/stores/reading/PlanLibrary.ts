@@ -33,8 +33,12 @@ export class PlanLibrary {
     return [...bundledPlans, ...this.own];
   }
 
+  findOwn(id: string): CustomPlan | undefined {
+    return this.replica.get('customPlans', id);
+  }
+
   find(id: string): Plan | undefined {
-    const custom = this.replica.get('customPlans', id);
+    const custom = this.findOwn(id);
     return findBundledPlan(id) ?? (custom && this.planOf(custom));
   }
 

@@ -28,7 +28,7 @@ export const OwnNotesSheet = observer(function OwnNotesSheet({
   const workspace = useWorkspace();
   const dates = useDateFormats();
   // Taken once, so that no row moves under the finger while notes sync.
-  const [own] = useState(() => [...workspace.replica.all('notes')].sort(newestFirst));
+  const [own] = useState(() => [...workspace.notebook.notes].sort(newestFirst));
   const finder = useFinder(() => new NoteFinder(workspace, () => own));
 
   function writeFirstNote() {

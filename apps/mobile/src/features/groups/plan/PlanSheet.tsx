@@ -22,7 +22,7 @@ export const PlanSheet = observer(function PlanSheet({
   const { t } = useTranslation();
   const language = useLanguage();
   const dates = useDateFormats();
-  const { communityCommands, reading, replica } = useWorkspace();
+  const { communityCommands, reading } = useWorkspace();
   const { busy, problem, run } = useCommand();
   const current = group.details.plan;
   const [planId, setPlanId] = useState(current?.planId ?? null);
@@ -32,7 +32,7 @@ export const PlanSheet = observer(function PlanSheet({
   const inherited = group.plan && !reading.library.find(group.plan.id) ? [group.plan] : [];
 
   async function save(id: string) {
-    const custom = id === current?.planId ? current.custom : replica.get('customPlans', id);
+    const custom = id === current?.planId ? current.custom : reading.library.findOwn(id);
     await communityCommands.setPlan(group.id, { planId: id, startDate, custom: custom ?? null });
     onClose();
   }

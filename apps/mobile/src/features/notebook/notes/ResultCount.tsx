@@ -9,13 +9,13 @@ import { announce, Text } from '@/ui';
 
 export const ResultCount = observer(function ResultCount(): ReactNode {
   const { t } = useTranslation();
-  const { search, replica, sync } = useWorkspace();
+  const { search, notebook, sync } = useWorkspace();
   const language = useLanguage();
   const count = search.results.length;
   const passage = search.query.passages.map((each) => referenceLabel(each, language)).join('; ');
   // A large notebook arrives oldest first, and would look complete long before it is.
   const isArriving = sync.awaitingFirstPull && count > 0;
-  const isFinal = search.isNarrowed && replica.loaded && !search.isRunning && !isArriving;
+  const isFinal = search.isNarrowed && notebook.isLoaded && !search.isRunning && !isArriving;
   const total = passage ? t('notebook.foundOn', { count, passage }) : t('common.notes', { count });
   const message = isFinal
     ? total
