@@ -7,7 +7,14 @@ import type { Reference } from '../scripture';
 import type { Group, Person } from './group';
 
 type SharedFields =
-  'id' | 'title' | 'body' | 'language' | 'studyDate' | 'references' | 'dismissedReferences';
+  | 'id'
+  | 'title'
+  | 'body'
+  | 'language'
+  | 'studyDate'
+  | 'references'
+  | 'dismissedReferences'
+  | 'mainPassage';
 
 /** A note as the members of a group receive it. */
 export interface SharedNote extends Pick<Note, SharedFields | 'createdAt' | 'updatedAt'> {
@@ -78,6 +85,7 @@ export function sharedNoteOf(note: Note, author: Person, speakers: string[]): Sh
     speakers,
     references: note.references.map(bareReference),
     dismissedReferences: note.dismissedReferences,
+    ...(note.mainPassage && { mainPassage: bareReference(note.mainPassage) }),
     createdAt: note.createdAt,
     updatedAt: note.updatedAt,
   };

@@ -83,15 +83,7 @@ export const ReadingView = observer(function ReadingView({
           <ReferenceChips draft={draft} />
         </View>
         {body.trim() ? (
-          <FormattedText
-            text={body}
-            {...reading}
-            title={title}
-            references={note.references}
-            mainPassage={note.mainPassage}
-            size={size}
-            onToggleItem={toggleItem}
-          />
+          <FormattedText text={body} {...reading} size={size} onToggleItem={toggleItem} />
         ) : (
           <Text color="muted">{t('editor.reading.empty')}</Text>
         )}

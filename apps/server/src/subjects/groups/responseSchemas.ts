@@ -61,6 +61,7 @@ const groupNote = Joi.object<GroupNote, true>({
   speakers: listOf(text),
   references: listOf(referenceSchema),
   dismissedReferences: listOf(text),
+  mainPassage: referenceSchema.allow(null),
   createdAt: text,
   updatedAt: text,
   groupId: text,

@@ -82,10 +82,20 @@ export class SharingStore {
   /** The copy is the reader's own from then on, and is shared with nobody. Returns its id. */
   copyToNotebook(shared: SharedNote): string {
     const { notes, speakers } = this.workspace;
-    const { title, body, language, studyDate, references, dismissedReferences } = shared;
+    const { title, body, language, studyDate, references, dismissedReferences, mainPassage } =
+      shared;
     const speakerIds = [...new Set(shared.speakers.map((name) => speakers.ensure(name).id))];
     const draft = notes.open(notes.create());
-    draft.update({ title, body, language, studyDate, speakerIds, references, dismissedReferences });
+    draft.update({
+      title,
+      body,
+      language,
+      studyDate,
+      speakerIds,
+      references,
+      dismissedReferences,
+      ...(mainPassage && { mainPassage }),
+    });
     draft.close();
     return draft.id;
   }

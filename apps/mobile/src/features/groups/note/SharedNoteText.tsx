@@ -65,6 +65,7 @@ export const SharedNoteText = observer(function SharedNoteText({
             language={note.language}
             title={note.title}
             references={note.references}
+            mainPassage={note.mainPassage}
             dismissedReferences={note.dismissedReferences}
           />
         </>

@@ -8,8 +8,9 @@ describeServer('sharing', (server) => {
     const { id, owner, member } = await addGroup(server());
     const other = (await owner.post('/groups', { name: 'Elders' })).body;
     await owner.write('/speakers/s1', { name: 'Guest preacher' });
+    const mainPassage = { bookCode: 'ROM', chapter: 8, verseStart: null, verseEnd: null };
     const fields = { speakerIds: ['s1'], tagIds: ['private-tag'], pinned: true, diary: 'secret' };
-    const note = await share(owner, id, fields);
+    const note = await share(owner, id, { ...fields, mainPassage });
     await owner.put(`/groups/${other.id}/notes/${note.id}`);
 
     const { body } = await member.get(`/notes/${note.id}`);
@@ -23,6 +24,7 @@ describeServer('sharing', (server) => {
       speakers: ['Guest preacher'],
       references: [],
       dismissedReferences: [],
+      mainPassage,
       createdAt: expect.any(String),
       updatedAt: expect.any(String),
     });
