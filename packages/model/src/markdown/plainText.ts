@@ -6,6 +6,12 @@ export function plainText(markdown: string): string {
   return parseMarkdown(markdown).map(plainLine).join('\n');
 }
 
+/** Two texts to be compared. They keep their marks only where nothing else tells them apart. */
+export function plainPair(first: string, second: string): [string, string] {
+  const plain: [string, string] = [plainText(first), plainText(second)];
+  return plain[0] === plain[1] ? [first, second] : plain;
+}
+
 /** The first words on one line, without markup. It reads only as much of the note as it needs. */
 export function plainExcerpt(markdown: string, length = 200): string {
   let excerpt = '';

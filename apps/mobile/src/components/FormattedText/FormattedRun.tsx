@@ -1,6 +1,6 @@
 import type { TextRun } from '@notebook/model';
 import type { KeyboardEvent, ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import { useColors, useSingleTap } from '@/ui';
 import { useWorkspace } from '../client';
 import { spanStyle } from './spanStyle';
@@ -19,12 +19,8 @@ export function FormattedRun({ run, heavy }: { run: TextRun; heavy: boolean }): 
   // A browser turns Enter into a click only on an anchor.
   const keys = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && open() };
   return (
-    <Text role="link" onPress={press} {...keys} style={[style, !href && styles.reference]}>
+    <Text role="link" onPress={press} {...keys} style={style}>
       {text}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  reference: { borderRadius: 5, paddingHorizontal: 3 },
-});

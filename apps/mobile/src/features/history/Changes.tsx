@@ -1,4 +1,4 @@
-import { compareTexts } from '@notebook/model';
+import { compareTexts, plainPair } from '@notebook/model';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -14,7 +14,7 @@ const contextLines = 2;
 export function Changes({ before, after }: { before: string; after: string }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const passages = useMemo(() => compareTexts(before, after), [before, after]);
+  const passages = useMemo(() => compareTexts(...plainPair(before, after)), [before, after]);
   if (before === after) return <Text color="muted">{t('sync.history.same')}</Text>;
   return (
     <View style={styles.runs}>

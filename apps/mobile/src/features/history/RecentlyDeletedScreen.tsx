@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RecycledList } from '@/components/RecycledList';
 import { DetailHeader } from '@/components/DetailHeader';
+import { FormattedText } from '@/components/FormattedText';
 import { useTranslation } from '@/i18n/useTranslation';
 import {
   afterOverlayCloses,
@@ -111,9 +112,7 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
           }
         >
           {shown.note ? (
-            <Text selectable variant="writing">
-              {shown.note.body}
-            </Text>
+            <FormattedText text={shown.note.body} language={shown.note.language} />
           ) : (
             <Text color="muted">{shown.detail()}</Text>
           )}

@@ -1,6 +1,7 @@
 import { wholeTextOf, type Note, type NoteVersion } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
 import { useDateFormats } from '@/components/dateFormats';
+import { FormattedText } from '@/components/FormattedText';
 import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Segmented, Sheet, Text } from '@/ui';
@@ -48,9 +49,7 @@ export function VersionSheet({ version, note, onRestore, onClose }: VersionSheet
       {view === 'changes' ? (
         <Changes before={before} after={now} />
       ) : (
-        <Text selectable variant="writing">
-          {before}
-        </Text>
+        <FormattedText text={before} language={note.language} />
       )}
     </Sheet>
   );

@@ -22,16 +22,20 @@ export function highlight(text: string, terms: readonly string[]): TextPiece[] {
 /** One plain line of a body, from just before its first match, or else from its start. */
 export function excerptAround(body: string, terms: readonly string[]): string {
   if (terms.length === 0) return plainExcerpt(body, excerptLength);
-  const text = body.normalize('NFD');
-  const at = text.search(anyTermPattern(terms));
-  if (at < 0) return plainExcerpt(body, excerptLength);
-  const lineStart = text.lastIndexOf('\n', at) + 1;
-  const isNearStart = at - lineStart <= mostBeforeMatch;
+  const pattern = anyTermPattern(terms);
+  const stored = body.normalize('NFD');
+  const found = stored.search(pattern);
+  if (found < 0) return plainExcerpt(body, excerptLength);
+  // The marks go before the line is cut, or half a pair would be left in sight.
+  const lineStart = stored.lastIndexOf('\n', found) + 1;
+  const text = plainExcerpt(stored.slice(lineStart), found - lineStart + 2 * excerptLength);
+  const at = text.search(pattern);
   const wordStart = text.indexOf(' ', at - mostBeforeMatch) + 1;
-  const start = isNearStart ? lineStart : wordStart > 0 ? Math.min(wordStart, at) : at;
-  const excerpt = plainExcerpt(
-    text.slice(start, at + excerptLength).normalize('NFC'),
-    excerptLength,
-  );
-  return isNearStart ? excerpt : `…${excerpt}`;
+  const start = at <= mostBeforeMatch ? 0 : wordStart > 0 ? Math.min(wordStart, at) : at;
+  const excerpt = text
+    .slice(start)
+    .normalize('NFC')
+    .slice(0, excerptLength)
+    .replace(/[\ud800-\udbff]$/, '');
+  return start === 0 ? excerpt : `…${excerpt}`;
 }

@@ -44,9 +44,9 @@ export function parseQuery(text: string, language: Language): Query {
   );
 }
 
-/** As `foldText`, and phones' curly apostrophes become straight ones. */
+/** As `foldText`, with phones' curly apostrophes straight, and without marks that nobody sees. */
 export function foldForSearch(text: string): string {
-  return foldText(text).replaceAll('’', "'");
+  return foldText(text).replace(/[’*~\\]|==/g, (mark) => (mark === '’' ? "'" : ''));
 }
 
 function queryOf(terms: string[], passages: Reference[]): Query {

@@ -1,4 +1,4 @@
-import type { ConflictChoice, NoteConflict } from '@notebook/model';
+import { plainPair, plainText, type ConflictChoice, type NoteConflict } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Sheet, Text } from '@/ui';
@@ -19,7 +19,7 @@ export function ConflictSheet({
   onClose,
 }: ConflictSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [first, second] = conflict.forms;
+  const [first, second] = plainPair(conflict.forms[0], conflict.forms[1]);
   const footer =
     conflict.kind === 'deleted' ? (
       <Button variant="dangerText" label={t('sync.conflicts.delete')} onPress={() => onChoose(1)} />
@@ -50,7 +50,7 @@ export function ConflictSheet({
       {conflict.kind === 'joined' && (
         <>
           <Text color="muted">{t('sync.conflicts.together')}</Text>
-          <Text variant="writing">{conflict.text}</Text>
+          <Text variant="writing">{plainText(conflict.text)}</Text>
         </>
       )}
       {after > 0 && (

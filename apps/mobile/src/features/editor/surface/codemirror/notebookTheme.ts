@@ -62,7 +62,7 @@ export const notebookTheme = EditorView.theme({
     paddingBottom: '0.2em',
   },
   '.md-item::before': { ...inMargin, color: color('accent'), whiteSpace: 'nowrap' },
-  '.md-bullet::before': { content: '"•"', marginLeft: '0.35em' },
+  '.md-bullet::before': { content: '"•"', marginLeft: '0.35em', transform: 'scale(1.5)' },
   '.md-numbered::before': { content: 'attr(data-number)', marginLeft: '0.15em' },
   '.md-task': { '--digits': '1.5 !important', paddingBottom: '0.35em' },
   // The character is for screen readers.
