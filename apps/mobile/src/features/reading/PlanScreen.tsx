@@ -8,9 +8,9 @@ import { DetailHeader } from '@/components/DetailHeader';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen } from '@/ui';
-import { DayGrid } from './DayGrid';
+import { DayGrid } from './days/DayGrid';
 import { PlanMenu } from './PlanMenu';
-import { PlanSummary } from './PlanSummary';
+import { PlanOverview } from './progress/PlanOverview';
 
 export const PlanScreen = observer(function PlanScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -29,7 +29,7 @@ export const PlanDetail = observer(function PlanDetail({ plan }: { plan: Plan })
       <DayGrid
         plan={plan}
         reading={reading}
-        header={<PlanSummary plan={plan} reading={reading} />}
+        header={<PlanOverview plan={plan} reading={reading} />}
       />
     </>
   );

@@ -8,7 +8,7 @@ import { useOpenDetail } from '@/components/SplitView';
 import { TabHeader } from '@/components/TabHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen, ScreenContent, Section, useWide } from '@/ui';
-import { CompactPlanCard, FeaturedPlanCard } from './PlanCard';
+import { CompactPlanCard, FeaturedPlanCard } from './progress/PlanCard';
 import { PlanRow } from './PlanRow';
 
 export const ReadingScreen = observer(function ReadingScreen(): ReactNode {

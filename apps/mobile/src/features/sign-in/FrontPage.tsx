@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, FormScrollView, IconButton, Screen, Text, useWide } from '@/ui';
-import { Cover } from './Cover';
+import { BookCover } from './BookCover';
 import { LanguageButton } from './LanguageButton';
 
 interface FrontPageProps {
@@ -27,7 +27,7 @@ export function FrontPage({ onBack, compact, children }: FrontPageProps): ReactN
       >
         {wide && (
           <View style={styles.half}>
-            <Cover open />
+            <BookCover open />
           </View>
         )}
         <View style={wide ? styles.half : styles.whole}>
@@ -43,7 +43,7 @@ export function FrontPage({ onBack, compact, children }: FrontPageProps): ReactN
             <LanguageButton />
           </View>
           <View style={[styles.column, wide && styles.middle]}>
-            {!wide && !compact && <Cover />}
+            {!wide && !compact && <BookCover />}
             {children}
           </View>
           <Button

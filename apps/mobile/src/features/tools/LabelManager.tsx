@@ -10,7 +10,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState } from '@/ui';
 import { LabelList } from './LabelList';
 import { LabelNameDialog } from './LabelNameDialog';
-import { LabelSheet } from './LabelSheet';
+import { ManageLabelSheet } from './ManageLabelSheet';
 
 export const LabelManager = observer(function LabelManager({
   collection,
@@ -48,7 +48,11 @@ export const LabelManager = observer(function LabelManager({
       )}
       {adding && <LabelNameDialog collection={collection} onClose={() => setAdding(false)} />}
       {chosen && (
-        <LabelSheet collection={collection} label={chosen} onClose={() => setChosenId(null)} />
+        <ManageLabelSheet
+          collection={collection}
+          label={chosen}
+          onClose={() => setChosenId(null)}
+        />
       )}
     </>
   );

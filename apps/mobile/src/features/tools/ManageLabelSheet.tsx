@@ -12,17 +12,17 @@ import { LabelList } from './LabelList';
 import { LabelNameDialog } from './LabelNameDialog';
 import { TagColors } from './TagColors';
 
-interface LabelSheetProps {
+interface ManageLabelSheetProps {
   collection: LabelCollection;
   label: Label | Tag;
   onClose(): void;
 }
 
-export const LabelSheet = observer(function LabelSheet({
+export const ManageLabelSheet = observer(function ManageLabelSheet({
   collection,
   label,
   onClose,
-}: LabelSheetProps): ReactNode {
+}: ManageLabelSheetProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const store = workspace[collection];

@@ -19,11 +19,11 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Divider, Text } from '@/ui';
 import { NextChapter } from './NextChapter';
 import { PaceLine } from './PaceLine';
-import { planFacts } from './planFacts';
+import { planFacts } from '../planFacts';
 import { PlanProgressBar } from './PlanProgressBar';
 
 /** Where the reader stands in a plan, and the one thing to do next. */
-export function PlanSummary({ plan, reading }: { plan: Plan; reading?: PlanReading }): ReactNode {
+export function PlanOverview({ plan, reading }: { plan: Plan; reading?: PlanReading }): ReactNode {
   const { t } = useTranslation();
   if (!reading) return <Invitation plan={plan} />;
   const { standing } = reading;

@@ -7,7 +7,7 @@ import { useWorkspace } from '@/components/client';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Text } from '@/ui';
-import { NotesOnChapter } from './NotesOnChapter';
+import { NotesOnChapter } from '../NotesOnChapter';
 
 export function NextChapter({ reading }: { reading: PlanReading }): ReactNode {
   const { t } = useTranslation();

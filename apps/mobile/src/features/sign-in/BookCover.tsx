@@ -6,7 +6,7 @@ import { AppearanceProvider, fonts, palettes, Text, useAppearance } from '@/ui';
 import { SamplePage } from './SamplePage';
 
 /** The notebook's cloth cover, with its spine and ribbon. `open` has room to show a page. */
-export function Cover({ open = false }: { open?: boolean }): ReactNode {
+export function BookCover({ open = false }: { open?: boolean }): ReactNode {
   const { t } = useTranslation();
   const short = useWindowDimensions().height < 700;
   const cloth = useAppearance() === 'dark' ? palettes.dark.accentSoft : palettes.light.accent;
