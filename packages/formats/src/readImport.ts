@@ -4,7 +4,6 @@ import { Findings, ImportTooLarge, type ImportContents, type ReadOptions } from 
 import { readEntry } from './readEntry';
 import { AppleNotes } from './readers/tables/AppleNotes';
 import { skipScopes, Unreadable } from './Skip';
-import { startLibraries } from './startLibraries';
 
 /** What apps and operating systems leave beside the notes. */
 const clutter =
@@ -15,7 +14,6 @@ export async function readImport(
   files: readonly ImportFile[],
   options: ReadOptions = {},
 ): Promise<ImportContents> {
-  await startLibraries(options.pace);
   const findings = new Findings(options);
   const names = files.map((file) => file.name).join(', ');
   try {

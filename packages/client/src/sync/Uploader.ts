@@ -1,4 +1,4 @@
-import { batchLimits, noteLimits, sizeProblem } from '@notebook/model';
+import { batchLimits, isLabelCollection, noteLimits, sizeProblem } from '@notebook/model';
 import type { CollectionName, Documents, Op, OpResult, Refusal } from '@notebook/model';
 import { runInAction } from 'mobx';
 import type { Ports, SyncService } from '../ports';
@@ -98,7 +98,7 @@ export class Uploader {
     this.replica.reconciler.refused(collection, docId);
     // An edit made since then makes a new op.
     if (this.replica.records.get(collection, docId).local !== payload) return;
-    if (refusal.existingId && (collection === 'tags' || collection === 'speakers')) {
+    if (refusal.existingId && isLabelCollection(collection)) {
       return mergeIntoNamesake(this.replica, this.outbox, collection, docId, refusal.existingId);
     }
     this.outbox.park(collection, docId, payload, sizeRefusal(collection, payload) ?? refusal);

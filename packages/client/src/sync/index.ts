@@ -1,4 +1,4 @@
-export type { SyncObstacle } from './Connection';
+export { obstacleIn, type SyncObstacle } from './Connection';
 export type { UnsentDocument } from './Outbox';
 export type { RefusedShare, ShareCommand } from './ShareQueue';
 export * from './SyncEngine';

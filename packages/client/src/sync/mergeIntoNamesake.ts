@@ -1,4 +1,4 @@
-import { nameKey } from '@notebook/model';
+import { nameKey, type LabelCollection } from '@notebook/model';
 import type { Replica } from '../replica';
 import type { Outbox } from './Outbox';
 
@@ -6,7 +6,7 @@ import type { Outbox } from './Outbox';
 export function mergeIntoNamesake(
   replica: Replica,
   outbox: Outbox,
-  collection: 'tags' | 'speakers',
+  collection: LabelCollection,
   id: string,
   holderId: string,
 ): void {

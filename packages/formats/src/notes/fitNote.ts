@@ -5,7 +5,8 @@ import {
   titleOfPart,
   languages,
   nameKey,
-  nameLimits,
+  labelKinds,
+  type LabelCollection,
   noteLimits,
   referenceKey,
   timestampOf,
@@ -67,10 +68,10 @@ function datesOf({ studied, created, updated }: SourceNote, now: number) {
   };
 }
 
-function fitNames(names: string[], kind: 'tags' | 'speakers', spill: string[]): string[] {
+function fitNames(names: string[], kind: LabelCollection, spill: string[]): string[] {
   const fitted = new Map<string, string>();
   for (const name of names.map((each) => cleanText(each.trim())).filter(Boolean)) {
-    const short = shorten(name, nameLimits[kind]);
+    const short = shorten(name, labelKinds[kind].nameLimit);
     const key = nameKey(short);
     if (!fitted.has(key) && fitted.size < noteLimits[kind]) fitted.set(key, short);
     if (short !== name || !fitted.has(key)) spill.push(name);

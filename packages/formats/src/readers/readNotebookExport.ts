@@ -4,8 +4,11 @@ import {
   exportedCollections,
   exportFormat,
   followMerges,
+  isLabelCollection,
+  nestsDeeperThan,
   noteSchema,
   type Label,
+  type LabelCollection,
   type PersonalDocument,
 } from '@notebook/model';
 import type Joi from 'joi';
@@ -15,7 +18,7 @@ import { sourceNote, type SourceNote } from '../notes/SourceNote';
 import { Unreadable } from '../Skip';
 
 type Json = Record<string, unknown>;
-type Labels = Record<'tags' | 'speakers', Map<string, Label>>;
+type Labels = Record<LabelCollection, Map<string, Label>>;
 
 const ourDate = /^\d{4}-\d\d-\d\d(?:T[\d:.]+Z)?$/;
 const dateFields = [
@@ -44,7 +47,7 @@ export async function readNotebookExport(json: Json, findings: Findings): Promis
             withOurDates(record, findings),
           );
           findings.documents.push({ collection, doc });
-          if (collection in labels) labels[collection as keyof Labels].set(doc.id, doc as Label);
+          if (isLabelCollection(collection)) labels[collection].set(doc.id, doc as Label);
         });
       }
       await findings.pace();
@@ -80,15 +83,10 @@ function noteOf(record: Json, labels: Labels): SourceNote {
 
 function validated<T>(schema: Joi.Schema<T>, record: unknown): T {
   // The schemas carry unknown fields through, and one nested without end could not be stored.
-  if (!nestsWithin(record, documentLimits.nesting)) throw new Unreadable('broken');
+  if (nestsDeeperThan(documentLimits.nesting, record)) throw new Unreadable('broken');
   const result = schema.validate(record);
   if (result.error) throw new Unreadable('broken', result.error.details[0]?.path.join('.'));
   return result.value;
-}
-
-function nestsWithin(value: unknown, levels: number): boolean {
-  if (typeof value !== 'object' || value === null) return true;
-  return levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1));
 }
 
 function labelName(id: string, labels: Map<string, Label>): string[] {

@@ -1,6 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
-import { startLibraries } from '../startLibraries';
 import { FileNames, safeFileName } from './FileNames';
 import { markdownFile, type NamedNote } from './markdownFile';
 
@@ -22,7 +21,6 @@ export async function markdownZip(
   notes: Iterable<NamedNote>,
   pace?: () => Promise<void> | void,
 ): Promise<Uint8Array[]> {
-  await startLibraries(pace);
   const parts: Uint8Array[] = [];
   const chunks: Uint8Array[] = [];
   let size = 0;

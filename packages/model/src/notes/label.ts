@@ -15,8 +15,6 @@ export interface Tag extends Label {
   color: string;
 }
 
-export const nameLimits = { tags: 40, speakers: 80 } as const;
-
 export const tagColors = [
   '#2F7D68',
   '#B3791B',
@@ -28,15 +26,38 @@ export const tagColors = [
   '#7A7468',
 ] as const;
 
+/** By collection: the field of a note that holds its ids, and what the nth label starts with. */
+export const labelKinds = {
+  tags: {
+    noteField: 'tagIds',
+    nameLimit: 40,
+    defaults: (count: number) => ({ color: tagColors[count % tagColors.length] }),
+  },
+  speakers: { noteField: 'speakerIds', nameLimit: 80, defaults: (_count: number) => ({}) },
+} as const;
+
+export type LabelCollection = keyof typeof labelKinds;
+
+export const labelCollections = Object.keys(labelKinds) as LabelCollection[];
+
+export function isLabelCollection(collection: string): collection is LabelCollection {
+  return collection in labelKinds;
+}
+
+export const nameLimits = {
+  tags: labelKinds.tags.nameLimit,
+  speakers: labelKinds.speakers.nameLimit,
+};
+
 const mergedInto = idSchema.allow(null).default(null);
 
 export const speakerSchema = documentSchema<Speaker>({
-  name: textSchema(nameLimits.speakers).trim().required(),
+  name: textSchema(labelKinds.speakers.nameLimit).trim().required(),
   mergedInto,
 });
 
 export const tagSchema = documentSchema<Tag>({
-  name: textSchema(nameLimits.tags).trim().required(),
+  name: textSchema(labelKinds.tags.nameLimit).trim().required(),
   color: Joi.string()
     .pattern(/^#(?:[\da-f]{3}){1,2}$/i)
     .default(tagColors[0]),

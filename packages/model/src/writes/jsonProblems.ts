@@ -19,7 +19,7 @@ export function hasMoreValuesThan(limit: number, value: unknown): boolean {
   return false;
 }
 
-function nestsDeeperThan(levels: number, value: unknown): boolean {
+export function nestsDeeperThan(levels: number, value: unknown): boolean {
   if (typeof value !== 'object' || value === null) return false;
   return levels === 0 || valuesIn(value).some((inner) => nestsDeeperThan(levels - 1, inner));
 }

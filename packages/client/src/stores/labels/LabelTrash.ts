@@ -1,8 +1,13 @@
-import { timestampOf, type Documents, type Timestamp } from '@notebook/model';
+import {
+  labelKinds,
+  timestampOf,
+  type Documents,
+  type LabelCollection,
+  type Timestamp,
+} from '@notebook/model';
 import type { Clock } from '../../ports';
 import type { Replica } from '../../replica';
 import { daysLeftInTrash } from '../notes/daysLeftInTrash';
-import type { LabelCollection } from './LabelStore';
 
 export type DeletedLabel<C extends LabelCollection = LabelCollection> = Documents[C] & {
   deletedAt: Timestamp;
@@ -41,7 +46,7 @@ export class LabelTrash<C extends LabelCollection> {
       for (const label of replica.all(collection))
         if (label.mergedInto === target) ids.add(label.id);
     }
-    const field = collection === 'tags' ? 'tagIds' : 'speakerIds';
+    const field = labelKinds[collection].noteField;
     return replica.all('notes').filter((note) => note[field].some((own) => ids.has(own))).length;
   }
 

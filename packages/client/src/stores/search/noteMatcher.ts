@@ -1,6 +1,6 @@
-import type { CalendarDate, Label, Note } from '@notebook/model';
+import { labelCollections, labelKinds } from '@notebook/model';
+import type { CalendarDate, Label, LabelCollection, Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { LabelCollection } from '../labels';
 import { foldForSearch, type Query } from './query';
 import type { Searchable } from './Searchable';
 
@@ -17,7 +17,7 @@ export const noFilters: NoteFilters = { tagIds: [], speakerId: null, from: null,
 
 export type NoteMatcher = (entry: Searchable<Note>) => boolean;
 
-type Labels = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers'>;
+type Labels = Pick<WorkspaceCore, 'replica' | LabelCollection>;
 
 /** Looks the labels up once, so that judging a note costs only set lookups and a text search. */
 export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels): NoteMatcher {
@@ -34,12 +34,14 @@ export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels):
   const namedBy = new Map(
     query.terms.map((term) => {
       const hasTerm = ({ name }: Label) => foldForSearch(name).includes(term);
-      return [term, new Set([...idsOf('tags', hasTerm), ...idsOf('speakers', hasTerm)])];
+      return [term, new Set(labelCollections.flatMap((kind) => [...idsOf(kind, hasTerm)]))];
     }),
   );
   const hasLabelNamed = (term: string, note: Note) => {
     const ids = namedBy.get(term)!;
-    return ids.size > 0 && (hasAny(note.tagIds, ids) || hasAny(note.speakerIds, ids));
+    return (
+      ids.size > 0 && labelCollections.some((kind) => hasAny(note[labelKinds[kind].noteField], ids))
+    );
   };
   const { from, to } = filters;
 

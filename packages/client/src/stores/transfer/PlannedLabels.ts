@@ -1,6 +1,11 @@
-import { nameKey, tagColors, timestampOf, type Label } from '@notebook/model';
+import {
+  labelKinds,
+  nameKey,
+  timestampOf,
+  type Label,
+  type LabelCollection,
+} from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { LabelCollection } from '../labels';
 import type { PlannedDocument } from './ImportPlan';
 
 /** The tags or speakers that an import needs and the notebook lacks. Nothing is saved here. */
@@ -26,9 +31,8 @@ export class PlannedLabels {
     const known = this.idsByName.get(nameKey(name));
     if (known) return known;
     const { clock, newId } = this.workspace.ports;
-    const color = tagColors[this.idsByName.size % tagColors.length];
     const label = { id: newId(), name, mergedInto: null, updatedAt: timestampOf(clock.now()) };
-    this.add({ ...label, ...(this.collection === 'tags' && { color }) });
+    this.add({ ...label, ...labelKinds[this.collection].defaults(this.idsByName.size) });
     return label.id;
   }
 

@@ -1,11 +1,11 @@
 import type { FittedNote, ImportContents, Skip, SourceNote } from '@notebook/formats';
-import { isSameContent, noteReferences, noteSchema } from '@notebook/model';
-import type { Label, Language, Note, Preferences } from '@notebook/model';
+import { isLabelCollection, isSameContent, noteReferences, noteSchema } from '@notebook/model';
+import type { Label, LabelCollection, Language, Note, Preferences } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan, PlannedDocument } from './ImportPlan';
 import { PlannedLabels } from './PlannedLabels';
 
-type Labels = Record<'tags' | 'speakers', PlannedLabels>;
+type Labels = Record<LabelCollection, PlannedLabels>;
 
 /** An import only adds. `step` is awaited after each note, with the fraction that is done. */
 export async function planImport(
@@ -92,8 +92,7 @@ function restoreDocuments(
       !isSameContent(collection, (here as Preferences) ?? null, doc as Preferences);
     if (seen.has(key) || (here && !replaces)) continue;
     seen.add(key);
-    if (collection === 'tags' || collection === 'speakers')
-      labels[collection].restore(doc as Label);
+    if (isLabelCollection(collection)) labels[collection].restore(doc as Label);
     else restored.push({ collection, doc });
   }
   return restored;

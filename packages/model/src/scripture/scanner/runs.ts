@@ -1,10 +1,17 @@
-import type { FoundReference } from './scanText';
+import type { Reference } from '../reference';
+
+export interface ListedReference {
+  end: number;
+  reference: Reference;
+  /** The whole of a run of verses that it is part of, such as "Sal 95, 1-2a. 2b-3. 7-8a". */
+  run?: Reference;
+}
 
 /**
  * Marks the runs in one reference's list: verses that go upwards through a chapter, joined by full
  * stops or in three or more pieces with ranges among them, as lectionaries give a reading.
  */
-export function markRuns(text: string, items: FoundReference[]): void {
+export function markRuns(text: string, items: ListedReference[]): void {
   for (let from = 0, to = 1; from < items.length; from = to++) {
     while (to < items.length && goesOn(items[to - 1]!, items[to]!)) to++;
     const run = items.slice(from, to);
@@ -19,7 +26,7 @@ export function markRuns(text: string, items: FoundReference[]): void {
   }
 }
 
-function goesOn({ reference: a }: FoundReference, { reference: b }: FoundReference): boolean {
+function goesOn({ reference: a }: ListedReference, { reference: b }: ListedReference): boolean {
   if (a.chapter !== b.chapter || a.chapterEnd || b.chapterEnd) return false;
   return a.verseStart !== null && (b.verseStart ?? 0) >= (a.verseEnd ?? a.verseStart);
 }

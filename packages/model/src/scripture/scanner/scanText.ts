@@ -1,4 +1,4 @@
-import { referenceExists, referenceProblem, type Reference } from '../reference';
+import { referenceExists, referenceProblem } from '../reference';
 import { compareReferences } from '../referenceSpan';
 import type { Scan } from './Scan';
 import { candidatesIn } from './candidates';
@@ -8,16 +8,12 @@ import { isListedTime, isProse } from './prose/isProse';
 import { leadInOf } from './prose/leadIn';
 import { openingAt, type Opening } from './openings';
 import { NumberReader, type Passage } from './NumberReader';
-import { markRuns } from './runs';
+import { markRuns, type ListedReference } from './runs';
 
-export interface FoundReference {
+export interface FoundReference extends ListedReference {
   start: number;
-  end: number;
-  reference: Reference;
   /** The rest of the note made it a reference, as with "v. 22". */
   inContext?: true;
-  /** The whole of a run of verses that it is part of, such as "Sal 95, 1-2a. 2b-3. 7-8a". */
-  run?: Reference;
 }
 
 const rangeGap = new RegExp(`^${someSpace}(?:[${dashes}]|${rangeWord})${someSpace}$`, 'i');

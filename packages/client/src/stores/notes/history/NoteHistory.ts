@@ -1,6 +1,6 @@
 import { newestFirst, versionsKeptPerNote, type NoteVersion } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import { isServerDown, RefusedError, UnreachableError } from '../../../ports';
+import { obstacleIn } from '../../../sync';
 
 interface HistorySource {
   /** Oldest first. Observable. */
@@ -64,9 +64,10 @@ export class NoteHistory {
       runInAction(() => (this.fetched = fetched));
       return 'ready';
     } catch (error) {
-      if (error instanceof RefusedError) return error.status === 401 ? 'signed-out' : 'server';
-      if (!(error instanceof UnreachableError)) throw error;
-      return isServerDown(error) ? 'server' : 'offline';
+      const obstacle = obstacleIn(error);
+      if (!obstacle) throw error;
+      if (obstacle === 'unauthorized') return 'signed-out';
+      return obstacle === 'server' ? obstacle : 'offline';
     }
   }
 
