@@ -2,8 +2,8 @@ import { collectionNames, type CollectionName, type Documents } from '@notebook/
 import { runInAction } from 'mobx';
 import { RecordTable } from './RecordTable';
 import { emptyRecord, isEmpty, isWaiting, type RecordOf } from './ReplicaRecord';
-import { encodeRecord, keys } from './storedFormat';
-import type { WriteQueue } from './WriteQueue';
+import { encodeRecord, keys } from './storage/storedFormat';
+import type { WriteQueue } from './storage/WriteQueue';
 
 export type ChangeListener = (collection: CollectionName, id: string) => void;
 

@@ -11,18 +11,18 @@ import {
 import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import type { Ports, StorageArea } from '../ports';
 import type { Task } from '../scheduler';
-import type { StoredTest } from './Backlog';
-import type { Damage } from './damage';
-import { FirstNotes } from './FirstNotes';
+import type { StoredTest } from './loading/Backlog';
+import type { Damage } from './loading/damage';
+import { FirstNotes } from './loading/FirstNotes';
 import { VersionShelf } from './history/VersionShelf';
 import { Reconciler } from './Reconciler';
-import { RecordLoader } from './RecordLoader';
+import { RecordLoader } from './loading/RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
 import { copyIn, isWaiting, withCopy, type Notice } from './ReplicaRecord';
-import { decode, formatVersion, keys, NewerFormatError } from './storedFormat';
-import { StoredMap } from './StoredMap';
-import { SyncPosition } from './SyncPosition';
-import { WriteQueue } from './WriteQueue';
+import { decode, formatVersion, keys, NewerFormatError } from './storage/storedFormat';
+import { StoredMap } from './storage/StoredMap';
+import { SyncPosition } from './storage/SyncPosition';
+import { WriteQueue } from './storage/WriteQueue';
 
 export interface SaveOptions {
   /** For imports: old notes keep their old dates. */

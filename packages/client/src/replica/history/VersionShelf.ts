@@ -1,8 +1,8 @@
 import { newestFirst, versionsKeptPerNote, type NoteVersion } from '@notebook/model';
 import type { StorageArea } from '../../ports';
-import { decode, keys } from '../storedFormat';
-import { StoredMap } from '../StoredMap';
-import type { WriteQueue } from '../WriteQueue';
+import { decode, keys } from '../storage/storedFormat';
+import { StoredMap } from '../storage/StoredMap';
+import type { WriteQueue } from '../storage/WriteQueue';
 
 type Listed = Pick<NoteVersion, 'id' | 'updatedAt'> & { size: number };
 

@@ -5,7 +5,7 @@ import { coalesce } from './coalesce';
 import { fetchCommunity } from './fetchCommunity';
 import { GroupCache } from './GroupCache';
 import { GroupLink, ignoreServiceError } from './GroupLink';
-import { GroupStore } from './GroupStore';
+import { GroupStore } from './group/GroupStore';
 import { noteOfReply } from './noteOfReply';
 
 export type Availability = 'ready' | 'needs-account' | 'needs-server';

@@ -1,5 +1,5 @@
 export * from './CommunityStore';
 export * from './createGroupStores';
-export type { GroupStore } from './GroupStore';
-export type { Thread } from './Thread';
+export type { GroupStore } from './group/GroupStore';
+export type { Thread } from './group/Thread';
 export type { ShareState } from './SharingStore';

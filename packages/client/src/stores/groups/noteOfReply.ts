@@ -1,6 +1,6 @@
 import { calendarDateOf, noteSchema, timestampOf, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { Draft } from './Thread';
+import type { Draft } from './group/Thread';
 
 /** A reply that cannot be sent lives on as a private note. Keeping it twice makes one note. */
 export function noteOfReply(

@@ -1,7 +1,7 @@
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
-import { coalesce } from './coalesce';
-import type { GroupCache } from './GroupCache';
-import { ignoreServiceError, type GroupLink } from './GroupLink';
+import { coalesce } from '../coalesce';
+import type { GroupCache } from '../GroupCache';
+import { ignoreServiceError, type GroupLink } from '../GroupLink';
 
 interface Source<T> {
   link: GroupLink;

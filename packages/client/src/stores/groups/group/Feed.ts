@@ -1,7 +1,7 @@
 import { isUnread, type GroupNote, type ReadMark } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import type { Task } from '../../scheduler';
-import type { GroupCache } from './GroupCache';
+import type { Task } from '../../../scheduler';
+import type { GroupCache } from '../GroupCache';
 
 export interface FeedPosition {
   /** Where changes carry on. Null until the first page has come. */

@@ -9,11 +9,11 @@ import {
   type Roster,
 } from '@notebook/model';
 import { action, computed, computedStruct, makeObservable, observableRef } from 'mobx';
-import type { Ports } from '../../ports';
-import { coalesce } from './coalesce';
+import type { Ports } from '../../../ports';
+import { coalesce } from '../coalesce';
 import { Feed } from './Feed';
-import type { GroupCache } from './GroupCache';
-import { endsAccess, ignoreServiceError, type GroupLink } from './GroupLink';
+import type { GroupCache } from '../GroupCache';
+import { endsAccess, ignoreServiceError, type GroupLink } from '../GroupLink';
 import { RemoteView } from './RemoteView';
 import { Thread, type Draft } from './Thread';
 

@@ -1,9 +1,9 @@
 import { cleanText, type Language, type Reply } from '@notebook/model';
 import { action, makeObservable, observableRef } from 'mobx';
-import type { SharePlace } from '../../ports';
+import type { SharePlace } from '../../../ports';
 import type { Feed } from './Feed';
-import type { GroupCache } from './GroupCache';
-import type { GroupLink } from './GroupLink';
+import type { GroupCache } from '../GroupCache';
+import type { GroupLink } from '../GroupLink';
 import { RemoteView } from './RemoteView';
 
 export interface Draft {

@@ -1,4 +1,4 @@
-import type { StoredEntry } from '../ports';
+import type { StoredEntry } from '../../ports';
 import { observable, runInAction } from 'mobx';
 import { decode } from './storedFormat';
 import type { WriteQueue } from './WriteQueue';

@@ -1,6 +1,6 @@
 import type { Note } from '@notebook/model';
-import { keys } from './storedFormat';
-import type { WriteQueue } from './WriteQueue';
+import { keys } from '../storage/storedFormat';
+import type { WriteQueue } from '../storage/WriteQueue';
 
 const count = 40;
 

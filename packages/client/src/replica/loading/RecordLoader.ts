@@ -1,15 +1,15 @@
 import { collectionNames, collections, type CollectionName } from '@notebook/model';
-import type { StorageArea, StoredEntry } from '../ports';
-import type { Task } from '../scheduler';
+import type { StorageArea, StoredEntry } from '../../ports';
+import type { Task } from '../../scheduler';
 import { Backlog, type StoredTest } from './Backlog';
 import { damageIn, type Damage } from './damage';
-import type { RecordStore } from './RecordStore';
-import { emptyRecord, type RecordOf } from './ReplicaRecord';
-import type { Reconciler } from './Reconciler';
-import { decodeRecord, keys } from './storedFormat';
-import type { StoredMap } from './StoredMap';
-import type { SyncPosition } from './SyncPosition';
-import type { WriteQueue } from './WriteQueue';
+import type { RecordStore } from '../RecordStore';
+import { emptyRecord, type RecordOf } from '../ReplicaRecord';
+import type { Reconciler } from '../Reconciler';
+import { decodeRecord, keys } from '../storage/storedFormat';
+import type { StoredMap } from '../storage/StoredMap';
+import type { SyncPosition } from '../storage/SyncPosition';
+import type { WriteQueue } from '../storage/WriteQueue';
 
 const largeCollections = collectionNames.filter((name) => collections[name].large);
 

@@ -1,5 +1,5 @@
 import { observable, runInAction } from 'mobx';
-import type { Clock, StorageArea, StorageWrite } from '../ports';
+import type { Clock, StorageArea, StorageWrite } from '../../ports';
 
 /**
  * The app can be killed between any two writes, so what waits is written in this order:

@@ -1,4 +1,4 @@
-import type { StoredEntry } from '../ports';
+import type { StoredEntry } from '../../ports';
 
 /** Judges a record by its stored JSON, which costs a fraction of parsing it. */
 export type StoredTest = (stored: string) => boolean;

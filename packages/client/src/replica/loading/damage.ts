@@ -1,5 +1,5 @@
 import type { CollectionName } from '@notebook/model';
-import { decode } from './storedFormat';
+import { decode } from '../storage/storedFormat';
 
 /** A stored record that could not be read, and that may have held changes the server lacks. */
 export interface Damage {

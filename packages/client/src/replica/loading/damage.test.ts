@@ -1,7 +1,7 @@
 import { noteSchema } from '@notebook/model';
 import { expect, test } from 'vitest';
 import { damageIn } from './damage';
-import { encodeRecord } from './storedFormat';
+import { encodeRecord } from '../storage/storedFormat';
 
 const base = noteSchema.validate({ id: 'n', title: 'Hope', body: 'Sent, "local":' }).value;
 const local = { ...base, body: 'Não "enviado"\nat all' };

@@ -1,5 +1,5 @@
 import type { CollectionName } from '@notebook/model';
-import type { ReplicaRecord } from './ReplicaRecord';
+import type { ReplicaRecord } from '../ReplicaRecord';
 
 export const formatVersion = 1;
 
