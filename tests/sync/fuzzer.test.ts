@@ -17,6 +17,8 @@ describe('seeds that once failed', () => {
   test('a kill while an overlong note is divided makes its second part once', () =>
     fuzzer.run(1225));
   test('an overlong note that comes back from a delete is divided', () => fuzzer.run(8219));
+  test('an unanswered upload doubles nothing after keeping the notes and joining again', () =>
+    fuzzer.run(5290));
 });
 
 describe('the fuzzer notices', () => {

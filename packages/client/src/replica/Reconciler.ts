@@ -74,6 +74,12 @@ export class Reconciler {
     const { lostBase } = joining;
     // The server can tell which copy is the later, and sends its own again with the answer.
     const isOnlyPulled = !isWaiting(record) && !record.lineage;
+    if (other.pending && isOnlyPulled) {
+      // Sent again under its id, the op says whether the server's copy is this one's own upload.
+      const refill = refillOf(collection, joining, other.pending.payload);
+      const pending = { ...other.pending, baseRev: null, refill };
+      return this.records.put(collection, id, { ...joining, pending });
+    }
     if (lostBase && isOnlyPulled) return this.records.put(collection, id, joining);
     const base = lostBase && isAncestor(record.lineage, lostBase.rev) ? lostBase.doc : null;
     const versions = { base, local: copyIn(joining), remote: copyIn(record) };
