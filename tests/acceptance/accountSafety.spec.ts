@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 import Sqlite from 'better-sqlite3';
 import { join } from 'node:path';
-import { expect, expectAccessible, password, signIn, submitCredentials } from './support';
+import {
+  expect,
+  expectAccessible,
+  openSignInForm,
+  password,
+  signIn,
+  submitCredentials,
+} from './support';
 import { EditorPage } from './support/EditorPage';
 import { NotebookPage } from './support/NotebookPage';
 import { ProfilePage } from './support/ProfilePage';
@@ -26,7 +33,7 @@ test('linking asks who this is, the owner is mailed, and a reset removes the lin
   const { token } = await mailbox.take(email);
   await server.call('POST', '/auth/verify-email', { body: { token } });
   issuer.visitor = { sub: 'owner', email, email_verified: true };
-  await page.goto('/');
+  await openSignInForm(page);
   await button(page, 'Continue with Google').click();
   await expect(shown(page, 'You already have an account with that email')).toBeVisible();
   await button(page, 'Continue').click();
@@ -46,6 +53,7 @@ test('linking asks who this is, the owner is mailed, and a reset removes the lin
   await mailbox.take(email, 'can now be opened with Google');
 
   await profile.signOut();
+  await openSignInForm(page);
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await button(page, 'Forgot your password?').click();
   refusals.push(550);
@@ -76,7 +84,7 @@ test('an account from Google keeps its language, and confirms with Google to be 
   await expect(page).toHaveURL(/\/notes/);
 
   const other = await newDevice();
-  await other.goto('/');
+  await openSignInForm(other);
   await button(other, 'Continue with Google').click();
   await expect(button(other, 'Perfil').first()).toBeVisible();
   ageSessions(server);

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, tablet, test } from './support';
+import { expect, expectAccessible, openSignInForm, tablet, test } from './support';
 import { EditorPage } from './support/EditorPage';
 import { NotebookPage } from './support/NotebookPage';
 import { ProfilePage } from './support/ProfilePage';
@@ -41,7 +41,7 @@ test('1. New account: sign up with email, and the Notebook shows "No notes yet"'
   page,
 }) => {
   await page.goto('/');
-  await expect(button(page, 'Start without an account')).toBeVisible();
+  await expect(button(page, 'Start writing')).toBeVisible();
   await expectAccessible(page);
   await signUp(page);
   await expect(shown(page, 'No notes yet')).toBeVisible();
@@ -49,7 +49,7 @@ test('1. New account: sign up with email, and the Notebook shows "No notes yet"'
 
 test('Sign-in says why it refuses, in the language chosen there', async ({ page, server }) => {
   const { email } = await server.account();
-  await page.goto('/');
+  await openSignInForm(page);
   await submitCredentials(page, 'Sign in', email, 'not the password');
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password');
   await page.getByRole('tab', { name: 'Create account' }).click();
@@ -99,6 +99,7 @@ test('11. Delete account: signing in fails, and no record remains', async ({
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await expectAccessible(page);
   await button(page, 'Delete forever').click();
+  await openSignInForm(page);
   await submitCredentials(page, 'Sign in', email);
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password');
   expect(await textOnDevice(page)).not.toMatch(traces);
@@ -138,7 +139,7 @@ test('work done without an account or a signal joins an account after asking', a
   const account = await server.account();
   await account.create('notes', records.notes);
   await page.goto('/');
-  await expect(button(page, 'Start without an account')).toBeVisible();
+  await expect(button(page, 'Start writing')).toBeVisible();
   await page.context().setOffline(true);
   await startWithoutAccount(page);
   await writeNote(page, 'From the pew');
@@ -224,6 +225,7 @@ test('a crash shows the recovery screen, and the draft is safe and not in the lo
     };
   });
   await page.keyboard.type('s');
+  await editor.openDetails();
   await editor.button('Add tag').click();
   await expect(shown(page, 'Your writing is saved on this device')).toBeVisible();
   await expectAccessible(page);

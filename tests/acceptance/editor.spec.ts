@@ -46,7 +46,7 @@ test('9. a light note in dark mode has a light page and dark toolbar icons', asy
 
   await expect(editor.pane).toHaveCSS('background-color', 'rgb(255, 253, 248)');
   await expect(editor.body).toHaveCSS('color', 'rgb(34, 31, 26)');
-  for (const name of ['Back', 'Always light', 'Share with a group', 'Delete note', 'Highlight']) {
+  for (const name of ['Back', 'Always light', 'Share', 'Delete note', 'Highlight']) {
     await expect(editor.button(name).locator('svg')).toHaveCSS('stroke', 'rgb(34, 31, 26)');
   }
   await expect.poll(stored).toMatchObject({ theme: 'light' });
@@ -60,6 +60,7 @@ test('a note takes a date, speakers, tags and references, and gives them up agai
   const { editor, stored } = await openNote(page, server, { body: 'Mark 2:1 is my seat' });
   const sheet = page.getByRole('dialog');
 
+  await editor.openDetails();
   await editor.button(/Study date/).click();
   await sheet.getByRole('button', { name: 'Previous month' }).click();
   await sheet.getByRole('button', { name: / 25 December 2026/ }).click();
@@ -78,7 +79,7 @@ test('a note takes a date, speakers, tags and references, and gives them up agai
 
   await editor.addReference('John 3:16');
   await editor.addReference('Psalm 23');
-  await editor.button(/^(?!Psalm).*Psalm 23/).click();
+  await editor.button('Psalm 23').click({ delay: 700 });
   await sheet.getByRole('button', { name: 'Remove from note' }).click();
   await editor.button(/^(?!Mark).*Mark 2:1/).click();
   await sheet.getByRole('button', { name: 'Not a reference' }).click();

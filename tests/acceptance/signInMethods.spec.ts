@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, password, tablet } from './support';
+import { expect, expectAccessible, openSignInForm, password, tablet } from './support';
 import { ProfilePage } from './support/ProfilePage';
 import { signIn, signUp, submitCredentials } from './support/signIn';
 import { testWithOutside as test } from './support/testWithOutside';
@@ -12,7 +12,7 @@ test('a forgotten password is reset by mail, once, and other sessions end', asyn
   outside,
 }) => {
   const account = await server.account();
-  await page.goto('/');
+  await openSignInForm(page);
   await page.getByRole('textbox', { name: 'Email' }).fill(account.email);
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send link').click();
@@ -81,6 +81,7 @@ test('Google is linked, signs in to the same account, and the last method stays'
   await expect(button(page, 'Unlink Google')).toBeEnabled();
   await profile.signOut();
 
+  await openSignInForm(page);
   await button(page, 'Continue with Google').click();
   await expect(page.getByText('Saved by grace')).toBeVisible();
   await profile.open();
@@ -131,7 +132,7 @@ test('the app contacts no host but its server, until the user picks a provider',
   await (await server.account()).create('notes', [{ id: 'n1', title: 'Sermon notes', body }]);
 
   await page.setViewportSize(tablet);
-  await page.goto('/');
+  await openSignInForm(page);
   await expect(button(page, 'Continue with Google')).toBeVisible();
   await expectAccessible(page);
   await signIn(page);

@@ -100,12 +100,12 @@ test('a note is shared as text and printed, and a search leaves as Markdown', as
 
   const editor = new EditorPage(page);
   await editor.open('free');
-  await editor.chooseFromMenu('Share as text');
+  await editor.sendOut('Share as text');
   await expect(page.getByText('Copied. Paste it into a message.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^\*No condemnation\*\n.+\n\n\*Free\* in Rom 8:1 <b>now<\/b>\n\nRomans 8:1\nhttps:\/\/\S+$/,
   );
-  await editor.chooseFromMenu('Print or save as PDF');
+  await editor.sendOut('Print or save as PDF');
   await expect(page.frameLocator('iframe').locator('main')).toHaveText(
     'Free in Rom 8:1 <b>now</b>',
   );

@@ -153,6 +153,8 @@ test('neither new chips nor the keyboard take the line being typed out of place'
   });
   await expectCaretAboveBar(page, 300);
 
+  await editor.button('Done').click();
+  await page.setViewportSize(phone);
   await more.click();
   await expect(page.getByRole('dialog').getByText('Romans 13:1')).toBeAttached();
 });

@@ -39,6 +39,12 @@ export class EditorPage {
     await this.button(name).click();
   }
 
+  /** Shows the date, speaker and tag chips. */
+  async openDetails() {
+    const line = this.button(/^Details: /);
+    if ((await line.getAttribute('aria-expanded')) === 'false') await line.click();
+  }
+
   async addSpeaker(name: string) {
     await this.addLabel('Add speaker', 'Speaker name', name);
   }
@@ -61,12 +67,18 @@ export class EditorPage {
     await this.page.getByRole('dialog').getByRole('button', { name: item }).click();
   }
 
+  async sendOut(way: string) {
+    await this.button('Share').click();
+    await this.page.getByRole('dialog').getByRole('button', { name: way }).click();
+  }
+
   async delete() {
     await this.button('Delete note').click();
     await this.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   }
 
   private async addLabel(button: string, fieldName: string, name: string) {
+    await this.openDetails();
     await this.button(button).click();
     const field = this.page.getByRole('textbox', { name: fieldName });
     await field.fill(name);

@@ -1,6 +1,5 @@
 import type { ShareState } from '@notebook/client';
 import Clock from 'lucide-react-native/icons/clock';
-import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -18,7 +17,7 @@ interface NoteAudienceProps {
   onPress(): void;
 }
 
-/** Says who can see a note, and what of that has yet to reach the server. */
+/** Says who else can see a note, and what of that has yet to reach the server. A private note shows nothing. */
 export const NoteAudience = observer(function NoteAudience({
   noteId,
   onPress,
@@ -34,17 +33,18 @@ export const NoteAudience = observer(function NoteAudience({
   });
   const isPrivate = audience.length === 0;
   const isPending = audience.some(([, state]) => state !== 'shared');
-  const color = isPrivate ? 'muted' : 'accent';
   const words = isPrivate ? t('groups.share.onlyYou') : phrases.join(' · ');
   useAnnouncedChange(words);
   return (
     <>
-      <Touchable onPress={onPress} style={styles.line}>
-        <Icon icon={isPrivate ? Lock : isPending ? Clock : Users} size={15} color={color} />
-        <Text aria-live="polite" variant="chip" color={color} style={styles.words}>
-          {words}
-        </Text>
-      </Touchable>
+      {!isPrivate && (
+        <Touchable onPress={onPress} style={styles.line}>
+          <Icon icon={isPending ? Clock : Users} size={15} color="accent" />
+          <Text aria-live="polite" variant="chip" color="accent" style={styles.words}>
+            {words}
+          </Text>
+        </Touchable>
+      )}
       <SuspendedShares noteId={noteId} />
     </>
   );
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: touchTarget,
     maxWidth: '100%',
+    marginVertical: -6,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,93 +1,124 @@
-import { excerptAround, highlight } from '@notebook/client';
-import { referenceLabel, type Reference, type Tag } from '@notebook/model';
+import { excerptAround, highlight, notePreview } from '@notebook/client';
+import { referenceLabel, type Language, type Reference, type Tag } from '@notebook/model';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text as Span, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Dot, Icon, Text, usePaints, useTitleLines } from '@/ui';
-import { ReferenceLabel } from './ReferenceLabel';
-import { SplitRow } from './SplitRow';
+import { Dot, Icon, Text, textSize, usePaints, useTitleLines } from '@/ui';
+import { SplitRow, type RowSelection } from './SplitRow';
 import { useLanguage } from './useLanguage';
 
 interface NoteRowProps {
   path: string;
   title: string;
   body: string;
-  references: readonly Reference[];
-  /** The last line: when, and by or with whom. */
+  /** The note's, where it has one of its own. */
+  language?: Language;
+  /** Leads the last line. */
+  passage: Reference | undefined;
+  /** Follows it: by or with whom. Where the line is too long, this gives way. */
   caption: string;
+  /** Ends it. */
+  date?: string;
   tags?: readonly Tag[];
   pinned?: boolean;
   /** Ends the title's line, such as a mark for an unread note. */
   mark?: ReactNode;
-  /** A search's terms. The excerpt moves to the first, and all are marked. */
+  /** A search's terms. The preview moves to the first, and all are marked. */
   terms?: readonly string[];
+  selection?: RowSelection;
 }
 
-const shownReferences = 2;
 const shownTags = 3;
+const noTerms: readonly string[] = [];
+const dot = '\u00a0·\u00a0';
 
+/** Three lines: the title, the first words, and what and when it was about. */
 export function NoteRow({
   path,
   title,
   body,
-  references,
+  language: noteLanguage,
+  passage,
   caption,
+  date,
   tags = [],
   pinned,
   mark,
-  terms = [],
+  terms = noTerms,
+  selection,
 }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const titleLines = useTitleLines();
-  const excerpt = excerptAround(body, terms);
+  const lines = useTitleLines();
+  const { ink } = usePaints();
+  const preview = useMemo(
+    () =>
+      terms.length > 0
+        ? excerptAround(body, terms)
+        : notePreview({ title, body, language: noteLanguage ?? language }, passage),
+    [title, body, noteLanguage, language, passage, terms],
+  );
   const hasTitle = title.trim() !== '';
-  const labels = references.slice(0, shownReferences).map((each) => referenceLabel(each, language));
+  const ticked = selection?.ticked;
   return (
-    <SplitRow path={path}>
-      <View style={styles.line}>
-        <Text
-          testID="note-title"
-          variant="heading"
-          color={hasTitle ? 'ink' : 'muted'}
-          numberOfLines={titleLines}
-          style={styles.title}
-        >
-          {hasTitle ? <Marked text={title} terms={terms} /> : t('common.untitled')}
-        </Text>
-        {mark}
-        {pinned && (
-          <View role="img" aria-label={t('notebook.pinned')}>
-            <Icon icon={Pin} size={15} color="muted" />
-          </View>
-        )}
-        {tags.length > 0 && (
-          <View role="img" aria-label={tags.map((tag) => tag.name).join(', ')} style={styles.dots}>
-            {tags.slice(0, shownTags).map((tag, at) => (
-              <Dot key={at} color={tag.color} />
-            ))}
-          </View>
-        )}
-      </View>
-      {excerpt !== '' && (
-        <Text variant="small" color="muted" numberOfLines={1} style={styles.excerpt}>
-          <Marked text={excerpt} terms={terms} />
-        </Text>
+    <SplitRow path={path} selection={selection} style={styles.row}>
+      {ticked !== undefined && (
+        <Icon icon={ticked ? CircleCheck : Circle} color={ticked ? 'accent' : 'muted'} />
       )}
-      {labels.length > 0 && (
-        <View style={[styles.line, styles.references]}>
-          {labels.map((label, at) => (
-            <ReferenceLabel key={at} small label={label} />
-          ))}
-          {references.length > labels.length && (
-            <ReferenceLabel small label={`+${references.length - labels.length}`} />
+      <View style={styles.grows}>
+        <View style={styles.line}>
+          <Text
+            testID="note-title"
+            variant="heading"
+            color={hasTitle ? 'ink' : 'muted'}
+            numberOfLines={lines}
+            style={[styles.grows, styles.title]}
+          >
+            {hasTitle ? <Marked text={title} terms={terms} /> : t('common.untitled')}
+          </Text>
+          {mark}
+          {pinned && (
+            <View role="img" aria-label={t('notebook.pinned')}>
+              <Icon icon={Pin} size={15} color="muted" />
+            </View>
+          )}
+          {tags.length > 0 && (
+            <View
+              role="img"
+              aria-label={tags.map((tag) => tag.name).join(', ')}
+              style={styles.dots}
+            >
+              {tags.slice(0, shownTags).map((tag, at) => (
+                <Dot key={at} color={tag.color} />
+              ))}
+            </View>
           )}
         </View>
-      )}
-      <Text variant="caption" color="muted" numberOfLines={1}>
-        <Marked text={caption} terms={terms} />
-      </Text>
+        {preview !== '' && (
+          <Text variant="small" color="muted" numberOfLines={1}>
+            <Marked text={preview} terms={terms} />
+          </Text>
+        )}
+        <View style={[styles.facts, lines > 1 && styles.wrapping]}>
+          <Text variant="caption" color="muted" numberOfLines={lines} style={styles.shrinks}>
+            {passage && (
+              <Span style={[styles.passage, ink.reference]}>
+                {referenceLabel(passage, language)}
+              </Span>
+            )}
+            {passage && caption !== '' && dot}
+            <Marked text={caption} terms={terms} />
+          </Text>
+          {date !== undefined && (
+            <Text variant="caption" color="muted">
+              {passage || caption !== '' ? dot + date : date}
+            </Text>
+          )}
+        </View>
+      </View>
     </SplitRow>
   );
 }
@@ -107,10 +138,14 @@ function Marked({ text, terms }: { text: string; terms: readonly string[] }): Re
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: 9, paddingBottom: 10 },
+  grows: { flex: 1 },
+  shrinks: { flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  title: textSize(17, 24),
   dots: { flexDirection: 'row', gap: 4 },
   match: { borderRadius: 3 },
-  excerpt: { marginTop: -4 },
-  references: { flexWrap: 'wrap', rowGap: 4 },
+  facts: { flexDirection: 'row', paddingTop: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  passage: { fontWeight: '600' },
 });

@@ -13,10 +13,19 @@ interface ReferenceChipProps {
   reference: Reference;
   /** Added to the end of its menu, as "Remove" is. */
   menuItems?: MenuItem[];
+  /** Outlined, beside a note's main passage. */
+  quiet?: boolean;
+  /** False where room is short, and its menu can be reached another way. */
+  arrow?: boolean;
 }
 
 /** A tap opens the passage in the Bible app. Its arrow, or a long press, opens its menu. */
-export function ReferenceChip({ reference, menuItems }: ReferenceChipProps): ReactNode {
+export function ReferenceChip({
+  reference,
+  menuItems,
+  quiet,
+  arrow = true,
+}: ReferenceChipProps): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
   const passage = referenceLabel(reference, useLanguage());
@@ -28,15 +37,17 @@ export function ReferenceChip({ reference, menuItems }: ReferenceChipProps): Rea
         onLongPress={() => setMenuOpen(true)}
         style={styles.target}
       >
-        <ReferenceLabel label={passage} beforeArrow />
+        <ReferenceLabel label={passage} quiet={quiet} beforeArrow={arrow} />
       </Touchable>
-      <Touchable
-        aria-label={t('scripture.chip.options', { passage })}
-        onPress={() => setMenuOpen(true)}
-        style={styles.arrow}
-      >
-        <Icon icon={ChevronDown} size={14} color="reference" />
-      </Touchable>
+      {arrow && (
+        <Touchable
+          aria-label={t('scripture.chip.options', { passage })}
+          onPress={() => setMenuOpen(true)}
+          style={styles.arrow}
+        >
+          <Icon icon={ChevronDown} size={14} color="reference" />
+        </Touchable>
+      )}
       {menuOpen && (
         <ReferenceMenu reference={reference} items={menuItems} onClose={() => setMenuOpen(false)} />
       )}
@@ -51,9 +62,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    right: -6,
-    width: 30,
-    paddingLeft: 3,
+    right: -8,
+    width: touchTarget,
+    paddingLeft: 13,
     justifyContent: 'center',
   },
 });

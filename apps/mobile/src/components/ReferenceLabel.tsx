@@ -7,6 +7,8 @@ interface ReferenceLabelProps {
   label: string;
   /** The size for a row of a list. */
   small?: boolean;
+  /** Outlined, beside a note's main passage. */
+  quiet?: boolean;
   /** Leaves room at its end for an arrow that is laid over it. */
   beforeArrow?: boolean;
 }
@@ -15,8 +17,10 @@ interface ReferenceLabelProps {
 export const ReferenceLabel = memo(function ReferenceLabel({
   label,
   small,
+  quiet,
   beforeArrow,
 }: ReferenceLabelProps): ReactNode {
+  const { ground, border } = usePaints();
   return (
     <Text
       variant="chip"
@@ -25,8 +29,8 @@ export const ReferenceLabel = memo(function ReferenceLabel({
       style={[
         styles.label,
         small && styles.small,
+        quiet ? [styles.quiet, border.line] : ground.referenceGround,
         beforeArrow && styles.beforeArrow,
-        usePaints().ground.referenceGround,
       ]}
     >
       {label}
@@ -44,5 +48,6 @@ const styles = StyleSheet.create({
     fontWeight: '600',
   },
   small: { paddingHorizontal: 7, paddingVertical: 3, borderRadius: 6, ...textSize(12, 16) },
-  beforeArrow: { paddingRight: 24 },
+  quiet: { borderWidth: 1, paddingHorizontal: 9, paddingVertical: 6 },
+  beforeArrow: { minWidth: 80, paddingRight: 28 },
 });

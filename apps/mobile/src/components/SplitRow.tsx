@@ -1,10 +1,20 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import { Touchable, usePaints } from '@/ui';
 import { useDetailBeside, useOpenDetail } from './SplitView';
 
+/** Makes a row one of several that can be selected. */
+export interface RowSelection {
+  /** Undefined while nothing is being selected. */
+  ticked: boolean | undefined;
+  /** `asRun` also takes the rows from the one ticked last. */
+  tick(asRun: boolean): void;
+}
+
 interface SplitRowProps {
   path: string;
+  selection?: RowSelection;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
@@ -16,15 +26,36 @@ export function SplitRow(props: SplitRowProps): ReactNode {
 const DrawnRow = memo(function DrawnRow({
   path,
   isOpen,
+  selection,
+  style,
   children,
 }: SplitRowProps & { isOpen: boolean }): ReactNode {
   const { border, ground } = usePaints();
   const openDetail = useOpenDetail();
+  const ticked = selection?.ticked;
+  const isSelecting = ticked !== undefined;
+
+  function press({ nativeEvent }: Partial<GestureResponderEvent> = {}) {
+    // Only a browser's events say which keys are held.
+    const { shiftKey = false, ctrlKey, metaKey } = (nativeEvent ?? {}) as Partial<MouseEvent>;
+    if (selection && (isSelecting || shiftKey || ctrlKey || metaKey)) selection.tick(shiftKey);
+    else openDetail(path);
+  }
+
   return (
     <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      selected={ticked}
       aria-current={isOpen || undefined}
-      onPress={() => openDetail(path)}
-      style={[styles.row, border.line, isOpen && ground.accentSoft]}
+      onPress={press}
+      onLongPress={selection && (() => selection.tick(false))}
+      style={[
+        styles.row,
+        selection && styles.selectable,
+        style,
+        border.line,
+        (ticked ?? isOpen) && ground.accentSoft,
+      ]}
     >
       {children}
     </Touchable>
@@ -33,4 +64,6 @@ const DrawnRow = memo(function DrawnRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 14, gap: 6, borderBottomWidth: 1 },
+  // A long press or a Shift-click would select the row's words.
+  selectable: { userSelect: 'none' },
 });

@@ -17,6 +17,8 @@ export interface DateFormats {
   full(date: CalendarDate): string;
   /** "Today", "Yesterday", "3 Jan", and the year once it is not obvious. */
   near(date: CalendarDate): string;
+  /** "January", and the year unless it is this one, from `YYYY-MM`. Cased as within a sentence. */
+  month(month: string): string;
   /** "Today, 10:15" */
   moment(at: Timestamp): string;
 }
@@ -30,6 +32,8 @@ export function createDateFormats(language: Language, t: TFunction): DateFormats
     year: 'numeric',
   });
   const withoutYear = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
+  const monthAlone = new Intl.DateTimeFormat(locale, { month: 'long' });
+  const monthAndYear = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric' });
   const time = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
   function near(date: CalendarDate): string {
@@ -43,6 +47,10 @@ export function createDateFormats(language: Language, t: TFunction): DateFormats
     locale,
     full: (date) => withYear.format(localNoonOf(date)),
     near,
+    month(month) {
+      const isThisYear = calendarDateOf(Date.now()).startsWith(month.slice(0, 4));
+      return (isThisYear ? monthAlone : monthAndYear).format(localNoonOf(`${month}-01`));
+    },
     moment: (at) => `${near(calendarDateOf(new Date(at)))}, ${time.format(new Date(at))}`,
   };
 }

@@ -13,3 +13,10 @@ test('a phrase follows all its values, and not the count alone', () => {
   expect(t('common.places.waiting', { place: 'Groups', count: 2 })).toContain('Groups');
   expect(t('common.places.waiting', { place: 'Lists', count: 2 })).toContain('Lists');
 });
+
+test('none is plural in Portuguese', () => {
+  const t = createTranslator('pt');
+  expect(t('notebook.foundOn', { count: 0, passage: 'Rute 1' })).toMatch(/^0 notas /);
+  expect(t('notebook.lists', { count: 0 })).toBe('0 listas');
+  expect(t('notebook.lists', { count: 1 })).toBe('1 lista');
+});

@@ -13,8 +13,9 @@ declare module 'i18next' {
 
 export function createTranslator(language: Language): TFunction {
   const instance = createInstance({
-    lng: language,
-    resources: { en: { translation: en }, pt: { translation: pt }, es: { translation: es } },
+    // Brazil's plural rule would write "0 nota". Portugal's differs from it in nothing else that counts here.
+    lng: language === 'pt' ? 'pt-PT' : language,
+    resources: { en: { translation: en }, 'pt-PT': { translation: pt }, es: { translation: es } },
     initAsync: false,
     // React escapes text itself.
     interpolation: { escapeValue: false },

@@ -2,14 +2,21 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
+import { usePageInsets } from './edges/edges';
 import { useToastsAbove } from './Toast';
 
 /** The padding a list needs at its end, so that its last row clears the button. */
-export const floatingButtonClearance = 88;
+export const floatingButtonClearance = 112;
 
-export function FloatingButton(props: ButtonProps): ReactNode {
+interface FloatingButtonProps extends ButtonProps {
+  /** The tab bar lies below it, and keeps it clear of the home bar. */
+  overTabs?: boolean;
+}
+
+export function FloatingButton({ overTabs, ...props }: FloatingButtonProps): ReactNode {
   useToastsAbove(useIsFocused());
-  return <Button {...props} style={styles.floating} />;
+  const { bottom } = usePageInsets();
+  return <Button {...props} style={[styles.floating, !overTabs && { marginBottom: bottom }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -32,22 +32,29 @@ interface MenuProps {
 export function Menu({ title, items, onClose }: MenuProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={{ marginHorizontal: -16 }}>
-        {items
-          .filter((item) => !!item)
-          .map(({ onPress, leadsOn, ...item }, index) => (
-            <Row
-              key={index}
-              {...item}
-              onPress={() => {
-                if (leadsOn) return onPress();
-                onClose();
-                afterOverlayCloses(onPress);
-              }}
-            />
-          ))}
-      </View>
+      <MenuRows items={items} onClose={onClose} />
     </Sheet>
+  );
+}
+
+/** A menu's items, for a sheet that holds more than them. */
+export function MenuRows({ items, onClose }: Omit<MenuProps, 'title'>): ReactNode {
+  return (
+    <View style={{ marginHorizontal: -16 }}>
+      {items
+        .filter((item) => !!item)
+        .map(({ onPress, leadsOn, ...item }, index) => (
+          <Row
+            key={index}
+            {...item}
+            onPress={() => {
+              if (leadsOn) return onPress();
+              onClose();
+              afterOverlayCloses(onPress);
+            }}
+          />
+        ))}
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from './appearance';
+import { usePageInsets } from './edges/edges';
 import { centeredColumn } from './layout';
 import { FormScrollView } from './keyboard';
 
@@ -11,7 +11,7 @@ interface ScreenProps extends ViewProps {
 
 /** Fills a pane, clear of the status bar and the notch. */
 export function Screen({ ground = 'background', style, ...props }: ScreenProps): ReactNode {
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right } = usePageInsets();
   const backgroundColor = useColors()[ground];
   return (
     <View
@@ -27,7 +27,7 @@ export function Screen({ ground = 'background', style, ...props }: ScreenProps):
 
 /** A screen's scrolling content: a centred column, clear of the keyboard and the home bar. */
 export function ScreenContent({ children }: { children: ReactNode }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom } = usePageInsets();
   return (
     <FormScrollView
       contentContainerStyle={[centeredColumn, styles.content, { paddingBottom: bottom + 24 }]}

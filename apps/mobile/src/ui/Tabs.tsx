@@ -12,11 +12,20 @@ export interface ChoiceProps<T> {
   onChange(value: T): void;
 }
 
+interface TabsProps<T> extends ChoiceProps<T> {
+  /** Without the hairline under the row. */
+  bare?: boolean;
+}
+
 /** Underlined tabs that switch what a screen shows. */
-export function Tabs<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
+export function Tabs<T>({ label, options, value, onChange, bare }: TabsProps<T>): ReactNode {
   const colors = useColors();
   return (
-    <View role="tablist" aria-label={label} style={[styles.tabs, { borderColor: colors.line }]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.tabs, { borderColor: bare ? 'transparent' : colors.line }]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (

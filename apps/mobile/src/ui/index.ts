@@ -1,6 +1,8 @@
 export * from './afterPaint';
 export * from './announce';
 export * from './appearance';
+export * from './back/useBack';
+export * from './back/useInnerSteps';
 export * from './Banner';
 export * from './Button';
 export * from './Card';
@@ -9,6 +11,8 @@ export * from './colors';
 export * from './Cover';
 export * from './Dialog';
 export * from './Dot';
+export * from './edges/EdgeBanner';
+export { EdgesProvider, usePageInsets } from './edges/edges';
 export * from './EmptyState';
 export * from './FloatingButton';
 export * from './Icon';

@@ -7,3 +7,4 @@ export * from './parseMarkdown';
 export * from './plainText';
 export * from './styleLine';
 export * from './textChange';
+export * from './speakingLength';

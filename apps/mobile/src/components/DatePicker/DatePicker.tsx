@@ -15,7 +15,7 @@ import { monthFrom } from './months';
 interface DatePickerProps {
   title: string;
   value: CalendarDate | null;
-  /** Earlier days cannot be picked. */
+  /** Earlier days cannot be picked. Without a value it opens on this day's month. */
   min?: CalendarDate;
   onPick(date: CalendarDate): void;
   onClose(): void;
@@ -39,7 +39,7 @@ export function DatePicker({
   const { t } = useTranslation();
   const { locale } = useDateFormats();
   const today = calendarDateOf(useWorkspace().ports.clock.now());
-  const [month, setMonth] = useState(monthFrom(value ?? (min > today ? min : today)));
+  const [month, setMonth] = useState(monthFrom(value ?? (min || today)));
   const name = localNoonOf(month).toLocaleDateString(locale, { month: 'long', year: 'numeric' });
   const buttons = steps.map(({ name, icon, months }) => (
     <IconButton

@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   marker: { paddingRight: 4 },
   box: { justifyContent: 'center', paddingRight: 8 },
   boxTarget: { position: 'absolute', top: 0, bottom: 0, right: 0, minWidth: touchTarget },
-  words: { flex: 1 },
+  // Or a browser would widen the paragraph to its longest word, such as a link.
+  words: { flex: 1, minWidth: 0 },
 });

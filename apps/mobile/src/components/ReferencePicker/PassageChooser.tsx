@@ -1,4 +1,5 @@
 import {
+  findBook,
   readPassage,
   referenceLabel,
   suggestBooks,
@@ -9,7 +10,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Banner, Button, SearchField, Text } from '@/ui';
+import { Banner, Button, SearchField, Text, useWide } from '@/ui';
 import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';
 import { BookList } from './BookList';
@@ -27,19 +28,25 @@ interface PassageChooserProps {
   /** The first is the main one, which Enter takes. */
   actions: [PassageAction, ...PassageAction[]];
   autoFocus?: boolean;
+  /** It starts among the verses of this passage's chapter, with the field for another above them. */
+  near?: Reference | null;
 }
 
 /** Book, chapter and optional verses by tapping, or the whole reference by typing. */
 export const PassageChooser = observer(function PassageChooser({
   actions,
   autoFocus,
+  near,
 }: PassageChooserProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { canonSize } = useWorkspace().preferences.values;
   const [typed, setTyped] = useState('');
-  const [book, setBook] = useState<Book | null>(null);
-  const [numbers, setNumbers] = useState<TypedNumbers>(blankNumbers);
+  const [book, setBook] = useState<Book | null>(near ? findBook(near.bookCode)! : null);
+  const [numbers, setNumbers] = useState<TypedNumbers>({
+    ...blankNumbers,
+    chapter: `${near?.chapter ?? ''}`,
+  });
 
   const reading = book ? readNumbers(book, numbers) : readPassage(typed, language);
   const references = reading.kind === 'references' ? reading.references : [];
@@ -52,6 +59,14 @@ export const PassageChooser = observer(function PassageChooser({
     setNumbers(chosen?.chapters === 1 ? { ...blankNumbers, chapter: '1' } : blankNumbers);
   }
 
+  // On a phone the keyboard would cover the verses.
+  const wide = useWide();
+
+  function type(text: string) {
+    setTyped(text);
+    chooseBook(null);
+  }
+
   function submit() {
     if (references.length > 0) actions[0].onPress(references);
     else if (!book && typed.trim() !== '' && books?.[0]) chooseBook(books[0]);
@@ -59,6 +74,17 @@ export const PassageChooser = observer(function PassageChooser({
 
   return (
     <>
+      {(!book || near) && (
+        <View style={styles.search}>
+          <SearchField
+            autoFocus={autoFocus && (!near || wide)}
+            label={t('scripture.picker.search')}
+            value={typed}
+            onChangeText={type}
+            onSubmitEditing={submit}
+          />
+        </View>
+      )}
       {book ? (
         <NumbersStep
           book={book}
@@ -69,28 +95,15 @@ export const PassageChooser = observer(function PassageChooser({
           onBack={() => chooseBook(null)}
         />
       ) : (
-        <>
-          <View style={styles.search}>
-            <SearchField
-              autoFocus={autoFocus}
-              label={t('scripture.picker.search')}
-              value={typed}
-              onChangeText={setTyped}
-              onSubmitEditing={submit}
-            />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.books}
-          >
-            {problem && <Banner tone="danger" message={problem} />}
-            {books?.length === 0 && <NoSuchBook typed={typed} />}
-            {books && (
-              <BookList books={books} grouped={typed.trim() === ''} onChoose={chooseBook} />
-            )}
-          </ScrollView>
-        </>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.books}
+        >
+          {problem && <Banner tone="danger" message={problem} />}
+          {books?.length === 0 && <NoSuchBook typed={typed} />}
+          {books && <BookList books={books} grouped={typed.trim() === ''} onChoose={chooseBook} />}
+        </ScrollView>
       )}
       {(book || references.length > 0) && (
         <View style={styles.footer}>

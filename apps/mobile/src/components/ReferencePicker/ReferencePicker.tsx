@@ -8,10 +8,19 @@ interface ReferencePickerProps {
   /** One reference, or several when a list was typed. The picker then closes. */
   onPick(references: Reference[]): void;
   onClose(): void;
+  /** It opens on this passage's chapter. */
+  near?: Reference | null;
+  /** On its button, in place of "Add". */
+  action?: string;
 }
 
 /** Open while it is mounted. */
-export function ReferencePicker({ onPick, onClose }: ReferencePickerProps): ReactNode {
+export function ReferencePicker({
+  onPick,
+  onClose,
+  near,
+  action,
+}: ReferencePickerProps): ReactNode {
   const { t } = useTranslation();
   const add = (references: Reference[]) => {
     onPick(references);
@@ -19,7 +28,11 @@ export function ReferencePicker({ onPick, onClose }: ReferencePickerProps): Reac
   };
   return (
     <Sheet tall scroll={false} title={t('scripture.picker.title')} onClose={onClose}>
-      <PassageChooser autoFocus actions={[{ label: t('common.add'), onPress: add }]} />
+      <PassageChooser
+        autoFocus
+        near={near}
+        actions={[{ label: action ?? t('common.add'), onPress: add }]}
+      />
     </Sheet>
   );
 }

@@ -2,22 +2,32 @@ import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, EmptyState, Section, Sheet, Text } from '@/ui';
+import { Button, Divider, EmptyState, MenuRows, Section, Sheet, Text, type MenuItem } from '@/ui';
 import { useWorkspace } from '../client';
 import { Avatar, CommunityGate, useNames } from '../community';
 import { goTo } from '../navigation';
 import { ShareToggle } from './ShareToggle';
 
-interface ShareSheetProps {
+interface AudiencesProps {
   noteId: string;
   onClose(): void;
 }
 
-/** Chooses the groups and friends that see a note. Open while it is mounted. */
-export function ShareSheet({ noteId, onClose }: ShareSheetProps): ReactNode {
+interface ShareSheetProps extends AudiencesProps {
+  /** Ways to send a copy out of the app. Choosing one closes the sheet. */
+  ways: MenuItem[];
+}
+
+/** Sends a note out, or chooses the groups and friends that see it. Open while it is mounted. */
+export function ShareSheet({ noteId, ways, onClose }: ShareSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('groups.share.title')} onClose={onClose}>
+    <Sheet title={t('editor.share')} onClose={onClose}>
+      <MenuRows items={ways} onClose={onClose} />
+      <Divider />
+      <Text role="heading" variant="heading">
+        {t('groups.share.title')}
+      </Text>
       <CommunityGate onLeave={onClose}>
         <Audiences noteId={noteId} onClose={onClose} />
       </CommunityGate>
@@ -25,7 +35,7 @@ export function ShareSheet({ noteId, onClose }: ShareSheetProps): ReactNode {
   );
 }
 
-const Audiences = observer(function Audiences({ noteId, onClose }: ShareSheetProps): ReactNode {
+const Audiences = observer(function Audiences({ noteId, onClose }: AudiencesProps): ReactNode {
   const { t } = useTranslation();
   const { community } = useWorkspace();
   const names = useNames();

@@ -3,52 +3,82 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Icon, Text, Touchable, touchTarget, useAnnouncedChange } from '@/ui';
+import { Icon, Text, Touchable, touchTarget, useAnnouncedChange, useTextScale } from '@/ui';
 import { useWorkspace } from '../client';
 import { SyncSheet } from './SyncSheet';
 
-/** Says quietly where an open note's words are, and opens to say more. */
-export const SyncMark = observer(function SyncMark({ noteId }: { noteId: string }): ReactNode {
+interface SyncMarkProps {
+  noteId: string;
+  /** Only its sign shows, for as long as all is well. */
+  compact?: boolean;
+}
+
+// The words' width is estimated, a little generously, as measuring would draw them cut off first.
+const letterWidth = 6.3;
+const signWidth = 19;
+const mostGrowth = 1.3;
+
+/** Says quietly, on one line, where an open note's words are, and opens to say more. */
+export const SyncMark = observer(function SyncMark({ noteId, compact }: SyncMarkProps): ReactNode {
   const { t } = useTranslation();
   const { kind } = useWorkspace().notes.statusOf(noteId);
   const [open, setOpen] = useState(false);
   const fine = kind !== 'refused' && kind !== 'storage-failing';
   const color = fine ? 'muted' : 'danger';
-  useAnnouncedChange(fine ? null : t(`sync.mark.${kind}`));
+  const words = t(`sync.mark.${kind}`);
+  const [room, setRoom] = useState(Infinity);
+  const scale = Math.min(useTextScale(), mostGrowth);
+  const fits = signWidth + words.length * letterWidth * scale <= room;
+  const canShorten = kind === 'on-device' || kind === 'in-account';
+  useAnnouncedChange(fine ? null : words);
   return (
-    <>
-      <Touchable onPress={() => setOpen(true)} style={styles.mark}>
+    <View
+      style={!compact && styles.room}
+      onLayout={({ nativeEvent: { layout } }) =>
+        !compact && layout.width > 0 && setRoom(layout.width)
+      }
+    >
+      <Touchable
+        aria-label={words}
+        onPress={() => setOpen(true)}
+        style={[styles.mark, compact && styles.compact]}
+      >
         <Icon
           icon={kind === 'sending' ? CloudUpload : fine ? Check : CircleAlert}
           size={15}
           color={color}
         />
         {/* It changes at every pause in typing, so only faults are announced. */}
-        <Text
-          aria-live={fine ? 'off' : 'polite'}
-          variant="caption"
-          color={color}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.words}
-        >
-          {t(`sync.mark.${kind}`)}
-        </Text>
+        {!(compact && fine) && (
+          <Text
+            aria-live={fine ? 'off' : 'polite'}
+            variant="caption"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={mostGrowth}
+            style={styles.words}
+          >
+            {canShorten && !fits ? t(`sync.shortMark.${kind}`) : words}
+          </Text>
+        )}
       </Touchable>
       {open && <SyncSheet onClose={() => setOpen(false)} />}
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  room: { flex: 1, alignItems: 'flex-start' },
   mark: {
     minHeight: touchTarget,
-    flexShrink: 1,
+    minWidth: touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
   },
+  compact: { justifyContent: 'center' },
   words: { flexShrink: 1 },
 });

@@ -7,15 +7,19 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
-import { IconButton, useWide } from '@/ui';
+import { IconButton, usePaints, useWide } from '@/ui';
 
 /** The bar over a note. It leads back to the list on a phone, and hides the list on a tablet. */
-export const NoteHeader = observer(function NoteHeader({ children }: PropsWithChildren): ReactNode {
+export const NoteHeader = observer(function NoteHeader({
+  folded,
+  children,
+}: PropsWithChildren<{ folded?: boolean }>): ReactNode {
   const { t } = useTranslation();
   const { device } = useWorkspace();
+  const { border } = usePaints();
   const collapsed = device.get('columnsCollapsed');
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, folded && [styles.folded, border.line]]}>
       {useWide() ? (
         <IconButton
           icon={collapsed ? PanelLeftOpen : PanelLeftClose}
@@ -35,6 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 6,
-    paddingTop: 16,
+    paddingTop: 12,
   },
+  folded: { paddingTop: 2, borderBottomWidth: 1 },
 });

@@ -1,20 +1,18 @@
 import type { NoteDraft } from '@notebook/client';
-import { languages, type Note } from '@notebook/model';
+import { languages } from '@notebook/model';
 import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
 import Languages from 'lucide-react-native/icons/languages';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { useSendOut } from '@/components/SendOut';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Menu, MenuButton } from '@/ui';
+import { Menu, MenuButton, useToast } from '@/ui';
 import { useNoteField } from './useNoteField';
 
 interface NoteMenuProps {
@@ -30,21 +28,30 @@ export const NoteMenu = observer(function NoteMenu({
 }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
   const { notes } = useWorkspace();
-  const { shareNote, printNote } = useSendOut();
+  const toast = useToast();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const title = useNoteField(draft, 'title');
   const pinned = useNoteField(draft, 'pinned');
   const language = useNoteField(draft, 'language');
 
   /** An action that needs the note as it stands, and has nothing to work on in an empty one. */
-  function withNote(run: (note: Note) => unknown) {
+  function withNote(run: () => void) {
     return {
       disabled: draft.isNew,
       onPress() {
         draft.flush();
-        void run(draft.note);
+        run();
       },
     };
+  }
+
+  function duplicate() {
+    const copyId = notes.duplicate(draft.id, (own) =>
+      t('editor.menu.copyOf', { title: own.trim() || t('common.untitled') }),
+    );
+    if (!copyId) return;
+    router.replace(`/notes/${copyId}`);
+    toast({ message: t('editor.menu.duplicated') });
   }
 
   return (
@@ -59,6 +66,7 @@ export const NoteMenu = observer(function NoteMenu({
             icon: pinned ? PinOff : Pin,
             onPress: () => notes.setPinned(draft.id, !pinned),
           },
+          { label: t('editor.menu.duplicate'), icon: Copy, ...withNote(duplicate) },
           {
             label: t('editor.menu.history'),
             icon: History,
@@ -72,8 +80,6 @@ export const NoteMenu = observer(function NoteMenu({
             icon: Languages,
             onPress: () => setChoosingLanguage(true),
           },
-          { label: t('transfer.shareText'), icon: Share, ...withNote(shareNote) },
-          { label: t('transfer.print'), icon: Printer, ...withNote(printNote) },
         ]}
       />
       {choosingLanguage && (

@@ -1,14 +1,15 @@
 import { daysInTrash, type NoteDraft } from '@notebook/client';
+import Share from 'lucide-react-native/icons/share';
 import Sun from 'lucide-react-native/icons/sun';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncMark } from '@/components/SyncMark';
 import { SharedWarning } from '@/components/suspension';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Dialog, IconButton, useAppearance, useToast } from '@/ui';
+import { Button, Dialog, IconButton, useAppearance, useToast } from '@/ui';
+import { FoldedHead } from './head/FoldedHead';
 import { NoteHeader } from './NoteHeader';
 import { NoteMenu } from './NoteMenu';
 import { useNoteField } from './useNoteField';
@@ -16,6 +17,10 @@ import { useToolsShown } from './useToolsShown';
 
 interface NoteToolbarProps {
   draft: NoteDraft;
+  /** While typing it holds the note's head in place of its controls. */
+  folded: boolean;
+  /** Ends the typing. */
+  onDone(): void;
   onShare(): void;
   onRead(): void;
   onFind(): void;
@@ -24,6 +29,8 @@ interface NoteToolbarProps {
 
 export const NoteToolbar = observer(function NoteToolbar({
   draft,
+  folded,
+  onDone,
   onShare,
   onRead,
   onFind,
@@ -44,16 +51,27 @@ export const NoteToolbar = observer(function NoteToolbar({
     if (!light && appearance === 'light') toast({ message: t('editor.staysLight') });
   }
 
+  // Keyed, so that the sheet which it opens outlasts the unfolding.
+  const mark = !draft.isNew && <SyncMark key="mark" noteId={id} compact={folded} />;
+  if (folded) {
+    return (
+      <NoteHeader folded>
+        <FoldedHead draft={draft} />
+        {mark}
+        <Button variant="text" label={t('common.done')} onPress={onDone} />
+      </NoteHeader>
+    );
+  }
   return (
     <NoteHeader>
-      <View style={styles.status}>{!draft.isNew && <SyncMark noteId={id} />}</View>
+      {mark || <View style={styles.space} />}
       <IconButton
         icon={Sun}
         label={t('editor.alwaysLight')}
         selected={light}
         onPress={toggleLight}
       />
-      <IconButton icon={Users} label={t('editor.share')} onPress={onShare} />
+      <IconButton icon={Share} label={t('editor.share')} onPress={onShare} />
       <IconButton
         icon={Trash2}
         label={t('editor.delete.action')}
@@ -74,6 +92,4 @@ export const NoteToolbar = observer(function NoteToolbar({
   );
 });
 
-const styles = StyleSheet.create({
-  status: { flex: 1, height: 44, alignItems: 'flex-start', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ space: { flex: 1 } });

@@ -1,13 +1,18 @@
 import type { NoteDraft } from '@notebook/client';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import Printer from 'lucide-react-native/icons/printer';
+import Send from 'lucide-react-native/icons/send';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSendOut } from '@/components/SendOut';
 import { ShareSheet } from '@/components/ShareSheet';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
+import { useTranslation } from '@/i18n/useTranslation';
 import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
 import { FindShortcut } from './bar/FindShortcut';
+import { useFolded } from './head/useFolded';
 import { NoteToolbar } from './NoteToolbar';
 import { ReadingView } from './ReadingView';
 import { Surface } from './surface';
@@ -20,6 +25,8 @@ interface OpenNoteProps {
 }
 
 export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNoteProps): ReactNode {
+  const { t } = useTranslation();
+  const { shareNote, printNote } = useSendOut();
   const appAppearance = useAppearance();
   const light = useNoteField(draft, 'theme') === 'light';
   const inFront = useIsFocused();
@@ -28,13 +35,19 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const reading = useLocalSearchParams().view === 'reading';
   const [sharing, setSharing] = useState(false);
   const [surface] = useState(() => new Surface(draft.id));
+  const folded = useFolded(surface.isFocused || surface.isFinding);
 
   const find = () => surface.find({ terms: [] });
 
-  function read() {
+  function stopTyping() {
     draft.flush();
+    surface.find(null);
     surface.blur();
     Keyboard.dismiss();
+  }
+
+  function read() {
+    stopTyping();
     router.setParams({ view: 'reading' });
   }
 
@@ -42,6 +55,11 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
     draft.flush();
     setSharing(true);
   }
+
+  const ways = [
+    { label: t('transfer.shareText'), icon: Send, onPress: () => shareNote(draft.note) },
+    { label: t('transfer.print'), icon: Printer, onPress: () => printNote(draft.note) },
+  ].map((way) => ({ ...way, disabled: draft.isNew }));
 
   return (
     <AppearanceProvider value={light ? 'light' : appAppearance}>
@@ -58,15 +76,17 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
         <View style={reading ? styles.hidden : styles.shown}>
           <NoteToolbar
             draft={draft}
+            folded={folded}
+            onDone={stopTyping}
             onShare={share}
             onRead={read}
             onFind={find}
             onDelete={onDelete}
           />
-          <WritingView draft={draft} surface={surface} onShare={share} />
+          <WritingView draft={draft} surface={surface} folded={folded} onShare={share} />
         </View>
         {!reading && <FindShortcut onFind={find} />}
-        {sharing && <ShareSheet noteId={draft.id} onClose={() => setSharing(false)} />}
+        {sharing && <ShareSheet noteId={draft.id} ways={ways} onClose={() => setSharing(false)} />}
       </Screen>
     </AppearanceProvider>
   );

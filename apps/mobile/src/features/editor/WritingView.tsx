@@ -1,40 +1,31 @@
 import type { NoteDraft } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { NoteAudience } from '@/components/NoteAudience';
-import { useTranslation } from '@/i18n/useTranslation';
-import { centeredColumn, useColors } from '@/ui';
 import { AtCaret } from './bar/AtCaret';
 import { FindBar } from './bar/FindBar';
 import { FormatBar } from './bar/FormatBar';
-import { DetailChips } from './chips/DetailChips';
-import { ReferenceChips } from './chips/ReferenceChips';
+import { passagesOf } from './chips/passagesOf';
+import { NoteHead } from './head/NoteHead';
 import { LimitNotice } from './LimitNotice';
 import { NoteNotices } from './NoteNotices';
-import { TextSurface, TitleField, WritingFrame, type Surface, type TextSource } from './surface';
-import { useNoteField } from './useNoteField';
+import { TextSurface, WritingFrame, type Surface } from './surface';
 import { useReferenceReading } from './useReferenceReading';
 
 interface WritingViewProps {
   draft: NoteDraft;
   surface: Surface;
+  folded: boolean;
   onShare(): void;
 }
 
 export const WritingView = observer(function WritingView({
   draft,
   surface,
+  folded,
   onShare,
 }: WritingViewProps): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const [{ title, firstFocus }] = useState(() => ({
-    title: titleOf(draft),
-    firstFocus: draft.isNew && (draft.title ? 'body' : 'title'),
-  }));
+  const [firstFocus] = useState(() => draft.isNew && (draft.title ? 'body' : 'title'));
   const reading = useReferenceReading(draft);
-  const id = useNoteField(draft, 'id');
 
   useLayoutEffect(() => void (firstFocus === 'body' && surface.focus()), [firstFocus, surface]);
   useEffect(() => surface.forgetUndo(), [surface, draft.undoEpoch]);
@@ -49,49 +40,25 @@ export const WritingView = observer(function WritingView({
           {surface.isFinding ? (
             <FindBar surface={surface} />
           ) : (
-            <FormatBar surface={surface} language={reading.language} />
+            <FormatBar
+              surface={surface}
+              language={reading.language}
+              near={passagesOf(draft).main}
+            />
           )}
         </>
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.top}
-        contentContainerStyle={centeredColumn}
-      >
-        <View style={[styles.head, { borderColor: colors.line }]}>
-          <View style={styles.audience}>
-            <NoteAudience noteId={id} onPress={onShare} />
-          </View>
-          <TitleField
-            source={title}
-            label={t('editor.title')}
-            autoFocus={firstFocus === 'title'}
-            onSubmit={() => surface.focus()}
-            onBlur={() => draft.flush()}
-          />
-          <DetailChips draft={draft} />
-          <ReferenceChips draft={draft} holdHeight={surface.isFocused} />
-        </View>
-      </ScrollView>
+      <NoteHead
+        draft={draft}
+        folded={folded}
+        autoFocus={firstFocus === 'title'}
+        onTitleDone={() => surface.focus()}
+        onShare={onShare}
+      />
       <TextSurface surface={surface} reading={reading}>
         <AtCaret surface={surface} />
       </TextSurface>
     </WritingFrame>
   );
-});
-
-function titleOf(draft: NoteDraft): TextSource {
-  return {
-    get text() {
-      return draft.title;
-    },
-    write: (text) => draft.setTitle(text),
-  };
-}
-
-const styles = StyleSheet.create({
-  top: { flexGrow: 0 },
-  head: { paddingBottom: 8, borderBottomWidth: 1 },
-  audience: { marginTop: -4, marginBottom: -10 },
 });

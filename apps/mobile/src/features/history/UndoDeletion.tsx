@@ -13,8 +13,13 @@ export const UndoDeletion = observer(function UndoDeletion(): ReactNode {
   const id = trash.undoable?.id;
   useEffect(() => {
     if (id === undefined) return;
-    const action = { label: t('common.undo'), onPress: () => trash.restore(id) };
-    toast({ message: t('sync.trash.deleted'), action, durationMs: undoMs });
+    const ids = trash.undoableIds;
+    const count = ids.length;
+    toast({
+      message: count > 1 ? t('notebook.selection.deleted', { count }) : t('sync.trash.deleted'),
+      action: { label: t('common.undo'), onPress: () => trash.restoreAll(ids) },
+      durationMs: undoMs,
+    });
   }, [id, t, toast, trash]);
   return null;
 });

@@ -3,11 +3,10 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, centeredColumn, Text, useToast } from '@/ui';
+import { Button, centeredColumn, Text, useToast, usePageInsets } from '@/ui';
 import { PasteSheet } from './PasteSheet';
 
 const limit = listLimits.items;
@@ -17,7 +16,7 @@ export function AddBar({ list }: { list: List }): ReactNode {
   const { t } = useTranslation();
   const { lists } = useWorkspace();
   const toast = useToast();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom } = usePageInsets();
   const [picking, setPicking] = useState(false);
   const [pasting, setPasting] = useState(false);
   const [pasted, setPasted] = useState('');

@@ -64,7 +64,7 @@ export const ListsScreen = observer(function ListsScreen(): ReactNode {
           contentContainerStyle={{ flexGrow: 1, paddingBottom: floatingButtonClearance }}
         />
       )}
-      {!wide && !isEmpty && <FloatingButton {...newList} />}
+      {!wide && !isEmpty && <FloatingButton overTabs {...newList} />}
       {naming && (
         <ListNameDialog
           onSubmit={(name) => openDetail(`/lists/${lists.create(name).id}`)}

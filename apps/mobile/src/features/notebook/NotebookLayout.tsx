@@ -4,6 +4,7 @@ import { SplitView } from '@/components/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { NotebookScreen } from './NotebookScreen';
+import { SteadyList } from './notes/SteadyList';
 import { PlaceProvider } from './place';
 import { SearchFocusProvider } from './searchFocus';
 import { Shortcuts } from './Shortcuts';
@@ -27,6 +28,7 @@ export function NotebookLayout(): ReactNode {
           }
         />
         <Shortcuts />
+        <SteadyList />
       </SearchFocusProvider>
     </PlaceProvider>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
@@ -15,7 +16,7 @@ import { ShortcutSheet } from './ShortcutSheet';
 
 export const NotebookMenu = observer(function NotebookMenu(): ReactNode {
   const { t } = useTranslation();
-  const { search } = useWorkspace();
+  const { search, selection } = useWorkspace();
   const { exportMarkdown } = useSendOut();
   const place = usePlace();
   const [shown, setShown] = useState<'menu' | 'shortcuts' | null>(null);
@@ -45,6 +46,12 @@ export const NotebookMenu = observer(function NotebookMenu(): ReactNode {
           title={t('common.places.notes')}
           onClose={close}
           items={[
+            place === undefined &&
+              search.results.length > 0 && {
+                icon: CircleCheck,
+                label: t('notebook.selection.begin'),
+                onPress: () => selection.begin(),
+              },
             { icon: FileOutput, ...exportItem() },
             {
               icon: FileInput,

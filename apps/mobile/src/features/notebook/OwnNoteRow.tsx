@@ -7,19 +7,25 @@ import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { NoteRow } from '@/components/NoteRow';
+import type { RowSelection } from '@/components/SplitRow';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon } from '@/ui';
 
 interface OwnNoteRowProps {
   id: string;
   sought: Pick<Query, 'terms' | 'passages'>;
+  selection?: RowSelection;
 }
 
 /** Observes its own note, so saving one note redraws one row. */
-export const OwnNoteRow = observer(function OwnNoteRow({ id, sought }: OwnNoteRowProps): ReactNode {
-  const { replica, noteIndex, tags, speakers } = useWorkspace();
+export const OwnNoteRow = observer(function OwnNoteRow({
+  id,
+  sought,
+  selection,
+}: OwnNoteRowProps): ReactNode {
+  const { notebook, noteIndex, tags, speakers } = useWorkspace();
   const dates = useDateFormats();
-  const note = replica.get('notes', id);
+  const note = notebook.note(id);
   if (!note) return null;
   const speakerNames = speakers.resolveAll(note.speakerIds).map(({ name }) => name);
   return (
@@ -27,8 +33,11 @@ export const OwnNoteRow = observer(function OwnNoteRow({ id, sought }: OwnNoteRo
       path={`/notes/${id}`}
       title={note.title}
       body={note.body}
-      references={soughtFirst(noteIndex.entry(id)?.references ?? [], sought.passages)}
-      caption={[dates.near(note.studyDate), ...speakerNames].join(' · ')}
+      language={note.language}
+      passage={passageToShow(noteIndex.entry(id)?.references ?? [], sought.passages)}
+      caption={speakerNames.join(', ')}
+      date={dates.near(note.studyDate)}
+      selection={selection}
       tags={tags.resolveAll(note.tagIds)}
       pinned={note.pinned}
       mark={openConflicts(note).length > 0 && <ConflictMark />}
@@ -46,10 +55,8 @@ function ConflictMark(): ReactNode {
   );
 }
 
-/** A row has room for two references, so it leads with those for which it was found. */
-export function soughtFirst(references: Reference[], passages: Reference[]): Reference[] {
-  const sought = references.filter((reference) =>
-    passages.some((passage) => referencesOverlap(reference, passage)),
-  );
-  return [...new Set([...sought, ...references])];
+/** The main passage, unless the note was found for another. */
+export function passageToShow(references: Reference[], sought: Reference[]): Reference | undefined {
+  const isSought = (own: Reference) => sought.some((passage) => referencesOverlap(own, passage));
+  return references.find(isSought) ?? references[0];
 }

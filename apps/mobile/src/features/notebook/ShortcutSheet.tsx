@@ -7,6 +7,7 @@ const shortcuts = [
   ['search', 'Ctrl + K'],
   ['next', 'Alt + ↓'],
   ['previous', 'Alt + ↑'],
+  ['select', 'Shift + Enter'],
   ['bold', 'Ctrl + B'],
   ['italic', 'Ctrl + I'],
 ] as const;

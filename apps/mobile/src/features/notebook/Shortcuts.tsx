@@ -17,7 +17,9 @@ export function Shortcuts(): null {
     if (id) router[openId ? 'replace' : 'push'](`/notes/${id}`);
   }
 
-  useShortcut({ code: 'KeyN', mod: true, alt: true }, () => open(notes.create()));
+  useShortcut({ code: 'KeyN', mod: true, alt: true }, () =>
+    open(notes.create({ tagIds: [...search.filters.tagIds] })),
+  );
   useShortcut({ code: 'ArrowDown', alt: true }, () => open(search.neighbourOf(openId, 1)));
   useShortcut({ code: 'ArrowUp', alt: true }, () => open(search.neighbourOf(openId, -1)));
   useShortcut({ code: 'KeyK', mod: true }, () => {

@@ -2,8 +2,12 @@ import type { Reference } from '@notebook/model';
 import { useWorkspace } from '@/components/client';
 import { useOpenDetail } from '@/components/SplitView';
 
+/** A note begun from the list takes the tags that it is filtered by, and so appears in it. */
 export function useNewNote(): (references?: Reference[]) => void {
-  const { notes } = useWorkspace();
+  const { notes, search } = useWorkspace();
   const openDetail = useOpenDetail();
-  return (references = []) => openDetail(`/notes/${notes.create({ references })}`);
+  return (references) =>
+    openDetail(
+      `/notes/${notes.create(references ? { references } : { tagIds: [...search.filters.tagIds] })}`,
+    );
 }

@@ -9,7 +9,16 @@ import { useDateFormats } from '@/components/dateFormats';
 import { DetailHeader } from '@/components/DetailHeader';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, centeredColumn, Divider, Screen, ScreenContent, Text, TextField } from '@/ui';
+import {
+  Button,
+  centeredColumn,
+  Divider,
+  Screen,
+  ScreenContent,
+  Text,
+  TextField,
+  usePageInsets,
+} from '@/ui';
 import { BookChoice } from './BookChoice';
 import { planFacts } from './planFacts';
 import { PlanLength } from './PlanLength';
@@ -25,6 +34,7 @@ export const NewPlanScreen = observer(function NewPlanScreen(): ReactNode {
   const { reading, preferences } = useWorkspace();
   const [form] = useState(() => new PlanForm(preferences.values.canonSize, reading.today));
   const canon = booksOfCanon(form.canonSize);
+  const { bottom } = usePageInsets();
   const names = form.books.map((book) => book.names[language]);
   const fallbackTitle =
     names.length > 0 && names.length <= booksInName
@@ -61,7 +71,7 @@ export const NewPlanScreen = observer(function NewPlanScreen(): ReactNode {
         ))}
       </ScreenContent>
       <Divider />
-      <View style={[centeredColumn, styles.footer]}>
+      <View style={[centeredColumn, styles.footer, { marginBottom: bottom }]}>
         <Outcome form={form} />
         <Button label={t('reading.plan.start')} disabled={!form.isComplete} onPress={start} />
       </View>

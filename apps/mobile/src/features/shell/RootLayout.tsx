@@ -13,6 +13,7 @@ import { ClientContext } from '@/components/client';
 import { deviceLanguage } from '@/platform/deviceLocale';
 import {
   AppearanceProvider,
+  EdgesProvider,
   KeyboardProvider,
   palettes,
   SingleTaps,
@@ -57,10 +58,12 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
                 <TextScaleProvider>
                   <SingleTaps>
                     <ToastProvider>
-                      <Boundary>
-                        <Stack />
-                      </Boundary>
-                      <WebAppNotices />
+                      <EdgesProvider>
+                        <Boundary>
+                          <Stack />
+                        </Boundary>
+                        <WebAppNotices />
+                      </EdgesProvider>
                     </ToastProvider>
                   </SingleTaps>
                 </TextScaleProvider>

@@ -8,13 +8,12 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWorkspace } from '@/components/client';
 import { useOpenNoteId } from '@/components/navigation';
 import { panels } from '@/components/TabHeader';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Cover, usePaints, useWide, type TabBarProps } from '@/ui';
+import { Cover, usePaints, useWide, type TabBarProps, usePageInsets } from '@/ui';
 import { TabButton } from './TabButton';
 
 export const tabs = [
@@ -45,7 +44,7 @@ interface BarProps extends Pick<TabBarProps, 'navigate'> {
 
 const BottomBar = memo(function BottomBar(props: BarProps): ReactNode {
   const { ground, border } = usePaints();
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const paddingBottom = usePageInsets().bottom;
   return (
     <View style={[styles.bar, ground.surface, border.line, { paddingBottom }]}>
       <TabList {...props} style={styles.row} />
@@ -55,7 +54,7 @@ const BottomBar = memo(function BottomBar(props: BarProps): ReactNode {
 
 const Rail = memo(function Rail(props: BarProps): ReactNode {
   const { ground, border } = usePaints();
-  const insets = useSafeAreaInsets();
+  const insets = usePageInsets();
   return (
     <View style={[styles.rail, ground.background, border.line, { paddingLeft: insets.left }]}>
       <ScrollView

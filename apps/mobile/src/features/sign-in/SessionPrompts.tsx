@@ -1,12 +1,11 @@
 import type { AccountStore, JoinOffer } from '@notebook/client';
 import { router, usePathname } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode } from 'react';
 import { useSessionNotice } from '@/components/account/useSessionNotice';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Banner } from '@/ui';
+import { EdgeBanner } from '@/ui';
 import { JoinDialog } from './JoinDialog';
 import { LeftNotesDialog } from './LeftNotesDialog';
 
@@ -32,7 +31,9 @@ function EndedSession({ account, gone }: { account: AccountStore; gone: boolean 
   if (usePathname() === '/profile') return null;
   return (
     <>
-      <BottomBanner
+      <EdgeBanner
+        edge="bottom"
+        tone="accent"
         message={t(gone ? 'account.gone.banner' : 'account.expired.banner')}
         action={
           gone
@@ -50,10 +51,7 @@ function EndedSession({ account, gone }: { account: AccountStore; gone: boolean 
 function WorkLeftOut({ join }: { join: JoinOffer }): ReactNode {
   const { t } = useTranslation();
   const action = { label: t('account.gone.choose'), onPress: () => join.askAgain() };
-  return <BottomBanner message={t('account.join.waiting')} action={action} />;
-}
-
-function BottomBanner(props: ComponentProps<typeof Banner>): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  return <Banner tone="accent" {...props} style={{ borderRadius: 0, paddingBottom: bottom }} />;
+  return (
+    <EdgeBanner edge="bottom" tone="accent" message={t('account.join.waiting')} action={action} />
+  );
 }

@@ -12,6 +12,7 @@ import { FrontPage, Lead } from './FrontPage';
 import { LeftNotesDialog } from './LeftNotesDialog';
 import { ForgotPassword } from './mail/ForgotPassword';
 import { OrRule, ProviderButtons } from './ProviderButtons';
+import { Welcome } from './Welcome';
 
 /** For someone signed out, someone without an account, and someone whose session has ended. */
 export const SignInScreen = observer(function SignInScreen(): ReactNode {
@@ -24,6 +25,8 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const [forgot, setForgot] = useState(params.mode === 'forgot');
   const [email, setEmail] = useState(account?.user.email ?? '');
   const [givingUp, setGivingUp] = useState(account?.standing === 'gone');
+  // Whoever came by a link, or from inside the notebook, came for the form.
+  const [welcoming, setWelcoming] = useState(!workspace && !params.mode && !params.next);
   const starting = useAccountAction();
 
   const signedIn = account?.standing === 'valid' && !forgot;
@@ -43,6 +46,17 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
     { value: true, label: t('account.signIn.create') },
   ];
   const startWithoutAccount = () => session.startWithoutAccount().then(() => enterApp(next));
+  if (welcoming) {
+    return (
+      <Welcome
+        onStart={() => starting.run(startWithoutAccount)}
+        onChoose={(isNew) => {
+          setSigningUp(isNew);
+          setWelcoming(false);
+        }}
+      />
+    );
+  }
   return (
     <FrontPage
       compact={account !== null}

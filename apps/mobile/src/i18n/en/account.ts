@@ -6,6 +6,10 @@ export const account = {
     sampleBefore: 'The pronouns change in the valley. Why there? Read ',
     sampleTyped: 'Jn 10:11',
     sampleAfter: ' beside it, slowly.',
+    start: 'Start writing',
+    whyAccount:
+      'You need no account to write. One keeps your notes safe on all your devices, and lets you join groups.',
+    returning: 'Already have an account?',
     withoutAccount: 'Start without an account',
     or: 'or',
   },

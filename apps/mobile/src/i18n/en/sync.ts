@@ -9,6 +9,7 @@ export const sync = {
     'storage-failing': 'Not saved',
     label: 'Sync: {{state}}',
   },
+  shortMark: { 'on-device': 'On device', 'in-account': 'In account' },
   state: {
     idle: 'Everything is saved to your account.',
     sending: 'Sending your latest changes.',

@@ -9,6 +9,10 @@ export const account: Translation<typeof english> = {
     sampleBefore: 'Los pronombres cambian en el valle. ¿Por qué ahí? Leer ',
     sampleTyped: 'Jn 10:11',
     sampleAfter: ' al lado, despacio.',
+    start: 'Empezar a escribir',
+    whyAccount:
+      'No necesitas cuenta para escribir. Con una, tus notas quedan a salvo en todos tus dispositivos y puedes unirte a grupos.',
+    returning: '¿Ya tienes una cuenta?',
     withoutAccount: 'Empezar sin cuenta',
     or: 'o',
   },

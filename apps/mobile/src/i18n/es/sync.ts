@@ -12,6 +12,7 @@ export const sync: Translation<typeof english> = {
     'storage-failing': 'No se guardó',
     label: 'Sincronización: {{state}}',
   },
+  shortMark: { 'on-device': 'En dispositivo', 'in-account': 'En tu cuenta' },
   state: {
     idle: 'Todo está guardado en tu cuenta.',
     sending: 'Enviando tus últimos cambios.',

@@ -9,6 +9,10 @@ export const account: Translation<typeof english> = {
     sampleBefore: 'Os pronomes mudam no vale. Por que ali? Ler ',
     sampleTyped: 'Jo 10.11',
     sampleAfter: ' ao lado, com calma.',
+    start: 'Começar a escrever',
+    whyAccount:
+      'Você não precisa de conta para escrever. Com uma, suas notas ficam seguras em todos os seus aparelhos e você pode entrar em grupos.',
+    returning: 'Já tem uma conta?',
     withoutAccount: 'Começar sem conta',
     or: 'ou',
   },

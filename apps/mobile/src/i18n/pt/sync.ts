@@ -12,6 +12,7 @@ export const sync: Translation<typeof english> = {
     'storage-failing': 'Não foi salvo',
     label: 'Sincronização: {{state}}',
   },
+  shortMark: { 'on-device': 'No aparelho', 'in-account': 'Na sua conta' },
   state: {
     idle: 'Tudo está salvo na sua conta.',
     sending: 'Enviando suas últimas alterações.',

@@ -57,6 +57,12 @@ export class LabelStore<C extends LabelCollection> {
     return this.byNameKey.get(nameKey(name));
   }
 
+  /** The label that a typed name means, though its accents were left out: "oracao" is "Oração". */
+  meantBy(typed: string): Documents[C] | undefined {
+    const wanted = foldText(typed.trim());
+    return this.named(typed) ?? this.all.find((label) => foldText(label.name) === wanted);
+  }
+
   /** Earlier names that contain what was typed, those that start with it first. */
   suggest(typed: string): Documents[C][] {
     const wanted = foldText(typed.trim());

@@ -1,4 +1,12 @@
-import { calendarDateOf, fitsNote, timestampOf, type Note, type Refusal } from '@notebook/model';
+import {
+  calendarDateOf,
+  fitsNote,
+  noteLimits,
+  timestampOf,
+  type Note,
+  type Refusal,
+} from '@notebook/model';
+import { runInAction } from 'mobx';
 import type { Notice } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { continueElsewhere } from './continueElsewhere';
@@ -54,20 +62,46 @@ export class NoteStore {
     return entry.draft;
   }
 
-  /** Pinning is no writing, so the note keeps its date. */
   setPinned(id: string, pinned: boolean): void {
-    const { replica } = this.workspace;
-    const draft = this.opened.get(id)?.draft;
-    if (draft?.isNew) return draft.update({ pinned });
-    draft?.store();
+    this.file(id, () => ({ pinned }));
+  }
+
+  setAllPinned(ids: readonly string[], pinned: boolean): void {
+    runInAction(() => ids.forEach((id) => this.setPinned(id, pinned)));
+  }
+
+  /** Gives each note the tag or takes it away. A note with no room for another stays as it is. */
+  setAllTagged(ids: readonly string[], tagId: string, tagged: boolean): void {
+    const isIt = (own: string) => this.workspace.tags.resolve(own)?.id === tagId;
+    const retag = ({ tagIds }: Note) => {
+      if (tagIds.some(isIt) === tagged || (tagged && tagIds.length >= noteLimits.tags)) return null;
+      return { tagIds: tagged ? [...tagIds, tagId] : tagIds.filter((own) => !isIt(own)) };
+    };
+    runInAction(() => ids.forEach((id) => this.file(id, retag)));
+  }
+
+  /** Returns the id of a copy that is private, unpinned and dated today. `titled` names it. */
+  duplicate(id: string, titled: (title: string) => string): string | undefined {
+    const { replica, ports } = this.workspace;
+    this.opened.get(id)?.draft.flush();
     const note = replica.get('notes', id);
-    if (note) replica.save('notes', { ...note, pinned }, { keepUpdatedAt: true });
+    if (!note) return undefined;
+    const { conflicts: _conflicts, ...content } = note;
+    const { id: newId, studyDate, pinned, sharedGroupIds, createdAt } = this.blank(ports.newId());
+    const title = titled(note.title);
+    const own = { id: newId, studyDate, pinned, sharedGroupIds, createdAt };
+    replica.save('notes', { ...content, ...own, ...(fitsNote(title, '') && { title }) });
+    return newId;
   }
 
   /** The trash has the undo. */
   remove(id: string): void {
-    this.opened.get(id)?.draft.flush();
-    this.trash.add(id);
+    this.removeAll([id]);
+  }
+
+  removeAll(ids: readonly string[]): void {
+    for (const id of ids) this.opened.get(id)?.draft.flush();
+    this.trash.addAll(ids);
   }
 
   /** Observable. */
@@ -96,6 +130,17 @@ export class NoteStore {
   close(): void {
     for (const stop of this.stopListening) stop();
     this.opened.forEach(({ draft }) => draft.flush());
+  }
+
+  /** Pinning and tagging from the list are no writing, so the note keeps its date. */
+  private file(id: string, changesOf: (note: Note) => NoteFields | null) {
+    const { replica } = this.workspace;
+    const draft = this.opened.get(id)?.draft;
+    if (draft?.isNew) return draft.update(changesOf(draft.note) ?? {});
+    draft?.store();
+    const note = replica.get('notes', id);
+    const changes = note && changesOf(note);
+    if (changes) replica.save('notes', { ...note, ...changes }, { keepUpdatedAt: true });
   }
 
   /** A note past its limits can outlive its draft: through a kill, or by coming back from a delete. */

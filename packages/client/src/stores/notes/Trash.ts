@@ -20,10 +20,13 @@ export class Trash {
     private readonly workspace: Pick<WorkspaceCore, 'replica' | 'ports' | 'sync'>,
     private readonly history: HistoryStore,
   ) {
-    makeObservable<this, 'review' | 'finishDeleting'>(this, {
+    makeObservable<this, 'review' | 'expire' | 'finishDeleting'>(this, {
       notes: computed,
       undoable: computed,
-      add: action,
+      undoableIds: computed,
+      addAll: action,
+      restoreAll: action,
+      expire: action,
       restore: action,
       erase: action,
       eraseAll: action,
@@ -57,14 +60,27 @@ export class Trash {
     return daysLeftInTrash(note.deletedAt!, this.workspace.ports.clock.now());
   }
 
-  add(id: string): void {
+  /** The notes that went with `undoable`, and it. Observable. */
+  get undoableIds(): string[] {
+    return this.undoable ? this.awaitingUndo(this.undoable.deletedAt!) : [];
+  }
+
+  /** Notes that are deleted together share their time, and so one undo. */
+  addAll(ids: readonly string[]): void {
     const { replica, ports, sync } = this.workspace;
-    const note = replica.get('notes', id);
-    if (!note) return;
-    const deleted = { ...note, deletedAt: timestampOf(ports.clock.now()) };
-    replica.trash.set(id, deleted);
-    replica.save('notes', deleted, { keepUpdatedAt: true });
-    sync.shares.withdraw(note);
+    const deletedAt = timestampOf(ports.clock.now());
+    for (const id of ids) {
+      const note = replica.get('notes', id);
+      if (!note) continue;
+      const deleted = { ...note, deletedAt };
+      replica.trash.set(id, deleted);
+      replica.save('notes', deleted, { keepUpdatedAt: true });
+      sync.shares.withdraw(note);
+    }
+  }
+
+  restoreAll(ids: readonly string[]): void {
+    for (const id of ids) this.restore(id);
   }
 
   /** Undoes too. Only an undo shares the note again by itself. */
@@ -118,9 +134,19 @@ export class Trash {
     } else if (this.isHidden(id) && !this.undoTimers.has(id)) {
       const left = Math.min(undoMs, undoMs - this.ageOf(deleted));
       if (left <= 0) return this.finishDeleting(id);
-      const cancel = ports.clock.after(left, () => this.finishDeleting(id));
+      const cancel = ports.clock.after(left, () => this.expire(id, deleted.deletedAt!));
       this.undoTimers.set(id, cancel);
     }
+  }
+
+  /** Ends the undo of all that went together at once, so that lists redraw once. */
+  private expire(id: string, deletedAt: string) {
+    for (const each of new Set([id, ...this.awaitingUndo(deletedAt)])) this.finishDeleting(each);
+  }
+
+  private awaitingUndo(deletedAt: string): string[] {
+    const { trash } = this.workspace.replica;
+    return [...this.undoTimers.keys()].filter((id) => trash.get(id)?.deletedAt === deletedAt);
   }
 
   private finishDeleting(id: string) {

@@ -1,4 +1,4 @@
-import { isLanguage, type Language } from '@notebook/model';
+import { isLanguage, type Language, type Timestamp } from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Ports, StorageArea } from '../../ports';
 
@@ -10,6 +10,9 @@ export interface DeviceValues {
   /** Overrides the account's Bible app on a device that lacks it. */
   bibleAppId: string | null;
   noteSort: 'updated' | 'studyDate' | 'bible';
+  noteSortReversed: boolean;
+  /** When this device first saw notes dated up to each time in the future, the earliest first. */
+  stampsAhead: { upTo: Timestamp; seenAt: Timestamp }[];
   readingTextSize: number;
   columnsCollapsed: boolean;
   /** Shows Markdown's marks while writing. */
@@ -25,6 +28,8 @@ const defaults: DeviceValues = {
   languageAwaitsAccount: false,
   bibleAppId: null,
   noteSort: 'updated',
+  noteSortReversed: false,
+  stampsAhead: [],
   readingTextSize: 19,
   columnsCollapsed: false,
   showMarks: false,

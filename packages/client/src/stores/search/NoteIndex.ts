@@ -4,12 +4,13 @@ import type { Steps } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { LabelCollection } from '../labels';
 import { ChapterIndex } from './ChapterIndex';
-import { sortKey } from './noteOrder';
+import { EditTimes } from './list/EditTimes';
+import { sortKey, usualOrder } from './noteOrder';
 import type { Searchable } from './Searchable';
 import type { Searchables } from './Searchables';
 import { SortedIds } from './SortedIds';
 
-type Source = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers' | 'ports' | 'onClose'>;
+type Source = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers' | 'device' | 'ports' | 'onClose'>;
 
 const labelIdFields = { tags: 'tagIds', speakers: 'speakerIds' } as const;
 
@@ -20,6 +21,7 @@ export class NoteIndex {
   readonly chapters: ChapterIndex;
   /** Every note: pinned first, then the last updated. */
   readonly recent: SortedIds;
+  readonly editTimes: EditTimes;
   private readonly entries = new Map<string, Searchable<Note>>();
   private readonly unindexed = new Set<string>();
 
@@ -31,6 +33,7 @@ export class NoteIndex {
     const { replica, onClose } = source;
     const { scheduler } = source.ports;
     this.chapters = new ChapterIndex(scheduler);
+    this.editTimes = new EditTimes(source.ports.clock, source.device);
     this.recent = new SortedIds(scheduler);
     for (const note of replica.all('notes')) this.update(note.id);
     onClose(replica.onChange((collection, id) => collection === 'notes' && this.update(id)));
@@ -67,13 +70,19 @@ export class NoteIndex {
     return counts;
   }
 
+  /** Puts a note where it belongs among the recent ones. */
+  place(id: string): void {
+    const entry = this.entries.get(id);
+    this.recent.set(id, entry ? sortKey(entry, this.editTimes.of(entry.note), usualOrder) : null);
+  }
+
   private update(id: string) {
     const note = this.source.replica.get('notes', id);
     const entry = note && this.searchables.of(note);
     const isNew = !this.entries.has(id);
     if (entry) this.entries.set(id, entry);
     else this.entries.delete(id);
-    this.recent.set(id, entry ? sortKey(entry, 'updated') : null);
+    this.place(id);
     if (this.isComplete) this.index(id, isNew);
     else this.unindexed.add(id);
   }

@@ -12,7 +12,14 @@ import {
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { NoteIndex } from './NoteIndex';
 import { noFilters, noteMatcher, type NoteFilters, type NoteMatcher } from './noteMatcher';
-import { closestFirstKey, sortKey, type NoteSort } from './noteOrder';
+import {
+  closestFirstKey,
+  sectionOf,
+  sortKey,
+  type NoteOrder,
+  type NoteSection,
+  type NoteSort,
+} from './noteOrder';
 import { parseQuery, type Query } from './query';
 import { distanceBetween } from './Searchable';
 import { SortedIds } from './SortedIds';
@@ -21,7 +28,7 @@ import { likelyToHold } from './termPatterns';
 
 interface Run {
   query: Query;
-  sort: NoteSort;
+  order: NoteOrder;
   matcher: NoteMatcher;
   found: SortedIds;
 }
@@ -48,6 +55,7 @@ export class NoteSearch {
       run: observableRef,
       query: computedStruct,
       filters: computedStruct,
+      order: computedStruct,
       isNarrowed: computed,
       setText: action,
       setFilters: action,
@@ -84,8 +92,13 @@ export class NoteSearch {
     };
   }
 
-  get sort(): NoteSort {
-    return this.workspace.device.get('noteSort');
+  get order(): NoteOrder {
+    const { device } = this.workspace;
+    return { sort: device.get('noteSort'), reversed: device.get('noteSortReversed') };
+  }
+
+  get hasUsualOrder(): boolean {
+    return this.order.sort === 'updated' && !this.order.reversed;
   }
 
   get isFiltered(): boolean {
@@ -126,6 +139,28 @@ export class NoteSearch {
     this.workspace.device.set('noteSort', sort);
   }
 
+  setReversed(reversed: boolean): void {
+    this.workspace.device.set('noteSortReversed', reversed);
+  }
+
+  /** Its heading in the list. None among the notes on a passage, which come closest first. Observable. */
+  sectionOf(id: string): NoteSection | undefined {
+    const entry = this.workspace.replica.get('notes', id) && this.index.entry(id);
+    if (!entry || this.query.spans.length > 0) return undefined;
+    return sectionOf(entry, this.index.editTimes.of(entry.note), this.order.sort);
+  }
+
+  /** Writing in this note does not move it, until what is returned is called. */
+  holdPlaceOf(id: string): () => void {
+    const { index } = this;
+    index.editTimes.hold(index.entry(id)?.note);
+    return action(() => {
+      index.editTimes.hold(undefined);
+      index.place(id);
+      if (this.run) this.judge(this.run, id);
+    });
+  }
+
   clear(): void {
     this.text = '';
     this.chosenFilters = noFilters;
@@ -144,11 +179,11 @@ export class NoteSearch {
   }
 
   private plan(): Run | null {
-    const { query, filters, sort } = this;
-    if (!this.isNarrowed && sort === 'updated') return null;
+    const { query, filters, order } = this;
+    if (!this.isNarrowed && this.hasUsualOrder) return null;
     return {
       query,
-      sort,
+      order,
       matcher: noteMatcher(query, filters, this.workspace),
       found: new SortedIds(this.workspace.ports.scheduler),
     };
@@ -167,7 +202,7 @@ export class NoteSearch {
     const ids =
       passages.length > 0 && index.isComplete ? index.chapters.idsNear(passages) : index.recent.ids;
     const steps = sweep({
-      candidates: ids,
+      candidates: run.order.reversed ? [...ids].reverse() : ids,
       // Passages are ranked, so their first screenful is known only at the end.
       mayPause: passages.length === 0,
       judge: (some) => some.forEach((id) => this.judge(run, id)),
@@ -177,10 +212,10 @@ export class NoteSearch {
     this.cancelSweep = ports.scheduler.spawn('input', steps);
   }
 
-  private judge({ query, sort, matcher, found }: Run, id: string) {
+  private judge({ query, order, matcher, found }: Run, id: string) {
     const entry = this.index.entry(id);
     if (!entry || !matcher(entry)) return found.set(id, null);
-    const key = sortKey(entry, sort);
+    const key = sortKey(entry, this.index.editTimes.of(entry.note), order);
     found.set(
       id,
       query.spans.length > 0

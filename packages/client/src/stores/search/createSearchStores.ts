@@ -2,6 +2,7 @@ import { reaction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { GroupStores } from '../groups';
 import { GroupNoteIndex } from './GroupNoteIndex';
+import { NoteSelection } from './list/NoteSelection';
 import { NoteIndex } from './NoteIndex';
 import { NoteSearch } from './NoteSearch';
 import { PassageStore } from './PassageStore';
@@ -10,6 +11,7 @@ import { Searchables } from './Searchables';
 export interface SearchStores {
   noteIndex: NoteIndex;
   search: NoteSearch;
+  selection: NoteSelection;
   passages: PassageStore;
   /** For a `NoteFinder`. */
   searchables: Searchables;
@@ -30,5 +32,6 @@ export function createSearchStores(workspace: WorkspaceCore & GroupStores): Sear
   );
   onClose(() => groupNotes.replace([]));
   const passages = new PassageStore(replica, noteIndex, groupNotes);
-  return { noteIndex, search, passages, searchables };
+  const selection = new NoteSelection(replica, search);
+  return { noteIndex, search, selection, passages, searchables };
 }

@@ -1,4 +1,4 @@
-import type { Note } from '@notebook/model';
+import { calendarDateOf, type Note, type Timestamp } from '@notebook/model';
 import type { Searchable } from './Searchable';
 
 export const noteSorts = ['updated', 'studyDate', 'bible'] as const;
@@ -11,16 +11,44 @@ function ascending(number: number): string {
   return `${beyondAnySpan - number}`.padStart(9, '0');
 }
 
-/** Pinned notes come first. In Bible order a note goes by its first reference, and last without one. */
-export function sortKey(entry: Searchable<Note>, sort: NoteSort): string {
+export interface NoteOrder {
+  sort: NoteSort;
+  reversed: boolean;
+}
+
+export const usualOrder: NoteOrder = { sort: 'updated', reversed: false };
+
+/** What a note stands under in the list. A month is `YYYY-MM`. */
+export type NoteSection =
+  | { kind: 'pinned' | 'noPassage'; value?: undefined }
+  | { kind: 'edited' | 'studied' | 'book'; value: string };
+
+/** Either way round, pinned notes come first, and in Bible order those on no passage come last. */
+export function sortKey(
+  entry: Searchable<Note>,
+  editedAt: Timestamp,
+  { sort, reversed }: NoteOrder,
+): string {
   const { pinned, studyDate, updatedAt, id } = entry.note;
-  const first =
-    sort === 'updated'
-      ? ''
-      : sort === 'studyDate'
-        ? studyDate
-        : ascending(entry.spans[0]?.from ?? beyondAnySpan);
-  return `${pinned ? 1 : 0}${first}${updatedAt}${id}`;
+  const main = sort === 'bible' ? entry.spans[0] : undefined;
+  const first = main ? ascending(main.from) : sort === 'studyDate' ? studyDate : '';
+  const rank = first + editedAt + updatedAt;
+  const turned = reversed ? rank.replace(/\d/g, (digit) => `${9 - Number(digit)}`) : rank;
+  return `${pinned ? 1 : 0}${main ? 1 : 0}${turned}${id}`;
+}
+
+export function sectionOf(
+  entry: Searchable<Note>,
+  editedAt: Timestamp,
+  sort: NoteSort,
+): NoteSection {
+  const { pinned, studyDate } = entry.note;
+  if (pinned) return { kind: 'pinned' };
+  if (sort === 'studyDate') return { kind: 'studied', value: studyDate.slice(0, 7) };
+  if (sort === 'updated')
+    return { kind: 'edited', value: calendarDateOf(new Date(editedAt)).slice(0, 7) };
+  const { main } = entry.passages;
+  return main ? { kind: 'book', value: main.bookCode } : { kind: 'noPassage' };
 }
 
 export function closestFirstKey(distance: number, tieBreak: string): string {

@@ -50,9 +50,15 @@ interface FormatBarProps {
   surface: Surface;
   /** The note's, so that an inserted reference reads back as itself. */
   language: Language;
+  /** The picker opens there. */
+  near: Reference | null;
 }
 
-export const FormatBar = memo(function FormatBar({ surface, language }: FormatBarProps): ReactNode {
+export const FormatBar = memo(function FormatBar({
+  surface,
+  language,
+  near,
+}: FormatBarProps): ReactNode {
   const { t } = useTranslation();
   const frame = [styles.bar, { borderColor: useColors().line }];
   const wide = useWide();
@@ -91,7 +97,7 @@ export const FormatBar = memo(function FormatBar({ surface, language }: FormatBa
         )}
         {buttons(wide ? everything : atHand)}
       </View>
-      {picking && <ReferencePicker onPick={insert} onClose={() => setPicking(false)} />}
+      {picking && <ReferencePicker near={near} onPick={insert} onClose={() => setPicking(false)} />}
     </View>
   );
 });

@@ -4,7 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { DatePicker } from '@/components/DatePicker';
@@ -18,9 +18,8 @@ const collections = ['speakers', 'tags'] as const;
 /** The date, the speakers and the tags. */
 export const DetailChips = observer(function DetailChips({
   draft,
-}: {
-  draft: NoteDraft;
-}): ReactNode {
+  children,
+}: PropsWithChildren<{ draft: NoteDraft }>): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const studyDate = useNoteField(draft, 'studyDate');
@@ -59,6 +58,7 @@ export const DetailChips = observer(function DetailChips({
           onPress={() => setEditing({ collection, adding: true })}
         />
       ))}
+      {children}
       {pickingDate && (
         <DatePicker
           title={t('editor.date')}

@@ -1,117 +1,42 @@
 import type { LabelCollection, NoteDraft } from '@notebook/client';
-import { noteLimits, type Label, type Tag } from '@notebook/model';
-import Mic from 'lucide-react-native/icons/mic';
-import Plus from 'lucide-react-native/icons/plus';
+import { noteLimits } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { useTranslation } from '@/i18n/useTranslation';
-import { Dot, Row, Sheet, TextField } from '@/ui';
+import { LabelPicker } from '@/components/LabelPicker';
 
 const idsField = { speakers: 'speakerIds', tags: 'tagIds' } as const;
-
-/** Typing narrows the rest down. */
-const mostSuggestions = 50;
 
 interface LabelSheetProps {
   draft: NoteDraft;
   collection: LabelCollection;
-  /** Opened to add one, so the keyboard comes up. */
   adding: boolean;
   onClose(): void;
 }
 
-/** A note's speakers or tags: its own first, then earlier ones as suggestions. Adding one closes it. */
+/** A note's speakers or tags. */
 export const LabelSheet = observer(function LabelSheet({
   draft,
-  collection,
-  adding,
-  onClose,
+  ...picker
 }: LabelSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { collection } = picker;
   const store = useWorkspace()[collection];
   const field = idsField[collection];
-  const ids = store.resolveAll(draft.note[field]).map(({ id }) => id);
-  // Ordered as on opening, so that an unticked row stays under the thumb.
-  const [firstIds] = useState(ids);
-  const [name, setName] = useState('');
-  const suggestions = store.suggest(name);
-  const rows = [
-    ...suggestions.filter(({ id }) => firstIds.includes(id)),
-    ...suggestions.filter(({ id }) => !firstIds.includes(id)).slice(0, mostSuggestions),
-  ];
-  const problem = store.nameProblem(name);
-  const full = ids.length >= noteLimits[collection];
-
-  function add({ id }: Label) {
-    if (!ids.includes(id)) draft.update({ [field]: [...draft.note[field], id].filter(isKept) });
-    onClose();
-  }
-
-  function remove({ id }: Label) {
-    draft.update({ [field]: draft.note[field].filter((own) => store.resolve(own)?.id !== id) });
-  }
+  const own = draft.note[field];
 
   /** Ids of deleted labels stay, in case the deletion is undone, unless their room is needed. */
   function isKept(id: string, _index: number, all: string[]) {
     return all.length <= noteLimits[collection] || store.resolve(id) !== undefined;
   }
 
-  function submit() {
-    if (problem === 'empty') onClose();
-    else if (problem !== 'too-long' && !full) add(store.ensure(name));
-  }
-
   return (
-    <Sheet scroll={false} title={t(`editor.${collection}.title`)} onClose={onClose}>
-      <View style={styles.field}>
-        <TextField
-          label={t(`editor.${collection}.field`)}
-          hint={store.all.length === 0 ? t(`editor.${collection}.hint`) : undefined}
-          error={full ? t('editor.labels.full', { limit: noteLimits[collection] }) : null}
-          limit={store.nameLimit}
-          value={name}
-          autoFocus={adding}
-          autoCapitalize={collection === 'speakers' ? 'words' : 'sentences'}
-          autoComplete="off"
-          enterKeyHint="done"
-          submitBehavior="submit"
-          onChangeText={setName}
-          onSubmitEditing={submit}
-        />
-      </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.rows}>
-        {rows.map((label) => {
-          const selected = ids.includes(label.id);
-          return (
-            <Row
-              key={label.id}
-              role="checkbox"
-              label={label.name}
-              {...(collection === 'tags'
-                ? { leading: <Dot color={(label as Tag).color} size={10} /> }
-                : { icon: Mic })}
-              selected={selected}
-              disabled={full && !selected}
-              onPress={() => (selected ? remove(label) : add(label))}
-            />
-          );
-        })}
-        {problem === null && !full && (
-          <Row
-            icon={Plus}
-            label={t('editor.labels.create', { name: name.trim() })}
-            onPress={submit}
-          />
-        )}
-      </ScrollView>
-    </Sheet>
+    <LabelPicker
+      {...picker}
+      ids={store.resolveAll(own).map(({ id }) => id)}
+      onAdd={(id) => draft.update({ [field]: [...own, id].filter(isKept) })}
+      onRemove={(id) =>
+        draft.update({ [field]: own.filter((each) => store.resolve(each)?.id !== id) })
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
-  // A fixed height, so that the field stays put as the suggestions narrow.
-  rows: { flexBasis: 216, flexShrink: 1 },
 });

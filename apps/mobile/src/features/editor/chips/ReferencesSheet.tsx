@@ -1,4 +1,5 @@
 import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import BookMarked from 'lucide-react-native/icons/book-marked';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -8,7 +9,9 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Sheet, type MenuItem } from '@/ui';
 
 interface ReferencesSheetProps {
+  /** The main passage first. */
   references: Reference[];
+  onMakeMain(reference: Reference): void;
   removalOf(reference: Reference): MenuItem;
   onClose(): void;
 }
@@ -16,6 +19,7 @@ interface ReferencesSheetProps {
 /** All of a note's references, behind "+12". */
 export function ReferencesSheet({
   references,
+  onMakeMain,
   removalOf,
   onClose,
 }: ReferencesSheetProps): ReactNode {
@@ -29,18 +33,27 @@ export function ReferencesSheet({
         keyExtractor={referenceKey}
         initialNumToRender={16}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) => {
+        renderItem={({ item, index }) => {
+          const passage = referenceLabel(item, language);
           const { label, onPress } = removalOf(item);
           return (
             <View style={styles.row}>
               <View style={styles.chip}>
-                <ReferenceChip reference={item} />
+                <ReferenceChip reference={item} quiet={index > 0} />
               </View>
+              <IconButton
+                icon={BookMarked}
+                size={18}
+                color={index === 0 ? 'reference' : 'muted'}
+                selected={index === 0}
+                label={`${t('editor.references.makeMain')}: ${passage}`}
+                onPress={() => onMakeMain(item)}
+              />
               <IconButton
                 icon={X}
                 size={18}
                 color="muted"
-                label={`${label}: ${referenceLabel(item, language)}`}
+                label={`${label}: ${passage}`}
                 onPress={onPress}
               />
             </View>
@@ -53,6 +66,6 @@ export function ReferencesSheet({
 
 const styles = StyleSheet.create({
   list: { paddingLeft: 16, paddingRight: 8, paddingBottom: 12 },
-  chip: { flexShrink: 1 },
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  chip: { flex: 1 },
+  row: { flexDirection: 'row' },
 });

@@ -20,6 +20,7 @@ interface ReferenceActions {
   /** False, after saying why, when no more can be picked. */
   checkRoom(): boolean;
   add(references: Reference[]): void;
+  makeMain(reference: Reference): void;
   /** "Remove" for a picked reference, "Not a reference" for a typed one. Both can be undone. */
   removalOf(reference: Reference): MenuItem;
 }
@@ -30,6 +31,7 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
   const toast = useToast();
   const language = useLanguage();
   const pickedKeys = useNoteField(draft, 'references').map(referenceKey);
+  const chosenMain = useNoteField(draft, 'mainPassage');
 
   function checkRoom() {
     const hasRoom = draft.note.references.length < limit;
@@ -48,9 +50,15 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
     }
   }
 
+  function makeMain(mainPassage: Reference) {
+    draft.update({ mainPassage });
+  }
+
   function removalOf(reference: Reference): MenuItem {
     const key = referenceKey(reference);
-    const picked = pickedKeys.includes(key);
+    const isPicked = pickedKeys.includes(key);
+    const isChosenMain = Boolean(chosenMain && referenceKey(chosenMain) === key);
+    const picked = isPicked || isChosenMain;
     const otherPicked = ({ references }: Note) =>
       references.filter((own) => referenceKey(own) !== key);
     const otherDismissed = (note: Note) => note.dismissedReferences.filter((own) => own !== key);
@@ -60,6 +68,7 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
         -noteLimits.dismissedReferences,
       );
       draft.update(picked ? { references: otherPicked(draft.note) } : { dismissedReferences });
+      if (isChosenMain) draft.update({ mainPassage: null });
       toast({
         message: t(picked ? 'editor.references.removed' : 'editor.references.dismissed', {
           passage: referenceLabel(reference, language),
@@ -72,9 +81,9 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
     function undo() {
       const current = notes.open(draft.id);
       const references = [...otherPicked(current.note), reference].slice(0, limit);
-      current.update(
-        picked ? { references } : { dismissedReferences: otherDismissed(current.note) },
-      );
+      if (isPicked) current.update({ references });
+      if (isChosenMain) current.update({ mainPassage: reference });
+      if (!picked) current.update({ dismissedReferences: otherDismissed(current.note) });
       current.close();
     }
 
@@ -82,5 +91,5 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
     return { label, icon: X, onPress: remove };
   }
 
-  return { checkRoom, add, removalOf };
+  return { checkRoom, add, makeMain, removalOf };
 }

@@ -26,7 +26,8 @@ export const FeedRow = memo(function FeedRow({ note, references, terms }: FeedRo
       path={path}
       title={note.title}
       body={note.body}
-      references={references}
+      language={note.language}
+      passage={references[0]}
       terms={terms}
       caption={facts.filter(Boolean).join(' · ')}
       mark={isUnread(note) && <UnreadMark label={news} />}

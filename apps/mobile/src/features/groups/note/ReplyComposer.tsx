@@ -4,11 +4,10 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRules } from '@/components/community';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { centeredColumn, IconButton, Input, Text, useColors } from '@/ui';
+import { centeredColumn, IconButton, Input, Text, useColors, usePageInsets } from '@/ui';
 import { useCommand } from '../useCommand';
 
 interface ReplyComposerProps {
@@ -25,7 +24,7 @@ export const ReplyComposer = observer(function ReplyComposer({
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom } = usePageInsets();
   const { busy, problem, setProblem, run } = useCommand();
   const { underRules, rulesDialog } = useRules();
   const [textHeight, setTextHeight] = useState(0);

@@ -70,5 +70,5 @@ export const FilterChips = observer(function FilterChips(): ReactNode {
 const styles = StyleSheet.create({
   none: { height: 6 },
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { paddingHorizontal: 16, paddingBottom: 6, gap: 8 },
+  chips: { paddingHorizontal: 16, gap: 8 },
 });

@@ -18,6 +18,7 @@ export const FilterSheet = observer(function FilterSheet({
   const { t } = useTranslation();
   const { search, tags, speakers } = useWorkspace();
   const [name, setName] = useState('');
+  const { sort, reversed } = search.order;
   const { speakerId } = search.filters;
   const [shownTags, shownSpeakers] = [
     tags.suggest(name).slice(0, mostLabels),
@@ -43,8 +44,20 @@ export const FilterSheet = observer(function FilterSheet({
         <Segmented
           label={t('notebook.sort.title')}
           options={noteSorts.map((value) => ({ value, label: t(`notebook.sort.${value}`) }))}
-          value={search.sort}
-          onChange={(sort) => search.setSort(sort)}
+          value={sort}
+          onChange={(chosen) => search.setSort(chosen)}
+        />
+        <Segmented
+          label={t('notebook.sort.direction')}
+          options={[
+            { value: false, label: t(`notebook.sort.${sort === 'bible' ? 'genesis' : 'newest'}`) },
+            {
+              value: true,
+              label: t(`notebook.sort.${sort === 'bible' ? 'revelation' : 'oldest'}`),
+            },
+          ]}
+          value={reversed}
+          onChange={(chosen) => search.setReversed(chosen)}
         />
       </Group>
       <Group title={t('notebook.sort.studyDate')}>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { KeepingNotice } from '@/components/keeping';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Divider, IconButton, SearchField } from '@/ui';
+import { IconButton, SearchField } from '@/ui';
 import { useSearchFieldRef } from '../searchFocus';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
@@ -22,7 +22,6 @@ export const NotesTab = memo(function NotesTab(): ReactNode {
       <SearchBar />
       <FilterChips />
       <ResultCount />
-      <Divider />
       <NoteList />
     </>
   );
@@ -49,7 +48,7 @@ const SearchBar = observer(function SearchBar(): ReactNode {
           <IconButton
             icon={SlidersHorizontal}
             size={18}
-            color={search.sort === 'updated' ? 'muted' : 'accent'}
+            color={search.hasUsualOrder ? 'muted' : 'accent'}
             label={t('notebook.filter.title')}
             onPress={() => setFiltering(true)}
             style={styles.filter}
@@ -62,6 +61,6 @@ const SearchBar = observer(function SearchBar(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 6 },
+  bar: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 4 },
   filter: { marginVertical: -2, marginLeft: -8 },
 });

@@ -5,7 +5,7 @@ import { NumberCell, useColors } from '@/ui';
 import { useSetPlace } from '../place';
 
 /** Opacities of the reference colour, in hex. Ink keeps its contrast on the darkest. */
-const shades = ['26', '3B', '50', '66'];
+const shades = ['47', '54', '61', '6E'];
 
 /** Undefined where nothing was written. */
 export function shadeOf(total: number, most: number): string | undefined {

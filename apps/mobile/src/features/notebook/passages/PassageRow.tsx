@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useNames } from '@/components/community';
 import { NoteRow } from '@/components/NoteRow';
 import { useTranslation } from '@/i18n/useTranslation';
-import { OwnNoteRow, soughtFirst } from '../OwnNoteRow';
+import { OwnNoteRow, passageToShow } from '../OwnNoteRow';
 
 type Row = { key: string } & (
   | { kind: 'note' }
@@ -40,7 +40,7 @@ function ListItemRow({ list, item }: ListedItem): ReactNode {
       path={`/lists/${list.id}`}
       title={list.name}
       body={item.note}
-      references={[item.reference]}
+      passage={item.reference}
       caption={t('notebook.inList')}
     />
   );
@@ -61,7 +61,8 @@ const GroupNoteRow = observer(function GroupNoteRow({
       path={`/groups/${note.groupId}/notes/${note.shareId}`}
       title={note.title}
       body={note.body}
-      references={soughtFirst(references, sought.passages)}
+      language={note.language}
+      passage={passageToShow(references, sought.passages)}
       caption={t('notebook.sharedBy', {
         author: names.ofPerson(note.author),
         group: names.ofGroup(note.groupId),

@@ -1,0 +1,1 @@
+export const hasTouchScreen: boolean = matchMedia('(pointer: coarse)').matches;

@@ -1,0 +1,1 @@
+export { useBrowserBack as useBack } from '../useBrowserBack';

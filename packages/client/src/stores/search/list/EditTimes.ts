@@ -1,0 +1,44 @@
+import { timestampOf, type Note, type Timestamp } from '@notebook/model';
+import { observable, runInAction } from 'mobx';
+import type { Clock } from '../../../ports';
+import type { DeviceSettings } from '../../preferences';
+
+/** Clocks that are right still differ by about this much. */
+const slackMs = 60_000;
+
+/** When each note counts as last edited, for its place in the list. No note is changed. */
+export class EditTimes {
+  private readonly held = observable.map<string, Timestamp>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly device: DeviceSettings,
+  ) {}
+
+  of({ id, updatedAt }: Note): Timestamp {
+    const held = this.held.get(id);
+    if (held) return held;
+    return Date.parse(updatedAt) > this.clock.now() + slackMs
+      ? this.firstSeen(updatedAt)
+      : updatedAt;
+  }
+
+  /** Its time stands still, until another note is held or none. */
+  hold(note: Note | undefined): void {
+    runInAction(() => this.held.replace(note ? [[note.id, this.of(note)]] : []));
+  }
+
+  /** A fast clock's edit counts from when this device first saw it, so later edits pass it. */
+  private firstSeen(stamp: Timestamp): Timestamp {
+    const now = this.clock.now();
+    const sightings = this.device.get('stampsAhead');
+    const known = sightings.find(({ upTo }) => stamp <= upTo);
+    if (known) return known.seenAt;
+    const ahead = sightings.filter(({ upTo }) => Date.parse(upTo) > now);
+    const last = ahead.at(-1);
+    const isSameSighting = last && Math.abs(now - Date.parse(last.seenAt)) < slackMs;
+    const seenAt = isSameSighting ? ahead.pop()!.seenAt : timestampOf(now);
+    this.device.set('stampsAhead', [...ahead, { upTo: stamp, seenAt }]);
+    return seenAt;
+  }
+}
