@@ -6,7 +6,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text as Span, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Dot, Icon, Text, textSize, usePaints, useTitleLines } from '@/ui';
+import { Dot, Icon, Text, textSize, useColorStyles, useTitleLines } from '@/ui';
 import { SplitRow, type RowSelection } from './SplitRow';
 import { useLanguage } from './useLanguage';
 
@@ -53,7 +53,7 @@ export function NoteRow({
   const { t } = useTranslation();
   const language = useLanguage();
   const lines = useTitleLines();
-  const { ink } = usePaints();
+  const { ink } = useColorStyles();
   const preview = useMemo(
     () =>
       terms.length > 0
@@ -124,7 +124,7 @@ export function NoteRow({
 }
 
 function Marked({ text, terms }: { text: string; terms: readonly string[] }): ReactNode {
-  const { ink, ground } = usePaints();
+  const { ink, ground } = useColorStyles();
   const style = [styles.match, ink.onAccent, ground.accent];
   return highlight(text, terms).map((piece, at) =>
     piece.isMatch ? (

@@ -2,7 +2,7 @@ import { sampleReference } from '@notebook/client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
-import { links } from '@/platform/links';
+import { links } from '@/platform/otherApps/links';
 import { openTestApp } from '@/testing/openTestApp';
 import { MissingAppPrompt } from './bibleApp';
 import { ReferenceChip } from './ReferenceChip';

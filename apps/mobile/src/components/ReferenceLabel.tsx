@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, textSize, usePaints } from '@/ui';
+import { Text, textSize, useColorStyles } from '@/ui';
 
 interface ReferenceLabelProps {
   /** A reference's label, or a count such as "+2". */
@@ -20,7 +20,7 @@ export const ReferenceLabel = memo(function ReferenceLabel({
   quiet,
   beforeArrow,
 }: ReferenceLabelProps): ReactNode {
-  const { ground, border } = usePaints();
+  const { ground, border } = useColorStyles();
   return (
     <Text
       variant="chip"

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, type GestureResponderEvent, type ViewStyle } from 'react-native';
-import { Touchable, usePaints } from '@/ui';
+import { Touchable, useColorStyles } from '@/ui';
 import { useDetailBeside, useOpenDetail } from './SplitView';
 
 /** Makes a row one of several that can be selected. */
@@ -30,7 +30,7 @@ const DrawnRow = memo(function DrawnRow({
   style,
   children,
 }: SplitRowProps & { isOpen: boolean }): ReactNode {
-  const { border, ground } = usePaints();
+  const { border, ground } = useColorStyles();
   const openDetail = useOpenDetail();
   const ticked = selection?.ticked;
   const isSelecting = ticked !== undefined;

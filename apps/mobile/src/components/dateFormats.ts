@@ -8,7 +8,7 @@ import {
 } from '@notebook/model';
 import type { TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
-import { localeFor } from '@/platform/deviceLocale';
+import { localeFor } from '@/platform/language/deviceLocale';
 
 export interface DateFormats {
   /** For other `Intl` formats, as in `pt-BR`. */

@@ -1,5 +1,5 @@
 import { useTranslation } from '@/i18n/useTranslation';
-import { copyText } from '@/platform/clipboard';
+import { copyText } from '@/platform/otherApps/clipboard';
 import { useToast } from '@/ui';
 
 /** Puts text on the clipboard, and tells the user whether it is there. */

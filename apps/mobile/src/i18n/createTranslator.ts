@@ -1,4 +1,4 @@
-import '@/platform/pluralRules';
+import '@/platform/language/pluralRules';
 import type { Language } from '@notebook/model';
 import { createInstance, type TFunction } from 'i18next';
 import { en } from './en';

@@ -1,14 +1,14 @@
 import { createHttpServices, createLocalServices, type Ports } from '@notebook/client';
-import { clock } from './clock';
-import { deviceLanguage } from './deviceLocale';
+import { clock } from './time/clock';
+import { deviceLanguage } from './language/deviceLocale';
 import { lifecycle } from './lifecycle';
-import { links } from './links';
+import { links } from './otherApps/links';
 import { newId } from './newId';
-import { reminders } from './reminders';
-import { scheduler } from './scheduler';
-import { createSecrets } from './secrets';
+import { reminders } from './time/reminders';
+import { scheduler } from './time/scheduler';
+import { createSecrets } from './storage/secrets';
 import { serverUrl } from './serverUrl';
-import { createStorage } from './storage';
+import { createStorage } from './storage/storage';
 
 export function createPorts(): Ports {
   const basics = { storage: createStorage(), clock, newId };

@@ -3,10 +3,10 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { announce } from './announce';
-import { useColors } from './appearance';
-import { Button } from './Button';
+import { useColors } from './theme/appearance';
+import { Button } from './controls/Button';
 import { Icon, type IconSource } from './Icon';
-import { IconButton } from './IconButton';
+import { IconButton } from './controls/IconButton';
 import { Text } from './Text';
 
 const grounds = { neutral: 'sunken', accent: 'accentSoft', danger: 'dangerSoft' } as const;

@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useColors } from './appearance';
+import { useColors } from './theme/appearance';
 import { Text } from './Text';
 
 export function Card({ style, ...props }: ViewProps): ReactNode {

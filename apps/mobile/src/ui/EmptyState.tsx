@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { useColors } from './appearance';
+import { useColors } from './theme/appearance';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { useColors } from './appearance';
-import type { ColorName } from './colors';
+import { useColors } from './theme/appearance';
+import type { ColorName } from './theme/colors';
 
 /** Import each from `lucide-react-native/icons/<name>`: the barrel adds megabytes. */
 export type IconSource = LucideIcon;

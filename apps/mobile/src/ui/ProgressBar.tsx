@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from './appearance';
+import { useColors } from './theme/appearance';
 
 interface ProgressBarProps {
   label: string;

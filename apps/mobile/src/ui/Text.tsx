@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import type { ColorName } from './colors';
-import { usePaints } from './paints';
-import { cappedSize, mostGrowth, typography, type TextVariant } from './typography';
+import type { ColorName } from './theme/colors';
+import { useColorStyles } from './theme/colorStyles';
+import { cappedSize, mostGrowth, typography, type TextVariant } from './theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,7 +25,7 @@ export function Text({
       style={[
         typography[variant],
         cappedSize(typography[variant], maxFontSizeMultiplier),
-        usePaints().ink[color],
+        useColorStyles().ink[color],
         center && styles.center,
         style,
       ]}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
-import { useKeeping } from '@/platform/keeping';
+import { useKeeping } from '@/platform/storage/keeping';
 import { Banner, Button, Sheet } from '@/ui';
 import { useWorkspace } from '../client';
 import { WaysToKeep } from '../keeping';

@@ -1,6 +1,6 @@
 import { exportNotebook } from '@notebook/client';
 import { useTranslation } from '@/i18n/useTranslation';
-import { shareFile } from '@/platform/shareSheet';
+import { shareFile } from '@/platform/otherApps/shareSheet';
 import { useToast } from '@/ui';
 import { useClient } from '../client';
 import { useAccountAction } from './useAccountAction';

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { askToKeep } from '@/platform/keeping';
+import { askToKeep } from '@/platform/storage/keeping';
 import { useWorkspace } from '../client';
 
 /** Asks the browser to keep its storage once a note is written. It may agree on a later visit. */

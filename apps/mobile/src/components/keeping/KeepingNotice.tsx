@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { useKeeping } from '@/platform/keeping';
+import { useKeeping } from '@/platform/storage/keeping';
 import { Banner, Sheet } from '@/ui';
 import { useWorkspace } from '../client';
 import { ArrivalSheet } from './ArrivalSheet';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { useKeeping } from '@/platform/keeping';
+import { useKeeping } from '@/platform/storage/keeping';
 import { Button, Text } from '@/ui';
 import { useExport } from '../account/useExport';
 import { Steps } from './Steps';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
-import { IconButton, usePaints, useWide } from '@/ui';
+import { IconButton, useColorStyles, useWide } from '@/ui';
 
 /** The bar over a note. It leads back to the list on a phone, and hides the list on a tablet. */
 export const NoteHeader = observer(function NoteHeader({
@@ -16,7 +16,7 @@ export const NoteHeader = observer(function NoteHeader({
 }: PropsWithChildren<{ folded?: boolean }>): ReactNode {
   const { t } = useTranslation();
   const { device } = useWorkspace();
-  const { border } = usePaints();
+  const { border } = useColorStyles();
   const collapsed = device.get('columnsCollapsed');
   return (
     <View style={[styles.header, folded && [styles.folded, border.line]]}>

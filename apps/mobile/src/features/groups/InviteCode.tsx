@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
-import { shareText } from '@/platform/shareSheet';
+import { shareText } from '@/platform/otherApps/shareSheet';
 import { Button, Text, textSize, useToast } from '@/ui';
 import { useConfirmation } from './useConfirmation';
 

@@ -8,7 +8,7 @@ import { ListItems } from './ListItems';
 
 jest.mock('expo-router', () => ({ router: {} }));
 // With Reanimated loaded, a sheet's entrance looks for a real native view.
-jest.mock('@/ui/useEntrance', () => ({ useEntrance: () => ({}) }));
+jest.mock('@/ui/overlays/useEntrance', () => ({ useEntrance: () => ({}) }));
 
 it('draws the draggable list on a phone, and lets a screen reader move an item', async () => {
   const { workspace, render } = await openTestApp();

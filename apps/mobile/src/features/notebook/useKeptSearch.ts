@@ -1,7 +1,7 @@
 import { autorun } from 'mobx';
 import { useEffect } from 'react';
 import { useWorkspace } from '@/components/client';
-import { acrossReload } from '@/platform/acrossReload';
+import { acrossReload } from '@/platform/storage/acrossReload';
 
 const key = 'search';
 

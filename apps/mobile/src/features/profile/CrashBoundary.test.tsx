@@ -1,11 +1,11 @@
 import { CrashLog } from '@notebook/client';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { shareFile } from '@/platform/shareSheet';
+import { shareFile } from '@/platform/otherApps/shareSheet';
 import { openTestApp } from '@/testing/openTestApp';
 import { Text } from '@/ui';
 import { CrashBoundary } from './CrashBoundary';
 
-jest.mock('@/platform/shareSheet', () => ({ shareFile: jest.fn() }));
+jest.mock('@/platform/otherApps/shareSheet', () => ({ shareFile: jest.fn() }));
 
 test('a fatal error stores the open draft, and its log leaves only when it is shared', async () => {
   ErrorUtils.setGlobalHandler(() => {});

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useAccountAction } from '@/components/account/useAccountAction';
 import { useTranslation } from '@/i18n/useTranslation';
-import { shareFile } from '@/platform/shareSheet';
+import { shareFile } from '@/platform/otherApps/shareSheet';
 import { Button, type ButtonProps } from '@/ui';
 import { useCrashLog } from './useCrashLog';
 

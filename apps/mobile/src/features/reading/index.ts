@@ -1,4 +1,4 @@
-export * from './NewPlanScreen';
+export * from './newPlan/NewPlanScreen';
 export * from './PlanBrowserScreen';
 export * from './PlanScreen';
 export * from './ReadingCompanion';

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { useColorScheme } from 'react-native';
 import { ClientContext } from '@/components/client';
-import { deviceLanguage } from '@/platform/deviceLocale';
+import { deviceLanguage } from '@/platform/language/deviceLocale';
 import {
   AppearanceProvider,
   EdgesProvider,
@@ -26,7 +26,7 @@ import {
 import { LaunchProblem } from './LaunchProblem';
 import { useClientLaunch } from './useClientLaunch';
 import { WebAppNotices } from './WebAppNotices';
-import { Words } from './Words';
+import { LanguageProvider } from './LanguageProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -50,7 +50,7 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
   return (
     <AppearanceProvider value={appearance}>
       <ThemeProvider value={navigationTheme}>
-        <Words language={language}>
+        <LanguageProvider language={language}>
           <StatusBar style="auto" />
           {launch.state === 'open' ? (
             <ClientContext value={client}>
@@ -72,7 +72,7 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
           ) : (
             <LaunchProblem problem={launch.state} onRetry={retry} />
           )}
-        </Words>
+        </LanguageProvider>
       </ThemeProvider>
     </AppearanceProvider>
   );

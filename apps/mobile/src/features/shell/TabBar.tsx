@@ -13,7 +13,7 @@ import { useOpenNoteId } from '@/components/navigation';
 import { panels } from '@/components/TabHeader';
 import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Cover, usePaints, useWide, type TabBarProps, usePageInsets } from '@/ui';
+import { Cover, useColorStyles, useWide, type TabBarProps, usePageInsets } from '@/ui';
 import { TabButton } from './TabButton';
 
 export const tabs = [
@@ -43,7 +43,7 @@ interface BarProps extends Pick<TabBarProps, 'navigate'> {
 }
 
 const BottomBar = memo(function BottomBar(props: BarProps): ReactNode {
-  const { ground, border } = usePaints();
+  const { ground, border } = useColorStyles();
   const paddingBottom = usePageInsets().bottom;
   return (
     <View style={[styles.bar, ground.surface, border.line, { paddingBottom }]}>
@@ -53,7 +53,7 @@ const BottomBar = memo(function BottomBar(props: BarProps): ReactNode {
 });
 
 const Rail = memo(function Rail(props: BarProps): ReactNode {
-  const { ground, border } = usePaints();
+  const { ground, border } = useColorStyles();
   const insets = usePageInsets();
   return (
     <View style={[styles.rail, ground.background, border.line, { paddingLeft: insets.left }]}>

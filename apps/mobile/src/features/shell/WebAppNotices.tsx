@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
-import { keepOfflineCopy, opensOffline } from '@/platform/offlineCopy';
+import { keepOfflineCopy, opensOffline } from '@/platform/storage/offlineCopy';
 import { EdgeBanner } from '@/ui';
 
 /** Says when a new version is waiting, and when the address rules out opening offline. */

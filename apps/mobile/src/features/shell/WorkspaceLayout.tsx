@@ -4,7 +4,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { useClient, WorkspaceContext } from '@/components/client';
 import { AskToKeep } from '@/components/keeping';
 import { panels } from '@/components/TabHeader';
-import { eraseSharedFiles } from '@/platform/shareSheet';
+import { eraseSharedFiles } from '@/platform/otherApps/shareSheet';
 import { Stack, useFocusRescue } from '@/ui';
 import { StorageFailureBanner } from './StorageFailureBanner';
 

@@ -1,6 +1,6 @@
 import { createClient, type Client } from '@notebook/client';
 import { useCallback, useEffect, useState } from 'react';
-import { claimActiveTab } from '@/platform/activeTab';
+import { claimActiveTab } from '@/platform/storage/activeTab';
 import { createPorts } from '@/platform/createPorts';
 
 export type Launch =

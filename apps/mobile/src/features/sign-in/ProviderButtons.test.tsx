@@ -8,7 +8,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { ClientContext } from '@/components/client';
 import { ToastProvider } from '@/ui';
-import { Words } from '../shell/Words';
+import { LanguageProvider } from '../shell/LanguageProvider';
 import { ProviderButtons } from './ProviderButtons';
 import { ProviderReturnScreen } from './ProviderReturnScreen';
 
@@ -49,11 +49,11 @@ async function launch(ports, element = <ProviderButtons next="/join/CODE" />) {
   const client = await createClient(ports);
   sessions.push(client.session);
   render(
-    <Words language="en">
+    <LanguageProvider language="en">
       <ClientContext value={client}>
         <ToastProvider>{element}</ToastProvider>
       </ClientContext>
-    </Words>,
+    </LanguageProvider>,
   );
   // Lets the service's answers arrive.
   await act(async () => {});

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { afterPaint, Button, Screen, Tabs } from '@/ui';
 import { CredentialsForm } from './CredentialsForm';
 import { enterApp, safeRoute } from './enterApp';
-import { FrontPage, Lead } from './FrontPage';
+import { FrontPage, Lead } from './front/FrontPage';
 import { LeftNotesDialog } from './LeftNotesDialog';
 import { ForgotPassword } from './mail/ForgotPassword';
 import { OrRule, ProviderButtons } from './ProviderButtons';

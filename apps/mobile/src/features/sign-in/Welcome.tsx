@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Text, useWide } from '@/ui';
-import { FrontPage } from './FrontPage';
+import { FrontPage } from './front/FrontPage';
 
 interface WelcomeProps {
   onStart(): void;

@@ -1,5 +1,5 @@
 import { useWorkspace } from '@/components/client';
-import { pickFiles } from '@/platform/pickFiles';
+import { pickFiles } from '@/platform/otherApps/pickFiles';
 
 export function useChooseFiles(): () => void {
   const { importer } = useWorkspace();

@@ -1,1 +1,1 @@
-export { useBrowserBack as useBack } from '../useBrowserBack';
+export { useBrowserBack as useBack } from '../overlays/useBrowserBack';

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Touchable } from '../Touchable';
+import { Touchable } from './Touchable';
 import { SingleTaps } from './singleTaps';
 
 type Tap = [name: string, timestamp: number, pageY?: number];

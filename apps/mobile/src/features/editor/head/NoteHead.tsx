@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { NoteAudience } from '@/components/NoteAudience';
 import { useTranslation } from '@/i18n/useTranslation';
-import { centeredColumn, usePaints } from '@/ui';
+import { centeredColumn, useColorStyles } from '@/ui';
 import { ReferenceChips } from '../chips/ReferenceChips';
 import { TitleField, type TextSource } from '../surface';
 import { useNoteField } from '../useNoteField';
@@ -35,7 +35,7 @@ export const NoteHead = observer(function NoteHead({
       style={folded ? styles.folded : styles.shown}
       contentContainerStyle={centeredColumn}
     >
-      <View style={[styles.head, usePaints().border.line]}>
+      <View style={[styles.head, useColorStyles().border.line]}>
         <TitleField
           source={title}
           label={t('editor.title')}

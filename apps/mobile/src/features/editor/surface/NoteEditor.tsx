@@ -2,7 +2,7 @@
 
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from 'react';
-import { useBundledFonts } from '@/ui/useBundledFonts';
+import { useBundledFonts } from '@/ui/theme/useBundledFonts';
 import type { FromEditor, ToEditor } from './bridge/messages';
 import { Editor } from './codemirror/Editor';
 

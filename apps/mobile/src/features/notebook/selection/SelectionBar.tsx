@@ -13,7 +13,16 @@ import { useWorkspace } from '@/components/client';
 import { useOpenNoteId } from '@/components/navigation';
 import { useSendOut } from '@/components/SendOut';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Banner, Dialog, Icon, Text, Touchable, usePaints, useWide, usePageInsets } from '@/ui';
+import {
+  Banner,
+  Dialog,
+  Icon,
+  Text,
+  Touchable,
+  useColorStyles,
+  useWide,
+  usePageInsets,
+} from '@/ui';
 import { TagsSheet } from './TagsSheet';
 
 /** What can be done with the selected notes. */
@@ -21,7 +30,7 @@ export const SelectionBar = observer(function SelectionBar(): ReactNode {
   const { t } = useTranslation();
   const { selection, notes } = useWorkspace();
   const { exportMarkdown } = useSendOut();
-  const { ground, border } = usePaints();
+  const { ground, border } = useColorStyles();
   const { bottom } = usePageInsets();
   // On a phone the tabs lie below it.
   const paddingBottom = useWide() ? bottom : 0;

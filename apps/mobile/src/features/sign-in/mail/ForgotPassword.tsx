@@ -6,7 +6,7 @@ import { unsentWords, useMailDelivery } from '@/components/account/useMailDelive
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui';
-import { FrontPage, Lead } from '../FrontPage';
+import { FrontPage, Lead } from '../front/FrontPage';
 
 interface Request {
   email: string;

@@ -8,7 +8,7 @@ import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Row, Section, useToast } from '@/ui';
 import { enterApp } from '../enterApp';
-import { Lead } from '../FrontPage';
+import { Lead } from '../front/FrontPage';
 
 interface NewPasswordFormProps {
   token: string;

@@ -5,7 +5,7 @@ import { problemWords, refusalCodeOf } from '@/components/account/problemWords';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Loading } from '@/ui';
-import { FrontPage, Lead } from '../FrontPage';
+import { FrontPage, Lead } from '../front/FrontPage';
 import { NewPasswordForm } from './NewPasswordForm';
 import { useMailToken } from './useMailToken';
 

@@ -4,7 +4,7 @@ import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Loading } from '@/ui';
 import { enterApp } from '../enterApp';
-import { FrontPage, Lead } from '../FrontPage';
+import { FrontPage, Lead } from '../front/FrontPage';
 import { useMailToken } from './useMailToken';
 
 export function VerifyEmailScreen(): ReactNode {

@@ -1,9 +1,9 @@
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { headingScale } from '@/components/FormattedText/headingScale';
-import { palettes, type ColorName } from '@/ui/colors';
-import { textMeasure } from '@/ui/layout';
-import { fonts, typography } from '@/ui/typography';
+import { palettes, type ColorName } from '@/ui/theme/colors';
+import { textMeasure } from '@/ui/theme/layout';
+import { fonts, typography } from '@/ui/theme/typography';
 import type { EditorSettings } from '../bridge/messages';
 
 /** The theme reads its colours and size from these, so a change of appearance rebuilds nothing. */
