@@ -7,7 +7,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text as Span, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Dot, Icon, Text, textSize, useColorStyles, useTitleLines } from '@/ui';
-import { SplitRow, type RowSelection } from './SplitRow';
+import { SplitRow, type RowSelection } from './layout/SplitRow';
 import { useLanguage } from './useLanguage';
 
 interface NoteRowProps {

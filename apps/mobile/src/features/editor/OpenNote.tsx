@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSendOut } from '@/components/SendOut';
 import { ShareSheet } from '@/components/ShareSheet';
-import { useColumnsCollapsed } from '@/components/useColumnsCollapsed';
+import { useColumnsCollapsed } from '@/components/layout/useColumnsCollapsed';
 import { useTranslation } from '@/i18n/useTranslation';
 import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
 import { FindShortcut } from './bar/FindShortcut';

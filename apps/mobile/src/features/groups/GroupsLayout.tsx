@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { SplitView } from '@/components/SplitView';
+import { SplitView } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { GroupsScreen } from './list/GroupsScreen';

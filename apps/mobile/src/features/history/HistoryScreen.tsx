@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, EmptyState, Loading, Row, Screen, ScreenContent, Section, useToast } from '@/ui';

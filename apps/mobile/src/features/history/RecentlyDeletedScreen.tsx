@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RecycledList } from '@/components/RecycledList';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { FormattedText } from '@/components/FormattedText';
 import { useTranslation } from '@/i18n/useTranslation';
 import {

@@ -4,7 +4,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Divider, EmptyState, Loading, Screen } from '@/ui';
 import { AddBar } from './AddBar';

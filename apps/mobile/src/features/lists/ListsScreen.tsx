@@ -7,9 +7,9 @@ import { FlatList } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { ListNameDialog } from '@/components/ListNameDialog';
 import { goTo } from '@/components/navigation';
-import { SplitRow } from '@/components/SplitRow';
-import { useOpenDetail } from '@/components/SplitView';
-import { TabHeader } from '@/components/TabHeader';
+import { SplitRow } from '@/components/layout/SplitRow';
+import { useOpenDetail } from '@/components/layout/SplitView';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import {

@@ -1,6 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, type ReactNode } from 'react';
-import { SplitView } from '@/components/SplitView';
+import { SplitView } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { NotebookScreen } from './NotebookScreen';

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { openTestApp } from '@/testing/openTestApp';
-import { SplitIndex } from '@/components/SplitView';
+import { SplitIndex } from '@/components/layout/SplitView';
 import { NotebookLayout } from './NotebookLayout';
 
 let workspace;

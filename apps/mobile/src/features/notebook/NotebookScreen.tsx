@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { TabHeader } from '@/components/TabHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, FloatingButton, Screen, Tabs, useWide, type ButtonProps } from '@/ui';
 import { NotebookMenu } from './NotebookMenu';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { NoteRow } from '@/components/NoteRow';
-import type { RowSelection } from '@/components/SplitRow';
+import type { RowSelection } from '@/components/layout/SplitRow';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon } from '@/ui';
 

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { AlertSetting } from '@/components/AlertSetting';
+import { AlertSetting } from '@/components/alerts/AlertSetting';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';

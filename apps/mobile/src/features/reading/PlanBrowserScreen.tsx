@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Screen, ScreenContent, Section } from '@/ui';
 import { PlanRow } from './PlanRow';

@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen } from '@/ui';

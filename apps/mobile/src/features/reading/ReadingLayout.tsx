@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { SplitView } from '@/components/SplitView';
+import { SplitView } from '@/components/layout/SplitView';
 import { PlanBrowser } from './PlanBrowserScreen';
 import { PlanDetail } from './PlanScreen';
 import { ReadingScreen } from './ReadingScreen';

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
 import { AskToKeep } from '@/components/keeping';
-import { panels } from '@/components/TabHeader';
+import { panels } from '@/components/layout/TabHeader';
 import { eraseSharedFiles } from '@/platform/otherApps/shareSheet';
 import { Stack, useFocusRescue } from '@/ui';
 import { StorageFailureBanner } from './StorageFailureBanner';

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { SplitRow } from '@/components/SplitRow';
+import { SplitRow } from '@/components/layout/SplitRow';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Text } from '@/ui';

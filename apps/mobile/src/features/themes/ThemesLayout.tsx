@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import { useCallback, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { SplitView } from '@/components/SplitView';
+import { SplitView } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
 import { ThemesScreen } from './ThemesScreen';

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { TabHeader } from '@/components/TabHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Chip, ChipRow, Divider, Screen, SearchField } from '@/ui';
 import { NoThemes } from './NoThemes';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
-import { AlertSetting } from '@/components/AlertSetting';
+import { AlertSetting } from '@/components/alerts/AlertSetting';
 import { ReadingCompanion } from '@/features/reading/ReadingCompanion';
 import { openTestApp } from '@/testing/openTestApp';
 import { reminders } from './reminders';

@@ -1,1 +1,1 @@
-export { SplitIndex as default } from '@/components/SplitView';
+export { SplitIndex as default } from '@/components/layout/SplitView';

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, IconButton, Screen, Tabs, Text } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { CommunityGate, NotLoaded, useCommunity } from '@/components/community';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen } from '@/ui';
 

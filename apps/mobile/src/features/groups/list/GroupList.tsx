@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
-import { useOpenDetail } from '@/components/SplitView';
+import { useOpenDetail } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState } from '@/ui';
 import { CommandSheet } from '../CommandSheet';

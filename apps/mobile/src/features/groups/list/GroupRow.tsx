@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, useNames } from '@/components/community';
-import { SplitRow } from '@/components/SplitRow';
+import { SplitRow } from '@/components/layout/SplitRow';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Text } from '@/ui';
 import { UnreadMark } from '../UnreadMark';

@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { NotLoaded, useNames } from '@/components/community';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Screen, ScreenContent, Section, Text } from '@/ui';
 

@@ -4,7 +4,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { AboveKeyboard, centeredColumn, Divider, Screen } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { WithGroup } from '../group/WithGroup';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { Avatar, RulesList, useCommunity, useNames } from '@/components/community';
-import { DetailHeader } from '@/components/DetailHeader';
+import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Screen, ScreenContent, Section, Text } from '@/ui';
 import { CommandButton } from '../CommandButton';

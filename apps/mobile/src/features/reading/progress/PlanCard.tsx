@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
-import { useOpenDetail } from '@/components/SplitView';
+import { useOpenDetail } from '@/components/layout/SplitView';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Divider, Icon, Text, Touchable, touchTarget } from '@/ui';

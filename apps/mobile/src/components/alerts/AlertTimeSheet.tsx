@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Chip, Sheet, Text } from '@/ui';
-import { useDateFormats } from './dateFormats';
+import { useDateFormats } from '../dateFormats';
 
 const twoDigits = (number: number) => `${number}`.padStart(2, '0');
 const hours = Array.from({ length: 24 }, (_, hour) => twoDigits(hour));

@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Cover, Screen, Stack, useColors, useWide, type StackProps } from '@/ui';
-import { goTo } from './navigation';
+import { goTo } from '../navigation';
 import { useColumnsCollapsed } from './useColumnsCollapsed';
 
 interface Panes {

@@ -1,6 +1,6 @@
 import { useWide } from '@/ui';
-import { useClient } from './client';
-import { useOpenNoteId } from './navigation';
+import { useClient } from '../client';
+import { useOpenNoteId } from '../navigation';
 
 /** The rail and the list hide only around an open note, whose toolbar can bring them back. */
 export function useColumnsCollapsed(): boolean {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, IconButton, Text, useWide } from '@/ui';
-import { goBack } from './navigation';
+import { goBack } from '../navigation';
 
 interface DetailHeaderProps {
   title?: string;

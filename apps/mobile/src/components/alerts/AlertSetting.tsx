@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section, SwitchRow } from '@/ui';
 import { AlertTimeSheet, clockTime } from './AlertTimeSheet';
-import { useWorkspace } from './client';
-import { useDateFormats } from './dateFormats';
+import { useWorkspace } from '../client';
+import { useDateFormats } from '../dateFormats';
 
 /** Profile's section for the daily reading alert. */
 export const AlertSetting = observer(function AlertSetting(): ReactNode {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Text, useWide } from '@/ui';
-import { SyncAlert } from './SyncMark';
+import { SyncAlert } from '../SyncMark';
 
 export const panels = [
   { name: 'tools', icon: Wrench },
