@@ -10,6 +10,7 @@ import {
 } from '@notebook/model';
 import isEqual from 'fast-deep-equal';
 import type { Ports } from '../ports';
+import type { Drafts } from './Draft';
 import { isAncestor, withAncestor } from './lineage';
 import type { RecordStore } from './RecordStore';
 import { commonPast, includesLostBase, refillOf, withBaseLost } from './refill';
@@ -25,12 +26,11 @@ import {
 
 /** Every merge goes through here. Nothing in it awaits, so no keystroke can fall in between. */
 export class Reconciler {
-  /** By note id: the way to put an open editor's text into its record. */
-  readonly drafts = new Map<string, () => void>();
   private readonly lastCombinedAt = new Map<string, number>();
 
   constructor(
     private readonly records: RecordStore,
+    private readonly drafts: Drafts,
     private readonly ports: Pick<Ports, 'clock' | 'newId'>,
   ) {}
 
@@ -114,7 +114,7 @@ export class Reconciler {
   }
 
   private freshRecord<C extends CollectionName>(collection: C, id: string) {
-    if (collection === 'notes') this.drafts.get(id)?.();
+    this.drafts[collection]?.get(id)?.store();
     return this.records.get(collection, id);
   }
 

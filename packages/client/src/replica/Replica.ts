@@ -15,6 +15,7 @@ import type { StoredTest } from './loading/Backlog';
 import type { Damage } from './loading/damage';
 import { FirstNotes } from './loading/FirstNotes';
 import { VersionShelf } from './history/VersionShelf';
+import type { Draft, Drafts } from './Draft';
 import { Reconciler } from './Reconciler';
 import { RecordLoader } from './loading/RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
@@ -47,6 +48,7 @@ export class Replica {
   readonly shares: StoredMap<Record<string, boolean>>;
   /** What the user has yet to be told of. */
   readonly damage: StoredMap<Damage>;
+  readonly drafts: Drafts = {};
   /** These three are for sync. Stores use the methods below. */
   readonly records: RecordStore;
   readonly reconciler: Reconciler;
@@ -70,7 +72,7 @@ export class Replica {
     this.damage = new StoredMap(keys.damageNotices, this.writes);
     this.position = new SyncPosition(this.writes, stored);
     this.records = new RecordStore(this.writes);
-    this.reconciler = new Reconciler(this.records, ports);
+    this.reconciler = new Reconciler(this.records, this.drafts, ports);
     this.loader = new RecordLoader(area, this.writes, this);
     makeObservable<this, 'readFailure'>(this, { loaded: observable, readFailure: observableRef });
   }
@@ -149,6 +151,15 @@ export class Replica {
     return isWaiting(this.records.get(collection, id));
   }
 
+  /** Deleted ones too, during their undo. Observable. */
+  unsentCopy<C extends CollectionName>(collection: C, id: string): Documents[C] | undefined {
+    return this.records.get(collection, id).local ?? undefined;
+  }
+
+  unsentIds(collection: CollectionName): ReadonlySet<string> {
+    return this.records.tables[collection].waiting;
+  }
+
   /** The server has it, or may have by now. */
   wasSent(collection: CollectionName, id: string): boolean {
     const { base, pending } = this.records.get(collection, id);
@@ -215,8 +226,12 @@ export class Replica {
     return when(() => this.loaded);
   }
 
+  get openDrafts(): Draft[] {
+    return Object.values(this.drafts).flatMap((drafts) => [...drafts.values()]);
+  }
+
   flushDrafts(): void {
-    this.reconciler.drafts.forEach((flush) => flush());
+    for (const draft of this.openDrafts) draft.store();
   }
 
   /** Resolves once all that was saved, open drafts included, is in storage. Rejects if it is not. */

@@ -21,22 +21,18 @@ export class Outbox {
   private readonly parked = observable.map<string, { copy: unknown; refusal: Refusal }>([], {
     deep: false,
   });
-  private readonly heldNotes = new Set<string>();
 
   constructor(private readonly replica: Replica) {
     makeObservable(this, { count: computed, documents: computed, refused: computed });
   }
 
   get count(): number {
-    const { tables } = this.replica.records;
-    return workCollections.reduce((sum, name) => sum + tables[name].waiting.size, 0);
+    return workCollections.reduce((sum, name) => sum + this.replica.unsentIds(name).size, 0);
   }
 
   get documents(): UnsentDocument[] {
     return workCollections.flatMap((collection) =>
-      [...this.replica.records.tables[collection].waiting].map((id) =>
-        this.describe(collection, id),
-      ),
+      [...this.replica.unsentIds(collection)].map((id) => this.describe(collection, id)),
     );
   }
 
@@ -63,29 +59,17 @@ export class Outbox {
     runInAction(() => this.parked.clear());
   }
 
-  hold(noteId: string): void {
-    this.heldNotes.add(noteId);
-  }
-
-  release(noteId: string): void {
-    this.heldNotes.delete(noteId);
-  }
-
-  releaseAll(): void {
-    this.heldNotes.clear();
-  }
-
   /** Tags and speakers first, and a note before its history. */
   *due(): Generator<[CollectionName, string]> {
     for (const collection of collectionNames) {
-      for (const id of this.replica.records.tables[collection].waiting) {
+      for (const id of this.replica.unsentIds(collection)) {
         if (this.isDue(collection, id)) yield [collection, id];
       }
     }
   }
 
   private isDue(collection: CollectionName, id: string): boolean {
-    const { records } = this.replica;
+    const { records, drafts } = this.replica;
     const { local, pending } = records.get(collection, id);
     if (pending) return true;
     if (this.parked.size > 0 && this.refusalOf(collection, id)) return false;
@@ -96,8 +80,8 @@ export class Outbox {
       const owner = records.get(history.of, local[history.idField as keyof typeof local]);
       return owner.base !== null && owner.pending?.payload !== null;
     }
-    // A note stays here while it is being typed, and while its deletion can be undone.
-    return collection !== 'notes' || !(this.heldNotes.has(id) || isDeleted(local));
+    // A document stays here while it is being typed, and while its deletion can be undone.
+    return !drafts[collection]?.get(id)?.isBeingTyped && !isDeleted(local);
   }
 
   private describe(collection: CollectionName, id: string): UnsentDocument {

@@ -107,7 +107,7 @@ export class ShareQueue {
     const isGone = ({ noteId, groupId }: ShareCommand) => {
       const { base, local } = this.replica.records.get('notes', noteId);
       const isAbsent = base === null && local === undefined;
-      return isAbsent && groupId !== keptReplies && !this.replica.reconciler.drafts.has(noteId);
+      return isAbsent && groupId !== keptReplies && !this.replica.drafts.notes?.has(noteId);
     };
     const settled = this.commands().filter((one) => this.sent.has(keyOf(one)) || isGone(one));
     this.sent.clear();
@@ -133,7 +133,9 @@ export class ShareQueue {
   /** Each follows its note's deletion, since the server keeps the replies of a note that exists. */
   private async sendErasures(service: SyncService) {
     const erasures = this.commands()
-      .filter(({ noteId, groupId }) => groupId === keptReplies && !this.isUnsent(noteId))
+      .filter(
+        ({ noteId, groupId }) => groupId === keptReplies && !this.replica.isUnsent('notes', noteId),
+      )
       .slice(0, notesPerErasure);
     if (erasures.length === 0) return false;
     await refusalOf(service.eraseReplies(erasures.map(({ noteId }) => noteId)));
@@ -153,11 +155,9 @@ export class ShareQueue {
     if (!shared) return true;
     // A group must never see words that the writer took out before sharing.
     const { base } = this.replica.records.get('notes', noteId);
-    return base !== null && !this.isUnsent(noteId) && !this.changedNoteIds.has(noteId);
-  }
-
-  private isUnsent(noteId: string): boolean {
-    return this.replica.records.get('notes', noteId).local !== undefined;
+    return (
+      base !== null && !this.replica.isUnsent('notes', noteId) && !this.changedNoteIds.has(noteId)
+    );
   }
 }
 

@@ -94,8 +94,7 @@ export class SyncEngine {
 
   /** Tries everything at once, refused documents too. Resolves when done or stopped by a failure. */
   async syncNow(): Promise<void> {
-    this.replica.flushDrafts();
-    this.outbox.releaseAll();
+    for (const draft of this.replica.openDrafts) draft.flush();
     this.outbox.unparkAll();
     this.retry();
     while (this.round) await this.round;
@@ -115,24 +114,15 @@ export class SyncEngine {
     this.retry();
   }
 
-  /** Keeps a note's edits on the device until `release`. */
-  hold(noteId: string): void {
-    this.outbox.hold(noteId);
-  }
-
-  release(noteId: string): void {
-    this.outbox.release(noteId);
-    this.wake();
+  /** Something may have become due. */
+  wake(): void {
+    if (!this.isActive || this.backoff.isWaiting) return;
+    this.wokenBy ??= 'work';
+    this.round ??= this.runRound();
   }
 
   private get isActive() {
     return this.stopListening !== null && this.obstacle !== 'unauthorized';
-  }
-
-  private wake() {
-    if (!this.isActive || this.backoff.isWaiting) return;
-    this.wokenBy ??= 'work';
-    this.round ??= this.runRound();
   }
 
   private pullSoon() {

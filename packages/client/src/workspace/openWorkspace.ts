@@ -62,6 +62,7 @@ export async function openWorkspace(
 
   async function close() {
     sync.stop();
+    replica.flushDrafts();
     for (const release of releases.splice(0)) await release();
     await replica.close();
   }

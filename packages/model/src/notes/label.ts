@@ -44,11 +44,6 @@ export function isLabelCollection(collection: string): collection is LabelCollec
   return collection in labelKinds;
 }
 
-export const nameLimits = {
-  tags: labelKinds.tags.nameLimit,
-  speakers: labelKinds.speakers.nameLimit,
-};
-
 const mergedInto = idSchema.allow(null).default(null);
 
 export const speakerSchema = documentSchema<Speaker>({

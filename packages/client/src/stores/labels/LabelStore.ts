@@ -2,18 +2,17 @@ import {
   cleanText,
   foldText,
   followMerges,
+  labelKinds,
   nameKey,
-  nameLimits,
-  tagColors,
   timestampOf,
   type Documents,
+  type LabelCollection,
 } from '@notebook/model';
 import { computed, makeObservable } from 'mobx';
 import type { Ports } from '../../ports';
 import type { Replica } from '../../replica';
 import { LabelTrash } from './LabelTrash';
 
-export type LabelCollection = 'tags' | 'speakers';
 export type NameProblem = 'empty' | 'too-long' | 'taken';
 
 /** The tags or the speakers. Notes point to them by id, so nothing here rewrites a note. */
@@ -33,7 +32,7 @@ export class LabelStore<C extends LabelCollection> {
   }
 
   get nameLimit(): number {
-    return nameLimits[this.collection];
+    return labelKinds[this.collection].nameLimit;
   }
 
   /** Sorted by name, without those merged into another. */
@@ -90,7 +89,7 @@ export class LabelStore<C extends LabelCollection> {
       name: cleanText(name.trim()),
       mergedInto: null,
       updatedAt: timestampOf(this.ports.clock.now()),
-      ...(this.collection === 'tags' && { color: tagColors[this.all.length % tagColors.length] }),
+      ...labelKinds[this.collection].defaults(this.all.length),
     } as Documents[C];
     this.replica.save(this.collection, label);
     return this.replica.get(this.collection, label.id)!;

@@ -1,2 +1,3 @@
+export type { LabelCollection } from '@notebook/model';
 export * from './LabelStore';
 export * from './LabelTrash';

@@ -16,16 +16,16 @@ export class HistoryStore {
   private readonly restores = observable.map<string, number>();
   private readonly refilling = new Set<string>();
   private readonly prefetch: VersionPrefetch;
-  private readonly stopListening: () => void;
 
-  constructor(private readonly workspace: Pick<WorkspaceCore, 'replica' | 'sync' | 'ports'>) {
+  constructor(private readonly workspace: WorkspaceCore) {
     makeObservable<this, 'restore'>(this, { restore: action, review: action });
     const { replica } = workspace;
     this.prefetch = new VersionPrefetch(workspace);
-    this.stopListening = replica.onChange((collection, id) => {
+    const stopListening = replica.onChange((collection, id) => {
       if (collection === 'noteVersions') this.index(id);
       if (collection === 'notes') this.review(id);
     });
+    workspace.onClose(stopListening);
     runInAction(() => replica.all('noteVersions').forEach(({ id }) => this.index(id)));
     void replica.whenLoaded().then(() => {
       for (const noteId of [...this.byNote.keys(), ...replica.shelf.noteIds]) this.review(noteId);
@@ -72,11 +72,6 @@ export class HistoryStore {
       for (const version of this.byNote.get(noteId) ?? []) this.drop(version);
       replica.shelf.forget(noteId);
     }
-  }
-
-  close(): void {
-    this.stopListening();
-    this.prefetch.close();
   }
 
   private restore({ noteId, title, body }: NoteVersion) {

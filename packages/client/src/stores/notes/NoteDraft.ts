@@ -71,6 +71,10 @@ export class NoteDraft {
     return this.note.id;
   }
 
+  get isBeingTyped(): boolean {
+    return this.cancelUpload !== null;
+  }
+
   /** How many characters are past each limit. They are kept, but cannot be uploaded. */
   get overflow(): { title: number; body: number } {
     return {
@@ -122,7 +126,7 @@ export class NoteDraft {
     if (!this.cancelUpload) return;
     this.cancelUpload();
     this.cancelUpload = null;
-    this.workspace.sync.release(this.id);
+    this.workspace.sync.wake();
   }
 
   /** Moves what is past the limits on: the title's to the body, the body's to new notes. */
@@ -165,14 +169,13 @@ export class NoteDraft {
 
   private type(field: 'title' | 'body', text: string) {
     if (!this.wasReady || text === this[field]) return;
-    const { sync, ports } = this.workspace;
+    const { ports } = this.workspace;
     // Words that are deleted before they were ever stored could not be had back from History.
     if (text.length < this[field].length && this[field].length > this.note[field].length) {
       this.store();
     }
     this[field] = text;
     this.hasUnstoredText = true;
-    sync.hold(this.id);
     this.cancelStore ??= ports.clock.after(storeEveryMs, () => this.store());
     this.cancelUpload?.();
     this.cancelUpload = ports.clock.after(uploadAfterMs, () => this.flush());

@@ -24,26 +24,28 @@ export type NoteStatus =
 export class NoteStore {
   /** New notes in which nothing has been entered. They exist only here. */
   private readonly untouched = new Map<string, Note>();
-  private readonly opened = new Map<string, { draft: NoteDraft; users: number }>();
-  private readonly stopListening: (() => void)[];
+  private readonly opened = new Map<string, NoteDraft>();
+  private readonly users = new Map<NoteDraft, number>();
 
   constructor(
     private readonly workspace: WorkspaceCore,
     private readonly history: HistoryStore,
     private readonly trash: Trash,
   ) {
-    this.stopListening = [
-      workspace.replica.onChange((collection, id) => {
+    const { replica, ports, onClose } = workspace;
+    const flushAll = () => this.opened.forEach((draft) => draft.flush());
+    replica.drafts.notes = this.opened;
+    onClose(
+      replica.onChange((collection, id) => {
         if (collection !== 'notes') return;
         this.untouched.delete(id);
-        this.opened.get(id)?.draft.refresh();
-        this.fitUnlessOpen(workspace.replica.get('notes', id));
+        this.opened.get(id)?.refresh();
+        this.fitUnlessOpen(replica.get('notes', id));
       }),
-      workspace.ports.lifecycle.subscribe((event) => {
-        if (event === 'background') this.opened.forEach(({ draft }) => draft.flush());
-      }),
-    ];
-    for (const note of workspace.replica.all('notes')) this.fitUnlessOpen(note);
+    );
+    onClose(ports.lifecycle.subscribe((event) => event === 'background' && flushAll()));
+    onClose(flushAll);
+    for (const note of replica.all('notes')) this.fitUnlessOpen(note);
   }
 
   /** Returns its id. Without a body the note is only a start, and is kept once something is entered. */
@@ -56,10 +58,10 @@ export class NoteStore {
 
   /** Everyone who opens a note shares one draft. Each closes it once. */
   open(id: string): NoteDraft {
-    const entry = this.opened.get(id) ?? { draft: this.newDraft(id), users: 0 };
-    entry.users++;
-    this.opened.set(id, entry);
-    return entry.draft;
+    const draft = this.opened.get(id) ?? this.newDraft(id);
+    this.opened.set(id, draft);
+    this.users.set(draft, (this.users.get(draft) ?? 0) + 1);
+    return draft;
   }
 
   setPinned(id: string, pinned: boolean): void {
@@ -83,7 +85,7 @@ export class NoteStore {
   /** Returns the id of a copy that is private, unpinned and dated today. `titled` names it. */
   duplicate(id: string, titled: (title: string) => string): string | undefined {
     const { replica, ports } = this.workspace;
-    this.opened.get(id)?.draft.flush();
+    this.opened.get(id)?.flush();
     const note = replica.get('notes', id);
     if (!note) return undefined;
     const { conflicts: _conflicts, ...content } = note;
@@ -100,7 +102,7 @@ export class NoteStore {
   }
 
   removeAll(ids: readonly string[]): void {
-    for (const id of ids) this.opened.get(id)?.draft.flush();
+    for (const id of ids) this.opened.get(id)?.flush();
     this.trash.addAll(ids);
   }
 
@@ -108,8 +110,8 @@ export class NoteStore {
   statusOf(id: string): NoteStatus {
     const { replica, sync } = this.workspace;
     const refusal = sync.outbox.refusalOf('notes', id);
-    const { base, local } = replica.records.get('notes', id);
-    const isInAccount = base && local === undefined;
+    const local = replica.unsentCopy('notes', id);
+    const isInAccount = replica.hasCopy('notes', id) && !local;
     if (!replica.storageFailure) {
       return refusal ? { kind: 'refused', refusal } : { kind: isInAccount ? 'saved' : 'on-device' };
     }
@@ -127,15 +129,10 @@ export class NoteStore {
     this.workspace.replica.setNotice('notes', id, undefined);
   }
 
-  close(): void {
-    for (const stop of this.stopListening) stop();
-    this.opened.forEach(({ draft }) => draft.flush());
-  }
-
   /** Pinning and tagging from the list are no writing, so the note keeps its date. */
   private file(id: string, changesOf: (note: Note) => NoteFields | null) {
     const { replica } = this.workspace;
-    const draft = this.opened.get(id)?.draft;
+    const draft = this.opened.get(id);
     if (draft?.isNew) return draft.update(changesOf(draft.note) ?? {});
     draft?.store();
     const note = replica.get('notes', id);
@@ -158,7 +155,6 @@ export class NoteStore {
     const untouched = this.untouched.get(id);
     const start = { note: untouched ?? this.blank(id), isNew: untouched !== undefined };
     const draft = new NoteDraft(this.workspace, this.history, start, () => this.release(draft));
-    replica.reconciler.drafts.set(id, () => draft.store());
     const refresh = () => draft.refresh();
     if (untouched || replica.loaded || replica.get('notes', id)) refresh();
     else replica.fetch('notes', id).then(refresh, () => replica.whenLoaded().then(refresh));
@@ -166,13 +162,14 @@ export class NoteStore {
   }
 
   private release(draft: NoteDraft) {
-    const entry = this.opened.get(draft.id);
     draft.flush();
-    if (entry?.draft !== draft || --entry.users > 0) return;
+    const users = this.users.get(draft) ?? 0;
+    if (users > 1) this.users.set(draft, users - 1);
+    if (users !== 1) return;
     draft.continueInNewNote();
     if (draft.isNew) this.untouched.set(draft.id, draft.note);
     this.opened.delete(draft.id);
-    this.workspace.replica.reconciler.drafts.delete(draft.id);
+    this.users.delete(draft);
   }
 
   private blank(id: string): Note {

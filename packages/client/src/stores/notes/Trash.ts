@@ -1,4 +1,4 @@
-import { isDeleted, timestampOf, type Note } from '@notebook/model';
+import { timestampOf, type Note } from '@notebook/model';
 import { action, computed, makeObservable, observable } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { daysLeftInTrash } from './daysLeftInTrash';
@@ -14,10 +14,9 @@ export const undoMs = 5000;
 export class Trash {
   /** By note id, oldest first: the way to cancel the removal that ends the undo. */
   private readonly undoTimers = observable.map<string, () => void>([], { deep: false });
-  private readonly stopListening: (() => void)[];
 
   constructor(
-    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'ports' | 'sync'>,
+    private readonly workspace: WorkspaceCore,
     private readonly history: HistoryStore,
   ) {
     makeObservable<this, 'review' | 'expire' | 'finishDeleting'>(this, {
@@ -33,11 +32,10 @@ export class Trash {
       review: action,
       finishDeleting: action,
     });
-    const { replica, ports } = workspace;
-    this.stopListening = [
-      replica.onChange((collection, id) => collection === 'notes' && this.review(id)),
-      ports.lifecycle.subscribe((event) => event === 'foreground' && this.reviewAll()),
-    ];
+    const { replica, ports, onClose } = workspace;
+    onClose(replica.onChange((collection, id) => collection === 'notes' && this.review(id)));
+    onClose(ports.lifecycle.subscribe((event) => event === 'foreground' && this.reviewAll()));
+    onClose(() => this.undoTimers.forEach((cancel) => cancel()));
     if (replica.loaded) this.reviewAll();
     else void replica.whenLoaded().then(() => this.reviewAll());
   }
@@ -105,15 +103,11 @@ export class Trash {
     for (const { id } of this.notes) this.erase(id);
   }
 
-  close(): void {
-    for (const stop of this.stopListening) stop();
-    this.undoTimers.forEach((cancel) => cancel());
-  }
-
   private reviewAll() {
-    const { records, trash } = this.workspace.replica;
-    for (const id of records.tables.notes.waiting) {
-      if (this.isHidden(id) && !trash.get(id)) trash.set(id, records.get('notes', id).local!);
+    const { replica } = this.workspace;
+    for (const id of replica.unsentIds('notes')) {
+      if (this.isHidden(id) && !replica.trash.get(id))
+        replica.trash.set(id, replica.unsentCopy('notes', id)!);
     }
     for (const { id } of this.notes) this.review(id);
   }
@@ -155,8 +149,7 @@ export class Trash {
   }
 
   private isHidden(id: string): boolean {
-    const { local } = this.workspace.replica.records.get('notes', id);
-    return Boolean(local) && isDeleted(local);
+    return Boolean(this.workspace.replica.unsentCopy('notes', id)?.deletedAt);
   }
 
   private endUndo(id: string) {

@@ -12,11 +12,5 @@ export interface NoteStores {
 export function createNoteStores(workspace: WorkspaceCore): NoteStores {
   const history = new HistoryStore(workspace);
   const trash = new Trash(workspace, history);
-  const notes = new NoteStore(workspace, history, trash);
-  workspace.onClose(() => {
-    notes.close();
-    trash.close();
-    history.close();
-  });
-  return { notes, trash, history };
+  return { notes: new NoteStore(workspace, history, trash), trash, history };
 }

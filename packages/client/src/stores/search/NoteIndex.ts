@@ -1,8 +1,7 @@
-import type { Note } from '@notebook/model';
+import { labelKinds, type LabelCollection, type Note } from '@notebook/model';
 import { makeObservable, observable, when } from 'mobx';
 import type { Steps } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { LabelCollection } from '../labels';
 import { ChapterIndex } from './ChapterIndex';
 import { EditTimes } from './list/EditTimes';
 import { sortKey, usualOrder } from './noteOrder';
@@ -10,9 +9,7 @@ import type { Searchable } from './Searchable';
 import type { Searchables } from './Searchables';
 import { SortedIds } from './SortedIds';
 
-type Source = Pick<WorkspaceCore, 'replica' | 'tags' | 'speakers' | 'device' | 'ports' | 'onClose'>;
-
-const labelIdFields = { tags: 'tagIds', speakers: 'speakerIds' } as const;
+type Source = Pick<WorkspaceCore, 'replica' | LabelCollection | 'device' | 'ports' | 'onClose'>;
 
 /** What is derived from the user's own notes, kept up to date one note at a time. */
 export class NoteIndex {
@@ -59,7 +56,7 @@ export class NoteIndex {
     // Notes share few combinations of labels, so each combination is resolved once.
     const combinations = new Map<string, number>();
     for (const note of this.source.replica.all('notes')) {
-      const ids = note[labelIdFields[collection]].join();
+      const ids = note[labelKinds[collection].noteField].join();
       combinations.set(ids, (combinations.get(ids) ?? 0) + 1);
     }
     const counts = new Map<string, number>();

@@ -43,7 +43,7 @@ export async function undoImport(
   receipt: ImportReceipt,
   workspace: WorkspaceCore,
 ): Promise<UndoResult> {
-  const { replica, ports } = workspace;
+  const { replica, sync, ports } = workspace;
   await replica.whenLoaded();
   replica.flushDrafts();
   const result = { removed: 0, spared: 0, unsure: 0 };
@@ -67,7 +67,7 @@ export async function undoImport(
 
   await removeUntouched(
     'notes',
-    (note) => note.sharedGroupIds.length > 0 || !!replica.shares.get(note.id),
+    (note) => note.sharedGroupIds.length > 0 || sync.shares.pendingOf(note.id).size > 0,
   );
   await removeUntouched('planProgress', () => false);
   const inUse = idsInUse(workspace);

@@ -1,6 +1,6 @@
 import type { NoteVersion } from '@notebook/model';
-import { RefusedError, UnreachableError } from '../../../ports';
 import { shelfLimits } from '../../../replica';
+import { obstacleIn } from '../../../sync';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 
 /** Long enough for another device's versions to have followed its edit up. */
@@ -17,17 +17,20 @@ export class VersionPrefetch {
   private readonly fetched = new Map<string, { at: number; asOf?: string }>();
   private next: { delayMs: number; cancel(): void } | null = null;
   private isRunning = false;
-  private readonly stopListening: (() => void)[];
 
-  constructor(private readonly workspace: Pick<WorkspaceCore, 'replica' | 'sync' | 'ports'>) {
-    const { replica, sync, ports } = workspace;
-    this.stopListening = [
+  constructor(private readonly workspace: WorkspaceCore) {
+    const { replica, sync, ports, onClose } = workspace;
+    onClose(
       replica.onChange((collection, id) => {
         if (collection !== 'notes' || !replica.loaded || !sync.firstPullDone) return;
         if (!replica.isUnsent('notes', id)) this.want(id);
       }),
-      ports.lifecycle.subscribe((event) => event !== 'background' && this.schedule(waitMs)),
-    ];
+    );
+    onClose(ports.lifecycle.subscribe((event) => event !== 'background' && this.schedule(waitMs)));
+    onClose(() => {
+      this.wanted = [];
+      this.next?.cancel();
+    });
   }
 
   want(noteId: string): void {
@@ -48,12 +51,6 @@ export class VersionPrefetch {
     return versions;
   }
 
-  close(): void {
-    for (const stop of this.stopListening) stop();
-    this.wanted = [];
-    this.next?.cancel();
-  }
-
   private schedule(delayMs: number) {
     if (this.isRunning || this.wanted.length === 0) return;
     if (this.next && this.next.delayMs <= delayMs) return;
@@ -68,7 +65,7 @@ export class VersionPrefetch {
     try {
       for (let noteId; (noteId = this.nextDue());) await this.fetch(noteId, shelfLimits.versions);
     } catch (error) {
-      if (!(error instanceof UnreachableError || error instanceof RefusedError)) throw error;
+      if (!obstacleIn(error)) throw error;
     } finally {
       this.isRunning = false;
       this.schedule(restMs);
