@@ -14,6 +14,7 @@ const server = 'apps/server/src';
 const subjects = 'documents catalogue auth live relations groups friends safety account'.split(' ');
 const features = readdirSync(new URL(`${app}/features`, import.meta.url));
 const platformCode = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'];
+const noReplica = { property: 'replica', message: 'Screens go through a store.' };
 
 function forbidImports(folder, group) {
   return {
@@ -78,6 +79,7 @@ export default defineConfig(
     ignores: tests,
     plugins: { 'react-hooks': reactHooks, i18next },
     rules: {
+      'no-restricted-properties': ['error', noReplica],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'i18next/no-literal-string': [
@@ -110,7 +112,23 @@ export default defineConfig(
     files: ['apps/mobile/**/*.{ts,tsx}'],
     ignores: [...tests, `${app}/{platform,ui}/**`, `${app}/features/editor/surface/**`],
     rules: {
-      'no-restricted-properties': ['error', { object: 'Platform' }],
+      'no-restricted-properties': ['error', { object: 'Platform' }, noReplica],
+    },
+  },
+  {
+    files: ['packages/client/src/{stores,workspace}/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression:matches([object.name=replica], [object.property.name=replica]) > .property',
+          'VariableDeclarator:matches([init.name=replica], [init.property.name=replica]) > ObjectPattern > Property > .key',
+        ].map((member) => ({
+          selector: `${member}[name=/^(records|reconciler|position|shares)$/]`,
+          message: "This is for sync. Stores use the replica's methods.",
+        })),
+      ],
     },
   },
   {
