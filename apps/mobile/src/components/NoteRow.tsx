@@ -1,5 +1,5 @@
-import { excerptAround, highlight, notePreview } from '@notebook/client';
-import { referenceLabel, type Language, type Reference, type Tag } from '@notebook/model';
+import { highlight, notePreview, snippetOf, type Query, type TextPiece } from '@notebook/client';
+import { referenceLabel, type Reference, type ScannedNote, type Tag } from '@notebook/model';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pin from 'lucide-react-native/icons/pin';
@@ -12,10 +12,7 @@ import { useLanguage } from './useLanguage';
 
 interface NoteRowProps {
   path: string;
-  title: string;
-  body: string;
-  /** The note's, where it has one of its own. */
-  language?: Language;
+  note: ScannedNote;
   /** Leads the last line. */
   passage: Reference | undefined;
   /** Follows it: by or with whom. Where the line is too long, this gives way. */
@@ -26,28 +23,27 @@ interface NoteRowProps {
   pinned?: boolean;
   /** Ends the title's line, such as a mark for an unread note. */
   mark?: ReactNode;
-  /** A search's terms. The preview moves to the first, and all are marked. */
-  terms?: readonly string[];
+  /** What it was found by. The preview moves to the first match, and all are marked. */
+  query?: Query | null;
+  onOpen?(): void;
   selection?: RowSelection;
 }
 
 const shownTags = 3;
-const noTerms: readonly string[] = [];
 const dot = '\u00a0·\u00a0';
 
 /** Three lines: the title, the first words, and what and when it was about. */
 export function NoteRow({
   path,
-  title,
-  body,
-  language: noteLanguage,
+  note,
   passage,
   caption,
   date,
   tags = [],
   pinned,
   mark,
-  terms = noTerms,
+  query,
+  onOpen,
   selection,
 }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
@@ -55,16 +51,15 @@ export function NoteRow({
   const lines = useTitleLines();
   const { ink } = useColorStyles();
   const preview = useMemo(
-    () =>
-      terms.length > 0
-        ? excerptAround(body, terms)
-        : notePreview({ title, body, language: noteLanguage ?? language }, passage),
-    [title, body, noteLanguage, language, passage, terms],
+    () => (query && snippetOf(note, query)) ?? highlight(notePreview(note, passage), []),
+    [note, passage, query],
   );
+  const { title } = note;
+  const terms = query?.terms ?? [];
   const hasTitle = title.trim() !== '';
   const ticked = selection?.ticked;
   return (
-    <SplitRow path={path} selection={selection} style={styles.row}>
+    <SplitRow path={path} selection={selection} onOpen={onOpen} style={styles.row}>
       {ticked !== undefined && (
         <Icon icon={ticked ? CircleCheck : Circle} color={ticked ? 'accent' : 'muted'} />
       )}
@@ -77,7 +72,7 @@ export function NoteRow({
             numberOfLines={lines}
             style={[styles.grows, styles.title]}
           >
-            {hasTitle ? <Marked text={title} terms={terms} /> : t('common.untitled')}
+            {hasTitle ? <Marked pieces={highlight(title, terms)} /> : t('common.untitled')}
           </Text>
           {mark}
           {pinned && (
@@ -97,9 +92,9 @@ export function NoteRow({
             </View>
           )}
         </View>
-        {preview !== '' && (
+        {preview.length > 0 && (
           <Text variant="small" color="muted" numberOfLines={1}>
-            <Marked text={preview} terms={terms} />
+            <Marked pieces={preview} />
           </Text>
         )}
         <View style={[styles.facts, lines > 1 && styles.wrapping]}>
@@ -110,7 +105,7 @@ export function NoteRow({
               </Span>
             )}
             {passage && caption !== '' && dot}
-            <Marked text={caption} terms={terms} />
+            <Marked pieces={highlight(caption, terms)} />
           </Text>
           {date !== undefined && (
             <Text variant="caption" color="muted">
@@ -123,10 +118,10 @@ export function NoteRow({
   );
 }
 
-function Marked({ text, terms }: { text: string; terms: readonly string[] }): ReactNode {
+function Marked({ pieces }: { pieces: TextPiece[] }): ReactNode {
   const { ink, ground } = useColorStyles();
   const style = [styles.match, ink.onAccent, ground.accent];
-  return highlight(text, terms).map((piece, at) =>
+  return pieces.map((piece, at) =>
     piece.isMatch ? (
       <Span key={at} testID="match" style={style}>
         {piece.text}

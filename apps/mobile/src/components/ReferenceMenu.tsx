@@ -1,15 +1,15 @@
-import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
-import { router } from 'expo-router';
+import { referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Menu, useWide, type MenuItem } from '@/ui';
+import { Menu, type MenuItem } from '@/ui';
 import { AddToListSheet } from './AddToListSheet';
 import { useWorkspace } from './client';
-import { goTo, useOpenNoteId } from './navigation';
+import { RelatedSheet, useShowNotes } from './passages';
 import { useCopy } from './useCopy';
 import { useLanguage } from './useLanguage';
 
@@ -21,22 +21,14 @@ interface ReferenceMenuProps {
 
 export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { bibleLinks, device } = useWorkspace();
+  const { bibleLinks } = useWorkspace();
   const copy = useCopy();
   const passage = referenceLabel(reference, useLanguage());
-  const [choosingList, setChoosingList] = useState(false);
-  const wide = useWide();
-  const noteIsOpen = useOpenNoteId() !== undefined;
+  const [step, setStep] = useState<'list' | 'related'>();
+  const showNotes = useShowNotes();
 
-  function showNotes() {
-    const key = referenceKey(reference);
-    if (!wide || !noteIsOpen) return goTo(`/notes?passage=${encodeURIComponent(key)}`);
-    // On a tablet they appear beside the note, which stays open.
-    device.set('columnsCollapsed', false);
-    router.setParams({ passage: key });
-  }
-
-  if (choosingList) return <AddToListSheet reference={reference} onClose={onClose} />;
+  if (step === 'list') return <AddToListSheet reference={reference} onClose={onClose} />;
+  if (step === 'related') return <RelatedSheet passage={reference} onClose={onClose} />;
   return (
     <Menu
       title={passage}
@@ -50,13 +42,19 @@ export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuP
         {
           icon: NotebookText,
           label: t('scripture.chip.notes'),
-          onPress: showNotes,
+          onPress: () => showNotes(reference),
+        },
+        {
+          icon: Waypoints,
+          label: t('scripture.related.title'),
+          leadsOn: true,
+          onPress: () => setStep('related'),
         },
         {
           icon: ListPlus,
           label: t('scripture.chip.addToList'),
           leadsOn: true,
-          onPress: () => setChoosingList(true),
+          onPress: () => setStep('list'),
         },
         {
           icon: Copy,

@@ -1,14 +1,17 @@
 import { foldText } from './foldText';
 
-/** Where any of the terms stands in the text, whatever its case and accents, in order. */
+const hiddenMarks = '[*_~=`\\\\]{0,8}';
+
+/** Where any of the terms stands in the text, whatever its case, accents and emphasis, in order. */
 export function findTerms(
   text: string,
   terms: readonly string[],
 ): { start: number; end: number }[] {
   const sources = terms
-    .map((term) => [...fold(foldText(term.trim()))].map(letterSource).join(''))
-    .filter(Boolean)
-    .sort((a, b) => b.length - a.length);
+    .map((term) => [...fold(foldText(term.trim()))])
+    .filter((letters) => letters.length > 0)
+    .sort((a, b) => b.length - a.length)
+    .map((letters) => letters.map(letterSource).join(''));
   if (sources.length === 0) return [];
   const found = fold(text).matchAll(new RegExp(sources.join('|'), 'gi'));
   return Array.from(found, ({ 0: words, index }) => ({ start: index, end: index + words.length }));
@@ -16,12 +19,16 @@ export function findTerms(
 
 /** Letter for letter, so that offsets hold. */
 function fold(text: string): string {
-  return text.replace(/[^ -~]/g, (letter) => {
-    const folded = letter === '’' ? "'" : letter === '\u00a0' ? ' ' : foldText(letter);
+  return text.replace(/[^\n -~]/g, (letter) => {
+    const folded = letter === '’' ? "'" : /\s/.test(letter) ? ' ' : foldText(letter);
     return folded.length === 1 ? folded : letter;
   });
 }
 
-function letterSource(letter: string): string {
-  return `${letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')}[\\u0300-\\u036f]*`;
+/** What may be skipped never overlaps the letter after it, so that no pattern backtracks far. */
+function letterSource(letter: string, at: number, letters: string[]): string {
+  if (letter === ' ' && letters[at - 1] === ' ') return '';
+  const skipped = at > 0 && !'*_~=`\\'.includes(letter) ? hiddenMarks : '';
+  if (letter === ' ') return `${skipped} +`;
+  return `${skipped}${letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')}[\\u0300-\\u036f]*`;
 }

@@ -3,6 +3,7 @@ import {
   readPassage,
   referenceLabel,
   suggestBooks,
+  suggestPassages,
   type Book,
   type Reference,
 } from '@notebook/model';
@@ -15,9 +16,12 @@ import { useWorkspace } from '../client';
 import { useLanguage } from '../useLanguage';
 import { BookList } from './BookList';
 import { describeProblem } from './describeProblem';
+import { NamedPassages } from './NamedPassages';
 import { NoSuchBook } from './NoSuchBook';
 import { NumbersStep } from './NumbersStep';
 import { blankNumbers, readNumbers, type TypedNumbers } from './typedNumbers';
+
+const mostNamed = 8;
 
 export interface PassageAction {
   label: string;
@@ -53,6 +57,7 @@ export const PassageChooser = observer(function PassageChooser({
   const problem =
     reading.kind === 'problem' ? describeProblem(reading, { t, language, canonSize }) : null;
   const books = references.length > 0 || problem ? null : suggestBooks(typed, language, canonSize);
+  const named = books ? suggestPassages(typed, language, canonSize).slice(0, mostNamed) : [];
 
   function chooseBook(chosen: Book | null) {
     setBook(chosen);
@@ -67,9 +72,12 @@ export const PassageChooser = observer(function PassageChooser({
     chooseBook(null);
   }
 
+  const chooseNamed = (reference: Reference) => type(referenceLabel(reference, language));
+
   function submit() {
     if (references.length > 0) actions[0].onPress(references);
     else if (!book && typed.trim() !== '' && books?.[0]) chooseBook(books[0]);
+    else if (!book && named[0]) chooseNamed(named[0].references[0]!);
   }
 
   return (
@@ -101,8 +109,9 @@ export const PassageChooser = observer(function PassageChooser({
           contentContainerStyle={styles.books}
         >
           {problem && <Banner tone="danger" message={problem} />}
-          {books?.length === 0 && <NoSuchBook typed={typed} />}
+          {books?.length === 0 && named.length === 0 && <NoSuchBook typed={typed} />}
           {books && <BookList books={books} grouped={typed.trim() === ''} onChoose={chooseBook} />}
+          {named.length > 0 && <NamedPassages passages={named} onChoose={chooseNamed} />}
         </ScrollView>
       )}
       {(book || references.length > 0) && (

@@ -14,6 +14,8 @@ export interface RowSelection {
 interface SplitRowProps {
   path: string;
   selection?: RowSelection;
+  /** Called just before `path` is opened. */
+  onOpen?(): void;
   style?: ViewStyle;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ const DrawnRow = memo(function DrawnRow({
   path,
   isOpen,
   selection,
+  onOpen,
   style,
   children,
 }: SplitRowProps & { isOpen: boolean }): ReactNode {
@@ -38,8 +41,10 @@ const DrawnRow = memo(function DrawnRow({
   function press({ nativeEvent }: Partial<GestureResponderEvent> = {}) {
     // Only a browser's events say which keys are held.
     const { shiftKey = false, ctrlKey, metaKey } = (nativeEvent ?? {}) as Partial<MouseEvent>;
-    if (selection && (isSelecting || shiftKey || ctrlKey || metaKey)) selection.tick(shiftKey);
-    else openDetail(path);
+    if (selection && (isSelecting || shiftKey || ctrlKey || metaKey))
+      return selection.tick(shiftKey);
+    onOpen?.();
+    openDetail(path);
   }
 
   return (

@@ -2,6 +2,7 @@ import type { NoteDraft } from '@notebook/client';
 import { languages } from '@notebook/model';
 import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import BookX from 'lucide-react-native/icons/book-x';
 import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
 import Languages from 'lucide-react-native/icons/languages';
@@ -13,6 +14,7 @@ import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, MenuButton, useToast } from '@/ui';
+import { DismissedSheet } from './chips/DismissedSheet';
 import { useNoteField } from './useNoteField';
 
 interface NoteMenuProps {
@@ -30,6 +32,8 @@ export const NoteMenu = observer(function NoteMenu({
   const { notes } = useWorkspace();
   const toast = useToast();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const [showsDismissed, setShowsDismissed] = useState(false);
+  const hasDismissed = useNoteField(draft, 'dismissedReferences').length > 0;
   const title = useNoteField(draft, 'title');
   const pinned = useNoteField(draft, 'pinned');
   const language = useNoteField(draft, 'language');
@@ -80,8 +84,18 @@ export const NoteMenu = observer(function NoteMenu({
             icon: Languages,
             onPress: () => setChoosingLanguage(true),
           },
+          ...(hasDismissed
+            ? [
+                {
+                  label: t('scripture.dismissed.title'),
+                  icon: BookX,
+                  onPress: () => setShowsDismissed(true),
+                },
+              ]
+            : []),
         ]}
       />
+      {showsDismissed && <DismissedSheet draft={draft} onClose={() => setShowsDismissed(false)} />}
       {choosingLanguage && (
         <Menu
           title={t('editor.menu.language')}

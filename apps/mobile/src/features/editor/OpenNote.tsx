@@ -16,6 +16,7 @@ import { useFolded } from './head/useFolded';
 import { NoteToolbar } from './NoteToolbar';
 import { ReadingView } from './ReadingView';
 import { Surface } from './surface';
+import { useLanding } from './useLanding';
 import { useNoteField } from './useNoteField';
 import { WritingView } from './WritingView';
 
@@ -35,6 +36,7 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const reading = useLocalSearchParams().view === 'reading';
   const [sharing, setSharing] = useState(false);
   const [surface] = useState(() => new Surface(draft.id));
+  useLanding(draft, surface);
   const folded = useFolded(surface.isFocused || surface.isFinding);
 
   const find = () => surface.find({ terms: [] });

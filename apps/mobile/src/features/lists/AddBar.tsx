@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { ReferencePicker } from '@/components/ReferencePicker';
+import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, Text, useToast, usePageInsets } from '@/ui';
 import { PasteSheet } from './PasteSheet';
@@ -16,6 +17,7 @@ export function AddBar({ list }: { list: List }): ReactNode {
   const { t } = useTranslation();
   const { lists } = useWorkspace();
   const toast = useToast();
+  const undoToast = useUndoToast();
   const { bottom } = usePageInsets();
   const [picking, setPicking] = useState(false);
   const [pasting, setPasting] = useState(false);
@@ -24,10 +26,11 @@ export function AddBar({ list }: { list: List }): ReactNode {
   const full = count >= limit;
 
   function add(references: Reference[]) {
-    const { fresh, overflow } = lists.add(list.id, references);
+    const { fresh, overflow, undo } = lists.add(list.id, references);
     const added = t('lists.added', { count: fresh.length, name: list.name });
-    if (overflow > 0) toast({ message: t('lists.paste.overflow', { count: overflow, limit }) });
-    else toast({ message: fresh.length > 0 ? added : t('lists.present') });
+    const message = overflow > 0 ? t('lists.paste.overflow', { count: overflow, limit }) : added;
+    if (fresh.length > 0) undoToast(message, undo);
+    else toast({ message: overflow > 0 ? message : t('lists.present') });
   }
 
   return (

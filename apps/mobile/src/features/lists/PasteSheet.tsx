@@ -3,15 +3,16 @@ import {
   listLimits,
   noteLimits,
   readReferenceList,
+  referenceKey,
   referenceLabel,
   type List,
   type Reference,
 } from '@notebook/model';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, Sheet, Text, TextField } from '@/ui';
+import { Button, Row, Sheet, Text, TextField } from '@/ui';
 
 // Room for a whole note to be pasted.
 const longestPaste = noteLimits.body;
@@ -39,18 +40,29 @@ export function PasteSheet({
     () => readReferenceList(text.length > longestPaste ? '' : text, language),
     [text, language],
   );
-  const { fresh, present, overflow } = admitReferences(list.items, references);
+  const [unticked, setUnticked] = useState<readonly string[]>([]);
+  const isTicked = (reference: Reference) => !unticked.includes(referenceKey(reference));
+  const wanted = references.filter(isTicked);
+  const { fresh, present, overflow } = admitReferences(list.items, wanted);
+  const listed = new Set([...fresh.map(referenceKey), ...unticked]);
+  const offered = [...new Map(references.map((each) => [referenceKey(each), each]))].filter(
+    ([key]) => listed.has(key),
+  );
   const remarks = [
     present > 0 && t('lists.paste.present', { count: present }),
     overflow > 0 && t('lists.paste.overflow', { count: overflow, limit: listLimits.items }),
     references.length === 0 && unread.length > 0 && t('lists.paste.none'),
-    references.length > 0 &&
-      unread.length > 0 &&
-      t('lists.paste.unread', { text: unread.join('; ') }),
+    unread.length > 0 && t('lists.paste.unread', { text: unread.join('; ') }),
   ].filter((remark) => remark !== false);
 
+  function toggle(key: string) {
+    setUnticked(
+      unticked.includes(key) ? unticked.filter((each) => each !== key) : [...unticked, key],
+    );
+  }
+
   function add() {
-    onAdd(references);
+    onAdd(wanted);
     if (overflow === 0) onChangeText('');
     onClose();
   }
@@ -81,15 +93,21 @@ export function PasteSheet({
         style={{ maxHeight: 200 }}
       />
       <View aria-live="polite" style={{ gap: 8 }}>
-        {fresh.length > 0 && (
-          <Text variant="small" color="reference" numberOfLines={6}>
-            {fresh.map((reference) => referenceLabel(reference, language)).join(' · ')}
-          </Text>
-        )}
         {remarks.map((remark) => (
           <Text key={remark} variant="small" color="muted" numberOfLines={4}>
             {remark}
           </Text>
+        ))}
+      </View>
+      <View style={{ marginHorizontal: -16 }}>
+        {offered.map(([key, reference]) => (
+          <Row
+            key={key}
+            role="checkbox"
+            label={referenceLabel(reference, language)}
+            selected={isTicked(reference)}
+            onPress={() => toggle(key)}
+          />
         ))}
       </View>
     </Sheet>

@@ -1,4 +1,4 @@
-import type { Query } from '@notebook/client';
+import { soughtPassages, type Query } from '@notebook/client';
 import { openConflicts, referencesOverlap, type Reference } from '@notebook/model';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import { observer } from 'mobx-react-lite';
@@ -13,7 +13,7 @@ import { Icon } from '@/ui';
 
 interface OwnNoteRowProps {
   id: string;
-  sought: Pick<Query, 'terms' | 'passages'>;
+  sought: Query;
   selection?: RowSelection;
 }
 
@@ -23,7 +23,7 @@ export const OwnNoteRow = observer(function OwnNoteRow({
   sought,
   selection,
 }: OwnNoteRowProps): ReactNode {
-  const { notebook, noteIndex, tags, speakers } = useWorkspace();
+  const { notebook, noteIndex, landing, tags, speakers } = useWorkspace();
   const dates = useDateFormats();
   const note = notebook.note(id);
   if (!note) return null;
@@ -31,17 +31,16 @@ export const OwnNoteRow = observer(function OwnNoteRow({
   return (
     <NoteRow
       path={`/notes/${id}`}
-      title={note.title}
-      body={note.body}
-      language={note.language}
-      passage={passageToShow(noteIndex.entry(id)?.references ?? [], sought.passages)}
+      note={note}
+      passage={passageToShow(noteIndex.entry(id)?.references ?? [], sought)}
       caption={speakerNames.join(', ')}
       date={dates.near(note.studyDate)}
       selection={selection}
       tags={tags.resolveAll(note.tagIds)}
       pinned={note.pinned}
       mark={openConflicts(note).length > 0 && <ConflictMark />}
-      terms={sought.terms}
+      query={sought}
+      onOpen={() => landing.aimAt(id, sought)}
     />
   );
 });
@@ -56,7 +55,8 @@ function ConflictMark(): ReactNode {
 }
 
 /** The main passage, unless the note was found for another. */
-export function passageToShow(references: Reference[], sought: Reference[]): Reference | undefined {
+export function passageToShow(references: Reference[], query: Query): Reference | undefined {
+  const sought = soughtPassages(query);
   const isSought = (own: Reference) => sought.some((passage) => referencesOverlap(own, passage));
   return references.find(isSought) ?? references[0];
 }

@@ -8,12 +8,36 @@ export const scripture: Translation<typeof english> = {
     notes: 'Notas sobre este pasaje',
     addToList: 'Añadir a una lista',
   },
+  earlierNotes_one: '{{count, number}} nota anterior',
+  earlierNotes_other: '{{count, number}} notas anteriores',
+  correct: {
+    action: 'Corregir',
+    label: 'Corregir: no es {{passage}}',
+    use: 'Usar este pasaje',
+  },
+  related: {
+    title: 'Pasajes relacionados',
+    none: 'No hay referencias cruzadas para este pasaje.',
+    failed:
+      'No se pudieron cargar las referencias cruzadas. Conéctate una vez y se quedarán en este dispositivo.',
+    credit:
+      'Referencias cruzadas de OpenBible.info (openbible.info/labs/cross-references), CC BY 4.0; abreviadas y con otro formato.',
+  },
+  dismissed: {
+    title: 'Marcadas como texto normal',
+    hint: 'En esta nota no cuentan como referencias.',
+    none: 'Ya no queda nada marcado en esta nota.',
+    restore: 'Restaurar',
+    restoreLabel: 'Restaurar {{passage}} como referencia',
+  },
+  found: { on: 'Sobre este pasaje', mention: 'Se menciona en' },
   picker: {
+    named: 'Pasajes por nombre',
     title: 'Elige un pasaje',
     search: 'Libro o referencia, como Ro 8:28',
     old: 'Antiguo Testamento',
     new: 'Nuevo Testamento',
-    noBook: 'Ningún libro se llama así. Prueba con las primeras letras.',
+    noBook: 'Ningún libro ni pasaje se llama así. Prueba con las primeras letras.',
     inLongerCanon: '{{book}} está en las Biblias con los libros deuterocanónicos.',
     useLongerCanon: 'Usar los 73 libros',
     otherBook: 'Elegir otro libro',

@@ -8,12 +8,36 @@ export const scripture: Translation<typeof english> = {
     notes: 'Notas sobre esta passagem',
     addToList: 'Adicionar a uma lista',
   },
+  earlierNotes_one: '{{count, number}} nota anterior',
+  earlierNotes_other: '{{count, number}} notas anteriores',
+  correct: {
+    action: 'Corrigir',
+    label: 'Corrigir: não é {{passage}}',
+    use: 'Usar esta passagem',
+  },
+  related: {
+    title: 'Passagens relacionadas',
+    none: 'Não há referências cruzadas para esta passagem.',
+    failed:
+      'Não foi possível carregar as referências cruzadas. Conecte-se uma vez, e elas ficam neste aparelho.',
+    credit:
+      'Referências cruzadas de OpenBible.info (openbible.info/labs/cross-references), CC BY 4.0; resumidas e reformatadas.',
+  },
+  dismissed: {
+    title: 'Marcadas como texto comum',
+    hint: 'Nesta nota, elas não contam como referências.',
+    none: 'Nada mais está marcado nesta nota.',
+    restore: 'Restaurar',
+    restoreLabel: 'Restaurar {{passage}} como referência',
+  },
+  found: { on: 'Sobre esta passagem', mention: 'Mencionada em' },
   picker: {
+    named: 'Passagens por nome',
     title: 'Escolha uma passagem',
     search: 'Livro ou referência, como Rm 8.28',
     old: 'Antigo Testamento',
     new: 'Novo Testamento',
-    noBook: 'Nenhum livro tem esse nome. Tente as primeiras letras.',
+    noBook: 'Nenhum livro ou passagem tem esse nome. Tente as primeiras letras.',
     inLongerCanon: '{{book}} está nas Bíblias com os livros deuterocanônicos.',
     useLongerCanon: 'Usar os 73 livros',
     otherBook: 'Escolher outro livro',

@@ -60,3 +60,12 @@ it('refuses an overlong note instead of cutting it', async () => {
   expect(lists.setNote(id, items()[0]!.id, 'b'.repeat(501))).toBe(false);
   expect(items()[0]!.note).toBe('a'.repeat(500));
 });
+
+it('undoes an addition, but keeps an item that was given a note since', async () => {
+  const { lists } = await openTestWorkspace();
+  const { id } = lists.create('Evening', psalms(1));
+  const { undo } = lists.add(id, psalms(1, 2, 3));
+  lists.setNote(id, lists.find(id)!.items[2]!.id, 'Slowly');
+  undo();
+  expect(lists.find(id)!.items.map((item) => item.reference)).toEqual(psalms(1, 3));
+});

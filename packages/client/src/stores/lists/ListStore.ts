@@ -64,12 +64,14 @@ export class ListStore {
   }
 
   /** Appends those that the list lacks and has room for, and says what became of the rest. */
-  add(id: string, references: readonly Reference[]): Admission {
+  add(id: string, references: readonly Reference[]): Admission & { undo(): void } {
     const admission = admitReferences(this.find(id)?.items ?? [], references);
-    if (admission.fresh.length > 0) {
-      this.changeItems(id, (items) => [...items, ...this.newItems(admission.fresh)]);
-    }
-    return admission;
+    const added = this.newItems(admission.fresh);
+    if (added.length > 0) this.changeItems(id, (items) => [...items, ...added]);
+    const ids = new Set(added.map((item) => item.id));
+    // An item that has been given a note since holds the user's words.
+    const stays = (item: ListItem) => !ids.has(item.id) || item.note !== '';
+    return { ...admission, undo: () => this.changeItems(id, (items) => items.filter(stays)) };
   }
 
   /** False, and nothing is stored, for a note past the limit: it is never cut. */

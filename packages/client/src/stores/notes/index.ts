@@ -4,3 +4,4 @@ export * from './history/NoteHistory';
 export * from './NoteDraft';
 export * from './NoteStore';
 export * from './Trash';
+export * from './references/InsertedReferences';

@@ -21,7 +21,6 @@ import {
   type NoteSort,
 } from './noteOrder';
 import { parseQuery, type Query } from './query';
-import { distanceBetween } from './Searchable';
 import { SortedIds } from './SortedIds';
 import { sweep } from './sweep';
 import { likelyToHold } from './termPatterns';
@@ -143,10 +142,12 @@ export class NoteSearch {
     this.workspace.device.set('noteSortReversed', reversed);
   }
 
-  /** Its heading in the list. None among the notes on a passage, which come closest first. Observable. */
+  /** Its heading in the list. Observable. */
   sectionOf(id: string): NoteSection | undefined {
     const entry = this.workspace.replica.get('notes', id) && this.index.entry(id);
-    if (!entry || this.query.spans.length > 0) return undefined;
+    if (!entry) return undefined;
+    const { rankedBy } = this.query;
+    if (rankedBy.length > 0) return { kind: entry.isOn(rankedBy) ? 'on' : 'mention' };
     return sectionOf(entry, this.index.editTimes.of(entry.note), this.order.sort);
   }
 
@@ -218,9 +219,7 @@ export class NoteSearch {
     const key = sortKey(entry, this.index.editTimes.of(entry.note), order);
     found.set(
       id,
-      query.spans.length > 0
-        ? closestFirstKey(distanceBetween(query.spans, entry.spans), key)
-        : key,
+      query.rankedBy.length > 0 ? closestFirstKey(entry.rankFor(query.rankedBy), key) : key,
     );
   }
 }

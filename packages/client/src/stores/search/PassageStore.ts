@@ -7,24 +7,29 @@ import {
   type ListItem,
   type Note,
   type Reference,
-  type Span,
 } from '@notebook/model';
 import { computed, makeObservable } from 'mobx';
 import type { Replica } from '../../replica';
 import type { GroupNoteIndex } from './GroupNoteIndex';
+import { distanceBetween } from './matchesQuery';
 import type { NoteIndex } from './NoteIndex';
-import { distanceBetween, type Searchable } from './Searchable';
+import type { Searchable } from './Searchable';
 
 export interface ListedItem {
   list: List;
   item: ListItem;
 }
 
-/** Everything on one passage, each kind closest first. */
+/** Everything on one passage, each kind in the order of a search for it. */
 export interface OnPassage {
   noteIds: string[];
   groupNotes: Searchable<GroupNote>[];
   listItems: ListedItem[];
+}
+
+export interface CountedPassage {
+  passage: Reference;
+  notes: number;
 }
 
 export interface Tally {
@@ -64,10 +69,24 @@ export class PassageStore {
     return {
       noteIds: notesOn(this.notes, passage).map(({ note }) => note.id),
       groupNotes: notesOn(this.groupNotes, passage),
-      listItems: closestFirst(this.listItemsIn(passage.bookCode), span, ({ item }) => [
-        referenceSpan(item.reference),
-      ]),
+      listItems: lowestFirst(this.listItemsIn(passage.bookCode), ({ item }) =>
+        distanceBetween([span], [referenceSpan(item.reference)]),
+      ),
     };
+  }
+
+  /** The user's own notes that cite it, in no order. */
+  ownNotesOn(passage: Reference): Note[] {
+    return citing(this.notes, passage).map(({ note }) => note);
+  }
+
+  /** Those that the user has written on come first. */
+  withNoteCounts(passages: readonly Reference[]): CountedPassage[] {
+    const counted = passages.map((passage) => ({
+      passage,
+      notes: citing(this.notes, passage).length,
+    }));
+    return lowestFirst(counted, ({ notes }) => (notes > 0 ? 0 : 1));
   }
 
   private countNotes(bookCode: string, chapter?: number): number {
@@ -94,19 +113,28 @@ export class PassageStore {
   }
 }
 
-function notesOn<N extends Note | GroupNote>(
-  index: Pick<NoteIndex, 'chapters'> & { entry(id: string): Searchable<N> | undefined },
-  passage: Reference,
-): Searchable<N>[] {
+type Index<N extends Note | GroupNote> = Pick<NoteIndex, 'chapters'> & {
+  entry(id: string): Searchable<N> | undefined;
+};
+
+function citing<N extends Note | GroupNote>(index: Index<N>, passage: Reference): Searchable<N>[] {
+  const wanted = [referenceSpan(passage)];
   const near = index.chapters.idsNear([passage]).flatMap((id) => index.entry(id) ?? []);
-  near.sort((a, b) => (a.note.updatedAt < b.note.updatedAt ? 1 : -1));
-  return closestFirst(near, referenceSpan(passage), (entry) => entry.spans);
+  return near.filter(({ spans }) => distanceBetween(wanted, spans) < Infinity);
 }
 
-function closestFirst<T>(items: readonly T[], wanted: Span, spansOf: (item: T) => Span[]): T[] {
+function notesOn<N extends Note | GroupNote>(index: Index<N>, passage: Reference): Searchable<N>[] {
+  const wanted = [referenceSpan(passage)];
+  const found = citing(index, passage);
+  found.sort((a, b) => (a.note.updatedAt < b.note.updatedAt ? 1 : -1));
+  return lowestFirst(found, (entry) => entry.rankFor(wanted));
+}
+
+/** Leaves out those of infinite rank. */
+function lowestFirst<T>(items: readonly T[], rankOf: (item: T) => number): T[] {
   return items
-    .map((item, at) => ({ item, at, distance: distanceBetween([wanted], spansOf(item)) }))
-    .filter(({ distance }) => distance < Infinity)
-    .sort((a, b) => a.distance - b.distance || a.at - b.at)
+    .map((item, at) => ({ item, at, rank: rankOf(item) }))
+    .filter(({ rank }) => rank < Infinity)
+    .sort((a, b) => a.rank - b.rank || a.at - b.at)
     .map(({ item }) => item);
 }

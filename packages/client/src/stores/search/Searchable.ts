@@ -3,11 +3,16 @@ import {
   referenceSpan,
   spansOverlap,
   type NotePassages,
+  type NoteScanner,
   type Reference,
   type ReferencedText,
   type Span,
 } from '@notebook/model';
+import { distanceBetween, matchesQuery } from './matchesQuery';
 import { foldForSearch, type Query } from './query';
+
+/** More than any two passages of one book lie apart. */
+const farthest = 1_000_000;
 
 /** One version of a note, with what searching derives from it. Each part is derived once, on demand. */
 export class Searchable<N extends ReferencedText = ReferencedText> {
@@ -15,14 +20,17 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
   private knownPassages: NotePassages | undefined;
   private knownSpans: Span[] | undefined;
 
-  constructor(readonly note: N) {}
+  constructor(
+    readonly note: N,
+    private readonly scanner?: NoteScanner,
+  ) {}
 
   get text(): string {
     return (this.knownText ??= foldForSearch(`${this.note.title}\n${this.note.body}`));
   }
 
   get passages(): NotePassages {
-    return (this.knownPassages ??= notePassages(this.note));
+    return (this.knownPassages ??= notePassages(this.note, this.scanner));
   }
 
   get references(): Reference[] {
@@ -36,24 +44,18 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
 
   /** `hasElsewhere` says whether the note has a term outside its text, as in a tag. */
   matches(query: Query, hasElsewhere?: (term: string, note: N) => boolean): boolean {
-    if (query.spans.length > 0 && distanceBetween(query.spans, this.spans) === Infinity)
-      return false;
-    for (const term of query.terms) {
-      if (hasElsewhere?.(term, this.note) || this.text.includes(term)) continue;
-      return query.book !== null && distanceBetween([query.book], this.spans) < Infinity;
-    }
-    return true;
+    return matchesQuery(query, this, hasElsewhere && ((term) => hasElsewhere(term, this.note)));
   }
-}
 
-/** How far the ends of the closest overlapping pair lie apart: 0 for the same passage, Infinity for none. */
-export function distanceBetween(wanted: readonly Span[], spans: readonly Span[]): number {
-  let least = Infinity;
-  for (const a of wanted) {
-    for (const b of spans) {
-      if (spansOverlap(a, b))
-        least = Math.min(least, Math.abs(a.from - b.from) + Math.abs(a.to - b.to));
-    }
+  /** Whether its main passage is one of them, so that it does more than mention it. */
+  isOn(wanted: readonly Span[]): boolean {
+    const [main] = this.spans;
+    return main !== undefined && wanted.some((span) => spansOverlap(span, main));
   }
-  return least;
+
+  /** Lowest for the notes on a passage, then for those that cite it, each closest first. */
+  rankFor(wanted: readonly Span[]): number {
+    const distance = Math.min(distanceBetween(wanted, this.spans), farthest);
+    return this.isOn(wanted) ? distance : farthest + distance;
+  }
 }

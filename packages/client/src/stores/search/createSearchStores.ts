@@ -2,6 +2,7 @@ import { reaction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { GroupStores } from '../groups';
 import { GroupNoteIndex } from './GroupNoteIndex';
+import { Landing } from './Landing';
 import { NoteSelection } from './list/NoteSelection';
 import { NoteIndex } from './NoteIndex';
 import { NoteSearch } from './NoteSearch';
@@ -12,6 +13,7 @@ export interface SearchStores {
   noteIndex: NoteIndex;
   search: NoteSearch;
   selection: NoteSelection;
+  landing: Landing;
   passages: PassageStore;
   /** For a `NoteFinder`. */
   searchables: Searchables;
@@ -33,5 +35,5 @@ export function createSearchStores(workspace: WorkspaceCore & GroupStores): Sear
   onClose(() => groupNotes.replace([]));
   const passages = new PassageStore(replica, noteIndex, groupNotes);
   const selection = new NoteSelection(replica, search);
-  return { noteIndex, search, selection, passages, searchables };
+  return { noteIndex, search, selection, landing: new Landing(), passages, searchables };
 }

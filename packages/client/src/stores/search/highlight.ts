@@ -1,41 +1,106 @@
-import { plainExcerpt } from '@notebook/model';
-import { anyTermPattern } from './termPatterns';
+import {
+  findTerms,
+  referenceSpan,
+  scanNote,
+  spansOverlap,
+  styleLine,
+  type ScannedNote,
+  type TextRange,
+} from '@notebook/model';
+import { soughtPassages, type Query } from './query';
 
 export interface TextPiece {
   text: string;
   isMatch: boolean;
 }
 
-// A row shows about 45 characters, so the match has to come early in the excerpt.
+// A row shows about 45 characters, so the match has to come early in the snippet.
 const mostBeforeMatch = 24;
-const excerptLength = 140;
+const mostAfterMatch = 120;
+const leastAround = 8;
 
 export function highlight(text: string, terms: readonly string[]): TextPiece[] {
-  if (terms.length === 0) return [{ text, isMatch: false }];
-  return text
-    .normalize('NFD')
-    .split(anyTermPattern(terms))
-    .map((piece, at) => ({ text: piece.normalize('NFC'), isMatch: at % 2 === 1 }))
-    .filter((piece) => piece.text !== '');
+  return piecesOf(text, { start: 0, end: text.length }, findTerms(text, terms));
 }
 
-/** One plain line of a body, from just before its first match, or else from its start. */
-export function excerptAround(body: string, terms: readonly string[]): string {
-  if (terms.length === 0) return plainExcerpt(body, excerptLength);
-  const pattern = anyTermPattern(terms);
-  const stored = body.normalize('NFD');
-  const found = stored.search(pattern);
-  if (found < 0) return plainExcerpt(body, excerptLength);
-  // The marks go before the line is cut, or half a pair would be left in sight.
-  const lineStart = stored.lastIndexOf('\n', found) + 1;
-  const text = plainExcerpt(stored.slice(lineStart), found - lineStart + 2 * excerptLength);
-  const at = text.search(pattern);
-  const wordStart = text.indexOf(' ', at - mostBeforeMatch) + 1;
-  const start = at <= mostBeforeMatch ? 0 : wordStart > 0 ? Math.min(wordStart, at) : at;
-  const excerpt = text
-    .slice(start)
-    .normalize('NFC')
-    .slice(0, excerptLength)
-    .replace(/[\ud800-\udbff]$/, '');
-  return start === 0 ? excerpt : `…${excerpt}`;
+/** Where a note's body holds what was searched for: the words, and the citations of the passage. */
+export function matchesIn(note: ScannedNote, query: Query): TextRange[] {
+  return joinRanges([...findTerms(note.body, query.terms), ...citationsIn(note, query)]);
+}
+
+/** The plain words around the body's first match, if it has one. Words go before citations. */
+export function snippetOf(note: ScannedNote, query: Query): TextPiece[] | null {
+  const { body } = note;
+  const matches = matchesIn(note, query);
+  const first = findTerms(body, query.terms.slice(0, 1))[0] ?? tellingMatch(body, matches);
+  if (!first) return null;
+  const line = lineAround(body, first);
+  const [from, to] = [first.start - line.start, first.end - line.start + mostAfterMatch];
+  const text = body.slice(line.start, line.end);
+  const wordStart = text.indexOf(' ', from - mostBeforeMatch) + 1;
+  const start = from <= mostBeforeMatch ? 0 : wordStart > 0 ? Math.min(wordStart, from) : from;
+  const end = /[\udc00-\udfff]/.test(text[to] ?? '') ? to + 1 : to;
+  const pieces = styleLine(text, undefined, start, end).spans.flatMap((span) => {
+    const shown = {
+      start: line.start + Math.max(span.start, start),
+      end: line.start + Math.min(span.end, end),
+    };
+    return span.mark ? [] : piecesOf(body, shown, matches);
+  });
+  return start > 0 ? [{ text: '…', isMatch: false }, ...pieces] : pieces;
+}
+
+function citationsIn(note: ScannedNote, query: Query): TextRange[] {
+  const wanted = soughtPassages(query).map(referenceSpan);
+  if (wanted.length === 0) return [];
+  const [, ...found] = scanNote(note);
+  let next = 0;
+  return note.body.split('\n').flatMap((line, at) => {
+    const offset = next;
+    next += line.length + 1;
+    return found[at]!.filter(({ reference }) =>
+      wanted.some((span) => spansOverlap(span, referenceSpan(reference))),
+    ).map(({ start, end }) => ({ start: offset + start, end: offset + end }));
+  });
+}
+
+/** A line that is little more than the citation says nothing that the row does not. */
+function tellingMatch(body: string, matches: TextRange[]): TextRange | undefined {
+  return matches.find((match) => {
+    const { start, end } = lineAround(body, match);
+    return end - start - (match.end - match.start) > leastAround;
+  });
+}
+
+function lineAround(text: string, { start, end }: TextRange): TextRange {
+  const lineEnd = text.indexOf('\n', end);
+  return { start: text.lastIndexOf('\n', start) + 1, end: lineEnd < 0 ? text.length : lineEnd };
+}
+
+function piecesOf(text: string, within: TextRange, matches: TextRange[]): TextPiece[] {
+  const pieces: TextPiece[] = [];
+  let next = within.start;
+  const takeUpTo = (position: number, isMatch: boolean) => {
+    const end = Math.min(position, within.end);
+    if (end > next) pieces.push({ text: text.slice(next, end), isMatch });
+    next = Math.max(next, end);
+  };
+  for (const { start, end } of matches) {
+    if (start >= within.end) break;
+    takeUpTo(start, false);
+    takeUpTo(end, true);
+  }
+  takeUpTo(within.end, false);
+  return pieces;
+}
+
+/** In order, with those that overlap made one. */
+function joinRanges(ranges: TextRange[]): TextRange[] {
+  const joined: TextRange[] = [];
+  for (const { start, end } of ranges.sort((a, b) => a.start - b.start)) {
+    const last = joined.at(-1);
+    if (last && start < last.end) last.end = Math.max(last.end, end);
+    else joined.push({ start, end });
+  }
+  return joined;
 }

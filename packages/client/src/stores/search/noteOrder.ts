@@ -20,7 +20,7 @@ export const usualOrder: NoteOrder = { sort: 'updated', reversed: false };
 
 /** What a note stands under in the list. A month is `YYYY-MM`. */
 export type NoteSection =
-  | { kind: 'pinned' | 'noPassage'; value?: undefined }
+  | { kind: 'pinned' | 'noPassage' | 'on' | 'mention'; value?: undefined }
   | { kind: 'edited' | 'studied' | 'book'; value: string };
 
 /** Either way round, pinned notes come first, and in Bible order those on no passage come last. */

@@ -3,14 +3,6 @@ import { foldForSearch } from './query';
 
 const accentedLetters = [...'àáâãäåçèéêëìíîïñòóôõöùúûüý'];
 
-/** Finds folded terms in decomposed text, whatever its case and accents. */
-export function anyTermPattern(terms: readonly string[]): RegExp {
-  const sources = terms.map((term) =>
-    [...term].map((letter) => `${letterSource(letter)}[\\u0300-\\u036f]*`).join(''),
-  );
-  return new RegExp(`(${sources.join('|')})`, 'i');
-}
-
 /**
  * A quick guess at whether a stored note holds every term. It knows only the usual accents, so it
  * may decide which notes are searched first and never which are found.
@@ -25,5 +17,6 @@ export function likelyToHold(terms: readonly string[]): StoredTest {
 }
 
 function letterSource(letter: string): string {
+  if (letter === ' ') return '[^a-z]+';
   return letter === "'" ? "['’]" : letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
 }

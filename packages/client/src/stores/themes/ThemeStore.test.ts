@@ -1,4 +1,4 @@
-import { starterThemes, type Theme } from '@notebook/model';
+import { parseReferenceKey, starterThemes, type Theme } from '@notebook/model';
 import { expect, it } from 'vitest';
 import { UnreachableError } from '../../ports';
 import { createTestPorts, openTestWorkspace } from '../../testing';
@@ -71,4 +71,25 @@ it('searches without regard to accents, titles first', async () => {
   expect(themes.search('oracao')[0]!.id).toBe('prayer');
   expect(themes.search('natal').map((theme) => theme.id)).toEqual(['christmas', 'advent']);
   expect(themes.search('xyz')).toEqual([]);
+});
+
+it('reads books, passages and their names as the Notebook does', async () => {
+  const on = (id, key) => ({ ...hope, id, references: [parseReferenceKey(key)] });
+  const published = [
+    on('psalm', 'PSA 23'),
+    on('romans', 'ROM 8:26-30'),
+    on('four', 'MRK 4:39'),
+    on('fourteen', 'MRK 14:36'),
+  ];
+  const { themes } = await device(published).launch();
+  await themes.refresh();
+  const searches = ['Psalms', 'Romans 8:28', 'Mark 4', 'Gethsemane', 'hope rom 8'];
+  expect(
+    searches.map((text) =>
+      themes
+        .search(text)
+        .map(({ id }) => id)
+        .join(),
+    ),
+  ).toEqual(['psalm', 'romans', 'four', 'fourteen', 'romans']);
 });

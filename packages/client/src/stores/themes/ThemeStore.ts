@@ -1,7 +1,7 @@
 import {
-  foldText,
+  findBook,
   newSavedTheme,
-  referenceLabel,
+  referenceSpan,
   starterThemes,
   timestampOf,
   type List,
@@ -11,6 +11,7 @@ import { computed, makeObservable, observable, observableRef, runInAction } from
 import { isServerDown } from '../../ports';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ListStore } from '../lists';
+import { foldForSearch, matchesQuery, parseQuery } from '../search';
 
 const cacheKey = 'catalogue/themes';
 
@@ -60,21 +61,24 @@ export class ThemeStore {
     return this.catalogue?.find((theme) => theme.id === id);
   }
 
-  /** Themes with every word of the query in their title, description or passages; titles first. */
-  search(query: string): Theme[] {
+  /** Read as the Notebook's search reads: words, phrases, passages and their names. Titles come first. */
+  search(text: string): Theme[] {
     const { language } = this.workspace.preferences;
-    const words = foldText(query).split(/\s+/).filter(Boolean);
-    if (words.length === 0) return this.all;
-    const matches = (...texts: string[]) => {
-      const folded = foldText(texts.join(' '));
-      return words.every((word) => folded.includes(word));
-    };
-    const byTitle = this.all.filter((theme) => matches(theme.title[language]));
-    const byRest = this.all.filter(
-      ({ title, description, references }) =>
-        matches(title[language], description[language]) ||
-        references.some((reference) => matches(referenceLabel(reference, language))),
-    );
+    const query = parseQuery(text, language);
+    const matching = (partsOf: (theme: Theme) => string[]) =>
+      this.all.filter((theme) =>
+        matchesQuery(query, {
+          text: foldForSearch(partsOf(theme).join('\n')),
+          spans: theme.references.map(referenceSpan),
+        }),
+      );
+    const byTitle = matching(({ title }) => [title[language]]);
+    // With its books' names, a name that is half typed finds it already.
+    const byRest = matching(({ title, description, references }) => [
+      title[language],
+      description[language],
+      ...references.map(({ bookCode }) => findBook(bookCode)!.names[language]),
+    ]);
     return [...new Set([...byTitle, ...byRest])];
   }
 

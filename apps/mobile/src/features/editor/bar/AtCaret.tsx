@@ -1,13 +1,17 @@
-import type { Reference } from '@notebook/model';
+import { referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useShowNotes } from '@/components/passages';
 import { ReferenceChip } from '@/components/ReferenceChip';
+import { ReferencePicker } from '@/components/ReferencePicker';
+import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { centeredColumn, Chip, Text, useColors } from '@/ui';
+import { centeredColumn, Chip, Text, Touchable, touchTarget, useColors } from '@/ui';
 import type { Surface } from '../surface';
+import { focusAfterPicker } from './focusAfterPicker';
 
 /**
  * Offers to open the reference or link at the caret. It lies over the foot of the text, so that its
@@ -16,7 +20,7 @@ import type { Surface } from '../surface';
 export const AtCaret = observer(function AtCaret({ surface }: { surface: Surface }): ReactNode {
   const { ports } = useWorkspace();
   const backgroundColor = useColors().surface;
-  const { reference, href } = surface.status;
+  const { reference, isInferred, href } = surface.status;
   if (!(reference ?? href) || surface.isFinding) return null;
   return (
     <View style={styles.above}>
@@ -32,6 +36,7 @@ export const AtCaret = observer(function AtCaret({ surface }: { surface: Surface
           <>
             <ReferenceChip reference={reference!} />
             <OtherNotes reference={reference!} noteId={surface.noteId} />
+            {isInferred && <Correction taken={reference!} surface={surface} />}
           </>
         )}
       </View>
@@ -46,16 +51,56 @@ interface OtherNotesProps {
 
 const OtherNotes = observer(function OtherNotes({ reference, noteId }: OtherNotesProps): ReactNode {
   const { t } = useTranslation();
-  const { passages } = useWorkspace();
-  const count = passages.on(reference).noteIds.filter((id) => id !== noteId).length;
+  const { passages, notebook } = useWorkspace();
+  const showNotes = useShowNotes();
+  const others = passages.ownNotesOn(reference).filter(({ id }) => id !== noteId);
+  if (others.length === 0) return null;
+  const studied = notebook.note(noteId)?.studyDate;
+  const hasLater = others.some(({ studyDate }) => studied && studyDate > studied);
   return (
-    <Text variant="caption" color="muted" numberOfLines={1}>
-      {count > 0 && t('editor.references.otherNotes', { count })}
-    </Text>
+    <Touchable role="link" onPress={() => showNotes(reference)} style={styles.notes}>
+      <Text variant="caption" color="muted" numberOfLines={2}>
+        {t(hasLater ? 'editor.references.otherNotes' : 'scripture.earlierNotes', {
+          count: others.length,
+        })}
+      </Text>
+    </Touchable>
   );
 });
 
+function Correction({ taken, surface }: { taken: Reference; surface: Surface }): ReactNode {
+  const { t } = useTranslation();
+  const passage = referenceLabel(taken, useLanguage());
+  const [picking, setPicking] = useState(false);
+
+  function correct([meant]: Reference[]) {
+    surface.correct(meant!);
+    focusAfterPicker(surface);
+  }
+
+  return (
+    <View style={styles.correction}>
+      <Chip
+        quiet
+        label={t('scripture.correct.action')}
+        aria-label={t('scripture.correct.label', { passage })}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <ReferencePicker
+          near={taken}
+          action={t('scripture.correct.use')}
+          onPick={correct}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   above: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  notes: { flexShrink: 1, minHeight: touchTarget, justifyContent: 'center' },
+  correction: { marginLeft: 'auto' },
 });

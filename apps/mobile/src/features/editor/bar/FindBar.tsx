@@ -17,7 +17,7 @@ const steps = [
 export const FindBar = observer(function FindBar({ surface }: { surface: Surface }): ReactNode {
   const { t } = useTranslation();
   const { sought, status } = surface;
-  const query = sought && 'terms' in sought ? sought.terms.join(' ') : undefined;
+  const query = sought && ('terms' in sought ? sought.terms.join(' ') : sought.label);
   const { current = 0, count = 0 } = status.matches ?? {};
   const input = useRef<TextInput>(null);
   // Opened at a match, the note should not be half hidden by the keyboard.

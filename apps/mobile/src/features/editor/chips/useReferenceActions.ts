@@ -1,9 +1,10 @@
 import type { NoteDraft } from '@notebook/client';
 import {
+  dismissedExcept,
   noteLimits,
   referenceKey,
   referenceLabel,
-  type Note,
+  withoutChip,
   type Reference,
 } from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
@@ -42,7 +43,10 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
   function add(chosen: Reference[]) {
     const all = [...draft.note.references, ...chosen];
     const wanted = [...new Map(all.map((one) => [referenceKey(one), one])).values()];
-    draft.update({ references: wanted.slice(0, limit) });
+    draft.update({
+      references: wanted.slice(0, limit),
+      dismissedReferences: dismissedExcept(draft.note, chosen),
+    });
     const left = limit - wanted.length;
     if (left < 0) toast({ message: t('editor.references.leftOut', { count: -left, limit }) });
     else if (checkRoom() && wanted.length >= countedFrom) {
@@ -59,16 +63,14 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
     const isPicked = pickedKeys.includes(key);
     const isChosenMain = Boolean(chosenMain && referenceKey(chosenMain) === key);
     const picked = isPicked || isChosenMain;
-    const otherPicked = ({ references }: Note) =>
-      references.filter((own) => referenceKey(own) !== key);
-    const otherDismissed = (note: Note) => note.dismissedReferences.filter((own) => own !== key);
 
     function remove() {
-      const dismissedReferences = [...otherDismissed(draft.note), key].slice(
+      draft.store();
+      const choices = withoutChip(draft.note, reference);
+      const dismissedReferences = choices.dismissedReferences.slice(
         -noteLimits.dismissedReferences,
       );
-      draft.update(picked ? { references: otherPicked(draft.note) } : { dismissedReferences });
-      if (isChosenMain) draft.update({ mainPassage: null });
+      draft.update({ ...choices, dismissedReferences });
       toast({
         message: t(picked ? 'editor.references.removed' : 'editor.references.dismissed', {
           passage: referenceLabel(reference, language),
@@ -80,10 +82,12 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
     // The toast outlasts the screen, and a closed draft would write back the text as it was then.
     function undo() {
       const current = notes.open(draft.id);
-      const references = [...otherPicked(current.note), reference].slice(0, limit);
-      if (isPicked) current.update({ references });
-      if (isChosenMain) current.update({ mainPassage: reference });
-      if (!picked) current.update({ dismissedReferences: otherDismissed(current.note) });
+      const others = current.note.references.filter((own) => referenceKey(own) !== key);
+      current.update({
+        dismissedReferences: dismissedExcept(current.note, [reference]),
+        ...(isPicked && { references: [...others, reference].slice(0, limit) }),
+        ...(isChosenMain && { mainPassage: reference }),
+      });
       current.close();
     }
 

@@ -94,7 +94,7 @@ const Notes = observer(function Notes({ group }: { group: GroupStore }): ReactNo
         keyExtractor={(note) => note.shareId}
         renderItem={({ item }) => (
           <View style={[centeredColumn, styles.flush]}>
-            <FeedRow note={item} references={finder.referencesOf(item)} terms={query?.terms} />
+            <FeedRow note={item} references={finder.referencesOf(item)} query={query} />
           </View>
         )}
         keyboardDismissMode="on-drag"

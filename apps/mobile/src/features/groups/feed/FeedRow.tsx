@@ -1,3 +1,4 @@
+import type { Query } from '@notebook/client';
 import { calendarDateOf, isUnread, type GroupNote, type Reference } from '@notebook/model';
 import { memo, type ReactNode } from 'react';
 import { useNames } from '@/components/community';
@@ -9,10 +10,10 @@ import { UnreadMark } from '../UnreadMark';
 interface FeedRowProps {
   note: GroupNote;
   references: Reference[];
-  terms?: string[];
+  query: Query | null;
 }
 
-export const FeedRow = memo(function FeedRow({ note, references, terms }: FeedRowProps): ReactNode {
+export const FeedRow = memo(function FeedRow({ note, references, query }: FeedRowProps): ReactNode {
   const { t } = useTranslation();
   const path = `/groups/${note.groupId}/notes/${note.shareId}`;
   const facts = [
@@ -24,11 +25,9 @@ export const FeedRow = memo(function FeedRow({ note, references, terms }: FeedRo
   return (
     <NoteRow
       path={path}
-      title={note.title}
-      body={note.body}
-      language={note.language}
+      note={note}
       passage={references[0]}
-      terms={terms}
+      query={query}
       caption={facts.filter(Boolean).join(' · ')}
       mark={isUnread(note) && <UnreadMark label={news} />}
     />

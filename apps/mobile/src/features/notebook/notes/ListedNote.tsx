@@ -49,6 +49,7 @@ function Heading({ section, isFirst }: { section: NoteSection; isFirst: boolean 
 
   function words(): string {
     const { kind, value } = section;
+    if (kind === 'on' || kind === 'mention') return t(`scripture.found.${kind}`);
     if (value === undefined) return t(`notebook.sections.${kind}`);
     if (kind === 'book') return findBook(value)!.names[language];
     const month = dates.month(value);

@@ -1,4 +1,4 @@
-import { referenceLabel } from '@notebook/model';
+import { referenceLabel, type Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,11 +12,18 @@ export const ResultCount = observer(function ResultCount(): ReactNode {
   const { search, notebook, sync } = useWorkspace();
   const language = useLanguage();
   const count = search.results.length;
-  const passage = search.query.passages.map((each) => referenceLabel(each, language)).join('; ');
+  const { passages, named, rankedBy } = search.query;
+  const labelOf = (all: Reference[]) =>
+    all.map((each) => referenceLabel(each, language)).join('; ');
+  const passage = labelOf(passages);
+  // A name also finds the notes that only have its words, so its passage is merely shown.
+  const meant = !passage && named && rankedBy.length > 0 ? ` · ${labelOf(named.passages)}` : '';
   // A large notebook arrives oldest first, and would look complete long before it is.
   const isArriving = sync.awaitingFirstPull && count > 0;
   const isFinal = search.isNarrowed && notebook.isLoaded && !search.isRunning && !isArriving;
-  const total = passage ? t('notebook.foundOn', { count, passage }) : t('common.notes', { count });
+  const total = passage
+    ? t('notebook.foundOn', { count, passage })
+    : t('common.notes', { count }) + meant;
   const message = isFinal
     ? total
     : t(isArriving ? 'notebook.arriving.loading' : 'notebook.searching');

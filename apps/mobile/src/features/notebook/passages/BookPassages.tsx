@@ -1,3 +1,4 @@
+import { passageQuery } from '@notebook/client';
 import type { Book, Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
@@ -23,7 +24,7 @@ export const BookPassages = observer(function BookPassages({
   const { passages } = useWorkspace();
   const newNote = useNewNote();
   const found = passage && passages.on(passage);
-  const sought = useMemo(() => ({ terms: [], passages: passage ? [passage] : [] }), [passage]);
+  const sought = useMemo(() => passageQuery(passage ? [passage] : []), [passage]);
   return (
     <RecycledList
       subject={`${passage?.chapter}`}

@@ -1,12 +1,14 @@
 import type { OnPassage } from '@notebook/client';
 import { referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import type { ReactNode } from 'react';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { RelatedSheet } from '@/components/passages';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Chip, Text, useColors } from '@/ui';
+import { Chip, ChipRow, Text, useColors } from '@/ui';
 
 export function PassageHeading({
   passage,
@@ -19,6 +21,7 @@ export function PassageHeading({
   const { bibleLinks } = useWorkspace();
   const label = referenceLabel(passage, useLanguage());
   const lists = new Set(found.listItems.map(({ list }) => list.id)).size;
+  const [showsRelated, setShowsRelated] = useState(false);
   return (
     <View style={[styles.heading, { borderColor: useColors().line }]}>
       <View aria-live="polite" style={styles.words}>
@@ -30,25 +33,30 @@ export function PassageHeading({
           {lists > 0 && ` · ${t('notebook.lists', { count: lists })}`}
         </Text>
       </View>
-      <Chip
-        icon={ArrowUpRight}
-        label={t('common.open')}
-        aria-label={t('scripture.chip.open', { passage: label })}
-        onPress={() => bibleLinks.open(passage)}
-      />
+      <ChipRow>
+        <Chip
+          icon={ArrowUpRight}
+          label={t('common.open')}
+          aria-label={t('scripture.chip.open', { passage: label })}
+          onPress={() => bibleLinks.open(passage)}
+        />
+        <Chip
+          icon={Waypoints}
+          label={t('scripture.related.title')}
+          onPress={() => setShowsRelated(true)}
+        />
+      </ChipRow>
+      {showsRelated && <RelatedSheet passage={passage} onClose={() => setShowsRelated(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
     paddingHorizontal: 16,
     paddingTop: 10,
     paddingBottom: 6,
     borderBottomWidth: 1,
   },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 });

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useNames } from '@/components/community';
 import { NoteRow } from '@/components/NoteRow';
+import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { OwnNoteRow, passageToShow } from '../OwnNoteRow';
 
@@ -25,21 +26,19 @@ export function rowsOf({ noteIds, listItems, groupNotes }: OnPassage): Row[] {
   ];
 }
 
-type Sought = Pick<Query, 'terms' | 'passages'>;
-
-export function PassageRow({ row, sought }: { row: Row; sought: Sought }): ReactNode {
+export function PassageRow({ row, sought }: { row: Row; sought: Query }): ReactNode {
   if (row.kind === 'note') return <OwnNoteRow id={row.key} sought={sought} />;
   if (row.kind === 'listItem') return <ListItemRow list={row.list} item={row.item} />;
   return <GroupNoteRow entry={row.entry} sought={sought} />;
 }
 
 function ListItemRow({ list, item }: ListedItem): ReactNode {
+  const language = useLanguage();
   const { t } = useTranslation();
   return (
     <NoteRow
       path={`/lists/${list.id}`}
-      title={list.name}
-      body={item.note}
+      note={{ title: list.name, body: item.note, language }}
       passage={item.reference}
       caption={t('notebook.inList')}
     />
@@ -51,7 +50,7 @@ const GroupNoteRow = observer(function GroupNoteRow({
   sought,
 }: {
   entry: Searchable<GroupNote>;
-  sought: Sought;
+  sought: Query;
 }): ReactNode {
   const { t } = useTranslation();
   const names = useNames();
@@ -59,10 +58,9 @@ const GroupNoteRow = observer(function GroupNoteRow({
   return (
     <NoteRow
       path={`/groups/${note.groupId}/notes/${note.shareId}`}
-      title={note.title}
-      body={note.body}
-      language={note.language}
-      passage={passageToShow(references, sought.passages)}
+      note={note}
+      query={sought}
+      passage={passageToShow(references, sought)}
       caption={t('notebook.sharedBy', {
         author: names.ofPerson(note.author),
         group: names.ofGroup(note.groupId),

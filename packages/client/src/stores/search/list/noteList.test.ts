@@ -43,7 +43,7 @@ test('a note stands under the month or the book by which the list is ordered', a
   app.search.setSort('bible');
   expect(sections()).toEqual(['pinned', 'GEN', 'LUK', 'noPassage']);
   app.search.setText('Luke 2');
-  expect(sections()).toEqual([undefined]);
+  expect(sections()).toEqual(['on']);
 });
 
 test('a held note moves up only when it is let go', async () => {

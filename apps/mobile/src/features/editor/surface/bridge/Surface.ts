@@ -1,3 +1,4 @@
+import type { Reference } from '@notebook/model';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { CommandName, EditorRequest, EditorSettings, EditorStatus, Sought } from './messages';
 
@@ -57,6 +58,11 @@ export class Surface {
 
   insert(words: string): void {
     this.send?.({ type: 'insert', words });
+  }
+
+  /** Writes the passage in place of the inferred reference at the caret. */
+  correct(meant: Reference): void {
+    this.send?.({ type: 'correct', meant });
   }
 
   /** Marks the matches and shows the first. Null ends finding. */

@@ -15,8 +15,8 @@ export type StyleName =
 export type CommandName =
   StyleName | 'indent' | 'outdent' | 'undo' | 'redo' | 'nextMatch' | 'previousMatch';
 
-/** Words as they are shown, whatever their case and accents; or places in the stored text. */
-export type Sought = { terms: readonly string[] } | { ranges: readonly TextRange[] };
+/** Words as they are shown, whatever their case and accents; or places in the stored text, and what they hold. */
+export type Sought = { terms: readonly string[] } | { ranges: readonly TextRange[]; label: string };
 
 export interface EditorSettings {
   label: string;
@@ -34,6 +34,8 @@ export interface EditorStatus {
   /** What is on at the caret. */
   styles: StyleName[];
   reference?: Reference;
+  /** The reference names no book, as "v. 22", so the note decided what it means. */
+  isInferred?: boolean;
   href?: string;
   /** While finding. `current` counts from 1. */
   matches?: { current: number; count: number };
@@ -43,6 +45,7 @@ export type EditorRequest =
   | { type: 'settings'; settings: EditorSettings }
   | { type: 'command'; name: CommandName }
   | { type: 'insert'; words: string }
+  | { type: 'correct'; meant: Reference }
   | { type: 'find'; sought: Sought | null }
   | { type: 'focus' | 'blur' | 'forgetUndo' };
 

@@ -12,6 +12,7 @@ import { ChangeExchange } from '../bridge/ChangeExchange';
 import type { EditorReport, EditorSettings, FromEditor, ToEditor } from '../bridge/messages';
 import { clipboard } from './clipboard';
 import { commands, editing } from './commands';
+import { correctAtCaret } from './correctAtCaret';
 import { editingKeys } from './editingKeys';
 import { edits } from './edits';
 import { find, finding } from './finding';
@@ -86,6 +87,8 @@ export class Editor {
         return void commands[message.name](view);
       case 'insert':
         return void editing((text, selection) => insertWords(text, selection, message.words))(view);
+      case 'correct':
+        return correctAtCaret(view, message.meant);
       case 'find':
         return find(view, message.sought);
       case 'focus':

@@ -2,6 +2,7 @@ import { redoDepth, undoDepth } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
 import { emphasesAt, type LineKind } from '@notebook/model';
 import type { EditorStatus, StyleName } from '../bridge/messages';
+import { inferredAtCaret } from './correctAtCaret';
 import { chosenStyle } from './edits';
 import { finding } from './finding';
 import { styleSourceLine } from './references';
@@ -40,6 +41,7 @@ export function statusOf({ state, hasFocus }: EditorView, hasCaret: boolean): Ed
     canRedo: redoDepth(markdown) > 0,
     styles: styles.filter((on): on is StyleName => hasCaret && Boolean(on) && on !== 'code'),
     ...(hasCaret && { reference: target?.reference, href: target?.href }),
+    isInferred: hasCaret && Boolean(target?.reference && inferredAtCaret(state)),
     matches: found ? { current: found.current + 1, count: found.matches.length } : undefined,
   };
 }

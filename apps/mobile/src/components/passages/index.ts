@@ -1,0 +1,2 @@
+export * from './RelatedSheet';
+export * from './useShowNotes';
