@@ -1,9 +1,11 @@
 import { devices, expect, test as plainTest } from '@playwright/test';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { test as webTest } from './support';
 import { openNote } from './support/openNote';
 
-// `npm run check:phones` names the exported page, and these same tests then run against it.
-const phoneBundle = process.env.PHONE_EDITOR;
+// `npm run check:phones` names its export, and these same tests then run against the page in it.
+const phones = process.env.PHONES_EXPORT;
 
 const labels = {
   bold: 'Bold',
@@ -28,8 +30,8 @@ async function openOnWeb(page, server, fields) {
 }
 
 async function openOnPhone(page, fields) {
-  const { PhoneEditor } = await import('./support/PhoneEditor');
-  const phone = await PhoneEditor.start(page, phoneBundle!);
+  const { PhoneEditor } = createRequire(import.meta.url)(join(phones!, 'PhoneEditor.cjs'));
+  const phone = await PhoneEditor.start(page, join(phones!, 'www.bundle'));
   const { notes, replica } = phone.workspace;
   const draft = notes.open(notes.create(fields));
   const surface = phone.show(draft.id, fields.language);
@@ -49,7 +51,7 @@ async function openOnPhone(page, fields) {
   };
 }
 
-const test = phoneBundle
+const test = phones
   ? plainTest.extend<{ open }>({ open: ({ page }, use) => use((note) => openOnPhone(page, note)) })
   : webTest.extend<{ open }>({
       open: ({ page, server }, use) => use((note) => openOnWeb(page, server, note)),
@@ -237,7 +239,7 @@ test('pasting keeps formatting and runs nothing; copying gives HTML and clean te
   await expect.poll(note.text).toBe('Notes\n## Hope\n\n1. By **grace alone**');
 });
 
-if (phoneBundle) {
+if (phones) {
   test('nothing is lost to changes that cross, a quick change of note, or a killed view', async ({
     page,
     open,

@@ -199,6 +199,8 @@ test('a device that cannot store says so at once, with the text there to copy', 
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
+  // Online, the account would take the words before there was anything to copy.
+  await page.context().setOffline(true);
   await editor.write({ body: 'Grace' });
   await editor.button('Copy the text').click();
   await expect

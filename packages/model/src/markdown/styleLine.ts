@@ -4,8 +4,9 @@ import {
   type FoundReference,
   type NoteContext,
 } from '../scripture';
-import { inlineSpans, type StyledSpan } from './inlineSpans';
+import type { StyledSpan } from './inlineSpans';
 import { lineShape, type LineShape } from './lineShape';
+import { pieceSpans } from './pieceSpans';
 
 /** How a text's typed references are read. A `Note` is one. */
 export interface ReferenceReading extends NoteContext {
@@ -38,7 +39,7 @@ export function styleLine(
   for (let start = shape.contentStart; start < line.length && start <= to;) {
     const end = pieceEnd(line, start);
     if (end >= from) {
-      const piece = inlineSpans(line.slice(start, end), start);
+      const piece = pieceSpans(line.slice(start, end), start);
       // The scanner sees the marker too, so it finds what it finds in the note as a whole.
       const scanFrom = start === shape.contentStart ? 0 : start;
       const found = reading ? referencesIn(line, scanFrom, end, reading, inNote) : [];

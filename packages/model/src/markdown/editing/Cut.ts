@@ -60,7 +60,7 @@ export class Cut {
     const preferred = ranges.map(
       ([from, to]) => text.slice(first.start, from) + written + text.slice(to, endOf(last)),
     );
-    return { prefix: this.prefix, letters: [...head, ...letters, ...tail], preferred };
+    return { prefix: this.prefix, letters: head.concat(letters, tail), preferred };
   }
 
   replaceWith(lines: NewLine[], caret: Place): TextEdit {

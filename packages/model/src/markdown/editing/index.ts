@@ -1,17 +1,9 @@
 export * from './clipping';
+export * from './columns';
 export * from './emphasisCommands';
 export { toggleCheckbox, toggleLines, toggleQuote } from './lineCommands';
 export * from './lineKeys';
-export {
-  columnOf,
-  lettersOf,
-  positionOf,
-  readLineAt,
-  shownSpans,
-  shownText,
-  type Emphasis,
-  type LetterStyle,
-} from './readLine';
+export { lettersOf, shownSpans, shownText, type Emphasis, type LetterStyle } from './readLine';
 export type { EditCommand, TextEdit } from './replaceLines';
 export { shiftItems } from './shiftItems';
 export * from './typeText';

@@ -59,11 +59,16 @@ export function replaceLines(
   const changes: TextChange[] = [];
   let [oldAt, newAt] = [offset, offset];
   function keep(from: number, to: number) {
-    const gap = changeBetween(text.slice(oldAt, from), written.slice(newAt - offset, to - offset));
-    if (gap.end > gap.start || gap.text) {
-      changes.push({ start: oldAt + gap.start, end: oldAt + gap.end, text: gap.text });
+    if (from > oldAt || to > newAt) {
+      const gap = changeBetween(
+        text.slice(oldAt, from),
+        written.slice(newAt - offset, to - offset),
+      );
+      const change = { start: oldAt + gap.start, end: oldAt + gap.end, text: gap.text };
+      if (gap.end > gap.start || gap.text) changes.push(change);
     }
-    [oldAt, newAt] = [from + 1, to + 1];
+    oldAt = from + 1;
+    newAt = to + 1;
   }
   lines.forEach(({ letters }, index) =>
     fresh[index]!.letters.forEach(({ at }, column) => {

@@ -4,6 +4,8 @@ import { isRule, isSpace, lettersOf, textOf, type LetterStyle } from './readLine
 import type { TextEdit } from './replaceLines';
 import { typedEmphasis, typedMarker } from './typedMarks';
 
+const longestMarker = 40;
+
 /**
  * Puts words without a line break in place of the selection; with none, deletes it. They show as
  * they were typed, unless their last character completes a marker or a pair of marks.
@@ -18,7 +20,7 @@ export function typeText(
   const style = cut.removed?.style ?? chosen ?? cut.style;
   const letters = lettersOf(words, style);
   const line = cut.joined(letters, words);
-  const before = [...cut.head, ...letters];
+  const before = cut.head.concat(letters);
   const caret = { line: 0, column: before.length };
   if (!words) {
     const goesOn = cut.removed && !isSpace(cut.removed);
@@ -32,11 +34,11 @@ export function typeText(
     ];
     return cut.replaceWith(lines, { ...caret, line: 1 });
   }
-  if (!line.prefix && textOf(line.letters) === '---') {
+  if (!line.prefix && textOf(line.letters.slice(0, 4)) === '---') {
     const rule = ['---', ''].map((prefix) => ({ prefix, letters: [] }));
     return cut.replaceWith(rule, { line: 1, column: 0 });
   }
-  const marker = typedMarker(line.prefix, textOf(before), cut.head.length);
+  const marker = typedMarker(line.prefix, textOf(before.slice(0, longestMarker)), cut.head.length);
   if (marker) {
     const marked = { prefix: marker.prefix, letters: line.letters.slice(marker.length) };
     const column = before.length - marker.length;

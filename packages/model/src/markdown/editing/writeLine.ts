@@ -64,10 +64,10 @@ function readsAs(written: string, { prefix, letters }: LineContent, isExact = fa
     read.letters.length === letters.length &&
     letters.every((letter, column) => {
       const other = read.letters[column]!;
+      if (other.text === letter.text && isSameStyle(other.style, letter.style)) return true;
       // A link or code can end in a space, and so would swallow the one typed after it.
       const swallows = isExact && Boolean(other.style.link ?? other.style.code);
-      if (isSpace(letter) && !swallows) return isSpace(other);
-      return other.text === letter.text && isSameStyle(other.style, letter.style);
+      return isSpace(letter) && isSpace(other) && !swallows;
     })
   );
 }

@@ -10,9 +10,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListIndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
 import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Quote from 'lucide-react-native/icons/quote';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
-import TextQuote from 'lucide-react-native/icons/text-quote';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
@@ -33,7 +33,7 @@ const icons = {
   bullets: List,
   numbers: ListOrdered,
   checklist: ListChecks,
-  quote: TextQuote,
+  quote: Quote,
   outdent: ListIndentDecrease,
   indent: ListIndentIncrease,
   undo: Undo2,

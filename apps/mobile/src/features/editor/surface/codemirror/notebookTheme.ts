@@ -27,17 +27,19 @@ export const notebookTheme = EditorView.theme({
     overscrollBehavior: 'contain',
     justifyContent: 'center',
     fontFamily: fonts.regular,
-    lineHeight: scaled(typography.writing.lineHeight),
+    lineHeight: 'var(--line)',
+    '--line': scaled(typography.writing.lineHeight),
+    '--gap': '0.35em',
     WebkitTextSizeAdjust: '100%',
     WebkitTapHighlightColor: 'transparent',
   },
   '.cm-content': {
-    padding: '12px 0 96px',
+    padding: 'calc(var(--gap) * 1.5) 0 96px',
     minWidth: 0,
     maxWidth: `${textMeasure}px`,
     caretColor: color('accent'),
   },
-  '.cm-line': { '--inset': '0px', position: 'relative', padding: '0 0 0.35em var(--inset)' },
+  '.cm-line': { '--inset': '0px', position: 'relative', padding: '0 0 var(--gap) var(--inset)' },
   '.cm-placeholder': { color: color('muted') },
   '.md-blank': { paddingBottom: 0 },
   '.md-heading': {
@@ -64,11 +66,11 @@ export const notebookTheme = EditorView.theme({
   '.md-item::before': { ...inMargin, color: color('accent'), whiteSpace: 'nowrap' },
   '.md-bullet::before': { content: '"•"', marginLeft: '0.35em', transform: 'scale(1.5)' },
   '.md-numbered::before': { content: 'attr(data-number)', marginLeft: '0.15em' },
-  '.md-task': { '--digits': '1.5 !important', paddingBottom: '0.35em' },
+  '.md-task': { '--digits': '1.5 !important', paddingBottom: 'var(--gap)' },
   // The character is for screen readers.
   '.md-task::before': {
     content: '"☐"',
-    top: '0.22em',
+    top: 'calc(var(--line) / 2 - 0.6em)',
     width: '1.2em',
     height: '1.2em',
     boxSizing: 'border-box',
@@ -82,7 +84,7 @@ export const notebookTheme = EditorView.theme({
   '.md-task.md-done::after': {
     ...inMargin,
     content: '""',
-    top: '0.42em',
+    top: 'calc(var(--line) / 2 - 0.4em)',
     width: '0.26em',
     height: '0.55em',
     marginLeft: '0.41em',
@@ -114,5 +116,9 @@ export const notebookTheme = EditorView.theme({
   '.md-current, .md-current *': {
     backgroundColor: color('accent'),
     color: color('onAccent'),
+  },
+  // Short lines need less air, and eight of them then fit above a small phone's keyboard.
+  '@media (max-width: 500px)': {
+    '.cm-scroller': { '--line': scaled(`${25 / 16}rem`), '--gap': '0.235em' },
   },
 });

@@ -90,7 +90,13 @@ export function inContextOn(state: EditorState, line: Line): FoundReference[] {
   return onLine;
 }
 
-export function styleSourceLine(state: EditorState, line: Line): StyledLine {
+/** With a window, the spans may leave out what lies far from it. */
+export function styleSourceLine(
+  state: EditorState,
+  line: Line,
+  from = 0,
+  to = line.length,
+): StyledLine {
   const { reading } = state.facet(settings);
-  return styleLine(line.text, reading, 0, line.length, inContextOn(state, line));
+  return styleLine(line.text, reading, from, to, inContextOn(state, line));
 }

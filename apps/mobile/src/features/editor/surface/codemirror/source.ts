@@ -14,9 +14,8 @@ import {
 import {
   changeBetween,
   changesBetween,
-  columnOf,
-  positionOf,
-  readLineAt,
+  offsetOfColumn,
+  shownColumn,
   shownText,
 } from '@notebook/model';
 import { toChangeSpec } from '../bridge/changeSets';
@@ -78,7 +77,7 @@ export function toSource(state: EditorState, position: number): number {
   if (state.facet(settings).showMarks) return position;
   const shown = state.doc.lineAt(position);
   const line = state.field(source).doc.line(shown.number);
-  return line.from + positionOf(readLineAt(line.text, 0), position - shown.from);
+  return line.from + offsetOfColumn(line.text, position - shown.from);
 }
 
 export function toShown(state: EditorState, position: number): number {
@@ -111,7 +110,7 @@ export function follow(state: EditorState, steps: readonly Transaction[]): Trans
 function shownPosition(from: Text, shown: Text, position: number, { showMarks }: EditorSettings) {
   if (showMarks) return position;
   const line = from.lineAt(position);
-  return shown.line(line.number).from + columnOf(readLineAt(line.text, 0), position - line.from);
+  return shown.line(line.number).from + shownColumn(line.text, position - line.from);
 }
 
 function shownChanges(state: EditorState, after: Text, changes: ChangeSet, isRemote: boolean) {
