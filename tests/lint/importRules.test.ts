@@ -53,3 +53,11 @@ test('only the platform layer and the kit may ask which platform it is', async (
   ]);
   expect(await rulesBrokenBy(`${app}/platform/probe.web.ts`, code)).toEqual([]);
 });
+
+test.each([
+  [`${app}/features/notebook/probe.ts`, 'workspace.replica', 'no-restricted-properties'],
+  [`${app}/platform/probe.ts`, '({ replica }) => replica', 'no-restricted-properties'],
+  ['packages/client/src/stores/probe.ts', 'workspace.replica.records', 'no-restricted-syntax'],
+])('%s may not reach %s', async (file, code, rule) => {
+  expect(await rulesBrokenBy(file, `export default ${code};`)).toContain(rule);
+});

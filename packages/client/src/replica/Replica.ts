@@ -1,6 +1,7 @@
 import {
   collectionNames,
   historyOf,
+  parseJson,
   timestampOf,
   type CollectionName,
   type Documents,
@@ -20,7 +21,7 @@ import { Reconciler } from './Reconciler';
 import { RecordLoader } from './loading/RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
 import { copyIn, isWaiting, withCopy, type Notice } from './ReplicaRecord';
-import { decode, formatVersion, keys, NewerFormatError } from './storage/storedFormat';
+import { formatVersion, keys, NewerFormatError } from './storage/storedFormat';
 import { StoredMap } from './storage/StoredMap';
 import { SyncPosition } from './storage/SyncPosition';
 import { WriteQueue } from './storage/WriteQueue';
@@ -88,7 +89,7 @@ export class Replica {
     if (format === undefined) replica.writes.set(keys.format, 'head', () => `${formatVersion}`);
     for (const entry of shares) replica.shares.load(entry);
 
-    const hinted = decode<unknown>(hint);
+    const hinted = parseJson<unknown>(hint);
     const firstIds: string[] = Array.isArray(hinted) ? hinted : [];
     const firstNotes = new FirstNotes(replica.writes, new Set(firstIds));
     replica.onChange((collection, id) => {

@@ -1,3 +1,4 @@
+import { parseJson } from '@notebook/model';
 import { Unreadable } from '../Skip';
 
 /** The objects in `{ "notes": [{ … }] }` start at this depth. */
@@ -32,7 +33,7 @@ export async function parseJsonInSteps(pieces: AsyncIterable<string>): Promise<u
         }
         open.push(mark);
       } else if (open.pop() && record !== null && open.length === recordDepth) {
-        records.push(parsed(record + piece.slice(taken, at + 1)));
+        records.push(parseJson(record + piece.slice(taken, at + 1)) ?? null);
         [record, taken] = [null, at + 1];
       }
     }
@@ -41,19 +42,11 @@ export async function parseJsonInSteps(pieces: AsyncIterable<string>): Promise<u
     escapedAt -= piece.length;
   }
 
-  const json = parsed(outline);
+  const json = parseJson<object>(outline);
   if (!json) throw new Unreadable('damaged');
   if (Array.isArray(json)) return json;
   for (const items of Object.values(json).filter(Array.isArray)) {
     items.forEach((item, at) => item?.record >= 0 && (items[at] = records[item.record]));
   }
   return json;
-}
-
-function parsed(text: string): object | null {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }

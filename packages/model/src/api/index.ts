@@ -1,2 +1,3 @@
+export * from './allPages';
 export * from './changes';
 export * from './revisions';

@@ -3,3 +3,4 @@ export * from './findTerms';
 export * from './foldText';
 export * from './language';
 export * from './nameKey';
+export * from './parseJson';

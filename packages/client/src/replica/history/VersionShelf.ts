@@ -1,6 +1,6 @@
-import { newestFirst, versionsKeptPerNote, type NoteVersion } from '@notebook/model';
+import { newestFirst, parseJson, versionsKeptPerNote, type NoteVersion } from '@notebook/model';
 import type { StorageArea } from '../../ports';
-import { decode, keys } from '../storage/storedFormat';
+import { keys } from '../storage/storedFormat';
 import { StoredMap } from '../storage/StoredMap';
 import type { WriteQueue } from '../storage/WriteQueue';
 
@@ -52,7 +52,7 @@ export class VersionShelf {
     const unstored = wanted.map((key) => this.unstored.get(key));
     const stored = await this.area.read(wanted);
     return wanted.flatMap((_, at) => {
-      const version = unstored[at] ?? decode<NoteVersion | null>(stored[at]);
+      const version = unstored[at] ?? parseJson<NoteVersion | null>(stored[at]);
       return version?.noteId === noteId ? version : [];
     });
   }

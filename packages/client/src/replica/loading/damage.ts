@@ -1,5 +1,4 @@
-import type { CollectionName } from '@notebook/model';
-import { decode } from '../storage/storedFormat';
+import { parseJson, type CollectionName } from '@notebook/model';
 
 /** A stored record that could not be read, and that may have held changes the server lacks. */
 export interface Damage {
@@ -19,7 +18,7 @@ export function damageIn(collection: CollectionName, id: string, stored: string)
   const [unsent = ''] = unsentCopy.exec(stored) ?? [];
   if (!unsent && agreedEnding.test(stored)) return null;
   const texts = [...unsent.matchAll(writing)].map(
-    ([, text]) => decode<string>(`"${text}"`) ?? text,
+    ([, text]) => parseJson<string>(`"${text}"`) ?? text,
   );
   return { collection, id, remains: texts.filter(Boolean).join('\n\n') };
 }

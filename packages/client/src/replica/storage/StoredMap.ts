@@ -1,6 +1,6 @@
+import { parseJson } from '@notebook/model';
 import type { StoredEntry } from '../../ports';
 import { observable, runInAction } from 'mobx';
-import { decode } from './storedFormat';
 import type { WriteQueue } from './WriteQueue';
 
 /** Values that stay on this device, stored in step with the records. Observable. */
@@ -35,7 +35,7 @@ export class StoredMap<T> {
   /** What was set since the launch is newer, and stands. */
   load([key, stored]: StoredEntry): void {
     const id = key.slice(this.prefix.length);
-    const value = decode<T>(stored);
+    const value = parseJson<T>(stored);
     if (value !== undefined && !this.map.has(id)) runInAction(() => this.map.set(id, value));
   }
 }

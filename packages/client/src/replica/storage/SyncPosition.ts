@@ -1,6 +1,6 @@
-import { collectionNames } from '@notebook/model';
+import { collectionNames, parseJson } from '@notebook/model';
 import { observable, runInAction } from 'mobx';
-import { decode, keys } from './storedFormat';
+import { keys } from './storedFormat';
 import type { WriteQueue } from './WriteQueue';
 
 interface Cursor {
@@ -26,8 +26,8 @@ export class SyncPosition {
     stored: { head?: string; cursor?: string },
   ) {
     const start: Cursor = { after: null, agreedCount: 0, caughtUp: false };
-    this.newestRev = decode<string | null>(stored.head) ?? null;
-    const { collections, ...cursor } = { ...start, ...decode<StoredCursor>(stored.cursor) };
+    this.newestRev = parseJson<string | null>(stored.head) ?? null;
+    const { collections, ...cursor } = { ...start, ...parseJson<StoredCursor>(stored.cursor) };
     const skippedNone = collectionNames.every((name) => collections?.includes(name));
     this.cursor = observable(skippedNone ? cursor : { ...start, caughtUp: cursor.caughtUp });
   }

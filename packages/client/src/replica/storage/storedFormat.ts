@@ -1,4 +1,4 @@
-import type { CollectionName } from '@notebook/model';
+import { parseJson, type CollectionName } from '@notebook/model';
 import type { ReplicaRecord } from '../ReplicaRecord';
 
 export const formatVersion = 1;
@@ -37,20 +37,11 @@ export function encodeRecord(record: ReplicaRecord): string {
 
 /** Undefined for a damaged value. */
 export function decodeRecord(id: string, value: string): ReplicaRecord | undefined {
-  const record = decode<ReplicaRecord>(value);
+  const record = parseJson<ReplicaRecord>(value);
   if (!record || (record.baseRev !== null && typeof record.baseRev !== 'string')) return undefined;
   const { base, local = null, pending, lostBase } = record;
   if (![base, local].every((copy) => copy === null || copy?.id === id)) return undefined;
   if (pending && pending.payload === undefined) pending.payload = local;
   if (lostBase && lostBase.doc === undefined) lostBase.doc = local;
   return record;
-}
-
-/** Undefined for a missing or damaged value. */
-export function decode<T>(value: string | undefined): T | undefined {
-  try {
-    return value === undefined ? undefined : JSON.parse(value);
-  } catch {
-    return undefined;
-  }
 }

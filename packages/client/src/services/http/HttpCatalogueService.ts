@@ -1,4 +1,4 @@
-import { themeSchema, type Page, type Theme } from '@notebook/model';
+import { allPages, themeSchema, type Page, type Theme } from '@notebook/model';
 import type { CatalogueService } from '../../ports';
 import { ours, type HttpApi } from './HttpApi';
 
@@ -6,18 +6,12 @@ export class HttpCatalogueService implements CatalogueService {
   constructor(private readonly api: HttpApi) {}
 
   async themes(): Promise<Theme[]> {
-    const themes: Theme[] = [];
-    let after: string | null = null;
-    do {
-      const page: Page<unknown> = await this.api.request('GET', '/themes', {
-        query: { after },
-      });
-      for (const item of ours(page, Array.isArray(page?.items)).items) {
-        const { value, error } = themeSchema.validate(item);
-        if (!error) themes.push(value);
-      }
-      after = page.next;
-    } while (after);
-    return themes;
+    const items = await allPages(async (after) => {
+      const page = await this.api.request<Page<unknown>>('GET', '/themes', { query: { after } });
+      return ours(page, Array.isArray(page?.items));
+    });
+    return items
+      .map((item) => themeSchema.validate(item))
+      .flatMap((theme) => (theme.error ? [] : theme.value));
   }
 }

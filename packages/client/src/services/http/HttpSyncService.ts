@@ -1,11 +1,14 @@
-import type {
-  ChangesPage,
-  KnownReply,
-  KnownRequest,
-  NoteVersion,
-  Page,
-  PushReply,
-  PushRequest,
+import {
+  allPages,
+  parseJson,
+  type ChangesPage,
+  type KnownReply,
+  type KnownRequest,
+  type LiveMessage,
+  type NoteVersion,
+  type Page,
+  type PushReply,
+  type PushRequest,
 } from '@notebook/model';
 import type { LiveListener, PullRequest, SyncService, VersionsRequest } from '../../ports';
 import { ours, type HttpApi } from './HttpApi';
@@ -35,17 +38,11 @@ export class HttpSyncService implements SyncService {
     { limit, timeoutMs }: VersionsRequest = {},
   ): Promise<NoteVersion[]> {
     const path = `/notes/${encodeURIComponent(noteId)}/versions`;
-    const versions: NoteVersion[] = [];
-    let after: string | null = null;
-    do {
-      const page: Page<NoteVersion> = await this.api.request('GET', path, {
-        query: { after, limit },
-        timeoutMs,
-      });
-      versions.push(...ours(page, Array.isArray(page?.items)).items);
-      after = page.next;
-    } while (after && !limit);
-    return versions;
+    return allPages(async (after) => {
+      const query = { after, limit };
+      const page = await this.api.request<Page<NoteVersion>>('GET', path, { query, timeoutMs });
+      return ours(limit ? { ...page, next: null } : page, Array.isArray(page?.items));
+    });
   }
 
   share(noteId: string, groupId: string, head: string | null): Promise<void> {
@@ -73,7 +70,7 @@ export class HttpSyncService implements SyncService {
     const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/live`);
     socket.onopen = () => socket.send(JSON.stringify({ token: this.api.token() }));
     socket.onmessage = ({ data }) => {
-      const message = parseMessage(data);
+      const message = parseJson<LiveMessage>(data);
       if (message) listener.onMessage(message);
     };
     // A close follows every error.
@@ -97,12 +94,4 @@ function withdrawalPath(noteId: string): string {
 
 function sharePath(noteId: string, groupId: string): string {
   return `/groups/${encodeURIComponent(groupId)}/notes/${encodeURIComponent(noteId)}`;
-}
-
-function parseMessage(data: string) {
-  try {
-    return JSON.parse(data);
-  } catch {
-    return null;
-  }
 }

@@ -1,4 +1,4 @@
-import type { Session, User } from '@notebook/model';
+import { parseJson, type Session, type User } from '@notebook/model';
 import type { Ports, StorageArea } from '../../ports';
 import { areaNameOf } from '../../workspace';
 
@@ -30,7 +30,8 @@ export class SessionVault {
 
   static async open(ports: Pick<Ports, 'storage' | 'secrets'>): Promise<SessionVault> {
     const vault = new SessionVault(ports, await ports.storage.open('session'));
-    const stored = parseStored((await vault.area.read([occupantKey]))[0]);
+    const parsed = parseJson<Occupant | Erasure>((await vault.area.read([occupantKey]))[0]);
+    const stored = typeof parsed === 'object' ? parsed : null;
     if (stored && 'erasing' in stored) await vault.finishErasing(stored);
     else vault.occupant = stored;
     // Without a readable token the notes still open, and sync asks for sign-in.
@@ -80,14 +81,5 @@ export class SessionVault {
 
   private store(value: Occupant | Erasure) {
     return this.area.write([[occupantKey, JSON.stringify(value)]]);
-  }
-}
-
-function parseStored(text = 'null'): Occupant | Erasure {
-  try {
-    const stored = JSON.parse(text);
-    return typeof stored === 'object' ? stored : null;
-  } catch {
-    return null;
   }
 }

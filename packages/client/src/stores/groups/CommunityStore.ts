@@ -3,7 +3,7 @@ import { computed, makeObservable, observable, observableRef, runInAction } from
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { coalesce } from './coalesce';
 import { fetchCommunity } from './fetchCommunity';
-import { GroupCache } from './GroupCache';
+import { JsonCache } from '../JsonCache';
 import { GroupLink, ignoreServiceError } from './GroupLink';
 import { GroupStore } from './group/GroupStore';
 import { noteOfReply } from './noteOfReply';
@@ -17,14 +17,15 @@ export class CommunityStore {
   /** Null until the cache or the server has answered. */
   overview: Omit<Community, 'groups'> | null = null;
   private readonly stores = observable.map<string, GroupStore>([], { deep: false });
-  private readonly cache: GroupCache;
+  private readonly cache: JsonCache;
   private readonly whenLoaded: Promise<void>;
 
   constructor(private readonly owner: WorkspaceCore) {
     const service = owner.ports.services.groups(owner.token);
     this.availability = !service ? 'needs-server' : owner.userId ? 'ready' : 'needs-account';
     this.link = new GroupLink(service, owner.sync.connection);
-    this.cache = new GroupCache(owner.area);
+    this.cache = new JsonCache(owner.area, 'groups/');
+    owner.onClose(() => this.cache.close());
     makeObservable(this, {
       overview: observableRef,
       groups: computed,
@@ -132,10 +133,6 @@ export class CommunityStore {
     if (group) await this.keepReplies(group);
     await group?.erase();
     await this.store();
-  }
-
-  close(): void {
-    this.cache.close();
   }
 
   private async repliesIn(group: GroupStore) {

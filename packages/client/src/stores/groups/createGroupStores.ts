@@ -15,7 +15,6 @@ export interface GroupStores {
 export function createGroupStores(workspace: WorkspaceCore & NoteStores): GroupStores {
   const community = new CommunityStore(workspace);
   const communityUpdates = new LiveUpdates(community, workspace.sync.connection);
-  workspace.onClose(() => community.close());
   if (community.availability === 'ready') workspace.onClose(communityUpdates.start());
   return {
     community,

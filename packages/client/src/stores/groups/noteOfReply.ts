@@ -1,10 +1,10 @@
 import { calendarDateOf, noteSchema, timestampOf, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { Draft } from './group/Thread';
+import type { ReplyDraft } from './group/Thread';
 
 /** A reply that cannot be sent lives on as a private note. Keeping it twice makes one note. */
 export function noteOfReply(
-  { id, body }: Draft,
+  { id, body }: ReplyDraft,
   { ports, preferences }: Pick<WorkspaceCore, 'ports' | 'preferences'>,
 ): Note {
   const now = ports.clock.now();

@@ -1,4 +1,4 @@
-import { isLanguage, type Language, type Timestamp } from '@notebook/model';
+import { isLanguage, parseJson, type Language, type Timestamp } from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Ports, StorageArea } from '../../ports';
 
@@ -56,8 +56,8 @@ export class DeviceSettings {
 
   static async open(ports: Pick<Ports, 'storage' | 'deviceLanguage'>): Promise<DeviceSettings> {
     const area = await ports.storage.open('device');
-    const [stored = '{}'] = await area.read([storageKey]);
-    return new DeviceSettings(area, ports.deviceLanguage, parseSettings(stored));
+    const [stored] = await area.read([storageKey]);
+    return new DeviceSettings(area, ports.deviceLanguage, parseJson(stored) ?? {});
   }
 
   get language(): Language {
@@ -78,13 +78,5 @@ export class DeviceSettings {
     runInAction(() => (this.values[key] = value));
     // The choice holds until the app closes; a failing store is reported where writing is at stake.
     this.area.write([[storageKey, JSON.stringify(this.values)]]).catch(() => {});
-  }
-}
-
-function parseSettings(stored: string): Partial<DeviceValues> {
-  try {
-    return JSON.parse(stored);
-  } catch {
-    return {};
   }
 }

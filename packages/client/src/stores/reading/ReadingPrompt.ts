@@ -1,10 +1,9 @@
 import { chapterKeyOf, chapterOfKey, type ChapterKey, type Reference } from '@notebook/model';
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { JsonCache } from '../JsonCache';
 import type { PlanReading } from './PlanReading';
 import type { ReadingStore } from './ReadingStore';
-
-const storageKey = 'reading/opened';
 
 interface OpenedChapter {
   planId: string;
@@ -22,7 +21,7 @@ export interface PromptStep {
 /** Sends the reader to their Bible app, and has a question waiting when they come back. */
 export class ReadingPrompt {
   private opened: OpenedChapter | null = null;
-  private closed = false;
+  private readonly cache: JsonCache;
   readonly restored: Promise<void>;
 
   constructor(
@@ -30,13 +29,14 @@ export class ReadingPrompt {
     private readonly reading: ReadingStore,
   ) {
     makeObservable<this, 'opened'>(this, { opened: observableRef });
+    this.cache = new JsonCache(workspace.area, 'reading/');
     // Another device may tick the chapter while the question is waiting.
     const stopReacting = reaction(
       () => this.step?.kind === 'ask' && this.step.reading.isRead(this.opened!.key),
       (answered) => answered && this.dismiss(),
     );
     workspace.onClose(() => {
-      this.closed = true;
+      this.cache.close();
       stopReacting();
     });
     this.restored = this.restore();
@@ -77,20 +77,13 @@ export class ReadingPrompt {
 
   // Stored, because the system often ends the app while the reader is in another one.
   private remember(opened: OpenedChapter | null) {
-    if (this.closed) return;
+    if (this.cache.isClosed) return;
     runInAction(() => (this.opened = opened));
-    const stored = opened && !opened.marked ? JSON.stringify(opened) : null;
-    this.workspace.area.write([[storageKey, stored]]).catch(() => {
-      // The question is still asked, unless the app ends first.
-    });
+    void this.cache.write([['opened', opened?.marked ? null : opened]]);
   }
 
   private async restore() {
-    try {
-      const [stored = 'null'] = await this.workspace.area.read([storageKey]);
-      runInAction(() => (this.opened ??= JSON.parse(stored)));
-    } catch {
-      // The chapter can be ticked in the day grid.
-    }
+    const stored = await this.cache.read<OpenedChapter>('opened');
+    runInAction(() => (this.opened ??= stored));
   }
 }

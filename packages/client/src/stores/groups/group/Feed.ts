@@ -1,7 +1,7 @@
 import { isUnread, type GroupNote, type ReadMark } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Task } from '../../../scheduler';
-import type { GroupCache } from '../GroupCache';
+import type { JsonCache } from '../../JsonCache';
 
 export interface FeedPosition {
   /** Where changes carry on. Null until the first page has come. */
@@ -26,7 +26,7 @@ export class Feed {
   private hasGap = false;
   private readonly byShareId = observable.map<string, GroupNote>([], { deep: false });
 
-  constructor(private readonly cache: GroupCache) {
+  constructor(private readonly cache: JsonCache) {
     makeObservable(this, {
       position: observableRef,
       notes: computed,

@@ -12,15 +12,15 @@ import { action, computed, computedStruct, makeObservable, observableRef } from 
 import type { Ports } from '../../../ports';
 import { coalesce } from '../coalesce';
 import { Feed } from './Feed';
-import type { GroupCache } from '../GroupCache';
+import type { JsonCache } from '../../JsonCache';
 import { endsAccess, ignoreServiceError, type GroupLink } from '../GroupLink';
 import { RemoteView } from './RemoteView';
-import { Thread, type Draft } from './Thread';
+import { Thread, type ReplyDraft } from './Thread';
 
 export interface GroupSource {
   userId: string | null;
   link: GroupLink;
-  cache: GroupCache;
+  cache: JsonCache;
   ports: Pick<Ports, 'scheduler' | 'clock' | 'newId'>;
   onAccessEnded(): Promise<void>;
 }
@@ -86,8 +86,8 @@ export class GroupStore {
   }
 
   /** A full device holds the newest only in memory. */
-  async unsentReplies(): Promise<Draft[]> {
-    const stored = await this.source.cache.all<Draft>('draft/');
+  async unsentReplies(): Promise<ReplyDraft[]> {
+    const stored = await this.source.cache.all<ReplyDraft>('draft/');
     const open = [...this.threads.values()].flatMap(({ draft }) => draft ?? []);
     return [...open, ...stored.filter(({ id }) => !open.some((draft) => draft.id === id))];
   }

@@ -1,11 +1,11 @@
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import { coalesce } from '../coalesce';
-import type { GroupCache } from '../GroupCache';
+import type { JsonCache } from '../../JsonCache';
 import { ignoreServiceError, type GroupLink } from '../GroupLink';
 
 interface Source<T> {
   link: GroupLink;
-  cache: GroupCache;
+  cache: JsonCache;
   key: string;
   /** Observable. It changes whenever the server's answer may have. */
   version(): string;

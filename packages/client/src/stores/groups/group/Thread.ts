@@ -1,12 +1,12 @@
-import { cleanText, type Language, type Reply } from '@notebook/model';
+import { allPages, cleanText, type Language, type Reply } from '@notebook/model';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { SharePlace } from '../../../ports';
 import type { Feed } from './Feed';
-import type { GroupCache } from '../GroupCache';
+import type { JsonCache } from '../../JsonCache';
 import type { GroupLink } from '../GroupLink';
 import { RemoteView } from './RemoteView';
 
-export interface Draft {
+export interface ReplyDraft {
   /** Kept until the text changes, so that sending again after a lost answer adds no second reply. */
   id: string;
   body: string;
@@ -14,7 +14,7 @@ export interface Draft {
 
 interface ThreadSource {
   link: GroupLink;
-  cache: GroupCache;
+  cache: JsonCache;
   feed: Feed;
   newId(): string;
   catchUp(): Promise<void>;
@@ -22,7 +22,7 @@ interface ThreadSource {
 
 /** The replies under one shared note, and the reply being written. */
 export class Thread {
-  draft: Draft | null = null;
+  draft: ReplyDraft | null = null;
   readonly replies: RemoteView<Reply[]>;
   private readonly draftKey: string;
 
@@ -40,10 +40,10 @@ export class Thread {
         const note = feed.find(place.shareId);
         return `${note?.replyCount} ${note?.activity}`;
       },
-      fetch: () => this.fetchReplies(),
+      fetch: () => allPages((after) => link.call((service) => service.replies(place, after))),
     });
     makeObservable(this, { draft: observableRef, write: action });
-    void cache.read<Draft>(this.draftKey).then(action((stored) => (this.draft ??= stored)));
+    void cache.read<ReplyDraft>(this.draftKey).then(action((stored) => (this.draft ??= stored)));
   }
 
   /** Stored with each keystroke, since tapping a reference leaves the app. */
@@ -71,10 +71,5 @@ export class Thread {
 
   private async refresh() {
     await Promise.all([this.replies.refresh(), this.source.catchUp()]);
-  }
-
-  private async fetchReplies(after: string | null = null): Promise<Reply[]> {
-    const { items, next } = await this.source.link.call((s) => s.replies(this.place, after));
-    return next === null ? items : [...items, ...(await this.fetchReplies(next))];
   }
 }

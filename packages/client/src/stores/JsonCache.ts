@@ -1,29 +1,30 @@
-import type { StorageArea, StorageWrite } from '../../ports';
+import { parseJson } from '@notebook/model';
+import type { StorageArea, StorageWrite } from '../ports';
 
 const pageSize = 200;
 
-/** What the server last said about groups, kept for offline use. All of it can be fetched again. */
-export class GroupCache {
+/** Values under one key prefix, beside the replica. A failing store throws nothing here. */
+export class JsonCache {
   private closed = false;
 
   constructor(
     private readonly area: StorageArea,
-    private readonly prefix = 'groups/',
-    private readonly parent?: GroupCache,
+    private readonly prefix: string,
+    private readonly parent?: JsonCache,
   ) {}
 
-  section(name: string): GroupCache {
-    return new GroupCache(this.area, `${this.prefix}${name}/`, this);
+  section(name: string): JsonCache {
+    return new JsonCache(this.area, `${this.prefix}${name}/`, this);
   }
 
   async read<T>(key: string): Promise<T | null> {
     const [stored] = await this.area.read([this.prefix + key]).catch(() => []);
-    return stored === undefined ? null : parse<T>(stored);
+    return parseJson<T>(stored) ?? null;
   }
 
   async all<T>(prefix: string): Promise<T[]> {
     const entries = await this.area.scan(this.prefix + prefix).catch(() => []);
-    return entries.flatMap(([, stored]) => parse<T>(stored) ?? []);
+    return entries.flatMap(([, stored]) => parseJson<T>(stored) ?? []);
   }
 
   /** A page at a time, so that a long feed does not hold up the screen. Damage reads as null. */
@@ -31,7 +32,7 @@ export class GroupCache {
     let after: string | undefined;
     while (!this.isClosed) {
       const entries = await this.area.scan(this.prefix + prefix, { after, limit: pageSize });
-      yield entries.map(([, stored]) => parse<T>(stored));
+      yield entries.map(([, stored]) => parseJson<T>(stored) ?? null);
       if (entries.length < pageSize) return;
       after = entries.at(-1)![0];
     }
@@ -67,13 +68,5 @@ export class GroupCache {
       () => true,
       () => false,
     );
-  }
-}
-
-function parse<T>(stored: string): T | null {
-  try {
-    return JSON.parse(stored);
-  } catch {
-    return null;
   }
 }
