@@ -1,7 +1,7 @@
 import type { ScannedNote, TextRange } from '@notebook/model';
 import { action, makeObservable, observableRef } from 'mobx';
-import { matchesIn } from './highlight';
-import type { Query } from './query';
+import { matchesIn } from './matching/highlight';
+import type { Query } from './matching/query';
 
 /** Carries a search from the result that was chosen to the note that opens. */
 export class Landing {

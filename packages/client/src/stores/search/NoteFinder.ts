@@ -2,7 +2,7 @@ import type { Reference, ReferencedText } from '@notebook/model';
 import { action, makeObservable, observable, observableRef, reaction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { SearchStores } from './createSearchStores';
-import { foldForSearch, parseQuery, type Query } from './query';
+import { foldForSearch, parseQuery, type Query } from './matching/query';
 import { sweep } from './sweep';
 
 export interface Found<N> {

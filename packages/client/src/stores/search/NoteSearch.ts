@@ -10,8 +10,8 @@ import {
   when,
 } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { NoteIndex } from './NoteIndex';
-import { noFilters, noteMatcher, type NoteFilters, type NoteMatcher } from './noteMatcher';
+import type { NoteIndex } from './indexes/NoteIndex';
+import { noFilters, noteMatcher, type NoteFilters, type NoteMatcher } from './matching/noteMatcher';
 import {
   closestFirstKey,
   sectionOf,
@@ -20,10 +20,10 @@ import {
   type NoteSection,
   type NoteSort,
 } from './noteOrder';
-import { parseQuery, type Query } from './query';
-import { SortedIds } from './SortedIds';
+import { parseQuery, type Query } from './matching/query';
+import { SortedIds } from './indexes/SortedIds';
 import { sweep } from './sweep';
-import { likelyToHold } from './termPatterns';
+import { likelyToHold } from './matching/termPatterns';
 
 interface Run {
   query: Query;

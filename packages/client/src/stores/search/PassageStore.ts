@@ -10,10 +10,10 @@ import {
 } from '@notebook/model';
 import { computed, makeObservable } from 'mobx';
 import type { Replica } from '../../replica';
-import type { GroupNoteIndex } from './GroupNoteIndex';
+import type { GroupNoteIndex } from './indexes/GroupNoteIndex';
 import { distanceBetween } from './matchesQuery';
-import type { NoteIndex } from './NoteIndex';
-import type { Searchable } from './Searchable';
+import type { NoteIndex } from './indexes/NoteIndex';
+import type { Searchable } from './matching/Searchable';
 
 export interface ListedItem {
   list: List;

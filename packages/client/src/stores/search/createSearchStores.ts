@@ -1,13 +1,13 @@
 import { reaction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { GroupStores } from '../groups';
-import { GroupNoteIndex } from './GroupNoteIndex';
+import { GroupNoteIndex } from './indexes/GroupNoteIndex';
 import { Landing } from './Landing';
 import { NoteSelection } from './list/NoteSelection';
-import { NoteIndex } from './NoteIndex';
+import { NoteIndex } from './indexes/NoteIndex';
 import { NoteSearch } from './NoteSearch';
 import { PassageStore } from './PassageStore';
-import { Searchables } from './Searchables';
+import { Searchables } from './matching/Searchables';
 
 export interface SearchStores {
   noteIndex: NoteIndex;

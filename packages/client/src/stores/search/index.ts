@@ -1,10 +1,16 @@
 export * from './createSearchStores';
-export * from './highlight';
+export * from './matching/highlight';
 export * from './list/notePreview';
 export { matchesQuery } from './matchesQuery';
 export * from './NoteFinder';
-export { noFilters, type NoteFilters } from './noteMatcher';
+export { noFilters, type NoteFilters } from './matching/noteMatcher';
 export { noteSorts, type NoteSection, type NoteSort } from './noteOrder';
 export type { ListedItem, OnPassage, Tally } from './PassageStore';
-export { foldForSearch, parseQuery, passageQuery, soughtPassages, type Query } from './query';
-export { Searchable } from './Searchable';
+export {
+  foldForSearch,
+  parseQuery,
+  passageQuery,
+  soughtPassages,
+  type Query,
+} from './matching/query';
+export { Searchable } from './matching/Searchable';

@@ -1,5 +1,5 @@
 import { calendarDateOf, type Note, type Timestamp } from '@notebook/model';
-import type { Searchable } from './Searchable';
+import type { Searchable } from './matching/Searchable';
 
 export const noteSorts = ['updated', 'studyDate', 'bible'] as const;
 export type NoteSort = (typeof noteSorts)[number];

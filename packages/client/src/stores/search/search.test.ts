@@ -5,7 +5,7 @@ import { afterEach, expect, test } from 'vitest';
 import { systemClock } from '../../ports';
 import { Scheduler } from '../../scheduler';
 import { createSearchStores } from './createSearchStores';
-import { SortedIds } from './SortedIds';
+import { SortedIds } from './indexes/SortedIds';
 import { openWithNotes } from './testing/openWithNotes';
 
 let workspace;

@@ -1,6 +1,6 @@
 import { chaptersOf, referenceKey, type Reference } from '@notebook/model';
 import { createAtom } from 'mobx';
-import type { Scheduler } from '../../scheduler';
+import type { Scheduler } from '../../../scheduler';
 
 const nobody: ReadonlySet<string> = new Set();
 

@@ -1,12 +1,12 @@
 import { labelKinds, type LabelCollection, type Note } from '@notebook/model';
 import { makeObservable, observable, when } from 'mobx';
-import type { Steps } from '../../scheduler';
-import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { Steps } from '../../../scheduler';
+import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 import { ChapterIndex } from './ChapterIndex';
-import { EditTimes } from './list/EditTimes';
-import { sortKey, usualOrder } from './noteOrder';
-import type { Searchable } from './Searchable';
-import type { Searchables } from './Searchables';
+import { EditTimes } from '../list/EditTimes';
+import { sortKey, usualOrder } from '../noteOrder';
+import type { Searchable } from '../matching/Searchable';
+import type { Searchables } from '../matching/Searchables';
 import { SortedIds } from './SortedIds';
 
 type Source = Pick<WorkspaceCore, 'replica' | LabelCollection | 'device' | 'ports' | 'onClose'>;

@@ -1,4 +1,4 @@
-import type { StoredTest } from '../../replica';
+import type { StoredTest } from '../../../replica';
 import { foldForSearch } from './query';
 
 const accentedLetters = [...'àáâãäåçèéêëìíîïñòóôõöùúûüý'];

@@ -1,6 +1,6 @@
 import { createAtom } from 'mobx';
-import type { Scheduler } from '../../scheduler';
-import { screenful } from './sweep';
+import type { Scheduler } from '../../../scheduler';
+import { screenful } from '../sweep';
 
 // Sorting more at once would be a long task.
 const mostUnsettled = 500;

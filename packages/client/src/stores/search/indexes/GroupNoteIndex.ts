@@ -1,8 +1,8 @@
 import type { GroupNote } from '@notebook/model';
-import type { Scheduler, Steps } from '../../scheduler';
+import type { Scheduler, Steps } from '../../../scheduler';
 import { ChapterIndex } from './ChapterIndex';
-import type { Searchable } from './Searchable';
-import type { Searchables } from './Searchables';
+import type { Searchable } from '../matching/Searchable';
+import type { Searchables } from '../matching/Searchables';
 
 /** The passages of other people's notes, by share id. */
 export class GroupNoteIndex {

@@ -1,6 +1,6 @@
 import { labelCollections, labelKinds } from '@notebook/model';
 import type { CalendarDate, Label, LabelCollection, Note } from '@notebook/model';
-import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 import { foldForSearch, type Query } from './query';
 import type { Searchable } from './Searchable';
 
