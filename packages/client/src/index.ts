@@ -9,6 +9,7 @@ export * from './stores/groups';
 export * from './stores/labels';
 export * from './stores/notebook/NotebookStore';
 export * from './stores/notes';
+export * from './stores/photos';
 export * from './stores/preferences';
 export * from './stores/reading';
 export * from './stores/scripture';

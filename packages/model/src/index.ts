@@ -9,6 +9,7 @@ export * from './lists';
 export * from './markdown';
 export * from './merge';
 export * from './notes';
+export * from './photos';
 export * from './plans';
 export * from './preferences';
 export * from './scripture';

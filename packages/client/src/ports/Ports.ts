@@ -6,6 +6,7 @@ import type { Clock } from './Clock';
 import type { GroupService } from './GroupService';
 import type { Lifecycle } from './Lifecycle';
 import type { Links } from './Links';
+import type { PhotoService } from './PhotoService';
 import type { Reminders } from './Reminders';
 import type { Secrets, Storage } from './Storage';
 import type { SyncService } from './SyncService';
@@ -17,6 +18,7 @@ export interface Services {
   auth: AuthService;
   catalogue: CatalogueService;
   sync(token: TokenSource): SyncService;
+  photos(token: TokenSource): PhotoService;
   /** Null in the local build: group rules are written once, on the server. */
   groups(token: TokenSource): GroupService | null;
 }

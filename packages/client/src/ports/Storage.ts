@@ -3,7 +3,23 @@ export type StoredEntry = readonly [key: string, value: string];
 /** A null value removes the key. */
 export type StorageWrite = readonly [key: string, value: string | null];
 
+export interface ShownFile {
+  uri: string;
+  release(): void;
+}
+
+/** Photos. A name is made of letters, digits, dots, dashes and underscores. */
+export interface Files {
+  /** Whole or not at all. Rejects when the device is full or failing. */
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array | undefined>;
+  /** An address that an image can be drawn from. */
+  show(name: string): Promise<ShownFile | undefined>;
+  remove(name: string): Promise<void>;
+}
+
 export interface StorageArea {
+  readonly files: Files;
   read(keys: readonly string[]): Promise<(string | undefined)[]>;
   /** Up to `limit` entries whose keys start with `prefix` and sort after `after`, in key order. */
   scan(prefix: string, page?: { after?: string; limit?: number }): Promise<StoredEntry[]>;
@@ -17,7 +33,7 @@ export interface StorageArea {
    * those under way, and makes them at the next launch unless another write has landed by then.
    */
   setAside?(writes: readonly StorageWrite[]): void;
-  /** Leaves the area empty and usable, with nothing of it readable on the device. */
+  /** Leaves the area empty and usable, with nothing of it or its files readable on the device. */
   erase(): Promise<void>;
 }
 

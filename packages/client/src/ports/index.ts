@@ -4,6 +4,7 @@ export * from './Clock';
 export * from './GroupService';
 export * from './Lifecycle';
 export * from './Links';
+export * from './PhotoService';
 export * from './Ports';
 export * from './Reminders';
 export * from './Storage';

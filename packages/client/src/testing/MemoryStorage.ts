@@ -1,6 +1,27 @@
-import type { Secrets, Storage, StorageArea, StorageWrite } from '../ports';
+import type { Files, Secrets, Storage, StorageArea, StorageWrite } from '../ports';
+
+export class MemoryFiles implements Files {
+  readonly bytes = new Map<string, Uint8Array>();
+
+  async write(name: string, bytes: Uint8Array) {
+    this.bytes.set(name, bytes);
+  }
+
+  async read(name: string) {
+    return this.bytes.get(name);
+  }
+
+  async show(name: string) {
+    return this.bytes.has(name) ? { uri: `memory:${name}`, release() {} } : undefined;
+  }
+
+  async remove(name: string) {
+    this.bytes.delete(name);
+  }
+}
 
 export class MemoryArea implements StorageArea {
+  readonly files = new MemoryFiles();
   readonly values = new Map<string, string>();
 
   async read(keys: readonly string[]) {
@@ -24,6 +45,7 @@ export class MemoryArea implements StorageArea {
 
   async erase() {
     this.values.clear();
+    this.files.bytes.clear();
   }
 }
 

@@ -4,6 +4,7 @@ import { createGroupStores, type GroupStores } from '../stores/groups';
 import { LabelStore } from '../stores/labels';
 import { NotebookStore } from '../stores/notebook/NotebookStore';
 import { createNoteStores, type NoteStores } from '../stores/notes';
+import { PhotoStore } from '../stores/photos';
 import { PreferencesStore, type DeviceSettings } from '../stores/preferences';
 import { createReadingStores, type ReadingStores } from '../stores/reading';
 import { BibleLinks } from '../stores/scripture';
@@ -18,7 +19,7 @@ export type Workspace = WorkspaceCore &
   GroupStores &
   SearchStores &
   ReadingStores &
-  TransferStores & { close(): Promise<void> };
+  TransferStores & { photos: PhotoStore; close(): Promise<void> };
 
 export function areaNameOf(userId: string | null): string {
   return userId === null ? 'no-account' : `user-${userId}`;
@@ -49,6 +50,7 @@ export async function openWorkspace(
     bibleLinks: new BibleLinks(ports.links, preferences, device),
     onClose: (release) => releases.push(release),
   };
+  const photos = new PhotoStore(core);
   const notes = createNoteStores(core);
   const groups = createGroupStores({ ...core, ...notes });
   const search = createSearchStores({ ...core, ...groups });
@@ -67,5 +69,5 @@ export async function openWorkspace(
     await replica.close();
   }
 
-  return { ...core, ...notes, ...groups, ...search, ...reading, ...transfer, close };
+  return { ...core, ...notes, ...groups, ...search, ...reading, ...transfer, photos, close };
 }

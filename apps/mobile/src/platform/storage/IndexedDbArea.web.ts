@@ -1,6 +1,7 @@
 import type { StorageArea, StorageWrite, StoredEntry } from '@notebook/client';
 import { unwrap, type IDBPDatabase } from 'idb';
 import { assertActiveTab } from './activeTab.web';
+import { IndexedDbFiles } from './IndexedDbFiles.web';
 import { SetAsideWrites, type SetAside } from './SetAsideWrites.web';
 
 export const table = 'values';
@@ -11,6 +12,13 @@ export type Connect = () => Promise<IDBPDatabase>;
 
 /** All areas share one table, so an erased account leaves not even a database name behind. */
 export class IndexedDbArea implements StorageArea {
+  readonly files = new IndexedDbFiles({
+    get: async (key) => (await this.connect()).get(table, this.keyOf(key)),
+    put: (key, bytes) =>
+      this.change((store) =>
+        bytes ? store.put(bytes, this.keyOf(key)) : store.delete(this.keyOf(key)),
+      ),
+  });
   private readonly aside: SetAsideWrites;
   private readonly underWay = new Set<readonly StorageWrite[]>();
   /** What the last page set aside, until it is stored. Reads see it, and it goes before any write. */

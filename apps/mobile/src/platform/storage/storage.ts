@@ -1,11 +1,15 @@
 import type { Storage, StorageArea, StorageWrite, StoredEntry } from '@notebook/client';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { FolderFiles } from './FolderFiles';
 
 class MmkvArea implements StorageArea {
   /** MMKV lists keys unordered, and a launch scans page after page. */
   private sortedKeys: string[] | null = null;
 
-  constructor(private readonly mmkv: MMKV) {}
+  constructor(
+    private readonly mmkv: MMKV,
+    readonly files: FolderFiles,
+  ) {}
 
   async read(keys: readonly string[]): Promise<(string | undefined)[]> {
     return keys.map((key) => this.mmkv.getString(key));
@@ -31,6 +35,7 @@ class MmkvArea implements StorageArea {
 
   async erase(): Promise<void> {
     this.sortedKeys = null;
+    this.files.erase();
     this.mmkv.clearAll();
   }
 }
@@ -52,7 +57,8 @@ export function createStorage(): Storage {
     async open(id) {
       if (!areas.has(id)) {
         // By default one bad checksum makes MMKV discard the whole file.
-        areas.set(id, new MmkvArea(createMMKV({ id, recoveryStrategy: 'recover-on-error' })));
+        const mmkv = createMMKV({ id, recoveryStrategy: 'recover-on-error' });
+        areas.set(id, new MmkvArea(mmkv, new FolderFiles(id)));
       }
       return areas.get(id)!;
     },

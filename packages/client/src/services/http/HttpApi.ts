@@ -14,6 +14,8 @@ type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 interface RequestOptions {
   body?: unknown;
+  /** Sent as it is, in place of a body. */
+  jpeg?: Uint8Array;
   query?: Record<string, string | number | null | undefined>;
   timeoutMs?: number;
 }
@@ -26,38 +28,50 @@ export class HttpApi {
   ) {}
 
   async request<T>(method: Method, path: string, options: RequestOptions = {}): Promise<T> {
-    const { status, text } = await this.exchange(method, path, options);
-    if (status === 204) return undefined as T;
-    // A proxy in front of the server says this with a page of its own.
-    if (status === 413) throw new RefusedError(status, { code: 'too-large', message: 'Too large' });
+    const text = await this.exchange(method, path, options, async (response) =>
+      response.status === 204 ? null : response.text(),
+    );
+    if (text === null) return undefined as T;
     const reply = parseReply(text);
-    if (status < 300) return ours(reply as T, reply !== undefined);
-    if (isErrorBody(reply)) throw new RefusedError(status, reply);
-    throw new UnreachableError(speaksForServer(status) ? 'server' : 'foreign-reply');
+    return ours(reply as T, reply !== undefined);
   }
 
-  private async exchange(method: Method, path: string, options: RequestOptions) {
-    const { body, query, timeoutMs = requestTimeoutMs } = options;
+  async download(path: string, options: RequestOptions): Promise<Uint8Array> {
+    const read = (response: Response) => response.arrayBuffer();
+    return new Uint8Array(await this.exchange('GET', path, options, read));
+  }
+
+  private async exchange<T>(
+    method: Method,
+    path: string,
+    options: RequestOptions,
+    read: (response: Response) => Promise<T>,
+  ): Promise<T> {
+    const { body, jpeg, query, timeoutMs = requestTimeoutMs } = options;
     const { serverUrl, fetch, clock } = this.network;
     const token = this.token();
     const abort = new AbortController();
     const cancelTimeout = clock.after(timeoutMs, () => abort.abort());
+    let failure: Error;
     try {
       const response = await fetch(`${serverUrl}/api${path}${queryString(query)}`, {
         method,
         headers: {
           ...(token !== null && { authorization: `Bearer ${token}` }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
+          ...(jpeg && { 'content-type': 'image/jpeg' }),
         },
-        body: JSON.stringify(body),
+        body: (jpeg as Uint8Array<ArrayBuffer> | undefined) ?? JSON.stringify(body),
         signal: abort.signal,
       });
-      return { status: response.status, text: await response.text() };
+      if (response.status < 300) return await read(response);
+      failure = failureOf(response.status, parseReply(await response.text()));
     } catch {
-      throw new UnreachableError(abort.signal.aborted ? 'timeout' : 'network');
+      failure = new UnreachableError(abort.signal.aborted ? 'timeout' : 'network');
     } finally {
       cancelTimeout();
     }
+    throw failure;
   }
 }
 
@@ -65,6 +79,13 @@ export class HttpApi {
 export function ours<T>(reply: T, hasOurShape: boolean): T {
   if (!hasOurShape) throw new UnreachableError('foreign-reply');
   return reply;
+}
+
+function failureOf(status: number, reply: unknown): Error {
+  if (isErrorBody(reply)) return new RefusedError(status, reply);
+  // A proxy in front of the server says this with a page of its own.
+  if (status === 413) return new RefusedError(status, { code: 'too-large', message: 'Too large' });
+  return new UnreachableError(speaksForServer(status) ? 'server' : 'foreign-reply');
 }
 
 function queryString(query: RequestOptions['query'] = {}): string {

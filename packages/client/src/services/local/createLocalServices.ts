@@ -2,6 +2,7 @@ import type { Ports, Services } from '../../ports';
 import type { LinkDelivery } from './LocalAccounts';
 import { LocalAuthService } from './LocalAuthService';
 import { LocalCatalogueService } from './LocalCatalogueService';
+import { LocalPhotoService } from './LocalPhotoService';
 import { LocalSyncService } from './LocalSyncService';
 
 /** For development and tests without a server. Chosen at build time, never as a fallback. */
@@ -14,6 +15,7 @@ export function createLocalServices(
     auth,
     catalogue: new LocalCatalogueService(),
     sync: (token) => new LocalSyncService(ports, () => auth.areaOf(token())),
+    photos: (token) => new LocalPhotoService(() => auth.areaOf(token())),
     groups: () => null,
   };
 }

@@ -17,6 +17,8 @@ export interface DeviceValues {
   columnsCollapsed: boolean;
   /** Shows Markdown's marks while writing. */
   showMarks: boolean;
+  /** Fetches every photo of the account, and evicts none. */
+  keepsAllPhotos: boolean;
   httpsNoticeSeen: boolean;
   /** How many notes there were when the warning that a browser may erase them was dismissed. */
   keepWarningSeenAt: number;
@@ -33,6 +35,7 @@ const defaults: DeviceValues = {
   readingTextSize: 19,
   columnsCollapsed: false,
   showMarks: false,
+  keepsAllPhotos: false,
   httpsNoticeSeen: false,
   keepWarningSeenAt: 0,
   arrivalNoticeSeen: false,

@@ -1,0 +1,4 @@
+export { PhotoError } from './PhotoError';
+export { PhotoFiles } from './PhotoFiles';
+export { PhotoStore } from './PhotoStore';
+export type { PhotoView } from './PhotoView';

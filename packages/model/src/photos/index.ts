@@ -1,0 +1,3 @@
+export * from './jpegSize';
+export * from './photoLine';
+export * from './storageUse';

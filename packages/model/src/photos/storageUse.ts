@@ -1,0 +1,11 @@
+/** What an account stores on its server, in bytes. */
+export interface StorageUse {
+  /** Words and photos together. */
+  used: number;
+  photos: number;
+  quota: number;
+  /** No photo is taken that would bring `used` past this. The rest of the quota is for words. */
+  photoQuota: number;
+}
+
+export const quotaExceeded = 'quota-exceeded';
