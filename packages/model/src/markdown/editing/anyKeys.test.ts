@@ -23,7 +23,7 @@ const commands = [
 const oldNotes = [
   '',
   '## The **law**\n1. was *given, __not__ won*\n   - by ~~works~~\n> ==“Grace”==, `as is`',
-  'See [this *page*](https://a.org/x_y) or www.b.org/c_d_e, ![map](m.png)\n---\n- [ ]\n>2\\*3',
+  'See [this *page*](https://a.org/x_y) or www.b.org/c_d_e, ![map](m.png)\n---\n- [ ]\n>2\\_3',
 ];
 
 const steps = (keys: string) =>

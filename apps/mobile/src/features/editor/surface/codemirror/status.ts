@@ -23,7 +23,7 @@ export function statusOf({ state, hasFocus }: EditorView, hasCaret: boolean): Ed
   const line = markdown.doc.lineAt(position);
   const start = position - line.from;
   const end = empty ? start : Math.min(toSource(state, to), line.to) - line.from;
-  const { kind, quoted, spans } = styleSourceLine(state, line);
+  const { kind, quoted, spans } = styleSourceLine(state, line, start, start);
   const styles = [
     ...emphasesAt(line.text, { start, end }, state.field(chosenStyle)),
     styleOfKind[kind],
