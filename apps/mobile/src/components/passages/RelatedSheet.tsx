@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Chip, Loading, Sheet, Text, Touchable, touchTarget } from '@/ui';
 import { useWorkspace } from '../client';
-import { ReferenceLabel } from '../ReferenceLabel';
+import { ReferenceLabel } from '../references/ReferenceLabel';
 import { useLanguage } from '../useLanguage';
 import { useRelatedPassages } from './useRelatedPassages';
 import { useShowNotes } from './useShowNotes';

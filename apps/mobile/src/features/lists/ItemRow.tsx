@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { ReferenceChip } from '@/components/ReferenceChip';
+import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Icon, IconButton, Text, Touchable, touchTarget, useColors } from '@/ui';

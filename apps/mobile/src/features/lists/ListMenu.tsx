@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { ListNameDialog } from '@/components/ListNameDialog';
+import { ListNameDialog } from '@/components/references/ListNameDialog';
 import { useSendOut } from '@/components/SendOut';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';

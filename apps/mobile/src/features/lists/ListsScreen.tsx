@@ -5,7 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { ListNameDialog } from '@/components/ListNameDialog';
+import { ListNameDialog } from '@/components/references/ListNameDialog';
 import { goTo } from '@/components/navigation';
 import { SplitRow } from '@/components/layout/SplitRow';
 import { useOpenDetail } from '@/components/layout/SplitView';

@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { ReferenceMenu } from '@/components/ReferenceMenu';
+import { ReferenceMenu } from '@/components/references/ReferenceMenu';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, IconButton, Text, Touchable } from '@/ui';

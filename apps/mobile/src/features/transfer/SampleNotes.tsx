@@ -2,7 +2,7 @@ import { noteReferences, referenceKey, referenceLabel, type Note } from '@notebo
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormats } from '@/components/dateFormats';
-import { ReferenceLabel } from '@/components/ReferenceLabel';
+import { ReferenceLabel } from '@/components/references/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Section, Text } from '@/ui';

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useShowNotes } from '@/components/passages';
-import { ReferenceChip } from '@/components/ReferenceChip';
+import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';

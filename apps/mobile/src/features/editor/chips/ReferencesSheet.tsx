@@ -3,7 +3,7 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ReferenceChip } from '@/components/ReferenceChip';
+import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Sheet, type MenuItem } from '@/ui';

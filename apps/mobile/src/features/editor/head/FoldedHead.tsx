@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { ReferenceLabel } from '@/components/ReferenceLabel';
+import { ReferenceLabel } from '@/components/references/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Text, textSize, Touchable, touchTarget } from '@/ui';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { FormattedText } from '@/components/FormattedText';
-import { ReferenceChip } from '@/components/ReferenceChip';
+import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, ChipRow, Divider, Icon, Text, type IconSource } from '@/ui';
 

@@ -1,7 +1,7 @@
 import { chapterReference, referenceLabel } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ReferenceLabel } from '@/components/ReferenceLabel';
+import { ReferenceLabel } from '@/components/references/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { AppearanceProvider, Divider, fonts, palettes, Text } from '@/ui';

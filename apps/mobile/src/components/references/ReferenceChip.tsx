@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Touchable, touchTarget, type MenuItem } from '@/ui';
-import { useWorkspace } from './client';
+import { useWorkspace } from '../client';
 import { ReferenceLabel } from './ReferenceLabel';
 import { ReferenceMenu } from './ReferenceMenu';
-import { useLanguage } from './useLanguage';
+import { useLanguage } from '../useLanguage';
 
 interface ReferenceChipProps {
   reference: Reference;

@@ -4,7 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import { links } from '@/platform/otherApps/links';
 import { openTestApp } from '@/testing/openTestApp';
-import { MissingAppPrompt } from './bibleApp';
+import { MissingAppPrompt } from '../bibleApp';
 import { ReferenceChip } from './ReferenceChip';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(() => new Promise(() => {})) }));

@@ -12,10 +12,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Row, Sheet, useToast } from '@/ui';
-import { useWorkspace } from './client';
+import { useWorkspace } from '../client';
 import { ListNameDialog } from './ListNameDialog';
-import { goTo } from './navigation';
-import { useLanguage } from './useLanguage';
+import { goTo } from '../navigation';
+import { useLanguage } from '../useLanguage';
 
 interface AddToListSheetProps {
   reference: Reference;

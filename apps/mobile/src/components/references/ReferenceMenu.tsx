@@ -8,10 +8,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, type MenuItem } from '@/ui';
 import { AddToListSheet } from './AddToListSheet';
-import { useWorkspace } from './client';
-import { RelatedSheet, useShowNotes } from './passages';
-import { useCopy } from './useCopy';
-import { useLanguage } from './useLanguage';
+import { useWorkspace } from '../client';
+import { RelatedSheet, useShowNotes } from '../passages';
+import { useCopy } from '../useCopy';
+import { useLanguage } from '../useLanguage';
 
 interface ReferenceMenuProps {
   reference: Reference;
