@@ -27,8 +27,8 @@ export const notebookTheme = EditorView.theme({
     overscrollBehavior: 'contain',
     justifyContent: 'center',
     fontFamily: fonts.regular,
-    lineHeight: 'var(--line)',
-    '--line': scaled(typography.writing.lineHeight),
+    lineHeight: 'var(--leading)',
+    '--leading': scaled(typography.writing.lineHeight),
     '--gap': '0.35em',
     WebkitTextSizeAdjust: '100%',
     WebkitTapHighlightColor: 'transparent',
@@ -70,7 +70,7 @@ export const notebookTheme = EditorView.theme({
   // The character is for screen readers.
   '.md-task::before': {
     content: '"☐"',
-    top: 'calc(var(--line) / 2 - 0.6em)',
+    top: 'calc(var(--leading) / 2 - 0.55em)',
     width: '1.2em',
     height: '1.2em',
     boxSizing: 'border-box',
@@ -84,7 +84,7 @@ export const notebookTheme = EditorView.theme({
   '.md-task.md-done::after': {
     ...inMargin,
     content: '""',
-    top: 'calc(var(--line) / 2 - 0.4em)',
+    top: 'calc(var(--leading) / 2 - 0.35em)',
     width: '0.26em',
     height: '0.55em',
     marginLeft: '0.41em',
@@ -119,6 +119,6 @@ export const notebookTheme = EditorView.theme({
   },
   // Short lines need less air, and eight of them then fit above a small phone's keyboard.
   '@media (max-width: 500px)': {
-    '.cm-scroller': { '--line': scaled(`${25 / 16}rem`), '--gap': '0.235em' },
+    '.cm-scroller': { '--leading': scaled(`${25 / 16}rem`), '--gap': '0.235em' },
   },
 });
