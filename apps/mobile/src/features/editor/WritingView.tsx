@@ -1,4 +1,4 @@
-import type { NoteDraft } from '@notebook/client';
+import { InsertedReferences, type NoteDraft } from '@notebook/client';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { AtCaret } from './bar/AtCaret';
@@ -25,9 +25,11 @@ export const WritingView = observer(function WritingView({
   onShare,
 }: WritingViewProps): ReactNode {
   const [firstFocus] = useState(() => draft.isNew && (draft.title ? 'body' : 'title'));
+  const [inserted] = useState(() => new InsertedReferences(draft));
   const reading = useReferenceReading(draft);
 
   useLayoutEffect(() => void (firstFocus === 'body' && surface.focus()), [firstFocus, surface]);
+  useEffect(() => inserted.watch(), [inserted]);
   useEffect(() => surface.forgetUndo(), [surface, draft.undoEpoch]);
 
   return (
@@ -41,6 +43,7 @@ export const WritingView = observer(function WritingView({
             <FindBar surface={surface} />
           ) : (
             <FormatBar
+              inserted={inserted}
               surface={surface}
               language={reading.language}
               near={passagesOf(draft).main}

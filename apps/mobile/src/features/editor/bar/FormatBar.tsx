@@ -1,3 +1,4 @@
+import type { InsertedReferences } from '@notebook/client';
 import { referenceLabel, type Language, type Reference } from '@notebook/model';
 import Bold from 'lucide-react-native/icons/bold';
 import BookMarked from 'lucide-react-native/icons/book-marked';
@@ -20,9 +21,10 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useTranslation } from '@/i18n/useTranslation';
-import { afterOverlayCloses, IconButton, touchTarget, useColors, useWide } from '@/ui';
+import { IconButton, touchTarget, useColors, useWide } from '@/ui';
 import type { EditorStatus, Surface } from '../surface';
 import { useToolsShown } from '../useToolsShown';
+import { focusAfterPicker } from './focusAfterPicker';
 
 const icons = {
   heading: Heading,
@@ -48,6 +50,7 @@ const underAa = everything.filter((name) => !atHand.includes(name) && name !== '
 
 interface FormatBarProps {
   surface: Surface;
+  inserted: InsertedReferences;
   /** The note's, so that an inserted reference reads back as itself. */
   language: Language;
   /** The picker opens there. */
@@ -56,6 +59,7 @@ interface FormatBarProps {
 
 export const FormatBar = memo(function FormatBar({
   surface,
+  inserted,
   language,
   near,
 }: FormatBarProps): ReactNode {
@@ -68,9 +72,9 @@ export const FormatBar = memo(function FormatBar({
   if (!useToolsShown()) return <View style={frame} />;
 
   function insert(references: Reference[]) {
+    inserted.add(references);
     surface.insert(references.map((reference) => referenceLabel(reference, language)).join('; '));
-    // The picker holds the focus until it has gone.
-    requestAnimationFrame(() => afterOverlayCloses(() => surface.focus()));
+    focusAfterPicker(surface);
   }
 
   const buttons = (names: Name[]) =>
