@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: 16,
     paddingRight: 6,
-    paddingTop: 16,
+    paddingTop: 10,
     paddingBottom: 4,
   },
   wide: { paddingRight: 16 },

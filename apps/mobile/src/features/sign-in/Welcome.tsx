@@ -2,7 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, Text, useWide } from '@/ui';
+import { Button, Text } from '@/ui';
 import { FrontPage } from './front/FrontPage';
 
 interface WelcomeProps {
@@ -13,10 +13,9 @@ interface WelcomeProps {
 /** The first screen. It asks for nothing before the first note. */
 export function Welcome({ onStart, onChoose }: WelcomeProps): ReactNode {
   const { t } = useTranslation();
-  const wide = useWide();
   return (
-    <FrontPage>
-      <View style={[styles.choices, !wide && styles.belowCover]}>
+    <FrontPage coverFills>
+      <View style={styles.choices}>
         <Button icon={PenLine} label={t('account.welcome.start')} onPress={onStart} />
         <Button
           variant="secondary"
@@ -42,8 +41,7 @@ export function Welcome({ onStart, onChoose }: WelcomeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: 12 },
-  belowCover: { flexGrow: 1, justifyContent: 'center', paddingTop: 12 },
+  choices: { gap: 10, paddingTop: 4 },
   returning: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Text, useAnnouncedChange, useBack, useIsCovered, useShortcut } from '@/ui';
+import { usePlace } from '../place';
 
 export const SelectionHeader = observer(function SelectionHeader({
   minHeight,
@@ -19,6 +20,9 @@ export const SelectionHeader = observer(function SelectionHeader({
   useAnnouncedChange(words);
   useShortcut({ code: 'Escape' }, end);
   useBack(useIsCovered() ? null : end);
+  // A chip's menu can bring Passages up, whose rows cannot be selected.
+  const showsPassages = usePlace() !== undefined;
+  useEffect(() => void (showsPassages && selection.end()), [showsPassages, selection]);
   return (
     <View style={[styles.header, { minHeight }]}>
       <View style={styles.row}>

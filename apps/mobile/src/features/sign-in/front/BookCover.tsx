@@ -5,13 +5,28 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { AppearanceProvider, fonts, palettes, Text, useAppearance } from '@/ui';
 import { SamplePage } from './SamplePage';
 
-/** The notebook's cloth cover, with its spine and ribbon. `open` has room to show a page. */
-export function BookCover({ open = false }: { open?: boolean }): ReactNode {
+interface BookCoverProps {
+  /** Half of a tablet: large, and showing a page. */
+  open?: boolean;
+  /** Takes the room that is left on a phone, and shows a page if that is enough. */
+  fills?: boolean;
+}
+
+/** The notebook's cloth cover, with its spine and ribbon. */
+export function BookCover({ open = false, fills = false }: BookCoverProps): ReactNode {
   const { t } = useTranslation();
-  const short = useWindowDimensions().height < 700;
+  const { height } = useWindowDimensions();
+  const short = height < 700 && !fills;
   const cloth = useAppearance() === 'dark' ? palettes.dark.accentSoft : palettes.light.accent;
   return (
-    <View style={[styles.cover, open && styles.open, { backgroundColor: cloth }]}>
+    <View
+      style={[
+        styles.cover,
+        fills && styles.filling,
+        open && styles.open,
+        { backgroundColor: cloth },
+      ]}
+    >
       <View style={[styles.spine, open && styles.wideSpine]} />
       <View aria-hidden style={[styles.ribbon, open && styles.wideRibbon]}>
         <Svg width={open ? 28 : 20} height={open ? 84 : 60} viewBox="0 0 20 60">
@@ -34,8 +49,8 @@ export function BookCover({ open = false }: { open?: boolean }): ReactNode {
             </Text>
           )}
         </View>
-        {open && <SamplePage />}
-        {open && <Text variant="small">{t('account.welcome.promise')}</Text>}
+        {(open || (fills && height >= 800)) && <SamplePage />}
+        {(open || fills) && <Text variant="small">{t('account.welcome.promise')}</Text>}
       </AppearanceProvider>
     </View>
   );
@@ -51,6 +66,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 8,
     overflow: 'hidden',
   },
+  filling: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingVertical: 20 },
   open: { flexGrow: 1, justifyContent: 'center', gap: 36, paddingLeft: '14%', paddingRight: '10%' },
   spine: {
     position: 'absolute',

@@ -12,11 +12,13 @@ interface FrontPageProps {
   onBack?(): void;
   /** Gives the cover's room on a phone to what has to be read. */
   compact?: boolean;
+  /** Gives the cover all the room on a phone that the rest leaves. */
+  coverFills?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen before the notebook: its cover, above or beside one form. */
-export function FrontPage({ onBack, compact, children }: FrontPageProps): ReactNode {
+export function FrontPage({ onBack, compact, coverFills, children }: FrontPageProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   const paddingBottom = useSafeAreaInsets().bottom + (wide ? 16 : 8);
@@ -43,7 +45,7 @@ export function FrontPage({ onBack, compact, children }: FrontPageProps): ReactN
             <LanguageButton />
           </View>
           <View style={[styles.column, wide && styles.middle]}>
-            {!wide && !compact && <BookCover />}
+            {!wide && !compact && <BookCover fills={coverFills} />}
             {children}
           </View>
           <Button
