@@ -81,7 +81,7 @@ test('a note takes a date, speakers, tags and references, and gives them up agai
   await editor.addReference('Psalm 23');
   await editor.button('Psalm 23').click({ delay: 700 });
   await sheet.getByRole('button', { name: 'Remove from note' }).click();
-  await editor.button(/^(?!Mark).*Mark 2:1/).click();
+  await editor.button('Mark 2:1').click({ delay: 700 });
   await sheet.getByRole('button', { name: 'Not a reference' }).click();
 
   await expect(editor.button('Mark 2:1')).toBeHidden();

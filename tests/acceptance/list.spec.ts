@@ -100,6 +100,6 @@ test('on a tablet the list stands still under typing, and Passages keeps its pla
   await notebook.row('Glory').click();
   await expect(editor.title).toHaveValue('Glory');
   await editor.delete();
-  await expect(notebook.button('Romans 1, 0 notes')).toBeVisible();
+  await expect(notebook.button('Romans 1, No notes')).toBeVisible();
   await expect(page).toHaveURL(/\/notes\?passage=ROM(%20|\+)1/);
 });

@@ -60,7 +60,7 @@ test.describe('on a phone', () => {
   test('words and passages are found, marked and exported', async ({ page, server }) => {
     const notebook = await openNotebook(page, server);
     await expect(notebook.row('No condemnation')).toContainText(
-      /Romans 8:1–4John 3:16–18\+1.*Guest preacher/,
+      /Romans 8:1–4\s·\sGuest preacher\s·\s1 Mar 2026$/,
     );
 
     await notebook.search.fill('oracao');

@@ -1,10 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { InnerSteps } from './useInnerSteps';
 
 /** The router gives a change of parameters no entry in the browser's history, so this does. */
 export function useInnerSteps({ path, follow }: InnerSteps): () => void {
+  // A screen above this one has closed, and the router has yet to take the browser back here.
+  const isReturning = useRef(false);
+  useEffect(() => void (isReturning.current = location.pathname !== path), [path]);
+
   const onPopState = useEffectEvent((event: PopStateEvent) => {
-    if (location.pathname !== path) return;
+    const isOwn = location.pathname === path && !isReturning.current;
+    isReturning.current = false;
+    if (!isOwn) return;
     // The router knows nothing of these entries, and would build every screen afresh.
     event.stopImmediatePropagation();
     follow(new URLSearchParams(location.search));
@@ -17,9 +23,9 @@ export function useInnerSteps({ path, follow }: InnerSteps): () => void {
     });
     return () => abort.abort();
   }, []);
-  return addEntry;
-}
 
-function addEntry(): void {
-  history.pushState(history.state, '');
+  return useCallback(() => {
+    isReturning.current = false;
+    history.pushState(history.state, '');
+  }, []);
 }

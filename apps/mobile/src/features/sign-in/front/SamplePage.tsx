@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReferenceLabel } from '@/components/references/ReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { AppearanceProvider, Divider, fonts, palettes, Text } from '@/ui';
+import { AppearanceProvider, Divider, palettes, Text } from '@/ui';
 
 const references = [
   chapterReference('PSA', 23),
@@ -23,15 +23,15 @@ export function SamplePage(): ReactNode {
           {t('account.welcome.sampleTitle')}
         </Text>
         <View style={styles.chips}>
-          {labels.map((label) => (
-            <ReferenceLabel key={label} label={label} />
+          {labels.map((label, at) => (
+            <ReferenceLabel key={label} label={label} quiet={at > 0} />
           ))}
         </View>
         <Divider />
         <Text variant="writing" maxFontSizeMultiplier={1}>
           {t('account.welcome.sampleBefore')}
           <Text variant="writing" maxFontSizeMultiplier={1} color="reference" style={styles.typed}>
-            {`\u00a0${t('account.welcome.sampleTyped').replace(' ', '\u00a0')}\u00a0`}
+            {t('account.welcome.sampleTyped').replace(' ', '\u00a0')}
           </Text>
           {t('account.welcome.sampleAfter')}
         </Text>
@@ -40,7 +40,7 @@ export function SamplePage(): ReactNode {
   );
 }
 
-const { surface, referenceGround } = palettes.light;
+const { surface } = palettes.light;
 
 const styles = StyleSheet.create({
   page: {
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-1.5deg' }],
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  typed: { fontFamily: fonts.bold, borderRadius: 4, backgroundColor: referenceGround },
+  typed: { textDecorationLine: 'underline' },
 });
