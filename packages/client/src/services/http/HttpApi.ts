@@ -1,4 +1,4 @@
-import type { ApiErrorBody } from '@notebook/model';
+import { allPages, parseJson, type ApiErrorBody, type Page } from '@notebook/model';
 import { RefusedError, requestTimeoutMs, UnreachableError } from '../../ports';
 import type { Clock, TokenSource } from '../../ports';
 
@@ -32,8 +32,22 @@ export class HttpApi {
       response.status === 204 ? null : response.text(),
     );
     if (text === null) return undefined as T;
-    const reply = parseReply(text);
+    const reply = parseJson(text);
     return ours(reply as T, reply !== undefined);
+  }
+
+  /** For a request that is answered with nothing. */
+  async command(method: Method, path: string, options?: RequestOptions): Promise<void> {
+    ours(undefined, (await this.request(method, path, options)) === undefined);
+  }
+
+  /** The items of every page, or with a `limit` of the first. */
+  list<T>(path: string, { query, timeoutMs }: RequestOptions = {}): Promise<T[]> {
+    return allPages(async (after) => {
+      const options = { query: { after, ...query }, timeoutMs };
+      const page = await this.request<Page<T>>('GET', path, options);
+      return ours(query?.limit ? { ...page, next: null } : page, Array.isArray(page?.items));
+    });
   }
 
   async download(path: string, options: RequestOptions): Promise<Uint8Array> {
@@ -65,7 +79,7 @@ export class HttpApi {
         signal: abort.signal,
       });
       if (response.status < 300) return await read(response);
-      failure = failureOf(response.status, parseReply(await response.text()));
+      failure = failureOf(response.status, parseJson(await response.text()));
     } catch {
       failure = new UnreachableError(abort.signal.aborted ? 'timeout' : 'network');
     } finally {
@@ -88,19 +102,16 @@ function failureOf(status: number, reply: unknown): Error {
   return new UnreachableError(speaksForServer(status) ? 'server' : 'foreign-reply');
 }
 
+/** Ids can come from a link, so each is escaped to stay one segment of the path. */
+export function path(...segments: string[]): string {
+  return `/${segments.map(encodeURIComponent).join('/')}`;
+}
+
 function queryString(query: RequestOptions['query'] = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value == null ? [] : `${name}=${encodeURIComponent(value)}`,
   );
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
-}
-
-function parseReply(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** As a proxy does when the server behind it is busy or down. 511 is a captive portal's own status. */

@@ -1,4 +1,4 @@
-import { allPages, jpegSize, photoLimits, type Page, type StorageUse } from '@notebook/model';
+import { jpegSize, photoLimits, type StorageUse } from '@notebook/model';
 import { RefusedError, UnreachableError, type PhotoService, type SharedSource } from '../../ports';
 import { ours, type HttpApi } from './HttpApi';
 
@@ -32,11 +32,7 @@ export class HttpPhotoService implements PhotoService {
   }
 
   missing(): Promise<string[]> {
-    return allPages(async (after) => {
-      const options = { query: { after } };
-      const page = await this.api.request<Page<string>>('GET', '/storage/missing', options);
-      return ours(page, Array.isArray(page?.items));
-    });
+    return this.api.list('/storage/missing');
   }
 
   async usage(): Promise<StorageUse> {

@@ -1,17 +1,17 @@
 import type { Services } from '../../ports';
 import { HttpApi, type Network } from './HttpApi';
-import { HttpAuthService } from './HttpAuthService';
-import { HttpCatalogueService } from './HttpCatalogueService';
-import { HttpGroupService } from './HttpGroupService';
+import { httpAuthService } from './httpAuthService';
+import { httpCatalogueService } from './httpCatalogueService';
+import { httpGroupService } from './httpGroupService';
 import { HttpPhotoService } from './HttpPhotoService';
-import { HttpSyncService } from './HttpSyncService';
+import { httpSyncService } from './httpSyncService';
 
 export function createHttpServices(network: Network): Services {
   return {
-    auth: new HttpAuthService(new HttpApi(network)),
-    catalogue: new HttpCatalogueService(new HttpApi(network)),
-    sync: (token) => new HttpSyncService(new HttpApi(network, token)),
+    auth: httpAuthService(new HttpApi(network)),
+    catalogue: httpCatalogueService(new HttpApi(network)),
+    sync: (token) => httpSyncService(new HttpApi(network, token)),
     photos: (token) => new HttpPhotoService(new HttpApi(network, token)),
-    groups: (token) => new HttpGroupService(new HttpApi(network, token)),
+    groups: (token) => httpGroupService(new HttpApi(network, token)),
   };
 }

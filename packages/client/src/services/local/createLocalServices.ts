@@ -1,7 +1,7 @@
+import { starterThemes } from '@notebook/model';
 import type { Ports, Services } from '../../ports';
 import type { LinkDelivery } from './LocalAccounts';
 import { LocalAuthService } from './LocalAuthService';
-import { LocalCatalogueService } from './LocalCatalogueService';
 import { LocalPhotoService } from './LocalPhotoService';
 import { LocalSyncService } from './LocalSyncService';
 
@@ -13,7 +13,7 @@ export function createLocalServices(
   const auth = new LocalAuthService(ports, deliver);
   return {
     auth,
-    catalogue: new LocalCatalogueService(),
+    catalogue: { themes: async () => starterThemes() },
     sync: (token) => new LocalSyncService(ports, () => auth.areaOf(token())),
     photos: (token) => new LocalPhotoService(() => auth.areaOf(token())),
     groups: () => null,

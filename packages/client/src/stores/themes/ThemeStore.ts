@@ -10,10 +10,9 @@ import {
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { isServerDown } from '../../ports';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import { JsonCache } from '../JsonCache';
 import type { ListStore } from '../lists';
 import { foldForSearch, matchesQuery, parseQuery } from '../search';
-
-const cacheKey = 'catalogue/themes';
 
 type Dependencies = Pick<WorkspaceCore, 'ports' | 'area' | 'replica' | 'preferences' | 'onClose'>;
 
@@ -23,7 +22,7 @@ export class ThemeStore {
   freshness: 'current' | 'offline' | 'server-down' | null = null;
   private catalogue: Theme[] | null = null;
   private refreshing: Promise<void> | null = null;
-  private closed = false;
+  private readonly cache: JsonCache;
 
   constructor(
     private readonly workspace: Dependencies,
@@ -35,11 +34,12 @@ export class ThemeStore {
       all: computed,
       savedIds: computed,
     });
+    this.cache = new JsonCache(workspace.area, 'catalogue/');
     const unsubscribe = workspace.ports.lifecycle.subscribe((event) => {
       if (event === 'online' && this.freshness === 'offline') void this.refresh();
     });
     workspace.onClose(() => {
-      this.closed = true;
+      this.cache.close();
       unsubscribe();
     });
   }
@@ -116,7 +116,7 @@ export class ThemeStore {
 
   private async load() {
     if (!this.loaded) {
-      const cached = await this.readCache();
+      const cached = await this.cache.read<Theme[]>('themes');
       runInAction(() => (this.catalogue = cached ?? starterThemes()));
     }
     let failure: unknown;
@@ -128,19 +128,6 @@ export class ThemeStore {
       this.freshness = themes ? 'current' : isServerDown(failure) ? 'server-down' : 'offline';
       this.catalogue = themes ?? this.catalogue;
     });
-    // A late reply must not write to storage that sign-out has erased.
-    if (!themes || this.closed) return;
-    await this.workspace.area.write([[cacheKey, JSON.stringify(themes)]]).catch(() => {
-      // The catalogue can be fetched again; a failing store is reported where writing is at stake.
-    });
-  }
-
-  private async readCache(): Promise<Theme[] | null> {
-    try {
-      const [stored = 'null'] = await this.workspace.area.read([cacheKey]);
-      return JSON.parse(stored);
-    } catch {
-      return null;
-    }
+    if (themes) await this.cache.write([['themes', themes]]);
   }
 }

@@ -1,0 +1,47 @@
+import { parseJson } from '@notebook/model';
+import type { ChangesPage, KnownReply, LiveMessage, PushReply } from '@notebook/model';
+import type { SyncService } from '../../ports';
+import { ours, path, type HttpApi } from './HttpApi';
+
+export function httpSyncService(api: HttpApi): SyncService {
+  return {
+    async push(body, timeoutMs) {
+      const reply = await api.request<PushReply>('POST', '/changes', { body, timeoutMs });
+      const answersAll = body.ops.every(({ opId }, at) => reply?.results?.[at]?.opId === opId);
+      return ours(reply, answersAll);
+    },
+    async pull({ ...query }, timeoutMs) {
+      const page = await api.request<ChangesPage>('GET', '/changes', { query, timeoutMs });
+      return ours(page, Array.isArray(page?.changes) && typeof page.cursor === 'string');
+    },
+    async known(body, timeoutMs) {
+      const reply = await api.request<KnownReply>('POST', '/changes/known', { body, timeoutMs });
+      return ours(reply, Array.isArray(reply?.revs));
+    },
+    versions: (noteId, { limit, timeoutMs } = {}) =>
+      api.list(path('notes', noteId, 'versions'), { query: { limit }, timeoutMs }),
+    share: (noteId, groupId, head) =>
+      api.command('PUT', path('groups', groupId, 'notes', noteId), { query: { head } }),
+    unshare: (noteId, groupId) => api.command('DELETE', path('groups', groupId, 'notes', noteId)),
+    withdraw: (noteId) => api.command('PUT', path('notes', noteId, 'withdrawal')),
+    undoWithdrawal: (noteId, head) =>
+      api.command('DELETE', path('notes', noteId, 'withdrawal'), { query: { head } }),
+    eraseReplies: (noteIds) => api.command('POST', '/shares/erase', { body: { noteIds } }),
+    listen(listener) {
+      const { serverUrl, WebSocket } = api.network;
+      const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/live`);
+      socket.onopen = () => socket.send(JSON.stringify({ token: api.token() }));
+      socket.onmessage = ({ data }) => {
+        const message = parseJson<LiveMessage>(data);
+        if (message) listener.onMessage(message);
+      };
+      // A close follows every error.
+      socket.onerror = () => {};
+      socket.onclose = () => listener.onClose();
+      return () => {
+        socket.onopen = socket.onmessage = socket.onclose = null;
+        socket.close();
+      };
+    },
+  };
+}
