@@ -78,7 +78,12 @@ test('a list is made, filled by pasting and picking, annotated, and emptied with
   await button(page, 'Create').click();
 
   await button(page, 'Paste many').click();
-  await page.getByRole('textbox').fill('Ps 23; Psalm 90\nPsalm 23\nHezekiah 4');
+  await page.getByRole('textbox').fill('Ps 1; Ps 2');
+  await button(page, 'Add 2 passages').click();
+  await button(page, 'Undo').click();
+  await button(page, 'Paste many').click();
+  await page.getByRole('textbox').fill('Ps 23; Ps 46; Psalm 90\nPsalm 23\nHezekiah 4');
+  await page.getByRole('checkbox', { name: 'Psalm 46' }).click();
   await expect(page.getByText('Not read as references: Hezekiah 4')).toBeVisible();
   await button(page, 'Add 2 passages').click();
   await button(page, 'Add passage').click();

@@ -10,7 +10,7 @@ export interface ReferenceChoices {
   mainPassage: Reference | null;
 }
 
-/** Takes its chip away, whether it was picked, typed or both. */
+/** Takes a reference and its chip away, whether it was picked, typed or both. */
 export function withoutChip(note: ReferencedText, chip: Reference): ReferenceChoices {
   const key = referenceKey(chip);
   const isOther = (reference: Reference) => referenceKey(reference) !== key;
@@ -19,7 +19,8 @@ export function withoutChip(note: ReferencedText, chip: Reference): ReferenceCho
     dismissedReferences: dismissedExcept(note, [chip]),
     mainPassage: note.mainPassage && isOther(note.mainPassage) ? note.mainPassage : null,
   };
-  if (notePassages({ ...note, ...unpicked }).chips.every(isOther)) return unpicked;
+  const { chips, cited } = notePassages({ ...note, ...unpicked });
+  if ([...chips, ...cited].every(isOther)) return unpicked;
   return { ...unpicked, dismissedReferences: [...unpicked.dismissedReferences, key] };
 }
 

@@ -60,7 +60,7 @@ export const WritingView = observer(function WritingView({
         onShare={onShare}
       />
       <TextSurface surface={surface} reading={reading}>
-        <AtCaret surface={surface} />
+        <AtCaret draft={draft} surface={surface} />
       </TextSurface>
     </WritingFrame>
   );

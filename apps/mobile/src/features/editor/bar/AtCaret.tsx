@@ -1,3 +1,4 @@
+import type { NoteDraft } from '@notebook/client';
 import { referenceLabel, type Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { observer } from 'mobx-react-lite';
@@ -10,15 +11,22 @@ import { ReferencePicker } from '@/components/ReferencePicker';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Chip, Text, Touchable, touchTarget, useColors } from '@/ui';
+import { useReferenceActions } from '../chips/useReferenceActions';
 import type { Surface } from '../surface';
 import { focusAfterPicker } from './focusAfterPicker';
+
+interface AtCaretProps {
+  draft: NoteDraft;
+  surface: Surface;
+}
 
 /**
  * Offers to open the reference or link at the caret. It lies over the foot of the text, so that its
  * coming and going moves no line.
  */
-export const AtCaret = observer(function AtCaret({ surface }: { surface: Surface }): ReactNode {
+export const AtCaret = observer(function AtCaret({ draft, surface }: AtCaretProps): ReactNode {
   const { ports } = useWorkspace();
+  const { removalOf } = useReferenceActions(draft);
   const backgroundColor = useColors().surface;
   const { reference, isInferred, href } = surface.status;
   if (!(reference ?? href) || surface.isFinding) return null;
@@ -34,7 +42,7 @@ export const AtCaret = observer(function AtCaret({ surface }: { surface: Surface
           />
         ) : (
           <>
-            <ReferenceChip reference={reference!} />
+            <ReferenceChip reference={reference!} menuItems={[removalOf(reference!)]} />
             <OtherNotes reference={reference!} noteId={surface.noteId} />
             {isInferred && <Correction taken={reference!} surface={surface} />}
           </>
