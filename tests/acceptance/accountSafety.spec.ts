@@ -77,7 +77,7 @@ test('an account from Google keeps its language, and confirms with Google to be 
   server,
   newDevice,
 }) => {
-  await page.goto('/');
+  await openSignInForm(page);
   await button(page, 'Language: English').click();
   await page.getByRole('radio', { name: 'Português' }).click();
   await button(page, 'Continuar com Google').click();

@@ -42,7 +42,9 @@ test('3. the picker rejects Jude 2, because Jude has 1 chapter', async ({ page, 
   const picker = page.getByRole('dialog');
   await expectAccessible(page);
 
-  await picker.getByRole('button', { name: 'Jude', exact: true }).click();
+  // It opens in the note's own passage.
+  for (const name of ['Choose another chapter', 'Choose another book', 'Jude'])
+    await picker.getByRole('button', { name, exact: true }).click();
   await picker.getByRole('textbox', { name: 'Chapter' }).fill('2');
 
   await expect(picker.getByRole('alert')).toHaveText('Jude has only 1 chapter.');
