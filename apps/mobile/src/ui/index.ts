@@ -31,7 +31,6 @@ export { ToastProvider, useToast, type Toast } from './overlays/Toast';
 export * from './ProgressBar';
 export * from './screens/Cover';
 export * from './screens/keyboard';
-export * from './screens/navigatorProps';
 export * from './screens/navigators';
 export * from './screens/Screen';
 export * from './screens/useFocusRescue';

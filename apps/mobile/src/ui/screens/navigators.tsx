@@ -1,22 +1,50 @@
-import { Stack as NativeStack } from 'expo-router';
+import { Stack as RouterStack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
-import type { StackProps, TabNavigatorProps } from './navigatorProps';
+import { useNavigationState, type NavigationState } from 'expo-router/react-navigation';
+import type { ComponentProps, ComponentType, ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Cover } from './Cover';
 
-const panel = {
+export interface StackProps extends Pick<ComponentProps<typeof RouterStack>, 'screenListeners'> {
+  /** The names of the routes that leave the screen beneath them in sight. */
+  panels?: RegExp;
+  /** Whether phones animate a screen's arrival. */
+  slides?: boolean;
+}
+
+export interface TabBarProps {
+  state: Pick<NavigationState, 'index' | 'routes'>;
+  navigate(name: string): void;
+}
+
+interface TabNavigatorProps {
+  names: readonly string[];
+  barAt: 'left' | 'bottom';
+  Bar: ComponentType<TabBarProps>;
+}
+
+const seeThrough = {
   presentation: 'containedTransparentModal',
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
+// In a browser the router hides the screen beneath an opaque one with `display: none`, and leaves
+// other tabs within the keyboard's reach. So there every screen is see-through, and `Cover` hides.
+const inBrowser = Platform.OS === 'web';
+
 export function Stack({ panels, slides = true, screenListeners }: StackProps): ReactNode {
+  const isBeneath = ({ routes }: NavigationState, key: string) =>
+    routes.findIndex((route) => route.key === key) <
+    routes.findLastIndex(({ name }) => !panels?.test(name));
   return (
-    <NativeStack
+    <RouterStack
       screenListeners={screenListeners}
+      screenLayout={coveredWhen(isBeneath)}
       screenOptions={({ route }) => ({
         headerShown: false,
         animation: slides ? 'default' : 'none',
-        ...(panels?.test(route.name) && panel),
+        ...((inBrowser || panels?.test(route.name)) && seeThrough),
       })}
     />
   );
@@ -27,11 +55,32 @@ export function TabNavigator({ names, barAt, Bar }: TabNavigatorProps): ReactNod
     <Tabs
       backBehavior="history"
       tabBar={({ state, navigation }) => <Bar state={state} navigate={navigation.navigate} />}
+      screenLayout={coveredWhen(({ routes, index }, key) => routes[index]!.key !== key)}
       screenOptions={{ headerShown: false, tabBarPosition: barAt }}
     >
       {names.map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
+  );
+}
+
+interface SceneProps {
+  route: { key: string };
+  children: ReactElement;
+  isCovered(state: NavigationState, key: string): boolean;
+}
+
+function coveredWhen(isCovered: SceneProps['isCovered']) {
+  if (!inBrowser) return undefined;
+  return (scene: Omit<SceneProps, 'isCovered'>) => <Scene {...scene} isCovered={isCovered} />;
+}
+
+function Scene({ route, children, isCovered }: SceneProps): ReactNode {
+  const covered = useNavigationState((state) => isCovered(state, route.key));
+  return (
+    <Cover covered={covered} style={StyleSheet.absoluteFill}>
+      {children}
+    </Cover>
   );
 }
