@@ -20,8 +20,6 @@ interface RecycledListProps<T> extends FlashListProps<T> {
 
 // FlashList would hold the rows in sight still, and so hide a new row above them.
 const rowsMayMove = { disabled: true };
-// It would also draw its first screen two rows at a time, measuring the page after each pair.
-const oneScreenAtOnce = { initialDrawBatchSize: 8 };
 
 const ListContext = createContext<{
   list: RefObject<Pick<
@@ -57,7 +55,6 @@ export function RecycledList<T>({
             ref={list}
             CellRendererComponent={Cell}
             maintainVisibleContentPosition={rowsMayMove}
-            overrideProps={oneScreenAtOnce}
             keyboardShouldPersistTaps="handled"
             drawDistance={painted ? drawDistance : 0}
             {...props}
