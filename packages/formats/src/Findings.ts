@@ -3,6 +3,8 @@ import { importLimits } from './importLimits';
 import { shorten } from './notes/cutText';
 import { readDate, type DateOrder } from './notes/readDate';
 import type { SourceDate, SourceNote } from './notes/SourceNote';
+import { PictureFiles } from './pictures/PictureFiles';
+import { Pictures, type TakePicture } from './pictures/Pictures';
 import { Unreadable, type Skip, type SkipReason } from './Skip';
 
 export type SourceApp = 'notebook' | 'evernote' | 'keep' | 'markdown' | 'apple' | 'oliveTree';
@@ -18,6 +20,8 @@ export interface ImportContents {
   /** All else that our own export holds. */
   documents: RestoredDocument[];
   skipped: Skip[];
+  /** The name of each picture, by the id that stands in for it in the notes' photo lines. */
+  pictureNames: ReadonlyMap<string, string>;
 }
 
 export interface ReadOptions {
@@ -27,22 +31,30 @@ export interface ReadOptions {
   pace?(): Promise<void> | void;
   /** From 0 to 1. */
   onProgress?(fraction: number): void;
+  /** Without it, no picture is read. */
+  takePicture?: TakePicture;
 }
 
 /** Not an `Unreadable`, so it passes every reader and ends the import. */
 export class ImportTooLarge extends Error {}
 
 /** What the readers have seen so far. Every note of a file ends in `notes` or in `skipped`. */
-export class Findings implements ImportContents {
+export class Findings {
   readonly apps: SourceApp[] = [];
   readonly notes: SourceNote[] = [];
   readonly documents: RestoredDocument[] = [];
   readonly skipped: Skip[] = [];
+  readonly pictures: Pictures;
+  readonly pictureFiles: PictureFiles;
   private characters = 0;
 
-  constructor(readonly options: ReadOptions) {}
+  constructor(readonly options: ReadOptions) {
+    this.pictures = new Pictures(options.takePicture);
+    this.pictureFiles = new PictureFiles(this.pictures);
+  }
 
   async pace(): Promise<void> {
+    await this.pictures.handOver();
     await this.options.pace?.();
   }
 

@@ -20,6 +20,7 @@ export const skipScopes = {
   'already-here': 'note',
   repeated: 'note',
   attachment: 'part',
+  'unreadable-picture': 'part',
   encrypted: 'part',
   'unreadable-date': 'part',
   'front-matter': 'part',

@@ -8,6 +8,8 @@ export const importLimits = {
   wholeBytes: 250 * megabyte,
   /** One note as its app stored it, markup included. */
   noteBytes: 10 * megabyte,
+  /** One picture, before it is made smaller. */
+  pictureBytes: 50 * megabyte,
   /** The writing of one import, which is held until it is saved. */
   characters: 250 * megabyte,
   notes: 100_000,

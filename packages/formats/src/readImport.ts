@@ -1,6 +1,7 @@
 import { baseName, looseEntry, splitPath, type Entry, type ImportFile } from './files/ImportFile';
 import { isZip, zipEntries } from './files/zipEntries';
 import { Findings, ImportTooLarge, type ImportContents, type ReadOptions } from './Findings';
+import { pathKey } from './pictures/PictureFiles';
 import { readEntry } from './readEntry';
 import { AppleNotes } from './readers/tables/AppleNotes';
 import { skipScopes, Unreadable } from './Skip';
@@ -16,20 +17,22 @@ export async function readImport(
 ): Promise<ImportContents> {
   const findings = new Findings(options);
   const names = files.map((file) => file.name).join(', ');
+  const pictureNames = findings.pictures.names;
   try {
     await readEntries(await listEntries(files, findings), findings);
   } catch (error) {
     if (!(error instanceof ImportTooLarge)) throw error;
-    return { apps: [], notes: [], documents: [], skipped: [{ name: names, reason: 'too-much' }] };
+    const skipped = [{ name: names, reason: 'too-much' as const }];
+    return { apps: [], notes: [], documents: [], skipped, pictureNames };
   }
 
   const { apps, notes, documents, skipped } = findings;
   const nothingSeen = skipped.every((skip) => skipScopes[skip.reason] === 'part');
   if (notes.length + documents.length === 0 && nothingSeen) {
     const reason = apps.length > 0 ? 'no-notes' : 'unsupported';
-    return { apps, notes, documents, skipped: [{ name: names, reason }] };
+    return { apps, notes, documents, skipped: [{ name: names, reason }], pictureNames };
   }
-  return { apps, notes, documents, skipped };
+  return { apps, notes, documents, skipped, pictureNames };
 }
 
 async function listEntries(files: readonly ImportFile[], findings: Findings): Promise<Entry[]> {
@@ -63,6 +66,7 @@ async function readEntries(entries: Entry[], findings: Findings): Promise<void> 
   const total = entries.reduce((sum, entry) => sum + entry.size, 1);
   const otherFiles: Entry[] = [];
   let done = 0;
+  findings.pictureFiles.list(entries);
 
   for (const entry of entries) {
     let read = 0;
@@ -79,18 +83,13 @@ async function readEntries(entries: Entry[], findings: Findings): Promise<void> 
     done += entry.size;
   }
   apple.finish();
+  await findings.pictures.handOver();
 
   // An attachment that a note has named is counted once.
   const attachments = findings.skipped.filter((skip) => skip.reason === 'attachment');
-  const named = new Set(attachments.map((skip) => attachmentKey(skip.name)));
-  for (const { path, zipped } of otherFiles) {
-    if (!named.has(attachmentKey(path))) findings.skip(path, zipped ? 'attachment' : 'unsupported');
+  const named = new Set(attachments.map((skip) => pathKey(baseName(skip.name))));
+  for (const entry of otherFiles) {
+    if (findings.pictureFiles.isUsed(entry) || named.has(pathKey(baseName(entry.path)))) continue;
+    findings.skip(entry.path, entry.zipped ? 'attachment' : 'unsupported');
   }
-}
-
-/** Keep's notes say `.jpeg` of files that end in `.jpg`. */
-function attachmentKey(path: string): string {
-  return baseName(path)
-    .toLowerCase()
-    .replace(/\.jpeg$/, '.jpg');
 }

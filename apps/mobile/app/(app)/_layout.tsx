@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { MissingAppPrompt } from '@/components/bibleApp';
+import { AwaitedPhoto } from '@/features/editor';
 import { UndoDeletion } from '@/features/history';
 import { ReadingCompanion } from '@/features/reading';
 import { WorkspaceLayout } from '@/features/shell';
@@ -12,6 +13,7 @@ export default function Layout(): ReactNode {
     <WorkspaceLayout>
       <MissingAppPrompt />
       <UndoDeletion />
+      <AwaitedPhoto />
       <SessionPrompts />
       <ReadingCompanion />
     </WorkspaceLayout>

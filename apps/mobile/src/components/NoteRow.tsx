@@ -1,5 +1,18 @@
-import { highlight, notePreview, snippetOf, type Query, type TextPiece } from '@notebook/client';
-import { referenceLabel, type Reference, type ScannedNote, type Tag } from '@notebook/model';
+import {
+  highlight,
+  notePreview,
+  snippetOf,
+  type Query,
+  type SharedSource,
+  type TextPiece,
+} from '@notebook/client';
+import {
+  photoLinesIn,
+  referenceLabel,
+  type Reference,
+  type ScannedNote,
+  type Tag,
+} from '@notebook/model';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pin from 'lucide-react-native/icons/pin';
@@ -8,6 +21,7 @@ import { StyleSheet, Text as Span, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Dot, Icon, Text, textSize, useColorStyles, useTitleLines } from '@/ui';
 import { SplitRow, type RowSelection } from './layout/SplitRow';
+import { PhotoThumbnail } from './photos';
 import { useLanguage } from './useLanguage';
 
 interface NoteRowProps {
@@ -25,6 +39,8 @@ interface NoteRowProps {
   mark?: ReactNode;
   /** What it was found by. The preview moves to the first match, and all are marked. */
   query?: Query | null;
+  /** For a group's note. */
+  photosFrom?: SharedSource;
   onOpen?(): void;
   selection?: RowSelection;
 }
@@ -43,6 +59,7 @@ export function NoteRow({
   pinned,
   mark,
   query,
+  photosFrom,
   onOpen,
   selection,
 }: NoteRowProps): ReactNode {
@@ -54,6 +71,7 @@ export function NoteRow({
     () => (query && snippetOf(note, query)) ?? highlight(notePreview(note, passage), []),
     [note, passage, query],
   );
+  const [photo] = useMemo(() => photoLinesIn(note.body), [note.body]);
   const { title } = note;
   const terms = query?.terms ?? [];
   const hasTitle = title.trim() !== '';
@@ -114,6 +132,7 @@ export function NoteRow({
           )}
         </View>
       </View>
+      {photo && <PhotoThumbnail id={photo.id} from={photosFrom} />}
     </SplitRow>
   );
 }

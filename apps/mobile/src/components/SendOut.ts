@@ -46,17 +46,28 @@ export function useSendOut(): SendOut {
 
   async function print(subject: Note | List) {
     const [handout, { handoutPage }] = await Promise.all([handoutOf(subject), loadHandouts()]);
-    await printPage(handoutPage(handout));
+    const files = new Map<string, Uint8Array>();
+    const ids = new Set(handout.blocks.flatMap(({ photo }) => photo?.id ?? []));
+    for (const id of ids) {
+      const bytes = await workspace.photos.read(id).catch(() => undefined);
+      if (bytes) files.set(id, bytes);
+    }
+    await printPage(handoutPage(handout, files));
+    if (files.size < ids.size) sayMissing(ids.size - files.size);
   }
 
   async function exportZip(notes?: readonly Note[]) {
     // It stays until the next toast takes its place.
     toast({ message: t('transfer.sent.preparing'), durationMs: 600_000 });
-    const { count, ...file } = await exportMarkdown(workspace, notes);
-    toast({ message: count ? t('transfer.sent.exported', { count }) : t('transfer.sent.nothing') });
-    if (count > 0) await shareFile({ ...file, mimeType: 'application/zip' });
+    const { count, missingPhotos, ...file } = await exportMarkdown(workspace, notes);
+    if (count === 0) return toast({ message: t('transfer.sent.nothing') });
+    await shareFile({ ...file, mimeType: 'application/zip' });
+    if (missingPhotos.length > 0) sayMissing(missingPhotos.length);
+    else toast({ message: t('transfer.sent.exported', { count }) });
   }
 
+  const sayMissing = (count: number) =>
+    toast({ message: t('photos.leftOut', { count }), durationMs: 10_000 });
   const sayFailure = () => toast({ message: t('transfer.sent.failed') });
   return {
     shareNote: (note) => share(note).catch(sayFailure),

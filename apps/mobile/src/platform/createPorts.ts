@@ -4,6 +4,7 @@ import { deviceLanguage } from './language/deviceLocale';
 import { lifecycle } from './lifecycle';
 import { links } from './otherApps/links';
 import { newId } from './newId';
+import { encodePicture } from './pictures/encodePicture';
 import { reminders } from './time/reminders';
 import { scheduler } from './time/scheduler';
 import { createSecrets } from './storage/secrets';
@@ -29,6 +30,7 @@ export function createPorts(): Ports {
     secrets: createSecrets(basics.storage),
     lifecycle,
     links,
+    encodePicture,
     reminders,
     deviceLanguage,
   };

@@ -3,6 +3,7 @@ import type { Scheduler } from '../scheduler';
 import type { AuthService } from './AuthService';
 import type { CatalogueService } from './CatalogueService';
 import type { Clock } from './Clock';
+import type { EncodePicture } from './EncodePicture';
 import type { GroupService } from './GroupService';
 import type { Lifecycle } from './Lifecycle';
 import type { Links } from './Links';
@@ -33,6 +34,7 @@ export interface Ports {
   newId(): string;
   lifecycle: Lifecycle;
   links: Links;
+  encodePicture: EncodePicture;
   /** Null where the device has no local notifications. */
   reminders: Reminders | null;
   deviceLanguage(): Language;

@@ -1,6 +1,7 @@
 export * from './AuthService';
 export * from './CatalogueService';
 export * from './Clock';
+export * from './EncodePicture';
 export * from './GroupService';
 export * from './Lifecycle';
 export * from './Links';

@@ -31,6 +31,8 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
       isInstalled: async () => false,
       onAndroid: false,
     },
+    // There is nothing to draw with, so only what is a JPEG already can be read.
+    encodePicture: async (source) => source as Uint8Array,
     reminders: null,
     deviceLanguage: () => 'en',
     ...basics,

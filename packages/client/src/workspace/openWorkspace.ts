@@ -55,7 +55,7 @@ export async function openWorkspace(
   const groups = createGroupStores({ ...core, ...notes });
   const search = createSearchStores({ ...core, ...groups });
   const reading = createReadingStores({ ...core, ...search });
-  const transfer = createTransferStores(core);
+  const transfer = createTransferStores({ ...core, photos });
   core.onClose(
     ports.lifecycle.subscribe((event) => event === 'background' && replica.prepareToEnd()),
   );

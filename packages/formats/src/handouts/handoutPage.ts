@@ -1,4 +1,5 @@
-import { listMarker, type MarkdownBlock } from '@notebook/model';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { listMarker, plainLine, type MarkdownBlock } from '@notebook/model';
 import { escapeHtml, runsToHtml } from '../html/runsToHtml';
 import type { Handout } from './Handout';
 
@@ -12,6 +13,8 @@ header p { color: #655E52; font: 10pt system-ui, sans-serif }
 p { margin: 0; white-space: pre-wrap } a { color: #1F5C4D }
 hr { border: 0; border-top: 0.5pt solid #DDD5C5 }
 main { -webkit-print-color-adjust: exact; print-color-adjust: exact }
+figure { margin: 6pt 0; break-inside: avoid } img { display: block; max-width: 100%; max-height: 110mm }
+figcaption { margin-top: 3pt; color: #655E52; font: 10pt system-ui, sans-serif }
 .blank { height: 0.8em }
 .item { display: flex } .item > span:first-child { flex: none; min-width: 1.5em }
 ${[1, 2, 3, 4, 5, 6].map((depth) => `.depth-${depth} { margin-left: ${depth * 1.5}em }`).join(' ')}
@@ -22,7 +25,10 @@ main:not(:empty) + ul li { display: inline-block; margin: 0 1.2em 0 0 }
 ul { margin: 0; padding: 0; list-style: none } li { margin-bottom: 8pt; break-inside: avoid }`;
 
 /** A whole page for the printer. All of the user's text is escaped, and the page loads nothing. */
-export function handoutPage({ language, title, byline, blocks, passages }: Handout): string {
+export function handoutPage(
+  { language, title, byline, blocks, passages }: Handout,
+  photoFiles: ReadonlyMap<string, Uint8Array> = new Map(),
+): string {
   const items = passages.map(
     ({ label, link, comment }) =>
       `<li><a class="reference" href="${escapeHtml(link)}">${escapeHtml(label)}</a><p>${escapeHtml(comment)}</p></li>`,
@@ -31,12 +37,18 @@ export function handoutPage({ language, title, byline, blocks, passages }: Hando
 <html lang="${language}"><head><meta charset="utf-8"><title>${escapeHtml(title || byline)}</title>
 <style>${styles}</style></head><body>
 <header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(byline)}</p></header>
-<main>${blocks.map(blockHtml).join('\n')}</main>${items.length > 0 ? `<ul>${items.join('\n')}</ul>` : ''}
+<main>${blocks.map((block) => blockHtml(block, photoFiles)).join('\n')}</main>${items.length > 0 ? `<ul>${items.join('\n')}</ul>` : ''}
 </body></html>`;
 }
 
-function blockHtml(block: MarkdownBlock): string {
-  const { kind, level, depth, quoted } = block;
+function blockHtml(block: MarkdownBlock, photoFiles: ReadonlyMap<string, Uint8Array>): string {
+  const { kind, level, depth, quoted, photo } = block;
+  if (photo) {
+    const file = photoFiles.get(photo.id);
+    if (!file) return `<p>${escapeHtml(plainLine(block))}</p>`;
+    const image = `<img alt="" src="data:image/jpeg;base64,${toBase64(file)}">`;
+    return `<figure>${image}<figcaption>${escapeHtml(photo.caption)}</figcaption></figure>`;
+  }
   if (kind === 'rule') return '<hr>';
   const text = runsToHtml(block.runs);
   if (kind === 'heading') return level <= 2 ? `<h2>${text}</h2>` : `<h3>${text}</h3>`;

@@ -7,10 +7,13 @@ import { styleOf, type Attributes } from './styleOf';
 
 export interface ReadHtml {
   markdown: string;
-  /** Places where the text shows a picture or a file. */
+  /** Places where the text shows a picture or a file that has been left out. */
   media: number;
   encrypted: number;
 }
+
+/** The photo line for an `img` or `en-media` element, or undefined to leave it out. */
+export type PhotoLineFor = (attributes: Attributes) => string | undefined;
 
 /** What an element inherits from those around it. */
 interface Scope {
@@ -45,6 +48,8 @@ export class HtmlReader {
   private readonly scopes: Scope[] = [{ style: {}, margin: '' }];
   private readonly counts = { media: 0, encrypted: 0 };
   private markerMargin = '';
+
+  constructor(private readonly photoLineFor?: PhotoLineFor) {}
 
   get result(): ReadHtml {
     return { markdown: this.lines.toString(), ...this.counts };
@@ -135,8 +140,14 @@ export class HtmlReader {
     } else if (name === 'tr') scope.rowStart = lines.count;
     else if (name === 'hr') this.write('---', { ...scope, style: {} });
     else if (name === 'blockquote') scope.margin = deeper(scope.margin, '> ');
-    else if (name === 'en-media' || name === 'img') this.counts.media++;
+    else if (name === 'en-media' || name === 'img') this.openMedia(attributes, scope);
     else if (name === 'en-crypt') this.counts.encrypted++;
+  }
+
+  private openMedia(attributes: Attributes, { hidden }: Scope) {
+    const line = hidden ? undefined : this.photoLineFor?.(attributes);
+    if (line) this.lines.writePhoto(line);
+    else this.counts.media++;
   }
 
   /** Markdown counts only in digits, so "a)" and "IV." stay as words after a bullet. */

@@ -1,4 +1,11 @@
-import { lettersOf, noteLimits, writeLine, type SpanStyle, type TextRun } from '@notebook/model';
+import {
+  lettersOf,
+  noteLimits,
+  readPhotoLine,
+  writeLine,
+  type SpanStyle,
+  type TextRun,
+} from '@notebook/model';
 import { importLimits } from '../importLimits';
 import { Unreadable } from '../Skip';
 
@@ -44,8 +51,15 @@ export class MarkdownLines {
     // A link around many lines is written once for each, so the text can outgrow its markup.
     if ((this.size += line.length) > importLimits.noteBytes) throw new Unreadable('too-long');
     if (!line) return this.joint ? undefined : this.endParagraph();
-    this.lines.push(this.joint ? this.lines.pop() + this.joint + line : line);
+    const joins = this.joint && !readPhotoLine(this.lines.at(-1) ?? '');
+    this.lines.push(joins ? this.lines.pop() + this.joint + line : line);
     this.joint = '';
+  }
+
+  /** A photo has a line to itself, also in a list or a table. */
+  writePhoto(line: string): void {
+    this.endLine();
+    this.lines.push(line);
   }
 
   endParagraph(): void {

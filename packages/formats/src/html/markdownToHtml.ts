@@ -1,4 +1,10 @@
-import { isListItem, listMarker, parseMarkdown, type MarkdownBlock } from '@notebook/model';
+import {
+  isListItem,
+  listMarker,
+  parseMarkdown,
+  plainLine,
+  type MarkdownBlock,
+} from '@notebook/model';
 import { runsToHtml } from './runsToHtml';
 
 /** For the clipboard: real headings and lists, which a word processor takes as its own. */
@@ -39,7 +45,9 @@ export function markdownToHtml(markdown: string): string {
   return quoted ? `${html}</blockquote>` : html;
 }
 
-function paragraphHtml({ kind, level, runs }: MarkdownBlock): string {
+function paragraphHtml(block: MarkdownBlock): string {
+  const { kind, level } = block;
+  const runs = block.photo ? [{ text: plainLine(block) }] : block.runs;
   if (kind === 'rule') return '<hr>';
   if (kind === 'heading') return `<h${level}>${runsToHtml(runs)}</h${level}>`;
   return `<p style="margin:0">${runsToHtml(runs) || '<br>'}</p>`;

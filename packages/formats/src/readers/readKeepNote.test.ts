@@ -24,7 +24,7 @@ test('a Takeout gives each note once, and accounts for the rest', async () => {
         ...dates,
         title: '',
         textContent: 'On Psalm 23\r\nThe valley',
-        attachments: [{ filePath: 'board.jpeg' }],
+        attachments: [{ filePath: 'board.jpeg' }, { filePath: 'voice.3gp' }],
         annotations: [{ url: 'https://example.org/talk' }],
       },
       'Takeout/Keep/board.jpg': Uint8Array.of(0xff, 0xd8, 0xff),
@@ -42,10 +42,15 @@ test('a Takeout gives each note once, and accounts for the rest', async () => {
       createdAt: '2019-03-10T12:00:00.123Z',
       updatedAt: '2020-01-01T12:00:00.000Z',
     },
-    { title: 'On Psalm 23', body: 'On Psalm 23\nThe valley\n\nhttps://example.org/talk' },
+    {
+      title: 'On Psalm 23',
+      body: expect.stringMatching(
+        /^!\[]\(photos\/\S+\nOn Psalm 23\nThe valley\n\nhttps:\/\/example.org\/talk$/,
+      ),
+    },
   ]);
   expect(skipped).toEqual([
-    'attachment: board.jpeg',
+    'attachment: voice.3gp',
     'trashed: Old',
     'broken: Takeout/Keep/Odd.json',
     'damaged: Takeout/Keep/Cut.json',

@@ -58,10 +58,15 @@ export function readKeepNote(json: object, path: string, findings: Findings): vo
 
   findings.readNote(title || path, () => {
     if (kept.isTrashed) throw new Unreadable('trashed');
-    kept.attachments.forEach(({ filePath }) => findings.skip(filePath, 'attachment', title));
+    const photos = kept.attachments.map(({ filePath }) => {
+      const line = findings.pictureFiles.lineFor(filePath, path);
+      if (!line) findings.skip(filePath, 'attachment', title);
+      return line;
+    });
     return sourceNote({
       title,
-      body,
+      // Keep shows a note's pictures above its words.
+      body: [...photos, body].filter(Boolean).join('\n'),
       created: dateOf(kept.createdTimestampUsec),
       updated: dateOf(kept.userEditedTimestampUsec),
       tags: kept.labels.map((label) => label.name),

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
+import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { arbitraryNote } from '../testing/arbitraryNote';
 import { read } from '../testing/files';
 import { markdownZip } from './markdownZip';
 
-const wholeZip = async (notes) => new Uint8Array(Buffer.concat(await markdownZip(notes)));
+const wholeZip = async (notes) => new Uint8Array(await buffer(markdownZip(notes)));
 
 const note: any = {
   id: 'n1',

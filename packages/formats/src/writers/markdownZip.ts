@@ -1,4 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import { photoIdsIn, photoPath } from '@notebook/model';
 import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
 import { FileNames, safeFileName } from './FileNames';
 import { markdownFile, type NamedNote } from './markdownFile';
@@ -16,34 +17,50 @@ class DeflatedFile extends ZipPassThrough {
   }
 }
 
-/** The zip in parts, since joining them all would stall the screen. `pace` is awaited between steps. */
-export async function markdownZip(
+export interface ZipOptions {
+  /** Awaited between steps. */
+  pace?(): Promise<void> | void;
+  /** Undefined leaves the file out. The note keeps its line. */
+  readPhoto?(id: string): Promise<Uint8Array | undefined>;
+}
+
+/** The zip in parts, each made when it is asked for, since its photos may not fit in memory. */
+export async function* markdownZip(
   notes: Iterable<NamedNote>,
-  pace?: () => Promise<void> | void,
-): Promise<Uint8Array[]> {
-  const parts: Uint8Array[] = [];
+  { pace, readPhoto }: ZipOptions = {},
+): AsyncGenerator<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  const zip = new Zip((error, chunk, isLast) => {
+  const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
     size += chunk.length;
-    if (size < partBytes && !isLast) return;
-    parts.push(concatBytes(...chunks.splice(0)));
-    size = 0;
   });
+  function* add(file: ZipPassThrough, bytes: Uint8Array, { updatedAt }: NamedNote) {
+    file.mtime = Math.min(Math.max(Date.parse(updatedAt), zipYears.from), zipYears.to);
+    zip.add(file);
+    file.push(bytes, true);
+    if (size < partBytes) return;
+    size = 0;
+    yield concatBytes(...chunks.splice(0));
+  }
+
   const names = new FileNames();
+  const photoIds = new Set<string>();
   for (const note of notes) {
     await pace?.();
-    const file = new DeflatedFile(`${names.take(safeFileName(note.title, note.studyDate))}.md`);
-    file.mtime = Math.min(Math.max(Date.parse(note.updatedAt), zipYears.from), zipYears.to);
+    const name = `${names.take(safeFileName(note.title, note.studyDate))}.md`;
     const text = markdownFile(note);
     await pace?.();
-    zip.add(file);
-    file.push(strToU8(text), true);
+    yield* add(new DeflatedFile(name), strToU8(text), note);
+    for (const id of photoIdsIn(note.body)) {
+      const bytes = photoIds.has(id) ? undefined : await readPhoto?.(id);
+      photoIds.add(id);
+      if (bytes) yield* add(new ZipPassThrough(photoPath(id)), bytes, note);
+    }
   }
   await pace?.();
   zip.end();
   await pace?.();
-  return parts;
+  yield concatBytes(...chunks);
 }

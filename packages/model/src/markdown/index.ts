@@ -4,6 +4,7 @@ export type { StyledSpan, SpanStyle } from './inlineSpans';
 export * from './lineShape';
 export { Nesting } from './Nesting';
 export * from './parseMarkdown';
+export * from './photoWords';
 export * from './plainText';
 export * from './styleLine';
 export * from './textChange';

@@ -1,4 +1,7 @@
-export type LineKind = 'paragraph' | 'heading' | 'bullet' | 'numbered' | 'task' | 'rule' | 'blank';
+import { readPhotoLine } from '../photos';
+
+export type LineKind =
+  'paragraph' | 'heading' | 'bullet' | 'numbered' | 'task' | 'rule' | 'photo' | 'blank';
 
 /** What a line is, told from its own first characters: no line depends on another. */
 export interface LineShape {
@@ -28,15 +31,21 @@ export function lineShape(line: string): LineShape {
   else if (number) kind = 'numbered';
   else if (whole.length === line.length) kind = 'blank';
   else if (rule.test(line.slice(markerStart))) kind = 'rule';
+  else if (readPhotoLine(line)) kind = 'photo';
   return {
     kind,
     quoted: quote !== '',
     markerStart,
-    contentStart: kind === 'rule' ? line.length : whole.length,
+    contentStart: isWordless({ kind }) ? line.length : whole.length,
     indent: space.replaceAll('\t', '    ').length,
     level: hashes?.length ?? Number(number ?? 0),
     checked: box === 'x' || box === 'X',
   };
+}
+
+/** Such a line is drawn as a whole, and can hold no letters. */
+export function isWordless({ kind }: { kind: LineKind }): boolean {
+  return kind === 'rule' || kind === 'photo';
 }
 
 export function isListItem({ kind }: { kind: LineKind }): boolean {

@@ -1,3 +1,4 @@
+import { readPhotoLine, type PhotoLine } from '../photos';
 import { scanNote } from '../scripture';
 import type { SpanStyle } from './inlineSpans';
 import type { LineKind } from './lineShape';
@@ -21,6 +22,7 @@ export interface MarkdownBlock {
   level: number;
   checked: boolean;
   runs: TextRun[];
+  photo?: PhotoLine;
 }
 
 export function parseMarkdown(text: string, reading?: ReferenceReading): MarkdownBlock[] {
@@ -35,7 +37,8 @@ export function parseMarkdown(text: string, reading?: ReferenceReading): Markdow
     const { kind, quoted, level, checked } = styled;
     const depth = nesting.depthOf(styled);
     if (kind !== 'blank' || (blocks.at(-1)?.kind ?? 'blank') !== 'blank') {
-      blocks.push({ kind, start, quoted, depth, level, checked, runs: runsOf(line, styled) });
+      const block = { kind, start, quoted, depth, level, checked, runs: runsOf(line, styled) };
+      blocks.push(kind === 'photo' ? { ...block, photo: readPhotoLine(bare) } : block);
     }
     start += line.length + 1;
   }

@@ -1,7 +1,14 @@
-import { parseMarkdown, type MarkdownBlock, type ReferenceReading } from '@notebook/model';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import type { SharedSource } from '@notebook/client';
+import {
+  parseMarkdown,
+  photoLinesIn,
+  type MarkdownBlock,
+  type ReferenceReading,
+} from '@notebook/model';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePainted } from '@/ui';
+import { PhotoBlock, PhotoViewer } from '../photos';
 import { FormattedBlock } from './FormattedBlock';
 
 interface FormattedTextProps extends ReferenceReading {
@@ -10,6 +17,10 @@ interface FormattedTextProps extends ReferenceReading {
   size?: number;
   /** Makes checklist items tappable. It is given the offset of the item's line. */
   onToggleItem?(position: number): void;
+  /** For a group's note. */
+  photosFrom?: SharedSource;
+  /** In place of the viewer that only shows. It is given the photo's place among the others. */
+  onOpenPhoto?(index: number): void;
 }
 
 /** A long note is drawn in instalments, so that its first page shows at once. */
@@ -25,6 +36,8 @@ export function FormattedText({
   mainPassage,
   size = 17,
   onToggleItem,
+  photosFrom,
+  onOpenPhoto,
 }: FormattedTextProps): ReactNode {
   const instalments = useMemo(() => {
     const blocks = parseMarkdown(text, {
@@ -40,33 +53,60 @@ export function FormattedText({
   }, [text, language, title, references, dismissedReferences, mainPassage]);
   const [drawn, setDrawn] = useState(1);
   if (usePainted(`${drawn}`) && drawn < instalments.length) setDrawn(drawn + 1);
+  const [opened, setOpened] = useState<number | null>(null);
+  const photos = useMemo(() => photoLinesIn(text), [text]);
+  const starts = photos.map(({ start }) => start).join();
+  const openPhoto = useCallback(
+    (start: number) => (onOpenPhoto ?? setOpened)(starts.split(',').indexOf(`${start}`)),
+    [onOpenPhoto, starts],
+  );
+  const shared = { size, onToggleItem, photosFrom, openPhoto };
   return (
     <View>
       {instalments.slice(0, drawn).map((blocks, index) => (
-        <Instalment key={index} blocks={blocks} size={size} onToggleItem={onToggleItem} />
+        <Instalment key={index} blocks={blocks} {...shared} />
       ))}
+      {opened !== null && (
+        <PhotoViewer
+          photos={photos}
+          first={opened}
+          from={photosFrom}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </View>
   );
 }
 
-interface InstalmentProps extends Pick<FormattedTextProps, 'onToggleItem'> {
+interface InstalmentProps extends Pick<FormattedTextProps, 'onToggleItem' | 'photosFrom'> {
   blocks: MarkdownBlock[];
   size: number;
+  openPhoto(start: number): void;
 }
 
 /** Compared by content, so that ticking one item redraws one instalment. */
 const Instalment = memo(
-  function Instalment({ blocks, ...props }: InstalmentProps): ReactNode {
+  function Instalment({ blocks, photosFrom, openPhoto, ...props }: InstalmentProps): ReactNode {
     return (
       <View>
-        {blocks.map((block, index) => (
-          <FormattedBlock key={index} block={block} {...props} />
-        ))}
+        {blocks.map((block, index) =>
+          block.photo ? (
+            <PhotoBlock
+              key={index}
+              photo={block.photo}
+              from={photosFrom}
+              onPress={() => openPhoto(block.start)}
+            />
+          ) : (
+            <FormattedBlock key={index} block={block} {...props} />
+          ),
+        )}
       </View>
     );
   },
   (a, b) =>
     a.size === b.size &&
     a.onToggleItem === b.onToggleItem &&
+    a.openPhoto === b.openPhoto &&
     (a.blocks === b.blocks || JSON.stringify(a.blocks) === JSON.stringify(b.blocks)),
 );

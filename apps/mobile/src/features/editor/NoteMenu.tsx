@@ -5,6 +5,7 @@ import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import BookX from 'lucide-react-native/icons/book-x';
 import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
+import Images from 'lucide-react-native/icons/images';
 import Languages from 'lucide-react-native/icons/languages';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
@@ -15,6 +16,7 @@ import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, MenuButton, useToast } from '@/ui';
 import { DismissedSheet } from './chips/DismissedSheet';
+import { usePhotoTools } from './photos/PhotoTools';
 import { useNoteField } from './useNoteField';
 
 interface NoteMenuProps {
@@ -30,6 +32,7 @@ export const NoteMenu = observer(function NoteMenu({
 }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
   const { notes } = useWorkspace();
+  const { choose } = usePhotoTools();
   const toast = useToast();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const [showsDismissed, setShowsDismissed] = useState(false);
@@ -64,6 +67,7 @@ export const NoteMenu = observer(function NoteMenu({
         title={title.trim() || t('common.untitled')}
         items={[
           { label: t('editor.menu.read'), icon: BookOpenText, ...withNote(onRead) },
+          { label: t('photos.choose'), icon: Images, onPress: choose },
           { label: t('editor.find.open'), icon: TextSearch, ...withNote(onFind) },
           {
             label: t(pinned ? 'editor.menu.unpin' : 'editor.menu.pin'),

@@ -14,6 +14,7 @@ import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
 import { FindShortcut } from './bar/FindShortcut';
 import { useFolded } from './head/useFolded';
 import { NoteToolbar } from './NoteToolbar';
+import { PhotoTools } from './photos/PhotoTools';
 import { ReadingView } from './ReadingView';
 import { Surface } from './surface';
 import { useLanding } from './useLanding';
@@ -65,31 +66,35 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
 
   return (
     <AppearanceProvider value={light ? 'light' : appAppearance}>
-      <Screen testID="note" ground="surface">
-        {light && inFront && fillsScreen && <StatusBar style="dark" />}
-        {reading && (
-          <ReadingView
-            draft={draft}
-            awake={inFront}
-            onEdit={() => router.setParams({ view: undefined })}
-          />
-        )}
-        {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}
-        <View style={reading ? styles.hidden : styles.shown}>
-          <NoteToolbar
-            draft={draft}
-            folded={folded}
-            onDone={stopTyping}
-            onShare={share}
-            onRead={read}
-            onFind={find}
-            onDelete={onDelete}
-          />
-          <WritingView draft={draft} surface={surface} folded={folded} onShare={share} />
-        </View>
-        {!reading && <FindShortcut onFind={find} />}
-        {sharing && <ShareSheet noteId={draft.id} ways={ways} onClose={() => setSharing(false)} />}
-      </Screen>
+      <PhotoTools draft={draft} surface={surface}>
+        <Screen testID="note" ground="surface">
+          {light && inFront && fillsScreen && <StatusBar style="dark" />}
+          {reading && (
+            <ReadingView
+              draft={draft}
+              awake={inFront}
+              onEdit={() => router.setParams({ view: undefined })}
+            />
+          )}
+          {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}
+          <View style={reading ? styles.hidden : styles.shown}>
+            <NoteToolbar
+              draft={draft}
+              folded={folded}
+              onDone={stopTyping}
+              onShare={share}
+              onRead={read}
+              onFind={find}
+              onDelete={onDelete}
+            />
+            <WritingView draft={draft} surface={surface} folded={folded} onShare={share} />
+          </View>
+          {!reading && <FindShortcut onFind={find} />}
+          {sharing && (
+            <ShareSheet noteId={draft.id} ways={ways} onClose={() => setSharing(false)} />
+          )}
+        </Screen>
+      </PhotoTools>
     </AppearanceProvider>
   );
 });

@@ -1,12 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTestApp } from '@/testing/openTestApp';
+import { PhotoTools } from './photos/PhotoTools';
 import { ReadingView } from './ReadingView';
+import { Surface } from './surface';
 
 test('the reading view hides the marks, keeps HTML as text, and opens a reference', async () => {
   const { render, workspace, ports } = await openTestApp();
   const { notes } = workspace;
   const draft = notes.open(notes.create({ body: 'A new **standing** in Rom 8:1\n<b>plain</b>' }));
-  render(<ReadingView draft={draft} awake={false} onEdit={() => {}} />);
+  render(
+    <PhotoTools draft={draft} surface={new Surface(draft.id)}>
+      <ReadingView draft={draft} awake={false} onEdit={() => {}} />
+    </PhotoTools>,
+  );
 
   expect(screen.getByText('A new standing in Rom 8:1')).toBeTruthy();
   expect(screen.getByText('<b>plain</b>')).toBeTruthy();

@@ -14,6 +14,7 @@ import { Button, IconButton, ScreenContent, Text, useColors } from '@/ui';
 import { ReferenceChips } from './chips/ReferenceChips';
 import { KeepAwake } from './KeepAwake';
 import { NoteHeader } from './NoteHeader';
+import { usePhotoTools } from './photos/PhotoTools';
 import { useReferenceReading } from './useReferenceReading';
 
 const textSizes = [15, 17, 19, 22, 26, 31, 37];
@@ -37,6 +38,7 @@ export const ReadingView = observer(function ReadingView({
   const { device, speakers } = useWorkspace();
   const { note, title, body } = draft;
   const reading = useReferenceReading(draft);
+  const { open } = usePhotoTools();
   const size = device.get('readingTextSize');
   const steps = [
     { name: 'smaller', icon: AArrowDown, to: textSizes.filter((step) => step < size).at(-1) },
@@ -83,7 +85,13 @@ export const ReadingView = observer(function ReadingView({
           <ReferenceChips draft={draft} />
         </View>
         {body.trim() ? (
-          <FormattedText text={body} {...reading} size={size} onToggleItem={toggleItem} />
+          <FormattedText
+            text={body}
+            {...reading}
+            size={size}
+            onToggleItem={toggleItem}
+            onOpenPhoto={open}
+          />
         ) : (
           <Text color="muted">{t('editor.reading.empty')}</Text>
         )}

@@ -2,6 +2,7 @@ import { chapterReference } from '@notebook/model';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openTestApp } from '@/testing/openTestApp';
 import { injected } from '@/testing/WebViewStandIn';
+import { PhotoTools } from './photos/PhotoTools';
 import { Surface } from './surface';
 import { EditorHost } from './surface/EditorHost';
 import { WritingView } from './WritingView';
@@ -14,7 +15,11 @@ async function openNote(fields = {}) {
   const surface = new Surface(draft.id);
   const page = (isOpen) => (
     <EditorHost>
-      {isOpen && <WritingView draft={draft} surface={surface} onShare={() => {}} />}
+      {isOpen && (
+        <PhotoTools draft={draft} surface={surface}>
+          <WritingView draft={draft} surface={surface} onShare={() => {}} />
+        </PhotoTools>
+      )}
     </EditorHost>
   );
   render(page(true));

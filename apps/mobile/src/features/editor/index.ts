@@ -1,1 +1,2 @@
 export * from './NoteScreen';
+export * from './photos/AwaitedPhoto';

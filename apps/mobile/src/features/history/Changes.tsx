@@ -1,6 +1,7 @@
-import { compareTexts, plainPair } from '@notebook/model';
+import { compareTexts, photoIdsInPair, plainPair } from '@notebook/model';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PhotoThumbnail } from '@/components/photos';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Text, useColors } from '@/ui';
 
@@ -43,6 +44,13 @@ export function Changes({ before, after }: { before: string; after: string }): R
                 </Fragment>
               ))}
             </Text>
+            <View style={styles.photos}>
+              {photoIdsInPair(passage.words.map(({ text }) => text).join(''), before, after).map(
+                (id) => (
+                  <PhotoThumbnail key={id} id={id} />
+                ),
+              )}
+            </View>
           </View>
         ),
       )}
@@ -74,6 +82,7 @@ function Unchanged({ lines }: { lines: string[] }): ReactNode {
 const styles = StyleSheet.create({
   runs: { gap: 4 },
   changed: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 8 },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   amongOthers: { textDecorationLine: 'underline' },
   same: { paddingHorizontal: 12 },
 });

@@ -52,6 +52,7 @@ function factsOf(plan: ImportPlan, t: TFunction): string[] {
     ).length;
   const counts = [
     ['continuations', plan.continuations],
+    ['photos', plan.pictureNames.size],
     ...counted.map((name) => [name, countOf(name)] as const),
     ['skipped', plan.skipped.note.length],
     ['attachments', plan.skipped.part.filter(({ reason }) => reason === 'attachment').length],

@@ -20,7 +20,7 @@ export const transfer = {
     action: 'Choose files',
     sources: 'What you can bring',
     limits:
-      'Pictures and other attachments stay behind. Importing the same file again adds nothing.',
+      'Pictures come along, and other attachments stay behind. Importing the same file again adds nothing.',
   },
   apps: {
     evernote: 'Evernote',
@@ -59,6 +59,8 @@ export const transfer = {
     savedThemes_one: '{{count, number}} saved theme',
     savedThemes_other: '{{count, number}} saved themes',
     preferences: 'Your preferences',
+    photos_one: '{{count, number}} photo',
+    photos_other: '{{count, number}} photos',
     attachments_one: '{{count, number}} attachment left behind',
     attachments_other: '{{count, number}} attachments left behind',
     skipped_one: '{{count, number}} note skipped',
@@ -143,7 +145,8 @@ export const transfer = {
     empty: 'Empty',
     'already-here': 'Already in your notebook',
     repeated: 'In these files more than once',
-    attachment: 'An attachment: the notebook keeps only text',
+    attachment: 'An attachment: the notebook keeps only text and pictures',
+    'unreadable-picture': 'A picture that this device could not read: its note names it',
     encrypted: 'Encrypted text: the rest of its note is imported',
     'unreadable-date': 'A date that could not be read: its note is imported without it',
     'front-matter': 'Front matter that is not valid YAML: it stays in the text of its note',

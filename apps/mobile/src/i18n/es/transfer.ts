@@ -23,7 +23,7 @@ export const transfer: Translation<typeof english> = {
     action: 'Elegir archivos',
     sources: 'Lo que puedes traer',
     limits:
-      'Las imágenes y otros adjuntos quedan fuera. Importar de nuevo el mismo archivo no duplica nada.',
+      'Las imágenes se incluyen, y los demás adjuntos quedan fuera. Importar de nuevo el mismo archivo no duplica nada.',
   },
   apps: {
     evernote: 'Evernote',
@@ -62,6 +62,8 @@ export const transfer: Translation<typeof english> = {
     savedThemes_one: '{{count, number}} tema guardado',
     savedThemes_other: '{{count, number}} temas guardados',
     preferences: 'Tus preferencias',
+    photos_one: '{{count, number}} foto',
+    photos_other: '{{count, number}} fotos',
     attachments_one: '{{count, number}} adjunto queda fuera',
     attachments_other: '{{count, number}} adjuntos quedan fuera',
     skipped_one: '{{count, number}} nota omitida',
@@ -147,7 +149,9 @@ export const transfer: Translation<typeof english> = {
     empty: 'Vacía',
     'already-here': 'Ya está en tu cuaderno',
     repeated: 'Aparece más de una vez en estos archivos',
-    attachment: 'Un adjunto: el cuaderno guarda solo texto',
+    attachment: 'Un adjunto: el cuaderno guarda solo texto e imágenes',
+    'unreadable-picture':
+      'Una imagen que este dispositivo no pudo leer: su nombre queda en la nota',
     encrypted: 'Texto cifrado: el resto de la nota se importa',
     'unreadable-date': 'Una fecha ilegible: la nota se importa sin ella',
     'front-matter': 'Un encabezado que no es YAML válido: queda en el texto de la nota',

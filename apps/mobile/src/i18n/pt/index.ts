@@ -5,6 +5,7 @@ import { groups } from './groups';
 import { keeping } from './keeping';
 import { lists } from './lists';
 import { notebook } from './notebook';
+import { photos } from './photos';
 import { reading } from './reading';
 import { scripture } from './scripture';
 import { suspension } from './suspension';
@@ -21,6 +22,7 @@ export const pt = {
   keeping,
   lists,
   notebook,
+  photos,
   reading,
   scripture,
   suspension,

@@ -23,7 +23,7 @@ export const transfer: Translation<typeof english> = {
     action: 'Escolher arquivos',
     sources: 'O que você pode trazer',
     limits:
-      'Imagens e outros anexos ficam de fora. Importar o mesmo arquivo de novo não duplica nada.',
+      'As imagens vêm junto, e os outros anexos ficam de fora. Importar o mesmo arquivo de novo não duplica nada.',
   },
   apps: {
     evernote: 'Evernote',
@@ -62,6 +62,8 @@ export const transfer: Translation<typeof english> = {
     savedThemes_one: '{{count, number}} tema salvo',
     savedThemes_other: '{{count, number}} temas salvos',
     preferences: 'Suas preferências',
+    photos_one: '{{count, number}} foto',
+    photos_other: '{{count, number}} fotos',
     attachments_one: '{{count, number}} anexo fica de fora',
     attachments_other: '{{count, number}} anexos ficam de fora',
     skipped_one: '{{count, number}} nota ignorada',
@@ -146,7 +148,8 @@ export const transfer: Translation<typeof english> = {
     empty: 'Vazia',
     'already-here': 'Já está no seu caderno',
     repeated: 'Aparece mais de uma vez nestes arquivos',
-    attachment: 'Anexo: o caderno guarda apenas texto',
+    attachment: 'Anexo: o caderno guarda apenas texto e imagens',
+    'unreadable-picture': 'Imagem que este aparelho não conseguiu ler: o nome dela fica na nota',
     encrypted: 'Texto criptografado: o restante da nota é importado',
     'unreadable-date': 'Data ilegível: a nota é importada sem ela',
     'front-matter': 'Cabeçalho que não é YAML válido: ele fica no texto da nota',

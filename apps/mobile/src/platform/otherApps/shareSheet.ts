@@ -1,14 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { scheduler } from '../time/scheduler';
+import { eachPart, type FileContent } from './eachPart';
 
 export interface SharedFile {
   /** Already safe as a file name. */
   name: string;
   mimeType: string;
-  /** A large file comes in parts, between which the screen can respond. */
-  content: string | string[] | Uint8Array[];
+  content: FileContent;
 }
 
 /** "copied" where there is no share sheet: the caller then says that it is on the clipboard. */
@@ -22,7 +21,7 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.create({ overwrite: true });
-  await scheduler.each([content].flat(), (part) => file.write(part, { append: true }));
+  await eachPart(content, (part) => file.write(part, { append: true }));
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

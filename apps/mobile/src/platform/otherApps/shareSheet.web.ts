@@ -1,5 +1,5 @@
 import { copyText } from './clipboard';
-import { scheduler } from '../time/scheduler';
+import { eachPart } from './eachPart';
 import type { SharedFile } from './shareSheet';
 
 export async function shareText(text: string, title?: string): Promise<'shared' | 'copied'> {
@@ -14,7 +14,7 @@ export async function shareText(text: string, title?: string): Promise<'shared' 
 
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const blobs: Blob[] = [];
-  await scheduler.each([content].flat(), (part) => blobs.push(new Blob([part as BlobPart])));
+  await eachPart(content, (part) => blobs.push(new Blob([part as BlobPart])));
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob(blobs, { type: mimeType }));
   link.download = name;

@@ -86,6 +86,13 @@ export class PhotoStore {
     return { id, ...size };
   }
 
+  /** As `add`, for any picture that the device can read, turned clockwise by `degrees`. */
+  async addPicture(source: string | Uint8Array, degrees?: number): Promise<Photo> {
+    const encoded = await this.workspace.ports.encodePicture(source, degrees).catch(() => null);
+    if (!encoded) throw new PhotoError('unreadable');
+    return this.add(encoded);
+  }
+
   /** The caller closes it. */
   show(id: string, source?: SharedSource): PhotoView {
     const from = this.unlessOwn(source);

@@ -19,6 +19,8 @@ export interface DeviceValues {
   showMarks: boolean;
   /** Fetches every photo of the account, and evicts none. */
   keepsAllPhotos: boolean;
+  /** Where a photo belongs, while the app has left for the camera. */
+  awaitedPhoto: { noteId: string; caret?: number } | null;
   httpsNoticeSeen: boolean;
   /** How many notes there were when the warning that a browser may erase them was dismissed. */
   keepWarningSeenAt: number;
@@ -36,6 +38,7 @@ const defaults: DeviceValues = {
   columnsCollapsed: false,
   showMarks: false,
   keepsAllPhotos: false,
+  awaitedPhoto: null,
   httpsNoticeSeen: false,
   keepWarningSeenAt: 0,
   arrivalNoticeSeen: false,

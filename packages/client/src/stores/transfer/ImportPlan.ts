@@ -14,6 +14,8 @@ export interface ImportPlan {
   /** Tags, speakers and the rest of our own export. They are saved before the notes. */
   documents: PlannedDocument[];
   references: number;
+  /** The pictures of `notes`, by the ids that stand in for them until they are saved. */
+  pictureNames: Map<string, string>;
   /** How many of `notes` hold the rest of an overlong one. */
   continuations: number;
   /** Whether any note takes the import's language. Our own files state theirs. */

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { exportedCollections, noteReferences, referenceKey, writeExport } from '@notebook/model';
 import fc from 'fast-check';
 import { reaction } from 'mobx';
@@ -232,7 +233,7 @@ describe('our own files', () => {
     const [app, other] = [await open(), await open()];
     await bring(app, evernote);
     const { name, content: parts } = await exportMarkdown(app);
-    const content = Buffer.concat(parts);
+    const content = await buffer(parts);
     expect((await bring(app, fileOf(name, content))).notes).toEqual([]);
     await bring(other, fileOf(name, content));
     const { tagIds, ...jonah } = titled(app, 'Jonah');

@@ -3,10 +3,12 @@ import type { Language } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { TaskCancelled, type Task } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { PhotoStore } from '../photos';
 import type { ImportPlan } from './ImportPlan';
 import { receiptFor, undoImport, type ImportReceipt, type UndoResult } from './ImportReceipt';
 import { planImport } from './planImport';
 import { saveImport } from './saveImport';
+import { savePictures } from './savePictures';
 import { settlePlan } from './settlePlan';
 
 export type ImportStep =
@@ -19,6 +21,8 @@ export type ImportOutcome =
 const receiptKey = 'transfer/last-import';
 /** Reading takes about this share of the time before the preview, and planning the rest. */
 const readingShare = 0.7;
+/** And pictures this share of the saving, where there are any. */
+const picturesShare = 0.9;
 
 /** One import at a time: choose files, preview, save. */
 export class ImportStore {
@@ -37,7 +41,7 @@ export class ImportStore {
   private task?: Task;
   private running: Promise<void> = Promise.resolve();
 
-  constructor(private readonly workspace: WorkspaceCore) {
+  constructor(private readonly workspace: WorkspaceCore & { photos: PhotoStore }) {
     makeObservable(this, {
       step: observable,
       percent: observable,
@@ -106,8 +110,16 @@ export class ImportStore {
         // Stored first, so that what a kill leaves half done can be undone.
         await this.storeReceipt(receipt);
         await task.pace();
-        await saveImport(plan, workspace, task, (fraction) => this.setPercent(fraction));
-        this.finish({ step: 'done', plan });
+        const share = plan.pictureNames.size > 0 ? picturesShare : 0;
+        const whole = await savePictures(plan, this.files, workspace.photos, {
+          dateOrder: this.dateOrder,
+          pace: task.pace,
+          onProgress: (fraction) => this.setPercent(fraction * share),
+        });
+        await saveImport(whole, workspace, task, (fraction) =>
+          this.setPercent(share + fraction * (1 - share)),
+        );
+        this.finish({ step: 'done', plan: whole });
       } catch (error) {
         this.set({ step: 'undoing' });
         const result = await undoImport(receipt, workspace);

@@ -1,4 +1,5 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { PhotoStore } from '../photos';
 import { ImportStore } from './ImportStore';
 
 export interface TransferStores {
@@ -6,6 +7,8 @@ export interface TransferStores {
 }
 
 // The readers and writers are large, so this folder imports them only with `import()`.
-export function createTransferStores(workspace: WorkspaceCore): TransferStores {
+export function createTransferStores(
+  workspace: WorkspaceCore & { photos: PhotoStore },
+): TransferStores {
   return { importer: new ImportStore(workspace) };
 }

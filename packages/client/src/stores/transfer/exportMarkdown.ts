@@ -1,17 +1,20 @@
 import type { NamedNote } from '@notebook/formats';
 import { calendarDateOf, exportFormat, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { PhotoStore } from '../photos';
 
 export interface MarkdownExport {
   name: string;
-  /** In parts. */
-  content: Uint8Array[];
+  /** In parts, each made when it is asked for. */
+  content: AsyncIterable<Uint8Array>;
   count: number;
+  /** Ids of the photos that could not be fetched. It is whole once `content` has been read. */
+  missingPhotos: string[];
 }
 
-/** A zip of these notes, or of all. It holds unsent edits, and needs no network. */
+/** A zip of these notes, or of all. It holds unsent edits, and needs the network only for photos that the device lacks. */
 export async function exportMarkdown(
-  { replica, tags, speakers, ports }: WorkspaceCore,
+  { replica, tags, speakers, ports, photos }: WorkspaceCore & { photos: PhotoStore },
   chosen?: readonly Note[],
 ): Promise<MarkdownExport> {
   const { pace } = ports.scheduler.start();
@@ -32,9 +35,18 @@ export async function exportMarkdown(
     }
   }
 
+  const missingPhotos: string[] = [];
+  async function readPhoto(id: string) {
+    const bytes = await photos.read(id).catch(() => undefined);
+    if (!bytes) missingPhotos.push(id);
+    await pace();
+    return bytes;
+  }
+
   return {
     name: `${exportFormat.format}-${calendarDateOf(ports.clock.now())}.zip`,
-    content: await markdownZip(named(), pace),
+    content: markdownZip(named(), { pace, readPhoto }),
+    missingPhotos,
     count: notes.length,
   };
 }

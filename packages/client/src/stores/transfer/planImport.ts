@@ -1,5 +1,6 @@
 import type { FittedNote, ImportContents, Skip, SourceNote } from '@notebook/formats';
 import { isLabelCollection, isSameContent, noteReferences, noteSchema } from '@notebook/model';
+import { photoIdsIn, replacePhotoIds } from '@notebook/model';
 import type { Label, LabelCollection, Language, Note, Preferences } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan, PlannedDocument } from './ImportPlan';
@@ -34,7 +35,7 @@ export async function planImport(
     const parts = fitNote(source, language, ports.clock.now());
     const [first] = parts as [FittedNote];
     const holder = source.own?.id ? holderOf(first.id) : undefined;
-    const differs = holder && (holder.title !== first.title || holder.body !== first.body);
+    const differs = holder && (holder.title !== first.title || wordsOf(holder) !== wordsOf(first));
     if (!differs || (!planned.has(first.id) && holder.updatedAt > first.updatedAt!)) return parts;
     const own = { ...source.own, id: contentId(source) };
     return fitNote({ ...source, own }, language, ports.clock.now());
@@ -64,7 +65,14 @@ export async function planImport(
   const documents = [...labels.tags.added, ...labels.speakers.added, ...restored];
   const notes = [...planned.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
   const keepsIds = contents.documents.length > 0 || contents.notes.some(({ own }) => own?.id);
-  return { apps: contents.apps, keepsIds, notes, documents, skipped, ...totals };
+  const photoIds = new Set(notes.flatMap(({ body }) => photoIdsIn(body)));
+  const pictureNames = new Map([...contents.pictureNames].filter(([id]) => photoIds.has(id)));
+  return { apps: contents.apps, pictureNames, keepsIds, notes, documents, skipped, ...totals };
+}
+
+/** An imported photo gets a new id, and is still the same photo. */
+function wordsOf({ body }: { body: string }): string {
+  return replacePhotoIds(body, () => '');
 }
 
 function withLabelIds({ tags, speakers, ...note }: FittedNote, labels: Labels): Partial<Note> {

@@ -1,8 +1,14 @@
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { DomUtils, Parser, parseDocument, type Handler } from 'htmlparser2';
 import { importLimits } from '../../importLimits';
+import { decodeBase64 } from '../../pictures/inlinePicture';
+import type { Pictures } from '../../pictures/Pictures';
 import { Unreadable } from '../../Skip';
 
 const fieldName = /^(?:title|content|created|updated|tag|file-name|mime|taskstatus)$/;
+/** Base64 takes four characters for three bytes, and some for its line breaks. */
+const longestData = importLimits.pictureBytes * 1.4;
 
 export interface EnexRecord {
   title: string;
@@ -10,7 +16,7 @@ export interface EnexRecord {
   created: string;
   updated: string;
   tags: string[];
-  attachments: string[];
+  attachments: { name: string; mime: string }[];
   tasks: { title: string; done: boolean }[];
   problem?: 'broken' | 'too-long';
 }
@@ -18,12 +24,13 @@ export interface EnexRecord {
 // Without entity decoding the parser leaps over an attachment instead of reading each character.
 const options = { xmlMode: true, lowerCaseTags: true, decodeEntities: false };
 
-/** The notes of an Evernote file, one at a time. Attachments pass by and only their names stay. */
+/** The notes of an Evernote file, one at a time. Attachments pass by, pictures into `pictures`. */
 export async function* enexRecords(
   pieces: AsyncIterable<string>,
   pace: () => Promise<void>,
+  pictures: Pictures,
 ): AsyncGenerator<EnexRecord> {
-  const collector = new RecordCollector();
+  const collector = new RecordCollector(pictures);
   const parser = new Parser(collector, options);
   for await (const piece of pieces) {
     await pace();
@@ -37,6 +44,10 @@ export async function* enexRecords(
   if (!collector.complete) throw new Unreadable('damaged');
 }
 
+export function isPictureType(mime = ''): boolean {
+  return /^image\/(?!svg)/i.test(mime);
+}
+
 class RecordCollector implements Partial<Handler> {
   readonly finished: EnexRecord[] = [];
   complete = false;
@@ -46,12 +57,17 @@ class RecordCollector implements Partial<Handler> {
   private field?: { name: string; xml: string };
   private task?: EnexRecord['tasks'][number];
   private depth = 0;
+  /** The base64 of the attachment that is passing, if pictures are wanted and it is not too large. */
+  private data?: { text: string; isOpen: boolean };
+
+  constructor(private readonly pictures: Pictures) {}
 
   onopentag(name: string): void {
     if (++this.depth > importLimits.markupDepth) throw new Unreadable('damaged');
     if (name === 'note') this.begin();
     else if (this.field?.name === 'content') this.ontext(`&lt;${name}&gt;`);
-    else if (name === 'resource') this.record?.attachments.push('');
+    else if (name === 'resource') this.record?.attachments.push({ name: '', mime: '' });
+    else if (name === 'data' && this.pictures.areWanted) this.data = { text: '', isOpen: true };
     else if (name === 'task') this.record?.tasks.push((this.task = { title: '', done: false }));
     else if (fieldName.test(name)) this.field = { name, xml: '' };
   }
@@ -64,20 +80,23 @@ class RecordCollector implements Partial<Handler> {
       this.store(field.name, DomUtils.textContent(parseDocument(field.xml, { xmlMode: true })));
     } else if (name === 'note') this.finish();
     else if (field?.name === 'content') this.ontext(`&lt;/${name}&gt;`);
+    else if (name === 'data' && this.data) this.data.isOpen = false;
+    else if (name === 'resource') this.supplyPicture();
     else if (name === 'task') this.task = undefined;
     else if (name === 'en-export') this.complete = true;
   }
 
   oncdatastart(): void {
-    this.ontext('<![CDATA[');
+    if (this.field) this.ontext('<![CDATA[');
   }
 
   oncdataend(): void {
-    this.ontext(']]>');
+    if (this.field) this.ontext(']]>');
   }
 
   ontext(text: string): void {
     this.held = 0;
+    if (this.data?.isOpen && (this.data.text += text).length > longestData) this.data = undefined;
     if (!this.field || !this.record) return;
     if (this.field.xml.length + text.length <= importLimits.noteBytes) this.field.xml += text;
     else this.record.problem = 'too-long';
@@ -90,6 +109,19 @@ class RecordCollector implements Partial<Handler> {
     this.record = this.field = this.task = undefined;
   }
 
+  /** A note names each of its pictures by the MD5 of its bytes. */
+  private supplyPicture() {
+    const { data, record } = this;
+    this.data = undefined;
+    if (!data || !isPictureType(record?.attachments.at(-1)?.mime)) return;
+    try {
+      const bytes = decodeBase64(data.text);
+      this.pictures.supply(bytesToHex(md5(bytes)), () => bytes);
+    } catch {
+      // The import reports each picture that it was not given.
+    }
+  }
+
   private begin() {
     this.finish();
     const texts = { title: '', content: '', created: '', updated: '' };
@@ -100,8 +132,8 @@ class RecordCollector implements Partial<Handler> {
     const { record } = this;
     if (!record) return;
     if (name === 'file-name' || name === 'mime') {
-      const known = record.attachments.pop();
-      record.attachments.push((name === 'mime' && known) || text.trim());
+      const attachment = record.attachments.at(-1);
+      if (attachment) attachment[name === 'mime' ? 'mime' : 'name'] = text.trim();
     } else if (this.task) {
       if (name === 'title') this.task.title = text.trim();
       if (name === 'taskstatus') this.task.done = text.trim() === 'completed';

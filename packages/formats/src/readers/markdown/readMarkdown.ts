@@ -1,10 +1,18 @@
-import { foldText, isCalendarDate, isLanguage, plainExcerpt } from '@notebook/model';
+import {
+  foldText,
+  isCalendarDate,
+  isLanguage,
+  photoPath,
+  plainExcerpt,
+  readPhotoLine,
+} from '@notebook/model';
 import { unixLines } from '../../files/EntryText';
 import { splitPath, type Entry } from '../../files/ImportFile';
 import type { Findings } from '../../Findings';
 import { titleFromFirstLine, trimLines } from '../../notes/cutText';
 import { dateAt, readDate } from '../../notes/readDate';
 import { sourceNote, type SourceNote } from '../../notes/SourceNote';
+import { inlinePicture } from '../../pictures/inlinePicture';
 import { Unreadable } from '../../Skip';
 import { splitFrontMatter, textsOf, type FrontMatter } from './frontMatter';
 import { readOwnMarkdown } from './ownFrontMatter';
@@ -34,7 +42,19 @@ export function readMarkdown(text: string, entry: Entry, findings: Findings): vo
     // Our own files end their first line with LF, and any CR in them is the note's own.
     const parts = splitFrontMatter(text.startsWith('---\n') ? text : unixLines(text));
     if (!parts.fields) findings.skip(entry.path, 'front-matter');
-    return readOwnMarkdown(parts) ?? noteOf(parts.fields, unixLines(parts.body), entry, findings);
+    const own = readOwnMarkdown(parts);
+    if (own) return { ...own, body: withOwnPhotos(own.body, entry, findings) };
+    return noteOf(parts.fields, unixLines(parts.body), entry, findings);
+  });
+}
+
+/** A line whose file is not in the import stays, since the account may have that file. */
+function withOwnPhotos(body: string, { path }: Entry, { pictureFiles }: Findings): string {
+  return body.replace(/^.*\]\(photos\/.*$/gm, (line) => {
+    const photo = readPhotoLine(line);
+    if (!photo) return line;
+    const details = { caption: photo.caption, size: photo };
+    return pictureFiles.lineFor(photoPath(photo.id), path, details) ?? line;
   });
 }
 
@@ -45,7 +65,15 @@ function noteOf(
   findings: Findings,
 ): SourceNote {
   const { fields, others } = sortFields(frontMatter);
-  const { body: writing, tags, attachments } = readVaultMarkup(trimLines(text));
+  const {
+    body: writing,
+    tags,
+    attachments,
+  } = readVaultMarkup(trimLines(text), (address, caption) =>
+    address.startsWith('data:')
+      ? inlinePicture(address, caption, findings.pictures)
+      : findings.pictureFiles.lineFor(address, path, { caption }),
+  );
   const statedTitle = fields.title?.join(', ').trim();
   const { title, body } = takeHeading(writing, statedTitle);
   if (!title && !body && others.length === 0) throw new Unreadable('empty');

@@ -1,3 +1,4 @@
+import { shownText } from '@notebook/model';
 import { baseName } from '../../files/ImportFile';
 
 export interface VaultText {
@@ -6,16 +7,21 @@ export interface VaultText {
   attachments: string[];
 }
 
+/** The photo line for a picture's address, or undefined if the import lacks it. */
+export type PhotoLineAt = (address: string, caption: string) => string | undefined;
+
 const code = /(^(?:```|~~~)[^]*?(?:^(?:```|~~~)|$(?![^]))|`[^`\n]+`)/m;
 const wikilink = /(!?)\[\[([^[\]\n]{1,300})\]\]/g;
-const picture = /!\[[^[\]\n]{0,300}\]\(<?([^()\n>]{1,500})>?\)/g;
-const inlinePicture = /!\[([^[\]\n]{0,300})\]\(data:[^()\s]*\)/g;
+const picture =
+  /!\[((?:\\.|[^[\]\\\n]){0,1000})\]\((?:(data:[^()\s]*)|<([^<>\n]{1,500})>|((?:[^()\n]|\(\d+\)){1,500}))\)/g;
+/** Stands around a photo line until it has a line to itself. It is no character of any text. */
+const fence = '\uffff';
 // Bear closes a tag of several words with a second mark.
 const hashtag = /(?:^|\s)#(?:([^\s#][^#\n]{0,37} [^\s#]{1,30})#(?=\s|$)|([\p{L}\p{M}\p{N}_/-]+))/gu;
 const attachmentName = /\.(?!md$)[a-z][a-z\d]{1,3}$/i;
 
 /** Reads what Obsidian and Bear add to Markdown. Wikilinks become the words that they show. */
-export function readVaultMarkup(text: string): VaultText {
+export function readVaultMarkup(text: string, photoLineAt?: PhotoLineAt): VaultText {
   const tags: string[] = [];
   const attachments: string[] = [];
 
@@ -24,23 +30,54 @@ export function readVaultMarkup(text: string): VaultText {
       // "Sermon #3" and "#1-4" are numbers.
       if (phrase || /[^\d_/-]/.test(word)) tags.push(phrase ?? word);
     }
-    const withoutData = prose.replace(inlinePicture, (_, label: string) => {
-      attachments.push(label || `#${attachments.length + 1}`);
-      return label;
+    const withPhotos = prose.replace(picture, (whole, label: string, data, angled, bare) => {
+      const address: string = data ?? pathIn(angled ?? bare);
+      if (!data && address.includes('://')) return whole;
+      const line = photoLineAt?.(address, captionIn(label));
+      if (line) return fence + line + fence;
+      attachments.push(data ? label || `#${attachments.length + 1}` : baseName(address));
+      return data ? label : whole;
     });
-    for (const [, address = ''] of withoutData.matchAll(picture)) {
-      if (!address.includes('://')) attachments.push(baseName(address.replaceAll('%20', ' ')));
-    }
-    return withoutData.replace(wikilink, (_, embed: string, link: string) => {
+    return withPhotos.replace(wikilink, (_, embed: string, link: string) => {
       const [target = ''] = link.split(/[|#]/, 1);
       if (!embed || !attachmentName.test(target)) return wikilinkText(link);
+      const line = photoLineAt?.(target, captionIn(link.split('|')[1] ?? ''));
+      if (line) return fence + line + fence;
       attachments.push(baseName(target));
       return `[${baseName(target)}]`;
     });
   }
 
   const parts = text.split(code).map((part, index) => (index % 2 ? part : readProse(part)));
-  return { body: parts.join(''), tags, attachments };
+  const body = parts.join('');
+  return { body: body.includes(fence) ? withPhotosAlone(body) : body, tags, attachments };
+}
+
+/** A bullet that held only a picture goes. */
+function withPhotosAlone(text: string): string {
+  const lines = text.split('\n').flatMap((line) => {
+    if (!line.includes(fence)) return line;
+    return line.split(fence).flatMap((part, at) => {
+      if (at % 2 === 0 && !shownText(part).trim()) return [];
+      return at === 0 ? part.trimEnd() : part.trim();
+    });
+  });
+  return lines.join('\n');
+}
+
+/** Without the title and the fragment that may follow it. */
+function pathIn(address: string): string {
+  const path = address.replace(/ "[^"]*"$/, '').replace(/(\.\w+)#.*$/, '$1');
+  try {
+    return decodeURIComponent(path);
+  } catch {
+    return path;
+  }
+}
+
+/** Obsidian takes a number there for the picture's width. */
+function captionIn(label: string): string {
+  return label.replace(/(?:^|\|)\d+(?:x\d+)?$/, '').replace(/\\([!-/:-@[-`{-~])/g, '$1');
 }
 
 export function withoutWikilinks(text: string): string {

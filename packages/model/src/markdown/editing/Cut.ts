@@ -1,3 +1,4 @@
+import { isWordless } from '../lineShape';
 import { endOf } from '../linesIn';
 import type { TextRange } from '../textChange';
 import {
@@ -34,7 +35,7 @@ export class Cut {
   /** A line that goes whole takes its marker along, and the line below keeps its own. */
   get prefix(): string {
     const { first, last, head, tail } = this;
-    const isEmptyItem = first.letters.length === 0 && first.prefix !== '' && first.kind !== 'rule';
+    const isEmptyItem = first.letters.length === 0 && first.prefix !== '' && !isWordless(first);
     if (first === last || head.length > 0 || isEmptyItem) return first.prefix;
     return tail.length > 0 || (last.prefix && last.letters.length === 0) ? last.prefix : '';
   }

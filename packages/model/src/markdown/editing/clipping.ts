@@ -1,7 +1,7 @@
 import { lineAt } from '../linesIn';
 import type { TextRange } from '../textChange';
 import { Cut } from './Cut';
-import { columnOf, isRule, readLine, readLinesIn } from './readLine';
+import { columnOf, takesNoLetters, readLine, readLinesIn } from './readLine';
 import type { NewLine, TextEdit } from './replaceLines';
 import { writeLine } from './writeLine';
 
@@ -29,12 +29,12 @@ export function pasteMarkdown(text: string, selection: TextRange, markdown: stri
   });
   const own = { prefix: cut.prefix, letters: cut.head };
   const [first] = lines as [NewLine];
-  if (isRule(own) || (first.prefix && cut.head.length > 0)) lines.unshift(own);
+  if (takesNoLetters(own) || (first.prefix && cut.head.length > 0)) lines.unshift(own);
   else {
     first.prefix ||= own.prefix;
     first.letters = [...cut.head, ...first.letters];
   }
-  if (isRule(lines.at(-1)!)) lines.push({ prefix: '', letters: [] });
+  if (takesNoLetters(lines.at(-1)!)) lines.push({ prefix: '', letters: [] });
   const last = lines.at(-1)!;
   const caret = { line: lines.length - 1, column: last.letters.length };
   last.letters = [...last.letters, ...cut.tail];

@@ -3,6 +3,7 @@ export * from './columns';
 export * from './emphasisCommands';
 export { toggleCheckbox, toggleLines, toggleQuote } from './lineCommands';
 export * from './lineKeys';
+export * from './photoCommands';
 export { lettersOf, shownSpans, shownText, type Emphasis, type LetterStyle } from './readLine';
 export type { EditCommand, TextEdit } from './replaceLines';
 export { shiftItems } from './shiftItems';

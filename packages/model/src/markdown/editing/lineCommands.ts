@@ -1,4 +1,4 @@
-import { isListItem, type LineKind } from '../lineShape';
+import { isListItem, isWordless, type LineKind } from '../lineShape';
 import { lineAt } from '../linesIn';
 import type { TextChange } from '../textChange';
 import { quoteOf, readLinesIn, type ShownLine } from './readLine';
@@ -45,8 +45,10 @@ export function toggleCheckbox(text: string, position: number): TextChange | nul
   return { start, end: start + 1, text: line.checked ? ' ' : 'x' };
 }
 
-/** Empty lines and rules between the others are left as they are. */
+/** Empty lines and rules between the others are left as they are, and so is any photo. */
 function writtenOnes(lines: ShownLine[]): Set<ShownLine> {
-  const written = lines.filter(({ kind }) => kind !== 'blank' && kind !== 'rule');
-  return new Set(written.length > 0 ? written : lines.slice(0, 1));
+  const written = lines.filter((line) => line.kind !== 'blank' && !isWordless(line));
+  return new Set(
+    written.length > 0 ? written : lines.slice(0, 1).filter(({ kind }) => kind !== 'photo'),
+  );
 }

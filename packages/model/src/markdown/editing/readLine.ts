@@ -1,5 +1,5 @@
 import type { StyledSpan } from '../inlineSpans';
-import { lineShape } from '../lineShape';
+import { isWordless, lineShape } from '../lineShape';
 import { lineAt, linesIn, type Line } from '../linesIn';
 import { styleLine, type StyledLine } from '../styleLine';
 import type { TextRange } from '../textChange';
@@ -85,9 +85,8 @@ export function textOf(letters: readonly Letter[]): string {
   return letters.reduce((text, letter) => text + letter.text, '');
 }
 
-/** Such a line can hold no letters. */
-export function isRule({ prefix }: LineContent): boolean {
-  return lineShape(prefix).kind === 'rule';
+export function takesNoLetters({ prefix }: LineContent): boolean {
+  return isWordless(lineShape(prefix));
 }
 
 export function isSpace({ text }: Letter): boolean {

@@ -1,6 +1,6 @@
 import type { TextRange } from '../textChange';
 import { Cut } from './Cut';
-import { isRule, isSpace, lettersOf, textOf, type LetterStyle } from './readLine';
+import { takesNoLetters, isSpace, lettersOf, textOf, type LetterStyle } from './readLine';
 import type { TextEdit } from './replaceLines';
 import { typedEmphasis, typedMarker } from './typedMarks';
 
@@ -27,7 +27,7 @@ export function typeText(
     return { ...cut.replaceWith([line], caret), style: goesOn ? withoutLink(style) : undefined };
   }
 
-  if (isRule(line)) {
+  if (takesNoLetters(line)) {
     const lines = [
       { prefix: line.prefix, letters: [] },
       { ...line, prefix: '' },

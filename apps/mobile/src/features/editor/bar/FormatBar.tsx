@@ -22,6 +22,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, touchTarget, useColors, useWide } from '@/ui';
+import { PhotoButtons } from '../photos/PhotoButtons';
 import type { EditorStatus, Surface } from '../surface';
 import { useToolsShown } from '../useToolsShown';
 import { focusAfterPicker } from './focusAfterPicker';
@@ -89,6 +90,7 @@ export const FormatBar = memo(function FormatBar({
           label={t('editor.format.reference')}
           onPress={() => setPicking(true)}
         />
+        <PhotoButtons />
         {!wide && (
           <IconButton
             icon={CaseSensitive}

@@ -24,13 +24,23 @@ export const TextSurface = observer(function TextSurface({
   const editor = useSharedEditor();
   const name = useId();
   const [label, placeholder] = [t('editor.body'), t('editor.bodyHint')];
+  const photoLabel = t('photos.photo');
   const appearance = useAppearance();
   const textScale = useWindowDimensions().fontScale;
   const showMarks = useWorkspace().device.get('showMarks');
 
   useLayoutEffect(
-    () => surface.configure({ label, placeholder, appearance, textScale, showMarks, reading }),
-    [surface, label, placeholder, appearance, textScale, showMarks, reading],
+    () =>
+      surface.configure({
+        label,
+        placeholder,
+        photoLabel,
+        appearance,
+        textScale,
+        showMarks,
+        reading,
+      }),
+    [surface, label, placeholder, photoLabel, appearance, textScale, showMarks, reading],
   );
   useLayoutEffect(() => editor.add({ name, surface }), [editor, name, surface]);
 

@@ -1,4 +1,4 @@
-export type { EditorStatus } from './bridge/messages';
+export type { EditorStatus, OutsideEdit } from './bridge/messages';
 export { Surface } from './bridge/Surface';
 export { TextSurface } from './TextSurface';
 export { TitleField, type TextSource } from './TitleField';

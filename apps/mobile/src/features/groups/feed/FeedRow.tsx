@@ -5,6 +5,7 @@ import { useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { NoteRow } from '@/components/NoteRow';
 import { useTranslation } from '@/i18n/useTranslation';
+import { photoSourceOf } from '../photoSourceOf';
 import { UnreadMark } from '../UnreadMark';
 
 interface FeedRowProps {
@@ -26,6 +27,7 @@ export const FeedRow = memo(function FeedRow({ note, references, query }: FeedRo
     <NoteRow
       path={path}
       note={note}
+      photosFrom={photoSourceOf(note)}
       passage={references[0]}
       query={query}
       caption={facts.filter(Boolean).join(' · ')}

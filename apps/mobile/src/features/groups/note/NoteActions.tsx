@@ -5,11 +5,13 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
+import { photoProblem } from '@/components/photos';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, useToast } from '@/ui';
+import { photoSourceOf } from '../photoSourceOf';
 import { PersonMenu } from '../safety/PersonMenu';
 
 interface NoteActionsProps {
@@ -22,20 +24,29 @@ export const NoteActions = observer(function NoteActions({
   note,
 }: NoteActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { communityCommands, sharing, userId } = useWorkspace();
+  const { communityCommands, photos, sharing, userId } = useWorkspace();
   const toast = useToast();
   const { groupId, shareId } = note;
   const isOwn = note.author.id === userId;
 
-  function copy() {
-    const id = sharing.copyToNotebook(note);
-    const action = { label: t('common.open'), onPress: () => goTo(`/notes/${id}`) };
-    toast({ message: t('groups.note.copied'), action });
+  const [isCopying, setCopying] = useState(false);
+
+  async function copy() {
+    setCopying(true);
+    try {
+      const body = await photos.copy(note.body, photoSourceOf(note));
+      const id = sharing.copyToNotebook({ ...note, body });
+      const action = { label: t('common.open'), onPress: () => goTo(`/notes/${id}`) };
+      toast({ message: t('groups.note.copied'), action });
+    } catch (error) {
+      toast({ message: `${t('photos.notCopied')} ${t(photoProblem(error))}`, durationMs: 8000 });
+    }
+    setCopying(false);
   }
 
   const main = isOwn
     ? { icon: PenLine, label: t('groups.note.edit'), onPress: () => goTo(`/notes/${note.id}`) }
-    : { icon: CopyPlus, label: t('groups.note.copy'), onPress: copy };
+    : { icon: CopyPlus, label: t('groups.note.copy'), disabled: isCopying, onPress: copy };
 
   const removal = {
     title: t('groups.note.removeTitle'),

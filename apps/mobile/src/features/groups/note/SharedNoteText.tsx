@@ -10,6 +10,7 @@ import { FormattedText } from '@/components/FormattedText';
 import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, ChipRow, Divider, Icon, Text, type IconSource } from '@/ui';
+import { photoSourceOf } from '../photoSourceOf';
 
 const chipsShown = 6;
 
@@ -62,6 +63,7 @@ export const SharedNoteText = observer(function SharedNoteText({
           <Divider />
           <FormattedText
             text={note.body}
+            photosFrom={photoSourceOf(note)}
             language={note.language}
             title={note.title}
             references={note.references}

@@ -1,6 +1,7 @@
 import {
   parseMarkdown,
   referenceKey,
+  replacePhotoLines,
   type Language,
   type MarkdownBlock,
   type Reference,
@@ -20,7 +21,8 @@ const leadingSigns = /^[\s.,;:)|·–—-]+/;
 
 /** A note's first words for its row, less the title and the passage that the row shows anyway. */
 export function notePreview({ title, body, language }: Previewed, shown?: Reference): string {
-  const start = body.slice(0, readLength).replace(/[\ud800-\udbff]$/, '');
+  const words = replacePhotoLines(body, ({ caption }) => caption);
+  const start = words.slice(0, readLength).replace(/[\ud800-\udbff]$/, '');
   const lines = parseMarkdown(start, shown && { language })
     .map((block) => ({ isHeading: block.kind === 'heading', words: wordsOf(block, shown) }))
     .filter(({ words }) => words !== '' && words !== title.trim());

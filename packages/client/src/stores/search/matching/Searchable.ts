@@ -2,6 +2,7 @@ import {
   notePassages,
   referenceSpan,
   spansOverlap,
+  withPhotosBlanked,
   type NotePassages,
   type NoteScanner,
   type Reference,
@@ -26,7 +27,9 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
   ) {}
 
   get text(): string {
-    return (this.knownText ??= foldForSearch(`${this.note.title}\n${this.note.body}`));
+    return (this.knownText ??= foldForSearch(
+      `${this.note.title}\n${withPhotosBlanked(this.note.body)}`,
+    ));
   }
 
   get passages(): NotePassages {

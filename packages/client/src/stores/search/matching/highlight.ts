@@ -4,6 +4,7 @@ import {
   scanNote,
   spansOverlap,
   styleLine,
+  withPhotosBlanked,
   type ScannedNote,
   type TextRange,
 } from '@notebook/model';
@@ -25,12 +26,15 @@ export function highlight(text: string, terms: readonly string[]): TextPiece[] {
 
 /** Where a note's body holds what was searched for: the words, and the citations of the passage. */
 export function matchesIn(note: ScannedNote, query: Query): TextRange[] {
-  return joinRanges([...findTerms(note.body, query.terms), ...citationsIn(note, query)]);
+  return joinRanges([
+    ...findTerms(withPhotosBlanked(note.body), query.terms),
+    ...citationsIn(note, query),
+  ]);
 }
 
 /** The plain words around the body's first match, if it has one. Words go before citations. */
 export function snippetOf(note: ScannedNote, query: Query): TextPiece[] | null {
-  const { body } = note;
+  const body = withPhotosBlanked(note.body);
   const matches = matchesIn(note, query);
   const first = findTerms(body, query.terms.slice(0, 1))[0] ?? tellingMatch(body, matches);
   if (!first) return null;

@@ -3,6 +3,7 @@ import { changesBetween } from '@notebook/model';
 import { reaction } from 'mobx';
 import { ChangeExchange, type SentChanges } from './ChangeExchange';
 import { applyChangeSet, toChangeSet } from './changeSets';
+import type { DraftChanges, OutsideEdit } from './messages';
 
 /** Gives the draft each of the editor's changes, and the editor every other change to the draft. */
 export class DraftLink {
@@ -13,7 +14,7 @@ export class DraftLink {
   /** It takes over one `open` of the draft. */
   constructor(
     readonly draft: NoteDraft,
-    send: (changes: SentChanges) => void,
+    private readonly send: (changes: DraftChanges) => void,
   ) {
     this.text = draft.body;
     this.stopFollowing = reaction(
@@ -30,6 +31,13 @@ export class DraftLink {
   receive(changes: SentChanges): void {
     this.text = applyChangeSet(this.text, this.exchange.receive(changes));
     this.draft.setBody(this.text);
+  }
+
+  edit({ changes, caret }: OutsideEdit): void {
+    const set = toChangeSet(changes, this.text.length);
+    this.text = applyChangeSet(this.text, set);
+    this.draft.setBody(this.text);
+    this.send({ ...this.exchange.send(set), byWriter: { caret } });
   }
 
   close(): void {

@@ -55,7 +55,7 @@ export class SharedEditor {
     const link = new DraftLink(draft, (sent) => this.send({ type: 'changes', visit, ...sent }));
     this.links.set(visit, link);
     this.send({ type: 'open', visit, text: draft.body, settings: surface.settings! });
-    surface.connect((request) => this.send({ ...request, visit }));
+    surface.connect((request) => this.send({ ...request, visit }), link);
   }
 
   receive(message: FromEditor): void {
@@ -72,6 +72,7 @@ export class SharedEditor {
       link.close();
     } else if (message.visit === this.visit) {
       const { surface } = this.held!;
+      if (message.type !== 'status') return surface.hear(message);
       if (surface.status.focused && !message.status.focused) link.draft.flush();
       surface.report(message.status);
     }

@@ -1,6 +1,23 @@
 import type { Reference } from '@notebook/model';
 import { action, computed, makeObservable, observableRef } from 'mobx';
-import type { CommandName, EditorRequest, EditorSettings, EditorStatus, Sought } from './messages';
+import type { ShownPhoto } from '@/components/photos';
+import type { DraftLink } from './DraftLink';
+import type {
+  CommandName,
+  EditorReport,
+  EditorRequest,
+  EditorSettings,
+  EditorStatus,
+  OutsideEdit,
+  Sought,
+  WantedPhoto,
+} from './messages';
+
+interface PhotoListener {
+  onOpen(index: number): void;
+  /** Pasted or dropped. */
+  onPicture(address: string): void;
+}
 
 const atRest: EditorStatus = { focused: false, canUndo: false, canRedo: false, styles: [] };
 
@@ -11,6 +28,12 @@ export class Surface {
   /** Observable. What is being looked for, or null. */
   sought: Sought | null = null;
   settings: EditorSettings | undefined;
+  /** In the stored text. Undefined until the text has had the caret. */
+  caret: number | undefined;
+  /** Observable. Those that the editor has in view. */
+  wantedPhotos: readonly WantedPhoto[] = [];
+  private photoListener: PhotoListener | undefined;
+  private link: DraftLink | undefined;
   private send: ((request: EditorRequest) => void) | null = null;
   private wantsFocus = false;
 
@@ -18,6 +41,8 @@ export class Surface {
     makeObservable(this, {
       status: observableRef,
       sought: observableRef,
+      wantedPhotos: observableRef,
+      hear: action,
       isFocused: computed,
       isFinding: computed,
       find: action,
@@ -71,6 +96,21 @@ export class Surface {
     this.send?.({ type: 'find', sought });
   }
 
+  /** False when the editor is not on this note. */
+  edit(edit: OutsideEdit): boolean {
+    this.caret = edit.caret ?? this.caret;
+    this.link?.edit(edit);
+    return this.link !== undefined;
+  }
+
+  listenForPhotos(listener: PhotoListener): void {
+    this.photoListener = listener;
+  }
+
+  showPhoto(id: string, shown: ShownPhoto): void {
+    this.send?.({ type: 'photo', id, shown });
+  }
+
   configure(settings: EditorSettings): void {
     this.settings = settings;
     this.send?.({ type: 'settings', settings });
@@ -80,10 +120,18 @@ export class Surface {
     this.status = status;
   }
 
+  hear(report: EditorReport): void {
+    if (report.type === 'caret') this.caret = report.position;
+    else if (report.type === 'wantPhotos') this.wantedPhotos = report.photos;
+    else if (report.type === 'openPhoto') this.photoListener?.onOpen(report.index);
+    else if (report.type === 'picture') this.photoListener?.onPicture(report.address);
+  }
+
   /** For `SharedEditor`, when the editor has opened this note, or has left it. */
-  connect(send: ((request: EditorRequest) => void) | null): void {
+  connect(send: ((request: EditorRequest) => void) | null, link?: DraftLink): void {
     this.send = send;
-    if (!send) this.status = atRest;
+    this.link = link;
+    if (!send) [this.status, this.wantedPhotos] = [atRest, []];
     if (this.sought) this.find(this.sought);
     if (this.wantsFocus) this.focus();
   }

@@ -1,4 +1,5 @@
-import type { Reference, ReferenceReading, TextRange } from '@notebook/model';
+import type { Reference, ReferenceReading, TextChange, TextRange } from '@notebook/model';
+import type { ShownPhoto } from '@/components/photos';
 import type { SentChanges } from './ChangeExchange';
 
 export type StyleName =
@@ -21,6 +22,7 @@ export type Sought = { terms: readonly string[] } | { ranges: readonly TextRange
 export interface EditorSettings {
   label: string;
   placeholder: string;
+  photoLabel: string;
   appearance: 'light' | 'dark';
   textScale: number;
   showMarks: boolean;
@@ -41,18 +43,39 @@ export interface EditorStatus {
   matches?: { current: number; count: number };
 }
 
+/** An edit that the writer made outside the text, such as adding a photo. Undo takes it back. */
+export interface OutsideEdit {
+  changes: TextChange[];
+  /** Where the caret goes, in the changed text. */
+  caret?: number;
+}
+
+export type DraftChanges = SentChanges & { byWriter?: Pick<OutsideEdit, 'caret'> };
+
+/** `request` is new each time that the editor is without the photo. */
+export interface WantedPhoto {
+  id: string;
+  request: number;
+}
+
+export type PhotoReport =
+  | { type: 'wantPhotos'; photos: WantedPhoto[] }
+  | { type: 'openPhoto'; index: number }
+  | { type: 'picture'; address: string };
+
 export type EditorRequest =
   | { type: 'settings'; settings: EditorSettings }
   | { type: 'command'; name: CommandName }
   | { type: 'insert'; words: string }
   | { type: 'correct'; meant: Reference }
   | { type: 'find'; sought: Sought | null }
+  | { type: 'photo'; id: string; shown: ShownPhoto }
   | { type: 'focus' | 'blur' | 'forgetUndo' };
 
 /** Both ways, messages arrive in order. `visit` tells one note's late messages from the next's. */
 export type ToEditor = { visit: number } & (
   | { type: 'open'; text: string; settings: EditorSettings }
-  | ({ type: 'changes' } & SentChanges)
+  | ({ type: 'changes' } & DraftChanges)
   | { type: 'close' }
   | EditorRequest
 );
@@ -60,6 +83,8 @@ export type ToEditor = { visit: number } & (
 export type EditorReport =
   | ({ type: 'changes' } & SentChanges)
   | { type: 'status'; status: EditorStatus }
+  | { type: 'caret'; position: number }
+  | PhotoReport
   | { type: 'closed' };
 
 /** `ready` comes at every start, also after the system has killed the web view. */

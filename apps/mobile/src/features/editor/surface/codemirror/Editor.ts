@@ -16,7 +16,10 @@ import { correctAtCaret } from './correctAtCaret';
 import { editingKeys } from './editingKeys';
 import { edits } from './edits';
 import { find, finding } from './finding';
+import { incomingPictures } from './incomingPictures';
 import { notebookTheme, themeVariables } from './notebookTheme';
+import { PhotoFrames } from './PhotoFrames';
+import { photos } from './photos';
 import { references } from './references';
 import {
   createSource,
@@ -25,6 +28,7 @@ import {
   shownDocument,
   source,
   sourceStep,
+  toSource,
   withoutUndo,
 } from './source';
 import { statusOf } from './status';
@@ -52,6 +56,7 @@ const betweenNotes = [EditorView.editable.of(false), notebookTheme];
 export class Editor {
   private readonly view: EditorView;
   private readonly resizes: ResizeObserver;
+  private frames: PhotoFrames | undefined;
   private note: OpenNote | null = null;
   private retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -91,6 +96,8 @@ export class Editor {
         return correctAtCaret(view, message.meant);
       case 'find':
         return find(view, message.sought);
+      case 'photo':
+        return this.frames?.show(message.id, message.shown);
       case 'focus':
         view.focus();
         return view.dispatch({ scrollIntoView: true });
@@ -128,16 +135,24 @@ export class Editor {
     for (const message of note.waiting.splice(0)) {
       const { state } = view;
       const isChange = message.type === 'changes';
-      view.dispatch(isChange ? receive(state, note.exchange.receive(message)) : withoutUndo(state));
+      view.dispatch(
+        isChange
+          ? receive(state, note.exchange.receive(message), message.byWriter)
+          : withoutUndo(state),
+      );
     }
   }
 
   private show(markdown: EditorState, chosen: EditorSettings) {
+    const { visit } = this.note!;
+    const report = (said: EditorReport) => this.frames === frames && this.send({ ...said, visit });
+    const frames: PhotoFrames = (this.frames = new PhotoFrames(report));
     // Nothing of the note before may linger in the state.
     this.replace(Text.empty, betweenNotes);
     this.replace(shownDocument(markdown, chosen.showMarks), [
       source.init(() => markdown),
       changeable.of(extensionsFor(chosen)),
+      [photos(frames), incomingPictures(report)],
       [edits, editingKeys, clipboard, references, finding, styling, notebookTheme],
       EditorState.lineSeparator.of('\n'),
       EditorView.lineWrapping,
@@ -163,13 +178,16 @@ export class Editor {
     else this.view.dispatch({ effects: changeable.reconfigure(extensionsFor(chosen)) });
   }
 
-  private onUpdate({ transactions, focusChanged }: ViewUpdate) {
+  private onUpdate({ transactions, focusChanged, selectionSet, docChanged, state }: ViewUpdate) {
     for (const transaction of transactions) {
       const changes = transaction.annotation(sourceStep)?.changes;
       if (!changes || changes.empty || transaction.annotation(Transaction.remote)) continue;
       this.report({ type: 'changes', ...this.note!.exchange.send(changes) });
     }
     if (transactions.length > 0 || focusChanged) this.reportStatus();
+    if (this.note?.hasCaret && (selectionSet || docChanged || focusChanged)) {
+      this.report({ type: 'caret', position: toSource(state, state.selection.main.head) });
+    }
   }
 
   private reportStatus() {

@@ -1,4 +1,4 @@
-import { history } from '@codemirror/commands';
+import { history, isolateHistory } from '@codemirror/commands';
 import {
   Annotation,
   EditorSelection,
@@ -19,7 +19,7 @@ import {
   shownText,
 } from '@notebook/model';
 import { toChangeSpec } from '../bridge/changeSets';
-import type { EditorSettings } from '../bridge/messages';
+import type { DraftChanges, EditorSettings } from '../bridge/messages';
 
 /*
  * The view holds only what the writer sees, so a keyboard, dictation and the spelling checker never
@@ -47,10 +47,19 @@ export function createSource(text: string | Text): EditorState {
   });
 }
 
-/** Changes made elsewhere, which undo leaves be. */
-export function receive(state: EditorState, changes: ChangeSet): TransactionSpec {
-  const annotations = [Transaction.remote.of(true), Transaction.addToHistory.of(false)];
-  return follow(state, [selectedSource(state).update({ changes, annotations })]);
+/** Changes made elsewhere, which undo leaves be unless the writer made them. */
+export function receive(
+  state: EditorState,
+  changes: ChangeSet,
+  byWriter?: DraftChanges['byWriter'],
+): TransactionSpec {
+  const undoing = byWriter ? isolateHistory.of('full') : Transaction.addToHistory.of(false);
+  const caret = byWriter?.caret;
+  const selection =
+    caret === undefined ? undefined : { anchor: Math.min(caret, changes.newLength) };
+  const annotations = [Transaction.remote.of(true), undoing];
+  const step = selectedSource(state).update({ changes, selection, annotations });
+  return { ...follow(state, [step]), scrollIntoView: selection !== undefined };
 }
 
 export function withoutUndo(state: EditorState): TransactionSpec {

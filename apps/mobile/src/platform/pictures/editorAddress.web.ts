@@ -1,0 +1,3 @@
+export async function editorAddress(uri: string): Promise<string> {
+  return uri;
+}
