@@ -11,7 +11,8 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'tests/**'];
 const app = 'apps/mobile/src';
 const server = 'apps/server/src';
 // From the ground up.
-const subjects = 'documents catalogue auth live relations groups friends safety account'.split(' ');
+const subjects =
+  'documents catalogue auth live relations groups attachments friends safety account'.split(' ');
 const features = readdirSync(new URL(`${app}/features`, import.meta.url));
 const platformCode = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'];
 const noReplica = { property: 'replica', message: 'Screens go through a store.' };

@@ -24,8 +24,8 @@ describe('the group fuzzer notices', () => {
   });
 
   test('a restore that deletes replies', async () => {
-    vi.spyOn(groups, 'afterRestore').mockImplementation(async (tx) => {
-      await afterRestore(tx);
+    vi.spyOn(groups, 'afterRestore').mockImplementation(async (tx, files) => {
+      await afterRestore(tx, files);
       await tx.deleteFrom('replies').execute();
     });
     await expect(runSeeds()).rejects.toThrow(/^Lost reply/);

@@ -4,6 +4,7 @@ import type { Clock } from '../foundations/Clock';
 import type { Context } from '../foundations/Context';
 import { runTransaction, sqliteFileIn } from '../foundations/db';
 import { emptyJournal } from '../foundations/db/sqlite/emptyJournal';
+import { openFileStore } from '../foundations/files';
 import { RateLimits } from '../foundations/limits';
 import { LiveHub } from '../foundations/live';
 import { PostgresRelay } from '../foundations/live/PostgresRelay';
@@ -17,6 +18,7 @@ export async function openContext(
   clock: Clock,
 ): Promise<Context> {
   const url = settings.DATABASE_URL;
+  const files = await openFileStore(settings);
   const db = await openMigrated(settings);
   const live = new LiveHub((announcement) => relay?.send(announcement));
   const relay: PostgresRelay | null = url
@@ -43,6 +45,7 @@ export async function openContext(
         app.log.warn({ err }, 'Could not empty the journal');
       }
     },
+    files,
     clock,
     settings,
     live,

@@ -1,4 +1,5 @@
 import { account } from '../subjects/account';
+import { attachments, photoHooks } from '../subjects/attachments';
 import { auth } from '../subjects/auth';
 import { catalogue } from '../subjects/catalogue';
 import { documentsSubject } from '../subjects/documents/documentsSubject';
@@ -12,9 +13,10 @@ export const subjects: Subject[] = [
   limits,
   auth,
   account,
-  documentsSubject(sharingHooks),
+  documentsSubject({ ...sharingHooks, ...photoHooks }),
   catalogue,
   groups,
+  attachments,
   friends,
   safety,
 ];

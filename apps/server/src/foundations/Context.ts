@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './Clock';
 import type { DatabaseKind, Db, Transaction } from './db';
+import type { FileStore } from './files';
 import type { RateLimits } from './limits';
 import type { LiveHub } from './live';
 import type { Settings } from './settings';
@@ -12,6 +13,7 @@ export interface Context {
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
   /** Clears SQLite's journal of deleted text. It also runs hourly, in case it was busy. */
   eraseDeleted(): void;
+  files: FileStore;
   clock: Clock;
   settings: Settings;
   live: LiveHub;

@@ -10,16 +10,20 @@ export class TestCaller {
   ) {}
 
   async request(method: string, path: string, body?: unknown) {
+    const isFile = body instanceof Uint8Array;
     const response = await fetch(`${this.url}/api${path}`, {
       method,
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(body !== undefined && { 'content-type': isFile ? 'image/jpeg' : 'application/json' }),
       },
-      body: JSON.stringify(body),
+      body: isFile ? Buffer.from(body) : JSON.stringify(body),
     });
-    const text = await response.text();
-    return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
+    const { status, headers } = response;
+    const isPhoto = headers.get('content-type') === 'image/jpeg';
+    const read = isPhoto ? new Uint8Array(await response.arrayBuffer()) : await response.text();
+    const parsed: any = typeof read === 'string' ? read && JSON.parse(read) : read;
+    return { status, headers, body: parsed };
   }
 
   get = (path: string) => this.request('GET', path);

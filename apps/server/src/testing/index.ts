@@ -4,3 +4,5 @@ export * from './startTestServer';
 export * from './TestCaller';
 export * from './testDatabases';
 export * from './ops';
+export * from './testBuckets';
+export * from './photos';

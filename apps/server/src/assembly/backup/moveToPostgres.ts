@@ -3,6 +3,7 @@ import { tablesInOrder } from '../../foundations/db/tablesInOrder';
 import { withMigrated } from '../openMigrated';
 import { OperatorError } from '../../foundations/OperatorError';
 import type { Settings } from '../../foundations/settings';
+import { movePhotosToS3 } from './movePhotosToS3';
 import { replaceTables, type Row } from './replaceTables';
 import { existingSqliteFile, openAlone } from './sqliteFiles';
 
@@ -16,17 +17,19 @@ export async function moveToPostgres(settings: Settings): Promise<string> {
   const tables = await withMigrated({ DATA_DIR }, (db) => tablesInOrder(db, 'sqlite'));
 
   const source = openAlone(file);
+  let photos = 'Photos stay in DATA_DIR.';
   const copyInto = async (tx: Db) => {
     if (await tx.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
       throw new OperatorError('That PostgreSQL database already has accounts. Nothing was moved.');
     }
+    if (settings.S3_BUCKET_URL) photos = await movePhotosToS3(settings);
     return replaceTables(tx, tables, (table) =>
       source.prepare<[], Row>(`select * from "${table}"`).iterate(),
     );
   };
   try {
     const count = await withMigrated(settings, (db) => db.transaction().execute(copyInto));
-    return `Copied ${count} rows of ${tables.length} tables. Start the server with the same DATABASE_URL.`;
+    return `Copied ${count} rows of ${tables.length} tables. ${photos} Start the server with the same DATABASE_URL.`;
   } finally {
     source.close();
   }

@@ -1,8 +1,10 @@
 import { backUp } from '../backup/backUp';
+import { movePhotosToS3 } from '../backup/movePhotosToS3';
 import { moveToPostgres } from '../backup/moveToPostgres';
 import { restore } from '../backup/restore';
 import { withdrawRevived } from '../backup/withdrawRevived';
 import { confirmGroup, handOverGroup, listWaitingGroups } from './groupCommands';
+import { openFileStore } from '../../foundations/files';
 import { OperatorError } from '../../foundations/OperatorError';
 import type { Settings } from '../../foundations/settings';
 import { serve } from './serve';
@@ -20,7 +22,7 @@ export const commands: Command[] = [
   {
     name: 'backup',
     operands: ['FILE'],
-    summary: 'Copy the SQLite database to a new file; the server may be running',
+    summary: 'Copy the SQLite database and the photos to a new file; the server may be running',
     run: backUp,
   },
   {
@@ -32,10 +34,10 @@ export const commands: Command[] = [
   {
     name: 'after-restore',
     summary: 'End the sessions and suspend the groups that pg_restore brought back',
-    run(settings) {
+    async run(settings) {
       if (!settings.DATABASE_URL)
         throw new OperatorError('Set DATABASE_URL to the restored database.');
-      return withdrawRevived(settings);
+      return withdrawRevived(settings, await openFileStore(settings));
     },
   },
   {
@@ -59,5 +61,10 @@ export const commands: Command[] = [
     name: 'move-to-postgres',
     summary: 'Copy the SQLite database into the empty one at DATABASE_URL',
     run: moveToPostgres,
+  },
+  {
+    name: 'move-photos-to-s3',
+    summary: 'Copy the photos in DATA_DIR into the bucket at S3_BUCKET_URL',
+    run: movePhotosToS3,
   },
 ];

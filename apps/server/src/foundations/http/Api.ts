@@ -31,6 +31,9 @@ declare module 'fastify' {
     wholeBody?: Joi.Schema;
     /** For OpenAPI only. */
     reply?: Joi.Schema;
+    /** For OpenAPI only: the media types of a body and a reply that are files. */
+    bodyType?: string;
+    replyType?: string;
   }
 }
 

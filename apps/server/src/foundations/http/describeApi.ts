@@ -26,6 +26,11 @@ export async function describeApi(api: FastifyInstance): Promise<void> {
 }
 
 function operationOf(url: string, schema: FastifySchema, isPublic = false): FastifySchema {
+  const { bodyType, replyType } = schema;
+  const file = { type: 'string', format: 'binary' };
+  const reply = replyType
+    ? { content: { [replyType]: { schema: file } } }
+    : jsonSchemaOf(schema.reply);
   return {
     hide: url.endsWith('*'),
     summary: schema.summary,
@@ -33,9 +38,10 @@ function operationOf(url: string, schema: FastifySchema, isPublic = false): Fast
     security: isPublic ? [] : undefined,
     params: jsonSchemaOf(schema.params),
     querystring: jsonSchemaOf(schema.querystring),
-    body: jsonSchemaOf(schema.wholeBody ?? schema.body),
+    consumes: bodyType ? [bodyType] : undefined,
+    body: bodyType ? file : jsonSchemaOf(schema.wholeBody ?? schema.body),
     response: {
-      '2XX': { description: 'Done', ...(jsonSchemaOf(schema.reply) ?? { type: 'null' }) },
+      '2XX': { description: 'Done', ...(reply ?? { type: 'null' }) },
       default: { description: 'A refusal', ...jsonSchemaOf(errorSchema) },
     },
   };

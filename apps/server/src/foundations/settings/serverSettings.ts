@@ -35,7 +35,7 @@ export const serverSettings: Joi.SchemaMap<ServerSettings> = {
     .description('The address to listen on; 0.0.0.0 for all'),
   DATA_DIR: Joi.string()
     .default(() => envPaths('bible-study-notebook', { suffix: '' }).data)
-    .description("Where the SQLite file is kept; the user's data folder by default"),
+    .description("Where the SQLite file and photos are kept; the user's data folder by default"),
   DATABASE_URL: Joi.string()
     .pattern(/^postgres(ql)?:\/\//)
     .message('{{#label}} must start with postgres://')

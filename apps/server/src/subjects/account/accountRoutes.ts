@@ -1,5 +1,6 @@
 import { exportFileName, nameChangeSchema, timestampOf, writeExport } from '@notebook/model';
 import { Readable } from 'node:stream';
+import { dropAllAttachments, removeLooseFiles } from '../attachments';
 import {
   AccountMail,
   changeAccount,
@@ -16,12 +17,14 @@ import { ownReplies } from '../groups';
 import { exportedReplies } from '../groups/responseSchemas';
 import { BackgroundTasks, type Api } from '../../foundations/http';
 import { authorRenamed, removeFromCommunity } from './communityChanges';
+import { erasureRoute } from './erasureRoute';
 import { exportPages } from './exportPages';
 
 export function accountRoutes(api: Api, context: Context): void {
   const { db, clock } = context;
   const background = new BackgroundTasks(api, context.log);
   const mail = new AccountMail(context, background);
+  erasureRoute(api, context, background);
 
   api.patch(
     '/account',
@@ -69,9 +72,11 @@ export function accountRoutes(api: Api, context: Context): void {
         const { id } = await lockSignedInUser(tx, session);
         await lockDocuments(tx, id);
         await removeFromCommunity(tx, context, id);
+        await dropAllAttachments(tx, id);
         await removeUser({ ...context, background }, tx, id);
       });
       context.eraseDeleted();
+      background.run('Removing photos', () => removeLooseFiles(context));
       mail.notifyOfDeletion(owner);
       return reply.status(204).send();
     },

@@ -16,6 +16,14 @@ export interface DocumentRow {
   body: string | null;
 }
 
+export interface CounterRow {
+  owner_id: string;
+  seq: number;
+  head: string | null;
+  /** At least the size of the documents. Pruned history comes off only when they are counted anew. */
+  bytes: number;
+}
+
 export interface WriteRow {
   owner_id: string;
   seq: number;
@@ -38,7 +46,7 @@ export interface RefillRow {
 
 declare module '../../foundations/db/Tables' {
   interface Tables {
-    change_counters: { owner_id: string; seq: number; head: string | null };
+    change_counters: CounterRow;
     documents: DocumentRow;
     writes: WriteRow;
     refills: RefillRow;

@@ -3,17 +3,18 @@ import type { Subject } from '../../foundations/Subject';
 import { changeRoutes } from './routes/changeRoutes';
 import { collectionRoutes } from './routes/collectionRoutes';
 import { createDocumentTables } from './createDocumentTables';
-import type { SharingHooks } from './SharingHooks';
+import type { DocumentHooks } from './DocumentHooks';
+import { addStoredBytes } from './quota/addStoredBytes';
 import { createRefillsTable } from './refills/createRefillsTable';
 
-export function documentsSubject(sharing: SharingHooks): Subject {
+export function documentsSubject(hooks: DocumentHooks): Subject {
   return {
     name: 'documents',
     order: 40,
-    migrations: [createDocumentTables, createRefillsTable],
+    migrations: [createDocumentTables, createRefillsTable, addStoredBytes],
     routes(api, context) {
-      changeRoutes(api, context, sharing);
-      for (const collection of collectionNames) collectionRoutes(api, context, sharing, collection);
+      changeRoutes(api, context, hooks);
+      for (const collection of collectionNames) collectionRoutes(api, context, hooks, collection);
     },
   };
 }

@@ -30,7 +30,7 @@ describeServer('access', (server) => {
       const path = trial.path?.(scene) ?? url;
       const { status, body } = await scene.callers[role].request(method, path, trial.body?.(scene));
       expect({ role, status }).toEqual({ role, status: trial.statuses[roles.indexOf(role)] });
-      if (status === 200 && !undescribed.includes(url))
+      if (status === 200 && !undescribed.includes(url) && !(body instanceof Uint8Array))
         Joi.assert(body, replySchemaOf(method, url));
       if (role === 'owner') continue;
       expect(JSON.stringify(body)).not.toContain(secret);

@@ -14,7 +14,9 @@ import { eraseExpiredShares } from './suspension/erasing';
 import { suspendGroups } from './suspension/suspendGroups';
 import { suspensionRoutes } from './suspension/suspensionRoutes';
 
+export { sharesVisibleTo } from './feed/feedQueries';
 export * from './replies/ownReplies';
+export { eraseKeptShares } from './suspension/erasing';
 
 export const groups: Subject = {
   name: 'groups',

@@ -3,13 +3,13 @@ import type { Context } from '../../../foundations/Context';
 import type { Db } from '../../../foundations/db';
 import { ApiError, type Api } from '../../../foundations/http';
 import { knownOps, knownRevs, positionOf } from '../writing/knownWrites';
-import type { SharingHooks } from '../SharingHooks';
+import type { DocumentHooks } from '../DocumentHooks';
 import { readChanges } from '../reading/readChanges';
 import { changesResponse, knownResponse, pushResponse } from './responseSchemas';
 import { changesQuerySchema, knownSchema, largestWriteRequest, pushSchema } from './requestSchemas';
 import { writeDocuments } from '../writing/writeDocuments';
 
-export function changeRoutes(api: Api, context: Context, sharing: SharingHooks): void {
+export function changeRoutes(api: Api, context: Context, hooks: DocumentHooks): void {
   api.post(
     '/changes',
     {
@@ -18,7 +18,7 @@ export function changeRoutes(api: Api, context: Context, sharing: SharingHooks):
       schema: { summary: 'Write a batch of documents', body: pushSchema, reply: pushResponse },
       preValidation: refuseLongBatch,
     },
-    ({ session, body }) => writeDocuments(context, sharing, session.userId, body),
+    ({ session, body }) => writeDocuments(context, hooks, session.userId, body),
   );
 
   api.get(
@@ -31,7 +31,7 @@ export function changeRoutes(api: Api, context: Context, sharing: SharingHooks):
       },
     },
     async ({ session, query }, reply) => {
-      const page = await readChanges(context, sharing, session.userId, query);
+      const page = await readChanges(context, hooks, session.userId, query);
       return reply.type('application/json; charset=utf-8').send(page);
     },
   );

@@ -4,7 +4,7 @@ import type { Context } from '../../../foundations/Context';
 import { ApiError, forbidden, notFound, type Api } from '../../../foundations/http';
 import { readDocuments } from '../documentQueries';
 import { listDocuments } from '../reading/listDocuments';
-import type { SharingHooks } from '../SharingHooks';
+import type { DocumentHooks } from '../DocumentHooks';
 import { listResponse, singleWriteResponse } from './responseSchemas';
 import {
   documentParams as params,
@@ -18,14 +18,14 @@ import { writeDocuments } from '../writing/writeDocuments';
 export function collectionRoutes(
   api: Api,
   context: Context,
-  sharing: SharingHooks,
+  hooks: DocumentHooks,
   collection: CollectionName,
 ): void {
   const { db } = context;
   const { schema, history, shareable } = collections[collection];
 
   async function present(ownerId: string, docs: PersonalDocument[]): Promise<object[]> {
-    const whole = await withServerFields(sharing, db, ownerId, collection, docs);
+    const whole = await withServerFields(hooks, db, ownerId, collection, docs);
     return whole.map((doc) => ({ ...doc, ownerId }));
   }
 
@@ -54,7 +54,7 @@ export function collectionRoutes(
     { schema: { summary: `Read one of ${collection}`, params, reply: schema } },
     async ({ session: { userId }, params: { id } }) => {
       const [own] = await present(userId, await readDocuments(db, userId, collection, [id]));
-      const doc = own ?? (shareable && (await sharing.readAsMember(context, userId, id)));
+      const doc = own ?? (shareable && (await hooks.readAsMember(context, userId, id)));
       if (!doc) throw notFound();
       return doc;
     },
@@ -78,7 +78,7 @@ export function collectionRoutes(
       },
       async handler({ session, params, body: { opId, baseRev, payload, head } }) {
         const ops = [{ opId, collection, docId: params.id, op, baseRev, payload }];
-        const reply = await writeDocuments(context, sharing, session.userId, { head, ops });
+        const reply = await writeDocuments(context, hooks, session.userId, { head, ops });
         const result = reply.results[0]!;
         if (!result.refusal) return { ...result, head: reply.head };
         const { status, code, message, ...details } = result.refusal;

@@ -1,6 +1,7 @@
 import { decideWrite, type CheckedOp, type Content, type OpResult } from '@notebook/model';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../../foundations/http';
+import { quotaRefusal } from '../quota/quota';
 import type { WrittenDocument } from '../SharingHooks';
 import type { ServerFields } from '../ServerFields';
 import type { StagedDocuments } from './StagedDocuments';
@@ -18,6 +19,8 @@ export class BatchWrite {
     private readonly staged: StagedDocuments,
     private readonly appliedOps: Map<string, string>,
     private readonly serverFields: ServerFields,
+    /** How many bytes the documents may still grow by. */
+    private room: number,
   ) {}
 
   async decide(op: CheckedOp): Promise<OpResult> {
@@ -28,15 +31,26 @@ export class BatchWrite {
       rev,
       holderOfName: (key) => this.staged.holderOfName(collection, key),
     });
-    if (decision.store) return this.apply(op, decision.store);
+    if (decision.store && this.takeRoom(target, decision.store))
+      return this.apply(op, decision.store);
 
+    const answer = decision.store ? { applied: false, refusal: quotaRefusal } : decision;
     const body = await this.staged.bodyOf(op);
     this.replySize += body?.length ?? 0;
     if (this.replySize > largestReply) {
       throw new ApiError(413, 'too-large', 'The reply would be too large; send fewer ops');
     }
     const doc = body && { ...JSON.parse(body), ...this.serverFields.of(collection, docId) };
-    return { opId, ...decision, rev, doc };
+    return { opId, ...answer, rev, doc };
+  }
+
+  /** Deleting and shortening always work. */
+  private takeRoom(target: string, { size }: Content): boolean {
+    const growth = size - this.staged.sizeOf(target);
+    if (growth > this.room) return false;
+    this.room -= growth;
+    this.log.bytes += growth;
+    return true;
   }
 
   private apply(op: CheckedOp, { doc, body, size, lookupKey: lookup_key }: Content): OpResult {

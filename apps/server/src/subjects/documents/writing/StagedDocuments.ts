@@ -9,13 +9,13 @@ import {
 import { documentsIn } from '../documentQueries';
 import type { DocumentRow } from '../DocumentTables';
 
-type Summary = Pick<DocumentRow, 'collection' | 'id' | 'rev' | 'lookup_key'>;
+type Summary = Pick<DocumentRow, 'collection' | 'id' | 'rev' | 'lookup_key' | 'size'>;
 
 const findBy = (column: 'id' | 'lookup_key') =>
   prepared(
     (db, ownerId: Place<string>, collection: Place<CollectionName>, values: Place<string>[]) =>
       documentsIn(db, ownerId, collection)
-        .select(['collection', 'id', 'rev', 'lookup_key'])
+        .select(['collection', 'id', 'rev', 'lookup_key', 'size'])
         .where(column, 'in', values),
   );
 
@@ -65,6 +65,10 @@ export class StagedDocuments {
 
   revOf(target: string): string | null {
     return this.current.get(target)?.rev ?? null;
+  }
+
+  sizeOf(target: string): number {
+    return this.current.get(target)?.size ?? 0;
   }
 
   holderOfName(collection: CollectionName, key: string): string | undefined {

@@ -20,13 +20,14 @@ export class WriteLog implements Position {
     readonly ownerId: string,
     public seq: number,
     public head: string | null,
+    public bytes: number,
   ) {}
 
   static async open(tx: Transaction, ownerId: string): Promise<WriteLog> {
     try {
-      const { seq, head } =
+      const { seq, head, bytes } =
         (await lockCounter(tx, ownerId))[0] ?? (await createCounter(tx, ownerId))[0]!;
-      return new WriteLog(tx, ownerId, seq, head);
+      return new WriteLog(tx, ownerId, seq, head, bytes);
     } catch (error) {
       // The account was deleted after the session was checked.
       throw isForeignKeyViolation(error) ? unauthorized() : error;
@@ -50,6 +51,7 @@ export class WriteLog implements Position {
   async save(): Promise<void> {
     if (this.added.length === 0) return;
     for (const some of shortLists(this.added)) await insertWrites(this.tx, some);
-    await setCounter(this.tx, this.ownerId, this.seq, this.head);
+    const { seq, head, bytes } = this;
+    await setCounter(this.tx, this.ownerId, { seq, head, bytes });
   }
 }

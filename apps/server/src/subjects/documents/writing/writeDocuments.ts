@@ -2,8 +2,10 @@ import { checkOp, collections, type PushReply, type PushRequest } from '@noteboo
 import type { Context } from '../../../foundations/Context';
 import { BatchWrite } from './BatchWrite';
 import { knownOps, requireKnownHead } from './knownWrites';
-import type { SharingHooks } from '../SharingHooks';
+import type { DocumentHooks } from '../DocumentHooks';
 import { pruneHistory } from './pruneHistory';
+import { quotaOf } from '../quota/quota';
+import { roomForWords } from '../quota/roomForWords';
 import { ServerFields } from '../ServerFields';
 import { exchangeRefills } from '../refills/exchangeRefills';
 import { StagedDocuments } from './StagedDocuments';
@@ -12,7 +14,7 @@ import { WriteLog } from './WriteLog';
 /** The one way in for personal documents. It resolves only once the writes are on disk. */
 export function writeDocuments(
   context: Context,
-  sharing: SharingHooks,
+  hooks: DocumentHooks,
   ownerId: string,
   request: PushRequest,
 ): Promise<PushReply> {
@@ -28,8 +30,9 @@ export function writeDocuments(
       ownerId,
       ops.map(({ opId }) => opId),
     );
-    const serverFields = await ServerFields.read(sharing, tx, ownerId, ops);
-    const batch = new BatchWrite(log, staged, appliedOps, serverFields);
+    const serverFields = await ServerFields.read(hooks, tx, ownerId, ops);
+    const room = await roomForWords(tx, log, ops, quotaOf(context.settings), hooks);
+    const batch = new BatchWrite(log, staged, appliedOps, serverFields, room);
 
     const results = [];
     for (const op of ops) results.push(await batch.decide(op));
@@ -41,7 +44,8 @@ export function writeDocuments(
       await staged.save();
       await log.save();
       await pruneHistory(tx, ownerId, changed);
-      await sharing.documentsWritten(context, tx, ownerId, batch.written);
+      await hooks.followMentions(context, tx, ownerId, changed);
+      await hooks.documentsWritten(context, tx, ownerId, batch.written);
     }
     // A resent op counts too: the instance that applied it may have died before saying so.
     if (results.some(({ applied }, at) => applied && !collections[ops[at]!.collection].history)) {

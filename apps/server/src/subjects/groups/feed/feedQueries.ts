@@ -19,6 +19,17 @@ export function sharesFor(db: Db, readerId: Operand<string>) {
     .where('shares.owner_id', 'not in', blockedBy(db, readerId));
 }
 
+/** Those whose notes the reader may read now, in any group. */
+export function sharesVisibleTo(db: Db, readerId: string) {
+  return sharesFor(db, readerId)
+    .where('shares.hidden', '=', 0)
+    .where('shares.group_id', 'in', groupsJoinedBy(db, readerId));
+}
+
+function groupsJoinedBy(db: Db, userId: string) {
+  return db.selectFrom('memberships').select('group_id').where('user_id', '=', userId);
+}
+
 /** The notes that a reader may see, whichever group they are in. Narrow it by a checked group. */
 function notesFor(db: Db, readerId: Operand<string>) {
   const ofReplies = <T>(aggregate: RawBuilder<T>) =>
@@ -72,7 +83,7 @@ export async function readAsMember(
   readerId: string,
   noteId: string,
 ): Promise<SharedNote | null> {
-  const joined = db.selectFrom('memberships').select('group_id').where('user_id', '=', readerId);
+  const joined = groupsJoinedBy(db, readerId);
   const row = await notesFor(db, readerId)
     .where('note_id', '=', noteId)
     .where('shares.group_id', 'in', joined)

@@ -1,4 +1,3 @@
-import { idSchema, notesPerErasure } from '@notebook/model';
 import Joi from 'joi';
 import type { Context } from '../../../foundations/Context';
 import { headParameter } from '../../documents';
@@ -6,7 +5,6 @@ import type { Api } from '../../../foundations/http';
 import { asMember } from '../access';
 import { done, idsNamed } from '../routeParts';
 import { confirmMembers } from './confirming';
-import { eraseKeptShares } from './erasing';
 import { undoWithdrawal, withdrawNote } from './withdrawing';
 
 const params = idsNamed('id');
@@ -39,19 +37,5 @@ export function suspensionRoutes(api: Api, context: Context): void {
     },
     ({ session, params, query }, reply) =>
       done(reply, undoWithdrawal(context, session.userId, params.id, query.head)),
-  );
-
-  api.post(
-    '/shares/erase',
-    {
-      schema: {
-        summary: 'Erase the replies that are kept for notes you have deleted',
-        body: Joi.object<{ noteIds: string[] }>({
-          noteIds: Joi.array().items(idSchema).max(notesPerErasure).required(),
-        }).required(),
-      },
-    },
-    ({ session, body }, reply) =>
-      done(reply, eraseKeptShares(context, session.userId, body.noteIds)),
   );
 }

@@ -1,3 +1,5 @@
+import { writePhotoLine } from '@notebook/model';
+import { jpegOf } from '@notebook/model/testing';
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from '../../../testing';
 import { addGroup, addPerson, befriend, communityOf, share } from './people';
@@ -20,7 +22,7 @@ export const ownerDocuments = {
 export const documentId = 'me';
 
 /**
- * A group with a plan, a shared note and a reply, all its owner's. The owner also has one of each
+ * A group with a plan, a shared note with a photo, and a reply, all its owner's. The owner also has one of each
  * personal document, a friend who is invited, a request received and a request sent.
  */
 export async function setScene(server: TestServer) {
@@ -35,9 +37,11 @@ export async function setScene(server: TestServer) {
     baseRev: null,
     payload,
   }));
-  const note = await share(owner, id, { tagIds: [secret] }, 'shared');
+  const body = writePhotoLine({ id: 'slide', width: 4, height: 3 });
+  const note = await share(owner, id, { body, tagIds: [secret] }, 'shared');
   const [written] = await Promise.all([
     owner.post('/changes', { head: null, ops }),
+    owner.put('/attachments/slide', jpegOf()),
     owner.put(`${note.replies}/first`, { body: 'Welcome' }),
     owner.put(`${path}/plan`, { planId: 'gospels', startDate: '2027-01-04' }),
     owner.delete(`${path}/members/${former!.id}`),

@@ -1,3 +1,4 @@
+import { jpegOf } from '@notebook/model/testing';
 import { randomUUID } from 'node:crypto';
 import { documentId, ownerDocuments, secret, type Scene } from './accessScene';
 
@@ -234,6 +235,15 @@ export const accessTable: Record<string, Trial> = {
   'GET /themes/:id': { statuses: anyone(200), path: () => '/themes/hope' },
   'GET /plans': { statuses: anyone(200) },
   'GET /plans/:id': { statuses: anyone(200), path: () => '/plans/gospels' },
+  'GET /attachments/:id': { statuses: [200, 200, 404, 404, 401], path: () => '/attachments/slide' },
+  'PUT /attachments/:id': {
+    statuses: signedIn(200),
+    path: () => '/attachments/slide',
+    body: () => jpegOf(),
+    spoils,
+  },
+  'GET /storage': { statuses: signedIn(200) },
+  'GET /storage/missing': { statuses: signedIn(200) },
   'GET /changes': { statuses: signedIn(200) },
   'POST /changes/known': {
     statuses: signedIn(200),

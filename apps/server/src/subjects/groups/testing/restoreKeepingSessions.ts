@@ -6,6 +6,7 @@ import type { Snapshot } from '../../../testing/snapshots';
 export async function restoreKeepingSessions(server: TestServer, backup?: Snapshot) {
   if (backup) await server.restore(backup);
   await server.context.transaction(async (tx) => {
-    for (const { name, afterRestore } of subjects) if (name !== 'auth') await afterRestore?.(tx);
+    for (const { name, afterRestore } of subjects)
+      if (name !== 'auth') await afterRestore?.(tx, server.context.files);
   });
 }

@@ -1,0 +1,3 @@
+export type * from './FileStore';
+export * from './FolderStore';
+export * from './openFileStore';
