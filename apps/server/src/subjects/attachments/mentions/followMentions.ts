@@ -82,12 +82,10 @@ async function save(tx: Transaction, rows: MentionRow[]) {
       .insertInto('mentions')
       .values(some)
       .onConflict((conflict) =>
-        conflict
-          .columns(['owner_id', 'note_id', 'attachment_id'])
-          .doUpdateSet(({ ref }) => ({
-            place: ref('excluded.place'),
-            since: ref('excluded.since'),
-          })),
+        conflict.columns(['owner_id', 'note_id', 'attachment_id']).doUpdateSet(({ ref }) => ({
+          place: ref('excluded.place'),
+          since: ref('excluded.since'),
+        })),
       )
       .execute();
   }
