@@ -9,13 +9,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-// The same icons as plain SVG elements, which a browser draws at a fraction of the cost.
-config.resolver.resolveRequest = (context, name, platform) => {
-  const module =
-    platform === 'web'
-      ? name.replace(/^lucide-react-native\/icons\//, 'lucide-react/icons/')
-      : name;
-  return context.resolveRequest(context, module, platform);
-};
-
 module.exports = config;
