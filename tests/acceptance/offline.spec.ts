@@ -71,6 +71,7 @@ test.describe('with the offline copy', () => {
     await signIn(second.page);
     await second.page.getByText('No condemnation').click();
     await second.expectText(sermon);
+    await second.openDetails();
     for (const chip of ['Guest preacher', 'Sermon', 'Romans 8:1–4']) {
       await expect(second.pane.getByText(chip, { exact: true })).toBeVisible();
     }
