@@ -23,6 +23,21 @@ const bibleAppSchemes = [
 ];
 
 const names = { en: 'Study Notebook', pt: 'Caderno Bíblico', es: 'Cuaderno Bíblico' };
+const cameraReasons = {
+  en: 'To put a photo of a slide, a board or a page in your note.',
+  pt: 'Para pôr na sua nota a foto de um slide, um quadro ou uma página.',
+  es: 'Para poner en tu nota la foto de una diapositiva, una pizarra o una página.',
+};
+const libraryReasons = {
+  en: 'To put the photos that you choose in your note.',
+  pt: 'Para pôr na sua nota as fotos que você escolher.',
+  es: 'Para poner en tu nota las fotos que elijas.',
+};
+const savingReasons = {
+  en: 'To save a photo from a note to your library.',
+  pt: 'Para salvar a foto de uma nota na sua galeria.',
+  es: 'Para guardar la foto de una nota en tu galería.',
+};
 const green = '#1F5C4D';
 
 const apiReasons = {
@@ -33,7 +48,14 @@ const apiReasons = {
 };
 
 // Notes on Scripture reveal their writer's religion, which Apple counts as sensitive.
-const collectedData = ['EmailAddress', 'Name', 'UserID', 'OtherUserContent', 'SensitiveInfo'];
+const collectedData = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'OtherUserContent',
+  'PhotosorVideos',
+  'SensitiveInfo',
+];
 
 const config: ExpoConfig = {
   name: names.en,
@@ -43,9 +65,17 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    Object.entries(names).map(([language, name]) => [
+    (['en', 'pt', 'es'] as const).map((language) => [
       language,
-      { ios: { CFBundleDisplayName: name }, android: { app_name: name } },
+      {
+        ios: {
+          CFBundleDisplayName: names[language],
+          NSCameraUsageDescription: cameraReasons[language],
+          NSPhotoLibraryUsageDescription: libraryReasons[language],
+          NSPhotoLibraryAddUsageDescription: savingReasons[language],
+        },
+        android: { app_name: names[language] },
+      },
     ]),
   ),
   ios: {
@@ -54,7 +84,11 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
-    infoPlist: { LSApplicationQueriesSchemes: bibleAppSchemes },
+    infoPlist: {
+      LSApplicationQueriesSchemes: bibleAppSchemes,
+      // Without it the share sheet has no Save Image.
+      NSPhotoLibraryAddUsageDescription: savingReasons.en,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: Object.entries(apiReasons).map(([category, reasons]) => ({
@@ -82,7 +116,6 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.VIBRATE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -100,9 +133,18 @@ const config: ExpoConfig = {
   plugins: [
     // First, because a plugin listed earlier has the last word.
     './plugins/withoutPush',
+    './plugins/withOldAndroidCamera',
     ['./plugins/withQueriedSchemes', bibleAppSchemes],
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: cameraReasons.en,
+        photosPermission: libraryReasons.en,
+        microphonePermission: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: Object.keys(names) }],
     ['expo-notifications', { icon: './assets/notification.png', color: green }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

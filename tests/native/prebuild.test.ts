@@ -45,8 +45,20 @@ describe('the iOS project', () => {
     }
   });
 
-  test('asks for no permission but the local network, which only the development client uses', () => {
-    expect(info().match(/\w+UsageDescription/g)).toEqual(['NSLocalNetworkUsageDescription']);
+  test('asks only for the camera, for photos, and for the local network that the development client uses', () => {
+    const reasons = (text) => text.match(/\w+(?=UsageDescription)/g).sort();
+    const forPhotos = ['NSCamera', 'NSPhotoLibrary', 'NSPhotoLibraryAdd'];
+    expect(reasons(info())).toEqual([...forPhotos, 'NSLocalNetwork'].sort());
+    for (const [language, word] of Object.entries({
+      en: 'your note',
+      pt: 'sua nota',
+      es: 'tu nota',
+    })) {
+      const strings = read(`ios/StudyNotebook/Supporting/${language}.lproj/InfoPlist.strings`);
+      expect(reasons(strings)).toEqual(forPhotos);
+      expect(strings).toContain(word);
+    }
+    expect(read('ios/StudyNotebook/PrivacyInfo.xcprivacy')).toContain('TypePhotosorVideos');
     expect(entitlements()).not.toContain('aps-environment');
   });
 
@@ -77,11 +89,15 @@ describe('the Android project', () => {
       expect(queries).toContain(`android:scheme="${scheme}"`);
   });
 
-  test('adds no permission but the network, and has push and backup off', () => {
+  test('adds only the network and what the camera needs before Android 10, and has push and backup off', () => {
     const kept = manifest()
       .match(/<uses-permission[^>]*>/g)
       .filter((line) => !line.includes('tools:node="remove"'));
-    expect(kept).toEqual(['<uses-permission android:name="android.permission.INTERNET"/>']);
+    expect(kept).toEqual([
+      '<uses-permission android:name="android.permission.INTERNET"/>',
+      expect.stringContaining('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"'),
+    ]);
+    expect(manifest()).toContain('RECORD_AUDIO" tools:node="remove"');
     expect(manifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
     expect(manifest()).toContain('android:allowBackup="false"');
   });

@@ -1,4 +1,4 @@
-import { plainExcerpt } from '@notebook/model';
+import { plainExcerpt, replacePhotoLines } from '@notebook/model';
 
 /** For text that is also kept whole somewhere else. */
 export function shorten(text: string, limit: number): string {
@@ -13,6 +13,7 @@ export function trimLines(text: string): string {
 }
 
 export function titleFromFirstLine(body: string): string {
-  const [line = ''] = body.trimStart().slice(0, 400).split('\n', 1);
+  const words = replacePhotoLines(body, ({ caption }) => caption);
+  const [line = ''] = words.trimStart().slice(0, 400).split('\n', 1);
   return shorten(plainExcerpt(line), 80);
 }

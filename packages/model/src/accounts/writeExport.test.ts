@@ -12,6 +12,7 @@ test('an empty notebook is a versioned file with every collection but history', 
   expect(await exportOf({}, null)).toEqual({
     format: 'bible-study-notebook',
     version: 1,
+    leavesOut: expect.stringContaining('photos'),
     exportedAt: '2024-05-02T10:15:00.000Z',
     user: null,
     notes: [],

@@ -5,6 +5,8 @@ import type { User } from './user';
 
 export const exportFormat = { format: 'bible-study-notebook', version: 1 } as const;
 
+const leavesOut = 'The files of photos. The Markdown export holds them.';
+
 export type ExportedCollection = Exclude<CollectionName, 'noteVersions'>;
 
 export const exportedCollections = collectionNames.filter(
@@ -30,7 +32,7 @@ export interface ExportSource {
 export async function* writeExport(source: ExportSource): AsyncGenerator<string> {
   const { user, exportedAt } = source;
   const ownerId = user?.id ?? null;
-  yield JSON.stringify({ ...exportFormat, exportedAt, user }).slice(0, -1);
+  yield JSON.stringify({ ...exportFormat, exportedAt, leavesOut, user }).slice(0, -1);
   for (const collection of exportedCollections) {
     yield* writeList(collection, source.pagesOf(collection), ownerId);
   }

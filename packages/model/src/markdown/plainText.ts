@@ -1,6 +1,5 @@
-import { photoIdsIn } from '../photos';
 import { listMarker, parseMarkdown, type MarkdownBlock, type TextRun } from './parseMarkdown';
-import { photoSign, replacePhotoLines } from './photoWords';
+import { photoSign, withPhotosNumbered } from './photoWords';
 import { styleLine } from './styleLine';
 
 /** The note for a place that shows no formatting: its lines and lists kept, links spelled out. */
@@ -10,25 +9,9 @@ export function plainText(markdown: string): string {
 
 /** Two texts to be compared. They keep their marks only where nothing else tells them apart. */
 export function plainPair(first: string, second: string): [string, string] {
-  const ids = photoIdsIn(`${first}\n${second}`);
-  // The numbers tell two photos apart.
-  const marked = [first, second].map((text) =>
-    replacePhotoLines(text, ({ id, caption }) =>
-      `${photoSign} ${ids.indexOf(id) + 1} ${caption}`.trimEnd(),
-    ),
-  ) as [string, string];
+  const marked = withPhotosNumbered(first, second);
   const plain = marked.map(plainText) as [string, string];
   return plain[0] === plain[1] ? marked : plain;
-}
-
-/** The photos that a passage out of `plainPair(first, second)` numbers. */
-export function photoIdsInPair(passage: string, first: string, second: string): string[] {
-  if (!passage.includes(photoSign)) return [];
-  const numbers = passage
-    .split(photoSign)
-    .slice(1)
-    .map((rest) => parseInt(rest));
-  return photoIdsIn(`${first}\n${second}`).filter((_, at) => numbers.includes(at + 1));
 }
 
 /** The first words on one line, without markup. It reads only as much of the note as it needs. */

@@ -1,4 +1,5 @@
 import { exportNotebook } from '@notebook/client';
+import { photoIdsIn } from '@notebook/model';
 import { useTranslation } from '@/i18n/useTranslation';
 import { shareFile } from '@/platform/otherApps/shareSheet';
 import { useToast } from '@/ui';
@@ -20,6 +21,9 @@ export function useExport(): { label: string; busy: boolean; onPress(): void } {
     const { name, parts } = await exportNotebook(workspace, user);
     await shareFile({ name, mimeType: 'application/json', content: parts });
     if (isPartial()) toast({ message: t('account.export.partial'), durationMs: 10_000 });
+    else if (workspace.notebook.notes.some(({ body }) => photoIdsIn(body).length > 0)) {
+      toast({ message: t('account.export.noPhotos'), durationMs: 10_000 });
+    }
   }
 
   return { label: t('account.export.action'), busy, onPress: () => void run(share) };

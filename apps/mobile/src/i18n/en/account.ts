@@ -211,7 +211,8 @@ export const account = {
   },
   export: {
     action: 'Export data',
-    detail: 'One JSON file with everything',
+    detail: 'One JSON file with everything but photos',
+    noPhotos: 'This file leaves out your photos. The Markdown export in Profile holds them.',
     preparing: 'Preparing…',
     partial: 'Some notes have not reached this device yet, so the file does not hold them all.',
   },
@@ -269,6 +270,10 @@ export const account = {
       title: 'On the server',
       text: 'With an account, the server at {{host}} keeps a copy of them and of your notes’ history, with your email, name, linked Apple or Google address, preferences, groups and friends. Your password is stored only as a hash. Notes are not end-to-end encrypted: whoever runs the server could read them. Network addresses are kept as hashes, for up to a few hours, to stop password guessing.',
     },
+    photos: {
+      title: 'Photos',
+      text: 'The app asks for the camera when you first take a photo, and sees only the pictures that you choose. Each is saved without its location or date. Photos are kept like the words of their note, and are seen only by those you share it with. The server removes one 180 days after your notes last held it, or at once when you erase its note.',
+    },
     people: {
       title: 'What other people see',
       text: 'Nothing, until you share. Friends and group members see your display name, the notes and replies you share with them, and your reading progress if you choose. They never see your email, tags, history or other groups. There is no directory of users, but someone who tries to sign up with your email is told that it is in use.',
@@ -283,7 +288,7 @@ export const account = {
     },
     leaving: {
       title: 'Taking it with you, or erasing it',
-      text: 'In Profile, “Export data” gives you everything as one file, and “Delete account” removes it all from the server at once. Both also work in a browser at {{host}}. Backups of the server keep a copy until they are replaced.',
+      text: 'In Profile, “Export data” gives you everything but photos as one file, the Markdown export has the photos, and “Delete account” removes it all from the server at once. Both also work in a browser at {{host}}. Backups of the server keep a copy until they are replaced.',
     },
   },
 };

@@ -217,7 +217,8 @@ export const account: Translation<typeof english> = {
   },
   export: {
     action: 'Exportar datos',
-    detail: 'Un archivo JSON con todo',
+    detail: 'Un archivo JSON con todo, menos las fotos',
+    noPhotos: 'Este archivo no incluye tus fotos. Van en la exportación en Markdown, en Perfil.',
     preparing: 'Preparando…',
     partial:
       'Algunas notas aún no llegaron a este dispositivo, así que el archivo no las tiene todas.',
@@ -278,6 +279,10 @@ export const account: Translation<typeof english> = {
       title: 'En el servidor',
       text: 'Con una cuenta, el servidor en {{host}} guarda una copia de ellos y del historial de tus notas, con tu correo, nombre, dirección vinculada de Apple o Google, preferencias, grupos y amigos. Tu contraseña se guarda solo como hash. Las notas no tienen cifrado de extremo a extremo: quien administra el servidor podría leerlas. Las direcciones de red se guardan como hash, por pocas horas, para impedir que adivinen contraseñas.',
     },
+    photos: {
+      title: 'Fotos',
+      text: 'La app pide la cámara cuando tomas la primera foto, y solo ve las imágenes que eliges. Cada una se guarda sin lugar ni fecha. Las fotos se guardan como el texto de su nota, y solo las ven las personas con quienes la compartes. El servidor quita una foto 180 días después de que deja de estar en tus notas, o al instante si borras la nota para siempre.',
+    },
     people: {
       title: 'Lo que ven los demás',
       text: 'Nada, hasta que compartas. Tus amigos y los miembros de tus grupos ven tu nombre visible, las notas y respuestas que compartes con ellos y, si quieres, tu progreso de lectura. Nunca ven tu correo, etiquetas, historial ni otros grupos. No hay un directorio de usuarios, pero quien intente crear una cuenta con tu correo sabrá que está en uso.',
@@ -292,7 +297,7 @@ export const account: Translation<typeof english> = {
     },
     leaving: {
       title: 'Llevártelo o borrarlo',
-      text: 'En Perfil, «Exportar datos» te da todo en un archivo, y «Eliminar cuenta» lo quita todo del servidor al instante. Ambos funcionan también en un navegador, en {{host}}. Las copias de seguridad del servidor conservan una copia hasta que se reemplazan.',
+      text: 'En Perfil, «Exportar datos» te da todo en un archivo, menos las fotos, que van en la exportación en Markdown, y «Eliminar cuenta» lo quita todo del servidor al instante. Ambos funcionan también en un navegador, en {{host}}. Las copias de seguridad del servidor conservan una copia hasta que se reemplazan.',
     },
   },
 };

@@ -215,7 +215,8 @@ export const account: Translation<typeof english> = {
   },
   export: {
     action: 'Exportar dados',
-    detail: 'Um arquivo JSON com tudo',
+    detail: 'Um arquivo JSON com tudo, menos as fotos',
+    noPhotos: 'Este arquivo não inclui suas fotos. Elas vão na exportação em Markdown, no Perfil.',
     preparing: 'Preparando…',
     partial: 'Algumas notas ainda não chegaram a este aparelho, então o arquivo não tem todas.',
   },
@@ -274,6 +275,10 @@ export const account: Translation<typeof english> = {
       title: 'No servidor',
       text: 'Com uma conta, o servidor em {{host}} guarda uma cópia deles e do histórico das notas, com seu e-mail, nome, endereço vinculado da Apple ou do Google, preferências, grupos e amigos. Sua senha é guardada só como hash. As notas não têm criptografia de ponta a ponta: quem administra o servidor poderia lê-las. Endereços de rede são guardados como hash, por poucas horas, para impedir que adivinhem senhas.',
     },
+    photos: {
+      title: 'Fotos',
+      text: 'O app pede a câmera quando você tira a primeira foto, e só vê as imagens que você escolher. Cada uma é salva sem local nem data. As fotos são guardadas como o texto da nota, e só as vê quem recebe a nota de você. O servidor remove uma foto 180 dias depois de ela sair das suas notas, ou na hora, se você apagar a nota de vez.',
+    },
     people: {
       title: 'O que as outras pessoas veem',
       text: 'Nada, até você compartilhar. Amigos e membros dos grupos veem seu nome de exibição, as notas e respostas que você compartilha com eles e, se você quiser, seu progresso de leitura. Nunca veem seu e-mail, etiquetas, histórico ou outros grupos. Não há lista de usuários, mas quem tentar criar uma conta com seu e-mail saberá que ele está em uso.',
@@ -288,7 +293,7 @@ export const account: Translation<typeof english> = {
     },
     leaving: {
       title: 'Levar com você ou apagar',
-      text: 'No Perfil, “Exportar dados” entrega tudo em um arquivo, e “Excluir conta” remove tudo do servidor na hora. Os dois também funcionam no navegador, em {{host}}. Os backups do servidor mantêm uma cópia até serem substituídos.',
+      text: 'No Perfil, “Exportar dados” entrega tudo em um arquivo, menos as fotos, que vão na exportação em Markdown, e “Excluir conta” remove tudo do servidor na hora. Os dois também funcionam no navegador, em {{host}}. Os backups do servidor mantêm uma cópia até serem substituídos.',
     },
   },
 };

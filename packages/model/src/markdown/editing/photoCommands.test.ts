@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { writePhotoLine } from '../../photos';
-import { withPhotosBlanked } from '../photoWords';
-import { photoIdsInPair, plainExcerpt, plainPair, plainText } from '../plainText';
+import { photoIdsInPair, withPhotosBlanked } from '../photoWords';
+import { plainExcerpt, plainPair, plainText } from '../plainText';
 import { copyMarkdown } from './clipping';
 import { toggleEmphasis } from './emphasisCommands';
 import { toggleLines, toggleQuote } from './lineCommands';
