@@ -1,5 +1,6 @@
 import { expect, expectAccessible, signIn, test } from './support';
 import { EditorPage } from './support/EditorPage';
+import { wednesdayGroup } from './support/GroupsPage';
 import { NotebookPage } from './support/NotebookPage';
 import { openNote } from './support/openNote';
 
@@ -43,6 +44,19 @@ test('a search shows the citation, and opens at it with next and previous', asyn
   await editor.button('Next match').click();
   await expect(current).toHaveText('v. 28');
   await expect(current).toBeInViewport();
+});
+
+test("a group's note opens at its match too", async ({ page, server }) => {
+  const { leader, member, path } = await wednesdayGroup(server);
+  await leader.create('notes', [notes[0]]);
+  await leader.call('PUT', `${path}/notes/groans`);
+  await signIn(page, member.email);
+  await page.goto('/notes?passage=ROM 8:28');
+  await new NotebookPage(page).rows.click();
+  await expect(page.getByRole('link', { name: 'verse 28' })).toBeInViewport();
+  await page.getByRole('button', { name: 'Next match' }).click();
+  await expect(page.getByRole('link', { name: 'v. 28' })).toBeInViewport();
+  await expect(page.getByText('2 of 2 · Romans 8:28')).toBeVisible();
 });
 
 test.describe(() => {

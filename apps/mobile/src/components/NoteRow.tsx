@@ -1,5 +1,6 @@
 import {
   highlight,
+  markedTerms,
   notePreview,
   snippetOf,
   type Query,
@@ -73,7 +74,7 @@ export function NoteRow({
   );
   const [photo] = useMemo(() => photoLinesIn(note.body), [note.body]);
   const { title } = note;
-  const terms = query?.terms ?? [];
+  const terms = query ? markedTerms(query) : [];
   const hasTitle = title.trim() !== '';
   const ticked = selection?.ticked;
   return (

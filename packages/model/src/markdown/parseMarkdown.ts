@@ -1,13 +1,17 @@
 import { readPhotoLine, type PhotoLine } from '../photos';
 import { scanNote } from '../scripture';
-import type { SpanStyle } from './inlineSpans';
+import type { SpanStyle, StyledSpan } from './inlineSpans';
 import type { LineKind } from './lineShape';
 import { Nesting } from './Nesting';
-import { styleLine, type ReferenceReading, type StyledLine } from './styleLine';
+import { splitterAt } from './splitterAt';
+import { styleLine, type ReferenceReading } from './styleLine';
+import type { TextRange } from './textChange';
 
 /** Text as it is read: without its markup, and never HTML. */
 export interface TextRun extends Omit<SpanStyle, 'mark'> {
   text: string;
+  /** Which of the marked ranges it lies in. */
+  match?: number;
 }
 
 /** One line of a note. A run of empty lines is one `blank` block. */
@@ -25,9 +29,15 @@ export interface MarkdownBlock {
   photo?: PhotoLine;
 }
 
-export function parseMarkdown(text: string, reading?: ReferenceReading): MarkdownBlock[] {
+/** The `marked` ranges are in order, and do not overlap. */
+export function parseMarkdown(
+  text: string,
+  reading?: ReferenceReading,
+  marked: readonly TextRange[] = [],
+): MarkdownBlock[] {
   const blocks: MarkdownBlock[] = [];
   const nesting = new Nesting();
+  const splitAtMarked = splitterAt(marked);
   let start = 0;
   const inNote =
     reading?.title === undefined ? [] : scanNote({ ...reading, title: reading.title, body: text });
@@ -37,7 +47,15 @@ export function parseMarkdown(text: string, reading?: ReferenceReading): Markdow
     const { kind, quoted, level, checked } = styled;
     const depth = nesting.depthOf(styled);
     if (kind !== 'blank' || (blocks.at(-1)?.kind ?? 'blank') !== 'blank') {
-      const block = { kind, start, quoted, depth, level, checked, runs: runsOf(line, styled) };
+      const block = {
+        kind,
+        start,
+        quoted,
+        depth,
+        level,
+        checked,
+        runs: runsOf(line, splitAtMarked(styled.spans, start)),
+      };
       blocks.push(kind === 'photo' ? { ...block, photo: readPhotoLine(bare) } : block);
     }
     start += line.length + 1;
@@ -46,7 +64,7 @@ export function parseMarkdown(text: string, reading?: ReferenceReading): Markdow
   return blocks;
 }
 
-function runsOf(line: string, { spans }: StyledLine): TextRun[] {
+function runsOf(line: string, spans: StyledSpan[]): TextRun[] {
   return spans
     .filter((span) => !span.mark)
     .map(({ start, end, link: _link, ...style }) => ({ ...style, text: line.slice(start, end) }));

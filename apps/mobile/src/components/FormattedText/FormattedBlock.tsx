@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, textSize, Touchable, touchTarget, useColors } from '@/ui';
 import { FormattedRun } from './FormattedRun';
 import { headingScale } from './headingScale';
+import { useRevealing } from './ShownMatches';
 
 interface FormattedBlockProps {
   block: MarkdownBlock;
@@ -16,6 +17,7 @@ interface FormattedBlockProps {
 export function FormattedBlock({ block, size, onToggleItem }: FormattedBlockProps): ReactNode {
   const colors = useColors();
   const { kind, checked, runs } = block;
+  const view = useRevealing(runs);
   const frame = [
     { paddingLeft: block.depth * size * 1.25 + (block.quoted ? 14 : 0) },
     block.quoted && { borderLeftWidth: 3, borderColor: colors.line },
@@ -33,6 +35,7 @@ export function FormattedBlock({ block, size, onToggleItem }: FormattedBlockProp
   const markerWidth = { minWidth: size * 1.5 };
   return (
     <View
+      ref={view}
       style={[
         styles.block,
         frame,

@@ -1,13 +1,21 @@
 import type { TextRun } from '@notebook/model';
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useContext, type KeyboardEvent, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { useColors, useSingleTap } from '@/ui';
 import { useWorkspace } from '../client';
+import { ShownMatches } from './ShownMatches';
 import { spanStyle } from './spanStyle';
 
 export function FormattedRun({ run, heavy }: { run: TextRun; heavy: boolean }): ReactNode {
   const { bibleLinks, ports } = useWorkspace();
-  const style = spanStyle(run, useColors(), heavy);
+  const colors = useColors();
+  const shown = useContext(ShownMatches);
+  const isCurrent = run.match !== undefined && run.match === shown?.current;
+  const style = [
+    spanStyle(run, colors, heavy),
+    run.match !== undefined && { backgroundColor: colors.accentSoft },
+    isCurrent && { backgroundColor: colors.accent, color: colors.onAccent },
+  ];
   const { href, reference, text } = run;
   const press = useSingleTap(open);
   if (!href && !reference) return <Text style={style}>{text}</Text>;

@@ -5,11 +5,12 @@ import {
   type MarkdownBlock,
   type ReferenceReading,
 } from '@notebook/model';
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePainted } from '@/ui';
 import { PhotoBlock, PhotoViewer } from '../photos';
 import { FormattedBlock } from './FormattedBlock';
+import { ShownMatches } from './ShownMatches';
 
 interface FormattedTextProps extends ReferenceReading {
   text: string;
@@ -39,18 +40,23 @@ export function FormattedText({
   photosFrom,
   onOpenPhoto,
 }: FormattedTextProps): ReactNode {
+  const marked = useContext(ShownMatches)?.ranges;
   const instalments = useMemo(() => {
-    const blocks = parseMarkdown(text, {
-      language,
-      title,
-      references,
-      dismissedReferences,
-      mainPassage,
-    });
+    const blocks = parseMarkdown(
+      text,
+      {
+        language,
+        title,
+        references,
+        dismissedReferences,
+        mainPassage,
+      },
+      marked,
+    );
     return Array.from({ length: Math.ceil(blocks.length / blocksAtATime) }, (_, index) =>
       blocks.slice(index * blocksAtATime, (index + 1) * blocksAtATime),
     );
-  }, [text, language, title, references, dismissedReferences, mainPassage]);
+  }, [text, language, title, references, dismissedReferences, mainPassage, marked]);
   const [drawn, setDrawn] = useState(1);
   if (usePainted(`${drawn}`) && drawn < instalments.length) setDrawn(drawn + 1);
   const [opened, setOpened] = useState<number | null>(null);

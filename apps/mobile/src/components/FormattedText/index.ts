@@ -1,1 +1,2 @@
 export * from './FormattedText';
+export { ShownMatches } from './ShownMatches';

@@ -6,6 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useLanding } from '@/components/finding';
 import { useSendOut } from '@/components/SendOut';
 import { ShareSheet } from '@/components/ShareSheet';
 import { useColumnsCollapsed } from '@/components/layout/useColumnsCollapsed';
@@ -17,7 +18,6 @@ import { NoteToolbar } from './NoteToolbar';
 import { PhotoTools } from './photos/PhotoTools';
 import { ReadingView } from './ReadingView';
 import { Surface } from './surface';
-import { useLanding } from './useLanding';
 import { useNoteField } from './useNoteField';
 import { WritingView } from './WritingView';
 
@@ -37,7 +37,11 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const reading = useLocalSearchParams().view === 'reading';
   const [sharing, setSharing] = useState(false);
   const [surface] = useState(() => new Surface(draft.id));
-  useLanding(draft, surface);
+  useLanding(
+    draft.id,
+    () => ({ ...draft.note, body: draft.body }),
+    (landed) => surface.find(landed),
+  );
   const folded = useFolded(surface.isFocused || surface.isFinding);
 
   const find = () => surface.find({ terms: [] });

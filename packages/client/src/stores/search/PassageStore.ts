@@ -11,7 +11,7 @@ import {
 import { computed, makeObservable } from 'mobx';
 import type { Replica } from '../../replica';
 import type { GroupNoteIndex } from './indexes/GroupNoteIndex';
-import { distanceBetween } from './matchesQuery';
+import { distanceBetween } from './matching/matchesQuery';
 import type { NoteIndex } from './indexes/NoteIndex';
 import type { Searchable } from './matching/Searchable';
 

@@ -35,5 +35,12 @@ export function createSearchStores(workspace: WorkspaceCore & GroupStores): Sear
   onClose(() => groupNotes.replace([]));
   const passages = new PassageStore(replica, noteIndex, groupNotes);
   const selection = new NoteSelection(replica, search);
-  return { noteIndex, search, selection, landing: new Landing(), passages, searchables };
+  return {
+    noteIndex,
+    search,
+    selection,
+    landing: new Landing(workspace.preferences),
+    passages,
+    searchables,
+  };
 }

@@ -1,7 +1,8 @@
 export * from './createSearchStores';
 export * from './matching/highlight';
 export * from './list/notePreview';
-export { matchesQuery } from './matchesQuery';
+export { matchesQuery } from './matching/matchesQuery';
+export type { Landed } from './Landing';
 export * from './NoteFinder';
 export { noFilters, type NoteFilters } from './matching/noteMatcher';
 export { noteSorts, type NoteSection, type NoteSort } from './noteOrder';

@@ -51,9 +51,13 @@ test('a search is carried once, and only to the note that was chosen', async () 
   await found('grace');
   app.landing.aimAt('a', app.search.query);
   const note = app.notebook.note('a');
-  expect(app.landing.take('b', note)).toBeNull();
-  expect(app.landing.take('a', note).matches).toEqual([{ start: 3, end: 8 }]);
-  expect(app.landing.take('a', note)).toBeNull();
+  expect(app.landing.take('b', note)).toBeUndefined();
+  expect(app.landing.take('a', note)).toEqual({
+    ranges: [{ start: 3, end: 8 }],
+    first: 0,
+    label: 'grace',
+  });
+  expect(app.landing.take('a', note)).toBeUndefined();
 });
 
 test('related passages that were written on come first, and the rest keep their order', async () => {

@@ -1,6 +1,7 @@
 import type { Query } from '@notebook/client';
 import { calendarDateOf, isUnread, type GroupNote, type Reference } from '@notebook/model';
 import { memo, type ReactNode } from 'react';
+import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { NoteRow } from '@/components/NoteRow';
@@ -16,6 +17,7 @@ interface FeedRowProps {
 
 export const FeedRow = memo(function FeedRow({ note, references, query }: FeedRowProps): ReactNode {
   const { t } = useTranslation();
+  const { landing } = useWorkspace();
   const path = `/groups/${note.groupId}/notes/${note.shareId}`;
   const facts = [
     useNames().ofAuthor(note.author),
@@ -30,6 +32,7 @@ export const FeedRow = memo(function FeedRow({ note, references, query }: FeedRo
       photosFrom={photoSourceOf(note)}
       passage={references[0]}
       query={query}
+      onOpen={() => landing.aimAt(note.shareId, query)}
       caption={facts.filter(Boolean).join(' · ')}
       mark={isUnread(note) && <UnreadMark label={news} />}
     />

@@ -4,6 +4,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ShownMatches } from '@/components/FormattedText';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { AboveKeyboard, centeredColumn, Divider, Screen } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
@@ -13,6 +14,7 @@ import { NoteGone } from './NoteGone';
 import { Replies } from './Replies';
 import { ReplyComposer } from './ReplyComposer';
 import { SharedNoteText } from './SharedNoteText';
+import { useMatches } from './useMatches';
 
 export function SharedNoteScreen(): ReactNode {
   const { shareId } = useLocalSearchParams<{ shareId: string }>();
@@ -33,6 +35,7 @@ const NoteOrGone = observer(function NoteOrGone({
 
 function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): ReactNode {
   const page = useRef<ScrollView>(null);
+  const { shown, text, bar } = useMatches(note, page);
   const parent = `/groups/${group.id}`;
   const thread = group.thread(note.shareId);
   useFocusEffect(useCallback(() => void group.markRead([note]), [group, note]));
@@ -51,10 +54,15 @@ function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): Re
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[centeredColumn, styles.page]}
         >
-          <SharedNoteText note={note} />
+          <View ref={text} collapsable={false}>
+            <ShownMatches value={shown}>
+              <SharedNoteText note={note} />
+            </ShownMatches>
+          </View>
           <Divider />
           <Replies group={group} note={note} thread={thread} />
         </ScrollView>
+        {bar}
         <ReplyComposer thread={thread} onSent={() => page.current?.scrollToEnd()} />
       </AboveKeyboard>
     </Screen>

@@ -2,6 +2,7 @@ import type { ListedItem, OnPassage, Query, Searchable } from '@notebook/client'
 import type { GroupNote } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { NoteRow } from '@/components/NoteRow';
 import { useLanguage } from '@/components/useLanguage';
@@ -53,6 +54,7 @@ const GroupNoteRow = observer(function GroupNoteRow({
   sought: Query;
 }): ReactNode {
   const { t } = useTranslation();
+  const { landing } = useWorkspace();
   const names = useNames();
   const { note, references } = entry;
   return (
@@ -60,6 +62,7 @@ const GroupNoteRow = observer(function GroupNoteRow({
       path={`/groups/${note.groupId}/notes/${note.shareId}`}
       note={note}
       query={sought}
+      onOpen={() => landing.aimAt(note.shareId, sought)}
       passage={passageToShow(references, sought)}
       caption={t('notebook.sharedBy', {
         author: names.ofPerson(note.author),

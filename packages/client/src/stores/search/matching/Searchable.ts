@@ -9,7 +9,7 @@ import {
   type ReferencedText,
   type Span,
 } from '@notebook/model';
-import { distanceBetween, matchesQuery } from '../matchesQuery';
+import { distanceBetween, matchesQuery } from './matchesQuery';
 import { foldForSearch, type Query } from './query';
 
 /** More than any two passages of one book lie apart. */

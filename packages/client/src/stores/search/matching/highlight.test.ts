@@ -29,6 +29,7 @@ test.each([
   ],
   ['Opening\nBirth pains, says verse 22.', 'Rom 8:22', 'Birth pains, says [verse 22].'],
   ['The father runs (Lk 15:20).', 'prodigal son', 'The father runs ([Lk 15:20]).'],
+  ['The reason\nThe prodigal son returns', 'the prodigal son', '[The prodigal son] returns'],
   ['Nothing of it here', 'Rom 8', undefined],
 ])('the snippet of %j for %j is %j', (body, search, expected) => {
   expect(snippet(body, search)).toBe(expected);
@@ -37,7 +38,7 @@ test.each([
 test('the matches are the words and the citations, in the order of the text', () => {
   const body = 'See v. 28: *grace* alone.\nJohn 3:16 and Rom 8:1, by Grace Alone';
   const matches = matchesIn(noteOf(body), parseQuery('"grace alone" Rom 8', 'en'));
-  expect(matches.map(({ start, end }) => body.slice(start, end))).toEqual([
+  expect(matches.ranges.map(({ start, end }) => body.slice(start, end))).toEqual([
     'v. 28',
     'grace* alone',
     'Rom 8:1',

@@ -8,11 +8,17 @@ import {
   type ScannedNote,
   type TextRange,
 } from '@notebook/model';
-import { soughtPassages, type Query } from './query';
+import { foldForSearch, soughtPassages, type Query } from './query';
 
 export interface TextPiece {
   text: string;
   isMatch: boolean;
+}
+
+export interface Matches {
+  ranges: TextRange[];
+  /** The one that the result's row shows, or -1. Words go before citations. */
+  best: number;
 }
 
 // A row shows about 45 characters, so the match has to come early in the snippet.
@@ -25,19 +31,33 @@ export function highlight(text: string, terms: readonly string[]): TextPiece[] {
 }
 
 /** Where a note's body holds what was searched for: the words, and the citations of the passage. */
-export function matchesIn(note: ScannedNote, query: Query): TextRange[] {
-  return joinRanges([
-    ...findTerms(withPhotosBlanked(note.body), query.terms),
-    ...citationsIn(note, query),
-  ]);
+export function matchesIn(note: ScannedNote, query: Query): Matches {
+  const body = withPhotosBlanked(note.body);
+  const terms = markedTerms(query);
+  const ranges = joinRanges([...findTerms(body, terms), ...citationsIn(note, query)]);
+  const [rarest] = query.terms;
+  const byWord = rarest
+    ? ranges.findIndex(({ start, end }) => foldForSearch(body.slice(start, end)).includes(rarest))
+    : -1;
+  return { ranges, best: byWord >= 0 ? byWord : ranges.findIndex((each) => isTelling(body, each)) };
 }
 
-/** The plain words around the body's first match, if it has one. Words go before citations. */
+/** A name is marked whole or by its longest word, or "the prodigal son" would mark every "reason". */
+export function markedTerms({ terms, named }: Query): string[] {
+  if (!named) return terms;
+  const longest = terms.find((term) => named.terms.includes(term));
+  return [
+    named.terms.join(' '),
+    ...terms.filter((term) => term === longest || !named.terms.includes(term)),
+  ];
+}
+
+/** The plain words around the body's best match, if it has one. */
 export function snippetOf(note: ScannedNote, query: Query): TextPiece[] | null {
-  const body = withPhotosBlanked(note.body);
-  const matches = matchesIn(note, query);
-  const first = findTerms(body, query.terms.slice(0, 1))[0] ?? tellingMatch(body, matches);
+  const { ranges: matches, best } = matchesIn(note, query);
+  const first = matches[best];
   if (!first) return null;
+  const body = withPhotosBlanked(note.body);
   const line = lineAround(body, first);
   const [from, to] = [first.start - line.start, first.end - line.start + mostAfterMatch];
   const text = body.slice(line.start, line.end);
@@ -69,11 +89,9 @@ function citationsIn(note: ScannedNote, query: Query): TextRange[] {
 }
 
 /** A line that is little more than the citation says nothing that the row does not. */
-function tellingMatch(body: string, matches: TextRange[]): TextRange | undefined {
-  return matches.find((match) => {
-    const { start, end } = lineAround(body, match);
-    return end - start - (match.end - match.start) > leastAround;
-  });
+function isTelling(body: string, match: TextRange): boolean {
+  const { start, end } = lineAround(body, match);
+  return end - start - (match.end - match.start) > leastAround;
 }
 
 function lineAround(text: string, { start, end }: TextRange): TextRange {

@@ -17,7 +17,8 @@ export type CommandName =
   StyleName | 'indent' | 'outdent' | 'undo' | 'redo' | 'nextMatch' | 'previousMatch';
 
 /** Words as they are shown, whatever their case and accents; or places in the stored text, and what they hold. */
-export type Sought = { terms: readonly string[] } | { ranges: readonly TextRange[]; label: string };
+export type Sought =
+  { terms: readonly string[] } | { ranges: readonly TextRange[]; first: number; label: string };
 
 export interface EditorSettings {
   label: string;

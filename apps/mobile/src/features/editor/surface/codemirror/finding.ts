@@ -41,7 +41,10 @@ export const finding = StateField.define<Finding | null>({
 });
 
 export function find(view: EditorView, sought: Sought | null): void {
-  show(view, sought && { sought, matches: matchesOf(view.state, sought), current: 0 });
+  if (!sought) return show(view, null);
+  const matches = matchesOf(view.state, sought);
+  const current = 'first' in sought && sought.first < matches.length ? sought.first : 0;
+  show(view, { sought, matches, current });
 }
 
 export function stepToMatch(step: 1 | -1): Command {

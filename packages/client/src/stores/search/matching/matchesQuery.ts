@@ -1,5 +1,5 @@
 import { spansOverlap, type Span } from '@notebook/model';
-import type { Query } from './matching/query';
+import type { Query } from './query';
 
 /** A note or a theme. Each part is asked for only when the query needs it. */
 interface Searched {

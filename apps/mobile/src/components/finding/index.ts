@@ -1,0 +1,2 @@
+export * from './MatchSteps';
+export * from './useLanding';
