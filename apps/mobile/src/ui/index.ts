@@ -23,7 +23,7 @@ export * from './EmptyState';
 export * from './Icon';
 export * from './overlays/Dialog';
 export * from './overlays/Menu';
-export { afterOverlayCloses } from './overlays/Overlay';
+export { afterOverlayCloses, Overlay } from './overlays/Overlay';
 export * from './overlays/Panel';
 export * from './overlays/PromptDialog';
 export * from './overlays/Sheet';

@@ -8,7 +8,6 @@ export const photos = {
   next: 'Next photo',
   save: 'Save photo',
   caption: 'Caption',
-  captionField: 'What the photo shows',
   rotate: 'Rotate',
   remove: 'Remove photo',
   removed: 'Photo removed',

@@ -11,7 +11,6 @@ export const photos: Translation<typeof english> = {
   next: 'Foto siguiente',
   save: 'Guardar foto',
   caption: 'Pie de foto',
-  captionField: 'Qué muestra la foto',
   rotate: 'Girar',
   remove: 'Quitar foto',
   removed: 'Foto quitada',

@@ -11,7 +11,6 @@ export const photos: Translation<typeof english> = {
   next: 'Próxima foto',
   save: 'Salvar foto',
   caption: 'Legenda',
-  captionField: 'O que a foto mostra',
   rotate: 'Girar',
   remove: 'Remover foto',
   removed: 'Foto removida',

@@ -7,8 +7,6 @@ interface PromptDialogProps {
   message?: string;
   field: TextFieldProps;
   initialValue?: string;
-  /** It may be left empty. */
-  optional?: boolean;
   submitLabel: string;
   /** Gets the trimmed text. Returning a message shows it and keeps the dialog open. */
   onSubmit(text: string): string | null | void | Promise<string | null | void>;
@@ -19,7 +17,6 @@ interface PromptDialogProps {
 export function PromptDialog({
   field,
   initialValue = '',
-  optional,
   submitLabel,
   onSubmit,
   ...dialog
@@ -27,7 +24,7 @@ export function PromptDialog({
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState<string | null>(null);
   const [busy, setBusy] = useState(false);
-  const disabled = (!optional && text.trim() === '') || text.length > (field.limit ?? Infinity);
+  const disabled = text.trim() === '' || text.length > (field.limit ?? Infinity);
 
   async function submit() {
     if (disabled || busy) return;

@@ -92,6 +92,7 @@ describeAccounts('the account', (world) => {
       'format',
       'version',
       'exportedAt',
+      'leavesOut',
       'user',
       ...exportedCollections,
       'replies',

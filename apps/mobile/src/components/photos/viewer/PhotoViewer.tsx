@@ -13,9 +13,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n/useTranslation';
 import { shareFile } from '@/platform/otherApps/shareSheet';
-import { AppearanceProvider, IconButton, palettes, PromptDialog, Text, useToast } from '@/ui';
-import { Overlay } from '@/ui/overlays/Overlay';
+import { AppearanceProvider, IconButton, Overlay, palettes, Text, useToast } from '@/ui';
 import { useWorkspace } from '../../client';
+import { CaptionField } from './CaptionField';
 import { PhotoPages } from './PhotoPages';
 
 /** Each is given the photo's place among the note's photos. */
@@ -34,7 +34,6 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
-const longestCaption = 300;
 const stepOfKey: Record<string, number | undefined> = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** A note's photos on the whole screen. Open while it is mounted, and until the last is removed. */
@@ -99,12 +98,20 @@ export function PhotoViewer({ photos, first, from, edits, onClose }: PhotoViewer
           </View>
           <PhotoPages photos={photos} index={index} from={from} turnPage={turnPage} />
           <View style={[sides, { paddingBottom: bottom + 8 }]}>
-            {photo.caption !== '' && (
+            {isCaptioning && (
+              <CaptionField
+                key={index}
+                caption={photo.caption}
+                onSave={(caption) => edits?.caption(index, caption)}
+                onDone={() => setCaptioning(false)}
+              />
+            )}
+            {!isCaptioning && photo.caption !== '' && (
               <Text center numberOfLines={4} style={styles.caption}>
                 {photo.caption}
               </Text>
             )}
-            {edits && (
+            {edits && !isCaptioning && (
               <View style={styles.edits}>
                 <IconButton
                   icon={Captions}
@@ -127,17 +134,6 @@ export function PhotoViewer({ photos, first, from, edits, onClose }: PhotoViewer
           </View>
         </View>
       </AppearanceProvider>
-      {isCaptioning && (
-        <PromptDialog
-          optional
-          title={t('photos.caption')}
-          field={{ label: t('photos.captionField'), limit: longestCaption }}
-          initialValue={photo.caption}
-          submitLabel={t('common.save')}
-          onSubmit={(caption) => edits?.caption(index, caption)}
-          onClose={() => setCaptioning(false)}
-        />
-      )}
     </Overlay>
   );
 }
