@@ -7,10 +7,12 @@ import {
   type TextRun,
 } from '@notebook/model';
 import { importLimits } from '../importLimits';
+import { markEmphasis } from '../notes/markEmphasis';
 import { Unreadable } from '../Skip';
 
 /** A longer address might not be read back as a link, so it follows its label as text. */
 const longestLink = 1000;
+const marks = { bold: '**', italic: '*', struck: '~~' };
 
 /** Collects styled text into lines of Markdown. Emphasis never spans two of them. */
 export class MarkdownLines {
@@ -75,6 +77,7 @@ export class MarkdownLines {
 
 /** Where nothing is styled, any marks are the writer's own Markdown, and stay as they were typed. */
 function markRuns(runs: TextRun[]): string {
+  if (runs.every(standsApart)) return markEmphasis(runs, marks, (label) => label);
   const styled = runs.map(({ text, href, ...style }, at) => {
     const isBare = !href || href === text.trim() || href === `https://${text.trim()}`;
     const isLink = !isBare && href.length <= longestLink;
@@ -86,6 +89,17 @@ function markRuns(runs: TextRun[]): string {
   if (!isStyled || plain.length > noteLimits.body) return plain;
   const letters = styled.flatMap(({ text, style }) => lettersOf(text, style));
   return writeLine({ prefix: '', letters });
+}
+
+/** One plain emphasis on whole words is nearly all there is, and needs no parsing to be sure of. */
+function standsApart(run: TextRun, at: number, runs: TextRun[]): boolean {
+  const { text, bold, italic, struck } = run;
+  const before = runs[at - 1];
+  const count = [bold, italic, struck].filter(Boolean).length;
+  if (run.href || run.highlight || count > 1 || /[\\*_~=`[\]<>/]|www\./.test(text)) return false;
+  if (!before || before.text.endsWith(' ')) return true;
+  if (before.bold === bold && before.italic === italic && before.struck === struck) return true;
+  return (count > 0 ? /^ / : /^[ .,;:!?)]/).test(text);
 }
 
 function linkTo(href: string) {
