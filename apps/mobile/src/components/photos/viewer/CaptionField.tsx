@@ -24,7 +24,7 @@ export function CaptionField({ caption, onSave, onDone }: CaptionFieldProps): Re
           autoFocus
           label={t('photos.caption')}
           enterKeyHint="done"
-          maxLength={longestCaption}
+          limit={longestCaption}
           value={typed ?? caption}
           onChangeText={setTyped}
           onSubmitEditing={onDone}
