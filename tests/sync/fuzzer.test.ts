@@ -2,6 +2,7 @@ import { SyncEngine } from '@notebook/client';
 import { collections, takeLater } from '@notebook/model';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Reconciler } from '../../packages/client/src/replica/Reconciler';
+import { HttpPhotoService } from '../../packages/client/src/services/http/HttpPhotoService';
 import { Fuzzer } from './fuzzer/Fuzzer';
 
 let fuzzer;
@@ -41,6 +42,11 @@ describe('the fuzzer notices', () => {
   test('a sign-out that takes an empty queue for proof', async () => {
     vi.spyOn(SyncEngine.prototype, 'confirm').mockResolvedValue(true);
     await expect(runSeeds(10)).rejects.toThrow(/^Lost/);
+  });
+
+  test('a device that never sends a photo again', async () => {
+    vi.spyOn(HttpPhotoService.prototype, 'missing').mockResolvedValue([]);
+    await expect(runSeeds(1)).rejects.toThrow(/^Lost photo/);
   });
 
   test("a refill that ignores the past of the server's copy", async () => {

@@ -11,6 +11,7 @@ import { leavingActions } from './leavingActions';
 import { Ledger } from './Ledger';
 import { Mishaps } from './Mishaps';
 import { noteActions } from './noteActions';
+import { checkPhotos, photoActions } from './photoActions';
 import { startOnRelease, upgrade } from './upgrading';
 
 const stepsPerRun = 90;
@@ -46,6 +47,9 @@ export class Fuzzer {
       mishaps.actions.push(upgrade);
     }
     if (seed % 2 === 0) mishaps.actions.push(...leavingActions(world, mishaps, dice));
+    const actions = [2, 3, 4].includes(seed % 7)
+      ? [...userActions, ...photoActions(world)]
+      : userActions;
     try {
       await mishaps.backUp();
       for (const device of world.devices) await device.launch();
@@ -55,7 +59,7 @@ export class Fuzzer {
         const { name, app } = device;
         if (users.get(name)?.app !== app) users.set(name, { device, app, dice, ledger });
         const isMishap = dice.chance(0.22);
-        const action = dice.weighted<any>(isMishap ? mishaps.actions : userActions);
+        const action = dice.weighted<any>(isMishap ? mishaps.actions : actions);
         trace(`${new Date(world.clock.now()).toISOString().slice(14, 23)} ${name} ${action.name}`);
         await action.run(isMishap ? device : users.get(name));
         await world.pass(dice.pick(pausesMs)!);
@@ -63,6 +67,7 @@ export class Fuzzer {
       mishaps.end();
       await settle(world, users);
       await checkPromises(world, ledger);
+      await checkPhotos(world, ledger);
       if (seed % 2 === 1 && world.devices.length > 1) {
         await checkRefill(world, { dice, ledger, actions: userActions, trace });
       }

@@ -4,7 +4,8 @@ import type { World } from '../support/World';
 /** The draft's 300 ms, and time for the slowest store to answer. */
 const storedWithinMs = 500;
 
-const wordPattern = /w\d+w/g;
+/** A photo's id counts as a word while its address is whole. */
+const wordPattern = /w\d+w|(?<=\]\(photos\/)[\w-]+(?=\.jpg#4x3\))/g;
 
 interface Debt {
   device: Device;

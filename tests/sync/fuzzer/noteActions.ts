@@ -17,7 +17,7 @@ function writing(user: User) {
   return user.draft!;
 }
 
-function changeLines(user: User, change: (lines: string[], at: number) => void) {
+export function changeLines(user: User, change: (lines: string[], at: number) => void) {
   const draft = writing(user);
   const lines = draft.body.split('\n');
   change(lines, user.dice.below(lines.length));
@@ -60,7 +60,8 @@ export const noteActions = [
   action("changes a line's marker", 3, (user) =>
     changeLines(user, (lines, at) => {
       const marker = user.dice.pick(['', '## ', '- [ ] ', '- [x] ']);
-      lines[at] = marker + lines[at]!.slice(lineShape(lines[at]!).contentStart);
+      const { kind, contentStart } = lineShape(lines[at]!);
+      lines[at] = marker + lines[at]!.slice(kind === 'photo' ? 0 : contentStart);
     }),
   ),
   action('settles a conflict', 6, (user) => {

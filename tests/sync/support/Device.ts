@@ -1,4 +1,4 @@
-import { createHttpServices, DeviceSettings, openWorkspace } from '@notebook/client';
+import { createHttpServices, DeviceSettings, openWorkspace, PhotoFiles } from '@notebook/client';
 import type { Clock, LifecycleEvent, Workspace } from '@notebook/client';
 import { createTestPorts, MemoryStorage } from '@notebook/client/testing';
 import { withReplicaOf } from '../../../packages/client/src/stores/account/withReplicaOf';
@@ -90,7 +90,10 @@ export class Device {
 
   /** Moves the account's notebook out, and goes on without an account. */
   async keepWithoutAccount() {
-    await this.withNoAccountReplica((own) => own.adopt(this.app.replica));
+    await this.withNoAccountReplica(async (own, area) => {
+      await new PhotoFiles(area, this.app.ports.clock).adopt(this.app.area);
+      await own.adopt(this.app.replica);
+    });
     await this.signOut();
     await this.launch(null);
   }
@@ -100,9 +103,11 @@ export class Device {
     await this.world.clock.until(this.app.close());
     await this.relaunch();
     await meanwhile();
-    await this.withNoAccountReplica((own, area) =>
-      this.app.replica.adopt(own).then(() => area.erase()),
-    );
+    await this.withNoAccountReplica(async (own, area) => {
+      await this.app.photos.adopt(area);
+      await this.app.replica.adopt(own);
+      await area.erase();
+    });
   }
 
   goOffline() {

@@ -50,23 +50,28 @@ export class Link {
     const { clock, server } = this.world;
     const path = url.replace('http://server', '');
     const bytes = body?.length ?? 0;
-    const call = { method, path, body: body && JSON.parse(body), bytes, at: clock.now() };
+    const isFile = body instanceof Uint8Array;
+    const payload = isFile ? Buffer.from(body) : body;
+    const json = isFile ? undefined : body && JSON.parse(body);
+    const call = { method, path, body: json, bytes, at: clock.now() };
     this.calls.push(call);
     const fate = this.isUp ? this.fateOf(call) : 'no-network';
     const restores = this.world.restores;
     return new Promise((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('Aborted')));
-      const answer = (status: number, text: string) =>
-        clock.after(this.timeFor(text.length), () => resolve({ status, text: async () => text }));
+      const answer = (status: number, raw: Buffer) =>
+        clock.after(this.timeFor(raw.length), () =>
+          resolve({ status, text: async () => String(raw), arrayBuffer: async () => raw }),
+        );
       if (fate === 'no-network') return reject(new TypeError('Failed to fetch'));
-      if (typeof fate === 'object') return answer(fate.status, fate.text);
+      if (typeof fate === 'object') return answer(fate.status, Buffer.from(fate.text));
       if (fate === 'request-lost') return;
       clock.after(fate === 'late' ? lateMs : this.timeFor(bytes), async () => {
         // No connection outlives a restore, and an upload that was cut off never arrives whole.
         if (restores !== this.world.restores || (signal.aborted && fate !== 'late')) return;
-        const reply = await server.app.inject({ method, url: path, headers, payload: body });
+        const reply = await server.app.inject({ method, url: path, headers, payload });
         if (reply.statusCode >= 500) throw new Error(`${method} ${path} failed: ${reply.body}`);
-        if (fate === 'delivered' && this.isUp) answer(reply.statusCode, reply.body);
+        if (fate === 'delivered' && this.isUp) answer(reply.statusCode, reply.rawPayload);
       });
     });
   }

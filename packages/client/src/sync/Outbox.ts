@@ -1,4 +1,4 @@
-import { collectionNames, collections, isDeleted } from '@notebook/model';
+import { collectionNames, collections, isDeleted, quotaExceeded } from '@notebook/model';
 import type { CollectionName, PersonalDocument, Refusal } from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Replica } from '../replica';
@@ -53,6 +53,15 @@ export class Outbox {
 
   park(collection: CollectionName, id: string, copy: unknown, refusal: Refusal): void {
     runInAction(() => this.parked.set(keyOf(collection, id), { copy, refusal }));
+  }
+
+  /** Once there may be room again. */
+  unparkOverQuota(): void {
+    runInAction(() => {
+      for (const [key, { refusal }] of this.parked) {
+        if (refusal.code === quotaExceeded) this.parked.delete(key);
+      }
+    });
   }
 
   unparkAll(): void {

@@ -173,6 +173,8 @@ export class SyncEngine {
 
   private hear({ type }: News) {
     if (!this.isActive) return;
+    if (type === 'account' || type === 'foreground' || type === 'ready')
+      this.outbox.unparkOverQuota();
     // A server on the same machine still answers, so only a failed request proves "offline".
     if (type === 'account' || type === 'dropped' || type === 'offline') this.pullSoon();
     if (type === 'online' || (type === 'foreground' && !this.liveConnected))

@@ -51,7 +51,7 @@ export async function openWorkspace(
     onClose: (release) => releases.push(release),
   };
   const photos = new PhotoStore(core);
-  const notes = createNoteStores(core);
+  const notes = createNoteStores({ ...core, photos });
   const groups = createGroupStores({ ...core, ...notes });
   const search = createSearchStores({ ...core, ...groups });
   const reading = createReadingStores({ ...core, ...search });

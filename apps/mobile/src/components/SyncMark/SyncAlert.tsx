@@ -20,7 +20,7 @@ function stateToShow(workspace: Workspace): SyncState | null {
   const quiet =
     state === 'idle' ||
     state === 'no-account' ||
-    (state === 'sending' && workspace.sync.unsentCount < backlog);
+    (state === 'sending' && workspace.sync.unsentCount + workspace.photos.unsentCount < backlog);
   return quiet ? null : state;
 }
 

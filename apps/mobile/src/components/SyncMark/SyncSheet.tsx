@@ -26,6 +26,7 @@ export const SyncSheet = observer(function SyncSheet({ onClose }: { onClose(): v
   async function syncNow() {
     setBusy(true);
     await workspace.sync.syncNow();
+    void workspace.photos.confirm();
     setBusy(false);
   }
 

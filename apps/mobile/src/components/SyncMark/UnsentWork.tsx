@@ -1,5 +1,5 @@
 import type { ShareCommand, UnsentDocument } from '@notebook/client';
-import type { Refusal } from '@notebook/model';
+import { quotaExceeded, type Refusal } from '@notebook/model';
 import type { TFunction } from 'i18next';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
@@ -19,7 +19,7 @@ export const UnsentWork = observer(function UnsentWork({
   onLeave(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { sync, notebook } = useWorkspace();
+  const { sync, photos, notebook } = useWorkspace();
   const waiting = sync.outbox.documents.filter(({ refusal }) => !refusal);
 
   function documentRow(unsent: UnsentDocument) {
@@ -69,11 +69,18 @@ export const UnsentWork = observer(function UnsentWork({
     );
   }
 
+  const photosRefused = photos.obstacle === 'quota' || photos.obstacle === 'refused';
+  const photoRows =
+    photos.unsentCount > 0
+      ? [<Row key="photos" label={t('sync.photos', { count: photos.unsentCount })} />]
+      : [];
   const refusedRows = [
+    ...(photosRefused ? photoRows : []),
     ...sync.outbox.refused.map(documentRow),
     ...sync.shares.refused.map(shareRow),
   ];
   const waitingRows = [
+    ...(photosRefused ? [] : photoRows),
     ...sync.shares.pending.map(shareRow),
     ...waiting.slice(0, mostShown).map(documentRow),
   ];
@@ -91,7 +98,8 @@ export const UnsentWork = observer(function UnsentWork({
   );
 });
 
-function reasonOf({ status }: Refusal, t: TFunction): string {
+function reasonOf({ status, code }: Refusal, t: TFunction): string {
+  if (code === quotaExceeded) return t('sync.refusal.full');
   if (status === 413) return t('sync.refusal.tooLarge');
   return t(status === 403 || status === 404 ? 'sync.refusal.noAccess' : 'sync.refusal.invalid');
 }

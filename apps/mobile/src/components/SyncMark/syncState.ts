@@ -1,18 +1,42 @@
 import type { SyncObstacle, Workspace } from '@notebook/client';
+import { quotaExceeded } from '@notebook/model';
 
 type StorageState = 'storage' | 'account-only';
+type FullState = 'full' | 'full-for-photos';
 
 export type SyncState =
-  SyncObstacle | StorageState | 'damaged' | 'no-account' | 'refused' | 'sending' | 'idle';
+  | SyncObstacle
+  | StorageState
+  | 'damaged'
+  | 'no-account'
+  | FullState
+  | 'refused'
+  | 'photos-waiting'
+  | 'sending'
+  | 'idle';
+
+const faults: SyncState[] = [
+  'storage',
+  'account-only',
+  'damaged',
+  'full',
+  'full-for-photos',
+  'refused',
+  'unauthorized',
+];
 
 /** The one thing most worth saying about sync just now. */
-export function syncState({ sync, notebook, userId }: Workspace): SyncState {
+export function syncState({ sync, photos, notebook, userId }: Workspace): SyncState {
   if (sync.status === 'storage-failure') return storageState(sync);
   if (notebook.damaged.length > 0) return 'damaged';
   if (userId === null) return 'no-account';
   if (sync.obstacle) return sync.obstacle;
-  if (sync.outbox.refused.length + sync.shares.refused.length > 0) return 'refused';
-  return sync.status === 'sending' ? 'sending' : 'idle';
+  if (sync.outbox.refused.some(({ refusal }) => refusal?.code === quotaExceeded)) return 'full';
+  if (photos.obstacle === 'quota') return 'full-for-photos';
+  const refusedCount = sync.outbox.refused.length + sync.shares.refused.length;
+  if (refusedCount > 0 || photos.obstacle === 'refused') return 'refused';
+  if (photos.obstacle) return 'photos-waiting';
+  return sync.status === 'sending' || photos.unsentCount > 0 ? 'sending' : 'idle';
 }
 
 /** What a failing store comes to: nothing keeps the work, or only the account does. */
@@ -21,5 +45,5 @@ export function storageState(sync: Workspace['sync']): StorageState {
 }
 
 export function isFault(state: SyncState): boolean {
-  return ['storage', 'account-only', 'damaged', 'refused', 'unauthorized'].includes(state);
+  return faults.includes(state);
 }

@@ -10,6 +10,7 @@ import { DataSection, PrivacySection } from './DataSection';
 import { LeavingSection } from './LeavingSection';
 import { MethodsSection } from './methods/MethodsSection';
 import { PreferenceSections } from './PreferenceSections';
+import { StorageSection } from './StorageSection';
 
 export const ProfilePanel = observer(function ProfilePanel(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export const ProfilePanel = observer(function ProfilePanel(): ReactNode {
       <PreferenceSections />
       <AlertSetting />
       {account && <MethodsSection account={account} />}
+      {account && <StorageSection />}
       <DataSection />
       <PrivacySection />
       {account && <LeavingSection account={account} />}

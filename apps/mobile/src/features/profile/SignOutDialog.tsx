@@ -23,7 +23,7 @@ export const SignOutDialog = observer(function SignOutDialog({
   const { t } = useTranslation();
   const { session } = useClient();
   const workspace = useWorkspace();
-  const { sync, trash } = workspace;
+  const { sync, photos, trash } = workspace;
   const exporting = useExport();
   const { busy, run } = useAccountAction();
   const [check] = useState(() => new SignOutCheck(workspace));
@@ -61,9 +61,10 @@ export const SignOutDialog = observer(function SignOutDialog({
   const count = sync.unsentCount;
   const { replies } = check;
   const isExpired = account.standing === 'expired';
-  const hasUnsent = count + replies.length > 0;
+  const hasUnsent = count + photos.unsentCount + replies.length > 0;
   const reasons = [
     count > 0 && t('account.signOut.unsent', { count }),
+    photos.unsentCount > 0 && t('sync.storage.signOut', { count: photos.unsentCount }),
     (isExpired || check.server === 'unconfirmed') && t('account.signOut.unconfirmed'),
     isExpired && t('account.signOut.signInFirst'),
     replies.length > 0 && t('account.signOut.replies', { count: replies.length }),

@@ -14,6 +14,11 @@ export const sync = {
     idle: 'Everything is saved to your account.',
     sending: 'Sending your latest changes.',
     refused: 'The server turned some changes down. They are still on this device.',
+    full: 'Your account is full. New writing stays on this device, and goes up by itself once you delete some notes or photos.',
+    'full-for-photos':
+      'Your account has no room for more photos. They stay on this device, and go up once you remove others. Your writing still syncs.',
+    'photos-waiting':
+      'Some photos have not got through yet. They are saved on this device, and go up by themselves.',
     'no-account': 'You have no account, so your work is on this device only.',
     network:
       'No connection. Keep writing: your work is saved on this device, and goes up by itself.',
@@ -41,6 +46,22 @@ export const sync = {
   refused: 'Turned down',
   more_one: 'and {{count, number}} more',
   more_other: 'and {{count, number}} more',
+  photos_one: '{{count, number}} photo',
+  photos_other: '{{count, number}} photos',
+  storage: {
+    title: 'Storage',
+    used: '{{used, number}} MB of {{quota, number}} MB used',
+    ofPhotos: 'Photos take {{photos, number}} MB',
+    full: 'No room for more photos. Remove some to add others.',
+    unknown: 'Your account’s use shows when you are online',
+    keepAll: 'Keep all photos on this device',
+    keepAllDetail:
+      'They show without a connection. Otherwise those from other devices are fetched as you open them.',
+    signOut_one:
+      '{{count, number}} photo exists only on this device. Signing out erases it. “Export all notes as Markdown” keeps it.',
+    signOut_other:
+      '{{count, number}} photos exist only on this device. Signing out erases them. “Export all notes as Markdown” keeps them.',
+  },
   deletion: '{{kind}} · deletion',
   share: 'Share with a group',
   unshare: 'Stop sharing',
@@ -56,6 +77,7 @@ export const sync = {
     preferences: 'Preferences',
   },
   refusal: {
+    full: 'There is no room for it in your account',
     tooLarge: 'It is too large to send. Shorten it, or move part of it elsewhere.',
     noAccess: 'You no longer have access',
     invalid: 'Part of it is too long or not valid. Edit it, and it is sent again.',

@@ -17,6 +17,11 @@ export const sync: Translation<typeof english> = {
     idle: 'Todo está guardado en tu cuenta.',
     sending: 'Enviando tus últimos cambios.',
     refused: 'El servidor rechazó algunos cambios. Siguen en este dispositivo.',
+    full: 'Tu cuenta está llena. Lo que escribas se queda en este dispositivo y se enviará solo cuando elimines algunas notas o fotos.',
+    'full-for-photos':
+      'Tu cuenta no tiene espacio para más fotos. Se quedan en este dispositivo y se enviarán cuando quites otras. Tus textos se siguen sincronizando.',
+    'photos-waiting':
+      'Algunas fotos aún no se han enviado. Están guardadas en este dispositivo y se enviarán solas.',
     'no-account': 'No tienes cuenta, así que tu trabajo está solo en este dispositivo.',
     network:
       'Sin conexión. Sigue escribiendo: todo queda guardado en este dispositivo y se enviará automáticamente.',
@@ -45,6 +50,22 @@ export const sync: Translation<typeof english> = {
   refused: 'Rechazado',
   more_one: 'y {{count, number}} más',
   more_other: 'y {{count, number}} más',
+  photos_one: '{{count, number}} foto',
+  photos_other: '{{count, number}} fotos',
+  storage: {
+    title: 'Almacenamiento',
+    used: '{{used, number}} MB de {{quota, number}} MB en uso',
+    ofPhotos: 'Las fotos ocupan {{photos, number}} MB',
+    full: 'No hay espacio para más fotos. Quita algunas para añadir otras.',
+    unknown: 'El uso de tu cuenta se muestra cuando hay conexión',
+    keepAll: 'Guardar todas las fotos en este dispositivo',
+    keepAllDetail:
+      'Se ven sin conexión. Si no, las de otros dispositivos se descargan al abrirlas.',
+    signOut_one:
+      '{{count, number}} foto existe solo en este dispositivo. Si cierras sesión, se borra. Usa «Exportar todas las notas en Markdown» para conservarla.',
+    signOut_other:
+      '{{count, number}} fotos existen solo en este dispositivo. Si cierras sesión, se borran. Usa «Exportar todas las notas en Markdown» para conservarlas.',
+  },
   deletion: '{{kind}} · eliminación',
   share: 'Compartir con un grupo',
   unshare: 'Dejar de compartir',
@@ -60,6 +81,7 @@ export const sync: Translation<typeof english> = {
     preferences: 'Preferencias',
   },
   refusal: {
+    full: 'No hay espacio para esto en tu cuenta',
     tooLarge: 'Es demasiado grande para enviarlo. Acórtalo o mueve una parte a otro lugar.',
     noAccess: 'Ya no tienes acceso',
     invalid: 'Una parte es demasiado larga o no es válida. Edítalo y se enviará de nuevo.',

@@ -17,6 +17,11 @@ export const sync: Translation<typeof english> = {
     idle: 'Tudo está salvo na sua conta.',
     sending: 'Enviando suas últimas alterações.',
     refused: 'O servidor recusou algumas alterações. Elas continuam neste aparelho.',
+    full: 'Sua conta está cheia. O que você escrever fica neste aparelho e é enviado sozinho quando você excluir algumas notas ou fotos.',
+    'full-for-photos':
+      'Sua conta não tem espaço para mais fotos. Elas ficam neste aparelho e são enviadas quando você remover outras. Seus textos continuam sincronizando.',
+    'photos-waiting':
+      'Algumas fotos ainda não foram enviadas. Elas estão salvas neste aparelho e serão enviadas sozinhas.',
     'no-account': 'Você está sem conta, então o que você escreve fica só neste aparelho.',
     network:
       'Sem conexão. Continue escrevendo: tudo fica salvo neste aparelho e será enviado automaticamente.',
@@ -45,6 +50,22 @@ export const sync: Translation<typeof english> = {
   refused: 'Recusado',
   more_one: 'e mais {{count, number}}',
   more_other: 'e mais {{count, number}}',
+  photos_one: '{{count, number}} foto',
+  photos_other: '{{count, number}} fotos',
+  storage: {
+    title: 'Armazenamento',
+    used: '{{used, number}} MB de {{quota, number}} MB em uso',
+    ofPhotos: 'As fotos ocupam {{photos, number}} MB',
+    full: 'Não há espaço para mais fotos. Remova algumas para adicionar outras.',
+    unknown: 'O uso da sua conta aparece quando há conexão',
+    keepAll: 'Manter todas as fotos neste aparelho',
+    keepAllDetail:
+      'Elas aparecem sem conexão. Sem isto, as de outros aparelhos são baixadas quando você as abre.',
+    signOut_one:
+      '{{count, number}} foto existe só neste aparelho. Se sair, ela é apagada. Use “Exportar todas as notas em Markdown” para guardá-la.',
+    signOut_other:
+      '{{count, number}} fotos existem só neste aparelho. Se sair, elas são apagadas. Use “Exportar todas as notas em Markdown” para guardá-las.',
+  },
   deletion: '{{kind}} · exclusão',
   share: 'Compartilhar com um grupo',
   unshare: 'Parar de compartilhar',
@@ -60,6 +81,7 @@ export const sync: Translation<typeof english> = {
     preferences: 'Preferências',
   },
   refusal: {
+    full: 'Não há espaço para isto na sua conta',
     tooLarge: 'É grande demais para enviar. Encurte ou mova uma parte para outro lugar.',
     noAccess: 'Você não tem mais acesso',
     invalid: 'Uma parte é longa demais ou inválida. Edite, e o envio é refeito.',

@@ -1,7 +1,7 @@
 import { exportedCollections } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Replica } from '../../replica';
-import type { WorkspaceCore } from '../../workspace';
+import type { Workspace } from '../../workspace';
 import type { JoinAnswer, SessionVault } from './SessionVault';
 import { withReplicaOf } from './withReplicaOf';
 
@@ -21,7 +21,7 @@ export class JoinOffer {
   postponed = false;
 
   constructor(
-    private readonly workspace: WorkspaceCore,
+    private readonly workspace: Workspace,
     private readonly vault: SessionVault,
     private readonly inTurn: (job: () => Promise<void>) => Promise<void>,
   ) {
@@ -44,9 +44,10 @@ export class JoinOffer {
 
   accept(): Promise<void> {
     return this.inTurn(async () => {
-      const { ports, replica } = this.workspace;
+      const { ports, replica, photos } = this.workspace;
       await this.keepAnswer('accepted');
       const oldArea = await withReplicaOf(null, ports, async (other, area) => {
+        await photos.adopt(area);
         await replica.adopt(other);
         await replica.flush();
         return area;

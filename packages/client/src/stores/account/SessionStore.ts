@@ -3,6 +3,7 @@ import type { MailDelivery, ProviderProof, ResetLink } from '@notebook/model';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { RefusedError, type Ports } from '../../ports';
 import { openWorkspace, type Workspace } from '../../workspace';
+import { PhotoFiles } from '../photos';
 import type { DeviceSettings } from '../preferences';
 import { AccountStore } from './AccountStore';
 import { JoinOffer } from './JoinOffer';
@@ -173,7 +174,8 @@ export class SessionStore {
   private async copyWorkTo(userId: string | null) {
     const workspace = this.workspace!;
     await workspace.replica.flush();
-    await withReplicaOf(userId, this.ports, async (replica) => {
+    await withReplicaOf(userId, this.ports, async (replica, area) => {
+      await new PhotoFiles(area, this.ports.clock).adopt(workspace.area);
       await replica.adopt(workspace.replica);
       await replica.saveMany('notes', await workspace.community.unsentReplies());
       await replica.flush();

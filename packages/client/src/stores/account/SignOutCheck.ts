@@ -19,13 +19,14 @@ export class SignOutCheck {
 
   /** Whether anything may exist only on this device. Observable. */
   get isRisky(): boolean {
-    const unsent = this.workspace.sync.unsentCount + this.replies.length;
+    const { sync, photos } = this.workspace;
+    const unsent = sync.unsentCount + photos.unsentCount + this.replies.length;
     return unsent > 0 || this.server === 'unconfirmed';
   }
 
   /** Sends what is waiting, and says whether signing out now loses nothing. */
   async run(): Promise<boolean> {
-    const { community, sync, ports } = this.workspace;
+    const { community, sync, photos, ports } = this.workspace;
     const replies = await community.unsentReplies();
     runInAction(() => (this.replies = replies.map(({ body }) => body)));
     await new Promise<void>((resolve) => {
@@ -35,7 +36,11 @@ export class SignOutCheck {
         resolve();
       };
       const stopWaiting = ports.clock.after(patienceMs, () => finish(false));
-      void sync.confirm().then(finish);
+      // The server knows which photos it lacks only once it has the words.
+      void sync
+        .confirm()
+        .then((hasWords) => hasWords && photos.confirm())
+        .then(finish);
     });
     return !this.isRisky;
   }

@@ -10,6 +10,7 @@ import { runInAction } from 'mobx';
 import type { Notice } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { continueElsewhere } from './continueElsewhere';
+import type { PhotoStore } from '../photos';
 import type { HistoryStore } from './HistoryStore';
 import { NoteDraft, type NoteFields } from './NoteDraft';
 import type { Trash } from './Trash';
@@ -28,7 +29,7 @@ export class NoteStore {
   private readonly users = new Map<NoteDraft, number>();
 
   constructor(
-    private readonly workspace: WorkspaceCore,
+    private readonly workspace: WorkspaceCore & { photos: PhotoStore },
     private readonly history: HistoryStore,
     private readonly trash: Trash,
   ) {
@@ -108,12 +109,14 @@ export class NoteStore {
 
   /** Observable. */
   statusOf(id: string): NoteStatus {
-    const { replica, sync } = this.workspace;
+    const { replica, sync, photos } = this.workspace;
     const refusal = sync.outbox.refusalOf('notes', id);
     const local = replica.unsentCopy('notes', id);
     const isInAccount = replica.hasCopy('notes', id) && !local;
     if (!replica.storageFailure) {
-      return refusal ? { kind: 'refused', refusal } : { kind: isInAccount ? 'saved' : 'on-device' };
+      if (refusal) return { kind: 'refused', refusal };
+      const isWhole = isInAccount && !photos.hasUnsentIn(replica.get('notes', id)?.body ?? '');
+      return { kind: isWhole ? 'saved' : 'on-device' };
     }
     if (isInAccount) return { kind: 'in-account' };
     const canGo = local && !refusal && fitsNote(local.title, local.body) && sync.isGettingThrough;

@@ -1,4 +1,5 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { PhotoStore } from '../photos';
 import { HistoryStore } from './HistoryStore';
 import { NoteStore } from './NoteStore';
 import { Trash } from './Trash';
@@ -9,7 +10,7 @@ export interface NoteStores {
   history: HistoryStore;
 }
 
-export function createNoteStores(workspace: WorkspaceCore): NoteStores {
+export function createNoteStores(workspace: WorkspaceCore & { photos: PhotoStore }): NoteStores {
   const history = new HistoryStore(workspace);
   const trash = new Trash(workspace, history);
   return { notes: new NoteStore(workspace, history, trash), trash, history };

@@ -17,7 +17,7 @@ export interface QueueParts {
   fetchNext(): Promise<boolean>;
 }
 
-/** Sends files one at a time, beside the words' queue and never ahead of it in any line. */
+/** Sends files one at a time, apart from the words. A file that nothing names stays here. */
 export class PhotoQueue {
   isOverQuota = false;
   /** The last request got no answer, or a fault of the server's. */
@@ -25,7 +25,7 @@ export class PhotoQueue {
   /** Set aside until the next launch or manual sync. */
   readonly refused = observable.set<string>();
   /** What the server asked for, which only its History may name. */
-  private readonly wanted = observable.set<string>();
+  private wanted: string[] = [];
   private readonly backoff: Backoff;
   private round: Promise<void> | null = null;
   private isWoken = false;
@@ -37,10 +37,10 @@ export class PhotoQueue {
     makeObservable(this, { isOverQuota: observable, isStuck: observable, unsent: computed });
   }
 
-  /** A photo that was taken out again before it was sent, and is in no History, stays here. */
+  /** Those in notes. History is a safety net, not work that the user is waiting for. */
   get unsent(): string[] {
     const { files, mentions } = this.parts;
-    return [...files.unsent].filter((id) => mentions.isInNote(id) || this.wanted.has(id));
+    return [...files.unsent].filter((id) => mentions.isInNote(id));
   }
 
   wake(): void {
@@ -98,7 +98,8 @@ export class PhotoQueue {
   }
 
   private get nextToSend() {
-    return this.unsent.find((id) => !this.refused.has(id));
+    const isDue = (id: string) => this.parts.files.unsent.has(id) && !this.refused.has(id);
+    return this.unsent.find(isDue) ?? this.wanted.find(isDue);
   }
 
   private async askWhatIsMissing() {
@@ -108,7 +109,7 @@ export class PhotoQueue {
     try {
       const held = (await service.missing()).filter((id) => files.held.has(id));
       for (const id of held) if (!files.unsent.has(id)) files.update(id, { state: 'unsent' });
-      runInAction(() => this.wanted.replace(held));
+      this.wanted = held;
       if (this.isOverQuota) await this.lookForRoom();
     } catch (error) {
       this.isCheckDue = true;

@@ -60,8 +60,8 @@ export class PhotoStore {
     return queue.unsent.every((id) => queue.refused.has(id)) ? 'refused' : null;
   }
 
-  isUnsent(id: string): boolean {
-    return this.queue !== null && this.files.unsent.has(id);
+  hasUnsentIn(text: string): boolean {
+    return this.unsentCount > 0 && photoIdsIn(text).some((id) => this.files.unsent.has(id));
   }
 
   get keepsAll(): boolean {

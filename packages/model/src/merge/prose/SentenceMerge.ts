@@ -1,3 +1,4 @@
+import { readPhotoLine, writePhotoLine } from '../../photos';
 import type { Versions } from '../Versions';
 import { alignVersions, type Row } from './alignVersions';
 import { combineAdditions, combineBeforeStop, longerForm } from './combineAdditions';
@@ -85,6 +86,8 @@ export class SentenceMerge {
     const [base, local, remote] = [forms.base?.text, forms.local.text, forms.remote.text];
     const isAtEnd = row.base !== undefined && this.base.endsLine(row.base);
     const bothChanged = local !== base && remote !== base && local !== remote;
+    const photo = bothChanged && mergeCaptions({ base, local, remote });
+    if (photo) return this.add([{ ...forms, text: photo }], forms);
     const ending = isAtEnd && this.mergeEndings(row, forms, bothChanged);
     if (ending) return this.add([ending], ending);
     let text: string | undefined = local === base ? remote : local;
@@ -150,4 +153,13 @@ export class SentenceMerge {
       remote: remote && this.remote.formAt(remote),
     };
   }
+}
+
+/** For a photo that both sides captioned: it stays one photo, with the words of both. */
+function mergeCaptions(lines: Versions<string>): string | undefined {
+  const [base, local, remote] = [lines.base ?? '', lines.local, lines.remote].map(readPhotoLine);
+  if (!local || local.id !== remote?.id) return undefined;
+  const captions = { base: base?.caption, local: local.caption, remote: remote.caption };
+  const { pieces } = new SentenceMerge(captions, false);
+  return writePhotoLine(local, pieces.map(({ text }) => text).join(' '));
 }

@@ -1,3 +1,4 @@
+import { photoIdsIn, readPhotoLine } from '../../photos';
 import { foldText } from '../../text';
 import { forEachGap, matchLines, type LinePair } from '../matchLines';
 import type { Sentence } from './splitSentences';
@@ -22,6 +23,7 @@ const mostPlaces = 16;
 const matchers: Matcher[] = [
   matchBy(({ text, line }) => text && line.marker + text),
   matchBy(({ text }) => text),
+  matchBy(({ text }) => readPhotoLine(text)?.id ?? ''),
   matchAlike,
   matchBy(({ text }) => foldText(text.slice(0, 3))),
   matchBy(({ text, line }) => (text ? '' : `${line.marker}\n`)),
@@ -36,7 +38,8 @@ export function linkSentences(before: Sentences, after: Sentences): Link[] {
   }));
   links.forEach((link, index) => {
     const [previous, next] = [links[index - 1], links[index + 1]];
-    if (before[link.before[0]]!.text === after[link.after[0]]!.text) return;
+    const [old, changed] = [before[link.before[0]]!.text, after[link.after[0]]!.text];
+    if (old === changed || (readPhotoLine(old) && readPhotoLine(changed))) return;
     const roomBefore: Range = [previous?.before[1] ?? 0, next?.before[0] ?? before.length];
     const roomAfter: Range = [previous?.after[1] ?? 0, next?.after[0] ?? after.length];
     widen(after, link.after, roomAfter, before.slice(...link.before));
@@ -49,7 +52,10 @@ function match(a: Sentences, b: Sentences, level: number): LinePair[] {
   const matcher = matchers[level];
   if (!matcher || a.length === 0 || b.length === 0) return [];
   const pairs: LinePair[] = [];
-  forEachGap(matcher(a, b), [a.length, b.length], (from, to, isLast) => {
+  const found = matcher(a, b).filter(
+    ([i, j]) => mayBecome(a[i]!, b[j]!) && mayBecome(b[j]!, a[i]!),
+  );
+  forEachGap(found, [a.length, b.length], (from, to, isLast) => {
     if (from[0] < to[0] && from[1] < to[1]) {
       const between = match(a.slice(from[0], to[0]), b.slice(from[1], to[1]), level + 1);
       for (const [i, j] of between) pairs.push([from[0] + i, from[1] + j]);
@@ -57,6 +63,12 @@ function match(a: Sentences, b: Sentences, level: number): LinePair[] {
     if (!isLast) pairs.push(to);
   });
   return pairs;
+}
+
+/** One photo is no edit of another, however alike their lines are. */
+function mayBecome(from: Sentence, to: Sentence): boolean {
+  const photo = readPhotoLine(from.text);
+  return !photo || photoIdsIn(to.text).includes(photo.id);
 }
 
 function matchBy(keyOf: (sentence: Sentence) => string): Matcher {
@@ -113,7 +125,9 @@ function widen(sentences: Sentences, range: Range, room: Range, whole: Sentences
   for (const { text } of whole) count(wordsOf(text), 1);
   for (const { text } of sentences.slice(...range)) count(wordsOf(text), -1);
   const takes = (index: number) => {
-    const words = wordsOf(sentences[index]!.text);
+    const sentence = sentences[index]!;
+    if (!whole.some((other) => mayBecome(sentence, other))) return false;
+    const words = wordsOf(sentence.text);
     const isPart = 2 * words.filter((word) => missing.get(word)! > 0).length > words.length;
     if (isPart) count(words, -1);
     return isPart;

@@ -10,7 +10,7 @@ export interface Line {
   tail: string;
 }
 
-/** A line without words has one sentence, which is empty. */
+/** A line without words has one sentence, which is empty. A photo line is one sentence. */
 export interface Sentence {
   text: string;
   start: number;
@@ -40,7 +40,8 @@ export function splitSentences(text: string, spansWhole = false): Sentence[] {
   const sentences: Sentence[] = [];
   let lineStart = 0;
   for (const written of splitLines(text)) {
-    const marker = written.slice(0, lineShape(written).contentStart);
+    const { kind, contentStart } = lineShape(written);
+    const marker = kind === 'photo' ? '' : written.slice(0, contentStart);
     const content = written.slice(marker.length).trimEnd();
     const line = { marker, content, tail: written.slice(marker.length + content.length) };
     const offset = lineStart + marker.length;
@@ -54,7 +55,7 @@ export function splitSentences(text: string, spansWhole = false): Sentence[] {
         gap,
       });
     };
-    for (const [end, next] of gapsBetweenSentences(content, spansWhole)) {
+    for (const [end, next] of kind === 'photo' ? [] : gapsBetweenSentences(content, spansWhole)) {
       add(end);
       [from, gap] = [next, content.slice(end, next)];
     }
