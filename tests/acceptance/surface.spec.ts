@@ -38,6 +38,7 @@ async function openOnPhone(page, fields) {
   await expect(page.getByRole('textbox', { name: 'Note text' })).toBeVisible();
   return {
     phone,
+    surface,
     text: async () => draft.body,
     async press(name) {
       surface.run(name);
@@ -271,3 +272,26 @@ if (phones) {
     await expectShown(page, 'Third time');
   });
 }
+
+test('of many photos only those in view are drawn, each in room that was kept for it', async ({
+  page,
+  open,
+}) => {
+  const lines = Array.from({ length: 40 }, (_, at) => `![](photos/p${at}.jpg#2048x1152)`);
+  const note = await open({ body: ['Slides', ...lines].join('\n') });
+  const frames = textOf(page).locator('.md-frame');
+  const { width, height } = (await frames.first().boundingBox())!;
+  expect(width / height).toBeCloseTo(16 / 9, 1);
+  expect(await frames.count()).toBeLessThan(15);
+  expect((await textOf(page).boundingBox())!.height).toBeGreaterThan(38 * height);
+  if (!phones) return;
+
+  // A phone's page loads nothing by itself.
+  await expect.poll(() => note.surface.wantedPhotos.length).toBe(await frames.count());
+  const uri = `data:image/jpeg;base64,${(await page.screenshot({ type: 'jpeg' })).toString('base64')}`;
+  note.surface.showPhoto('p0', { uri });
+  await expect(frames.first().locator('img')).toHaveJSProperty('naturalWidth', 390);
+  note.surface.edit({ changes: [{ start: 0, end: 0, text: `${lines[9]}\n` }], caret: 0 });
+  await note.press('undo');
+  await expect.poll(note.text).toMatch(/^Slides/);
+});

@@ -38,7 +38,7 @@ async function openNote(fields) {
 }
 
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.clearAllMocks();
   jest.mocked(picker.requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
 });
 afterEach(() => act(close));
