@@ -9,8 +9,6 @@ interface CaptionFieldProps {
   onDone(): void;
 }
 
-const longestCaption = 300;
-
 /** Below its photo, which stays in sight. What was typed is saved however the field is left. */
 export function CaptionField({ caption, onSave, onDone }: CaptionFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +22,6 @@ export function CaptionField({ caption, onSave, onDone }: CaptionFieldProps): Re
           autoFocus
           label={t('photos.caption')}
           enterKeyHint="done"
-          limit={longestCaption}
           value={typed ?? caption}
           onChangeText={setTyped}
           onSubmitEditing={onDone}
