@@ -135,6 +135,35 @@ story(
   },
 );
 
+story('a kept copy undoes nothing in an account that synced before it joined', async (cast) => {
+  const { world, tablet } = cast;
+  const { correctAndDelete } = await writeAfterBackup(cast);
+  await tablet.keepWithoutAccount();
+  await tablet.joinAgain(async () => {
+    await tablet.sync();
+    await correctAndDelete();
+    await tablet.sync();
+  });
+
+  await expectEverywhere(world, [corrected]);
+});
+
+story('a restore just as a kept copy joins loses nothing written in the account', async (cast) => {
+  const { world, phone, tablet, id } = cast;
+  const backup = await world.server.backUp();
+  phone.goOffline();
+  await tablet.keepWithoutAccount();
+  await tablet.joinAgain(async () => {
+    await tablet.sync();
+    tablet.edit(id, () => corrected);
+    await tablet.sync();
+    tablet.goOffline();
+    await world.restore(backup);
+  });
+
+  await expectEverywhere(world, [corrected]);
+});
+
 story('a note kept without an account leaves no words behind when erased', async (cast) => {
   const { world, tablet, id } = cast;
   await tablet.keepWithoutAccount();

@@ -73,14 +73,17 @@ export class Reconciler {
     const joining = withBaseLost(collection, other);
     const { lostBase } = joining;
     // The server can tell which copy is the later, and sends its own again with the answer.
-    const isOnlyPulled = !isWaiting(record) && !record.lineage;
-    if (other.pending && isOnlyPulled) {
-      // Sent again under its id, the op says whether the server's copy is this one's own upload.
-      const refill = refillOf(collection, joining, other.pending.payload);
-      const pending = { ...other.pending, baseRev: null, refill };
-      return this.records.put(collection, id, { ...joining, pending });
+    if ((lostBase || other.pending) && !isWaiting(record)) {
+      // Sent again under its id, an op says whether the server's copy is this one's own upload.
+      const pending = other.pending && {
+        ...other.pending,
+        baseRev: null,
+        refill: refillOf(collection, joining, other.pending.payload),
+      };
+      const { base: doc, baseRev: rev } = record;
+      const displaced = rev === null ? joining.displaced : { rev, doc };
+      return this.records.put(collection, id, { ...joining, pending, displaced });
     }
-    if (lostBase && isOnlyPulled) return this.records.put(collection, id, joining);
     const base = lostBase && isAncestor(record.lineage, lostBase.rev) ? lostBase.doc : null;
     const versions = { base, local: copyIn(joining), remote: copyIn(record) };
     this.storeMerge(collection, id, record, versions);
@@ -94,7 +97,11 @@ export class Reconciler {
 
   /** For a base that a restored server no longer has: the device's copy will refill it. */
   forgetBase<C extends CollectionName>(collection: C, id: string): void {
-    this.records.put(collection, id, withBaseLost(collection, this.records.get(collection, id)));
+    const { displaced, ...stored } = this.freshRecord(collection, id);
+    const record = withBaseLost(collection, stored);
+    if (!displaced) return this.records.put(collection, id, record);
+    const versions = { base: null, local: copyIn(record), remote: displaced.doc };
+    this.storeMerge(collection, id, record, versions);
   }
 
   private takeIn<C extends CollectionName>(
@@ -103,7 +110,7 @@ export class Reconciler {
     current: ServerCopy<Documents[C]>,
     applied = false,
   ) {
-    const { pending, ...record } = this.freshRecord(collection, id);
+    const { pending, displaced: _, ...record } = this.freshRecord(collection, id);
     const { rev, doc, refill } = current;
     const base = commonPast(record, current, applied && pending ? pending.payload : record.base);
     const isRefilled = includesLostBase(record, applied ? pending?.refill : refill);

@@ -44,6 +44,8 @@ export interface ReplicaRecord<T = PersonalDocument> {
   readonly lineage?: Lineage;
   /** A base that the server forgot. The record waits until the server's copy has taken it in. */
   readonly lostBase?: LostBase<T>;
+  /** The account's copy that a joining one replaced, until the server has answered for it. */
+  readonly displaced?: { rev: string; doc: T | null };
   readonly notice?: Notice;
 }
 

@@ -35,8 +35,9 @@ export class RestoreRecovery {
     const { records, reconciler, position } = this.replica;
     const agreed = collectionNames.flatMap((collection) =>
       records.tables[collection].ids().flatMap((id) => {
-        const rev = records.get(collection, id).baseRev;
-        return rev === null ? [] : { collection, id, rev };
+        const { baseRev, displaced } = records.get(collection, id);
+        const rev = baseRev ?? displaced?.rev;
+        return rev ? { collection, id, rev } : [];
       }),
     );
     const { known, head } = await this.ask(
