@@ -29,7 +29,8 @@ export function FormattedBlock({ block, size, onToggleItem }: FormattedBlockProp
 
   const heading = kind === 'heading';
   const lineHeight = Math.round(size * 1.65);
-  const scale = heading ? headingScale(block.level) : 1;
+  // Beside very large text a heading grows less, or a long word would not fit a phone's line.
+  const scale = heading ? 1 + (headingScale(block.level) - 1) * Math.min(1, (22 / size) ** 3) : 1;
   const type = textSize(Math.round(size * scale), Math.max(lineHeight, size * scale * 1.4));
   const marker = listMarker(block);
   const markerWidth = { minWidth: size * 1.5 };

@@ -1,2 +1,3 @@
+export { DrawnBlocks } from './DrawnBlocks';
 export * from './FormattedText';
 export { ShownMatches } from './ShownMatches';

@@ -11,12 +11,13 @@ import { useSendOut } from '@/components/SendOut';
 import { ShareSheet } from '@/components/ShareSheet';
 import { useColumnsCollapsed } from '@/components/layout/useColumnsCollapsed';
 import { useTranslation } from '@/i18n/useTranslation';
-import { AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
+import { afterPaint, AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
 import { FindShortcut } from './bar/FindShortcut';
 import { useFolded } from './head/useFolded';
 import { NoteToolbar } from './NoteToolbar';
 import { PhotoTools } from './photos/PhotoTools';
-import { ReadingView } from './ReadingView';
+import { ReadingView } from './reading/ReadingView';
+import { useReadingPlace } from './reading/useReadingPlace';
 import { Surface } from './surface';
 import { useNoteField } from './useNoteField';
 import { WritingView } from './WritingView';
@@ -37,6 +38,7 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const reading = useLocalSearchParams().view === 'reading';
   const [sharing, setSharing] = useState(false);
   const [surface] = useState(() => new Surface(draft.id));
+  const place = useReadingPlace(draft, reading);
   useLanding(
     draft.id,
     () => ({ ...draft.note, body: draft.body }),
@@ -58,6 +60,12 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
     router.setParams({ view: 'reading' });
   }
 
+  function edit() {
+    router.setParams({ view: undefined });
+    // The editor can scroll only once it is in sight.
+    afterPaint(() => surface.reveal(Math.max(0, Math.floor(place.position))));
+  }
+
   function share() {
     draft.flush();
     setSharing(true);
@@ -76,8 +84,10 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
           {reading && (
             <ReadingView
               draft={draft}
+              place={place}
               awake={inFront}
-              onEdit={() => router.setParams({ view: undefined })}
+              onShare={share}
+              onEdit={edit}
             />
           )}
           {/* Hidden rather than removed, so that the caret and undo outlast a look at the reading view. */}

@@ -6,6 +6,7 @@ import { keeping } from './keeping';
 import { lists } from './lists';
 import { notebook } from './notebook';
 import { photos } from './photos';
+import { pulpit } from './pulpit';
 import { reading } from './reading';
 import { scripture } from './scripture';
 import { suspension } from './suspension';
@@ -23,6 +24,7 @@ export const es = {
   lists,
   notebook,
   photos,
+  pulpit,
   reading,
   scripture,
   suspension,

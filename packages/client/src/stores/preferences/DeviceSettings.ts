@@ -14,6 +14,11 @@ export interface DeviceValues {
   /** When this device first saw notes dated up to each time in the future, the earliest first. */
   stampsAhead: { upTo: Timestamp; seenAt: Timestamp }[];
   readingTextSize: number;
+  /** Where the reading view was last, as an offset in that note's text. */
+  readingPlace: { noteId: string; position: number } | null;
+  /** The sermon being timed, and whether it fills the screen. `since` is null while it is paused. */
+  pulpit: { noteId: string; isOpen: boolean; since: number | null; earlierMs: number } | null;
+  sermonMinutes: number;
   columnsCollapsed: boolean;
   /** Shows Markdown's marks while writing. */
   showMarks: boolean;
@@ -35,6 +40,9 @@ const defaults: DeviceValues = {
   noteSortReversed: false,
   stampsAhead: [],
   readingTextSize: 19,
+  readingPlace: null,
+  pulpit: null,
+  sermonMinutes: 30,
   columnsCollapsed: false,
   showMarks: false,
   keepsAllPhotos: false,

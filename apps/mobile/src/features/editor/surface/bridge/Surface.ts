@@ -36,6 +36,7 @@ export class Surface {
   private link: DraftLink | undefined;
   private send: ((request: EditorRequest) => void) | null = null;
   private wantsFocus = false;
+  private wantsRevealed: number | undefined;
 
   constructor(readonly noteId: string) {
     makeObservable(this, {
@@ -90,6 +91,12 @@ export class Surface {
     this.send?.({ type: 'correct', meant });
   }
 
+  /** Scrolls this place in the stored text to the top. The caret stays where it is. */
+  reveal(position: number): void {
+    this.wantsRevealed = this.send ? undefined : position;
+    this.send?.({ type: 'reveal', position });
+  }
+
   /** Marks the matches and shows the first. Null ends finding. */
   find(sought: Sought | null): void {
     this.sought = sought;
@@ -133,6 +140,7 @@ export class Surface {
     this.link = link;
     if (!send) [this.status, this.wantedPhotos] = [atRest, []];
     if (this.sought) this.find(this.sought);
+    if (this.wantsRevealed !== undefined) this.reveal(this.wantsRevealed);
     if (this.wantsFocus) this.focus();
   }
 }

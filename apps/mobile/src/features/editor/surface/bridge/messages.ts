@@ -69,6 +69,7 @@ export type EditorRequest =
   | { type: 'command'; name: CommandName }
   | { type: 'insert'; words: string }
   | { type: 'correct'; meant: Reference }
+  | { type: 'reveal'; position: number }
   | { type: 'find'; sought: Sought | null }
   | { type: 'photo'; id: string; shown: ShownPhoto }
   | { type: 'focus' | 'blur' | 'forgetUndo' };

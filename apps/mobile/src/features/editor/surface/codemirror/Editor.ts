@@ -28,6 +28,7 @@ import {
   shownDocument,
   source,
   sourceStep,
+  toShown,
   toSource,
   withoutUndo,
 } from './source';
@@ -94,6 +95,8 @@ export class Editor {
         return void editing((text, selection) => insertWords(text, selection, message.words))(view);
       case 'correct':
         return correctAtCaret(view, message.meant);
+      case 'reveal':
+        return this.reveal(message.position);
       case 'find':
         return find(view, message.sought);
       case 'photo':
@@ -169,6 +172,12 @@ export class Editor {
       effects: [StateEffect.reconfigure.of(extensions), EditorView.scrollIntoView(0, { y: 'end' })],
       filter: false,
     });
+  }
+
+  private reveal(position: number) {
+    const { state } = this.view;
+    const shown = toShown(state, Math.min(position, state.field(source).doc.length));
+    this.view.dispatch({ effects: EditorView.scrollIntoView(shown, { y: 'start' }) });
   }
 
   private configure(chosen: EditorSettings) {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTestApp } from '@/testing/openTestApp';
-import { PhotoTools } from './photos/PhotoTools';
+import { PhotoTools } from '../photos/PhotoTools';
+import { ReadingPlace } from './ReadingPlace';
 import { ReadingView } from './ReadingView';
-import { Surface } from './surface';
+import { Surface } from '../surface';
 
 test('the reading view hides the marks, keeps HTML as text, and opens a reference', async () => {
   const { render, workspace, ports } = await openTestApp();
@@ -10,7 +11,13 @@ test('the reading view hides the marks, keeps HTML as text, and opens a referenc
   const draft = notes.open(notes.create({ body: 'A new **standing** in Rom 8:1\n<b>plain</b>' }));
   render(
     <PhotoTools draft={draft} surface={new Surface(draft.id)}>
-      <ReadingView draft={draft} awake={false} onEdit={() => {}} />
+      <ReadingView
+        draft={draft}
+        place={new ReadingPlace(draft.body)}
+        awake={false}
+        onShare={() => {}}
+        onEdit={() => {}}
+      />
     </PhotoTools>,
   );
 
