@@ -7,7 +7,6 @@ export const pulpit = {
   previous: 'Previous page',
   timer: {
     title: 'Timer',
-    label: 'Timer: {{time}} of {{length}}',
     start: 'Start the timer',
     pause: 'Pause the timer',
     reset: 'Back to zero',

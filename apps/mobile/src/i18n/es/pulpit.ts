@@ -10,7 +10,6 @@ export const pulpit: Translation<typeof english> = {
   previous: 'Página anterior',
   timer: {
     title: 'Cronómetro',
-    label: 'Cronómetro: {{time}} de {{length}}',
     start: 'Iniciar el cronómetro',
     pause: 'Pausar el cronómetro',
     reset: 'Poner a cero',

@@ -10,7 +10,6 @@ export const pulpit: Translation<typeof english> = {
   previous: 'Página anterior',
   timer: {
     title: 'Cronômetro',
-    label: 'Cronômetro: {{time}} de {{length}}',
     start: 'Iniciar o cronômetro',
     pause: 'Pausar o cronômetro',
     reset: 'Zerar',

@@ -5,6 +5,11 @@ import { ReadingPlace } from './ReadingPlace';
 import { ReadingView } from './ReadingView';
 import { Surface } from '../surface';
 
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
+
 test('the reading view hides the marks, keeps HTML as text, and opens a reference', async () => {
   const { render, workspace, ports } = await openTestApp();
   const { notes } = workspace;

@@ -44,11 +44,7 @@ export const SermonTimer = observer(function SermonTimer({
         label={t(isRunning ? 'pulpit.timer.pause' : 'pulpit.timer.start')}
         onPress={() => sermon.startOrPause()}
       />
-      <Touchable
-        aria-label={t('pulpit.timer.label', { time, length })}
-        onPress={() => setChoosing(true)}
-        style={styles.time}
-      >
+      <Touchable onPress={() => setChoosing(true)} style={styles.time}>
         <Text color={isOver ? 'danger' : 'ink'} style={styles.digits}>
           {time}
         </Text>
