@@ -2,6 +2,7 @@ import {
   noteReferences,
   parseMarkdown,
   referenceLabel,
+  withoutNoteLinks,
   type Language,
   type List,
   type MarkdownBlock,
@@ -29,7 +30,7 @@ export function noteHandout(note: Note, byline: string, context: HandoutContext)
     language: note.language,
     title: note.title,
     byline,
-    blocks: parseMarkdown(note.body, note),
+    blocks: parseMarkdown(withoutNoteLinks(note.body), note),
     passages: noteReferences(note).map((reference) => passageOf(reference, '', context)),
   };
 }

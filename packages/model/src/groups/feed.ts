@@ -1,3 +1,4 @@
+import { withoutNoteLinks } from '../markdown/noteLinks';
 import Joi from 'joi';
 import type { Page } from '../api';
 import type { Timestamp } from '../calendar';
@@ -79,7 +80,7 @@ export function sharedNoteOf(note: Note, author: Person, speakers: string[]): Sh
     id: note.id,
     author,
     title: note.title,
-    body: note.body,
+    body: withoutNoteLinks(note.body),
     language: note.language,
     studyDate: note.studyDate,
     speakers,

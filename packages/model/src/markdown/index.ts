@@ -3,6 +3,7 @@ export * from './editing';
 export type { StyledSpan, SpanStyle } from './inlineSpans';
 export * from './lineShape';
 export { Nesting } from './Nesting';
+export * from './noteLinks';
 export * from './parseMarkdown';
 export * from './photoWords';
 export * from './plainText';

@@ -2,6 +2,7 @@ import type { SyntaxNode } from '@lezer/common';
 import { Autolink, parser, Strikethrough } from '@lezer/markdown';
 import type { Reference } from '../scripture';
 import { highlightSyntax } from './highlightSyntax';
+import { noteIdIn } from './noteLinks';
 
 export interface SpanStyle {
   bold?: boolean;
@@ -13,6 +14,8 @@ export interface SpanStyle {
   mark?: boolean;
   /** Always http or https. */
   href?: string;
+  /** Another of the writer's notes, which the words link to. */
+  noteId?: string;
   reference?: Reference;
 }
 
@@ -86,7 +89,8 @@ export function inlineSpans(text: string, offset = 0): StyledSpan[] {
       return visitChildren(node, style);
     }
     const link = { open: textOf(open), close: text.slice(close.from, node.to) };
-    const linked = { ...style, link, href: webAddress(textOf(url)) };
+    const noteId = noteIdIn(link.close);
+    const linked = { ...style, link, href: webAddress(textOf(url)), ...(noteId && { noteId }) };
     const mark = { ...style, mark: true };
     const labelled = close.from > open.to;
     advance(labelled ? open.to : url.from, mark);

@@ -3,6 +3,7 @@ import { common } from './common';
 import { editor } from './editor';
 import { groups } from './groups';
 import { keeping } from './keeping';
+import { links } from './links';
 import { lists } from './lists';
 import { notebook } from './notebook';
 import { photos } from './photos';
@@ -21,6 +22,7 @@ export const es = {
   editor,
   groups,
   keeping,
+  links,
   lists,
   notebook,
   photos,

@@ -24,6 +24,7 @@ const oldNotes = [
   '',
   '## The **law**\n1. was *given, __not__ won*\n   - by ~~works~~\n> ==“Grace”==, `as is`',
   'See [this *page*](https://a.org/x_y) or www.b.org/c_d_e, ![map](m.png)\n---\n- [ ]\n>2\\_3',
+  '- Reread [No **con**demnation](notes/a_b-1.md)[\\[2\\]](notes/c.md), then\n[pray](notes/d.md)',
 ];
 
 const steps = (keys: string) =>

@@ -1,6 +1,13 @@
 import type { TextRange } from '../textChange';
 import { Cut } from './Cut';
-import { takesNoLetters, isSpace, lettersOf, textOf, type LetterStyle } from './readLine';
+import {
+  takesNoLetters,
+  isSpace,
+  lettersOf,
+  textOf,
+  type Letter,
+  type LetterStyle,
+} from './readLine';
 import type { TextEdit } from './replaceLines';
 import { typedEmphasis, typedMarker } from './typedMarks';
 
@@ -53,9 +60,15 @@ export function typeText(
 /** Puts words in place of the selection, with a space wherever they would touch their neighbours. */
 export function insertWords(text: string, selection: TextRange, words: string): TextEdit {
   const { head, tail } = new Cut(text, selection);
-  const before = /[^\s([“‘]/.test(head.at(-1)?.text ?? ' ') ? ' ' : '';
-  const after = /[\s.,;:!?)\]”’]/.test(tail[0]?.text ?? '') ? '' : ' ';
+  const [before, after] = spacesAround(head, tail);
   return typeText(text, selection, before + words + after);
+}
+
+export function spacesAround(head: readonly Letter[], tail: readonly Letter[]): [string, string] {
+  return [
+    /[^\s([“‘]/.test(head.at(-1)?.text ?? ' ') ? ' ' : '',
+    /[\s.,;:!?)\]”’]/.test(tail[0]?.text ?? '') ? '' : ' ',
+  ];
 }
 
 /** A link and code end where their letters do, as they have no button to end them. */

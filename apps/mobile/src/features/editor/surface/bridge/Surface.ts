@@ -1,4 +1,4 @@
-import type { Reference } from '@notebook/model';
+import type { LinkTarget, Reference } from '@notebook/model';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { ShownPhoto } from '@/components/photos';
 import type { DraftLink } from './DraftLink';
@@ -8,6 +8,7 @@ import type {
   EditorRequest,
   EditorSettings,
   EditorStatus,
+  LinkOffer,
   OutsideEdit,
   Sought,
   WantedPhoto,
@@ -45,6 +46,7 @@ export class Surface {
       wantedPhotos: observableRef,
       hear: action,
       isFocused: computed,
+      hasCaret: computed,
       isFinding: computed,
       find: action,
       report: action,
@@ -55,6 +57,11 @@ export class Surface {
   /** Observable. True while the text has the caret, and so the keyboard. */
   get isFocused(): boolean {
     return this.status.focused;
+  }
+
+  /** Observable. From the first focus until writing is done, also while a menu has the focus. */
+  get hasCaret(): boolean {
+    return this.status.hasCaret ?? false;
   }
 
   /** Observable. */
@@ -84,6 +91,14 @@ export class Surface {
 
   insert(words: string): void {
     this.send?.({ type: 'insert', words });
+  }
+
+  linkTo(note: LinkTarget): void {
+    this.send?.({ type: 'link', note });
+  }
+
+  offerLink(offer: LinkOffer | null): void {
+    this.send?.({ type: 'offerLink', offer });
   }
 
   /** Writes the passage in place of the inferred reference at the caret. */

@@ -1,4 +1,10 @@
-import type { Reference, ReferenceReading, TextChange, TextRange } from '@notebook/model';
+import type {
+  LinkTarget,
+  Reference,
+  ReferenceReading,
+  TextChange,
+  TextRange,
+} from '@notebook/model';
 import type { ShownPhoto } from '@/components/photos';
 import type { SentChanges } from './ChangeExchange';
 
@@ -32,6 +38,7 @@ export interface EditorSettings {
 
 export interface EditorStatus {
   focused: boolean;
+  hasCaret?: boolean;
   canUndo: boolean;
   canRedo: boolean;
   /** What is on at the caret. */
@@ -40,8 +47,18 @@ export interface EditorStatus {
   /** The reference names no book, as "v. 22", so the note decided what it means. */
   isInferred?: boolean;
   href?: string;
+  /** The note that the link at the caret leads to. */
+  noteId?: string;
+  /** What was typed after an open `[[`. */
+  linkSought?: string;
   /** While finding. `current` counts from 1. */
   matches?: { current: number; count: number };
+}
+
+/** The note that Enter links to, while these are the words after `[[`. */
+export interface LinkOffer {
+  sought: string;
+  note: LinkTarget;
 }
 
 /** An edit that the writer made outside the text, such as adding a photo. Undo takes it back. */
@@ -68,6 +85,8 @@ export type EditorRequest =
   | { type: 'settings'; settings: EditorSettings }
   | { type: 'command'; name: CommandName }
   | { type: 'insert'; words: string }
+  | { type: 'link'; note: LinkTarget }
+  | { type: 'offerLink'; offer: LinkOffer | null }
   | { type: 'correct'; meant: Reference }
   | { type: 'reveal'; position: number }
   | { type: 'find'; sought: Sought | null }

@@ -17,6 +17,7 @@ import { editingKeys } from './editingKeys';
 import { edits } from './edits';
 import { find, finding } from './finding';
 import { incomingPictures } from './incomingPictures';
+import { link, linking, offerLink } from './linking';
 import { notebookTheme, themeVariables } from './notebookTheme';
 import { PhotoFrames } from './PhotoFrames';
 import { photos } from './photos';
@@ -93,6 +94,10 @@ export class Editor {
         return void commands[message.name](view);
       case 'insert':
         return void editing((text, selection) => insertWords(text, selection, message.words))(view);
+      case 'link':
+        return void link(view, message.note);
+      case 'offerLink':
+        return view.dispatch({ effects: offerLink.of(message.offer) });
       case 'correct':
         return correctAtCaret(view, message.meant);
       case 'reveal':
@@ -156,7 +161,7 @@ export class Editor {
       source.init(() => markdown),
       changeable.of(extensionsFor(chosen)),
       [photos(frames), incomingPictures(report)],
-      [edits, editingKeys, clipboard, references, finding, styling, notebookTheme],
+      [edits, editingKeys, linking, clipboard, references, finding, styling, notebookTheme],
       EditorState.lineSeparator.of('\n'),
       EditorView.lineWrapping,
       EditorView.scrollMargins.of(() => ({ bottom: roomBelowCaret })),

@@ -106,6 +106,7 @@ export const notebookTheme = EditorView.theme({
     textUnderlineOffset: '0.2em',
   },
   '.md-href': { color: color('accent'), textDecoration: 'underline' },
+  '.md-noteId': { color: color('accent'), fontFamily: fonts.bold, textDecoration: 'none' },
   '.md-struck:not(.md-mark)': { textDecoration: 'line-through' },
   '.md-mark': { color: color('muted'), fontFamily: fonts.regular },
   '.md-match': {

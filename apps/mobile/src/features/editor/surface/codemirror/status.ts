@@ -5,6 +5,7 @@ import type { EditorStatus, StyleName } from '../bridge/messages';
 import { inferredAtCaret } from './correctAtCaret';
 import { chosenStyle } from './edits';
 import { finding } from './finding';
+import { linkSoughtIn } from './linking';
 import { styleSourceLine } from './references';
 import { source, toSource } from './source';
 
@@ -32,15 +33,22 @@ export function statusOf({ state, hasFocus }: EditorView, hasCaret: boolean): Ed
   // One space on, it is still the reference that was just typed.
   const reach = line.text[start - 1] === ' ' ? start - 1 : start;
   const target = spans.findLast(
-    (span) => (span.reference ?? span.href) && span.start <= start && span.end >= reach,
+    (span) =>
+      (span.reference ?? span.href ?? span.noteId) && span.start <= start && span.end >= reach,
   );
   const found = state.field(finding);
   return {
     focused: hasFocus,
+    hasCaret,
     canUndo: undoDepth(markdown) > 0,
     canRedo: redoDepth(markdown) > 0,
     styles: styles.filter((on): on is StyleName => hasCaret && Boolean(on) && on !== 'code'),
-    ...(hasCaret && { reference: target?.reference, href: target?.href }),
+    ...(hasCaret && {
+      reference: target?.reference,
+      href: target?.href,
+      noteId: target?.noteId,
+      linkSought: linkSoughtIn(state),
+    }),
     isInferred: hasCaret && Boolean(target?.reference && inferredAtCaret(state)),
     matches: found ? { current: found.current + 1, count: found.matches.length } : undefined,
   };

@@ -12,6 +12,7 @@ const spanStyles = [
   'code',
   'mark',
   'href',
+  'noteId',
   'reference',
 ] as const;
 
