@@ -45,6 +45,7 @@ describe('combines without a mark', () => merges([], [
   ['a new line and added words', 'Pray for Ann', 'Pray for Bob|Pray for Anne|Pray on', 'Pray for Ann today', 'Pray for Bob|Pray for Anne today|Pray on'],
   ['two words typed into one empty item', '- [ ] ', '- [ ] milk', '- [ ] eggs', '- [ ] eggs|- [ ] milk'],
   ['two paragraphs that end alike', 'a', 'a|Ours. Amen.', 'a|Theirs. Amen.', 'a|Theirs. Amen.|Ours. Amen.'],
+  ['a highlight and added words', 'Grace alone', '==Grace alone==', 'Grace alone saves', '==Grace alone== saves'],
   ['bold type and added words', 'Grace alone', '**Grace alone**', 'Grace alone saves', '**Grace alone** saves'],
   ['two sentences of one quotation', '*One is. Two is.*', '*One was. Two is.*', '*One is. Two was.*', '*One was. Two was.*'],
   ['added references', 'See', 'See Jo 3.16', 'See v. 5', 'See v. 5 Jo 3.16'],
@@ -63,6 +64,7 @@ describe('keeps both forms of', () => merges(['pair'], [
   ['a reference that added words would change', 'Read 1', 'Read 1 John 4:8', 'Read 1 Peter 2:9', 'Read 1 Peter 2:9|Read 1 John 4:8'],
   ['verses added to a corrected chapter', 'John 3:16', 'John 3:16, 17', 'John 4:16', 'John 4:16|John 3:16, 17'],
   ['a whole quotation, so that its marks stay paired', '**One is. Two is.**', '**One was. Two is.**', '**One will be. Two is.**', '**One will be. Two is.**|**One was. Two is.**'],
+  ['sentences highlighted while one was edited', 'One is. Two is.', '==One is. Two is.==', 'One is. Two was.', 'One is. Two was.|==One is. Two is.=='],
   ['sentences made bold while one was edited', 'One is. Two is.', '**One is. Two is.**', 'One is. Two was.', 'One is. Two was.|**One is. Two is.**'],
   ['a sentence that differs, where there is no base', undefined, 'One. We sing now. End.', 'One. We pray now. End.', 'One. We pray now. We sing now. End.'],
 ]));
@@ -100,6 +102,7 @@ const filler = [
   'Jo 3.16',
   'v.',
   '**',
+  '==',
   '?',
 ];
 const edits = fc.array(fc.tuple(fc.nat(), fc.nat(3), fc.constantFrom(...filler), fc.boolean()), {

@@ -49,7 +49,7 @@ function tearsEmphasis({ text, conflicts }: MergedProse, { local, remote }: Vers
 
 function hasStrayMark(line: string): boolean {
   const content = line.slice(lineShape(line).contentStart);
-  const mark = /[*_~`]|\]\(/;
+  const mark = /[*_~`]|==|\]\(/;
   return (
     mark.test(content) &&
     inlineSpans(content).some(

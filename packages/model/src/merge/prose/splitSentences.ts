@@ -20,8 +20,8 @@ export interface Sentence {
   gap: string;
 }
 
-const stopAndGap = /[.!?…]["'”’»)\]*_~`]{0,8}(\s+)/g;
-const stop = /([.!?…])(["'”’»)\]*_~`]*)$/;
+const stopAndGap = /[.!?…]["'”’»)\]*_~=`]{0,8}(\s+)/g;
+const stop = /([.!?…])(["'”’»)\]*_~=`]*)$/;
 /** No word that matters here is longer, and a pasted run of dots is then no slower than prose. */
 const longestEnding = 24;
 

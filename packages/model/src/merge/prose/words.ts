@@ -40,5 +40,5 @@ export function isRespelling(before: string, after: string): boolean {
 /** A question mark and a striking out change what is said, so they stay. */
 function bare(word: string): string {
   const folded = foldText(word).replaceAll('’', "'");
-  return folded.replace(/[,;:.!…*_"“”()]{1,8}$|^[*_"“(]+/g, '');
+  return folded.replace(/[,;:.!…*_="“”()]{1,8}$|^[*_="“(]+/g, '');
 }

@@ -129,3 +129,16 @@ test('a scanner that remembers lines agrees with a fresh scan, in order and with
   );
   fc.assert(property, { seed: 1, numRuns: 400 });
 });
+
+test.each([
+  'Rom |8:18|',
+  '|Rom| 8:18',
+  'Rom 8:|18|',
+  '1 |Cor 13:4|',
+  '|Rom 8:1|-4',
+  'Rom 8:1, |v. 3|',
+])('a highlight over part of "%s" changes no reference', (text) => {
+  const found = (mark) =>
+    keys(findReferences(`\n${text.replaceAll('|', mark)}`, 'en').map(({ reference }) => reference));
+  expect(found('==')).toEqual(found(''));
+});

@@ -14,7 +14,11 @@ export interface Scan {
   lenient: boolean;
 }
 
-export function proseScan(text: string, language: Language): Scan {
+const highlightMark = /(?<![=<])==(?![=>])/g;
+
+/** A highlight is read as bold is. Their marks are equally long, so nothing moves. */
+export function proseScan(written: string, language: Language): Scan {
+  const text = written.replace(highlightMark, '**');
   return { text, language, lexicon: lexiconOf(language), floor: 0, lenient: false };
 }
 
