@@ -65,6 +65,16 @@ test('a double tap acts once, and quick taps that are meant all count', async ({
   await expect(notebook.rows).toHaveCount(4);
   await expect(notebook.row('Shared study')).toHaveCount(1);
 
+  // Each step of the picker puts the next one's numbers under the finger.
+  await editor.open('Kept');
+  await editor.button('Add reference').click();
+  const picker = page.getByRole('dialog');
+  await tapQuickly(picker.getByRole('button', { name: 'Psalms', exact: true }), 2);
+  await tapQuickly(picker.getByRole('button', { name: 'Chapter 9', exact: true }), 2);
+  await expect(picker.getByRole('status')).toHaveText('Psalm 9');
+  await tapQuickly(picker.getByRole('button', { name: 'Verse 2', exact: true }), 2);
+  await expect(picker.getByRole('status')).toHaveText('Psalm 9:2');
+
   // The second tap falls outside the menu that the first one opened.
   await editor.open('Kept');
   await tapQuickly(editor.button('More'), 2);

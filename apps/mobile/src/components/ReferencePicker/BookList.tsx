@@ -38,7 +38,6 @@ function BookGrid({ books, onChoose }: Omit<BookListProps, 'grouped'>): ReactNod
       {books.map((book) => (
         <Touchable
           key={book.code}
-          series="passage"
           onPress={() => onChoose(book)}
           style={[styles.book, { flexBasis, backgroundColor: colors.sunken }]}
         >

@@ -44,7 +44,6 @@ export function NumbersStep({
       <View style={styles.book}>
         <IconButton
           icon={ChevronLeft}
-          series="passage-back"
           label={t(backToChapters ? 'scripture.picker.otherChapter' : 'scripture.picker.otherBook')}
           onPress={backToChapters ? () => onChange(blankNumbers) : onBack}
         />
@@ -78,7 +77,6 @@ export function NumbersStep({
                   key={number}
                   number={number}
                   aria-label={t('scripture.picker.verseNumber', { number })}
-                  series="passage"
                   selected={number >= first && number <= last}
                   onPress={() => onChange(withVerseTapped(numbers, number))}
                 />
@@ -88,7 +86,6 @@ export function NumbersStep({
                   key={number}
                   number={number}
                   aria-label={t('scripture.picker.chapterNumber', { number })}
-                  series="passage"
                   onPress={() => onChange({ ...blankNumbers, chapter: `${number}` })}
                 />
               ))}

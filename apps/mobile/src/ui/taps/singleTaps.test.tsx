@@ -6,7 +6,7 @@ type Tap = [name: string, timestamp: number, pageY?: number];
 
 function actedOn(...taps: Tap[]) {
   const acted: string[] = [];
-  const controls = { restore: undefined, erase: undefined, chapter: 'passage', verse: 'passage' };
+  const controls = { restore: undefined, erase: undefined, previous: 'months', next: 'months' };
   render(
     <SingleTaps>
       {Object.entries(controls).map(([name, series]) => (
@@ -59,17 +59,17 @@ test.each<[string, Tap[], string]>([
   [
     'taps within a series all count',
     [
-      ['chapter', 0],
-      ['verse', 150],
-      ['verse', 300],
+      ['previous', 0],
+      ['next', 150],
+      ['next', 300],
     ],
-    'chapter verse verse',
+    'previous next next',
   ],
   [
     'a series is not entered by a double tap',
     [
       ['restore', 0],
-      ['chapter', 150],
+      ['previous', 150],
     ],
     'restore',
   ],
