@@ -119,6 +119,7 @@ test('a deleted note leaves the server, and comes back from Recently deleted unt
 });
 
 test.describe('a new version of the web app', () => {
+  const homeBar = 34;
   const release = () => join(tmpdir(), `notebook-release-${process.pid}`);
   test.use({
     serviceWorkers: 'allow',
@@ -131,6 +132,8 @@ test.describe('a new version of the web app', () => {
   });
 
   test('is offered, and taking it keeps the draft', async ({ page }) => {
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: homeBar } });
     await startWithoutAccount(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     const editor = await startNote(page, { body: 'Before the update' });
@@ -138,6 +141,10 @@ test.describe('a new version of the web app', () => {
     appendFileSync(join(release(), 'sw.js'), '\n// The next release');
     await page.evaluate(() => dispatchEvent(new Event('focus')));
     await expect(page.getByText('A new version is ready.')).toBeVisible();
+    const bar = (await editor.button('Highlight').boundingBox())!;
+    const update = (await page.getByRole('button', { name: 'Update' }).boundingBox())!;
+    expect(update.y + update.height).toBeLessThanOrEqual(page.viewportSize()!.height - homeBar);
+    expect(update.y - (bar.y + bar.height)).toBeLessThan(homeBar);
     await editor.write({ body: ', and during it' });
     await Promise.all([
       page.waitForEvent('load'),

@@ -1,11 +1,10 @@
 import type { MouseEvent, ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AboveKeyboard } from '@/ui';
+import { AboveKeyboard, usePageInsets } from '@/ui';
 import type { WritingFrameProps } from './WritingFrame';
 
 /** Ends where the visual viewport does, which is above the keyboard. */
 export function WritingFrame({ children, bar }: WritingFrameProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom } = usePageInsets();
   return (
     <AboveKeyboard style={{ flex: 1, paddingBottom: bottom }}>
       {children}

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, FormScrollView, IconButton, Screen, Text, useWide } from '@/ui';
+import { Button, FormScrollView, IconButton, Screen, Text, usePageInsets, useWide } from '@/ui';
 import { BookCover } from './BookCover';
 import { LanguageButton } from './LanguageButton';
 
@@ -21,7 +20,7 @@ interface FrontPageProps {
 export function FrontPage({ onBack, compact, coverFills, children }: FrontPageProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  const paddingBottom = useSafeAreaInsets().bottom + (wide ? 16 : 8);
+  const paddingBottom = usePageInsets().bottom + (wide ? 16 : 8);
   return (
     <Screen>
       <FormScrollView
