@@ -185,3 +185,19 @@ test('in Safari the first note leads to the Home Screen, and the notes go along'
   await submitCredentials(page, 'Create account', 'reader@example.org');
   await expect(page.getByRole('dialog', { name: /^Add your work/ })).toBeVisible();
 });
+
+test('someone who only follows a reading plan is warned of the browser too', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => !(sessionStorage.asked = '1');
+  });
+  await startWithoutAccount(page);
+  await page.goto('/reading/gospels');
+  await page.getByRole('button', { name: 'Start plan' }).click();
+  await expect.poll(() => page.evaluate(() => sessionStorage.asked)).toBe('1');
+  for (const path of ['/notes', '/reading']) {
+    await page.goto(path);
+    await expect(
+      page.getByText('Only this browser has your notes').filter({ visible: true }),
+    ).toBeVisible();
+  }
+});

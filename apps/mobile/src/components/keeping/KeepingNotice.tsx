@@ -12,7 +12,7 @@ import { WaysToKeep } from './WaysToKeep';
 // A dismissed warning returns once there is this many times as much to lose.
 const growth = 3;
 
-/** For someone without an account in a browser. It stands above the list, never in a note. */
+/** For someone without an account in a browser. It stands above a tab's list, never in a note. */
 export const KeepingNotice = observer(function KeepingNotice(): ReactNode {
   const { t } = useTranslation();
   const { userId, notebook, device } = useWorkspace();
@@ -21,7 +21,7 @@ export const KeepingNotice = observer(function KeepingNotice(): ReactNode {
   const close = () => setOpen(false);
   if (userId !== null || !notebook.isLoaded || !(mayBeErased || homeScreen)) return null;
   // Derived, or the notice would be redrawn at every save.
-  const count = computed(() => notebook.notes.length).get();
+  const count = computed(() => notebook.amountOfWork).get();
   const isEmpty = count === 0;
   const isArriving = isEmpty && homeScreen === 'running-there';
   // In Safari the best time to move is before there is anything to carry.

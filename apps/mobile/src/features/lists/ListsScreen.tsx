@@ -5,6 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { KeepingNotice } from '@/components/keeping';
 import { ListNameDialog } from '@/components/references/ListNameDialog';
 import { goTo } from '@/components/navigation';
 import { SplitRow } from '@/components/layout/SplitRow';
@@ -40,6 +41,7 @@ export const ListsScreen = observer(function ListsScreen(): ReactNode {
       <TabHeader title={t('common.places.lists')}>
         {wide && !isEmpty && <Button {...newList} />}
       </TabHeader>
+      {lists.all.length > 0 && <KeepingNotice />}
       {isEmpty ? (
         <EmptyState
           icon={ListOrdered}

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { KeepingNotice } from '@/components/keeping';
 import { useOpenDetail } from '@/components/layout/SplitView';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -23,6 +24,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.places.reading')} />
+      {reading.all.length > 0 && <KeepingNotice />}
       <ScreenContent>
         {reading.active.map((active, index) => {
           // A tablet shows the days beside the list instead.

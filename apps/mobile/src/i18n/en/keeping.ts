@@ -1,5 +1,5 @@
 export const keeping = {
-  warning: 'Only this browser has your notes, and it may erase them.',
+  warning: 'Only this browser has your notes, lists and reading, and it may erase them.',
   earlyWarning: 'This browser may erase your notes after a week without a visit.',
   action: 'Keep them',
   title: 'Keep your notes',

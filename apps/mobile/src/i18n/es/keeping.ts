@@ -2,7 +2,7 @@ import type { keeping as english } from '../en/keeping';
 import type { Translation } from '../Translation';
 
 export const keeping: Translation<typeof english> = {
-  warning: 'Solo este navegador tiene tus notas, y puede borrarlas.',
+  warning: 'Solo este navegador tiene tus notas, listas y lecturas, y puede borrarlas.',
   earlyWarning: 'Este navegador puede borrar tus notas tras una semana sin visitas.',
   action: 'Conservarlas',
   title: 'Conserva tus notas',

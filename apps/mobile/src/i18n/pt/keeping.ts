@@ -2,7 +2,7 @@ import type { keeping as english } from '../en/keeping';
 import type { Translation } from '../Translation';
 
 export const keeping: Translation<typeof english> = {
-  warning: 'Só este navegador tem suas notas, e ele pode apagá-las.',
+  warning: 'Só este navegador tem suas notas, listas e leituras, e ele pode apagá-las.',
   earlyWarning: 'Este navegador pode apagar suas notas após uma semana sem visitas.',
   action: 'Guardar as notas',
   title: 'Guarde suas notas',

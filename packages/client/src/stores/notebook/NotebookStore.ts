@@ -1,4 +1,4 @@
-import type { Note, PersonalDocument } from '@notebook/model';
+import type { CollectionName, Note, PersonalDocument } from '@notebook/model';
 import type { Damage, Replica } from '../../replica';
 
 export interface DamagedDocument extends Damage {
@@ -6,6 +6,10 @@ export interface DamagedDocument extends Damage {
   doc: PersonalDocument | undefined;
   dismiss(): void;
 }
+
+const worked = ['notes', 'lists', 'planProgress'] as const satisfies CollectionName[];
+/** Ticks come daily, and each is little to lose. */
+const readingsLikeOneNote = 7;
 
 /** What screens may know of this device's copy as a whole. Observable. */
 export class NotebookStore {
@@ -19,6 +23,15 @@ export class NotebookStore {
   /** In no order. */
   get notes(): readonly Note[] {
     return this.replica.all('notes');
+  }
+
+  /** A count that grows with what there is to lose: notes, lists, plans and chapters read. */
+  get amountOfWork(): number {
+    const { replica } = this;
+    const plans = replica.all('planProgress');
+    const readings = plans.reduce((sum, { readKeys }) => sum + readKeys.length, 0);
+    const documents = worked.reduce((sum, name) => sum + replica.all(name).length, 0);
+    return documents + Math.floor(readings / readingsLikeOneNote);
   }
 
   note(id: string): Note | undefined {
@@ -40,9 +53,11 @@ export class NotebookStore {
     }));
   }
 
-  /** Hears of changes to notes, and not of old ones being read. Returns the way to stop. */
-  onNoteChange(listener: () => void): () => void {
-    return this.replica.onChange((name) => name === 'notes' && this.isLoaded && listener());
+  /** Hears of changes to such work, and not of old ones being read. Returns the way to stop. */
+  onWork(listener: () => void): () => void {
+    return this.replica.onChange(
+      (name) => worked.some((own) => own === name) && this.isLoaded && listener(),
+    );
   }
 
   /** Resolves once all is in storage, open drafts included. Rejects if it is not. */
