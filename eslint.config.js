@@ -38,7 +38,7 @@ export default defineConfig(
     },
     rules: {
       'no-undef': 'off',
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -57,7 +57,6 @@ export default defineConfig(
     files: [`${server}/**`],
     ignores: tests,
     rules: {
-      'import-x/no-cycle': ['error', { ignoreExternal: true, includeTypes: true }],
       // Within the server: assembly → subjects → foundations. A subject imports only lower ones.
       'import-x/no-restricted-paths': [
         'error',
