@@ -164,6 +164,21 @@ story('a restore just as a kept copy joins loses nothing written in the account'
   await expectEverywhere(world, [corrected]);
 });
 
+story('a restore just as an edited copy joins doubles nothing', async (cast) => {
+  const { world, phone, tablet } = cast;
+  const { backup, correctAndDelete } = await writeAfterBackup(cast);
+  phone.goOffline();
+  await tablet.keepWithoutAccount();
+  await correctAndDelete(tablet);
+  await tablet.joinAgain(async () => {
+    await tablet.sync();
+    tablet.goOffline();
+    await world.restore(backup);
+  });
+
+  await expectEverywhere(world, [corrected]);
+});
+
 story('a note kept without an account leaves no words behind when erased', async (cast) => {
   const { world, tablet, id } = cast;
   await tablet.keepWithoutAccount();

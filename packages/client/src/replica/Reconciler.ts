@@ -1,6 +1,7 @@
 import {
   collections,
   historyOf,
+  isSameContent,
   mergeDocuments,
   timestampOf,
   type CollectionName,
@@ -100,8 +101,11 @@ export class Reconciler {
     const { displaced, ...stored } = this.freshRecord(collection, id);
     const record = withBaseLost(collection, stored);
     if (!displaced) return this.records.put(collection, id, record);
-    const versions = { base: null, local: copyIn(record), remote: displaced.doc };
-    this.storeMerge(collection, id, record, versions);
+    const { rev, doc } = displaced;
+    const isOwnUpload = isSameContent(collection, stored.pending?.payload ?? null, doc);
+    const refill = { includes: [rev], copyOf: null };
+    const base = isOwnUpload ? doc : commonPast(record, { rev, doc, refill }, null);
+    this.storeMerge(collection, id, record, { base, local: copyIn(record), remote: doc });
   }
 
   private takeIn<C extends CollectionName>(
