@@ -4,7 +4,7 @@ import { createTestPorts, MemoryStorage } from '@notebook/client/testing';
 import { withReplicaOf } from '../../../packages/client/src/stores/account/withReplicaOf';
 import { FaultyStorage } from '../../../packages/client/src/testing/FaultyStorage';
 import { Link } from './Link';
-import type { World } from './World';
+import type { Surroundings } from './Surroundings';
 
 export const currentApp = { createHttpServices, createTestPorts, DeviceSettings, openWorkspace };
 
@@ -28,7 +28,7 @@ export class Device {
 
   constructor(
     readonly name: string,
-    private readonly world: World,
+    private readonly world: Surroundings,
   ) {
     this.link = new Link(world);
   }

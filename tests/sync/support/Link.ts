@@ -1,4 +1,4 @@
-import type { World } from './World';
+import type { Surroundings } from './Surroundings';
 
 export interface Call {
   method: string;
@@ -34,7 +34,7 @@ export class Link {
   readonly calls: Call[] = [];
   private readonly sockets = new Set<() => void>();
 
-  constructor(private readonly world: World) {}
+  constructor(private readonly world: Surroundings) {}
 
   /** Deals `fate` to the next call that matches, and to no other. */
   once(fate: Fate, matches = (call: Call) => call.method === 'POST') {
