@@ -51,6 +51,29 @@ describe.skipIf(!hasReleasedApp)('the released app', () => {
     expect(phone.app.preferences.values).toMatchObject({ later: true, canonSize: 73 });
   });
 
+  story('keeps a note in its series, and has series and templates once upgraded', async (cast) => {
+    const { world, phone, id } = cast;
+    const old = await launchReleased(world);
+    await old.sync();
+    old.goOffline();
+    old.edit(id, (body) => `${body}\nLove`);
+    phone.app.seriesParts.file([id], phone.app.series.ensure('Romans').id);
+    phone.app.templates.save('Journal', { body: '## Thanks', language: 'en' });
+    await phone.sync();
+    await world.syncAll();
+    old.edit(id, (body) => `${body}\nJoy`);
+    await world.syncAll();
+    old.kill();
+    await Object.assign(old, { build: currentApp }).launch();
+    await world.syncAll();
+
+    for (const { app } of [old, phone]) {
+      const { parts } = app.seriesParts.overviewOf(app.series.named('Romans').id);
+      expect(parts).toMatchObject([{ body: `${sermon}\nLove\nJoy` }]);
+      expect(app.templates.saved).toMatchObject([{ name: 'Journal' }]);
+    }
+  });
+
   story('gets, once upgraded, the collections that it had to skip', async ({ world, phone }) => {
     phone.app.lists.create('Comfort');
     await phone.sync();

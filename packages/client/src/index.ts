@@ -14,6 +14,8 @@ export * from './stores/preferences';
 export * from './stores/reading';
 export * from './stores/scripture';
 export * from './stores/search';
+export * from './stores/series';
+export * from './stores/templates';
 export * from './stores/transfer';
 export * from './sync';
 export * from './workspace';

@@ -13,6 +13,8 @@ export * from './photos';
 export * from './plans';
 export * from './preferences';
 export * from './scripture';
+export * from './series';
+export * from './templates';
 export * from './text';
 export * from './themes';
 export * from './writes';

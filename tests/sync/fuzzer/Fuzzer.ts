@@ -11,12 +11,13 @@ import { leavingActions } from './leavingActions';
 import { Ledger } from './Ledger';
 import { Mishaps } from './Mishaps';
 import { noteActions } from './noteActions';
+import { seriesActions } from './seriesActions';
 import { checkPhotos, photoActions } from './photoActions';
 import { startOnRelease, upgrade } from './upgrading';
 
 const stepsPerRun = 90;
 const pausesMs = [0, 0, 0, 40, 120, 120, 350, 350, 1100, 1100, 2500, 7000];
-const userActions = [...noteActions, ...collectionActions];
+const userActions = [...noteActions, ...collectionActions, ...seriesActions];
 
 /** Real clients against the real server code. A seed decides everything that happens in a run. */
 export class Fuzzer {

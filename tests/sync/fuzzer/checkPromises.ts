@@ -12,6 +12,8 @@ export async function checkPromises(world: World, ledger: Ledger) {
   for (const collection of collectionNames.filter((name) => !collections[name].history)) {
     onServer[collection] = (await world.onServer(collection)).sort(byId);
     for (const { name, app } of world.devices) {
+      // The released app lacks the later collections.
+      if (!(collection in app.replica.records.tables)) continue;
       const onDevice = [...app.replica.all(collection)].sort(byId);
       assert.equal(app.sync.unsentCount, 0, `Not converged: ${name} has unsent work`);
       assert.deepEqual(onDevice, onServer[collection], `Not converged: ${name}'s ${collection}`);

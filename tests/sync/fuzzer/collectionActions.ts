@@ -1,4 +1,4 @@
-import { chapterKeysOf } from '@notebook/model';
+import { chapterKeysOf, type LabelCollection } from '@notebook/model';
 import { action, type User } from './Action';
 
 const psalm = (chapter: number) => ({ bookCode: 'PSA', chapter, verseStart: null, verseEnd: null });
@@ -19,7 +19,7 @@ function anyTick({ app, dice }: User) {
 
 export const tickName = (planId: string, key: string) => `tick ${planId} ${key}`;
 
-const labelActions = (['tags', 'speakers'] as const).flatMap((kind) => [
+export const labelActions = (kind: LabelCollection) => [
   action(`renames one of the ${kind}`, 2, ({ app, dice }) => {
     const label = dice.pick(app[kind].all);
     const name = dice.pick(['Grace', 'Law', 'Hope', 'Joy'])!;
@@ -30,7 +30,7 @@ const labelActions = (['tags', 'speakers'] as const).flatMap((kind) => [
     if (label && other && label !== other) app[kind].merge(label.id, other.id);
     else if (label) app[kind].remove(label.id);
   }),
-]);
+];
 
 const listActions = [
   action('adds to a list', 5, ({ app: { lists }, dice }) => {
@@ -67,7 +67,8 @@ const listActions = [
 const isEverUnticked = (key: string) => Number(key.split('.')[1]) % 2 === 0;
 
 export const collectionActions = [
-  ...labelActions,
+  ...labelActions('tags'),
+  ...labelActions('speakers'),
   ...listActions,
   action('ticks or unticks a chapter', 6, (user) => {
     const { planId, key, name } = anyTick(user);

@@ -2,7 +2,7 @@ import { lineShape } from '@notebook/model';
 import { action, type User } from './Action';
 import { wordsIn } from './Ledger';
 
-function open(user: User, id: string | undefined) {
+export function open(user: User, id: string | undefined) {
   user.draft?.close();
   user.draft = id === undefined ? undefined : user.app.notes.open(id);
 }
@@ -12,7 +12,7 @@ function anyNote({ app, dice }: User) {
 }
 
 /** The open note, or else any other. */
-function writing(user: User) {
+export function writing(user: User) {
   if (user.draft?.state !== 'ready') open(user, anyNote(user)?.id ?? user.app.notes.create());
   return user.draft!;
 }

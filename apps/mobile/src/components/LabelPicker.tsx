@@ -1,5 +1,6 @@
 import type { LabelCollection } from '@notebook/client';
 import { noteLimits, type Label, type Tag } from '@notebook/model';
+import Layers from 'lucide-react-native/icons/layers';
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
@@ -23,7 +24,7 @@ interface LabelPickerProps {
   onClose(): void;
 }
 
-/** Speakers or tags: the ticked ones first, then earlier ones as suggestions. Adding one closes it. */
+/** Labels of one kind: the ticked ones first, then earlier ones as suggestions. Adding one closes it. */
 export const LabelPicker = observer(function LabelPicker({
   collection,
   ids,
@@ -43,7 +44,8 @@ export const LabelPicker = observer(function LabelPicker({
     ...suggestions.filter(({ id }) => !firstIds.includes(id)).slice(0, mostSuggestions),
   ];
   const problem = store.nameProblem(name);
-  const full = ids.length >= noteLimits[collection];
+  // A note has one series, so choosing another takes its place.
+  const full = collection !== 'series' && ids.length >= noteLimits[collection];
 
   function add({ id }: Label) {
     if (!ids.includes(id)) onAdd(id);
@@ -84,7 +86,7 @@ export const LabelPicker = observer(function LabelPicker({
               label={label.name}
               {...(collection === 'tags'
                 ? { leading: <Dot color={(label as Tag).color} size={10} /> }
-                : { icon: Mic })}
+                : { icon: collection === 'series' ? Layers : Mic })}
               selected={selected}
               disabled={full && !selected}
               onPress={() => (selected ? onRemove(label.id) : add(label))}

@@ -1,12 +1,13 @@
 import { exportMarkdown } from '@notebook/client';
-import type { Handout } from '@notebook/formats/handouts';
-import type { List, Note } from '@notebook/model';
+import type { Handout, PhotoFiles } from '@notebook/formats/handouts';
+import { noteReferences, type List, type Note, type Series } from '@notebook/model';
 import { useTranslation } from '@/i18n/useTranslation';
 import { printPage } from '@/platform/otherApps/print';
 import { shareFile, shareText } from '@/platform/otherApps/shareSheet';
 import { useToast } from '@/ui';
 import { useWorkspace } from './client';
 import { useDateFormats } from './dateFormats';
+import { useSeriesByline } from './labels/useSeriesByline';
 import { useLanguage } from './useLanguage';
 
 /** None of them rejects: each tells the user how it went. */
@@ -15,6 +16,7 @@ export interface SendOut {
   printNote(note: Note): Promise<void>;
   shareList(list: List): Promise<void>;
   printList(list: List): Promise<void>;
+  printSeries(series: Series): Promise<void>;
   /** A zip of these notes, or of all. */
   exportMarkdown(notes?: readonly Note[]): Promise<void>;
 }
@@ -27,6 +29,7 @@ export function useSendOut(): SendOut {
   const language = useLanguage();
   const dates = useDateFormats();
   const toast = useToast();
+  const bylineOf = useSeriesByline();
 
   async function handoutOf(subject: Note | List): Promise<Handout> {
     const { listHandout, noteHandout } = await loadHandouts();
@@ -46,13 +49,38 @@ export function useSendOut(): SendOut {
 
   async function print(subject: Note | List) {
     const [handout, { handoutPage }] = await Promise.all([handoutOf(subject), loadHandouts()]);
+    await printWithPhotos([handout], (files) => handoutPage(handout, files));
+  }
+
+  async function printBooklet({ id, name }: Series) {
+    const { bookletPage } = await loadHandouts();
+    const overview = workspace.seriesParts.overviewOf(id);
+    const handouts = await Promise.all(overview.parts.map(handoutOf));
+    const booklet = {
+      language,
+      title: name,
+      byline: bylineOf(overview),
+      headings: {
+        contents: t('notebook.series.booklet.contents'),
+        index: t('notebook.series.booklet.index'),
+      },
+      parts: overview.parts.map((note, at) => ({
+        handout: { ...handouts[at]!, title: note.title.trim() || t('common.untitled') },
+        references: noteReferences(note),
+      })),
+    };
+    await printWithPhotos(handouts, (files) => bookletPage(booklet, files));
+  }
+
+  async function printWithPhotos(handouts: Handout[], pageWith: (files: PhotoFiles) => string) {
     const files = new Map<string, Uint8Array>();
-    const ids = new Set(handout.blocks.flatMap(({ photo }) => photo?.id ?? []));
+    const blocks = handouts.flatMap((handout) => handout.blocks);
+    const ids = new Set(blocks.flatMap(({ photo }) => photo?.id ?? []));
     for (const id of ids) {
       const bytes = await workspace.photos.read(id).catch(() => undefined);
       if (bytes) files.set(id, bytes);
     }
-    await printPage(handoutPage(handout, files));
+    await printPage(pageWith(files));
     if (files.size < ids.size) sayMissing(ids.size - files.size);
   }
 
@@ -74,6 +102,7 @@ export function useSendOut(): SendOut {
     printNote: (note) => print(note).catch(sayFailure),
     shareList: (list) => share(list).catch(sayFailure),
     printList: (list) => print(list).catch(sayFailure),
+    printSeries: (series) => printBooklet(series).catch(sayFailure),
     exportMarkdown: (notes) => exportZip(notes).catch(sayFailure),
   };
 }

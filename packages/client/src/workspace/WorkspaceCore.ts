@@ -25,6 +25,7 @@ export interface WorkspaceCore extends Owner {
   preferences: PreferencesStore;
   tags: LabelStore<'tags'>;
   speakers: LabelStore<'speakers'>;
+  series: LabelStore<'series'>;
   bibleLinks: BibleLinks;
   /** Runs when the workspace closes, before its storage may be erased. */
   onClose(release: () => void | Promise<void>): void;

@@ -9,6 +9,7 @@ import { PreferencesStore, type DeviceSettings } from '../stores/preferences';
 import { createReadingStores, type ReadingStores } from '../stores/reading';
 import { BibleLinks } from '../stores/scripture';
 import { createSearchStores, type SearchStores } from '../stores/search';
+import { SeriesParts } from '../stores/series';
 import { createTransferStores, type TransferStores } from '../stores/transfer';
 import { SyncEngine } from '../sync';
 import type { Owner, WorkspaceCore } from './WorkspaceCore';
@@ -19,7 +20,7 @@ export type Workspace = WorkspaceCore &
   GroupStores &
   SearchStores &
   ReadingStores &
-  TransferStores & { photos: PhotoStore; close(): Promise<void> };
+  TransferStores & { photos: PhotoStore; seriesParts: SeriesParts; close(): Promise<void> };
 
 export function areaNameOf(userId: string | null): string {
   return userId === null ? 'no-account' : `user-${userId}`;
@@ -47,6 +48,7 @@ export async function openWorkspace(
     preferences,
     tags: new LabelStore('tags', replica, ports),
     speakers: new LabelStore('speakers', replica, ports),
+    series: new LabelStore('series', replica, ports),
     bibleLinks: new BibleLinks(ports.links, preferences, device),
     onClose: (release) => releases.push(release),
   };
@@ -54,6 +56,7 @@ export async function openWorkspace(
   const notes = createNoteStores({ ...core, photos });
   const groups = createGroupStores({ ...core, ...notes });
   const search = createSearchStores({ ...core, ...groups });
+  const seriesParts = new SeriesParts({ ...core, ...notes, ...search });
   const reading = createReadingStores({ ...core, ...search });
   const transfer = createTransferStores({ ...core, photos });
   core.onClose(
@@ -69,5 +72,15 @@ export async function openWorkspace(
     await replica.close();
   }
 
-  return { ...core, ...notes, ...groups, ...search, ...reading, ...transfer, photos, close };
+  return {
+    ...core,
+    ...notes,
+    ...groups,
+    ...search,
+    ...reading,
+    ...transfer,
+    photos,
+    seriesParts,
+    close,
+  };
 }

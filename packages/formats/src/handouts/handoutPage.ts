@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { listMarker, plainLine, type MarkdownBlock } from '@notebook/model';
+import { listMarker, plainLine, type Language, type MarkdownBlock } from '@notebook/model';
 import { escapeHtml, runsToHtml } from '../html/runsToHtml';
 import type { Handout } from './Handout';
 
@@ -24,24 +24,44 @@ main:not(:empty) + ul { margin-top: 16pt; padding-top: 10pt; border-top: 0.5pt s
 main:not(:empty) + ul li { display: inline-block; margin: 0 1.2em 0 0 }
 ul { margin: 0; padding: 0; list-style: none } li { margin-bottom: 8pt; break-inside: avoid }`;
 
+export type PhotoFiles = ReadonlyMap<string, Uint8Array>;
+
 /** A whole page for the printer. All of the user's text is escaped, and the page loads nothing. */
-export function handoutPage(
-  { language, title, byline, blocks, passages }: Handout,
-  photoFiles: ReadonlyMap<string, Uint8Array> = new Map(),
+export function handoutPage(handout: Handout, photoFiles: PhotoFiles = new Map()): string {
+  const { language, title, byline } = handout;
+  return printablePage(language, title || byline, handoutHtml(handout, photoFiles));
+}
+
+export function printablePage(
+  language: Language,
+  title: string,
+  html: string,
+  moreStyles = '',
+): string {
+  return `<!doctype html>
+<html lang="${language}"><head><meta charset="utf-8"><title>${escapeHtml(title)}</title>
+<style>${styles}${moreStyles}</style></head><body>
+${html}
+</body></html>`;
+}
+
+export function headerHtml(title: string, byline: string): string {
+  return `<header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(byline)}</p></header>`;
+}
+
+export function handoutHtml(
+  { title, byline, blocks, passages }: Handout,
+  photoFiles: PhotoFiles,
 ): string {
   const items = passages.map(
     ({ label, link, comment }) =>
       `<li><a class="reference" href="${escapeHtml(link)}">${escapeHtml(label)}</a><p>${escapeHtml(comment)}</p></li>`,
   );
-  return `<!doctype html>
-<html lang="${language}"><head><meta charset="utf-8"><title>${escapeHtml(title || byline)}</title>
-<style>${styles}</style></head><body>
-<header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(byline)}</p></header>
-<main>${blocks.map((block) => blockHtml(block, photoFiles)).join('\n')}</main>${items.length > 0 ? `<ul>${items.join('\n')}</ul>` : ''}
-</body></html>`;
+  return `${headerHtml(title, byline)}
+<main>${blocks.map((block) => blockHtml(block, photoFiles)).join('\n')}</main>${items.length > 0 ? `<ul>${items.join('\n')}</ul>` : ''}`;
 }
 
-function blockHtml(block: MarkdownBlock, photoFiles: ReadonlyMap<string, Uint8Array>): string {
+function blockHtml(block: MarkdownBlock, photoFiles: PhotoFiles): string {
   const { kind, level, depth, quoted, photo } = block;
   if (photo) {
     const file = photoFiles.get(photo.id);

@@ -1,3 +1,4 @@
+export * from './bookletPage';
 export * from './Handout';
 export * from './handoutPage';
 export * from './handoutText';

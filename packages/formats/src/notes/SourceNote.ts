@@ -16,6 +16,8 @@ export interface SourceNote {
   updated?: SourceDate;
   tags: string[];
   speakers: string[];
+  /** A note joins the first. */
+  series?: string[];
   /** Passages listed apart from the text. What they mean waits for the import's language. */
   passages: string[];
   pinned: boolean;

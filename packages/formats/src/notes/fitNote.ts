@@ -19,7 +19,7 @@ import { contentId } from './fingerprint';
 import { dateAt } from './readDate';
 import type { SourceNote } from './SourceNote';
 
-/** Within every limit of a note. Its tags and speakers are names, unless it has `tagIds`. */
+/** Within every limit of a note. Its labels are names, unless it has `tagIds`. */
 export interface FittedNote extends Partial<Note> {
   id: string;
   title: string;
@@ -29,6 +29,7 @@ export interface FittedNote extends Partial<Note> {
   references: Reference[];
   tags: string[];
   speakers: string[];
+  series: string[];
 }
 
 /** Nothing is cut: what a field cannot hold goes to the body, and a long body to further notes. */
@@ -42,6 +43,7 @@ export function fitNote(source: SourceNote, language: Language, now: number): Fi
     references: fitPassages(source.passages, own?.language ?? language, spill),
     tags: fitNames(source.tags, 'tags', spill),
     speakers: fitNames(source.speakers, 'speakers', spill),
+    series: fitNames(source.series ?? [], 'series', spill),
     language,
     ...own,
   };

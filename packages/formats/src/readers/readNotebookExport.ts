@@ -31,9 +31,9 @@ export async function readNotebookExport(json: Json, findings: Findings): Promis
   if (Number(json.version) > exportFormat.version) throw new Unreadable('newer-export');
   if (!Array.isArray(json.notes)) throw new Unreadable('damaged');
   findings.recognise('notebook');
-  const labels: Labels = { tags: new Map(), speakers: new Map() };
+  const labels: Labels = { tags: new Map(), speakers: new Map(), series: new Map() };
 
-  // Tags and speakers come first in this table, so their names are known when the notes are read.
+  // Labels come first in this table, so their names are known when the notes are read.
   for (const collection of exportedCollections) {
     const records: unknown[] = [json[collection] ?? []].flat();
     for (const [index, record] of records.entries()) {

@@ -6,6 +6,7 @@ import { ownIdKey, ownIdOf } from '../readers/markdown/ownFrontMatter';
 export interface NamedNote extends Note {
   tags: string[];
   speakers: string[];
+  series?: string;
 }
 
 /** Front matter that Obsidian shows as properties, then the body exactly as it is. */
@@ -16,6 +17,7 @@ export function markdownFile(note: NamedNote): string {
     date: note.studyDate,
     tags: unlessEmpty(note.tags),
     speaker: unlessEmpty(note.speakers),
+    series: note.series,
     references: unlessEmpty(note.references.map((each) => referenceLabel(each, note.language))),
     created: note.createdAt,
     updated: note.updatedAt,
@@ -24,6 +26,7 @@ export function markdownFile(note: NamedNote): string {
     theme: note.theme === 'auto' ? undefined : note.theme,
     dismissed: unlessEmpty(note.dismissedReferences),
     'main-passage': note.mainPassage ? referenceKey(note.mainPassage) : undefined,
+    template: note.templateId ?? undefined,
     [ownIdKey]: ownIdOf(note),
   };
   // One line a value, so that no title can hold a line that closes the front matter.

@@ -7,21 +7,25 @@ import {
   noteMergeRules,
   noteSchema,
   noteVersionSchema,
+  seriesSchema,
   speakerSchema,
   tagSchema,
 } from '../notes';
 import { versionsKeptPerNote } from '../notes';
-import type { MergeOccasion, Note, NoteVersion, Speaker, Tag } from '../notes';
+import type { MergeOccasion, Note, NoteVersion, Series, Speaker, Tag } from '../notes';
 import { customPlanSchema, planProgressSchema, settleProgress } from '../plans';
 import type { CustomPlan, PlanProgress } from '../plans';
 import { preferencesId, preferencesSchema, type Preferences } from '../preferences';
+import { templateSchema, type SavedTemplate } from '../templates';
 import { savedThemeSchema, type SavedTheme } from '../themes';
 
 export interface Documents {
   tags: Tag;
   speakers: Speaker;
+  series: Series;
   notes: Note;
   noteVersions: NoteVersion;
+  templates: SavedTemplate;
   lists: List;
   customPlans: CustomPlan;
   planProgress: PlanProgress;
@@ -64,6 +68,7 @@ export interface Collection<T> {
 export const collections: { [C in CollectionName]: Collection<Documents[C]> } = {
   tags: { schema: tagSchema, uniqueNames: true },
   speakers: { schema: speakerSchema, uniqueNames: true },
+  series: { schema: seriesSchema, uniqueNames: true },
   notes: {
     schema: noteSchema,
     merge: noteMergeRules,
@@ -79,6 +84,7 @@ export const collections: { [C in CollectionName]: Collection<Documents[C]> } = 
     large: true,
     history: { of: 'notes', idField: 'noteId', kept: versionsKeptPerNote },
   },
+  templates: { schema: templateSchema },
   lists: { schema: listSchema, merge: { items: mergeListItems } },
   customPlans: { schema: customPlanSchema },
   planProgress: {

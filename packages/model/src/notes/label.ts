@@ -1,8 +1,9 @@
 import Joi from 'joi';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
 import { textSchema } from '../text';
+import type { Note } from './note';
 
-/** A tag or a speaker: a name that notes point to by id. */
+/** A tag, a speaker or a series: a name that notes point to by id. */
 export interface Label extends PersonalDocument {
   name: string;
   /** Readers follow this pointer, so merging two labels rewrites no notes. */
@@ -10,6 +11,8 @@ export interface Label extends PersonalDocument {
 }
 
 export type Speaker = Label;
+
+export type Series = Label;
 
 export interface Tag extends Label {
   color: string;
@@ -34,6 +37,7 @@ export const labelKinds = {
     defaults: (count: number) => ({ color: tagColors[count % tagColors.length] }),
   },
   speakers: { noteField: 'speakerIds', nameLimit: 80, defaults: (_count: number) => ({}) },
+  series: { noteField: 'seriesIds', nameLimit: 80, defaults: (_count: number) => ({}) },
 } as const;
 
 export type LabelCollection = keyof typeof labelKinds;
@@ -44,10 +48,19 @@ export function isLabelCollection(collection: string): collection is LabelCollec
   return collection in labelKinds;
 }
 
+export function labelIdsOf(note: Note, collection: LabelCollection): readonly string[] {
+  return note[labelKinds[collection].noteField] ?? [];
+}
+
 const mergedInto = idSchema.allow(null).default(null);
 
 export const speakerSchema = documentSchema<Speaker>({
   name: textSchema(labelKinds.speakers.nameLimit).trim().required(),
+  mergedInto,
+});
+
+export const seriesSchema = documentSchema<Series>({
+  name: textSchema(labelKinds.series.nameLimit).trim().required(),
   mergedInto,
 });
 

@@ -17,6 +17,7 @@ export const noteLimits = {
   dismissedReferences: 1000,
   tags: 200,
   speakers: 200,
+  series: 1,
   shares: 1000,
 } as const;
 
@@ -32,6 +33,10 @@ export interface Note extends PersonalDocument {
   studyDate: CalendarDate;
   speakerIds: string[];
   tagIds: string[];
+  /** One at most, so a merge takes it as a single value. */
+  seriesIds?: string[];
+  /** What it was started from, which the next part of its series starts from too. */
+  templateId?: string | null;
   /** The picked references. Typed ones are derived from the title and body. */
   references: Reference[];
   /** `referenceKey`s of typed references that the writer said are none. */
@@ -57,6 +62,8 @@ export const noteSchema = documentSchema<Note>({
   studyDate: calendarDateSchema.default(Joi.ref('createdAt', { adjust: (at) => at.slice(0, 10) })),
   speakerIds: Joi.array().items(idSchema).max(noteLimits.speakers).default([]),
   tagIds: Joi.array().items(idSchema).max(noteLimits.tags).default([]),
+  seriesIds: Joi.array().items(idSchema).max(noteLimits.series),
+  templateId: idSchema.allow(null),
   references: Joi.array().items(referenceSchema).max(noteLimits.references).default([]),
   dismissedReferences: Joi.array()
     .items(textSchema(40))

@@ -17,6 +17,8 @@ export interface Preferences extends PersonalDocument {
   customUrlTemplate: string | null;
   canonSize: 66 | 73;
   noteThemeDefault: NoteTheme;
+  /** What new notes start with. */
+  defaultTemplateId?: string | null;
   /** `HH:mm` on the device's own clock, or null for no alert. */
   alertTime: string | null;
   communityRulesAcceptedAt: Timestamp | null;
@@ -30,6 +32,7 @@ export const preferencesSchema = documentSchema<Preferences>({
   customUrlTemplate: textSchema(templateLimit).allow(null).default(null),
   canonSize: Joi.number().valid(66, 73).default(66),
   noteThemeDefault: noteThemeSchema,
+  defaultTemplateId: idSchema.allow(null),
   alertTime: Joi.string()
     .pattern(/^([01]\d|2[0-3]):[0-5]\d$/)
     .allow(null)

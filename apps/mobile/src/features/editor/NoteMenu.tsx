@@ -7,6 +7,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
 import Images from 'lucide-react-native/icons/images';
 import Languages from 'lucide-react-native/icons/languages';
+import Layers from 'lucide-react-native/icons/layers';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import TextSearch from 'lucide-react-native/icons/text-search';
@@ -17,6 +19,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, MenuButton, useToast } from '@/ui';
 import { DismissedSheet } from './chips/DismissedSheet';
 import { usePhotoTools } from './photos/PhotoTools';
+import { TemplatesSheet } from './templates/TemplatesSheet';
 import { useNoteField } from './useNoteField';
 
 interface NoteMenuProps {
@@ -36,6 +39,8 @@ export const NoteMenu = observer(function NoteMenu({
   const toast = useToast();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const [showsDismissed, setShowsDismissed] = useState(false);
+  const [showsTemplates, setShowsTemplates] = useState(false);
+  const [series] = useWorkspace().series.resolveAll(useNoteField(draft, 'seriesIds') ?? []);
   const hasDismissed = useNoteField(draft, 'dismissedReferences').length > 0;
   const title = useNoteField(draft, 'title');
   const pinned = useNoteField(draft, 'pinned');
@@ -74,6 +79,21 @@ export const NoteMenu = observer(function NoteMenu({
             icon: pinned ? PinOff : Pin,
             onPress: () => notes.setPinned(draft.id, !pinned),
           },
+          ...(series
+            ? [
+                {
+                  label: t('notebook.series.open'),
+                  detail: series.name,
+                  icon: Layers,
+                  onPress: () => router.navigate(`/notes/series/${series.id}`),
+                },
+              ]
+            : []),
+          {
+            label: t('editor.templates.title'),
+            icon: LayoutTemplate,
+            onPress: () => setShowsTemplates(true),
+          },
           { label: t('editor.menu.duplicate'), icon: Copy, ...withNote(duplicate) },
           {
             label: t('editor.menu.history'),
@@ -100,6 +120,7 @@ export const NoteMenu = observer(function NoteMenu({
         ]}
       />
       {showsDismissed && <DismissedSheet draft={draft} onClose={() => setShowsDismissed(false)} />}
+      {showsTemplates && <TemplatesSheet draft={draft} onClose={() => setShowsTemplates(false)} />}
       {choosingLanguage && (
         <Menu
           title={t('editor.menu.language')}

@@ -9,6 +9,7 @@ import { NoteHead } from './head/NoteHead';
 import { LimitNotice } from './LimitNotice';
 import { NoteNotices } from './NoteNotices';
 import { TextSurface, WritingFrame, type Surface } from './surface';
+import { StartOffer } from './templates/StartOffer';
 import { useReferenceReading } from './useReferenceReading';
 
 interface WritingViewProps {
@@ -37,6 +38,7 @@ export const WritingView = observer(function WritingView({
       bar={
         <>
           {/* Down here they can come and go without moving the line being typed. */}
+          <StartOffer draft={draft} surface={surface} />
           <NoteNotices draft={draft} />
           <LimitNotice draft={draft} />
           {surface.isFinding ? (

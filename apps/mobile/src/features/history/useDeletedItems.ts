@@ -6,7 +6,7 @@ export interface DeletedItem {
   key: string;
   deletedAt: string;
   title: string;
-  /** Absent for a tag or a speaker. */
+  /** Absent for a label. */
   note?: Note;
   /** Worked out only for the rows in sight. */
   detail(): string;
@@ -14,10 +14,10 @@ export interface DeletedItem {
   erase(): void;
 }
 
-/** For an observer: the notes, tags and speakers in Recently deleted, the latest first. */
+/** For an observer: the notes and labels in Recently deleted, the latest first. */
 export function useDeletedItems(): DeletedItem[] {
   const { t } = useTranslation();
-  const { trash, tags, speakers } = useWorkspace();
+  const { trash, tags, speakers, series } = useWorkspace();
   const notes = trash.notes.map((note): DeletedItem => ({
     key: `notes/${note.id}`,
     deletedAt: note.deletedAt!,
@@ -27,7 +27,7 @@ export function useDeletedItems(): DeletedItem[] {
     restore: () => trash.restore(note.id),
     erase: () => trash.erase(note.id),
   }));
-  const labels = [tags, speakers].flatMap(({ collection, trash }) =>
+  const labels = [tags, speakers, series].flatMap(({ collection, trash }) =>
     trash.labels.map((label): DeletedItem => ({
       key: `${collection}/${label.id}`,
       deletedAt: label.deletedAt,

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Button, FloatingButton, Screen, Tabs, useWide, type ButtonProps } from '@/ui';
 import { NotebookMenu } from './NotebookMenu';
 import { NotebookViews } from './NotebookViews';
-import { allBooks, usePlace, useSetPlace } from './place';
+import { allBooks, allSeries, usePlace, useSetPlace } from './place';
 import { SelectionBar } from './selection/SelectionBar';
 import { SelectionHeader } from './selection/SelectionHeader';
 import { useNewNote } from './useNewNote';
@@ -46,19 +46,21 @@ export const NotebookScreen = observer(function NotebookScreen(): ReactNode {
 
 function ViewTabs(): ReactNode {
   const { t } = useTranslation();
+  const place = usePlace();
   const setPlace = useSetPlace();
   return (
     <Tabs
       bare
       label={t('notebook.views')}
       options={[
-        { value: false, label: t('notebook.notes') },
-        { value: true, label: t('notebook.passages') },
+        { value: 'notes', label: t('notebook.notes') },
+        { value: allBooks, label: t('notebook.passages') },
+        { value: allSeries, label: t('notebook.series.title') },
       ]}
-      value={usePlace() !== undefined}
-      onChange={(isPassages) => {
+      value={place === undefined ? 'notes' : place === allSeries ? allSeries : allBooks}
+      onChange={(tab) => {
         Keyboard.dismiss();
-        setPlace(isPassages ? allBooks : undefined);
+        setPlace(tab === 'notes' ? undefined : tab);
       }}
     />
   );

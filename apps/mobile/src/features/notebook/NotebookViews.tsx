@@ -3,21 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { Cover } from '@/ui';
 import { NotesTab } from './notes/NotesTab';
 import { PassagesTab } from './passages/PassagesTab';
-import { usePlace } from './place';
+import { allSeries, usePlace } from './place';
+import { SeriesTab } from './series/SeriesTab';
 
-/** Notes or Passages. Once drawn, each stays as it was left. */
+/** Notes, Passages or Series. Once drawn, the first two stay as they were left. */
 export function NotebookViews(): ReactNode {
   const place = usePlace();
-  const [lastPassages, setLastPassages] = useState(place);
-  if (place !== undefined && place !== lastPassages) setLastPassages(place);
+  const passages = place === allSeries ? undefined : place;
+  const [lastPassages, setLastPassages] = useState(passages);
+  if (passages !== undefined && passages !== lastPassages) setLastPassages(passages);
   return (
     <View style={styles.views}>
       <Cover covered={place !== undefined} style={StyleSheet.absoluteFill}>
         <NotesTab />
       </Cover>
-      <Cover covered={place === undefined} style={StyleSheet.absoluteFill}>
+      <Cover covered={passages === undefined} style={StyleSheet.absoluteFill}>
         {lastPassages !== undefined && <PassagesTab place={lastPassages} />}
       </Cover>
+      {place === allSeries && <SeriesTab />}
     </View>
   );
 }

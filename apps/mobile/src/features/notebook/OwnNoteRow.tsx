@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { usePartName } from '@/components/labels/usePartName';
 import { NoteRow } from '@/components/NoteRow';
 import type { RowSelection } from '@/components/layout/SplitRow';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -25,6 +26,7 @@ export const OwnNoteRow = observer(function OwnNoteRow({
 }: OwnNoteRowProps): ReactNode {
   const { notebook, noteIndex, landing, tags, speakers } = useWorkspace();
   const dates = useDateFormats();
+  const partNameOf = usePartName();
   const note = notebook.note(id);
   if (!note) return null;
   const speakerNames = speakers.resolveAll(note.speakerIds).map(({ name }) => name);
@@ -33,7 +35,7 @@ export const OwnNoteRow = observer(function OwnNoteRow({
       path={`/notes/${id}`}
       note={note}
       passage={passageToShow(noteIndex.entry(id)?.references ?? [], sought)}
-      caption={speakerNames.join(', ')}
+      caption={[partNameOf(note), speakerNames.join(', ')].filter(Boolean).join(' · ')}
       date={dates.near(note.studyDate)}
       selection={selection}
       tags={tags.resolveAll(note.tagIds)}

@@ -14,7 +14,10 @@ import { afterPaint, useInnerSteps, useWide } from '@/ui';
 /** The Passages tab, before a book is chosen. */
 export const allBooks = 'all';
 
-/** Undefined on the Notes tab. On Passages: `allBooks`, a book's code or a `referenceKey`. */
+/** The Series tab. */
+export const allSeries = 'series';
+
+/** Undefined on the Notes tab, or `allSeries`. On Passages: `allBooks`, a book's code or a `referenceKey`. */
 type Place = string | undefined;
 
 const PlaceContext = createContext<Place>(undefined);
@@ -74,7 +77,7 @@ export function PlaceProvider({ children }: { children: ReactNode }): ReactNode 
 /** From the nearest out: a chapter's book, all books, the Notes tab. */
 function placesAround(place: Place): Place[] {
   if (place === undefined) return [];
-  if (place === allBooks) return [undefined];
+  if (place === allBooks || place === allSeries) return [undefined];
   const outer = parseReferenceKey(place)?.bookCode ?? allBooks;
   return [outer, ...placesAround(outer)];
 }

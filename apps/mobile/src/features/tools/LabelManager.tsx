@@ -1,4 +1,3 @@
-import type { LabelCollection } from '@notebook/client';
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import TagIcon from 'lucide-react-native/icons/tag';
@@ -6,16 +5,16 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { LabelList } from '@/components/labels/LabelList';
+import { LabelNameDialog } from '@/components/labels/LabelNameDialog';
+import { ManageLabelSheet } from '@/components/labels/ManageLabelSheet';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState } from '@/ui';
-import { LabelList } from './LabelList';
-import { LabelNameDialog } from './LabelNameDialog';
-import { ManageLabelSheet } from './ManageLabelSheet';
 
 export const LabelManager = observer(function LabelManager({
   collection,
 }: {
-  collection: LabelCollection;
+  collection: 'tags' | 'speakers';
 }): ReactNode {
   const { t } = useTranslation();
   const store = useWorkspace()[collection];

@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { announce, Card, Text, useColors } from '@/ui';
 
-const counted = ['tags', 'speakers', 'lists', 'planProgress', 'savedThemes'] as const;
+const counted = [
+  'tags',
+  'speakers',
+  'series',
+  'templates',
+  'lists',
+  'planProgress',
+  'savedThemes',
+] as const;
 
 export function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
+import { templates } from './templates';
+
 export const editor = {
   title: 'Title',
   body: 'Note text',
@@ -59,6 +61,14 @@ export const editor = {
   showMarks: {
     label: 'Show formatting marks',
     detail: 'Such as ** and ##, while you write on this device.',
+  },
+  series: {
+    chip: 'Series',
+    add: 'Add to a series',
+    named: 'Series: {{name}}',
+    title: 'Series',
+    field: 'Series name',
+    hint: 'A series keeps its parts in order, and starts the next one.',
   },
   speakers: {
     chip: 'Speaker',
@@ -141,4 +151,5 @@ export const editor = {
     nextMonth: 'Next month',
     nextYear: 'Next year',
   },
+  templates,
 };

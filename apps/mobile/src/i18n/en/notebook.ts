@@ -1,3 +1,5 @@
+import { series } from './series';
+
 export const notebook = {
   views: 'Notebook views',
   notes: 'Notes',
@@ -31,6 +33,7 @@ export const notebook = {
     actions: 'Selected notes',
     tag: 'Tag',
     pin: 'Pin',
+    series: 'Series',
     unpin: 'Unpin',
     export: 'Export',
     delete: 'Delete',
@@ -108,4 +111,5 @@ export const notebook = {
     bold: 'Bold',
     italic: 'Italic',
   },
+  series,
 };

@@ -30,8 +30,9 @@ export const tools = {
     title: 'Tags',
     add: 'New tag',
     empty: 'No tags yet',
-    explanation: 'Tags sort notes your own way: sermons, studies, a series.',
+    explanation: 'Tags sort notes your own way: sermons, studies, prayers.',
   },
+  series: { add: 'New series' },
   speakers: {
     title: 'Speakers',
     add: 'New speaker',

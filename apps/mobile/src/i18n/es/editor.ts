@@ -1,5 +1,6 @@
 import type { editor as english } from '../en/editor';
 import type { Translation } from '../Translation';
+import { templates } from './templates';
 
 export const editor: Translation<typeof english> = {
   title: 'Título',
@@ -62,6 +63,14 @@ export const editor: Translation<typeof english> = {
   showMarks: {
     label: 'Mostrar marcas de formato',
     detail: 'Como ** y ##, mientras escribes en este dispositivo.',
+  },
+  series: {
+    chip: 'Serie',
+    add: 'Añadir a una serie',
+    named: 'Serie: {{name}}',
+    title: 'Serie',
+    field: 'Nombre de la serie',
+    hint: 'Una serie mantiene sus partes en orden y empieza la siguiente.',
   },
   speakers: {
     chip: 'Predicador',
@@ -145,4 +154,5 @@ export const editor: Translation<typeof english> = {
     nextMonth: 'Mes siguiente',
     nextYear: 'Año siguiente',
   },
+  templates,
 };

@@ -1,5 +1,6 @@
 import type { notebook as english } from '../en/notebook';
 import type { Translation } from '../Translation';
+import { series } from './series';
 
 export const notebook: Translation<typeof english> = {
   views: 'Vistas del cuaderno',
@@ -34,6 +35,7 @@ export const notebook: Translation<typeof english> = {
     actions: 'Notas seleccionadas',
     tag: 'Etiquetar',
     pin: 'Fijar',
+    series: 'Serie',
     unpin: 'Desfijar',
     export: 'Exportar',
     delete: 'Eliminar',
@@ -114,4 +116,5 @@ export const notebook: Translation<typeof english> = {
     bold: 'Negrita',
     italic: 'Cursiva',
   },
+  series,
 };

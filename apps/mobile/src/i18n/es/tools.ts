@@ -34,8 +34,9 @@ export const tools: Translation<typeof english> = {
     title: 'Etiquetas',
     add: 'Nueva etiqueta',
     empty: 'Aún no hay etiquetas',
-    explanation: 'Las etiquetas ordenan las notas a tu manera: sermones, estudios, una serie.',
+    explanation: 'Las etiquetas ordenan las notas a tu manera: sermones, estudios, oraciones.',
   },
+  series: { add: 'Nueva serie' },
   speakers: {
     title: 'Predicadores',
     add: 'Nuevo predicador',

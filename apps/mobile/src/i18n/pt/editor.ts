@@ -1,5 +1,6 @@
 import type { editor as english } from '../en/editor';
 import type { Translation } from '../Translation';
+import { templates } from './templates';
 
 export const editor: Translation<typeof english> = {
   title: 'Título',
@@ -62,6 +63,14 @@ export const editor: Translation<typeof english> = {
   showMarks: {
     label: 'Mostrar marcas de formatação',
     detail: 'Como ** e ##, enquanto você escreve neste aparelho.',
+  },
+  series: {
+    chip: 'Série',
+    add: 'Adicionar a uma série',
+    named: 'Série: {{name}}',
+    title: 'Série',
+    field: 'Nome da série',
+    hint: 'Uma série mantém as partes em ordem e começa a próxima.',
   },
   speakers: {
     chip: 'Pregador',
@@ -147,4 +156,5 @@ export const editor: Translation<typeof english> = {
     nextMonth: 'Próximo mês',
     nextYear: 'Próximo ano',
   },
+  templates,
 };

@@ -1,5 +1,6 @@
 import type { notebook as english } from '../en/notebook';
 import type { Translation } from '../Translation';
+import { series } from './series';
 
 export const notebook: Translation<typeof english> = {
   views: 'Visões do caderno',
@@ -34,6 +35,7 @@ export const notebook: Translation<typeof english> = {
     actions: 'Notas selecionadas',
     tag: 'Etiquetar',
     pin: 'Fixar',
+    series: 'Série',
     unpin: 'Desafixar',
     export: 'Exportar',
     delete: 'Excluir',
@@ -112,4 +114,5 @@ export const notebook: Translation<typeof english> = {
     bold: 'Negrito',
     italic: 'Itálico',
   },
+  series,
 };

@@ -33,8 +33,9 @@ export const tools: Translation<typeof english> = {
     title: 'Etiquetas',
     add: 'Nova etiqueta',
     empty: 'Nenhuma etiqueta ainda',
-    explanation: 'As etiquetas organizam as notas do seu jeito: pregações, estudos, uma série.',
+    explanation: 'As etiquetas organizam as notas do seu jeito: pregações, estudos, orações.',
   },
+  series: { add: 'Nova série' },
   speakers: {
     title: 'Pregadores',
     add: 'Novo pregador',

@@ -15,7 +15,7 @@ import { LabelTrash } from './LabelTrash';
 
 export type NameProblem = 'empty' | 'too-long' | 'taken';
 
-/** The tags or the speakers. Notes point to them by id, so nothing here rewrites a note. */
+/** The tags, the speakers or the series. Notes point to them by id, so nothing here rewrites a note. */
 export class LabelStore<C extends LabelCollection> {
   readonly trash: LabelTrash<C>;
 
@@ -47,7 +47,7 @@ export class LabelStore<C extends LabelCollection> {
     return followMerges(id, (next) => this.replica.get(this.collection, next));
   }
 
-  /** What a note's `tagIds` or `speakerIds` stand for today, each once. */
+  /** What a note's ids stand for today, each once. */
   resolveAll(ids: readonly string[]): Documents[C][] {
     return [...new Set(ids.flatMap((id) => this.resolve(id) ?? []))];
   }

@@ -1,5 +1,5 @@
 import {
-  labelKinds,
+  labelIdsOf,
   timestampOf,
   type Documents,
   type LabelCollection,
@@ -13,7 +13,7 @@ export type DeletedLabel<C extends LabelCollection = LabelCollection> = Document
   deletedAt: Timestamp;
 };
 
-/** Deleted tags or speakers. Notes keep their ids, so one that is restored has its notes again. */
+/** Deleted labels of one kind. Notes keep their ids, so one that is restored has its notes again. */
 export class LabelTrash<C extends LabelCollection> {
   constructor(
     private readonly collection: C,
@@ -46,8 +46,9 @@ export class LabelTrash<C extends LabelCollection> {
       for (const label of replica.all(collection))
         if (label.mergedInto === target) ids.add(label.id);
     }
-    const field = labelKinds[collection].noteField;
-    return replica.all('notes').filter((note) => note[field].some((own) => ids.has(own))).length;
+    return replica
+      .all('notes')
+      .filter((note) => labelIdsOf(note, collection).some((own) => ids.has(own))).length;
   }
 
   add(id: string): void {

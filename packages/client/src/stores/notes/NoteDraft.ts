@@ -61,6 +61,7 @@ export class NoteDraft {
       conflicts: computed,
       type: action,
       update: action,
+      prefill: action,
       store: action,
       refresh: action,
       continueInNewNote: action,
@@ -118,6 +119,12 @@ export class NoteDraft {
     this.note = { ...this.note, ...fields };
     const isEntry = Object.values(fields).some((value) => Array.isArray(value) && value.length > 0);
     if (!this.isNew || isEntry || this.hasUnstoredText) this.save();
+  }
+
+  /** As `update`, for what the app puts there. That is no entry, so a new note is still not kept. */
+  prefill(fields: NoteFields): void {
+    if (this.isNew && !this.hasUnstoredText) this.show({ ...this.note, ...fields });
+    else this.update(fields);
   }
 
   /** For blur, background and navigation: stores now, and lets the note go up. */

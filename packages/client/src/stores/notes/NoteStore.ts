@@ -9,6 +9,7 @@ import {
 import { runInAction } from 'mobx';
 import type { Notice } from '../../replica';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { TemplateStore } from '../templates';
 import { continueElsewhere } from './continueElsewhere';
 import type { PhotoStore } from '../photos';
 import type { HistoryStore } from './HistoryStore';
@@ -32,6 +33,7 @@ export class NoteStore {
     private readonly workspace: WorkspaceCore & { photos: PhotoStore },
     private readonly history: HistoryStore,
     private readonly trash: Trash,
+    private readonly templates: TemplateStore,
   ) {
     const { replica, ports, onClose } = workspace;
     const flushAll = () => this.opened.forEach((draft) => draft.flush());
@@ -52,7 +54,7 @@ export class NoteStore {
   /** Returns its id. Without a body the note is only a start, and is kept once something is entered. */
   create(fields: NoteFields = {}): string {
     const note = { ...this.blank(this.workspace.ports.newId()), ...fields };
-    if (note.body === '') this.untouched.set(note.id, note);
+    if (note.body === '') this.untouched.set(note.id, { ...note, ...this.templates.startOf(note) });
     else this.workspace.replica.save('notes', note);
     return note.id;
   }
@@ -80,7 +82,12 @@ export class NoteStore {
       if (tagIds.some(isIt) === tagged || (tagged && tagIds.length >= noteLimits.tags)) return null;
       return { tagIds: tagged ? [...tagIds, tagId] : tagIds.filter((own) => !isIt(own)) };
     };
-    runInAction(() => ids.forEach((id) => this.file(id, retag)));
+    this.fileAll(ids, retag);
+  }
+
+  /** For changes that are no writing, so the notes keep their dates. */
+  fileAll(ids: readonly string[], changesOf: (note: Note) => NoteFields | null): void {
+    runInAction(() => ids.forEach((id) => this.file(id, changesOf)));
   }
 
   /** Returns the id of a copy that is private, unpinned and dated today. `titled` names it. */
@@ -132,7 +139,6 @@ export class NoteStore {
     this.workspace.replica.setNotice('notes', id, undefined);
   }
 
-  /** Pinning and tagging from the list are no writing, so the note keeps its date. */
   private file(id: string, changesOf: (note: Note) => NoteFields | null) {
     const { replica } = this.workspace;
     const draft = this.opened.get(id);

@@ -1,4 +1,4 @@
-import { collectionNames, labelCollections, labelKinds, timestampOf } from '@notebook/model';
+import { collectionNames, labelCollections, labelIdsOf, timestampOf } from '@notebook/model';
 import type { CollectionName, Documents, PersonalDocument } from '@notebook/model';
 import type { Preferences, Timestamp } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
@@ -86,7 +86,7 @@ function idsInUse({ replica }: WorkspaceCore): Set<string> {
   const notes = [...replica.all('notes'), ...replica.trash.entries().map(([, note]) => note)];
   const ids = new Set(replica.all('planProgress').map(({ planId }) => planId));
   for (const kind of labelCollections) {
-    for (const note of notes) note[labelKinds[kind].noteField].forEach((id) => ids.add(id));
+    for (const note of notes) labelIdsOf(note, kind).forEach((id) => ids.add(id));
     // A set also visits what is added on the way, which follows merged labels to their end.
     for (const id of ids) ids.add(replica.get(kind, id)?.mergedInto ?? id);
   }

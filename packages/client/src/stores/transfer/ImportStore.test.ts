@@ -187,6 +187,8 @@ describe('our own files', () => {
         dayCount: 4,
         canonSize: 66,
       } as any);
+      old.seriesParts.file(['n0'], old.series.ensure('Romans').id);
+      old.templates.save('Journal', { body: '## Thanks', language: 'en' });
       old.reading.start('gospels');
       old.themes.save('hope');
       old.preferences.update({ canonSize: 73 });
@@ -198,6 +200,17 @@ describe('our own files', () => {
       expect(await bring(fresh, file)).toMatchObject({ notes: [], documents: [] });
     });
     await fc.assert(property, { seed: 8, numRuns: 40 });
+  });
+
+  test('a part keeps its series and template through the Markdown export', async () => {
+    const [old, fresh] = [await open(), await open()];
+    const seriesIds = [old.series.ensure('Romans: grace').id];
+    old.notes.create({ title: 'One', body: 'Text', seriesIds, templateId: 'soap' });
+    const { name, content } = await exportMarkdown(old);
+    await bring(fresh, fileOf(name, await buffer(content)));
+    const note = titled(fresh, 'One');
+    expect(note).toMatchObject({ body: 'Text', templateId: 'soap' });
+    expect(fresh.seriesParts.placeOf(note).series.name).toBe('Romans: grace');
   });
 
   test('an export joins a notebook in use without replacing anything in it', async () => {

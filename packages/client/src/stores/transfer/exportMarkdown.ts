@@ -14,7 +14,7 @@ export interface MarkdownExport {
 
 /** A zip of these notes, or of all. It holds unsent edits, and needs the network only for photos that the device lacks. */
 export async function exportMarkdown(
-  { replica, tags, speakers, ports, photos }: WorkspaceCore & { photos: PhotoStore },
+  { replica, tags, speakers, series, ports, photos }: WorkspaceCore & { photos: PhotoStore },
   chosen?: readonly Note[],
 ): Promise<MarkdownExport> {
   const { pace } = ports.scheduler.start();
@@ -30,6 +30,7 @@ export async function exportMarkdown(
       yield {
         ...note,
         tags: tags.resolveAll(note.tagIds).map(({ name }) => name),
+        series: series.resolveAll(note.seriesIds ?? [])[0]?.name,
         speakers: speakers.resolveAll(note.speakerIds).map(({ name }) => name),
       };
     }

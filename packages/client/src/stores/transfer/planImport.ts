@@ -21,6 +21,7 @@ export async function planImport(
   const labels = {
     tags: new PlannedLabels('tags', workspace),
     speakers: new PlannedLabels('speakers', workspace),
+    series: new PlannedLabels('series', workspace),
   };
   const restored = restoreDocuments(contents, labels, workspace);
   const planned = new Map<string, Note>();
@@ -62,7 +63,7 @@ export async function planImport(
     await step((index + 1) / contents.notes.length);
   }
 
-  const documents = [...labels.tags.added, ...labels.speakers.added, ...restored];
+  const documents = [...Object.values(labels).flatMap(({ added }) => added), ...restored];
   const notes = [...planned.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
   const keepsIds = contents.documents.length > 0 || contents.notes.some(({ own }) => own?.id);
   const photoIds = new Set(notes.flatMap(({ body }) => photoIdsIn(body)));
@@ -75,8 +76,12 @@ function wordsOf({ body }: { body: string }): string {
   return replacePhotoIds(body, () => '');
 }
 
-function withLabelIds({ tags, speakers, ...note }: FittedNote, labels: Labels): Partial<Note> {
+function withLabelIds(
+  { tags, speakers, series, ...note }: FittedNote,
+  labels: Labels,
+): Partial<Note> {
   return {
+    ...(series.length > 0 && { seriesIds: series.map((name) => labels.series.idOf(name)) }),
     ...note,
     tagIds: note.tagIds ?? tags.map((name) => labels.tags.idOf(name)),
     speakerIds: note.speakerIds ?? speakers.map((name) => labels.speakers.idOf(name)),

@@ -28,6 +28,7 @@ export function readOwnMarkdown({ fields, body }: MarkdownParts): SourceNote | u
     theme: fields.get('theme'),
     pinned: fields.get('pinned'),
     dismissedReferences: textsOf(fields.get('dismissed')),
+    ...(fields.has('template') && { templateId: fields.get('template') }),
     ...(mainPassage && { mainPassage }),
   });
   if (result.error) return undefined;
@@ -37,6 +38,7 @@ export function readOwnMarkdown({ fields, body }: MarkdownParts): SourceNote | u
     body,
     tags: textsOf(fields.get('tags')),
     speakers: textsOf(fields.get('speaker')),
+    series: textsOf(fields.get('series')),
     passages: textsOf(fields.get('references')),
     own,
   });

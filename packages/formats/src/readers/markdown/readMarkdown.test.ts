@@ -16,13 +16,15 @@ references:
   - Romans 8:1-4
   - "[[Gn-01#v1|Gn 1:1-2]]"
 series: Romans
+venue: Chapel
 ---
 
 Body
 `);
   expect(note).toMatchObject({
     title: '007',
-    body: 'Body\n\nseries: Romans',
+    body: 'Body\n\nvenue: Chapel',
+    series: ['Romans'],
     studyDate: '2021-05-02',
     updatedAt: '2021-06-01T10:00:00.000Z',
     tags: ['Sermon', 'Small group'],

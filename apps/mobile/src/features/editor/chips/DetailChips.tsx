@@ -1,6 +1,7 @@
 import type { LabelCollection, NoteDraft } from '@notebook/client';
 import type { Tag } from '@notebook/model';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Layers from 'lucide-react-native/icons/layers';
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
@@ -13,9 +14,10 @@ import { Chip, ChipRow } from '@/ui';
 import { useNoteField } from '../useNoteField';
 import { LabelSheet } from './LabelSheet';
 
-const collections = ['speakers', 'tags'] as const;
+const collections = ['speakers', 'series', 'tags'] as const;
+const icons = { speakers: Mic, series: Layers };
 
-/** The date, the speakers and the tags. */
+/** The date, the speakers, the series and the tags. */
 export const DetailChips = observer(function DetailChips({
   draft,
   children,
@@ -23,8 +25,14 @@ export const DetailChips = observer(function DetailChips({
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const studyDate = useNoteField(draft, 'studyDate');
-  const ids = { speakers: useNoteField(draft, 'speakerIds'), tags: useNoteField(draft, 'tagIds') };
+  const ids = {
+    speakers: useNoteField(draft, 'speakerIds'),
+    series: useNoteField(draft, 'seriesIds') ?? [],
+    tags: useNoteField(draft, 'tagIds'),
+  };
   const date = useDateFormats().full(studyDate);
+  const hasSeries = workspace.series.resolveAll(ids.series).length > 0;
+  const addable = collections.filter((collection) => collection !== 'series' || !hasSeries);
   const [pickingDate, setPickingDate] = useState(false);
   const [editing, setEditing] = useState<{ collection: LabelCollection; adding: boolean }>();
   return (
@@ -42,13 +50,15 @@ export const DetailChips = observer(function DetailChips({
             <Chip
               key={label.id}
               label={label.name}
-              {...(collection === 'tags' ? { dot: (label as Tag).color } : { icon: Mic })}
+              {...(collection === 'tags'
+                ? { dot: (label as Tag).color }
+                : { icon: icons[collection] })}
               aria-label={t(`editor.${collection}.named`, { name: label.name })}
               onPress={() => setEditing({ collection, adding: false })}
             />
           )),
       )}
-      {collections.map((collection) => (
+      {addable.map((collection) => (
         <Chip
           key={collection}
           quiet

@@ -1,11 +1,9 @@
 import type { LabelCollection, NoteDraft } from '@notebook/client';
-import { noteLimits } from '@notebook/model';
+import { labelIdsOf, labelKinds, noteLimits } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { LabelPicker } from '@/components/LabelPicker';
-
-const idsField = { speakers: 'speakerIds', tags: 'tagIds' } as const;
 
 interface LabelSheetProps {
   draft: NoteDraft;
@@ -14,15 +12,15 @@ interface LabelSheetProps {
   onClose(): void;
 }
 
-/** A note's speakers or tags. */
+/** A note's speakers, tags or series. */
 export const LabelSheet = observer(function LabelSheet({
   draft,
   ...picker
 }: LabelSheetProps): ReactNode {
   const { collection } = picker;
   const store = useWorkspace()[collection];
-  const field = idsField[collection];
-  const own = draft.note[field];
+  const field = labelKinds[collection].noteField;
+  const own = labelIdsOf(draft.note, collection);
 
   /** Ids of deleted labels stay, in case the deletion is undone, unless their room is needed. */
   function isKept(id: string, _index: number, all: string[]) {
@@ -33,7 +31,9 @@ export const LabelSheet = observer(function LabelSheet({
     <LabelPicker
       {...picker}
       ids={store.resolveAll(own).map(({ id }) => id)}
-      onAdd={(id) => draft.update({ [field]: [...own, id].filter(isKept) })}
+      onAdd={(id) =>
+        draft.update({ [field]: collection === 'series' ? [id] : [...own, id].filter(isKept) })
+      }
       onRemove={(id) =>
         draft.update({ [field]: own.filter((each) => store.resolve(each)?.id !== id) })
       }

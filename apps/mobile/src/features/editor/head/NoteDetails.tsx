@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { usePartName } from '@/components/labels/usePartName';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Text, Touchable, touchTarget } from '@/ui';
 import { DetailChips } from '../chips/DetailChips';
@@ -21,12 +22,14 @@ export const NoteDetails = observer(function NoteDetails({ draft }: DetailsProps
   const { t } = useTranslation();
   const { speakers, tags } = useWorkspace();
   const [open, setOpen] = useState(() => draft.isNew);
-  const labels = [
-    ...speakers.resolveAll(useNoteField(draft, 'speakerIds')),
-    ...tags.resolveAll(useNoteField(draft, 'tagIds')),
+  const part = { id: useNoteField(draft, 'id'), seriesIds: useNoteField(draft, 'seriesIds') };
+  const names = [
+    ...speakers.resolveAll(useNoteField(draft, 'speakerIds')).map(({ name }) => name),
+    usePartName()(part),
+    ...tags.resolveAll(useNoteField(draft, 'tagIds')).map(({ name }) => name),
   ];
   const date = useDateFormats().near(useNoteField(draft, 'studyDate'));
-  const summary = [date, ...labels.map(({ name }) => name)].join(' · ');
+  const summary = [date, ...names].filter(Boolean).join(' · ');
   return (
     <>
       <Touchable

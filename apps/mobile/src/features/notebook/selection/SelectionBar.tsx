@@ -1,6 +1,7 @@
 import { daysInTrash } from '@notebook/client';
 import { router } from 'expo-router';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import Layers from 'lucide-react-native/icons/layers';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Tag from 'lucide-react-native/icons/tag';
@@ -23,6 +24,7 @@ import {
   useWide,
   usePageInsets,
 } from '@/ui';
+import { SeriesSheet } from './SeriesSheet';
 import { TagsSheet } from './TagsSheet';
 
 /** What can be done with the selected notes. */
@@ -34,7 +36,7 @@ export const SelectionBar = observer(function SelectionBar(): ReactNode {
   const { bottom } = usePageInsets();
   // On a phone the tabs lie below it.
   const paddingBottom = useWide() ? bottom : 0;
-  const [asking, setAsking] = useState<'tags' | 'delete'>();
+  const [asking, setAsking] = useState<'tags' | 'series' | 'delete'>();
   const chosen = selection.notes;
   const arePinned = chosen.length > 0 && chosen.every(({ pinned }) => pinned);
 
@@ -45,6 +47,7 @@ export const SelectionBar = observer(function SelectionBar(): ReactNode {
 
   const actions = [
     { name: 'tag', icon: Tag, run: () => setAsking('tags') },
+    { name: 'series', icon: Layers, run: () => setAsking('series') },
     { name: arePinned ? 'unpin' : 'pin', icon: arePinned ? PinOff : Pin, run: pin },
     { name: 'export', icon: FileOutput, run: () => void exportMarkdown(chosen) },
     { name: 'delete', icon: Trash2, run: () => setAsking('delete') },
@@ -68,6 +71,7 @@ export const SelectionBar = observer(function SelectionBar(): ReactNode {
         );
       })}
       {asking === 'tags' && <TagsSheet onClose={close} />}
+      {asking === 'series' && <SeriesSheet onClose={close} />}
       {asking === 'delete' && <DeleteDialog onClose={close} />}
     </View>
   );

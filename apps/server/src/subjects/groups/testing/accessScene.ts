@@ -10,6 +10,8 @@ export const secret = 'for-the-owner-alone';
 export const ownerDocuments = {
   tags: { name: secret },
   speakers: { name: secret },
+  series: { name: secret },
+  templates: { name: secret },
   notes: { title: secret },
   noteVersions: { noteId: 'shared', body: secret, reason: 'sitting' },
   lists: { name: secret },

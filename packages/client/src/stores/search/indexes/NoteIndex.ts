@@ -1,4 +1,4 @@
-import { labelKinds, type LabelCollection, type Note } from '@notebook/model';
+import { labelIdsOf, type LabelCollection, type Note } from '@notebook/model';
 import { makeObservable, observable, when } from 'mobx';
 import type { Steps } from '../../../scheduler';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
@@ -51,12 +51,12 @@ export class NoteIndex {
     return this.chapters.idsIn(bookCode, chapter).size;
   }
 
-  /** How many notes each tag or speaker has. Observable. */
+  /** How many notes each label has. Observable. */
   countsByLabel(collection: LabelCollection): Map<string, number> {
     // Notes share few combinations of labels, so each combination is resolved once.
     const combinations = new Map<string, number>();
     for (const note of this.source.replica.all('notes')) {
-      const ids = note[labelKinds[collection].noteField].join();
+      const ids = labelIdsOf(note, collection).join();
       combinations.set(ids, (combinations.get(ids) ?? 0) + 1);
     }
     const counts = new Map<string, number>();

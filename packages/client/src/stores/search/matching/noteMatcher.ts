@@ -1,4 +1,4 @@
-import { labelCollections, labelKinds } from '@notebook/model';
+import { labelCollections, labelIdsOf } from '@notebook/model';
 import type { CalendarDate, Label, LabelCollection, Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 import { foldForSearch, type Query } from './query';
@@ -39,9 +39,7 @@ export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels):
   );
   const hasLabelNamed = (term: string, note: Note) => {
     const ids = namedBy.get(term)!;
-    return (
-      ids.size > 0 && labelCollections.some((kind) => hasAny(note[labelKinds[kind].noteField], ids))
-    );
+    return ids.size > 0 && labelCollections.some((kind) => hasAny(labelIdsOf(note, kind), ids));
   };
   const { from, to } = filters;
 

@@ -9,17 +9,26 @@ interface LabelNameDialogProps {
   collection: LabelCollection;
   /** The one to rename. Without it a new one is made. */
   label?: Label;
+  onMade?(label: Label): void;
   onClose(): void;
 }
 
-export function LabelNameDialog({ collection, label, onClose }: LabelNameDialogProps): ReactNode {
+export function LabelNameDialog({
+  collection,
+  label,
+  onMade,
+  onClose,
+}: LabelNameDialogProps): ReactNode {
   const { t } = useTranslation();
   const store = useWorkspace()[collection];
 
   function submit(name: string): string | null {
     if (store.nameProblem(name, label?.id) === 'taken') return t('tools.taken');
     if (label) store.rename(label.id, name);
-    else store.ensure(name);
+    else {
+      const made = store.ensure(name);
+      onMade?.(made);
+    }
     return null;
   }
 

@@ -14,9 +14,9 @@ interface LabelListProps {
   onChoose(label: Label): void;
 }
 
-const searchableFrom = 10;
+export const searchableFrom = 10;
 
-/** Tags or speakers, each with its number of notes. */
+/** Labels of one kind, each with its number of notes. */
 export const LabelList = observer(function LabelList({
   collection,
   except,

@@ -1,5 +1,6 @@
 import type { LabelCollection } from '@notebook/client';
 import type { Label, Tag } from '@notebook/model';
+import Layers from 'lucide-react-native/icons/layers';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,22 +12,26 @@ import { Row, Section, Sheet, useToast } from '@/ui';
 import { LabelList } from './LabelList';
 import { LabelNameDialog } from './LabelNameDialog';
 import { TagColors } from './TagColors';
+import { useSeriesFromTag } from './useSeriesFromTag';
 
 interface ManageLabelSheetProps {
   collection: LabelCollection;
   label: Label | Tag;
+  onDeleted?(): void;
   onClose(): void;
 }
 
 export const ManageLabelSheet = observer(function ManageLabelSheet({
   collection,
   label,
+  onDeleted,
   onClose,
 }: ManageLabelSheetProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const store = workspace[collection];
   const toast = useToast();
+  const makeSeries = useSeriesFromTag();
   const [step, setStep] = useState<'choose' | 'rename' | 'merge'>('choose');
   const { id, name } = label;
   const count = workspace.noteIndex.countsByLabel(collection).get(id) ?? 0;
@@ -34,6 +39,11 @@ export const ManageLabelSheet = observer(function ManageLabelSheet({
   function finish(message: string, undo: () => void) {
     onClose();
     toast({ message, action: { label: t('common.undo'), onPress: undo } });
+  }
+
+  function remove() {
+    onDeleted?.();
+    finish(t('tools.deleted', { name }), store.remove(id));
   }
 
   if (step === 'merge') {
@@ -59,12 +69,17 @@ export const ManageLabelSheet = observer(function ManageLabelSheet({
         {store.all.length > 1 && (
           <Row icon={Merge} label={t('tools.merge')} onPress={() => setStep('merge')} />
         )}
-        <Row
-          danger
-          icon={Trash}
-          label={t('common.delete')}
-          onPress={() => finish(t('tools.deleted', { name }), store.remove(id))}
-        />
+        {collection === 'tags' && count > 0 && (
+          <Row
+            icon={Layers}
+            label={t('notebook.series.ofTag')}
+            onPress={() => {
+              onClose();
+              void makeSeries(label);
+            }}
+          />
+        )}
+        <Row danger icon={Trash} label={t('common.delete')} onPress={remove} />
       </Section>
       {step === 'rename' && (
         <LabelNameDialog collection={collection} label={label} onClose={() => setStep('choose')} />

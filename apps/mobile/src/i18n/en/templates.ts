@@ -1,0 +1,15 @@
+export const templates = {
+  title: 'Templates',
+  named: 'Template: {{name}}',
+  more: 'Options for {{name}}',
+  save: 'Save this note as a template',
+  saveDetail: 'It keeps the text, without photos. A template of yours with that name is replaced.',
+  saved: 'Template “{{name}}” saved',
+  replaced: 'Template “{{name}}” replaced',
+  deleted: 'Template “{{name}}” deleted',
+  appended: '“{{name}}” added at the end of the note',
+  taken: 'Another template has that name.',
+  isDefault: 'New notes start with this',
+  makeDefault: 'Start new notes with this',
+  clearDefault: 'Start new notes blank',
+};

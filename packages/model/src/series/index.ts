@@ -1,0 +1,2 @@
+export * from './bookCoverage';
+export * from './followingPassage';
