@@ -1,4 +1,3 @@
-import { addDays, calendarDateOf } from '@notebook/model';
 import { expect, expectAccessible, signIn, test } from './support';
 import { EditorPage } from './support/EditorPage';
 import { NotebookPage } from './support/NotebookPage';
@@ -11,7 +10,7 @@ const parts = [
   id: `part-${at}`,
   title,
   body,
-  studyDate: addDays(calendarDateOf(Date.now()), (at - 3) * 7),
+  studyDate: new Date(Date.now() + (at - 3) * 7 * 86_400_000).toLocaleDateString('sv'),
   speakerIds: ['guest'],
   tagIds: ['romans'],
   templateId: 'sermon',
