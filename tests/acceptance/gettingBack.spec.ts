@@ -17,6 +17,13 @@ test('wiped text returns from History once, undo or not, and offline too', async
   await editor.body.press('Backspace');
   await expect.poll(() => account.list('notes/psalm/versions')).toHaveLength(1);
 
+  // Undo outlasts a look at History, so it is the restore that must end it.
+  const undo = editor.button('Undo typing');
+  await editor.chooseFromMenu('History');
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await page.goBack();
+  await expect(undo).toBeEnabled();
+
   await context.setOffline(true);
   await editor.chooseFromMenu('History');
   await expect(page.getByText('the server may have more')).toBeVisible();
@@ -24,13 +31,25 @@ test('wiped text returns from History once, undo or not, and offline too', async
   await page.getByRole('button', { name: `With “${psalm}”` }).click();
   await page.getByRole('button', { name: 'Restore this version' }).click();
   await editor.expectText(psalm);
+  await expect(undo).toBeDisabled();
 
   await editor.body.press('End');
   await editor.write({ body: ' Why' });
-  await editor.button('Undo typing').click();
+  await undo.click();
   await editor.expectText(psalm);
   await editor.body.press('ControlOrMeta+z');
-  await editor.expectText(psalm);
+  await editor.format('Heading');
+  await context.setOffline(false);
+  await expect.poll(() => account.list('notes')).toMatchObject([{ body: `## ${psalm}` }]);
+
+  await editor.chooseFromMenu('History');
+  await page
+    .getByRole('button', { name: /Before a (deletion|sitting)/ })
+    .last()
+    .click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('heading', { name: psalm })).toBeVisible();
+  await expect(sheet).not.toContainText('##');
 });
 
 test('a deleted tag says how many notes it leaves, and returns to them later', async ({

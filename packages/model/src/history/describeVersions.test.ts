@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { timestampOf } from '../calendar';
 import { compareTexts } from './compareTexts';
 import { describeVersions } from './describeVersions';
+import { restyledLines } from './restyledLines';
 
 const paragraph =
   'In the first place Paul tells the church at Rome that we recieve grace freely and without any work of our own at all.';
@@ -50,5 +51,19 @@ test('each version says what sets it apart, and a merge’s two are compared wit
     [1, { kind: 'with', words: 'and peace.' }],
     [2, { kind: 'without', words: 'and peace.' }],
     [undefined, { kind: 'with', words: 'recieve' }],
+  ]);
+});
+
+test('no mark is quoted, and a line that only looks different is told apart', () => {
+  const version = (body) => ({ reason: 'sitting', updatedAt: timestampOf(0), title: '', body });
+  const [restyled, longer] = describeVersions(
+    [version('By **grace**'), version('By grace\n## Not by ==works==')],
+    { title: '', body: 'By ==grace==' },
+  );
+  expect(restyled.difference).toBeUndefined();
+  expect(longer.difference).toEqual({ kind: 'with', words: 'Not by works' });
+  expect(restyledLines('Hope\nOld\nBy grace\nAmen', '## Hope\nBy **grace**\nAmen')).toEqual([
+    ['Hope', '## Hope'],
+    ['By grace', 'By **grace**'],
   ]);
 });

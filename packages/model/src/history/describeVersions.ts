@@ -1,5 +1,5 @@
 import { compareTexts } from './compareTexts';
-import { withPhotosNumbered } from '../markdown/photoWords';
+import { plainPair } from '../markdown/plainText';
 import type { Note, NoteVersion } from '../notes';
 
 export interface DescribedVersion {
@@ -38,7 +38,7 @@ function isOneMerge(newer: NoteVersion, older: NoteVersion | undefined): boolean
 }
 
 function differenceOf(version: Texted, other: Texted): DescribedVersion['difference'] {
-  const passages = compareTexts(...withPhotosNumbered(wholeTextOf(version), wholeTextOf(other)));
+  const passages = compareTexts(...plainPair(wholeTextOf(version), wholeTextOf(other)));
   const [own, others] = (['removed', 'added'] as const).map((kind) =>
     passages
       .flatMap((passage) => (passage.kind === kind ? passage.words : []))

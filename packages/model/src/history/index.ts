@@ -1,2 +1,3 @@
 export * from './compareTexts';
 export * from './describeVersions';
+export * from './restyledLines';

@@ -7,11 +7,9 @@ export function plainText(markdown: string): string {
   return parseMarkdown(markdown).map(plainLine).join('\n');
 }
 
-/** Two texts to be compared. They keep their marks only where nothing else tells them apart. */
+/** Two texts whose words are to be compared. */
 export function plainPair(first: string, second: string): [string, string] {
-  const marked = withPhotosNumbered(first, second);
-  const plain = marked.map(plainText) as [string, string];
-  return plain[0] === plain[1] ? marked : plain;
+  return withPhotosNumbered(first, second).map(plainText) as [string, string];
 }
 
 /** The first words on one line, without markup. It reads only as much of the note as it needs. */

@@ -1,9 +1,16 @@
-import { compareTexts, photoIdsInPair, plainPair } from '@notebook/model';
+import {
+  compareTexts,
+  photoIdsInPair,
+  plainPair,
+  restyledLines,
+  type Language,
+} from '@notebook/model';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoThumbnail } from '@/components/photos';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Text, useColors } from '@/ui';
+import { Restyled } from './Restyled';
 
 const looks = {
   removed: { ink: 'danger', ground: 'dangerSoft' },
@@ -12,11 +19,21 @@ const looks = {
 
 const contextLines = 2;
 
-export function Changes({ before, after }: { before: string; after: string }): ReactNode {
+interface ChangesProps {
+  before: string;
+  after: string;
+  language: Language;
+}
+
+export function Changes({ before, after, language }: ChangesProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const passages = useMemo(() => compareTexts(...plainPair(before, after)), [before, after]);
-  if (before === after) return <Text color="muted">{t('sync.history.same')}</Text>;
+  const restyled = useMemo(() => restyledLines(before, after), [before, after]);
+  if (passages.every(({ kind }) => kind === 'same')) {
+    if (restyled.length > 0) return <Restyled lines={restyled} language={language} />;
+    return <Text color="muted">{t('sync.history.same')}</Text>;
+  }
   return (
     <View style={styles.runs}>
       {passages.map((passage, index) =>
@@ -54,6 +71,7 @@ export function Changes({ before, after }: { before: string; after: string }): R
           </View>
         ),
       )}
+      {restyled.length > 0 && <Restyled lines={restyled} language={language} />}
     </View>
   );
 }

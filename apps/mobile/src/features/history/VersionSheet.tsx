@@ -47,7 +47,7 @@ export function VersionSheet({ version, note, onRestore, onClose }: VersionSheet
         onChange={setView}
       />
       {view === 'changes' ? (
-        <Changes before={before} after={now} />
+        <Changes before={before} after={now} language={note.language} />
       ) : (
         <FormattedText text={before} language={note.language} />
       )}

@@ -46,6 +46,7 @@ export const ConflictNotice = observer(function ConflictNotice({
       {choosing && conflicts[0] && (
         <ConflictSheet
           conflict={conflicts[0]}
+          language={draft.note.language}
           after={count - 1}
           onChoose={(choice) => draft.settle(conflicts[0]!, choice)}
           onClose={() => setChoosing(false)}

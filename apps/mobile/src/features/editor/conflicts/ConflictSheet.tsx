@@ -1,11 +1,19 @@
-import { plainPair, plainText, type ConflictChoice, type NoteConflict } from '@notebook/model';
+import {
+  plainPair,
+  plainText,
+  type ConflictChoice,
+  type Language,
+  type NoteConflict,
+} from '@notebook/model';
 import type { ReactNode } from 'react';
+import { FormattedText } from '@/components/FormattedText';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Sheet, Text } from '@/ui';
 import { Wording } from './Wording';
 
 interface ConflictSheetProps {
   conflict: NoteConflict;
+  language: Language;
   /** How many more there are. */
   after: number;
   onChoose(choice: ConflictChoice): void;
@@ -14,12 +22,20 @@ interface ConflictSheetProps {
 
 export function ConflictSheet({
   conflict,
+  language,
   after,
   onChoose,
   onClose,
 }: ConflictSheetProps): ReactNode {
   const { t } = useTranslation();
   const [first, second] = plainPair(conflict.forms[0], conflict.forms[1]);
+  // Where the words are the same, it is their look that is chosen.
+  const form = (side: 0 | 1, text: string, other: string) =>
+    first === second ? (
+      <FormattedText text={conflict.forms[side]} language={language} />
+    ) : (
+      <Wording text={text} other={other} />
+    );
   const footer =
     conflict.kind === 'deleted' ? (
       <Button variant="dangerText" label={t('sync.conflicts.delete')} onPress={() => onChoose(1)} />
@@ -30,7 +46,7 @@ export function ConflictSheet({
     <Sheet title={t('sync.conflicts.title')} onClose={onClose} footer={footer}>
       <Text color="muted">{t(`sync.conflicts.kind.${conflict.kind}`)}</Text>
       <Card>
-        <Wording text={first} other={second || first} />
+        {form(0, first, second || first)}
         <Button
           variant="secondary"
           label={t('sync.conflicts.keepThis')}
@@ -39,7 +55,7 @@ export function ConflictSheet({
       </Card>
       {second !== '' && (
         <Card>
-          <Wording text={second} other={first} />
+          {form(1, second, first)}
           <Button
             variant="secondary"
             label={t('sync.conflicts.keepThat')}
