@@ -47,6 +47,7 @@ describe('emphasis', () => {
     ['', '|', '{H}birth {I}pains{I}{H}.', '==birth *pains*==.'],
     ['', '|', '{B}{B}a{I}\nb', 'a\nb'],
     ['', '|', '{B}Note:{B}this', '**Note**:this'],
+    ['', '|', '¡**Amén**! ¿*Por qué*? «==Sí==»', '¡**Amén**! ¿*Por qué*? «==Sí==»'],
     ['', '|', '{B}a b\bc', '**a c**'],
     ['', '|', '{B}a\b\nb', '\nb'],
     ['a new life', 'a| new |life', '{B}', 'a **new** life'],

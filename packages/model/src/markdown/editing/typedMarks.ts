@@ -1,7 +1,8 @@
 import { emphases, prefixOf, readLineAt, textOf, type Letter } from './readLine';
 
 const longestPair = 300;
-const pair = /(?:^|[\s("“‘])((\*{1,3}|_{1,3}|~~|==|`)[^\s*_~=`](?:(?!\2).)*\2|\[[^\]]+\]\(\S+\))$/;
+const pair =
+  /(?:^|[\s("“‘«¿¡—])((\*{1,3}|_{1,3}|~~|==|`)[^\s*_~=`](?:(?!\2).)*\2|\[[^\]]+\]\(\S+\))$/;
 
 /** The line's new prefix, when what was typed after `from` completes a marker such as `- `. */
 export function typedMarker(
