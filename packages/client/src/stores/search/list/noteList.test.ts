@@ -148,3 +148,8 @@ test.each([
   const note = { title: 'Hope', body, language: 'en' };
   expect(notePreview(note, chapterReference('ROM', 8))).toBe(preview);
 });
+
+test('an untitled note is previewed from the heading that it starts with', () => {
+  const body = '## Hope wins\nAll creation waits.\n## Second';
+  expect(notePreview({ title: '', body, language: 'en' })).toBe('Hope wins All creation waits.');
+});

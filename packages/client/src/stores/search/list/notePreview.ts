@@ -26,7 +26,8 @@ export function notePreview({ title, body, language }: Previewed, shown?: Refere
   const lines = parseMarkdown(start, shown && { language })
     .map((block) => ({ isHeading: block.kind === 'heading', words: wordsOf(block, shown) }))
     .filter(({ words }) => words !== '' && words !== title.trim());
-  const prose = lines.filter(({ isHeading }) => !isHeading);
+  // Without a title, a heading at the top is the note's only name.
+  const prose = lines.filter(({ isHeading }, at) => !isHeading || (at === 0 && !title.trim()));
   return (prose.length > 0 ? prose : lines).map(({ words }) => words).join(' ');
 }
 
