@@ -70,6 +70,11 @@ test('a deleted tag says how many notes it leaves, and returns to them later', a
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect.poll(() => account.list('tags')).toEqual([]);
 
+  await page.goto('/notes');
+  await page.getByRole('button', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await expect(page.getByText('Recently deleted is emptied.')).toBeVisible();
+
   await page.goto('/deleted');
   await expect(page.getByText('Tag · 3 notes · 30 days left')).toBeVisible();
   await page.getByRole('button', { name: 'Restore Romans' }).click();

@@ -23,7 +23,7 @@ export const SignOutDialog = observer(function SignOutDialog({
   const { t } = useTranslation();
   const { session } = useClient();
   const workspace = useWorkspace();
-  const { sync, photos, trash } = workspace;
+  const { sync, photos, notebook } = workspace;
   const exporting = useExport();
   const { busy, run } = useAccountAction();
   const [check] = useState(() => new SignOutCheck(workspace));
@@ -41,7 +41,7 @@ export const SignOutDialog = observer(function SignOutDialog({
     if ((await check.run()) && !isCancelled.current) await session.signOut();
   }
 
-  const trashWarning = trash.notes.length > 0 && (
+  const trashWarning = notebook.hasDeleted && (
     <Text color="muted">{t('account.signOut.trash')}</Text>
   );
 

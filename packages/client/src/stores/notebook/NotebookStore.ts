@@ -34,6 +34,13 @@ export class NotebookStore {
     return documents + Math.floor(readings / readingsLikeOneNote);
   }
 
+  /** Whether Recently deleted holds anything, which no other device does. */
+  get hasDeleted(): boolean {
+    return [this.replica.trash, this.replica.deletedLabels].some(
+      (kept) => kept.entries().length > 0,
+    );
+  }
+
   note(id: string): Note | undefined {
     return this.replica.get('notes', id);
   }
