@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { EditorPage } from './support/EditorPage';
+import { openNote } from './support/openNote';
 import { signIn } from './support/signIn';
 
 test('two browsers edit one note offline, keep every word, and settle a sentence that both changed', async ({
@@ -54,7 +55,30 @@ test('two browsers edit one note offline, keep every word, and settle a sentence
     await editor.expectText('Such Amazing Grace\nFaith alone');
     await expect(editor.title).toHaveValue('On faith / On grace');
     await expect(editor.button('Review')).toBeHidden();
+    // Its steps lie in a form that is gone.
+    await expect(editor.button('Undo typing')).toBeDisabled();
   }
+});
+
+test('forms that differ only in their look are chosen by it, and History shows it', async ({
+  page,
+  server,
+}) => {
+  const { editor, changeElsewhere } = await openNote(page, server, { body: 'Saved by grace.' });
+  await page.context().setOffline(true);
+  await editor.body.press('ControlOrMeta+a');
+  await editor.format('Bold');
+  await changeElsewhere({ body: 'Saved by ==grace==.' });
+  await page.context().setOffline(false);
+  await editor.button('Review').click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByText('grace', { exact: true })).toBeVisible();
+  await expect(sheet).not.toContainText(/[*=]/);
+  await sheet.getByRole('button', { name: 'Keep this' }).click();
+
+  await editor.chooseFromMenu('History');
+  await page.getByRole('button', { name: "Before a sitting's edits" }).click();
+  await expect(sheet).toContainText('How it looks nowSaved by grace.');
 });
 
 test('words typed behind a captive portal outlast a reload, and go up afterwards', async ({

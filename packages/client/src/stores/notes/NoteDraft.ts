@@ -61,6 +61,7 @@ export class NoteDraft {
       conflicts: computed,
       type: action,
       update: action,
+      settle: action,
       prefill: action,
       store: action,
       refresh: action,
@@ -85,8 +86,9 @@ export class NoteDraft {
   }
 
   /**
-   * Changes when deleted text returns by another way than undo, as by restoring a version. The
-   * editor's undo steps must then be given up, or they would put that text in a second time.
+   * Changes when deleted text returns by another way than undo, as by restoring a version or
+   * choosing the other form in a conflict. The editor's undo steps must then be given up, or they
+   * would put that text in a second time.
    */
   get undoEpoch(): number {
     return this.returns + this.history.restoresOf(this.id);
@@ -99,7 +101,9 @@ export class NoteDraft {
 
   settle(conflict: NoteConflict, choice: ConflictChoice): void {
     this.store();
+    const { body } = this;
     this.update({ conflicts: [], ...settleConflict(this.note, conflict, choice) });
+    if (this.body !== body) this.returns++;
     this.flush();
   }
 
@@ -164,7 +168,8 @@ export class NoteDraft {
     const isFirst = this.state !== 'ready';
     if (isFirst || note.title !== this.note.title) this.title = note.title;
     if (isFirst || note.body !== this.note.body) {
-      if (this.sitting.bringsBack(this.note.body, note.body)) this.returns++;
+      const isSettled = (note.conflicts?.length ?? 0) < (this.note.conflicts?.length ?? 0);
+      if (isSettled || this.sitting.bringsBack(this.note.body, note.body)) this.returns++;
       // Sync stores the draft before it merges, but another store may write without asking.
       const local = this.hasUnstoredText ? this.body : this.note.body;
       this.body = mergeText({ base: this.note.body, local, remote: note.body });
