@@ -148,6 +148,8 @@ test("a chip's menu leads to the notes on its passage", async ({ page, server })
 
   await editor.button('Options for John 3:16–18').click();
   await page.getByRole('button', { name: 'Notes on this passage' }).click();
+  await expect(page.getByRole('dialog', { name: 'John 3:16–18' })).toContainText('No other note');
+  await page.getByRole('button', { name: 'Show in Passages' }).click();
 
   await expect(page.getByRole('tab', { name: 'Passages', selected: true })).toBeVisible();
   await expect(page).toHaveURL(/\/notes\?passage=[^&]+$/);

@@ -42,7 +42,7 @@ interface NoteRowProps {
   query?: Query | null;
   /** For a group's note. */
   photosFrom?: SharedSource;
-  onOpen?(): void;
+  onOpen?(): boolean | void;
   selection?: RowSelection;
 }
 

@@ -25,6 +25,7 @@ export * from './overlays/Dialog';
 export * from './overlays/FullScreen';
 export * from './overlays/Menu';
 export { afterOverlayCloses, Overlay } from './overlays/Overlay';
+export * from './overlays/OverlayCard';
 export * from './overlays/Panel';
 export * from './overlays/PromptDialog';
 export * from './overlays/Sheet';

@@ -1,3 +1,4 @@
 export { DrawnBlocks } from './DrawnBlocks';
 export * from './FormattedText';
+export { OpenLinkedNote } from './OpenLinkedNote';
 export { ShownMatches } from './ShownMatches';

@@ -5,13 +5,14 @@ import { fonts, type Colors } from '@/ui';
 /** How a stretch of a note looks when it is read. `heavy` is for a heading's. */
 export function spanStyle(span: SpanStyle, colors: Colors, heavy = false): TextStyle {
   const style: TextStyle = {};
-  if (span.bold || heavy) {
+  if (span.bold || span.noteId || heavy) {
     style.fontFamily = span.italic ? fonts.boldItalic : fonts.bold;
   } else if (span.italic) {
     style.fontFamily = fonts.italic;
   }
   if (span.code) style.backgroundColor = colors.sunken;
-  if (span.href || span.reference) {
+  if (span.noteId) style.color = colors.accent;
+  else if (span.href || span.reference) {
     style.color = span.href ? colors.accent : colors.reference;
     style.textDecorationLine = 'underline';
   }

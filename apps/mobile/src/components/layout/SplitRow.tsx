@@ -14,8 +14,8 @@ export interface RowSelection {
 interface SplitRowProps {
   path: string;
   selection?: RowSelection;
-  /** Called just before `path` is opened. */
-  onOpen?(): void;
+  /** Called just before `path` is opened. With true it has shown the row in its own way. */
+  onOpen?(): boolean | void;
   style?: ViewStyle;
   children: ReactNode;
 }
@@ -43,8 +43,7 @@ const DrawnRow = memo(function DrawnRow({
     const { shiftKey = false, ctrlKey, metaKey } = (nativeEvent ?? {}) as Partial<MouseEvent>;
     if (selection && (isSelecting || shiftKey || ctrlKey || metaKey))
       return selection.tick(shiftKey);
-    onOpen?.();
-    openDetail(path);
+    if (!onOpen?.()) openDetail(path);
   }
 
   return (

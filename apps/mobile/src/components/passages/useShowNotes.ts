@@ -4,16 +4,21 @@ import { useWide } from '@/ui';
 import { useWorkspace } from '../client';
 import { goTo, useOpenNoteId } from '../navigation';
 
-/** Goes to all that was written on a passage. */
+/** Shows all that was written on a passage, without leaving an open note. */
 export function useShowNotes(): (passage: Reference) => void {
-  const { device } = useWorkspace();
+  const { device, aside } = useWorkspace();
   const wide = useWide();
   const noteIsOpen = useOpenNoteId() !== undefined;
   return (passage) => {
-    const key = referenceKey(passage);
-    if (!wide || !noteIsOpen) return goTo(`/notes?passage=${encodeURIComponent(key)}`);
+    if (!noteIsOpen) return goToPassage(passage);
+    if (!wide) return aside.open({ kind: 'passage', passage });
     // On a tablet they appear beside the note, which stays open.
     device.set('columnsCollapsed', false);
-    router.setParams({ passage: key });
+    aside.close();
+    router.setParams({ passage: referenceKey(passage) });
   };
+}
+
+export function goToPassage(passage: Reference): void {
+  goTo(`/notes?passage=${encodeURIComponent(referenceKey(passage))}`);
 }

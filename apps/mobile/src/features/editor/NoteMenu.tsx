@@ -11,6 +11,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import Search from 'lucide-react-native/icons/search';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -34,7 +35,7 @@ export const NoteMenu = observer(function NoteMenu({
   onFind,
 }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { notes } = useWorkspace();
+  const { aside, notes } = useWorkspace();
   const { choose } = usePhotoTools();
   const toast = useToast();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
@@ -74,6 +75,7 @@ export const NoteMenu = observer(function NoteMenu({
           { label: t('editor.menu.read'), icon: BookOpenText, ...withNote(onRead) },
           { label: t('photos.choose'), icon: Images, onPress: choose },
           { label: t('editor.find.open'), icon: TextSearch, ...withNote(onFind) },
+          { label: t('links.lookUp'), icon: Search, onPress: () => aside.open({ kind: 'search' }) },
           {
             label: t(pinned ? 'editor.menu.unpin' : 'editor.menu.pin'),
             icon: pinned ? PinOff : Pin,

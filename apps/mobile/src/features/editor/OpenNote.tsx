@@ -14,6 +14,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { afterPaint, AppearanceProvider, Screen, useAppearance, useWide } from '@/ui';
 import { FindShortcut } from './bar/FindShortcut';
 import { useFolded } from './head/useFolded';
+import { NoteAside } from './links/NoteAside';
 import { NoteToolbar } from './NoteToolbar';
 import { PhotoTools } from './photos/PhotoTools';
 import { ReadingView } from './reading/ReadingView';
@@ -104,6 +105,7 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
             <WritingView draft={draft} surface={surface} folded={folded} onShare={share} />
           </View>
           {!reading && <FindShortcut onFind={find} />}
+          {inFront && <NoteAside surface={surface} />}
           {sharing && (
             <ShareSheet noteId={draft.id} ways={ways} onClose={() => setSharing(false)} />
           )}

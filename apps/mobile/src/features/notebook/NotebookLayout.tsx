@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SplitView } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui';
+import { ListOrAside } from './ListOrAside';
 import { NotebookScreen } from './NotebookScreen';
 import { SteadyList } from './notes/SteadyList';
 import { PlaceProvider } from './place';
@@ -12,7 +13,14 @@ import { useKeptSearch } from './useKeptSearch';
 
 export function NotebookLayout(): ReactNode {
   const { t } = useTranslation();
-  const list = useMemo(() => <NotebookScreen />, []);
+  const list = useMemo(
+    () => (
+      <ListOrAside>
+        <NotebookScreen />
+      </ListOrAside>
+    ),
+    [],
+  );
   useKeptSearch();
   return (
     <PlaceProvider>

@@ -24,7 +24,7 @@ export const OwnNoteRow = observer(function OwnNoteRow({
   sought,
   selection,
 }: OwnNoteRowProps): ReactNode {
-  const { notebook, noteIndex, landing, tags, speakers } = useWorkspace();
+  const { aside, notebook, noteIndex, landing, tags, speakers } = useWorkspace();
   const dates = useDateFormats();
   const partNameOf = usePartName();
   const note = notebook.note(id);
@@ -42,7 +42,7 @@ export const OwnNoteRow = observer(function OwnNoteRow({
       pinned={note.pinned}
       mark={openConflicts(note).length > 0 && <ConflictMark />}
       query={sought}
-      onOpen={() => landing.aimAt(id, sought)}
+      onOpen={() => aside.takeResult(id, sought) || landing.aimAt(id, sought)}
     />
   );
 });

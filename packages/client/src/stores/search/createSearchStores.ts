@@ -1,6 +1,8 @@
 import { reaction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { GroupStores } from '../groups';
+import { Aside } from '../links/Aside';
+import { Backlinks } from '../links/Backlinks';
 import { GroupNoteIndex } from './indexes/GroupNoteIndex';
 import { Landing } from './Landing';
 import { NoteSelection } from './list/NoteSelection';
@@ -15,6 +17,8 @@ export interface SearchStores {
   selection: NoteSelection;
   landing: Landing;
   passages: PassageStore;
+  backlinks: Backlinks;
+  aside: Aside;
   /** For a `NoteFinder`. */
   searchables: Searchables;
 }
@@ -41,6 +45,8 @@ export function createSearchStores(workspace: WorkspaceCore & GroupStores): Sear
     selection,
     landing: new Landing(workspace.preferences),
     passages,
+    backlinks: new Backlinks(workspace),
+    aside: new Aside(),
     searchables,
   };
 }

@@ -1,3 +1,5 @@
+export type { AsideStep } from '../links/Aside';
+export { NoteChoices } from '../links/NoteChoices';
 export * from './createSearchStores';
 export * from './matching/highlight';
 export * from './list/notePreview';

@@ -33,8 +33,8 @@ const abbreviations = new Set(
 );
 
 /**
- * In doubt a sentence goes on, since two halves of one would be merged apart. With `spansWhole`,
- * none ends inside emphasis, code or a link.
+ * In doubt a sentence goes on, since two halves of one would be merged apart. None ends inside
+ * a link, and with `spansWhole` none inside emphasis or code.
  */
 export function splitSentences(text: string, spansWhole = false): Sentence[] {
   const sentences: Sentence[] = [];
@@ -76,10 +76,10 @@ function gapsBetweenSentences(content: string, spansWhole: boolean): [number, nu
       .at(-1)!;
     if (endsSentence(word, content[next]!)) gaps.push([end, next]);
   }
-  if (!spansWhole || gaps.length === 0) return gaps;
+  if (gaps.length === 0 || !(spansWhole || content.includes(']('))) return gaps;
   const isStyled = new Uint8Array(content.length);
   for (const { start, end, ...style } of inlineSpans(content)) {
-    if (Object.values(style).some(Boolean)) isStyled.fill(1, start, end);
+    if (spansWhole ? Object.values(style).some(Boolean) : style.link) isStyled.fill(1, start, end);
   }
   return gaps.filter(([end]) => !isStyled[end]);
 }

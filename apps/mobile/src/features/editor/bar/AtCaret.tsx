@@ -12,6 +12,8 @@ import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Chip, Text, Touchable, touchTarget, useColors } from '@/ui';
 import { useReferenceActions } from '../chips/useReferenceActions';
+import { LinkedNoteChip } from '../links/LinkedNoteChip';
+import { LinkOffers } from '../links/LinkOffers';
 import type { Surface } from '../surface';
 import { focusAfterPicker } from './focusAfterPicker';
 
@@ -28,12 +30,16 @@ export const AtCaret = observer(function AtCaret({ draft, surface }: AtCaretProp
   const { ports } = useWorkspace();
   const { removalOf } = useReferenceActions(draft);
   const backgroundColor = useColors().surface;
-  const { reference, isInferred, href } = surface.status;
-  if (!(reference ?? href) || surface.isFinding) return null;
+  const { reference, isInferred, href, noteId, linkSought } = surface.status;
+  if ((reference ?? href ?? noteId ?? linkSought) === undefined || surface.isFinding) return null;
   return (
     <View style={styles.above}>
       <View testID="at-caret" style={[centeredColumn, styles.row, { backgroundColor }]}>
-        {href ? (
+        {linkSought !== undefined ? (
+          <LinkOffers surface={surface} sought={linkSought} />
+        ) : noteId ? (
+          <LinkedNoteChip id={noteId} />
+        ) : href ? (
           <Chip
             icon={ArrowUpRight}
             role="link"

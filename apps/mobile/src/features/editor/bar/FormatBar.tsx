@@ -18,10 +18,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReferencePicker } from '@/components/ReferencePicker';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, touchTarget, useColors, useWide } from '@/ui';
+import { LinkButton } from '../links/LinkButton';
 import { PhotoButtons } from '../photos/PhotoButtons';
 import type { EditorStatus, Surface } from '../surface';
 import { useToolsShown } from '../useToolsShown';
@@ -48,6 +49,7 @@ type Name = keyof typeof icons;
 const everything = Object.keys(icons) as Name[];
 const atHand: Name[] = ['bullets', 'checklist', 'highlight', 'undo'];
 const underAa = everything.filter((name) => !atHand.includes(name) && name !== 'redo');
+const roomForEight = 8 * touchTarget + 8;
 
 interface FormatBarProps {
   surface: Surface;
@@ -67,6 +69,7 @@ export const FormatBar = memo(function FormatBar({
   const { t } = useTranslation();
   const frame = [styles.bar, { borderColor: useColors().line }];
   const wide = useWide();
+  const fitsLink = useWindowDimensions().width >= roomForEight;
   const [picking, setPicking] = useState(false);
   const [moreShown, setMoreShown] = useState(false);
 
@@ -83,13 +86,19 @@ export const FormatBar = memo(function FormatBar({
 
   return (
     <View role="toolbar" aria-label={t('editor.format.label')} style={frame}>
-      {moreShown && !wide && <View style={styles.row}>{buttons(underAa)}</View>}
+      {moreShown && !wide && (
+        <View style={styles.row}>
+          {buttons(underAa)}
+          {!fitsLink && <LinkButton surface={surface} />}
+        </View>
+      )}
       <View style={wide ? styles.wideRow : styles.row}>
         <IconButton
           icon={BookMarked}
           label={t('editor.format.reference')}
           onPress={() => setPicking(true)}
         />
+        {fitsLink && <LinkButton surface={surface} />}
         <PhotoButtons />
         {!wide && (
           <IconButton

@@ -6,6 +6,7 @@ import { NoteAudience } from '@/components/NoteAudience';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, useColorStyles } from '@/ui';
 import { ReferenceChips } from '../chips/ReferenceChips';
+import { BacklinkCount } from '../links/BacklinkCount';
 import { TitleField, type TextSource } from '../surface';
 import { useNoteField } from '../useNoteField';
 import { NoteDetails } from './NoteDetails';
@@ -46,6 +47,7 @@ export const NoteHead = observer(function NoteHead({
         <NoteDetails draft={draft} />
         <NoteAudience noteId={useNoteField(draft, 'id')} onPress={onShare} />
         <ReferenceChips draft={draft} />
+        <BacklinkCount id={draft.id} />
       </View>
     </ScrollView>
   );

@@ -8,6 +8,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { OpenLinkedNote } from '@/components/FormattedText';
 import { useSendOut } from '@/components/SendOut';
 import { useTranslation } from '@/i18n/useTranslation';
 import {
@@ -19,6 +20,7 @@ import {
   usePageInsets,
 } from '@/ui';
 import { ReferenceChips } from '../chips/ReferenceChips';
+import { BacklinkCount } from '../links/BacklinkCount';
 import { NoteHeader } from '../NoteHeader';
 import { usePhotoTools } from '../photos/PhotoTools';
 import { KeepAwake } from './KeepAwake';
@@ -47,7 +49,7 @@ export const ReadingView = observer(function ReadingView({
 }: ReadingViewProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDateFormats();
-  const { device, speakers, ports } = useWorkspace();
+  const { aside, device, speakers, ports } = useWorkspace();
   const { printNote } = useSendOut();
   const { open } = usePhotoTools();
   const { bottom } = usePageInsets();
@@ -58,6 +60,7 @@ export const ReadingView = observer(function ReadingView({
     ...speakers.resolveAll(note.speakerIds).map(({ name }) => name),
   ].join(' · ');
 
+  const openLinked = useCallback((id: string) => aside.open({ kind: 'note', id }), [aside]);
   const toggleItem = useCallback(
     (position: number) => {
       const change = toggleCheckbox(draft.body, position);
@@ -79,18 +82,21 @@ export const ReadingView = observer(function ReadingView({
       {awake && sermon.isOpen ? (
         <Pulpit draft={draft} place={place} sermon={sermon} />
       ) : (
-        <ReadingPage
-          draft={draft}
-          place={place}
-          roomBelow={floatingButtonClearance + bottom}
-          onToggleItem={toggleItem}
-          onOpenPhoto={open}
-        >
-          <Text variant="small" color="muted">
-            {byline}
-          </Text>
-          <ReferenceChips draft={draft} />
-        </ReadingPage>
+        <OpenLinkedNote value={openLinked}>
+          <ReadingPage
+            draft={draft}
+            place={place}
+            roomBelow={floatingButtonClearance + bottom}
+            onToggleItem={toggleItem}
+            onOpenPhoto={open}
+          >
+            <Text variant="small" color="muted">
+              {byline}
+            </Text>
+            <ReferenceChips draft={draft} />
+            <BacklinkCount id={draft.id} />
+          </ReadingPage>
+        </OpenLinkedNote>
       )}
       <FloatingButton icon={Presentation} label={t('pulpit.enter')} onPress={() => sermon.open()} />
     </>

@@ -2,7 +2,6 @@ import {
   notePassages,
   referenceSpan,
   spansOverlap,
-  withPhotosBlanked,
   type NotePassages,
   type NoteScanner,
   type Reference,
@@ -11,6 +10,7 @@ import {
 } from '@notebook/model';
 import { distanceBetween, matchesQuery } from './matchesQuery';
 import { foldForSearch, type Query } from './query';
+import { searchedBody } from './searchedBody';
 
 /** More than any two passages of one book lie apart. */
 const farthest = 1_000_000;
@@ -28,7 +28,7 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
 
   get text(): string {
     return (this.knownText ??= foldForSearch(
-      `${this.note.title}\n${withPhotosBlanked(this.note.body)}`,
+      `${this.note.title}\n${searchedBody(this.note.body)}`,
     ));
   }
 

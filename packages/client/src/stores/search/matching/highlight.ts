@@ -4,11 +4,11 @@ import {
   scanNote,
   spansOverlap,
   styleLine,
-  withPhotosBlanked,
   type ScannedNote,
   type TextRange,
 } from '@notebook/model';
 import { foldForSearch, soughtPassages, type Query } from './query';
+import { searchedBody } from './searchedBody';
 
 export interface TextPiece {
   text: string;
@@ -32,7 +32,7 @@ export function highlight(text: string, terms: readonly string[]): TextPiece[] {
 
 /** Where a note's body holds what was searched for: the words, and the citations of the passage. */
 export function matchesIn(note: ScannedNote, query: Query): Matches {
-  const body = withPhotosBlanked(note.body);
+  const body = searchedBody(note.body);
   const terms = markedTerms(query);
   const ranges = joinRanges([...findTerms(body, terms), ...citationsIn(note, query)]);
   const [rarest] = query.terms;
@@ -57,7 +57,7 @@ export function snippetOf(note: ScannedNote, query: Query): TextPiece[] | null {
   const { ranges: matches, best } = matchesIn(note, query);
   const first = matches[best];
   if (!first) return null;
-  const body = withPhotosBlanked(note.body);
+  const body = searchedBody(note.body);
   const line = lineAround(body, first);
   const [from, to] = [first.start - line.start, first.end - line.start + mostAfterMatch];
   const text = body.slice(line.start, line.end);

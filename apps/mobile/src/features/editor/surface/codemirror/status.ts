@@ -31,7 +31,10 @@ export function statusOf({ state, hasFocus }: EditorView, hasCaret: boolean): Ed
     quoted && 'quote',
   ];
   // One space on, it is still the reference that was just typed.
-  const reach = line.text[start - 1] === ' ' ? start - 1 : start;
+  const reach =
+    state.sliceDoc(Math.max(0, from - 1), from) === ' '
+      ? toSource(state, from - 1) - line.from
+      : start;
   const target = spans.findLast(
     (span) =>
       (span.reference ?? span.href ?? span.noteId) && span.start <= start && span.end >= reach,

@@ -1,0 +1,3 @@
+export * from './AsideView';
+export * from './NoteChooser';
+export * from './useNoteChoices';
