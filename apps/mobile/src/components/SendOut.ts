@@ -1,10 +1,10 @@
-import { exportMarkdown } from '@notebook/client';
 import type { Handout, PhotoFiles } from '@notebook/formats/handouts';
 import { noteReferences, type List, type Note, type Series } from '@notebook/model';
 import { useTranslation } from '@/i18n/useTranslation';
 import { printPage } from '@/platform/otherApps/print';
-import { shareFile, shareText } from '@/platform/otherApps/shareSheet';
+import { shareText } from '@/platform/otherApps/shareSheet';
 import { useToast } from '@/ui';
+import { useExportZip } from './account/useExportZip';
 import { useWorkspace } from './client';
 import { useDateFormats } from './dateFormats';
 import { useSeriesByline } from './labels/useSeriesByline';
@@ -29,6 +29,7 @@ export function useSendOut(): SendOut {
   const language = useLanguage();
   const dates = useDateFormats();
   const toast = useToast();
+  const exportZip = useExportZip();
   const bylineOf = useSeriesByline();
 
   async function handoutOf(subject: Note | List): Promise<Handout> {
@@ -81,21 +82,10 @@ export function useSendOut(): SendOut {
       if (bytes) files.set(id, bytes);
     }
     await printPage(pageWith(files));
-    if (files.size < ids.size) sayMissing(ids.size - files.size);
+    const count = ids.size - files.size;
+    if (count > 0) toast({ message: t('photos.leftOut', { count }), durationMs: 10_000 });
   }
 
-  async function exportZip(notes?: readonly Note[]) {
-    // It stays until the next toast takes its place.
-    toast({ message: t('transfer.sent.preparing'), durationMs: 600_000 });
-    const { count, missingPhotos, ...file } = await exportMarkdown(workspace, notes);
-    if (count === 0) return toast({ message: t('transfer.sent.nothing') });
-    await shareFile({ ...file, mimeType: 'application/zip' });
-    if (missingPhotos.length > 0) sayMissing(missingPhotos.length);
-    else toast({ message: t('transfer.sent.exported', { count }) });
-  }
-
-  const sayMissing = (count: number) =>
-    toast({ message: t('photos.leftOut', { count }), durationMs: 10_000 });
   const sayFailure = () => toast({ message: t('transfer.sent.failed') });
   return {
     shareNote: (note) => share(note).catch(sayFailure),
@@ -103,6 +93,6 @@ export function useSendOut(): SendOut {
     shareList: (list) => share(list).catch(sayFailure),
     printList: (list) => print(list).catch(sayFailure),
     printSeries: (series) => printBooklet(series).catch(sayFailure),
-    exportMarkdown: (notes) => exportZip(notes).catch(sayFailure),
+    exportMarkdown: (notes) => exportZip(workspace, notes),
   };
 }

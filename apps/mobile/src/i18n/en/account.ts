@@ -212,7 +212,8 @@ export const account = {
   export: {
     action: 'Export data',
     detail: 'One JSON file with everything but photos',
-    noPhotos: 'This file leaves out your photos. The Markdown export in Profile holds them.',
+    noPhotos: 'This file leaves out your photos. Save them as a zip too, and import the zip first.',
+    photos: 'Save zip',
     preparing: 'Preparing…',
     partial: 'Some notes have not reached this device yet, so the file does not hold them all.',
   },

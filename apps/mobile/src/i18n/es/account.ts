@@ -218,7 +218,9 @@ export const account: Translation<typeof english> = {
   export: {
     action: 'Exportar datos',
     detail: 'Un archivo JSON con todo, menos las fotos',
-    noPhotos: 'Este archivo no incluye tus fotos. Van en la exportación en Markdown, en Perfil.',
+    noPhotos:
+      'Este archivo no incluye tus fotos. Guarda también el zip con ellas, e importa primero el zip.',
+    photos: 'Guardar zip',
     preparing: 'Preparando…',
     partial:
       'Algunas notas aún no llegaron a este dispositivo, así que el archivo no las tiene todas.',

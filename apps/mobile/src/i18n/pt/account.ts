@@ -216,7 +216,9 @@ export const account: Translation<typeof english> = {
   export: {
     action: 'Exportar dados',
     detail: 'Um arquivo JSON com tudo, menos as fotos',
-    noPhotos: 'Este arquivo não inclui suas fotos. Elas vão na exportação em Markdown, no Perfil.',
+    noPhotos:
+      'Este arquivo não inclui suas fotos. Salve também o zip com elas, e importe o zip primeiro.',
+    photos: 'Salvar zip',
     preparing: 'Preparando…',
     partial: 'Algumas notas ainda não chegaram a este aparelho, então o arquivo não tem todas.',
   },
