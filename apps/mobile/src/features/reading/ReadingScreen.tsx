@@ -11,6 +11,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Loading, Screen, ScreenContent, Section, useWide } from '@/ui';
 import { CompactPlanCard, FeaturedPlanCard } from './progress/PlanCard';
 import { PlanRow } from './PlanRow';
+import { SundaySection } from './sunday/SundaySection';
 
 export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
             <Button {...browse} />
           </EmptyState>
         )}
+        <SundaySection />
         {earlier.length > 0 && (
           <Section title={t('reading.earlier')}>
             {earlier.map(({ plan }) => (

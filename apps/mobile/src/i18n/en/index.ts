@@ -10,6 +10,7 @@ import { photos } from './photos';
 import { pulpit } from './pulpit';
 import { reading } from './reading';
 import { scripture } from './scripture';
+import { sunday } from './sunday';
 import { suspension } from './suspension';
 import { sync } from './sync';
 import { themes } from './themes';
@@ -29,6 +30,7 @@ export const en = {
   pulpit,
   reading,
   scripture,
+  sunday,
   suspension,
   sync,
   themes,

@@ -1,4 +1,10 @@
-import { isLanguage, parseJson, type Language, type Timestamp } from '@notebook/model';
+import {
+  isLanguage,
+  parseJson,
+  type Language,
+  type LectionaryCalendar,
+  type Timestamp,
+} from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Ports, StorageArea } from '../../ports';
 
@@ -19,6 +25,8 @@ export interface DeviceValues {
   /** The sermon being timed, and whether it fills the screen. `since` is null while it is paused. */
   pulpit: { noteId: string; isOpen: boolean; since: number | null; earlierMs: number } | null;
   sermonMinutes: number;
+  /** Whose Sunday readings Reading shows, or null for none. */
+  lectionaryCalendar: LectionaryCalendar | null;
   columnsCollapsed: boolean;
   /** Shows Markdown's marks while writing. */
   showMarks: boolean;
@@ -43,6 +51,7 @@ const defaults: DeviceValues = {
   readingPlace: null,
   pulpit: null,
   sermonMinutes: 30,
+  lectionaryCalendar: null,
   columnsCollapsed: false,
   showMarks: false,
   keepsAllPhotos: false,
