@@ -3,6 +3,7 @@ import { isZip, zipEntries } from './files/zipEntries';
 import { Findings, ImportTooLarge, type ImportContents, type ReadOptions } from './Findings';
 import { pathKey } from './pictures/PictureFiles';
 import { readEntry } from './readEntry';
+import { settleWikilinks } from './readers/markdown/wikilinks';
 import { AppleNotes } from './readers/tables/AppleNotes';
 import { skipScopes, Unreadable } from './Skip';
 
@@ -83,6 +84,7 @@ async function readEntries(entries: Entry[], findings: Findings): Promise<void> 
     done += entry.size;
   }
   apple.finish();
+  await settleWikilinks(findings.notes, () => findings.pace());
   await findings.pictures.handOver();
 
   // An attachment that a note has named is counted once.

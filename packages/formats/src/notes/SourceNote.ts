@@ -21,6 +21,8 @@ export interface SourceNote {
   /** Passages listed apart from the text. What they mean waits for the import's language. */
   passages: string[];
   pinned: boolean;
+  /** Of its Markdown file, which is how a wikilink names it. */
+  path?: string;
   /** The fields that only our own files hold. They are restored as they are. */
   own?: Partial<Note>;
 }

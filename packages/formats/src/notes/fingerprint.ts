@@ -1,6 +1,7 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { withoutNoteLinks } from '@notebook/model';
 import { strToU8 } from 'fflate';
 import type { SourceNote } from './SourceNote';
 
@@ -14,6 +15,8 @@ export function textChecksum({ title, body }: { title: string; body: string }): 
 export function contentId(note: SourceNote): string {
   const { title, created, studied, tags, speakers, passages } = note;
   const dates = [created?.text ?? '', studied?.text ?? ''];
-  const identity = JSON.stringify([title, textChecksum(note), dates, tags, speakers, passages]);
+  // Which of its wikilinks became links depends on the files that came with it.
+  const text = textChecksum({ title, body: withoutNoteLinks(note.body) });
+  const identity = JSON.stringify([title, text, dates, tags, speakers, passages]);
   return `import-${bytesToHex(sha256(strToU8(identity))).slice(0, 24)}`;
 }

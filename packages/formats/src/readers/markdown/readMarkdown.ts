@@ -5,6 +5,7 @@ import {
   photoPath,
   plainExcerpt,
   readPhotoLine,
+  withoutNoteLinks,
 } from '@notebook/model';
 import { unixLines } from '../../files/EntryText';
 import { splitPath, type Entry } from '../../files/ImportFile';
@@ -44,7 +45,7 @@ export function readMarkdown(text: string, entry: Entry, findings: Findings): vo
     const parts = splitFrontMatter(text.startsWith('---\n') ? text : unixLines(text));
     if (!parts.fields) findings.skip(entry.path, 'front-matter');
     const own = readOwnMarkdown(parts);
-    if (own) return { ...own, body: withOwnPhotos(own.body, entry, findings) };
+    if (own) return { ...own, path: entry.path, body: withOwnPhotos(own.body, entry, findings) };
     return noteOf(parts.fields, unixLines(parts.body), entry, findings);
   });
 }
@@ -93,6 +94,7 @@ function noteOf(
   new Set(attachments).forEach((name) => findings.skip(name, 'attachment', title || stem));
 
   return sourceNote({
+    path,
     // A name in a zip may be in an old code page, and is then no title.
     title: title || (stem.includes('\ufffd') ? titleFromFirstLine(body) : stem),
     body: [body, others.join('\n')].filter(Boolean).join('\n\n'),
@@ -128,7 +130,7 @@ function sortFields(frontMatter: FrontMatter = new Map()) {
 function takeHeading(text: string, statedTitle = ''): { title: string; body: string } {
   const [line = '', marked, underlined] =
     /^ {0,3}#[ \t]+(.+)|^(.+)\n=+[ \t]*(?=\n|$)/.exec(text) ?? [];
-  const words = (marked ?? underlined ?? '').trim();
+  const words = withoutNoteLinks(marked ?? underlined ?? '').trim();
   // Markup is dropped from a title, but the address of a link would be lost with it.
   const heading = words.includes('](') ? words : plainExcerpt(words, words.length);
   if (statedTitle && statedTitle !== heading) return { title: statedTitle, body: text };

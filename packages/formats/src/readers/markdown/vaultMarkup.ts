@@ -1,5 +1,6 @@
 import { shownText } from '@notebook/model';
 import { baseName } from '../../files/ImportFile';
+import { pendingLink } from './wikilinks';
 
 export interface VaultText {
   body: string;
@@ -20,7 +21,7 @@ const fence = '\uffff';
 const hashtag = /(?:^|\s)#(?:([^\s#][^#\n]{0,37} [^\s#]{1,30})#(?=\s|$)|([\p{L}\p{M}\p{N}_/-]+))/gu;
 const attachmentName = /\.(?!md$)[a-z][a-z\d]{1,3}$/i;
 
-/** Reads what Obsidian and Bear add to Markdown. Wikilinks become the words that they show. */
+/** Reads what Obsidian and Bear add to Markdown. Wikilinks are left for `settleWikilinks`. */
 export function readVaultMarkup(text: string, photoLineAt?: PhotoLineAt): VaultText {
   const tags: string[] = [];
   const attachments: string[] = [];
@@ -38,9 +39,13 @@ export function readVaultMarkup(text: string, photoLineAt?: PhotoLineAt): VaultT
       attachments.push(data ? label || `#${attachments.length + 1}` : baseName(address));
       return data ? label : whole;
     });
-    return withPhotos.replace(wikilink, (_, embed: string, link: string) => {
-      const [target = ''] = link.split(/[|#]/, 1);
-      if (!embed || !attachmentName.test(target)) return wikilinkText(link);
+    return withPhotos.replace(wikilink, (_, embed: string, link: string, at: number) => {
+      const [target = ''] = link.split(/\\?\||#/, 1);
+      if (!embed || !attachmentName.test(target)) {
+        const words = wikilinkText(link);
+        const canLink = words.trim() && !words.endsWith('\\') && withPhotos[at - 1] !== '\\';
+        return canLink ? pendingLink(target, words) : words;
+      }
       const line = photoLineAt?.(target, captionIn(link.split('|')[1] ?? ''));
       if (line) return fence + line + fence;
       attachments.push(baseName(target));
