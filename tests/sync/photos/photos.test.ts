@@ -147,6 +147,13 @@ story('keeping all fetches photos ahead', async ({ world, phone, tablet, id }) =
   expect(filesOn(tablet).sort()).toEqual([first, second].sort());
 });
 
+story('a full device still shows the photos of others', async ({ world, phone, tablet, id }) => {
+  tablet.storage.isFull = true;
+  const view = tablet.app.photos.show(await takePhoto(phone, id));
+  await world.pass(10_000);
+  expect(view.uri).toBe(`data:image/jpeg;base64,${Buffer.from(slide()).toString('base64')}`);
+});
+
 story('a full device adds no photo, and leaves nothing of it', async ({ phone }) => {
   phone.storage.isFull = true;
   await expect(phone.app.photos.add(slide())).rejects.toMatchObject({ reason: 'device-full' });

@@ -36,6 +36,7 @@ export const communityRefusals = {
   'too-many-groups': 409,
   'too-many-friends': 409,
   'too-many-replies': 409,
+  'quota-exceeded': 413,
   'no-plan': 409,
 } as const;
 

@@ -281,6 +281,7 @@ export const groups = {
     'group-full': 'This group is full.',
     'too-many-groups': 'You are in as many groups as one person can be. Leave one first.',
     'too-many-friends': 'There are too many friends or open requests. Remove some first.',
+    'quota-exceeded': 'Your account is full. Delete some notes to make room.',
     'too-many-replies': 'This note can take no more replies.',
     'no-plan': 'The group’s plan has changed. Look at it again.',
     'rate-limited': 'Too many tries. Wait a few minutes and try again.',

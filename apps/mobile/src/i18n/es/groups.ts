@@ -288,6 +288,7 @@ export const groups: Translation<typeof english> = {
     'group-full': 'Este grupo está lleno.',
     'too-many-groups': 'Ya estás en el máximo de grupos. Sal de uno primero.',
     'too-many-friends': 'Hay demasiados amigos o solicitudes abiertas. Quita algunos primero.',
+    'quota-exceeded': 'Tu cuenta está llena. Elimina algunas notas para liberar espacio.',
     'too-many-replies': 'Esta nota no admite más respuestas.',
     'no-plan': 'El plan del grupo cambió. Revísalo de nuevo.',
     'rate-limited': 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',

@@ -292,6 +292,7 @@ export const groups: Translation<typeof english> = {
     'group-full': 'Este grupo está cheio.',
     'too-many-groups': 'Você já está no máximo de grupos. Saia de um primeiro.',
     'too-many-friends': 'Há amigos ou pedidos em aberto demais. Remova alguns primeiro.',
+    'quota-exceeded': 'Sua conta está cheia. Exclua algumas notas para liberar espaço.',
     'too-many-replies': 'Esta nota não aceita mais respostas.',
     'no-plan': 'O plano do grupo mudou. Confira de novo.',
     'rate-limited': 'Tentativas demais. Espere alguns minutos e tente de novo.',

@@ -48,7 +48,7 @@ async function findMentions(db: Db) {
     .selectFrom('documents')
     .select(['owner_id', 'id', 'lookup_key', 'body'])
     .where('collection', 'in', ['notes', 'noteVersions'])
-    .where('body', 'like', '%](photos/%')
+    .where('has_photos', '=', 1)
     .execute();
   const notesFirst = found.sort((a, b) => Number(!!a.lookup_key) - Number(!!b.lookup_key));
   for (const { owner_id, id, lookup_key, body } of notesFirst) {

@@ -1,7 +1,7 @@
 import { jpegOf } from '@notebook/model/testing';
 import { expect, test } from 'vitest';
 import { describeServer, naming, storedIds } from '../../testing';
-import { addPerson, refused } from '../groups/testing/people';
+import { addGroup, addPerson, refused, share } from '../groups/testing/people';
 
 const photo = jpegOf(4, 3, { size: 290_000 });
 const page = { body: 'x'.repeat(90_000) };
@@ -45,6 +45,17 @@ describeServer(
       expect((await user.write('/notes/0', shorter, revs[0])).body.applied).toBe(true);
       expect((await user.write('/notes/1', null, revs[1])).body.applied).toBe(true);
       expect((await user.write('/notes/last', page)).body.applied).toBe(true);
+    });
+
+    test('counts replies, and takes none from a full account', async () => {
+      const { id, owner, member } = await addGroup(server());
+      const { replies } = await share(owner, id);
+      await member.put(`${replies}/first`, { body: 'Amém' });
+      expect((await usage(member)).used).toBe(5);
+      for (let at = 0; at < 11; at++) await member.write(`/notes/${at}`, page);
+      const left = 1_000_000 - (await usage(member)).used;
+      await member.write('/notes/last', { body: 'x'.repeat(left - 500) });
+      expect(await member.put(`${replies}/second`, { body: 'x'.repeat(500) })).toMatchObject(full);
     });
 
     test('does not count history that has been pruned', async () => {

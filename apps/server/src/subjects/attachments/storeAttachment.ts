@@ -3,6 +3,7 @@ import type { Context } from '../../foundations/Context';
 import type { Db, Transaction } from '../../foundations/db';
 import { ApiError } from '../../foundations/http';
 import { documentBytesOf, lockDocuments, quotaOf, quotaRefusal } from '../documents';
+import { replyBytesOf } from '../groups';
 import { chargedSize, newFileKey, readFileKey } from './files/fileKeys';
 import { dayMs, dropAttachments, loosen } from './files/looseFiles';
 import type { Upload } from './files/receiveJpeg';
@@ -10,7 +11,8 @@ import { attachmentsOf, isMentionedIn, photoBytesOf } from './mentions/mentionQu
 
 export async function usageOf({ settings }: Context, db: Db, ownerId: string): Promise<StorageUse> {
   const photos = await photoBytesOf(db, ownerId);
-  return { used: photos + (await documentBytesOf(db, ownerId)), photos, ...quotaOf(settings) };
+  const words = (await documentBytesOf(db, ownerId)) + (await replyBytesOf(db, ownerId));
+  return { used: photos + words, photos, ...quotaOf(settings) };
 }
 
 /** Sending a file again changes nothing, also in a full account. */

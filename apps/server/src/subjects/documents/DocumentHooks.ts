@@ -7,7 +7,7 @@ import type { SharingHooks } from './SharingHooks';
 export interface PhotoHooks {
   /** Of those that notes name. */
   photoBytesOf(db: Db, ownerId: string): Promise<number>;
-  /** Called inside the write, once history has been pruned, with each changed document once. */
+  /** Called inside the write, once history has been pruned, with the documents that may matter. */
   followMentions(
     context: Context,
     tx: Transaction,

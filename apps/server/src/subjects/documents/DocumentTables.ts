@@ -12,6 +12,8 @@ export interface DocumentRow {
   lookup_key: string | null;
   /** The bytes of `body`, so that a page can be sized without reading any. */
   size: number;
+  /** 1 if `body` names a photo, so that other writes need not ask about any. */
+  has_photos: number;
   /** JSON without `ownerId` and `sharedGroupIds`; null once deleted. */
   body: string | null;
 }

@@ -4,6 +4,7 @@ import { changeRoutes } from './routes/changeRoutes';
 import { collectionRoutes } from './routes/collectionRoutes';
 import { createDocumentTables } from './createDocumentTables';
 import type { DocumentHooks } from './DocumentHooks';
+import { addPhotoFlag } from './quota/addPhotoFlag';
 import { addStoredBytes } from './quota/addStoredBytes';
 import { createRefillsTable } from './refills/createRefillsTable';
 
@@ -11,7 +12,7 @@ export function documentsSubject(hooks: DocumentHooks): Subject {
   return {
     name: 'documents',
     order: 40,
-    migrations: [createDocumentTables, createRefillsTable, addStoredBytes],
+    migrations: [createDocumentTables, createRefillsTable, addStoredBytes, addPhotoFlag],
     routes(api, context) {
       changeRoutes(api, context, hooks);
       for (const collection of collectionNames) collectionRoutes(api, context, hooks, collection);

@@ -1,5 +1,6 @@
 import { communityRefusals, type CommunityRefusal } from '@notebook/model';
 import { ApiError } from '../../foundations/http';
+import { quotaRefusal } from '../documents';
 
 const messages: Record<CommunityRefusal, string> = {
   'no-access': 'You no longer have access',
@@ -16,6 +17,7 @@ const messages: Record<CommunityRefusal, string> = {
   'too-many-groups': 'You are in too many groups',
   'too-many-friends': 'There are too many friends or open requests',
   'too-many-replies': 'The note has too many replies',
+  'quota-exceeded': quotaRefusal.message,
   'no-plan': "This is not the group's plan",
 };
 

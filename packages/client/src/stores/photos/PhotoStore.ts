@@ -1,7 +1,8 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { jpegSize, photoIdsIn, photoLimits, replacePhotoIds } from '@notebook/model';
 import type { Photo, StorageUse } from '@notebook/model';
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
-import type { PhotoService, SharedSource, StorageArea } from '../../ports';
+import type { PhotoService, SharedSource, ShownFile, StorageArea } from '../../ports';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { Mentions } from './Mentions';
 import { fileNameOf, PhotoDownloads } from './PhotoDownloads';
@@ -100,8 +101,8 @@ export class PhotoStore {
     return new PhotoView(async (isWanted) => {
       this.files.touch(name);
       const held = await this.files.show(name);
-      if (held || !(await this.downloads.fetch(id, from, isWanted))) return held;
-      return this.files.show(name);
+      const bytes = held ? undefined : await this.downloads.fetch(id, from, isWanted);
+      return bytes ? ((await this.files.show(name)) ?? fromMemory(bytes)) : held;
     }, this.workspace.ports);
   }
 
@@ -212,4 +213,9 @@ export class PhotoStore {
   private unlessOwn(source: SharedSource | undefined) {
     return source?.authorId === this.workspace.userId ? undefined : source;
   }
+}
+
+/** For a device that has no room to keep the file. */
+function fromMemory(bytes: Uint8Array): ShownFile {
+  return { uri: `data:image/jpeg;base64,${toBase64(bytes)}`, release() {} };
 }

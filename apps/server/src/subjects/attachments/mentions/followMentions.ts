@@ -6,7 +6,7 @@ import type { MentionRow } from '../AttachmentTables';
 
 type Places = Map<string, MentionRow['place']>;
 
-// Every write of a note asks this.
+// Every write of a note with photos asks this.
 const standingIn = prepared((db, ownerId: Place<string>, noteIds: Place<string>[]) =>
   db
     .selectFrom('mentions')
@@ -47,9 +47,10 @@ export async function followMentions(
   }
 }
 
-/** True for typing in a note, whether it has photos or not. */
-function leavesAlone({ collection, body }: DocumentRow, before: Places): boolean {
-  const ids = idsIn(body);
+/** True for typing between the photos. */
+function leavesAlone(row: DocumentRow, before: Places): boolean {
+  const { collection, body } = row;
+  const ids = idsIn(row);
   // A new version may push an old one out, and a deleted note takes all of them along.
   if (collection !== 'notes' || body === null) return ids.length + before.size === 0;
   const inNote = [...before.values()].filter((place) => place === 'note').length;
@@ -64,16 +65,16 @@ async function placesIn(tx: Transaction, ownerId: string, noteId: string): Promi
     [versions, 'history'],
     [note, 'note'],
   ] as const) {
-    for (const { body } of await query.select('body').execute()) {
-      for (const id of idsIn(body)) places.set(id, place);
+    const rows = await query.select(['has_photos', 'body']).where('has_photos', '=', 1).execute();
+    for (const row of rows) {
+      for (const id of idsIn(row)) places.set(id, place);
     }
   }
   return places;
 }
 
-/** JSON leaves an address as it is, so most documents need no parsing. */
-function idsIn(json: string | null): string[] {
-  return json && photoIdsIn(json).length > 0 ? photoIdsIn(JSON.parse(json).body) : [];
+function idsIn({ has_photos, body }: Pick<DocumentRow, 'has_photos' | 'body'>): string[] {
+  return has_photos ? photoIdsIn(JSON.parse(body!).body) : [];
 }
 
 async function save(tx: Transaction, rows: MentionRow[]) {

@@ -1,4 +1,10 @@
-import { decideWrite, type CheckedOp, type Content, type OpResult } from '@notebook/model';
+import {
+  decideWrite,
+  photoIdsIn,
+  type CheckedOp,
+  type Content,
+  type OpResult,
+} from '@notebook/model';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../../foundations/http';
 import { quotaRefusal } from '../quota/quota';
@@ -57,7 +63,9 @@ export class BatchWrite {
     const { opId, collection, docId: id, target } = op;
     const { owner_id, rev, seq } = this.log.append(opId, target);
     const updated_at = doc?.updatedAt ?? '';
-    this.staged.put({ owner_id, collection, id, rev, seq, updated_at, lookup_key, size, body });
+    const has_photos = photoIdsIn(body ?? '').length > 0 ? 1 : 0;
+    const content = { lookup_key, size, has_photos, body };
+    this.staged.put({ owner_id, collection, id, rev, seq, updated_at, ...content });
     this.appliedOps.set(opId, target);
     this.written.push({ collection, id, body, isShared: this.serverFields.areSet(collection, id) });
 

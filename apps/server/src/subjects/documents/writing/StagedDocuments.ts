@@ -9,13 +9,16 @@ import {
 import { documentsIn } from '../documentQueries';
 import type { DocumentRow } from '../DocumentTables';
 
-type Summary = Pick<DocumentRow, 'collection' | 'id' | 'rev' | 'lookup_key' | 'size'>;
+type Summary = Pick<
+  DocumentRow,
+  'collection' | 'id' | 'rev' | 'lookup_key' | 'size' | 'has_photos'
+>;
 
 const findBy = (column: 'id' | 'lookup_key') =>
   prepared(
     (db, ownerId: Place<string>, collection: Place<CollectionName>, values: Place<string>[]) =>
       documentsIn(db, ownerId, collection)
-        .select(['collection', 'id', 'rev', 'lookup_key', 'size'])
+        .select(['collection', 'id', 'rev', 'lookup_key', 'size', 'has_photos'])
         .where(column, 'in', values),
   );
 
@@ -33,6 +36,7 @@ const upsert = prepared((db, rows: Places<DocumentRow>[]) =>
         updated_at: ref('excluded.updated_at'),
         lookup_key: ref('excluded.lookup_key'),
         size: ref('excluded.size'),
+        has_photos: ref('excluded.has_photos'),
         body: ref('excluded.body'),
       })),
     ),
@@ -41,6 +45,8 @@ const upsert = prepared((db, rows: Places<DocumentRow>[]) =>
 /** The documents that a batch concerns: read in one go, changed in memory, written in one go. */
 export class StagedDocuments {
   readonly changed = new Map<string, DocumentRow>();
+  /** Those that name a photo, or did before a change in this batch. */
+  private readonly withPhotos = new Set<string>();
   private readonly current = new Map<string, Summary>();
   private readonly nameHolders = new Map<string, string>();
 
@@ -90,6 +96,12 @@ export class StagedDocuments {
     this.changed.set(this.remember(row), row);
   }
 
+  /** A version or a deletion can take a photo out of a note's history without naming it. */
+  mayConcernPhotos({ collection, id, body }: DocumentRow): boolean {
+    const isHistory = collections[collection].history !== undefined;
+    return isHistory || body === null || this.withPhotos.has(targetOf(collection, id));
+  }
+
   async save(): Promise<void> {
     for (const some of shortLists([...this.changed.values()])) await upsert(this.tx, some);
   }
@@ -104,6 +116,7 @@ export class StagedDocuments {
     const target = targetOf(row.collection, row.id);
     const oldKey = this.current.get(target)?.lookup_key;
     this.current.set(target, row);
+    if (row.has_photos) this.withPhotos.add(target);
     if (collections[row.collection].uniqueNames) {
       if (oldKey) this.nameHolders.delete(targetOf(row.collection, oldKey));
       if (row.lookup_key) this.nameHolders.set(targetOf(row.collection, row.lookup_key), row.id);

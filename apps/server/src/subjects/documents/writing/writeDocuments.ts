@@ -44,7 +44,8 @@ export function writeDocuments(
       await staged.save();
       await log.save();
       await pruneHistory(tx, ownerId, changed);
-      await hooks.followMentions(context, tx, ownerId, changed);
+      const withPhotos = changed.filter((row) => staged.mayConcernPhotos(row));
+      await hooks.followMentions(context, tx, ownerId, withPhotos);
       await hooks.documentsWritten(context, tx, ownerId, batch.written);
     }
     // A resent op counts too: the instance that applied it may have died before saying so.

@@ -26,7 +26,7 @@ export function sharesVisibleTo(db: Db, readerId: string) {
     .where('shares.group_id', 'in', groupsJoinedBy(db, readerId));
 }
 
-function groupsJoinedBy(db: Db, userId: string) {
+export function groupsJoinedBy(db: Db, userId: string) {
   return db.selectFrom('memberships').select('group_id').where('user_id', '=', userId);
 }
 

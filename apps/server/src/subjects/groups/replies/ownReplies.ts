@@ -1,7 +1,9 @@
 import type { Language, OwnReply, Page } from '@notebook/model';
 import Joi from 'joi';
+import { sql } from 'kysely';
 import type { Db } from '../../../foundations/db';
 import { pageOf, readPosition, type PageQuery } from '../../../foundations/http';
+import { groupsJoinedBy } from '../feed/feedQueries';
 
 /** All that someone has replied, by group. Hidden replies are theirs too. */
 export async function listOwnReplies(
@@ -12,11 +14,10 @@ export async function listOwnReplies(
   const [groupId, seq] = after
     ? readPosition<[string, number]>(after, Joi.string(), Joi.number().integer())
     : ['', 0];
-  const joined = db.selectFrom('memberships').select('group_id').where('user_id', '=', userId);
   const rows = await db
     .selectFrom('replies')
     .selectAll()
-    .where('group_id', 'in', joined)
+    .where('group_id', 'in', groupsJoinedBy(db, userId))
     .where('author_id', '=', userId)
     .where((eb) => eb(eb.refTuple('group_id', 'seq'), '>', eb.tuple(groupId, seq)))
     .orderBy('group_id')
@@ -44,4 +45,14 @@ export async function* ownReplies(db: Db, userId: string): AsyncGenerator<OwnRep
     yield page.items;
     after = page.next ?? undefined;
   } while (after);
+}
+
+export async function replyBytesOf(db: Db, userId: string): Promise<number> {
+  const { bytes } = await db
+    .selectFrom('replies')
+    .select(sql<number | null>`sum(octet_length(body))`.as('bytes'))
+    .where('group_id', 'in', groupsJoinedBy(db, userId))
+    .where('author_id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return bytes ?? 0;
 }

@@ -4,12 +4,14 @@ import Joi from 'joi';
 import type { Context } from '../../../foundations/Context';
 import type { Db, Transaction } from '../../../foundations/db';
 import { pageOf, readPosition, type PageQuery } from '../../../foundations/http';
+import { documentBytesOf, quotaOf } from '../../documents';
 import { blockedBy } from '../../relations/blockQueries';
 import type { Seat } from '../access';
 import { announceChange } from '../announceChange';
 import { sharesFor } from '../feed/feedQueries';
 import { markRead } from '../feed/readMarks';
 import { refusal } from '../refusal';
+import { replyBytesOf } from './ownReplies';
 
 export interface ReplyPlace {
   shareId: string;
@@ -67,6 +69,10 @@ export async function addReply(
     .where('share_id', '=', shareId)
     .executeTakeFirstOrThrow();
   if (count >= replyLimits.perNote) throw refusal('too-many-replies');
+  const words = (await documentBytesOf(tx, seat.user_id)) + (await replyBytesOf(tx, seat.user_id));
+  if (words + Buffer.byteLength(reply.body) > quotaOf(context.settings).quota) {
+    throw refusal('quota-exceeded');
+  }
   const seq = await stampShare(context, tx, seat, shareId);
   await tx
     .insertInto('replies')
