@@ -49,6 +49,27 @@ story('undoing an import spares a note edited on a device that was offline', asy
   expect(tablet.app.replica.get('notes', one.id).body).toBe('Mine now');
 });
 
+for (const late of ['phone', 'tablet']) {
+  story(`a note that outlives an undo keeps its tags, with the ${late} offline`, async (cast) => {
+    const { world, phone, tablet } = cast;
+    await importOn(phone);
+    await world.syncAll();
+    cast[late].goOffline();
+    const one = tablet.app.replica.all('notes').find(({ title }) => title === 'One');
+    tablet.app.replica.save('notes', { ...one, body: 'Mine now' });
+    if (late === 'phone') await tablet.sync();
+    await phone.app.importer.undo();
+    expect([phone.app.tags.all, phone.app.tags.trash.labels]).toEqual([[], []]);
+    if (late === 'tablet') await phone.sync();
+    await world.syncAll();
+
+    for (const { app } of [phone, tablet]) {
+      const { tagIds } = app.replica.get('notes', one.id);
+      expect(app.tags.resolveAll(tagIds)).toMatchObject([{ name: 'Series' }]);
+    }
+  });
+}
+
 /** The phone writes and exports a note that the tablet, being offline, has not seen. */
 async function previewUnseenBackup({ phone, tablet }) {
   tablet.goOffline();

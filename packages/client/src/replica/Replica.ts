@@ -43,7 +43,7 @@ export class Replica {
   /** The deleted notes that this device keeps, by id. */
   readonly trash: StoredMap<Note>;
   /** Likewise the tags and speakers, by collection and id. */
-  readonly deletedLabels: StoredMap<Label & { deletedAt: Timestamp }>;
+  readonly deletedLabels: StoredMap<Label & { deletedAt: Timestamp; withdrawn?: true }>;
   readonly shelf: VersionShelf;
   /** Share commands that wait to be sent: by note id, then by group id, whether to share. */
   readonly shares: StoredMap<Record<string, boolean>>;

@@ -3,6 +3,7 @@ import {
   timestampOf,
   type Documents,
   type LabelCollection,
+  type Note,
   type Timestamp,
 } from '@notebook/model';
 import type { Clock } from '../../ports';
@@ -11,6 +12,7 @@ import { daysLeftInTrash } from '../notes/daysLeftInTrash';
 
 export type DeletedLabel<C extends LabelCollection = LabelCollection> = Documents[C] & {
   deletedAt: Timestamp;
+  withdrawn?: true;
 };
 
 /** Deleted labels of one kind. Notes keep their ids, so one that is restored has its notes again. */
@@ -23,13 +25,20 @@ export class LabelTrash<C extends LabelCollection> {
   ) {
     void replica.whenLoaded().then(() => {
       for (const label of this.stored) if (!this.isKept(label)) this.erase(label.id);
+      if (this.stored.some((label) => label.withdrawn)) {
+        for (const note of replica.all('notes')) this.recallFor(note);
+      }
+      replica.onChange((changed, id) => {
+        const note = changed === 'notes' && replica.get('notes', id);
+        if (note) this.recallFor(note);
+      });
     });
   }
 
   /** The latest deletion first. Observable. */
   get labels(): DeletedLabel<C>[] {
     return this.stored
-      .filter((label) => this.isKept(label))
+      .filter((label) => this.isKept(label) && !label.withdrawn)
       .sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
   }
 
@@ -51,26 +60,43 @@ export class LabelTrash<C extends LabelCollection> {
       .filter((note) => labelIdsOf(note, collection).some((own) => ids.has(own))).length;
   }
 
-  add(id: string): void {
+  /**
+   * A `withdrawn` label went only because its notes did. It is not listed, and returns by itself
+   * with any of them, as when another device's edit beats the note's deletion.
+   */
+  add(id: string, options?: { withdrawn: true }): void {
     const label = this.replica.get(this.collection, id);
     if (!label) return;
     const deletedAt = timestampOf(this.clock.now());
-    this.replica.deletedLabels.set(this.keyOf(id), { ...label, deletedAt });
+    this.replica.deletedLabels.set(this.keyOf(id), { ...label, deletedAt, ...options });
     this.replica.remove(this.collection, id);
   }
 
   /** If its name has been given to another since, its notes go to that one. */
   restore(id: string): void {
     const deleted = this.labels.find((label) => label.id === id);
-    if (!deleted) return;
-    const { deletedAt: _, ...label } = deleted;
-    const mergedInto = this.holderOf(label.name)?.id ?? null;
-    this.replica.save(this.collection, { ...label, mergedInto } as unknown as Documents[C]);
-    this.erase(id);
+    if (deleted) this.bringBack(deleted);
   }
 
   erase(id: string): void {
     this.replica.deletedLabels.delete(this.keyOf(id));
+  }
+
+  private recallFor(note: Note) {
+    for (const id of labelIdsOf(note, this.collection)) this.recall(id);
+  }
+
+  private recall(id: string) {
+    const deleted = this.replica.deletedLabels.get(this.keyOf(id)) as DeletedLabel<C> | undefined;
+    if (!deleted?.withdrawn || this.replica.get(this.collection, id)) return;
+    this.bringBack(deleted);
+    if (deleted.mergedInto) this.recall(deleted.mergedInto);
+  }
+
+  private bringBack({ deletedAt: _, withdrawn: __, ...label }: DeletedLabel<C>) {
+    const mergedInto = label.mergedInto ?? this.holderOf(label.name)?.id ?? null;
+    this.replica.save(this.collection, { ...label, mergedInto } as unknown as Documents[C]);
+    this.erase(label.id);
   }
 
   private get stored(): DeletedLabel<C>[] {

@@ -36,8 +36,9 @@ export class NotebookStore {
 
   /** Whether Recently deleted holds anything, which no other device does. */
   get hasDeleted(): boolean {
-    return [this.replica.trash, this.replica.deletedLabels].some(
-      (kept) => kept.entries().length > 0,
+    const { trash, deletedLabels } = this.replica;
+    return (
+      trash.entries().length > 0 || deletedLabels.entries().some(([, label]) => !label.withdrawn)
     );
   }
 

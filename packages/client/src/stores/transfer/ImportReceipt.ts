@@ -1,4 +1,5 @@
-import { collectionNames, labelCollections, labelIdsOf, timestampOf } from '@notebook/model';
+import { collectionNames, isLabelCollection, labelCollections } from '@notebook/model';
+import { labelIdsOf, timestampOf } from '@notebook/model';
 import type { CollectionName, Documents, PersonalDocument } from '@notebook/model';
 import type { Preferences, Timestamp } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
@@ -61,8 +62,15 @@ export async function undoImport(
       if (unsure || spared) return;
       const earlier = collection === 'preferences' && receipt.replacedPreferences;
       if (earlier) replica.save('preferences', earlier);
-      else replica.remove(collection, id);
+      else remove(collection, id);
     });
+  }
+
+  function remove(collection: CollectionName, id: string) {
+    // Another device may have edited one of its notes, unseen as yet.
+    if (isLabelCollection(collection) && replica.wasSent(collection, id)) {
+      workspace[collection].trash.add(id, { withdrawn: true });
+    } else replica.remove(collection, id);
   }
 
   await removeUntouched(
