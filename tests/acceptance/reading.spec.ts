@@ -20,7 +20,10 @@ test('5. with 3 chapters of the Gospels read, Continue opens the 4th', async ({ 
   await button(page, 'Start plan').click();
   await day(page, 1).click();
   for (const chapter of [1, 2, 3]) {
-    await page.getByRole('checkbox', { name: `Matthew ${chapter}` }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('checkbox', { name: `Matthew ${chapter}` })
+      .click();
   }
   await expectAccessible(page);
   await button(page, 'Close').click();
@@ -94,4 +97,30 @@ test('a plan of one’s own is made, stopped, resumed and finished on a tablet',
   await expect(shown(page, 'You have read every chapter.')).toBeVisible();
   await button(page, 'Start again from zero').click();
   await expect(button(page, /^Ruth, Jonah.*0\/8/)).toBeVisible();
+});
+
+test('M’Cheyne credits its source, shows the whole day, and takes another start date', async ({
+  page,
+}) => {
+  await page.clock.setFixedTime(new Date('2027-01-22T12:00'));
+  await startWithoutAccount(page);
+  await openReading(page);
+  await button(page, 'Browse plans').click();
+  await button(page, /^M’Cheyne/).click();
+  await expect(shown(page, /^Robert Murray M’Cheyne, 1842/)).toBeVisible();
+  await button(page, 'Start plan').click();
+  await expect(page.getByRole('checkbox')).toHaveText([
+    'Genesis 1',
+    'Matthew 1',
+    'Ezra 1',
+    'Acts 1',
+  ]);
+  await page.getByRole('checkbox', { name: 'Ezra 1' }).click();
+  await expect(day(page, 1)).toHaveAccessibleName(/partly read$/);
+
+  await button(page, 'All days').click();
+  await button(page, 'More').click();
+  await button(page, 'Change start date').click();
+  await page.getByRole('dialog').getByText('12', { exact: true }).click();
+  await expect(shown(page, '10 days behind')).toBeVisible();
 });

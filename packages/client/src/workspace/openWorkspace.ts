@@ -57,7 +57,7 @@ export async function openWorkspace(
   const groups = createGroupStores({ ...core, ...notes });
   const search = createSearchStores({ ...core, ...groups });
   const seriesParts = new SeriesParts({ ...core, ...notes, ...search });
-  const reading = createReadingStores({ ...core, ...search });
+  const reading = createReadingStores({ ...core, ...search }, groups.community);
   const transfer = createTransferStores({ ...core, photos });
   core.onClose(
     ports.lifecycle.subscribe((event) => event === 'background' && replica.prepareToEnd()),

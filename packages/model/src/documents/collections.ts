@@ -13,7 +13,7 @@ import {
 } from '../notes';
 import { versionsKeptPerNote } from '../notes';
 import type { MergeOccasion, Note, NoteVersion, Series, Speaker, Tag } from '../notes';
-import { customPlanSchema, planProgressSchema, settleProgress } from '../plans';
+import { customPlanSchema, mergeStartDates, planProgressSchema, settleProgress } from '../plans';
 import type { CustomPlan, PlanProgress } from '../plans';
 import { preferencesId, preferencesSchema, type Preferences } from '../preferences';
 import { templateSchema, type SavedTemplate } from '../templates';
@@ -89,7 +89,11 @@ export const collections: { [C in CollectionName]: Collection<Documents[C]> } = 
   customPlans: { schema: customPlanSchema },
   planProgress: {
     schema: planProgressSchema,
-    merge: { readKeys: mergeSet },
+    merge: {
+      readKeys: mergeSet,
+      startedAt: mergeStartDates,
+      finishedOn: ({ base, local = [], remote = [] }) => mergeSet({ base, local, remote }),
+    },
     afterMerge: (progress, find) => settleProgress(progress, find('customPlans', progress.planId)),
   },
   savedThemes: { schema: savedThemeSchema },

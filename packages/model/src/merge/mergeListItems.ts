@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import type { ListItem } from '../lists';
+import { listLimits, type ListItem } from '../lists';
+import { referenceKey } from '../scripture';
 import { mergeFields } from './mergeFields';
 import { mergeText } from './mergeText';
 import type { Versions } from './Versions';
@@ -12,9 +13,52 @@ export function mergeListItems(versions: Versions<ListItem[]>, localIsLater: boo
   const local = inOrder(versions.local);
   const remote = inOrder(versions.remote);
   const localLeads = isReordered(base, local) && (localIsLater || !isReordered(base, remote));
-  return (localLeads ? weave(local, remote) : weave(remote, local))
-    .flatMap((id) => mergeItem(base.get(id), local.get(id), remote.get(id), localIsLater) ?? [])
-    .map((item, position) => ({ ...item, position }));
+  const order = localLeads ? weave(local, remote) : weave(remote, local);
+  const ids = new Set([...base.keys(), ...order]);
+  const merged = order.flatMap((id) => {
+    const [ours, theirs] = [local.get(id), remote.get(id)];
+    const item = mergeItem(base.get(id), ours, theirs, localIsLater);
+    if (!item || !ours || !theirs || fits(item.note)) return item ?? [];
+    // Nothing is cut: comments that are too long together get a row each.
+    return [
+      { ...item, note: theirs.note },
+      { ...ours, id: takeIdLike(id, ids) },
+    ];
+  });
+  return withoutRepeats(merged, remote).map((item, position) => ({ ...item, position }));
+}
+
+function fits(note: string): boolean {
+  return note.length <= listLimits.itemNote;
+}
+
+function takeIdLike(id: string, taken: Set<string>): string {
+  for (let count = 2; ; count++) {
+    const candidate = `${id.slice(0, 90)}-${count}`;
+    if (taken.has(candidate)) continue;
+    taken.add(candidate);
+    return candidate;
+  }
+}
+
+/** A passage that both sides added is kept once, under the id that other devices may know. */
+function withoutRepeats(items: ListItem[], remote: Items): ListItem[] {
+  const kept: ListItem[] = [];
+  const places = new Map<string, number>();
+  for (const item of items) {
+    const key = referenceKey(item.reference);
+    const place = places.get(key) ?? kept.length;
+    const first = kept[place];
+    const note = first ? bothComments(first.note, item.note) : item.note;
+    if (first && fits(note)) kept[place] = { ...(remote.has(first.id) ? first : item), note };
+    else places.set(key, kept.push(item) - 1);
+  }
+  return kept;
+}
+
+function bothComments(first: string, second: string): string {
+  if (first.includes(second)) return first;
+  return second.includes(first) ? second : `${first}\n${second}`;
 }
 
 function mergeItem(

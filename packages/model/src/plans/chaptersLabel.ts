@@ -1,12 +1,17 @@
 import { referenceLabel, type Reference } from '../scripture';
 import type { Language } from '../text';
 
-/** Whole chapters in few words, as in "Genesis 49–50; Exodus 1". */
+/** Chapters in few words, as in "Genesis 49–50; Exodus 1". */
 export function chaptersLabel(chapters: readonly Reference[], language: Language): string {
   const runs: Reference[] = [];
   for (const next of chapters) {
     const run = runs.at(-1);
-    if (run?.bookCode === next.bookCode && (run.chapterEnd ?? run.chapter) + 1 === next.chapter) {
+    const areWhole = !run?.verseStart && !next.verseStart;
+    if (
+      areWhole &&
+      run?.bookCode === next.bookCode &&
+      (run.chapterEnd ?? run.chapter) + 1 === next.chapter
+    ) {
       run.chapterEnd = next.chapter;
     } else {
       runs.push({ ...next });

@@ -5,7 +5,7 @@ import { textSchema } from '../text';
 import { balanceDays } from './balanceDays';
 import { divideIntoDays, verseCountsOf, type Plan } from './plan';
 
-export const planLimits = { title: 80, chapters: 1400 } as const;
+export const planLimits = { title: 80, chapters: 1400, ticks: 2000, runs: 200 } as const;
 
 /** Never edited once made, so its days are the same on every device. */
 export interface CustomPlan extends PersonalDocument {

@@ -1,22 +1,19 @@
-import {
-  booksOfCanon,
-  chapterReference,
-  findBook,
-  type CanonSize,
-  type Reference,
-} from '../scripture';
+import { booksOfCanon, chapterReference, findBook, type CanonSize } from '../scripture';
 import type { Localized } from '../text';
+import { chapterOfKey, type PlanPart } from './chapterKey';
 
 export interface PlanDay {
   /** Counted from 1. */
   day: number;
-  chapters: Reference[];
+  chapters: PlanPart[];
 }
 
 export interface Plan {
   id: string;
   title: Localized;
   days: PlanDay[];
+  /** Finishing it starts it again the next day. */
+  repeats?: boolean;
 }
 
 /** The books that a plan reads, in the order it reads them. */
@@ -45,6 +42,19 @@ export function divideIntoDays(books: PlanBooks, chaptersPerDay: readonly number
   return chaptersPerDay.map((count, index) => ({
     day: index + 1,
     chapters: chapters.slice(read, (read += count)),
+  }));
+}
+
+/** Each day is its keys, with spaces between them. A key that comes again is a further turn. */
+export function daysOfKeys(days: readonly string[]): PlanDay[] {
+  const turns = new Map<string, number>();
+  return days.map((keys, index) => ({
+    day: index + 1,
+    chapters: keys.split(' ').map((key) => {
+      const turn = (turns.get(key) ?? 0) + 1;
+      turns.set(key, turn);
+      return turn > 1 ? { ...chapterOfKey(key), turn } : chapterOfKey(key);
+    }),
   }));
 }
 

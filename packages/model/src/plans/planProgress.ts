@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { calendarDateSchema, type CalendarDate, type Timestamp } from '../calendar';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
+import { takeLater, type MergeRule } from '../merge';
 import { findBundledPlan } from './bundledPlans';
 import { chapterKeyOf, chapterKeySchema, type ChapterKey } from './chapterKey';
 import { planLimits, planOfCustom, type CustomPlan } from './customPlan';
@@ -16,15 +17,29 @@ export interface PlanProgress extends PersonalDocument {
   /** Where the reader left off: the chapter ticked last. */
   lastKey: ChapterKey | null;
   status: PlanStatus;
+  /** When each earlier run was finished. */
+  finishedOn?: CalendarDate[];
 }
 
 export const planProgressSchema = documentSchema<PlanProgress>({
   planId: idSchema.required(),
   startedAt: calendarDateSchema.required(),
-  readKeys: Joi.array().items(chapterKeySchema).max(planLimits.chapters).default([]),
+  readKeys: Joi.array().items(chapterKeySchema).max(planLimits.ticks).default([]),
   lastKey: chapterKeySchema.allow(null).default(null),
   status: Joi.string().valid('active', 'stopped', 'done').default('active'),
+  finishedOn: Joi.array().items(calendarDateSchema).max(planLimits.runs),
 });
+
+/** Of two runs that were started apart, the one with more progress keeps its dates. */
+export const mergeStartDates: MergeRule<CalendarDate, PlanProgress> = (
+  dates,
+  localIsLater,
+  runs,
+) => {
+  if (runs.base) return takeLater(dates, localIsLater);
+  const lead = runs.local.readKeys.length - runs.remote.readKeys.length;
+  return lead > 0 || (lead === 0 && dates.local < dates.remote) ? dates.local : dates.remote;
+};
 
 /** Its id is the plan's, so two devices that start the same plan write the same document. */
 export function newProgress(planId: string, startedAt: CalendarDate, now: Timestamp): PlanProgress {

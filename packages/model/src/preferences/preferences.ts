@@ -21,8 +21,12 @@ export interface Preferences extends PersonalDocument {
   defaultTemplateId?: string | null;
   /** `HH:mm` on the device's own clock, or null for no alert. */
   alertTime: string | null;
+  /** The time to go back to when the alert is switched on again. */
+  lastAlertTime?: string;
   communityRulesAcceptedAt: Timestamp | null;
 }
+
+const timeSchema = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const preferencesSchema = documentSchema<Preferences>({
   id: Joi.string().valid(preferencesId).required(),
@@ -33,9 +37,7 @@ export const preferencesSchema = documentSchema<Preferences>({
   canonSize: Joi.number().valid(66, 73).default(66),
   noteThemeDefault: noteThemeSchema,
   defaultTemplateId: idSchema.allow(null),
-  alertTime: Joi.string()
-    .pattern(/^([01]\d|2[0-3]):[0-5]\d$/)
-    .allow(null)
-    .default(null),
+  alertTime: timeSchema.allow(null).default(null),
+  lastAlertTime: timeSchema,
   communityRulesAcceptedAt: timestampSchema.allow(null).default(null),
 });

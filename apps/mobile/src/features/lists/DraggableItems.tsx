@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { ItemRow, itemListProps, type ItemActions, type ItemsViewProps } from './ItemRow';
+import { useScrollToAdded } from './useScrollToAdded';
 
 export function DraggableItems({ items, actions }: ItemsViewProps): ReactNode {
   // Sideways movement is left to the system's swipe back.
@@ -16,6 +17,7 @@ export function DraggableItems({ items, actions }: ItemsViewProps): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <ReorderableList
         {...itemListProps}
+        {...useScrollToAdded(items)}
         data={items}
         renderItem={renderItem}
         panGesture={pan}

@@ -18,6 +18,7 @@ export function ItemNoteSheet({ listId, item, onClose }: ItemNoteSheetProps): Re
   const { lists, notes } = useWorkspace();
   const passage = referenceLabel(item.reference, useLanguage());
   const [unsaved, setUnsaved] = useState<string | null>(null);
+  const [noteAtOpening] = useState(item.note);
   const [asking, setAsking] = useState(false);
   const close = () => (unsaved === null ? onClose() : setAsking(true));
 
@@ -27,8 +28,11 @@ export function ItemNoteSheet({ listId, item, onClose }: ItemNoteSheetProps): Re
   }
 
   function keepInNotebook(body: string) {
+    const noteId = notes.create({ title: passage, body, references: [item.reference] });
+    // What was saved while typing stops wherever the limit fell.
+    lists.setNote(listId, item.id, noteAtOpening);
     onClose();
-    goTo(`/notes/${notes.create({ title: passage, body, references: [item.reference] })}`);
+    goTo(`/notes/${noteId}`);
   }
 
   return (

@@ -1,12 +1,14 @@
 import { createContext, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { ItemRow, itemListProps, type ItemsViewProps } from './ItemRow';
+import { useScrollToAdded } from './useScrollToAdded';
 
 /** Everything but dragging, for which the menu's "Move up" and "Move down" stand in. */
 function StillItems({ items, actions }: ItemsViewProps): ReactNode {
   return (
     <FlatList
       {...itemListProps}
+      {...useScrollToAdded(items)}
       data={items}
       renderItem={({ item }) => <ItemRow item={item} actions={actions} />}
     />

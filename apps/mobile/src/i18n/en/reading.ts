@@ -32,6 +32,7 @@ export const reading = {
     behind_other: '{{count}} days behind',
     ahead_one: '{{count}} day ahead',
     ahead_other: '{{count}} days ahead',
+    moved: 'You follow the dates of {{name}}. Day 1 is now {{date}}.',
     pickUp: 'Pick up from today',
     pickedUp: 'Dates moved. You now finish on {{date}}.',
     finishes: 'Finishes {{date}}',
@@ -42,6 +43,11 @@ export const reading = {
     stop: 'Stop plan',
     stopDetail: 'Your progress is kept',
     stopped: 'Plan stopped',
+    startDate: 'Change start date',
+    dateChanged: 'Dates moved',
+    groupDetail:
+      'The group sets the dates. To change them or delete the plan, first stop showing your progress there.',
+    finishedBefore: 'Finished before: {{dates}}',
     startAgain: 'Start again from zero',
     startedAgain: 'Back at day 1',
     delete: 'Delete plan',
@@ -50,6 +56,13 @@ export const reading = {
     ifStartedToday: 'Start today and finish on {{date}}.',
     missing: 'This plan is not here',
     missingMessage: 'It was deleted, or has not reached this device yet.',
+  },
+  join: {
+    title: 'Use the group’s dates?',
+    message:
+      'You already have this plan, with day 1 on {{own}}. Joining moves day 1 to {{date}}. Your ticks stay.',
+    stillShown:
+      'This plan is no longer in your Reading, but the group still sees your count. Join again, or stop showing your progress below.',
   },
   grid: {
     open: 'All days',

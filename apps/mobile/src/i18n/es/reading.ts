@@ -34,6 +34,7 @@ export const reading: Translation<typeof english> = {
     behind_other: '{{count}} días de atraso',
     ahead_one: '{{count}} día de adelanto',
     ahead_other: '{{count}} días de adelanto',
+    moved: 'Sigues las fechas de {{name}}. El día 1 ahora es el {{date}}.',
     pickUp: 'Retomar desde hoy',
     pickedUp: 'Fechas ajustadas. Ahora terminas el {{date}}.',
     finishes: 'Termina el {{date}}',
@@ -44,6 +45,11 @@ export const reading: Translation<typeof english> = {
     stop: 'Detener plan',
     stopDetail: 'Tu progreso se conserva',
     stopped: 'Plan detenido',
+    startDate: 'Cambiar la fecha de inicio',
+    dateChanged: 'Fechas cambiadas',
+    groupDetail:
+      'El grupo fija las fechas. Para cambiarlas o eliminar el plan, primero deja de mostrar tu progreso allí.',
+    finishedBefore: 'Terminado antes: {{dates}}',
     startAgain: 'Empezar de cero',
     startedAgain: 'De vuelta al día 1',
     delete: 'Eliminar plan',
@@ -52,6 +58,13 @@ export const reading: Translation<typeof english> = {
     ifStartedToday: 'Empieza hoy y termina el {{date}}.',
     missing: 'Este plan no está aquí',
     missingMessage: 'Se eliminó o aún no ha llegado a este dispositivo.',
+  },
+  join: {
+    title: '¿Usar las fechas del grupo?',
+    message:
+      'Ya tienes este plan, con el día 1 el {{own}}. Al unirte, el día 1 pasa al {{date}}. Lo que marcaste sigue marcado.',
+    stillShown:
+      'Este plan ya no está en tu Lectura, pero el grupo aún ve tu avance. Únete de nuevo o deja de mostrar tu progreso abajo.',
   },
   grid: {
     open: 'Ver todos los días',

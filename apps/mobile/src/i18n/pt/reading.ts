@@ -35,6 +35,7 @@ export const reading: Translation<typeof english> = {
     behind_other: '{{count}} dias de atraso',
     ahead_one: '{{count}} dia à frente',
     ahead_other: '{{count}} dias à frente',
+    moved: 'Você segue as datas de {{name}}. O dia 1 agora é {{date}}.',
     pickUp: 'Retomar a partir de hoje',
     pickedUp: 'Datas ajustadas. Agora você termina em {{date}}.',
     finishes: 'Termina em {{date}}',
@@ -45,6 +46,11 @@ export const reading: Translation<typeof english> = {
     stop: 'Parar plano',
     stopDetail: 'Seu progresso fica guardado',
     stopped: 'Plano parado',
+    startDate: 'Mudar a data de início',
+    dateChanged: 'Datas alteradas',
+    groupDetail:
+      'O grupo define as datas. Para mudá-las ou excluir o plano, primeiro pare de mostrar seu progresso lá.',
+    finishedBefore: 'Concluído antes: {{dates}}',
     startAgain: 'Recomeçar do zero',
     startedAgain: 'De volta ao dia 1',
     delete: 'Excluir plano',
@@ -53,6 +59,13 @@ export const reading: Translation<typeof english> = {
     ifStartedToday: 'Comece hoje e termine em {{date}}.',
     missing: 'Este plano não está aqui',
     missingMessage: 'Ele foi excluído ou ainda não chegou a este aparelho.',
+  },
+  join: {
+    title: 'Usar as datas do grupo?',
+    message:
+      'Você já tem este plano, com o dia 1 em {{own}}. Ao participar, o dia 1 passa para {{date}}. O que você marcou continua marcado.',
+    stillShown:
+      'Este plano não está mais na sua Leitura, mas o grupo ainda vê sua contagem. Participe de novo ou pare de mostrar seu progresso abaixo.',
   },
   grid: {
     open: 'Ver todos os dias',

@@ -11,11 +11,15 @@ const config = { public: true };
 
 const localized = Joi.object({ en: text, pt: text, es: text }).required();
 
+const partResponse = referenceSchema.keys({ turn: count.optional() } as Joi.SchemaMap);
+
 const planResponse = Joi.object({
   id: text,
   title: localized,
   description: localized,
-  days: listOf(Joi.object({ day: count, chapters: listOf(referenceSchema) })),
+  credit: localized.optional(),
+  repeats: Joi.boolean(),
+  days: listOf(Joi.object({ day: count, chapters: listOf(partResponse) })),
 });
 
 export function catalogueRoutes(api: Api, context: Context): void {

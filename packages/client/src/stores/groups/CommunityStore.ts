@@ -1,4 +1,4 @@
-import type { Community, Friend, GroupNote, Note } from '@notebook/model';
+import type { Community, Friend, Group, GroupNote, Note } from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { coalesce } from './coalesce';
@@ -67,7 +67,7 @@ export class CommunityStore {
   }
 
   /** The group with which the user reads this plan. */
-  groupReading(planId: string): { id: string; name: string } | undefined {
+  groupReading(planId: string): Group | undefined {
     return this.groups
       .map((group) => group.details)
       .find(({ plan, followsPlan }) => followsPlan && plan?.planId === planId);

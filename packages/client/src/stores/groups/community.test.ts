@@ -181,6 +181,10 @@ test("joining the owner's own plan copies it, and the group sees each chapter re
   expect(device.reading.find('romans')?.progress.startedAt).toBe('2027-01-04');
   expect(device.community.groupReading('romans')?.name).toBe('Wednesday group');
   await soon(async () => (await owner.get(`${path}/members`)).body.members[1].chaptersRead).toBe(1);
+
+  await owner.put(`${path}/plan`, { ...store.details.plan, startDate: '2027-01-01' });
+  await soon(() => device.reading.find('romans')?.startedAt).toBe('2027-01-01');
+  expect(device.reading.find('romans')?.wasMoved).toBe(true);
 });
 
 test('a feed is searched by word, author and passage', async () => {

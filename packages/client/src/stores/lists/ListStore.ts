@@ -43,7 +43,7 @@ export class ListStore {
       items: [],
       updatedAt: timestampOf(this.ports.clock.now()),
     };
-    const list = withItems(empty, this.newItems(references));
+    const list = withItems(empty, this.newItems(admitReferences([], references).fresh));
     this.replica.save('lists', list);
     return list;
   }

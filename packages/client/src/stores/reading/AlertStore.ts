@@ -15,7 +15,6 @@ export class AlertStore {
   permission: AlertPermission | null = null;
   /** The system refused to schedule the reminder. It is tried again on each return to the app. */
   failed = false;
-  private lastTime = defaultAlertTime;
   private queue = Promise.resolve();
 
   constructor(
@@ -41,13 +40,12 @@ export class AlertStore {
   }
 
   async turnOn(): Promise<void> {
-    this.setTime(this.time ?? this.lastTime);
+    this.setTime(this.time ?? this.workspace.preferences.values.lastAlertTime ?? defaultAlertTime);
     await this.askPermission();
   }
 
   turnOff(): void {
-    this.lastTime = this.time ?? this.lastTime;
-    this.workspace.preferences.update({ alertTime: null });
+    if (this.time) this.workspace.preferences.update({ alertTime: null, lastAlertTime: this.time });
   }
 
   async askPermission(): Promise<void> {

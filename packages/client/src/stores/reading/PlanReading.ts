@@ -12,6 +12,13 @@ import {
 } from '@notebook/model';
 import type { Today } from './Today';
 
+/** The group that a plan is read with. */
+export interface GroupSchedule {
+  id: string;
+  name: string;
+  startDate: CalendarDate;
+}
+
 /** One plan as this reader has it. A change of progress makes a new one. */
 export class PlanReading {
   readonly standing: PlanStanding;
@@ -23,6 +30,7 @@ export class PlanReading {
     readonly plan: Plan,
     readonly progress: PlanProgress,
     private readonly today: Today,
+    readonly group?: GroupSchedule,
   ) {
     this.readKeys = new Set(progress.readKeys);
     this.standing = standingOf(plan, this.readKeys);
@@ -33,9 +41,19 @@ export class PlanReading {
     return this.readKeys.has(key);
   }
 
+  /** A group has one schedule, which its leader sets. */
+  get startedAt(): CalendarDate {
+    return this.group?.startDate ?? this.progress.startedAt;
+  }
+
+  /** The group's dates are not those that the reader last saw. */
+  get wasMoved(): boolean {
+    return this.startedAt !== this.progress.startedAt;
+  }
+
   /** Below 1 before the start, and past the last day after the end. */
   get todayNumber(): number {
-    return dayNumberOn(this.progress.startedAt, this.today.date);
+    return dayNumberOn(this.startedAt, this.today.date);
   }
 
   /** Negative for a reader who is ahead: -1 means that today's reading is done. */
@@ -44,6 +62,6 @@ export class PlanReading {
   }
 
   get finishesOn(): CalendarDate {
-    return dateOfDay(this.progress.startedAt, this.plan.days.length);
+    return dateOfDay(this.startedAt, this.plan.days.length);
   }
 }

@@ -1,6 +1,9 @@
 import {
+  addDays,
+  calendarDateOf,
   chapterKeysOf,
   newProgress,
+  planLimits,
   startPuttingDayOn,
   timestampOf,
   withChaptersMarked,
@@ -13,7 +16,7 @@ import { computed, makeObservable } from 'mobx';
 import type { Ports } from '../../ports';
 import type { Replica } from '../../replica';
 import type { PlanLibrary, PlanOutline } from './PlanLibrary';
-import { PlanReading } from './PlanReading';
+import { PlanReading, type GroupSchedule } from './PlanReading';
 import { Today } from './Today';
 
 type Undo = () => void;
@@ -26,6 +29,7 @@ export class ReadingStore {
     readonly library: PlanLibrary,
     private readonly replica: Replica,
     private readonly ports: Pick<Ports, 'clock' | 'lifecycle'>,
+    private readonly groupOf: (planId: string) => GroupSchedule | undefined,
   ) {
     this.today = new Today(ports);
     makeObservable(this, { all: computed, active: computed });
@@ -44,7 +48,7 @@ export class ReadingStore {
     for (const progress of newestFirst) {
       const plan = this.library.find(progress.planId);
       if (!plan || byPlan.has(plan.id)) continue;
-      byPlan.set(plan.id, new PlanReading(plan, progress, this.today));
+      byPlan.set(plan.id, new PlanReading(plan, progress, this.today, this.groupOf(plan.id)));
     }
     return [...byPlan.values()];
   }
@@ -83,6 +87,10 @@ export class ReadingStore {
     return this.change(planId, { status: 'stopped' });
   }
 
+  setStartDate(planId: string, startedAt: CalendarDate): Undo {
+    return this.change(planId, { startedAt });
+  }
+
   /** Moves the dates so that the first unread day is today. */
   pickUpFromToday(planId: string): Undo {
     const reading = this.find(planId);
@@ -91,8 +99,18 @@ export class ReadingStore {
 
   startAgain(planId: string, startedAt: CalendarDate = this.today.date): Undo {
     if (!this.find(planId)) this.start(planId);
-    const undoTicks = this.mark(planId, this.find(planId)?.progress.readKeys ?? [], false);
-    const undoDates = this.change(planId, { status: 'active', startedAt });
+    const reading = this.find(planId);
+    if (!reading) return () => {};
+    const { readKeys, finishedOn = [], updatedAt } = reading.progress;
+    const finished = calendarDateOf(Date.parse(updatedAt));
+    const undoTicks = this.mark(planId, readKeys, false);
+    const undoDates = this.change(planId, {
+      status: 'active',
+      startedAt: reading.group?.startDate ?? startedAt,
+      ...(reading.status === 'done' && {
+        finishedOn: [...finishedOn, finished].slice(-planLimits.runs),
+      }),
+    });
     return () => {
       undoDates();
       undoTicks();
@@ -107,6 +125,10 @@ export class ReadingStore {
       'planProgress',
       withChaptersMarked(reading.progress, reading.plan, changed, read),
     );
+    if (reading.plan.repeats && !reading.group && this.find(planId)?.status === 'done') {
+      this.startAgain(planId, addDays(this.today.date, 1));
+      return () => void this.change(planId, { finishedOn: undefined, ...reading.progress });
+    }
     return () => {
       this.mark(planId, changed, !read);
       const { lastKey } = reading.progress;
@@ -121,15 +143,17 @@ export class ReadingStore {
     return this.mark(planId, keys.slice(0, keys.indexOf(key) + 1), true);
   }
 
-  private startCatchingUp({ standing, daysBehind, progress }: PlanReading): CalendarDate {
-    if (!standing.next || daysBehind <= 0) return progress.startedAt;
+  private startCatchingUp({ standing, daysBehind, startedAt, group }: PlanReading): CalendarDate {
+    if (group || !standing.next || daysBehind <= 0) return startedAt;
     return startPuttingDayOn(standing.next.day, this.today.date);
   }
 
   private change(planId: string, changes: Partial<PlanProgress>): Undo {
     const before = this.find(planId)?.progress;
     if (!before) return () => {};
-    this.replica.save('planProgress', { ...before, ...changes });
+    const after = { ...before, ...changes };
+    if (!after.finishedOn) delete after.finishedOn;
+    this.replica.save('planProgress', after);
     const fields = Object.keys(changes) as (keyof PlanProgress)[];
     return () => void this.change(planId, Object.fromEntries(fields.map((f) => [f, before[f]])));
   }

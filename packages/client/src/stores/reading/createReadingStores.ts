@@ -1,4 +1,5 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { CommunityStore } from '../groups';
 import { ListStore } from '../lists';
 import { ThemeStore } from '../themes';
 import { AlertStore } from './AlertStore';
@@ -14,9 +15,15 @@ export interface ReadingStores {
   lists: ListStore;
 }
 
-export function createReadingStores(workspace: WorkspaceCore): ReadingStores {
+export function createReadingStores(
+  workspace: WorkspaceCore,
+  community: CommunityStore,
+): ReadingStores {
   const { replica, ports } = workspace;
-  const reading = new ReadingStore(new PlanLibrary(replica, ports), replica, ports);
+  const reading = new ReadingStore(new PlanLibrary(replica, ports), replica, ports, (planId) => {
+    const group = community.groupReading(planId);
+    return group && { id: group.id, name: group.name, startDate: group.plan!.startDate };
+  });
   const lists = new ListStore(replica, ports);
   return {
     reading,

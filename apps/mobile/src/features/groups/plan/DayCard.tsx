@@ -6,11 +6,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useDateFormats } from '@/components/dateFormats';
 import { goTo } from '@/components/navigation';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Card, Text, useToast } from '@/ui';
 import { CommandButton } from '../CommandButton';
+import { useConfirmation } from '../useConfirmation';
 import type { GroupDay } from './useGroupDay';
 
 interface DayCardProps {
@@ -78,17 +80,35 @@ function ReadingActions({ day: { plan, unread } }: { day: GroupDay }): ReactNode
 const JoinPlan = observer(function JoinPlan({ group, day }: DayCardProps): ReactNode {
   const { t } = useTranslation();
   const { communityCommands, reading } = useWorkspace();
-  const count = reading.find(day.plan.id)?.standing.read ?? 0;
+  const dates = useDateFormats();
+  const { confirm, confirmation } = useConfirmation();
+  const { plan, followsPlan } = group.details;
+  const own = reading.find(day.plan.id);
+  const count = own?.standing.read ?? 0;
+  const label = t('groups.plan.join');
+  const command = () => communityCommands.joinPlan(group.id, plan!, reading);
+  const ask = (ownDate: string) =>
+    confirm({
+      title: t('reading.join.title'),
+      message: t('reading.join.message', {
+        own: dates.full(ownDate),
+        date: dates.full(plan!.startDate),
+      }),
+      label,
+      command,
+    });
   return (
     <>
       <Text variant="small" color="muted">
-        {t('groups.plan.joinWhy')}
+        {t(followsPlan ? 'reading.join.stillShown' : 'groups.plan.joinWhy')}
         {count > 0 && ` ${t('groups.plan.ticksStay', { count })}`}
       </Text>
-      <CommandButton
-        label={t('groups.plan.join')}
-        command={() => communityCommands.joinPlan(group.id, group.details.plan!, reading)}
-      />
+      {own && own.startedAt !== plan!.startDate ? (
+        <Button label={label} onPress={() => ask(own.startedAt)} />
+      ) : (
+        <CommandButton label={label} command={command} />
+      )}
+      {confirmation}
     </>
   );
 });

@@ -18,10 +18,10 @@ export const PaceLine = observer(function PaceLine({
   const dates = useDateFormats();
   const store = useWorkspace().reading;
   const offerUndo = useUndoToast();
-  const { plan, progress, daysBehind, todayNumber } = reading;
+  const { plan, group, startedAt, daysBehind, todayNumber } = reading;
 
   function pace(): string {
-    if (todayNumber < 1) return t('reading.pace.starts', { date: dates.near(progress.startedAt) });
+    if (todayNumber < 1) return t('reading.pace.starts', { date: dates.near(startedAt) });
     if (daysBehind > 0) return t('reading.pace.behind', { count: daysBehind });
     if (daysBehind === -1) return t('reading.pace.todayDone');
     if (daysBehind < 0) return t('reading.pace.ahead', { count: -daysBehind - 1 });
@@ -39,7 +39,7 @@ export const PaceLine = observer(function PaceLine({
       <Text variant="small" color="muted">
         {pace()}
       </Text>
-      {daysBehind > 0 ? (
+      {daysBehind > 0 && !group ? (
         <Button
           variant="text"
           label={t('reading.pace.pickUp')}

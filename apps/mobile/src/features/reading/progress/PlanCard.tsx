@@ -12,7 +12,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Divider, Icon, Text, Touchable, touchTarget } from '@/ui';
 import { DayCells } from '../days/DayCells';
 import { DaySheet } from '../days/DaySheet';
-import { NextChapter } from './NextChapter';
+import { NextReading } from './NextReading';
 import { PaceLine } from './PaceLine';
 import { PlanProgressBar } from './PlanProgressBar';
 
@@ -30,7 +30,7 @@ export function FeaturedPlanCard({ reading }: PlanCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <CardHeading reading={reading} />
-      <NextChapter reading={reading} />
+      <NextReading reading={reading} />
       <Divider />
       <View>
         <PaceLine reading={reading} />

@@ -17,7 +17,7 @@ import { useLanguage } from '@/components/useLanguage';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Divider, Text } from '@/ui';
-import { NextChapter } from './NextChapter';
+import { NextReading } from './NextReading';
 import { PaceLine } from './PaceLine';
 import { planFacts } from '../planFacts';
 import { PlanProgressBar } from './PlanProgressBar';
@@ -36,7 +36,33 @@ export function PlanOverview({ plan, reading }: { plan: Plan; reading?: PlanRead
       </View>
       <PlanProgressBar standing={standing} />
       <Standing reading={reading} />
+      <EarlierRuns reading={reading} />
+      <Credit plan={plan} />
     </Card>
+  );
+}
+
+function Credit({ plan }: { plan: Plan }): ReactNode {
+  const language = useLanguage();
+  const credit = findBundledPlan(plan.id)?.credit?.[language];
+  return (
+    credit && (
+      <Text variant="caption" color="muted">
+        {credit}
+      </Text>
+    )
+  );
+}
+
+function EarlierRuns({ reading }: { reading: PlanReading }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDateFormats();
+  const finished = (reading.progress.finishedOn ?? []).map((date) => dates.full(date));
+  if (finished.length === 0) return null;
+  return (
+    <Text variant="small" color="muted">
+      {t('reading.plan.finishedBefore', { dates: finished.join(', ') })}
+    </Text>
   );
 }
 
@@ -63,6 +89,7 @@ const Invitation = observer(function Invitation({ plan }: { plan: Plan }): React
         </Text>
       </View>
       <Button label={t('reading.plan.start')} onPress={start} />
+      <Credit plan={plan} />
     </Card>
   );
 });
@@ -72,11 +99,11 @@ const UnderWay = observer(function UnderWay({ reading }: { reading: PlanReading 
   const dates = useDateFormats();
   return (
     <>
-      <NextChapter reading={reading} />
+      <NextReading reading={reading} />
       <Divider />
       <View style={reading.daysBehind <= 0 && styles.lastLine}>
         <PaceLine reading={reading} />
-        {reading.daysBehind > 0 && (
+        {reading.daysBehind > 0 && !reading.group && (
           <Text variant="small" color="muted">
             {t('reading.pace.finishes', { date: dates.full(reading.finishesOn) })}
           </Text>
