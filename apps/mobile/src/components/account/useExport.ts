@@ -18,11 +18,9 @@ export function useExport(): { label: string; busy: boolean; onPress(): void } {
   async function share() {
     const { workspace, user } = session;
     if (!workspace) return;
-    const isPartial = () => user !== null && !workspace.sync.firstPullDone;
-    if (isPartial()) await workspace.sync.syncNow();
-    const { name, parts } = await exportNotebook(workspace, user);
+    const { name, parts, isPartial } = await exportNotebook(workspace, user);
     await shareFile({ name, mimeType: 'application/json', content: parts });
-    if (isPartial()) toast({ message: t('account.export.partial'), durationMs: 10_000 });
+    if (isPartial) toast({ message: t('account.export.partial'), durationMs: 10_000 });
     else if (workspace.notebook.notes.some(({ body }) => photoIdsIn(body).length > 0)) {
       const action = { label: t('account.export.photos'), onPress: () => exportZip(workspace) };
       toast({ message: t('account.export.noPhotos'), action, durationMs: 30_000 });

@@ -12,12 +12,16 @@ export function useExportZip(): (workspace: Workspace, notes?: readonly Note[]) 
   async function share(workspace: Workspace, notes?: readonly Note[]) {
     // It stays until the next toast takes its place.
     toast({ message: t('transfer.sent.preparing'), durationMs: 600_000 });
-    const { count, missingPhotos, ...file } = await exportMarkdown(workspace, notes);
-    if (count === 0) return toast({ message: t('transfer.sent.nothing') });
+    const { count, missingPhotos, isPartial, ...file } = await exportMarkdown(workspace, notes);
+    if (count === 0)
+      return toast({ message: t(`transfer.sent.${isPartial ? 'notArrived' : 'nothing'}`) });
     await shareFile({ ...file, mimeType: 'application/zip' });
-    if (missingPhotos.length === 0) toast({ message: t('transfer.sent.exported', { count }) });
-    else
-      toast({ message: t('photos.leftOut', { count: missingPhotos.length }), durationMs: 10_000 });
+    const warnings = [
+      ...(isPartial ? [t('account.export.partial')] : []),
+      ...(missingPhotos.length > 0 ? [t('photos.leftOut', { count: missingPhotos.length })] : []),
+    ];
+    if (warnings.length > 0) toast({ message: warnings.join(' '), durationMs: 10_000 });
+    else toast({ message: t('transfer.sent.exported', { count }) });
   }
 
   return (workspace, notes) =>

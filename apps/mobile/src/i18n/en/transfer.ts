@@ -10,6 +10,7 @@ export const transfer = {
     preparing: 'Preparing the zip…',
     exported_one: 'Exported {{count, number}} note',
     exported_other: 'Exported {{count, number}} notes',
+    notArrived: 'Your notes have not reached this device yet. Connect, then export again.',
     nothing: 'There are no notes to export yet.',
     failed: 'That could not be sent. Check that the device has space, then try again.',
   },

@@ -13,6 +13,7 @@ export const transfer: Translation<typeof english> = {
     preparing: 'Preparando el zip…',
     exported_one: '{{count, number}} nota exportada',
     exported_other: '{{count, number}} notas exportadas',
+    notArrived: 'Tus notas aún no han llegado a este dispositivo. Conéctate y vuelve a exportar.',
     nothing: 'Aún no hay notas para exportar.',
     failed: 'No se pudo enviar. Revisa que el dispositivo tenga espacio e inténtalo de nuevo.',
   },

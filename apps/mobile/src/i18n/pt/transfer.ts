@@ -13,6 +13,7 @@ export const transfer: Translation<typeof english> = {
     preparing: 'Preparando o zip…',
     exported_one: '{{count, number}} nota exportada',
     exported_other: '{{count, number}} notas exportadas',
+    notArrived: 'Suas notas ainda não chegaram a este aparelho. Conecte-se e exporte de novo.',
     nothing: 'Ainda não há notas para exportar.',
     failed: 'Não foi possível enviar. Veja se há espaço no aparelho e tente de novo.',
   },

@@ -2,20 +2,24 @@ import { calendarDateOf, exportFileName, timestampOf, userOf, writeExport } from
 import type { ExportedCollection, User } from '@notebook/model';
 import type { Workspace } from '../../workspace';
 import { sentReplies } from '../groups/sentReplies';
+import { lacksNotes } from '../transfer/lacksNotes';
 
 export interface ExportFile {
   name: string;
   /** The JSON text in pieces: one string of ten years' notes would stall the screen. */
   parts: string[];
+  /** Some notes have yet to reach this device. */
+  isPartial: boolean;
 }
 
 const documentsPerPart = 100;
 
 /** Everything on the device, unsent edits and replies included. Only sent replies need the network. */
 export async function exportNotebook(
-  { replica, preferences, community, ports }: Workspace,
+  { replica, preferences, community, ports, sync }: Workspace,
   user: User | null,
 ): Promise<ExportFile> {
+  const isPartial = await lacksNotes({ sync });
   // Flushing moves open drafts into the replica. A full device is the best reason to go on.
   await replica.flush().catch(() => {});
   await replica.whenLoaded();
@@ -35,5 +39,5 @@ export async function exportNotebook(
   const parts: string[] = [];
   const source = { user: user && userOf(user, preferences.values), exportedAt: timestampOf(now) };
   for await (const part of writeExport({ ...source, pagesOf, replies })) parts.push(part);
-  return { name: exportFileName(calendarDateOf(now)), parts };
+  return { name: exportFileName(calendarDateOf(now)), parts, isPartial };
 }

@@ -2,21 +2,25 @@ import type { NamedNote } from '@notebook/formats';
 import { calendarDateOf, exportFormat, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { PhotoStore } from '../photos';
+import { lacksNotes } from './lacksNotes';
 
 export interface MarkdownExport {
   name: string;
   /** In parts, each made when it is asked for. */
   content: AsyncIterable<Uint8Array>;
   count: number;
+  /** All notes were asked for, and some have yet to reach this device. */
+  isPartial: boolean;
   /** Ids of the photos that could not be fetched. It is whole once `content` has been read. */
   missingPhotos: string[];
 }
 
 /** A zip of these notes, or of all. It holds unsent edits, and needs the network only for photos that the device lacks. */
 export async function exportMarkdown(
-  { replica, tags, speakers, series, ports, photos }: WorkspaceCore & { photos: PhotoStore },
+  { replica, tags, speakers, series, ports, photos, sync }: WorkspaceCore & { photos: PhotoStore },
   chosen?: readonly Note[],
 ): Promise<MarkdownExport> {
+  const isPartial = !chosen && (await lacksNotes({ sync }));
   const { pace } = ports.scheduler.start();
   const { markdownZip } = await import('@notebook/formats');
   await pace();
@@ -48,6 +52,7 @@ export async function exportMarkdown(
     name: `${exportFormat.format}-${calendarDateOf(ports.clock.now())}.zip`,
     content: markdownZip(named(), { pace, readPhoto }),
     missingPhotos,
+    isPartial,
     count: notes.length,
   };
 }
