@@ -1,3 +1,4 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -5,17 +6,21 @@ import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Dialog, Row, Section } from '@/ui';
+import { useChooseFiles } from './useChooseFiles';
 
 export const LastImport = observer(function LastImport(): ReactNode {
   const { t } = useTranslation();
   const { importer } = useWorkspace();
   const dates = useDateFormats();
   const [asking, setAsking] = useState(false);
-  const { receipt } = importer;
+  const chooseFiles = useChooseFiles();
+  const { receipt, stopped } = importer;
   if (!receipt) return null;
 
   const [name, ...others] = receipt.fileNames;
-  const notes = t('common.notes', { count: receipt.added.notes?.length ?? 0 });
+  const notes = stopped
+    ? t('transfer.stopped.at', { arrived: stopped.arrived, count: stopped.total })
+    : t('common.notes', { count: receipt.added.notes?.length ?? 0 });
   return (
     <>
       <Section title={t('transfer.undo.last')}>
@@ -23,6 +28,14 @@ export const LastImport = observer(function LastImport(): ReactNode {
           label={others.length > 0 ? `${name} +${others.length}` : `${name}`}
           detail={`${notes} · ${dates.moment(receipt.at)}`}
         />
+        {stopped && (
+          <Row
+            icon={FolderInput}
+            label={t('transfer.stopped.goOn')}
+            detail={t('transfer.stopped.hint')}
+            onPress={chooseFiles}
+          />
+        )}
         <Row
           danger
           icon={Undo2}

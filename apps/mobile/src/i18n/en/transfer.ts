@@ -98,6 +98,12 @@ export const transfer = {
     open: 'Open the Notebook',
     more: 'Import more',
   },
+  stopped: {
+    at_one: 'Stopped at {{arrived, number}} of {{count, number}} note',
+    at_other: 'Stopped at {{arrived, number}} of {{count, number}} notes',
+    goOn: 'Go on with this import',
+    hint: 'Choose the same files again. Only the missing notes are added.',
+  },
   undo: {
     last: 'Last import',
     action: 'Undo this import',

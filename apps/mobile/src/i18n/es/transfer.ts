@@ -101,6 +101,12 @@ export const transfer: Translation<typeof english> = {
     open: 'Abrir el Cuaderno',
     more: 'Importar más',
   },
+  stopped: {
+    at_one: 'Se detuvo en {{arrived, number}} de {{count, number}} nota',
+    at_other: 'Se detuvo en {{arrived, number}} de {{count, number}} notas',
+    goOn: 'Continuar esta importación',
+    hint: 'Vuelve a elegir los mismos archivos. Solo se añaden las notas que faltan.',
+  },
   undo: {
     last: 'Última importación',
     action: 'Deshacer esta importación',

@@ -101,6 +101,12 @@ export const transfer: Translation<typeof english> = {
     open: 'Abrir o Caderno',
     more: 'Importar mais',
   },
+  stopped: {
+    at_one: 'Parou em {{arrived, number}} de {{count, number}} nota',
+    at_other: 'Parou em {{arrived, number}} de {{count, number}} notas',
+    goOn: 'Continuar esta importação',
+    hint: 'Escolha os mesmos arquivos de novo. Só entram as notas que faltam.',
+  },
   undo: {
     last: 'Última importação',
     action: 'Desfazer esta importação',

@@ -13,6 +13,8 @@ export interface ImportReceipt {
   added: Partial<Record<CollectionName, [id: string, stamp: string][]>>;
   mayBeOnServer: boolean;
   replacedPreferences?: Preferences;
+  /** Set until all of `added` is in storage, so it stays if the app is closed halfway. */
+  unfinished?: true;
 }
 
 export interface UndoResult {
@@ -37,6 +39,28 @@ export function receiptFor(
   const [replacedPreferences] = added.preferences ? replica.all('preferences') : [];
   const at = timestampOf(ports.clock.now());
   return { at, fileNames, added, replacedPreferences, mayBeOnServer: plan.mayBeOnServer };
+}
+
+/** An import that brings what a stopped one had yet to is its second part, and one Undo covers both. */
+export function withStoppedPart(
+  receipt: ImportReceipt,
+  earlier: ImportReceipt | null,
+  { replica }: WorkspaceCore,
+): ImportReceipt {
+  const coming = new Set(receipt.added.notes?.map(([id]) => id));
+  if (!earlier?.unfinished || !earlier.added.notes?.some(([id]) => coming.has(id))) return receipt;
+  const added = { ...receipt.added };
+  for (const collection of collectionNames) {
+    const arrived = earlier.added[collection]?.filter(([id]) => replica.get(collection, id));
+    if (arrived) added[collection] = [...new Map([...arrived, ...(added[collection] ?? [])])];
+  }
+  return {
+    ...receipt,
+    added,
+    fileNames: [...new Set([...earlier.fileNames, ...receipt.fileNames])],
+    mayBeOnServer: earlier.mayBeOnServer || receipt.mayBeOnServer,
+    replacedPreferences: earlier.replacedPreferences ?? receipt.replacedPreferences,
+  };
 }
 
 /** Removes what the import added, but for what was edited, shared or put to use since. */

@@ -5,7 +5,8 @@ import { TaskCancelled, type Task } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { PhotoStore } from '../photos';
 import type { ImportPlan } from './ImportPlan';
-import { receiptFor, undoImport, type ImportReceipt, type UndoResult } from './ImportReceipt';
+import { receiptFor, undoImport, withStoppedPart } from './ImportReceipt';
+import type { ImportReceipt, UndoResult } from './ImportReceipt';
 import { planImport } from './planImport';
 import { saveImport } from './saveImport';
 import { savePictures } from './savePictures';
@@ -53,6 +54,15 @@ export class ImportStore {
       receipt: observableRef,
     });
     workspace.onClose(() => this.cancel());
+  }
+
+  /** How far the last import had come, if the app was closed before its last note. Observable. */
+  get stopped(): { arrived: number; total: number } | null {
+    const { replica } = this.workspace;
+    if (!this.receipt?.unfinished || !replica.loaded) return null;
+    const notes = this.receipt.added.notes ?? [];
+    const arrived = notes.filter(([id]) => replica.get('notes', id)).length;
+    return arrived < notes.length ? { arrived, total: notes.length } : null;
   }
 
   /** The readers and the receipt are large, so they load when the screen opens. */
@@ -105,10 +115,11 @@ export class ImportStore {
       const plan = await settlePlan(previewed, workspace);
       const fileNames = this.files.map((file) => file.name);
       const receipt = receiptFor(plan, fileNames, workspace);
+      const bothParts = withStoppedPart(receipt, earlier, workspace);
       try {
         await task.pace();
         // Stored first, so that what a kill leaves half done can be undone.
-        await this.storeReceipt(receipt);
+        await this.storeReceipt({ ...bothParts, unfinished: true });
         await task.pace();
         const share = plan.pictureNames.size > 0 ? picturesShare : 0;
         const whole = await savePictures(plan, this.files, workspace.photos, {
@@ -119,6 +130,8 @@ export class ImportStore {
         await saveImport(whole, workspace, task, (fraction) =>
           this.setPercent(share + fraction * (1 - share)),
         );
+        // Every note is stored by now, so a mark that cannot be cleared is no reason to take them back.
+        await this.storeReceipt(bothParts).catch(() => {});
         this.finish({ step: 'done', plan: whole });
       } catch (error) {
         this.set({ step: 'undoing' });
