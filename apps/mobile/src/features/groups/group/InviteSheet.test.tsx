@@ -9,7 +9,7 @@ import { InviteSheet } from './InviteSheet';
 const details = { id: 'g', kind: 'group', name: 'Quarta', ownerId: 'me', inviteCode: 'A0C1D5E8' };
 
 const service = {
-  community: async () => ({ groups: [{ ...details, cursor: '0' }], friends: [] }),
+  community: async () => ({ groups: [{ ...details, cursor: '0' }], friends: [], blocked: [] }),
   feed: async () => ({ items: [], next: null, cursor: '0' }),
   roster: async () => ({ members: [], invited: [] }),
 };
