@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Divider, Row, Sheet } from '@/ui';
+import { Row, Section, Sheet } from '@/ui';
 import { TemplateMenu } from './TemplateMenu';
 import { TemplateNameDialog } from './TemplateNameDialog';
 
@@ -42,22 +42,28 @@ export const TemplatesSheet = observer(function TemplatesSheet({
 
   return (
     <Sheet title={t('editor.templates.title')} onClose={onClose}>
-      <Row
-        icon={FilePlus}
-        label={t('editor.templates.save')}
-        disabled={!templates.canSave(draft.body)}
-        onPress={() => setSaving(true)}
-      />
-      <Divider />
-      {templates.all(language).map((template) => (
+      <Section>
         <Row
-          key={template.id}
-          label={template.name}
-          detail={template.id === templates.defaultId ? t('editor.templates.isDefault') : undefined}
-          trailing={<TemplateMenu template={template} onDeleted={onClose} />}
-          onPress={() => apply(template)}
+          icon={FilePlus}
+          label={t('editor.templates.save')}
+          disabled={!templates.canSave(draft.body)}
+          onPress={() => setSaving(true)}
         />
-      ))}
+      </Section>
+      <Section>
+        {' '}
+        {templates.all(language).map((template) => (
+          <Row
+            key={template.id}
+            label={template.name}
+            detail={
+              template.id === templates.defaultId ? t('editor.templates.isDefault') : undefined
+            }
+            trailing={<TemplateMenu template={template} onDeleted={onClose} />}
+            onPress={() => apply(template)}
+          />
+        ))}
+      </Section>
       {isSaving && (
         <TemplateNameDialog
           title={t('editor.templates.save')}
