@@ -60,7 +60,12 @@ test('on a tablet, other notes open beside the draft', async ({ page, server }) 
   await page.keyboard.type('first');
   await editor.expectText('See Peace with God first');
 
-  await page.getByRole('searchbox').fill('rescue');
+  await editor.chooseFromMenu('Look up a note');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('Control+k');
+  await expect(aside).toBeHidden();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('rescue');
   await page.getByTestId('note-title').getByText('The struggle').click();
   await expect(aside).toContainText('Who will rescue me?');
   await expect(editor.title).toHaveValue('No condemnation');

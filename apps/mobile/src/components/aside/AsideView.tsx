@@ -36,8 +36,7 @@ export const AsideView = observer(function AsideView({
   const show = ({ id }: Note, query?: Query) => aside.follow({ kind: 'note', id, query });
 
   function leave(go: () => void) {
-    aside.setDraft(null);
-    aside.close();
+    aside.close(false);
     afterOverlayCloses(go);
   }
 

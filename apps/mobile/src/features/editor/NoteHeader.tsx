@@ -15,16 +15,22 @@ export const NoteHeader = observer(function NoteHeader({
   children,
 }: PropsWithChildren<{ folded?: boolean }>): ReactNode {
   const { t } = useTranslation();
-  const { device } = useWorkspace();
+  const { aside, device } = useWorkspace();
   const { border } = useColorStyles();
-  const collapsed = device.get('columnsCollapsed');
+  const collapsed = device.get('columnsCollapsed') && !aside.isOpen;
+
+  function toggleColumns() {
+    aside.close();
+    device.set('columnsCollapsed', !collapsed);
+  }
+
   return (
     <View style={[styles.header, folded && [styles.folded, border.line]]}>
       {useWide() ? (
         <IconButton
           icon={collapsed ? PanelLeftOpen : PanelLeftClose}
           label={t(collapsed ? 'editor.expand' : 'editor.collapse')}
-          onPress={() => device.set('columnsCollapsed', !collapsed)}
+          onPress={toggleColumns}
         />
       ) : (
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => goBack()} />

@@ -7,7 +7,7 @@ import { useRequestSearchFocus } from './searchFocus';
 
 /** Works from the list and from an open note alike. Alt+N alone would take the tilde from Mac users. */
 export function Shortcuts(): null {
-  const { notes, search, landing, device } = useWorkspace();
+  const { aside, notes, search, landing, device } = useWorkspace();
   const setPlace = useSetPlace();
   const requestSearchFocus = useRequestSearchFocus();
   const openId = useOpenNoteId();
@@ -31,6 +31,7 @@ export function Shortcuts(): null {
   useShortcut({ code: 'KeyK', mod: true }, () => {
     if (openId && !wide) router.dismissTo('/notes');
     device.set('columnsCollapsed', false);
+    aside.close(false);
     setPlace(undefined);
     requestSearchFocus();
   });

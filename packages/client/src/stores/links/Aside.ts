@@ -14,6 +14,8 @@ export class Aside {
   steps: readonly AsideStep[] = [];
   /** The open note, once it has the caret. A search result then opens beside it. */
   draftId: string | null = null;
+  /** False when it was closed on the way to something else. */
+  returnsToCaret = true;
 
   constructor() {
     makeObservable(this, {
@@ -52,7 +54,8 @@ export class Aside {
     this.steps = this.steps.slice(0, -1);
   }
 
-  close(): void {
+  close(returnsToCaret = true): void {
+    this.returnsToCaret = returnsToCaret;
     this.steps = [];
   }
 
