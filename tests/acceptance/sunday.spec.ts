@@ -4,7 +4,7 @@ import { startWithoutAccount } from './support/signIn';
 
 test.use({ serviceWorkers: 'allow' });
 
-test("Sunday's readings are turned on offline, open, and start a note", async ({
+test("Sunday's readings are turned on offline, ask which Bible, open in it, and start a note", async ({
   page,
   context,
 }) => {
@@ -20,8 +20,15 @@ test("Sunday's readings are turned on offline, open, and start a note", async ({
   await expect(page.getByText(/Calendar computed with romcal/)).toBeVisible();
   await expectAccessible(page);
 
+  await button(/^Choose$/).click();
+  await page.getByRole('radio', { name: /^Catholic/ }).click();
+  await expect(button(/^Translation/)).toContainText('NABRE');
+  await expectAccessible(page);
+  await button('Done').click();
+  await expect(page.getByText('Which Bible do you read?')).toHaveCount(0);
+
   await context.setOffline(false);
-  expect(await followLink(button('Psalm 79(80):2–3, 15–16, 18–19'))).toMatch(/80.1-18/);
+  expect(await followLink(button('Psalm 79(80):2–3, 15–16, 18–19'))).toMatch(/463.PSA.80.2-19/);
   await button('Later readings').click();
   await button('Start a note with these readings').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('2nd Sunday of Advent');

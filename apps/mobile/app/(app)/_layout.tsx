@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MissingAppPrompt } from '@/components/bibleApp';
+import { MissingAppPrompt, WhichBible } from '@/components/bibleApp';
 import { AwaitedPhoto } from '@/features/editor';
 import { UndoDeletion } from '@/features/history';
 import { ReadingCompanion } from '@/features/reading';
@@ -12,6 +12,7 @@ export default function Layout(): ReactNode {
   return (
     <WorkspaceLayout>
       <MissingAppPrompt />
+      <WhichBible />
       <UndoDeletion />
       <AwaitedPhoto />
       <SessionPrompts />

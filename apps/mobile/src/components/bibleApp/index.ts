@@ -1,2 +1,3 @@
 export { BibleAppSetting } from './BibleAppSetting';
 export { MissingAppPrompt } from './MissingAppPrompt';
+export { WhichBible } from './WhichBible';

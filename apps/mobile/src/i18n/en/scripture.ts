@@ -52,6 +52,14 @@ export const scripture = {
     fromOne: 'Chapters and verses are whole numbers, from 1.',
     backwards: 'The passage ends before it starts.',
   },
+  which: {
+    title: 'Which Bible do you read?',
+    choose: 'Choose',
+    protestant: 'Protestant or evangelical',
+    catholic: 'Catholic',
+    where: 'Where passages open',
+    later: 'You can change this in Profile.',
+  },
   missing: {
     title: "Your Bible app isn't installed",
     message: 'Nothing on this device opened {{passage}}.',

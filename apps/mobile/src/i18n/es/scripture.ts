@@ -56,6 +56,14 @@ export const scripture: Translation<typeof english> = {
     fromOne: 'Los capítulos y versículos son números enteros, desde 1.',
     backwards: 'El pasaje termina antes de empezar.',
   },
+  which: {
+    title: '¿Qué Biblia lees?',
+    choose: 'Elegir',
+    protestant: 'Protestante o evangélica',
+    catholic: 'Católica',
+    where: 'Dónde se abren los pasajes',
+    later: 'Puedes cambiarlo en Perfil.',
+  },
   missing: {
     title: 'Tu app de la Biblia no está instalada',
     message: 'Ninguna app de este dispositivo pudo abrir {{passage}}.',

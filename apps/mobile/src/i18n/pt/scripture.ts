@@ -56,6 +56,14 @@ export const scripture: Translation<typeof english> = {
     fromOne: 'Capítulos e versículos são números inteiros, a partir de 1.',
     backwards: 'A passagem termina antes de começar.',
   },
+  which: {
+    title: 'Qual Bíblia você lê?',
+    choose: 'Escolher',
+    protestant: 'Protestante ou evangélica',
+    catholic: 'Católica',
+    where: 'Onde as passagens abrem',
+    later: 'Você pode mudar isso no Perfil.',
+  },
   missing: {
     title: 'Seu app da Bíblia não está instalado',
     message: 'Nenhum app deste aparelho conseguiu abrir {{passage}}.',

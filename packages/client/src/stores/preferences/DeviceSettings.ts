@@ -15,6 +15,8 @@ export interface DeviceValues {
   languageAwaitsAccount: boolean;
   /** Overrides the account's Bible app on a device that lacks it. */
   bibleAppId: string | null;
+  /** "Which Bible do you read?" waits until it first matters, and is asked once. */
+  bibleQuestion: 'early' | 'due' | 'closed';
   noteSort: 'updated' | 'studyDate' | 'bible';
   noteSortReversed: boolean;
   /** When this device first saw notes dated up to each time in the future, the earliest first. */
@@ -44,6 +46,7 @@ const defaults: DeviceValues = {
   language: null,
   languageAwaitsAccount: false,
   bibleAppId: null,
+  bibleQuestion: 'early',
   noteSort: 'updated',
   noteSortReversed: false,
   stampsAhead: [],

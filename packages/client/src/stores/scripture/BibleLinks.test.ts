@@ -56,3 +56,28 @@ test('a forbidden template that arrived by sync is never opened', async () => {
 
   expect(opened).toEqual(['https://www.bible.com/bible/111/JHN.3.16']);
 });
+
+test('which Bible is asked after the first link, and the answer sets canon and translation', async () => {
+  const { bibleLinks, preferences, opened } = await phoneWith();
+  preferences.update({ locale: 'pt' });
+  expect(bibleLinks.asksWhichBible).toBe(false);
+  await bibleLinks.open(sampleReference);
+  expect(bibleLinks.asksWhichBible).toBe(true);
+
+  bibleLinks.chooseBible(73);
+  await bibleLinks.open(sampleReference);
+  expect(preferences.values.canonSize).toBe(73);
+  expect(opened[1]).toBe('https://www.bible.com/bible/4542/JHN.3.16');
+  expect(bibleLinks.asksWhichBible).toBe(false);
+});
+
+test('which Bible is not asked twice, nor of someone who has chosen', async () => {
+  const [declining, chosen] = [await phoneWith(), await phoneWith()];
+  await declining.bibleLinks.open(sampleReference);
+  declining.bibleLinks.closeBibleQuestion();
+  chosen.bibleLinks.choose('bible-gateway', { thisDeviceOnly: false });
+  for (const { bibleLinks } of [declining, chosen]) {
+    await bibleLinks.open(sampleReference);
+    expect(bibleLinks.asksWhichBible).toBe(false);
+  }
+});

@@ -5,8 +5,10 @@ import {
   customLink,
   defaultReader,
   findBibleApp,
+  translationFor,
   webLink,
   type BibleApp,
+  type CanonSize,
   type Reader,
   type Reference,
 } from '@notebook/model';
@@ -73,6 +75,31 @@ export class BibleLinks {
     return this.device.get('bibleAppId') !== null;
   }
 
+  /** Never for someone who has chosen an app or a translation, here or on another device. */
+  get asksWhichBible(): boolean {
+    const { bibleAppId, translationId } = this.preferences.values;
+    const hasChosen = this.choiceIsForThisDevice || bibleAppId !== null || translationId !== null;
+    return this.device.get('bibleQuestion') === 'due' && !hasChosen;
+  }
+
+  raiseBibleQuestion(): void {
+    if (this.device.get('bibleQuestion') === 'early') this.device.set('bibleQuestion', 'due');
+  }
+
+  closeBibleQuestion(): void {
+    this.device.set('bibleQuestion', 'closed');
+  }
+
+  /** Sets the canon, and that canon's usual translation in the reader's language. */
+  chooseBible(canonSize: CanonSize): void {
+    const translation = translationFor(defaultReader, {
+      ...this.reader,
+      canonSize,
+      translationId: null,
+    });
+    this.preferences.update({ canonSize, translationId: translation?.id ?? null });
+  }
+
   async findInstalledApps(): Promise<void> {
     const found: string[] = [];
     for (const app of bibleApps) {
@@ -95,7 +122,10 @@ export class BibleLinks {
 
   /** Resolves to whether a link opened, after the missing-app prompt if that was needed. */
   async open(reference: Reference): Promise<boolean> {
-    if (await this.links.open(this.linkOf(reference))) return true;
+    if (await this.links.open(this.linkOf(reference))) {
+      this.raiseBibleQuestion();
+      return true;
+    }
     this.giveUp();
     return new Promise((resolve) => runInAction(() => (this.missed = { reference, resolve })));
   }

@@ -13,7 +13,7 @@ const loadLectionary = () => import('@notebook/model/lectionary');
 /** One row until a country is chosen, and then that country's coming Sunday or solemnity. */
 export const SundaySection = observer(function SundaySection(): ReactNode {
   const { t } = useTranslation();
-  const { device } = useWorkspace();
+  const { device, bibleLinks } = useWorkspace();
   const [choosing, setChoosing] = useState(false);
   const calendar = device.get('lectionaryCalendar');
   const choose = () => setChoosing(true);
@@ -38,7 +38,10 @@ export const SundaySection = observer(function SundaySection(): ReactNode {
           items={[...lectionaryCalendars, null].map((each) => ({
             label: each ? t(`sunday.countries.${each}`) : t('sunday.off'),
             selected: each === calendar,
-            onPress: () => device.set('lectionaryCalendar', each),
+            onPress() {
+              device.set('lectionaryCalendar', each);
+              if (each) bibleLinks.raiseBibleQuestion();
+            },
           }))}
           onClose={() => setChoosing(false)}
         />
