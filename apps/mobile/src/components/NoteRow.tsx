@@ -7,13 +7,7 @@ import {
   type SharedSource,
   type TextPiece,
 } from '@notebook/client';
-import {
-  photoLinesIn,
-  referenceLabel,
-  type Reference,
-  type ScannedNote,
-  type Tag,
-} from '@notebook/model';
+import { photoLinesIn, type Reference, type ScannedNote, type Tag } from '@notebook/model';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pin from 'lucide-react-native/icons/pin';
@@ -23,7 +17,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Dot, Icon, Text, textSize, useColorStyles, useTitleLines } from '@/ui';
 import { SplitRow, type RowSelection } from './layout/SplitRow';
 import { PhotoThumbnail } from './photos';
-import { useLanguage } from './useLanguage';
+import { useReferenceLabel } from './references/useReferenceLabel';
 
 interface NoteRowProps {
   path: string;
@@ -65,7 +59,7 @@ export function NoteRow({
   selection,
 }: NoteRowProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const lines = useTitleLines();
   const { ink } = useColorStyles();
   const preview = useMemo(
@@ -119,9 +113,7 @@ export function NoteRow({
         <View style={[styles.facts, lines > 1 && styles.wrapping]}>
           <Text variant="caption" color="muted" numberOfLines={lines} style={styles.shrinks}>
             {passage && (
-              <Span style={[styles.passage, ink.reference]}>
-                {referenceLabel(passage, language)}
-              </Span>
+              <Span style={[styles.passage, ink.reference]}>{referenceLabel(passage)}</Span>
             )}
             {passage && caption !== '' && dot}
             <Marked pieces={highlight(caption, terms)} />

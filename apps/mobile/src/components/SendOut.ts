@@ -34,8 +34,12 @@ export function useSendOut(): SendOut {
 
   async function handoutOf(subject: Note | List): Promise<Handout> {
     const { listHandout, noteHandout } = await loadHandouts();
-    const { bibleLinks, notebook, speakers } = workspace;
-    const context = { language, webLink: bibleLinks.webLinkOf.bind(bibleLinks) };
+    const { bibleLinks, notebook, speakers, preferences } = workspace;
+    const context = {
+      language,
+      psalms: preferences.psalms,
+      webLink: bibleLinks.webLinkOf.bind(bibleLinks),
+    };
     if ('items' in subject) return listHandout(subject, context);
     const note = notebook.latest(subject.id) ?? subject;
     const names = speakers.resolveAll(note.speakerIds).map(({ name }) => name);
@@ -59,6 +63,7 @@ export function useSendOut(): SendOut {
     const handouts = await Promise.all(overview.parts.map(handoutOf));
     const booklet = {
       language,
+      psalms: workspace.preferences.psalms,
       title: name,
       byline: bylineOf(overview),
       headings: {

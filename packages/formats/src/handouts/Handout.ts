@@ -7,6 +7,7 @@ import {
   type List,
   type MarkdownBlock,
   type Note,
+  type PsalmNumbering,
   type Reference,
 } from '@notebook/model';
 
@@ -22,6 +23,8 @@ export interface Handout {
 export interface HandoutContext {
   /** For the names of the books. */
   language: Language;
+  /** For a list. A note's passages are numbered as its text is. */
+  psalms?: PsalmNumbering;
   webLink(reference: Reference): string;
 }
 
@@ -31,7 +34,9 @@ export function noteHandout(note: Note, byline: string, context: HandoutContext)
     title: note.title,
     byline,
     blocks: parseMarkdown(withoutNoteLinks(note.body), note),
-    passages: noteReferences(note).map((reference) => passageOf(reference, '', context)),
+    passages: noteReferences(note).map((reference) =>
+      passageOf(reference, '', { ...context, psalms: note.psalmNumbering }),
+    ),
   };
 }
 
@@ -47,6 +52,6 @@ export function listHandout(list: List, context: HandoutContext): Handout {
 }
 
 function passageOf(reference: Reference, comment: string, context: HandoutContext) {
-  const label = referenceLabel(reference, context.language);
+  const label = referenceLabel(reference, context.language, context.psalms);
   return { label, link: context.webLink(reference), comment: comment.trim() };
 }

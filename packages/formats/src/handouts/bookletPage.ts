@@ -1,4 +1,10 @@
-import { compareReferences, referenceLabel, type Language, type Reference } from '@notebook/model';
+import {
+  compareReferences,
+  referenceLabel,
+  type Language,
+  type PsalmNumbering,
+  type Reference,
+} from '@notebook/model';
 import { escapeHtml } from '../html/runsToHtml';
 import type { Handout } from './Handout';
 import { handoutHtml, headerHtml, printablePage, type PhotoFiles } from './handoutPage';
@@ -6,6 +12,7 @@ import { handoutHtml, headerHtml, printablePage, type PhotoFiles } from './hando
 /** A series in print. Its contents and index count in parts, since a page cannot know its number. */
 export interface Booklet {
   language: Language;
+  psalms?: PsalmNumbering;
   title: string;
   byline: string;
   headings: { contents: string; index: string };
@@ -45,13 +52,13 @@ export function bookletPage(booklet: Booklet, photoFiles: PhotoFiles = new Map()
 }
 
 /** Each passage in Bible order, with the parts that have it. */
-function indexOf({ parts, language }: Booklet): [string, number[]][] {
+function indexOf({ parts, language, psalms }: Booklet): [string, number[]][] {
   const cited = parts
     .flatMap(({ references }, at) => references.map((reference) => ({ reference, number: at + 1 })))
     .sort((a, b) => compareReferences(a.reference, b.reference) || a.number - b.number);
   const index = new Map<string, number[]>();
   for (const { reference, number } of cited) {
-    const label = referenceLabel(reference, language);
+    const label = referenceLabel(reference, language, psalms);
     index.set(label, [...(index.get(label) ?? []), number]);
   }
   return [...index];

@@ -22,6 +22,7 @@ export function markdownFile(note: NamedNote): string {
     created: note.createdAt,
     updated: note.updatedAt,
     language: note.language,
+    'psalm-numbering': note.psalmNumbering,
     pinned: note.pinned || undefined,
     theme: note.theme === 'auto' ? undefined : note.theme,
     dismissed: unlessEmpty(note.dismissedReferences),

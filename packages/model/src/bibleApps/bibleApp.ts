@@ -1,3 +1,4 @@
+import type { PsalmNumbering } from '../scripture';
 import type { Language, Localized } from '../text';
 
 export interface Translation {
@@ -7,6 +8,7 @@ export interface Translation {
   language: Language;
   /** Has the deuterocanonical books. */
   catholic?: true;
+  psalms?: PsalmNumbering;
 }
 
 /**
@@ -39,4 +41,8 @@ export interface BibleApp extends LinkForms {
   translations?: Translation[];
   /** It has the deuterocanonical books whichever translation is chosen. */
   catholic?: true;
+  /** Where it has one translation, so that its links name none. */
+  psalms?: PsalmNumbering;
+  /** It stays in whichever of these was read last, so the reader's choice only numbers the psalms. */
+  staysIn?: Translation[];
 }

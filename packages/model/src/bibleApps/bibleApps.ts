@@ -43,6 +43,7 @@ const installedApps: BibleApp[] = [
     name: 'YouVersion',
     kind: 'app',
     ...growing('youversion://bible?reference={usfm}.{c}', '.{v}', '-{w}'),
+    staysIn: youVersionTranslations,
   },
   {
     id: 'olive-tree',
@@ -148,6 +149,7 @@ const webReaders: BibleApp[] = [
     languages: ['en'],
     ...growing('https://bible.usccb.org/bible/{usccb}/{c}', '?{v}'),
     catholic: true,
+    psalms: 'hebrew-titles',
   },
   {
     id: 'blue-letter-web',

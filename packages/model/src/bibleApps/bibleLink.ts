@@ -1,4 +1,4 @@
-import { findBook, versesIn, type CanonSize, type Reference } from '../scripture';
+import { findBook, inNumbering, versesIn, type CanonSize, type Reference } from '../scripture';
 import type { Language } from '../text';
 import type { BibleApp, LinkForms, Translation } from './bibleApp';
 import { bibleApps, defaultReader, findBibleApp } from './bibleApps';
@@ -25,12 +25,14 @@ export function bibleLink(app: BibleApp, reference: Reference, reader: Reader): 
   const translation = translationFor(app, reader, needsCatholic);
   if (needsCatholic && !app.catholic && !translation?.catholic) return null;
   const forms = (reader.onAndroid && app.onAndroid) || app;
-  const part = openablePart(forms, reference);
+  const { psalms } = translation ?? translationReadIn(app, reader) ?? app;
+  // One Hebrew psalm may be two Greek ones, so the passage is cut to fit again.
+  const part = openablePart(forms, inNumbering(openablePart(forms, reference), psalms));
   const end = endOf(part);
   const values: Record<string, string | number | null | undefined> = {
     ...idsOfBook(reference.bookCode),
-    c: reference.chapter,
-    v: reference.verseStart ?? 1,
+    c: part.chapter,
+    v: part.verseStart ?? 1,
     d: end.chapter,
     w: end.verse,
     ver: translation?.id,
@@ -65,6 +67,11 @@ export function translationFor(
   return (
     (catholic ? inLanguage.find((each) => each.catholic) : undefined) ?? inLanguage[0] ?? all[0]
   );
+}
+
+/** For an app whose links cannot name a translation. */
+export function translationReadIn(app: BibleApp, reader: Reader): Translation | undefined {
+  return translationFor({ ...app, translations: app.staysIn }, reader);
 }
 
 function isOnlyInCatholicBibles({ bookCode, chapter }: Reference): boolean {

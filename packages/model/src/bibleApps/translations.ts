@@ -1,7 +1,16 @@
+import type { PsalmNumbering } from '../scripture';
 import type { Language } from '../text';
 import type { Translation } from './bibleApp';
 
 type Entry = string | [name: string, id: string | number];
+
+const psalmsByName: Record<string, PsalmNumbering> = {
+  'Ave-Maria': 'greek',
+  'Matos Soares': 'greek',
+  'Douay-Rheims': 'greek',
+  DRA: 'greek',
+  NABRE: 'hebrew-titles',
+};
 
 function inLanguage(
   language: Language,
@@ -10,7 +19,7 @@ function inLanguage(
 ): Translation[] {
   const translation = (entry: Entry): Translation => {
     const [name, id] = typeof entry === 'string' ? [entry.toUpperCase(), entry] : entry;
-    return { id: `${id}`, name, language };
+    return { id: `${id}`, name, language, psalms: psalmsByName[name] };
   };
   return [
     ...entries.map(translation),

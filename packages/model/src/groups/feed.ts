@@ -4,7 +4,7 @@ import type { Page } from '../api';
 import type { Timestamp } from '../calendar';
 import { idSchema } from '../documents/personalDocument';
 import type { Note } from '../notes';
-import type { Reference } from '../scripture';
+import { numberingOf, type Reference } from '../scripture';
 import type { Group, Person } from './group';
 
 type SharedFields =
@@ -12,6 +12,7 @@ type SharedFields =
   | 'title'
   | 'body'
   | 'language'
+  | 'psalmNumbering'
   | 'studyDate'
   | 'references'
   | 'dismissedReferences'
@@ -82,6 +83,7 @@ export function sharedNoteOf(note: Note, author: Person, speakers: string[]): Sh
     title: note.title,
     body: withoutNoteLinks(note.body),
     language: note.language,
+    ...numberingOf(note),
     studyDate: note.studyDate,
     speakers,
     references: note.references.map(bareReference),

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import type { Timestamp } from '../calendar';
+import { psalmNumberingSchema, type PsalmNumbering } from '../scripture';
 import { languageSchema, textSchema, type Language } from '../text';
 import type { Person } from './group';
 
@@ -9,6 +10,8 @@ export interface NewReply {
   body: string;
   /** Decides what the abbreviations in it mean, as a note's language does. */
   language: Language;
+  /** How the psalms typed in it are numbered. Absent is `hebrew`. */
+  psalmNumbering?: PsalmNumbering;
 }
 
 export interface Reply extends NewReply {
@@ -27,4 +30,5 @@ export interface OwnReply extends Omit<Reply, 'author'> {
 export const newReplySchema = Joi.object<NewReply>({
   body: textSchema(replyLimits.body).trim().required(),
   language: languageSchema.default('en'),
+  psalmNumbering: psalmNumberingSchema,
 });

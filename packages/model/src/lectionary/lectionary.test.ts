@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { addDays, lectionaryCalendars, referenceKey, referenceProblem, sundayReadings } from '..';
+import {
+  addDays,
+  lectionaryCalendars,
+  referenceKey,
+  referenceProblem,
+  sundayReadings,
+  webLink,
+} from '..';
 import { comingDates, liturgicalDay, passageToOpen, readingLabel } from '.';
 import { checks } from './fixtures/lectionary-checks.json';
 
@@ -66,11 +73,13 @@ describe('the lectionary', () => {
   });
 
   it("opens a psalm by the translation's own numbers", () => {
-    const opened = (name) => referenceKey(passageToOpen(psalmOf('2026-11-29'), name));
-    expect(['RSVCE', 'NABRE', 'Ave-Maria'].map(opened)).toEqual([
-      'PSA 80:1-18',
-      'PSA 80:2-19',
-      'PSA 79:2-19',
+    const psalm = passageToOpen(psalmOf('2026-11-29'), 'NABRE');
+    const opened = (translationId) =>
+      webLink(psalm, { language: 'en', canonSize: 73, translationId }).split('/').pop();
+    expect(['3548', '463', '4542'].map(opened)).toEqual([
+      'PSA.80.1-18',
+      'PSA.80.2-19',
+      'PSA.79.2-19',
     ]);
   });
 });

@@ -1,10 +1,10 @@
 import { referenceSpan, type Reference } from '../scripture';
-import { greekPsalm } from './greekPsalm';
 import type { MassReading } from './liturgicalDays';
 
-const withGreekPsalms = ['Ave-Maria', 'Matos Soares', 'Douay-Rheims', 'DRA'];
-
-/** A link holds one range: from the reading's first verse to its last, as that translation numbers them. */
+/**
+ * A link holds one range: from the reading's first verse to its last, as that translation numbers
+ * them. A psalm stays as it is stored, since every link renumbers those.
+ */
 export function passageToOpen(reading: MassReading, translation = ''): Reference {
   const parts = partsIn(reading, translation);
   const inOrder = parts
@@ -23,6 +23,5 @@ export function passageToOpen(reading: MassReading, translation = ''): Reference
 
 function partsIn({ references, printed }: MassReading, translation: string): Reference[] {
   const isPsalm = references[0]!.bookCode === 'PSA';
-  if (isPsalm && withGreekPsalms.includes(translation)) return printed.map(greekPsalm);
-  return translation === 'NABRE' ? printed : references;
+  return translation === 'NABRE' && !isPsalm ? printed : references;
 }

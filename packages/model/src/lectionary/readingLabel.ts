@@ -1,6 +1,11 @@
-import { bookName, chapterReference, passageNumbers, referenceLabel } from '../scripture';
+import {
+  bookName,
+  chapterReference,
+  greekPsalm,
+  passageNumbers,
+  referenceLabel,
+} from '../scripture';
 import type { Language } from '../text';
-import { greekPsalm } from './greekPsalm';
 import type { LectionaryCalendar } from './lectionaryCalendar';
 import type { MassReading } from './liturgicalDays';
 

@@ -64,10 +64,10 @@ function referencesIn(
   line: string,
   from: number,
   to: number,
-  { language, dismissedReferences }: ReferenceReading,
+  { language, psalmNumbering, dismissedReferences }: ReferenceReading,
   inNote: readonly FoundReference[],
 ): FoundReference[] {
-  const named = findNamedReferences(line.slice(from, to), language);
+  const named = findNamedReferences(line.slice(from, to), language, psalmNumbering);
   const dismissed = new Set(named.length > 0 ? dismissedReferences : []);
   return [
     ...named

@@ -6,7 +6,12 @@ import {
   type Timestamp,
 } from '../calendar';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
-import { referenceSchema, type Reference } from '../scripture';
+import {
+  psalmNumberingSchema,
+  referenceSchema,
+  type PsalmNumbering,
+  type Reference,
+} from '../scripture';
 import { languageSchema, textSchema, type Language } from '../text';
 import { noteConflictSchema, type NoteConflict } from './conflicts/noteConflict';
 
@@ -30,6 +35,8 @@ export interface Note extends PersonalDocument {
   conflicts?: NoteConflict[];
   /** Decides what the abbreviations in the text mean, whatever the interface language. */
   language: Language;
+  /** How the psalms typed in it are numbered. Absent is `hebrew`. */
+  psalmNumbering?: PsalmNumbering;
   studyDate: CalendarDate;
   speakerIds: string[];
   tagIds: string[];
@@ -59,6 +66,7 @@ export const noteSchema = documentSchema<Note>({
   body: textSchema(noteLimits.body).min(0).default(''),
   conflicts: Joi.array().items(noteConflictSchema),
   language: languageSchema.default('en'),
+  psalmNumbering: psalmNumberingSchema,
   studyDate: calendarDateSchema.default(Joi.ref('createdAt', { adjust: (at) => at.slice(0, 10) })),
   speakerIds: Joi.array().items(idSchema).max(noteLimits.speakers).default([]),
   tagIds: Joi.array().items(idSchema).max(noteLimits.tags).default([]),

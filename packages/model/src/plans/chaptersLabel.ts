@@ -1,8 +1,12 @@
-import { referenceLabel, type Reference } from '../scripture';
+import { referenceLabel, type PsalmNumbering, type Reference } from '../scripture';
 import type { Language } from '../text';
 
 /** Chapters in few words, as in "Genesis 49–50; Exodus 1". */
-export function chaptersLabel(chapters: readonly Reference[], language: Language): string {
+export function chaptersLabel(
+  chapters: readonly Reference[],
+  language: Language,
+  psalms?: PsalmNumbering,
+): string {
   const runs: Reference[] = [];
   for (const next of chapters) {
     const run = runs.at(-1);
@@ -17,5 +21,5 @@ export function chaptersLabel(chapters: readonly Reference[], language: Language
       runs.push({ ...next });
     }
   }
-  return runs.map((run) => referenceLabel(run, language)).join('; ');
+  return runs.map((run) => referenceLabel(run, language, psalms)).join('; ');
 }

@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { timestampSchema, type Timestamp } from '../calendar';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
 import { noteThemeSchema, type NoteTheme } from '../notes';
+import { psalmNumberingSchema, type PsalmNumbering } from '../scripture';
 import { languageSchema, textSchema, type Language } from '../text';
 
 export const preferencesId = 'me';
@@ -16,6 +17,8 @@ export interface Preferences extends PersonalDocument {
   translationId: string | null;
   customUrlTemplate: string | null;
   canonSize: 66 | 73;
+  /** For new notes, the picker, search and labels. Until it is chosen, `hebrew` holds. */
+  psalmNumbering?: PsalmNumbering;
   noteThemeDefault: NoteTheme;
   /** What new notes start with. */
   defaultTemplateId?: string | null;
@@ -35,6 +38,7 @@ export const preferencesSchema = documentSchema<Preferences>({
   translationId: idSchema.allow(null).default(null),
   customUrlTemplate: textSchema(templateLimit).allow(null).default(null),
   canonSize: Joi.number().valid(66, 73).default(66),
+  psalmNumbering: psalmNumberingSchema,
   noteThemeDefault: noteThemeSchema,
   defaultTemplateId: idSchema.allow(null),
   alertTime: timeSchema.allow(null).default(null),

@@ -4,6 +4,7 @@ export * from './context/NoteScanner';
 export { isDismissed, type NoteContext } from './context/placeReferences';
 export * from './named/namedPassages';
 export * from './noteReferences';
+export * from './psalms/psalmNumbering';
 export * from './readPassage';
 export * from './readReferenceList';
 export * from './reference';

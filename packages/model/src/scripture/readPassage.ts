@@ -1,4 +1,5 @@
 import type { Language } from '../text';
+import type { PsalmNumbering } from './psalms/psalmNumbering';
 import { referenceProblem, type Reference, type ReferenceProblem } from './reference';
 import { lenientScan } from './scanner/Scan';
 import { scanText } from './scanner/scanText';
@@ -20,10 +21,15 @@ const longestPassage = 200;
  * For a search box or the picker, where the whole input is meant as a passage: "rm 8",
  * "jo 3 16", "filip 4", or a book alone. Other languages' abbreviations are understood too.
  */
-export function readPassage(typed: string, language: Language): PassageReading {
+export function readPassage(
+  typed: string,
+  language: Language,
+  psalms?: PsalmNumbering,
+): PassageReading {
   if (typed.length > longestPassage) return { kind: 'none' };
   const text = typed.trim().replace(translation, '');
-  const references = readWhole(text, language) ?? readWhole(withFullName(text, language), language);
+  const references =
+    readWhole(text, language, psalms) ?? readWhole(withFullName(text, language), language, psalms);
   if (!references) {
     const [book] = /\d\W*$/.test(text) ? [] : (readWhole(`${text} 1`, language) ?? []);
     return book ? { kind: 'book', bookCode: book.bookCode } : { kind: 'none' };
@@ -35,8 +41,8 @@ export function readPassage(typed: string, language: Language): PassageReading {
   return { kind: 'references', references };
 }
 
-function readWhole(text: string, language: Language): Reference[] | null {
-  const found = scanText(lenientScan(text, language));
+function readWhole(text: string, language: Language, psalms?: PsalmNumbering): Reference[] | null {
+  const found = scanText(lenientScan(text, language, psalms));
   const gaps = [...found, null].map((next, at) => text.slice(found[at - 1]?.end, next?.start));
   const isWhole = found.length > 0 && gaps.every((gap) => filler.test(gap));
   return isWhole ? found.map(({ reference }) => reference) : null;

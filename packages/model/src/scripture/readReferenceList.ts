@@ -1,4 +1,5 @@
 import type { Language } from '../text';
+import type { PsalmNumbering } from './psalms/psalmNumbering';
 import { referenceProblem, type Reference } from './reference';
 import { findNamedReferences } from './scanner/findNamedReferences';
 import { lenientScan } from './scanner/Scan';
@@ -21,12 +22,16 @@ const unknownBook =
  * For a pasted list. A piece between semicolons or line breaks that is only references is read as
  * leniently as `readPassage` reads, and a sentence as it would be in a note. Links are not read.
  */
-export function readReferenceList(text: string, language: Language): ReferenceList {
+export function readReferenceList(
+  text: string,
+  language: Language,
+  psalms?: PsalmNumbering,
+): ReferenceList {
   const list: ReferenceList = { references: [], unread: [] };
   let paragraphStart = 0;
   for (const line of text.split(/\r\n?|\n/)) {
     if (line.trim() === '') paragraphStart = list.references.length;
-    readLine(line.replace(link, ''), language, list);
+    readLine(line.replace(link, ''), list, language, psalms);
     // A shared list gives each passage its link, which says nothing new.
     if (list.references.length === paragraphStart)
       for (const [address] of line.matchAll(link)) list.unread.push(address);
@@ -34,9 +39,14 @@ export function readReferenceList(text: string, language: Language): ReferenceLi
   return list;
 }
 
-function readLine(line: string, language: Language, list: ReferenceList): void {
-  const listedUpTo = inTurn(scanText(lenientScan(line, language)));
-  const writtenUpTo = inTurn(findNamedReferences(line, language));
+function readLine(
+  line: string,
+  list: ReferenceList,
+  language: Language,
+  psalms?: PsalmNumbering,
+): void {
+  const listedUpTo = inTurn(scanText(lenientScan(line, language, psalms)));
+  const writtenUpTo = inTurn(findNamedReferences(line, language, psalms));
   for (const { 0: piece, index } of line.matchAll(/[^;]+/g)) {
     const end = index + piece.length;
     const [listed, written] = [listedUpTo(end), writtenUpTo(end)];

@@ -44,8 +44,11 @@ export function unreadIn(
 }
 
 /** As the picker writes it, and not as part of another, such as "John 3:1" in "John 3:16". */
-export function isWrittenIn({ body, language }: ReferencedText, reference: Reference): boolean {
-  const label = referenceLabel(reference, language).replaceAll('.', '\\.');
+export function isWrittenIn(
+  { body, language, psalmNumbering }: ReferencedText,
+  reference: Reference,
+): boolean {
+  const label = referenceLabel(reference, language, psalmNumbering).replace(/[.()]/g, '\\$&');
   return new RegExp(`${label}(?!\\d|[:.,–-]\\d)`).test(body);
 }
 

@@ -1,5 +1,7 @@
 import type { Language, Localized } from '../text';
 import { findBook } from './canon';
+import { bothNumbers } from './psalms/bothNumbers';
+import { inNumbering, type PsalmNumbering } from './psalms/psalmNumbering';
 import { passageNumbers, type Reference } from './reference';
 
 const onePsalm: Localized = { en: 'Psalm', pt: 'Salmo', es: 'Salmo' };
@@ -9,9 +11,14 @@ export function bookName(bookCode: string, language: Language): string {
 }
 
 /** A one-chapter book keeps its chapter, so "Jude 1" is the letter and "Jude 1:1" its first verse. */
-export function referenceLabel(reference: Reference, language: Language): string {
+export function referenceLabel(
+  reference: Reference,
+  language: Language,
+  psalms?: PsalmNumbering,
+): string {
   const { bookCode, chapter, chapterEnd = chapter } = reference;
   const isOnePsalm = bookCode === 'PSA' && chapterEnd === chapter;
   const name = isOnePsalm ? onePsalm[language] : bookName(bookCode, language);
-  return `${name} ${passageNumbers(reference, '–')}`;
+  if (bookCode === 'PSA' && psalms === 'greek') return `${name} ${bothNumbers(reference)}`;
+  return `${name} ${passageNumbers(inNumbering(reference, psalms), '–')}`;
 }

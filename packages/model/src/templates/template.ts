@@ -1,6 +1,7 @@
 import { documentSchema, type PersonalDocument } from '../documents/personalDocument';
 import { noteLimits } from '../notes';
 import { readPhotoLine } from '../photos';
+import { psalmNumberingSchema, type PsalmNumbering } from '../scripture';
 import { languageSchema, textSchema, type Language } from '../text';
 
 export const templateNameLimit = 80;
@@ -12,6 +13,8 @@ export interface Template {
   body: string;
   /** Decides what the abbreviations in the text mean. */
   language: Language;
+  /** How the psalms typed in it are numbered. Absent is `hebrew`. */
+  psalmNumbering?: PsalmNumbering;
 }
 
 export type SavedTemplate = Template & PersonalDocument;
@@ -20,6 +23,7 @@ export const templateSchema = documentSchema<SavedTemplate>({
   name: textSchema(templateNameLimit).trim().required(),
   body: textSchema(noteLimits.body).min(0).default(''),
   language: languageSchema.default('en'),
+  psalmNumbering: psalmNumberingSchema,
 });
 
 /** A photo is kept only while a note shows it, so a template takes none. */

@@ -32,6 +32,7 @@ const blocksAtATime = 60;
 export function FormattedText({
   text,
   language,
+  psalmNumbering,
   title,
   references,
   dismissedReferences,
@@ -47,6 +48,7 @@ export function FormattedText({
       text,
       {
         language,
+        psalmNumbering,
         title,
         references,
         dismissedReferences,
@@ -57,7 +59,7 @@ export function FormattedText({
     return Array.from({ length: Math.ceil(blocks.length / blocksAtATime) }, (_, index) =>
       blocks.slice(index * blocksAtATime, (index + 1) * blocksAtATime),
     );
-  }, [text, language, title, references, dismissedReferences, mainPassage, marked]);
+  }, [text, language, psalmNumbering, title, references, dismissedReferences, mainPassage, marked]);
   const [drawn, setDrawn] = useState(1);
   if (usePainted(`${drawn}`) && drawn < instalments.length) setDrawn(drawn + 1);
   const [opened, setOpened] = useState<number | null>(null);

@@ -1,9 +1,9 @@
-import { referenceKey, referenceLabel, type NamedPassage, type Reference } from '@notebook/model';
+import { referenceKey, type NamedPassage, type Reference } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Text } from '@/ui';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from '../references/useReferenceLabel';
 
 interface NamedPassagesProps {
   passages: NamedPassage[];
@@ -13,7 +13,7 @@ interface NamedPassagesProps {
 /** A row for each place where the story is told. */
 export function NamedPassages({ passages, onChoose }: NamedPassagesProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   return (
     <View>
       <Text role="heading" variant="chip" color="muted">
@@ -25,7 +25,7 @@ export function NamedPassages({ passages, onChoose }: NamedPassagesProps): React
             <Row
               key={`${name} ${referenceKey(reference)}`}
               label={name}
-              detail={referenceLabel(reference, language)}
+              detail={referenceLabel(reference)}
               onPress={() => onChoose(reference)}
             />
           )),

@@ -1,9 +1,10 @@
-import { versesIn, type Book } from '@notebook/model';
+import { firstVerseOf, lastVerseOf, versesIn, type Book } from '@notebook/model';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, IconButton, NumberCell, NumberGrid, Text, TextField, useTextLength } from '@/ui';
+import { usePsalms } from '../references/useReferenceLabel';
 import { useLanguage } from '../useLanguage';
 import { blankNumbers, withVerseTapped, type TypedNumbers } from './typedNumbers';
 
@@ -33,7 +34,14 @@ export function NumbersStep({
   const { t } = useTranslation();
   const flexBasis = useTextLength(76);
   const chapter = Number(numbers.chapter);
-  const verses = book.verses[chapter - 1] ?? versesIn(book.code, chapter);
+  const psalms = usePsalms();
+  const inCanon = book.verses[chapter - 1] ?? versesIn(book.code, chapter);
+  const verses =
+    inCanon === undefined
+      ? undefined
+      : book.code === 'PSA'
+        ? upTo(lastVerseOf(chapter, psalms)).slice(firstVerseOf(chapter, psalms) - 1)
+        : upTo(inCanon);
   const [first, last] = [
     Number(numbers.verseStart),
     Number(numbers.verseEnd || numbers.verseStart),
@@ -72,7 +80,7 @@ export function NumbersStep({
         </Text>
         <NumberGrid>
           {verses
-            ? upTo(verses).map((number) => (
+            ? verses.map((number) => (
                 <NumberCell
                   key={number}
                   number={number}

@@ -1,7 +1,7 @@
 import {
   findBook,
+  inNumbering,
   readPassage,
-  referenceLabel,
   suggestBooks,
   suggestPassages,
   type Book,
@@ -13,6 +13,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, SearchField, Text, useWide } from '@/ui';
 import { useWorkspace } from '../client';
+import { usePsalms, useReferenceLabel } from '../references/useReferenceLabel';
 import { useLanguage } from '../useLanguage';
 import { BookList } from './BookList';
 import { describeProblem } from './describeProblem';
@@ -44,15 +45,17 @@ export const PassageChooser = observer(function PassageChooser({
 }: PassageChooserProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
+  const psalms = usePsalms();
   const { canonSize } = useWorkspace().preferences.values;
   const [typed, setTyped] = useState('');
   const [book, setBook] = useState<Book | null>(near ? findBook(near.bookCode)! : null);
   const [numbers, setNumbers] = useState<TypedNumbers>({
     ...blankNumbers,
-    chapter: `${near?.chapter ?? ''}`,
+    chapter: near ? `${inNumbering(near, psalms).chapter}` : '',
   });
 
-  const reading = book ? readNumbers(book, numbers) : readPassage(typed, language);
+  const reading = book ? readNumbers(book, numbers, psalms) : readPassage(typed, language, psalms);
   const references = reading.kind === 'references' ? reading.references : [];
   const problem =
     reading.kind === 'problem' ? describeProblem(reading, { t, language, canonSize }) : null;
@@ -72,7 +75,7 @@ export const PassageChooser = observer(function PassageChooser({
     chooseBook(null);
   }
 
-  const chooseNamed = (reference: Reference) => type(referenceLabel(reference, language));
+  const chooseNamed = (reference: Reference) => type(referenceLabel(reference));
 
   function submit() {
     if (references.length > 0) actions[0].onPress(references);
@@ -117,7 +120,7 @@ export const PassageChooser = observer(function PassageChooser({
       {(book || references.length > 0) && (
         <View style={styles.footer}>
           <Text role="status" variant="heading" color="reference" numberOfLines={3}>
-            {references.map((reference) => referenceLabel(reference, language)).join('; ')}
+            {references.map((reference) => referenceLabel(reference)).join('; ')}
           </Text>
           <View style={styles.actions}>
             {actions.map(({ label, onPress }, index) => (

@@ -1,4 +1,10 @@
-import { referenceProblem, type Book, type PassageReading } from '@notebook/model';
+import {
+  fromNumbering,
+  referenceProblem,
+  type Book,
+  type PassageReading,
+  type PsalmNumbering,
+} from '@notebook/model';
 
 export interface TypedNumbers {
   chapter: string;
@@ -8,7 +14,11 @@ export interface TypedNumbers {
 
 export const blankNumbers: TypedNumbers = { chapter: '', verseStart: '', verseEnd: '' };
 
-export function readNumbers({ code: bookCode }: Book, typed: TypedNumbers): PassageReading {
+export function readNumbers(
+  { code: bookCode }: Book,
+  typed: TypedNumbers,
+  psalms: PsalmNumbering,
+): PassageReading {
   const chapter = numberIn(typed.chapter);
   if (chapter === null) return { kind: 'book', bookCode };
   const verseEnd = numberIn(typed.verseEnd);
@@ -24,7 +34,7 @@ export function readNumbers({ code: bookCode }: Book, typed: TypedNumbers): Pass
   const problem = referenceProblem(reference);
   return problem
     ? { kind: 'problem', bookCode, problem }
-    : { kind: 'references', references: [reference] };
+    : { kind: 'references', references: [fromNumbering(reference, psalms)] };
 }
 
 /** The first tap starts a range, a later verse ends it, and any other tap starts again. */

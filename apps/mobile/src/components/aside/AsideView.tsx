@@ -1,5 +1,5 @@
 import { passageQuery, type AsideStep, type Query } from '@notebook/client';
-import { plainText, referenceLabel, type Note } from '@notebook/model';
+import { plainText, type Note } from '@notebook/model';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState, type ComponentType, type ReactNode } from 'react';
@@ -9,8 +9,8 @@ import { afterOverlayCloses, Button, Text, useWide, type OverlayCardProps } from
 import { useWorkspace } from '../client';
 import { useOpenNoteId } from '../navigation';
 import { goToPassage } from '../passages';
+import { useReferenceLabel } from '../references/useReferenceLabel';
 import { useCopy } from '../useCopy';
-import { useLanguage } from '../useLanguage';
 import { AsideNote } from './AsideNote';
 import { NoteChooser } from './NoteChooser';
 import { NoteLines } from './NoteLines';
@@ -25,7 +25,7 @@ export const AsideView = observer(function AsideView({
 }): ReactNode {
   const { t } = useTranslation();
   const { aside, notebook, passages, backlinks } = useWorkspace();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const copy = useCopy();
   const wide = useWide();
   const openId = useOpenNoteId();
@@ -85,7 +85,7 @@ export const AsideView = observer(function AsideView({
     const notes = passages.ownNotesOn(passage).filter(({ id }) => id !== openId);
     const showAll = () => leave(() => goToPassage(passage));
     return {
-      title: referenceLabel(passage, language),
+      title: referenceLabel(passage),
       children: <NoteLines notes={notes} onPick={(note) => show(note, passageQuery([passage]))} />,
       footer: <Button variant="text" label={t('links.allOnPassage')} onPress={showAll} />,
     };

@@ -1,4 +1,4 @@
-import { referenceLabel, type Note } from '@notebook/model';
+import type { Note } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Text } from '@/ui';
 import { useWorkspace } from '../client';
 import { useDateFormats } from '../dateFormats';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from '../references/useReferenceLabel';
 
 interface NoteLinesProps {
   notes: readonly Note[];
@@ -42,12 +42,9 @@ const NoteLine = observer(function NoteLine({
   onPress(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const [passage] = useWorkspace().noteIndex.entry(note.id)?.references ?? [];
-  const facts = [
-    passage && referenceLabel(passage, language),
-    useDateFormats().near(note.studyDate),
-  ];
+  const facts = [passage && referenceLabel(passage), useDateFormats().near(note.studyDate)];
   return (
     <Row
       label={note.title.trim() || t('common.untitled')}

@@ -1,4 +1,4 @@
-import { findBibleApp, translationFor, type BibleApp } from '@notebook/model';
+import { findBibleApp, translationFor, translationReadIn, type BibleApp } from '@notebook/model';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import BookType from 'lucide-react-native/icons/book-type';
 import { observer } from 'mobx-react-lite';
@@ -24,7 +24,9 @@ export const BibleAppSetting = observer(function BibleAppSetting(): ReactNode {
         detail={app?.name ?? t('scripture.custom.title')}
         onPress={() => setChoosing(true)}
       />
-      {app?.translations && <TranslationSetting app={app} />}
+      {(app?.translations ?? (bibleLinks.psalmsMatter && app?.staysIn)) && (
+        <TranslationSetting app={app!} />
+      )}
       {choosing && <BibleAppSheet onChosen={close} onClose={close} />}
     </>
   );
@@ -38,10 +40,14 @@ const TranslationSetting = observer(function TranslationSetting({
   const { t } = useTranslation();
   const { bibleLinks, preferences } = useWorkspace();
   const [choosing, setChoosing] = useState(false);
-  const current = translationFor(app, bibleLinks.reader);
+  const current =
+    translationFor(app, bibleLinks.reader) ?? translationReadIn(app, bibleLinks.reader);
+  const title = t(app.staysIn ? 'scripture.which.readThere' : 'scripture.app.translation', {
+    app: app.name,
+  });
   const isForeign = ({ language }: { language: string }) =>
     Number(language !== preferences.language);
-  const items = [...(app.translations ?? [])]
+  const items = [...(app.translations ?? app.staysIn ?? [])]
     .sort((a, b) => isForeign(a) - isForeign(b))
     .map((translation) => ({
       label: isForeign(translation)
@@ -57,17 +63,11 @@ const TranslationSetting = observer(function TranslationSetting({
       <Row
         chevron
         icon={BookType}
-        label={t('scripture.app.translation')}
+        label={title}
         detail={current?.name}
         onPress={() => setChoosing(true)}
       />
-      {choosing && (
-        <Menu
-          title={t('scripture.app.translation')}
-          items={items}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      {choosing && <Menu title={title} items={items} onClose={() => setChoosing(false)} />}
     </>
   );
 });

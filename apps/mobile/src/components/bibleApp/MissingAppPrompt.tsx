@@ -1,10 +1,10 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Dialog } from '@/ui';
 import { useWorkspace } from '../client';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from '../references/useReferenceLabel';
 import { BibleAppSheet } from './BibleAppSheet';
 
 /** Mounted once: it answers for every reference that no app opened. */
@@ -21,7 +21,7 @@ function Prompt({ reference }: { reference: Reference }): ReactNode {
     <Dialog
       title={t('scripture.missing.title')}
       message={t('scripture.missing.message', {
-        passage: referenceLabel(reference, useLanguage()),
+        passage: useReferenceLabel()(reference),
       })}
       actions={[
         { label: t('scripture.missing.web'), onPress: () => void bibleLinks.openMissedOnWeb() },

@@ -4,6 +4,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EdgeBanner, Row, Section, Sheet } from '@/ui';
 import { useWorkspace } from '../client';
 import { BibleAppSetting } from './BibleAppSetting';
+import { PsalmsChoice } from './PsalmsMenu';
 
 const bibles = [
   { name: 'protestant', canonSize: 66 },
@@ -14,14 +15,28 @@ const bibles = [
 export const WhichBible = observer(function WhichBible(): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks, preferences } = useWorkspace();
-  const [answering, setAnswering] = useState(false);
+  const [answering, setAnswering] = useState<typeof bibleLinks.question>(null);
 
   function close() {
     bibleLinks.closeBibleQuestion();
-    setAnswering(false);
+    setAnswering(null);
   }
 
-  if (answering) {
+  if (answering === 'psalms') {
+    return (
+      <Sheet title={t('scripture.psalms.title')} onClose={close}>
+        <PsalmsChoice
+          value={undefined}
+          footer={`${t('scripture.psalms.oldNotes')} ${t('scripture.which.later')}`}
+          onChange={(psalmNumbering) => {
+            preferences.update({ psalmNumbering });
+            close();
+          }}
+        />
+      </Sheet>
+    );
+  }
+  if (answering === 'bible') {
     return (
       <Sheet title={t('scripture.which.title')} onClose={close}>
         <Section>
@@ -38,17 +53,22 @@ export const WhichBible = observer(function WhichBible(): ReactNode {
         <Section title={t('scripture.which.where')} footer={t('scripture.which.later')}>
           <BibleAppSetting />
         </Section>
-        <Button label={t('common.done')} onPress={close} />
+        {bibleLinks.lacksPsalms ? (
+          <Button label={t('scripture.which.next')} onPress={() => setAnswering('psalms')} />
+        ) : (
+          <Button label={t('common.done')} onPress={close} />
+        )}
       </Sheet>
     );
   }
-  if (!bibleLinks.asksWhichBible) return null;
+  const { question } = bibleLinks;
+  if (!question) return null;
   return (
     <EdgeBanner
       edge="bottom"
       tone="accent"
-      message={t('scripture.which.title')}
-      action={{ label: t('scripture.which.choose'), onPress: () => setAnswering(true) }}
+      message={t(question === 'bible' ? 'scripture.which.title' : 'scripture.psalms.ask')}
+      action={{ label: t('scripture.which.choose'), onPress: () => setAnswering(question) }}
       onDismiss={close}
     />
   );

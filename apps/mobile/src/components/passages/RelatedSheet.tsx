@@ -1,4 +1,4 @@
-import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import { referenceKey, type Reference } from '@notebook/model';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Chip, Loading, Sheet, Text, Touchable, touchTarget } from '@/ui';
 import { useWorkspace } from '../client';
 import { ReferenceLabel } from '../references/ReferenceLabel';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from '../references/useReferenceLabel';
 import { useRelatedPassages } from './useRelatedPassages';
 import { useShowNotes } from './useShowNotes';
 
@@ -70,7 +70,7 @@ function PassageLine({ passage, notes, quiet, onLeave }: PassageLineProps): Reac
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
   const showNotes = useShowNotes();
-  const label = referenceLabel(passage, useLanguage());
+  const label = useReferenceLabel()(passage);
 
   function leaveForNotes() {
     onLeave();

@@ -1,10 +1,4 @@
-import {
-  admitReferences,
-  listLimits,
-  referenceLabel,
-  type List,
-  type Reference,
-} from '@notebook/model';
+import { admitReferences, listLimits, type List, type Reference } from '@notebook/model';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
@@ -15,7 +9,7 @@ import { afterOverlayCloses, Row, Sheet, useToast } from '@/ui';
 import { useWorkspace } from '../client';
 import { ListNameDialog } from './ListNameDialog';
 import { goTo } from '../navigation';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from './useReferenceLabel';
 
 interface AddToListSheetProps {
   reference: Reference;
@@ -28,7 +22,7 @@ export const AddToListSheet = observer(function AddToListSheet({
   onClose,
 }: AddToListSheetProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const { lists } = useWorkspace();
   const toast = useToast();
   const [naming, setNaming] = useState(false);
@@ -49,10 +43,7 @@ export const AddToListSheet = observer(function AddToListSheet({
   }
 
   return (
-    <Sheet
-      title={t('lists.addTo', { passage: referenceLabel(reference, language) })}
-      onClose={onClose}
-    >
+    <Sheet title={t('lists.addTo', { passage: referenceLabel(reference) })} onClose={onClose}>
       <View style={{ marginHorizontal: -16 }}>
         <Row icon={Plus} label={t('lists.new')} onPress={() => setNaming(true)} />
         {lists.all.map((list) => {

@@ -1,8 +1,8 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as Span } from 'react-native';
 import { Text, useColorStyles } from '@/ui';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from './useReferenceLabel';
 
 interface PassageLineProps {
   passage: Reference | null | undefined;
@@ -11,13 +11,11 @@ interface PassageLineProps {
 
 /** A row's last line, as in "Romans 5 · 22 Nov". */
 export function PassageLine({ passage, facts }: PassageLineProps): ReactNode {
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const { ink } = useColorStyles();
   return (
     <Text variant="caption" color="muted">
-      {passage && (
-        <Span style={[styles.passage, ink.reference]}>{referenceLabel(passage, language)}</Span>
-      )}
+      {passage && <Span style={[styles.passage, ink.reference]}>{referenceLabel(passage)}</Span>}
       {(passage ? ['', ...facts] : facts).join(' · ')}
     </Text>
   );

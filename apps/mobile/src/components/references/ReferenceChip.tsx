@@ -1,4 +1,4 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { Icon, Touchable, touchTarget, type MenuItem } from '@/ui';
 import { useWorkspace } from '../client';
 import { ReferenceLabel } from './ReferenceLabel';
 import { ReferenceMenu } from './ReferenceMenu';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from './useReferenceLabel';
 
 interface ReferenceChipProps {
   reference: Reference;
@@ -28,7 +28,7 @@ export function ReferenceChip({
 }: ReferenceChipProps): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
-  const passage = referenceLabel(reference, useLanguage());
+  const passage = useReferenceLabel()(reference);
   const [menuOpen, setMenuOpen] = useState(false);
   return (
     <View style={styles.chip}>

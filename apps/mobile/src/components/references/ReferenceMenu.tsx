@@ -1,4 +1,4 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -11,7 +11,7 @@ import { AddToListSheet } from './AddToListSheet';
 import { useWorkspace } from '../client';
 import { RelatedSheet, useShowNotes } from '../passages';
 import { useCopy } from '../useCopy';
-import { useLanguage } from '../useLanguage';
+import { useReferenceLabel } from './useReferenceLabel';
 
 interface ReferenceMenuProps {
   reference: Reference;
@@ -23,7 +23,7 @@ export function ReferenceMenu({ reference, items = [], onClose }: ReferenceMenuP
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
   const copy = useCopy();
-  const passage = referenceLabel(reference, useLanguage());
+  const passage = useReferenceLabel()(reference);
   const [step, setStep] = useState<'list' | 'related'>();
   const showNotes = useShowNotes();
 

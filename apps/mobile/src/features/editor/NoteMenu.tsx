@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import BookX from 'lucide-react-native/icons/book-x';
 import Copy from 'lucide-react-native/icons/copy';
+import Hash from 'lucide-react-native/icons/hash';
 import History from 'lucide-react-native/icons/history';
 import Images from 'lucide-react-native/icons/images';
 import Languages from 'lucide-react-native/icons/languages';
@@ -15,6 +16,7 @@ import Search from 'lucide-react-native/icons/search';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
+import { PsalmsMenu } from '@/components/bibleApp';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, MenuButton, useToast } from '@/ui';
@@ -35,10 +37,11 @@ export const NoteMenu = observer(function NoteMenu({
   onFind,
 }: NoteMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { aside, notes } = useWorkspace();
+  const { aside, notes, bibleLinks } = useWorkspace();
   const { choose } = usePhotoTools();
   const toast = useToast();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const [choosingPsalms, setChoosingPsalms] = useState(false);
   const [showsDismissed, setShowsDismissed] = useState(false);
   const [showsTemplates, setShowsTemplates] = useState(false);
   const [series] = useWorkspace().series.resolveAll(useNoteField(draft, 'seriesIds') ?? []);
@@ -46,6 +49,7 @@ export const NoteMenu = observer(function NoteMenu({
   const title = useNoteField(draft, 'title');
   const pinned = useNoteField(draft, 'pinned');
   const language = useNoteField(draft, 'language');
+  const psalms = useNoteField(draft, 'psalmNumbering') ?? 'hebrew';
 
   /** An action that needs the note as it stands, and has nothing to work on in an empty one. */
   function withNote(run: () => void) {
@@ -110,6 +114,16 @@ export const NoteMenu = observer(function NoteMenu({
             icon: Languages,
             onPress: () => setChoosingLanguage(true),
           },
+          ...(bibleLinks.psalmsMatter || psalms !== 'hebrew'
+            ? [
+                {
+                  label: t('scripture.psalms.ofNote'),
+                  detail: t(`scripture.psalms.${psalms}.label`),
+                  icon: Hash,
+                  onPress: () => setChoosingPsalms(true),
+                },
+              ]
+            : []),
           ...(hasDismissed
             ? [
                 {
@@ -123,6 +137,13 @@ export const NoteMenu = observer(function NoteMenu({
       />
       {showsDismissed && <DismissedSheet draft={draft} onClose={() => setShowsDismissed(false)} />}
       {showsTemplates && <TemplatesSheet draft={draft} onClose={() => setShowsTemplates(false)} />}
+      {choosingPsalms && (
+        <PsalmsMenu
+          value={psalms}
+          onChange={(psalmNumbering) => draft.update({ psalmNumbering })}
+          onClose={() => setChoosingPsalms(false)}
+        />
+      )}
       {choosingLanguage && (
         <Menu
           title={t('editor.menu.language')}

@@ -48,6 +48,7 @@ export const WritingView = observer(function WritingView({
               inserted={inserted}
               surface={surface}
               language={reading.language}
+              psalms={reading.psalmNumbering}
               near={passagesOf(draft).main}
             />
           )}

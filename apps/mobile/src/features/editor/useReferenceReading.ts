@@ -12,6 +12,6 @@ export function useReferenceReading(draft: NoteDraft): ReferenceReading {
 }
 
 function readingOf(note: ReferenceReading): ReferenceReading {
-  const { title, language, references, dismissedReferences, mainPassage } = note;
-  return { title, language, references, dismissedReferences, mainPassage };
+  const { title, language, psalmNumbering, references, dismissedReferences, mainPassage } = note;
+  return { title, language, psalmNumbering, references, dismissedReferences, mainPassage };
 }

@@ -4,6 +4,7 @@ import {
   plainPair,
   restyledLines,
   type Language,
+  type PsalmNumbering,
 } from '@notebook/model';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,15 +24,17 @@ interface ChangesProps {
   before: string;
   after: string;
   language: Language;
+  psalms: PsalmNumbering | undefined;
 }
 
-export function Changes({ before, after, language }: ChangesProps): ReactNode {
+export function Changes({ before, after, language, psalms }: ChangesProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const passages = useMemo(() => compareTexts(...plainPair(before, after)), [before, after]);
   const restyled = useMemo(() => restyledLines(before, after), [before, after]);
   if (passages.every(({ kind }) => kind === 'same')) {
-    if (restyled.length > 0) return <Restyled lines={restyled} language={language} />;
+    if (restyled.length > 0)
+      return <Restyled lines={restyled} language={language} psalms={psalms} />;
     return <Text color="muted">{t('sync.history.same')}</Text>;
   }
   return (
@@ -71,7 +74,7 @@ export function Changes({ before, after, language }: ChangesProps): ReactNode {
           </View>
         ),
       )}
-      {restyled.length > 0 && <Restyled lines={restyled} language={language} />}
+      {restyled.length > 0 && <Restyled lines={restyled} language={language} psalms={psalms} />}
     </View>
   );
 }

@@ -112,7 +112,11 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen(): 
           }
         >
           {shown.note ? (
-            <FormattedText text={shown.note.body} language={shown.note.language} />
+            <FormattedText
+              text={shown.note.body}
+              language={shown.note.language}
+              psalmNumbering={shown.note.psalmNumbering}
+            />
           ) : (
             <Text color="muted">{shown.detail()}</Text>
           )}

@@ -1,4 +1,4 @@
-import type { Language } from '@notebook/model';
+import type { Language, PsalmNumbering } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FormattedText } from '@/components/FormattedText';
@@ -9,10 +9,11 @@ interface RestyledProps {
   /** Each as it was and as it is. */
   lines: [string, string][];
   language: Language;
+  psalms: PsalmNumbering | undefined;
 }
 
 /** Lines whose words are the same, so that only their look can show the change. */
-export function Restyled({ lines, language }: RestyledProps): ReactNode {
+export function Restyled({ lines, language, psalms }: RestyledProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={{ gap: 8 }}>
@@ -21,7 +22,11 @@ export function Restyled({ lines, language }: RestyledProps): ReactNode {
           <Text variant="chip" color="muted">
             {t(`sync.history.${time}`)}
           </Text>
-          <FormattedText text={lines.map((pair) => pair[side]).join('\n')} language={language} />
+          <FormattedText
+            text={lines.map((pair) => pair[side]).join('\n')}
+            language={language}
+            psalmNumbering={psalms}
+          />
         </Card>
       ))}
     </View>

@@ -47,9 +47,18 @@ export function VersionSheet({ version, note, onRestore, onClose }: VersionSheet
         onChange={setView}
       />
       {view === 'changes' ? (
-        <Changes before={before} after={now} language={note.language} />
+        <Changes
+          before={before}
+          after={now}
+          language={note.language}
+          psalms={note.psalmNumbering}
+        />
       ) : (
-        <FormattedText text={before} language={note.language} />
+        <FormattedText
+          text={before}
+          language={note.language}
+          psalmNumbering={note.psalmNumbering}
+        />
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { listLimits, referenceLabel, type ListItem } from '@notebook/model';
+import { listLimits, type ListItem } from '@notebook/model';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -7,7 +7,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Menu, useToast, type IconSource, type MenuItem } from '@/ui';
@@ -24,7 +24,7 @@ export function ItemMenu({ listId, items, item, actions, onClose }: ItemMenuProp
   const { lists } = useWorkspace();
   const toast = useToast();
   const offerUndo = useUndoToast();
-  const passage = referenceLabel(item.reference, useLanguage());
+  const passage = useReferenceLabel()(item.reference);
   const index = items.indexOf(item);
   const last = items.length - 1;
 

@@ -1,8 +1,8 @@
-import { listLimits, referenceLabel, type ListItem } from '@notebook/model';
+import { listLimits, type ListItem } from '@notebook/model';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, Button, Dialog, Sheet, TextField, typography } from '@/ui';
 
@@ -16,7 +16,7 @@ interface ItemNoteSheetProps {
 export function ItemNoteSheet({ listId, item, onClose }: ItemNoteSheetProps): ReactNode {
   const { t } = useTranslation();
   const { lists, notes } = useWorkspace();
-  const passage = referenceLabel(item.reference, useLanguage());
+  const passage = useReferenceLabel()(item.reference);
   const [unsaved, setUnsaved] = useState<string | null>(null);
   const [noteAtOpening] = useState(item.note);
   const [asking, setAsking] = useState(false);

@@ -1,10 +1,10 @@
-import { referenceLabel, type ListItem } from '@notebook/model';
+import type { ListItem } from '@notebook/model';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ReferenceChip } from '@/components/references/ReferenceChip';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Icon, IconButton, Text, Touchable, touchTarget, useColors } from '@/ui';
 
@@ -29,7 +29,7 @@ interface ItemRowProps {
 export const ItemRow = memo(function ItemRow({ item, actions, onGrab }: ItemRowProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const passage = referenceLabel(item.reference, useLanguage());
+  const passage = useReferenceLabel()(item.reference);
   return (
     <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.line }]}>
       {/* Screen readers and keyboards reorder through the options instead. */}

@@ -1,4 +1,4 @@
-import { orderedItems, referenceLabel, type List } from '@notebook/model';
+import { orderedItems, type List } from '@notebook/model';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
@@ -11,7 +11,7 @@ import { goTo } from '@/components/navigation';
 import { SplitRow } from '@/components/layout/SplitRow';
 import { useOpenDetail } from '@/components/layout/SplitView';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import {
   Button,
@@ -79,10 +79,10 @@ export const ListsScreen = observer(function ListsScreen(): ReactNode {
 
 const ListRow = memo(function ListRow({ list }: { list: List }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const preview = orderedItems(list)
     .slice(0, passagesPreviewed)
-    .map((item) => referenceLabel(item.reference, language));
+    .map((item) => referenceLabel(item.reference));
   return (
     <SplitRow path={`/lists/${list.id}`}>
       <Text variant="heading">{list.name}</Text>

@@ -4,12 +4,12 @@ import {
   noteLimits,
   readReferenceList,
   referenceKey,
-  referenceLabel,
   type List,
   type Reference,
 } from '@notebook/model';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePsalms, useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Row, Sheet, Text, TextField } from '@/ui';
@@ -36,9 +36,11 @@ export function PasteSheet({
 }: PasteSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const psalms = usePsalms();
+  const referenceLabel = useReferenceLabel();
   const { references, unread } = useMemo(
-    () => readReferenceList(text.length > longestPaste ? '' : text, language),
-    [text, language],
+    () => readReferenceList(text.length > longestPaste ? '' : text, language, psalms),
+    [text, language, psalms],
   );
   const [unticked, setUnticked] = useState<readonly string[]>([]);
   const isTicked = (reference: Reference) => !unticked.includes(referenceKey(reference));
@@ -104,7 +106,7 @@ export function PasteSheet({
           <Row
             key={key}
             role="checkbox"
-            label={referenceLabel(reference, language)}
+            label={referenceLabel(reference)}
             selected={isTicked(reference)}
             onPress={() => toggle(key)}
           />

@@ -2,7 +2,7 @@ import { languages } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BibleAppSetting } from '@/components/bibleApp';
+import { BibleAppSetting, PsalmsSetting } from '@/components/bibleApp';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Section, Segmented, SwitchRow, Text, type ChoiceProps } from '@/ui';
@@ -11,7 +11,7 @@ const canonSizes = [66, 73] as const;
 
 export const PreferenceSections = observer(function PreferenceSections(): ReactNode {
   const { t } = useTranslation();
-  const { preferences, device } = useWorkspace();
+  const { preferences, device, bibleLinks } = useWorkspace();
   const noteThemes = [
     { value: 'auto', label: t('account.profile.followApp') },
     { value: 'light', label: t('account.profile.alwaysLight') },
@@ -49,6 +49,7 @@ export const PreferenceSections = observer(function PreferenceSections(): ReactN
           value={preferences.values.canonSize}
           onChange={(canonSize) => preferences.update({ canonSize })}
         />
+        {bibleLinks.psalmsMatter && <PsalmsSetting />}
       </Section>
     </>
   );

@@ -1,15 +1,10 @@
-import {
-  chapterCountOf,
-  chapterOfKey,
-  findBundledPlan,
-  referenceLabel,
-  type Plan,
-} from '@notebook/model';
+import { chapterCountOf, chapterOfKey, findBundledPlan, type Plan } from '@notebook/model';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, Text, Touchable } from '@/ui';
@@ -24,10 +19,11 @@ interface PlanRowProps {
 export const PlanRow = observer(function PlanRow({ plan, onOpen }: PlanRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const reading = useWorkspace().reading.find(plan.id);
   const lastKey = reading?.status === 'stopped' && reading.progress.lastKey;
   const detail = lastKey
-    ? t('reading.leftOff', { chapter: referenceLabel(chapterOfKey(lastKey), language) })
+    ? t('reading.leftOff', { chapter: referenceLabel(chapterOfKey(lastKey)) })
     : findBundledPlan(plan.id)?.description[language];
   return (
     <Touchable onPress={() => onOpen(`/reading/${plan.id}`)} style={styles.row}>

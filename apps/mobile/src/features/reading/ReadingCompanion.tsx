@@ -1,5 +1,4 @@
 import type { PromptStep } from '@notebook/client';
-import { referenceLabel } from '@notebook/model';
 import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -7,6 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, announce, Dialog, type ButtonProps } from '@/ui';
@@ -24,8 +24,9 @@ export const ReadingCompanion = observer(function ReadingCompanion(): ReactNode 
 function PromptStepDialog({ step: { kind, reading, chapter } }: { step: PromptStep }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const { readingPrompt, notes } = useWorkspace();
-  const label = referenceLabel(chapter, language);
+  const label = referenceLabel(chapter);
   const plan = reading.plan.title[language];
   const marked = t('reading.prompt.marked', { chapter: label });
   const close = () => readingPrompt.dismiss();
@@ -59,7 +60,7 @@ function PromptStepDialog({ step: { kind, reading, chapter } }: { step: PromptSt
   ];
   if (next) {
     actions.push({
-      label: t('reading.prompt.readNext', { chapter: referenceLabel(next, language) }),
+      label: t('reading.prompt.readNext', { chapter: referenceLabel(next) }),
       trailingIcon: ArrowUpRight,
       onPress() {
         close();

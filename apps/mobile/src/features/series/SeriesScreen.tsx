@@ -1,4 +1,4 @@
-import { referenceLabel, type Series } from '@notebook/model';
+import type { Series } from '@notebook/model';
 import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -10,7 +10,7 @@ import { useSeriesByline } from '@/components/labels/useSeriesByline';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { goBack } from '@/components/navigation';
 import { RecycledList } from '@/components/RecycledList';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, EmptyState, Loading, Screen, Text, usePageInsets } from '@/ui';
 import { ChapterStrip } from './ChapterStrip';
@@ -54,12 +54,12 @@ export const SeriesScreen = observer(function SeriesScreen(): ReactNode {
 const Parts = observer(function Parts({ series }: { series: Series }): ReactNode {
   const { t } = useTranslation();
   const { seriesParts } = useWorkspace();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const bylineOf = useSeriesByline();
   const { bottom } = usePageInsets();
   const overview = seriesParts.overviewOf(series.id);
   const { passage, number } = seriesParts.nextPartOf(series);
-  const start = passage && referenceLabel({ ...passage, verseEnd: null }, language);
+  const start = passage && referenceLabel({ ...passage, verseEnd: null });
   return (
     <>
       <RecycledList

@@ -50,7 +50,10 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
   return (
     <AppearanceProvider value={appearance}>
       <ThemeProvider value={navigationTheme}>
-        <LanguageProvider language={language}>
+        <LanguageProvider
+          language={language}
+          psalms={client?.session.workspace?.preferences.psalms}
+        >
           <StatusBar style="auto" />
           {launch.state === 'open' ? (
             <ClientContext value={client}>

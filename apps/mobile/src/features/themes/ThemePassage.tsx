@@ -1,18 +1,18 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { ReferenceMenu } from '@/components/references/ReferenceMenu';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, IconButton, Text, Touchable } from '@/ui';
 
 export function ThemePassage({ reference }: { reference: Reference }): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
-  const passage = referenceLabel(reference, useLanguage());
+  const passage = useReferenceLabel()(reference);
   const [menuOpen, setMenuOpen] = useState(false);
   return (
     <View style={styles.row}>

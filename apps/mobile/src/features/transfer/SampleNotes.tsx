@@ -1,9 +1,9 @@
-import { noteReferences, referenceKey, referenceLabel, type Note } from '@notebook/model';
+import { noteReferences, referenceKey, type Note } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormats } from '@/components/dateFormats';
 import { ReferenceLabel } from '@/components/references/ReferenceLabel';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Section, Text } from '@/ui';
 
@@ -12,7 +12,7 @@ const shown = 3;
 /** A few notes as they will arrive, so that a wrong language or date order shows beforehand. */
 export function SampleNotes({ notes }: { notes: readonly Note[] }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const dates = useDateFormats();
   if (notes.length === 0) return null;
   return (
@@ -27,11 +27,7 @@ export function SampleNotes({ notes }: { notes: readonly Note[] }): ReactNode {
             {references.length > 0 && (
               <View style={styles.references}>
                 {references.slice(0, shown).map((each) => (
-                  <ReferenceLabel
-                    key={referenceKey(each)}
-                    small
-                    label={referenceLabel(each, language)}
-                  />
+                  <ReferenceLabel key={referenceKey(each)} small label={referenceLabel(each)} />
                 ))}
                 {references.length > shown && (
                   <ReferenceLabel small label={`+${references.length - shown}`} />

@@ -59,6 +59,21 @@ export const scripture = {
     catholic: 'Catholic',
     where: 'Where passages open',
     later: 'You can change this in Profile.',
+    next: 'Next',
+    readThere: 'Your translation in {{app}}',
+  },
+  psalms: {
+    title: 'Psalm numbers',
+    ofNote: 'Psalm numbers in this note',
+    ask: 'How do you number the psalms?',
+    question: 'Which do you write for the Good Shepherd psalm?',
+    oldNotes: 'Notes you already have keep their numbers.',
+    hebrew: { label: 'Psalm 23', detail: 'As in most Bibles' },
+    greek: { label: 'Psalm 22', detail: 'As at Mass in Spain, Latin America and Brazil' },
+    'hebrew-titles': {
+      label: 'Psalm 23, with titles as verses',
+      detail: 'As in the NABRE, and at Mass in the United States',
+    },
   },
   missing: {
     title: "Your Bible app isn't installed",

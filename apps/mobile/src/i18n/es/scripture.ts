@@ -63,6 +63,21 @@ export const scripture: Translation<typeof english> = {
     catholic: 'Católica',
     where: 'Dónde se abren los pasajes',
     later: 'Puedes cambiarlo en Perfil.',
+    next: 'Siguiente',
+    readThere: 'Tu traducción en {{app}}',
+  },
+  psalms: {
+    title: 'Numeración de los salmos',
+    ofNote: 'Numeración de los salmos en esta nota',
+    ask: '¿Cómo numeras los salmos?',
+    question: '¿Cómo escribes el salmo del Buen Pastor?',
+    oldNotes: 'Las notas que ya tienes conservan su numeración.',
+    hebrew: { label: 'Salmo 23', detail: 'Como en la mayoría de las Biblias' },
+    greek: { label: 'Salmo 22', detail: 'Como en la misa y el misal' },
+    'hebrew-titles': {
+      label: 'Salmo 23, con títulos como versículos',
+      detail: 'Como en la Biblia de Jerusalén',
+    },
   },
   missing: {
     title: 'Tu app de la Biblia no está instalada',

@@ -63,6 +63,21 @@ export const scripture: Translation<typeof english> = {
     catholic: 'Católica',
     where: 'Onde as passagens abrem',
     later: 'Você pode mudar isso no Perfil.',
+    next: 'Avançar',
+    readThere: 'Sua tradução no {{app}}',
+  },
+  psalms: {
+    title: 'Numeração dos salmos',
+    ofNote: 'Numeração dos salmos nesta nota',
+    ask: 'Como você numera os salmos?',
+    question: 'Como você escreve o salmo do Bom Pastor?',
+    oldNotes: 'As notas que você já tem mantêm a numeração.',
+    hebrew: { label: 'Salmo 23', detail: 'Como na maioria das Bíblias' },
+    greek: { label: 'Salmo 22', detail: 'Como na missa e na Bíblia Ave-Maria' },
+    'hebrew-titles': {
+      label: 'Salmo 23, com títulos como versículos',
+      detail: 'Como na Bíblia de Jerusalém',
+    },
   },
   missing: {
     title: 'Seu app da Bíblia não está instalado',

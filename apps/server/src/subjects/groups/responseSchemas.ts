@@ -1,4 +1,9 @@
-import { groupPlanSchema, languageSchema, referenceSchema } from '@notebook/model';
+import {
+  groupPlanSchema,
+  languageSchema,
+  psalmNumberingSchema,
+  referenceSchema,
+} from '@notebook/model';
 import type { Group, GroupNote, GroupPreview, Person, Reply } from '@notebook/model';
 import Joi from 'joi';
 import {
@@ -57,6 +62,7 @@ const groupNote = Joi.object<GroupNote, true>({
   title: textOrEmpty,
   body: textOrEmpty,
   language: languageSchema.required(),
+  psalmNumbering: psalmNumberingSchema,
   studyDate: text,
   speakers: listOf(text),
   references: listOf(referenceSchema),
@@ -91,6 +97,7 @@ const ownReply = Joi.object({
   shareId: text,
   body: text,
   language: languageSchema.required(),
+  psalmNumbering: psalmNumberingSchema,
   createdAt: text,
 });
 
@@ -104,6 +111,7 @@ export const repliesResponse = pageResponse(
     author: personResponse,
     body: text,
     language: languageSchema.required(),
+    psalmNumbering: psalmNumberingSchema,
     createdAt: text,
   }),
 );

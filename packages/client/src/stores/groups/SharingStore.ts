@@ -90,6 +90,7 @@ export class SharingStore {
       title,
       body,
       language,
+      psalmNumbering: shared.psalmNumbering ?? 'hebrew',
       studyDate,
       speakerIds,
       references,

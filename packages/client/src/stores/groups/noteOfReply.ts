@@ -1,4 +1,4 @@
-import { calendarDateOf, noteSchema, timestampOf, type Note } from '@notebook/model';
+import { calendarDateOf, noteSchema, numberingOf, timestampOf, type Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ReplyDraft } from './group/Thread';
 
@@ -12,6 +12,7 @@ export function noteOfReply(
   const blank = noteSchema.validate({
     id: `reply-${id}`,
     language: preferences.language,
+    ...numberingOf(preferences.values),
     ...dates,
   });
   return { ...blank.value, body };

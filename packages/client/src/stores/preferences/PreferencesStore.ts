@@ -1,4 +1,10 @@
-import { preferencesId, preferencesSchema, type Language, type Preferences } from '@notebook/model';
+import {
+  preferencesId,
+  preferencesSchema,
+  type Language,
+  type Preferences,
+  type PsalmNumbering,
+} from '@notebook/model';
 import type { Replica } from '../../replica';
 import type { DeviceSettings } from './DeviceSettings';
 
@@ -16,6 +22,10 @@ export class PreferencesStore {
 
   get language(): Language {
     return this.values.locale ?? this.device.language;
+  }
+
+  get psalms(): PsalmNumbering {
+    return this.values.psalmNumbering ?? 'hebrew';
   }
 
   update(changes: Partial<Omit<Preferences, 'id' | 'updatedAt'>>): void {

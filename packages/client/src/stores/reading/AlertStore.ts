@@ -67,10 +67,10 @@ export class AlertStore {
     if (this.permission === null) return undefined;
     const { time } = this;
     if (this.permission !== 'granted' || time === null) return null;
-    const { language } = this.workspace.preferences;
+    const { language, psalms } = this.workspace.preferences;
     const readings = this.reading.active.slice(0, plansNamed).map(({ plan, standing }) => ({
       plan: plan.title[language],
-      passage: chaptersLabel(standing.next?.chapters ?? [], language),
+      passage: chaptersLabel(standing.next?.chapters ?? [], language, psalms),
     }));
     return readings.length > 0 ? { time, language, readings } : null;
   }

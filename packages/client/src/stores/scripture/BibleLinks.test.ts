@@ -60,15 +60,17 @@ test('a forbidden template that arrived by sync is never opened', async () => {
 test('which Bible is asked after the first link, and the answer sets canon and translation', async () => {
   const { bibleLinks, preferences, opened } = await phoneWith();
   preferences.update({ locale: 'pt' });
-  expect(bibleLinks.asksWhichBible).toBe(false);
+  expect(bibleLinks.question).toBeNull();
   await bibleLinks.open(sampleReference);
-  expect(bibleLinks.asksWhichBible).toBe(true);
+  expect(bibleLinks.question).toBe('bible');
 
   bibleLinks.chooseBible(73);
   await bibleLinks.open(sampleReference);
   expect(preferences.values.canonSize).toBe(73);
   expect(opened[1]).toBe('https://www.bible.com/bible/4542/JHN.3.16');
-  expect(bibleLinks.asksWhichBible).toBe(false);
+  expect(bibleLinks.question).toBe('psalms');
+  preferences.update({ psalmNumbering: 'greek' });
+  expect(bibleLinks.question).toBeNull();
 });
 
 test('which Bible is not asked twice, nor of someone who has chosen', async () => {
@@ -78,6 +80,6 @@ test('which Bible is not asked twice, nor of someone who has chosen', async () =
   chosen.bibleLinks.choose('bible-gateway', { thisDeviceOnly: false });
   for (const { bibleLinks } of [declining, chosen]) {
     await bibleLinks.open(sampleReference);
-    expect(bibleLinks.asksWhichBible).toBe(false);
+    expect(bibleLinks.question).toBeNull();
   }
 });

@@ -6,6 +6,7 @@ import {
   defaultReader,
   findBibleApp,
   translationFor,
+  translationReadIn,
   webLink,
   type BibleApp,
   type CanonSize,
@@ -75,11 +76,27 @@ export class BibleLinks {
     return this.device.get('bibleAppId') !== null;
   }
 
-  /** Never for someone who has chosen an app or a translation, here or on another device. */
-  get asksWhichBible(): boolean {
+  /** What is to be asked now. Never what was chosen already, here or on another device. */
+  get question(): 'bible' | 'psalms' | null {
+    if (this.device.get('bibleQuestion') !== 'due') return null;
     const { bibleAppId, translationId } = this.preferences.values;
-    const hasChosen = this.choiceIsForThisDevice || bibleAppId !== null || translationId !== null;
-    return this.device.get('bibleQuestion') === 'due' && !hasChosen;
+    if (!this.choiceIsForThisDevice && !bibleAppId && !translationId) return 'bible';
+    return this.lacksPsalms ? 'psalms' : null;
+  }
+
+  /** Only Catholic Bibles and missals number the psalms another way. */
+  get psalmsMatter(): boolean {
+    const app = findBibleApp(this.appId) ?? defaultReader;
+    return (
+      this.preferences.values.canonSize === 73 ||
+      this.preferences.psalms !== 'hebrew' ||
+      (translationFor(app, this.reader) ?? translationReadIn(app, this.reader) ?? app).catholic ===
+        true
+    );
+  }
+
+  get lacksPsalms(): boolean {
+    return this.psalmsMatter && !this.preferences.values.psalmNumbering;
   }
 
   raiseBibleQuestion(): void {

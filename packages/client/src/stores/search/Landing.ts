@@ -33,7 +33,8 @@ export class Landing {
     this.aim = null;
     const { ranges, best } = matchesIn(note, query);
     if (ranges.length === 0) return null;
-    const passages = query.passages.map((each) => referenceLabel(each, this.preferences.language));
+    const { language, psalms } = this.preferences;
+    const passages = query.passages.map((each) => referenceLabel(each, language, psalms));
     return { ranges, first: Math.max(best, 0), label: [query.words, ...passages].join(' ').trim() };
   }
 }

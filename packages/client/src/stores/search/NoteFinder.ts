@@ -66,7 +66,7 @@ export class NoteFinder<N extends ReferencedText> {
     const { preferences, ports, searchables } = this.workspace;
     this.cancelSweep?.();
     if (!text) return this.settle({ notes: all, query: null }, text);
-    const query = parseQuery(text, preferences.language);
+    const query = parseQuery(text, preferences.language, preferences.psalms);
     // When only the notes changed, cutting the list back to its start would lose the reader's place.
     const isNew = text !== this.settledText;
     const notes: N[] = [];

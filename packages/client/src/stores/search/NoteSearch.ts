@@ -77,7 +77,8 @@ export class NoteSearch {
   }
 
   get query(): Query {
-    return parseQuery(this.text, this.workspace.preferences.language);
+    const { language, psalms } = this.workspace.preferences;
+    return parseQuery(this.text, language, psalms);
   }
 
   /** A chosen label that was merged stands for the one it became, and a deleted one for none. */

@@ -1,6 +1,7 @@
 import {
   builtInTemplates,
   cleanText,
+  findNamedReferences,
   nameKey,
   noteLimits,
   templateBodyOf,
@@ -79,7 +80,14 @@ export class TemplateStore {
   }
 
   /** It replaces the user's own of that name. Returns the way to undo. */
-  save(name: string, { body, language }: Pick<Note, 'body' | 'language'>): () => void {
+  save(
+    name: string,
+    {
+      body,
+      language,
+      psalmNumbering = 'hebrew',
+    }: Pick<Note, 'body' | 'language' | 'psalmNumbering'>,
+  ): () => void {
     const { replica, ports } = this.workspace;
     const replaced = this.named(name);
     const id = replaced?.id ?? ports.newId();
@@ -89,6 +97,7 @@ export class TemplateStore {
       name: cleanText(name.trim()),
       body: cleanText(templateBodyOf(body)),
       language,
+      psalmNumbering,
       updatedAt: timestampOf(ports.clock.now()),
     });
     return () => this.putBack(id, replaced);
@@ -113,6 +122,10 @@ export class TemplateStore {
   }
 }
 
-function fieldsOf({ id, body, language }: Template): NoteFields {
-  return { templateId: id, body, language };
+function fieldsOf({ id, body, language, psalmNumbering = 'hebrew' }: Template): NoteFields {
+  // Only a psalm in its text is a reason to overrule the writer's numbering.
+  const citesPsalm = findNamedReferences(body, language, psalmNumbering).some(
+    ({ reference }) => reference.bookCode === 'PSA',
+  );
+  return { templateId: id, body, language, ...(citesPsalm && { psalmNumbering }) };
 }

@@ -63,8 +63,8 @@ export class ThemeStore {
 
   /** Read as the Notebook's search reads: words, phrases, passages and their names. Titles come first. */
   search(text: string): Theme[] {
-    const { language } = this.workspace.preferences;
-    const query = parseQuery(text, language);
+    const { language, psalms } = this.workspace.preferences;
+    const query = parseQuery(text, language, psalms);
     const matching = (partsOf: (theme: Theme) => string[]) =>
       this.all.filter((theme) =>
         matchesQuery(query, {

@@ -29,6 +29,7 @@ export function readOwnMarkdown({ fields, body }: MarkdownParts): SourceNote | u
     pinned: fields.get('pinned'),
     dismissedReferences: textsOf(fields.get('dismissed')),
     ...(fields.has('template') && { templateId: fields.get('template') }),
+    ...(fields.has('psalm-numbering') && { psalmNumbering: fields.get('psalm-numbering') }),
     ...(mainPassage && { mainPassage }),
   });
   if (result.error) return undefined;

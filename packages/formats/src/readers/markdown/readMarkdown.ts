@@ -2,6 +2,7 @@ import {
   foldText,
   isCalendarDate,
   isLanguage,
+  isPsalmNumbering,
   photoPath,
   plainExcerpt,
   readPhotoLine,
@@ -31,6 +32,7 @@ const fieldKeys = {
   passages: /^(?:references?|passages?|scriptures?|referencias?|passagem|pasaje)$/,
   pinned: /^pinned$/,
   language: /^language$/,
+  psalmNumbering: /^psalmnumbering$/,
   bookkeeping: /^(?:notebookid|dismissed|mainpassage|cssclass(?:es)?|latitude|longitude|altitude)$/,
 };
 
@@ -91,6 +93,11 @@ function noteOf(
   const named = isCalendarDate(dayInName) ? readDate(dayInName) : undefined;
   const undated = !(studied ?? created ?? updated ?? named);
   const [language] = fields.language ?? [];
+  const [psalmNumbering] = fields.psalmNumbering ?? [];
+  const own = {
+    ...(isLanguage(language) && { language }),
+    ...(isPsalmNumbering(psalmNumbering) && { psalmNumbering }),
+  };
   new Set(attachments).forEach((name) => findings.skip(name, 'attachment', title || stem));
 
   return sourceNote({
@@ -106,7 +113,7 @@ function noteOf(
     series: fields.series,
     passages: (fields.passages ?? []).map((passage) => passage.trim()),
     pinned: /^(?:true|yes)$/i.test(fields.pinned?.[0] ?? ''),
-    ...(isLanguage(language) && { own: { language } }),
+    ...(Object.keys(own).length > 0 && { own }),
   });
 }
 

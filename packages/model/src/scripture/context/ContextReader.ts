@@ -1,11 +1,12 @@
 import type { Language } from '../../text';
 import { findBook } from '../canon';
+import { fromNumbering, versesBeside, type PsalmNumbering } from '../psalms/psalmNumbering';
 import { chapterReference, referenceExists, type Reference } from '../reference';
 import { foldWord } from '../scanner/characters';
 import type { FoundReference } from '../scanner/scanText';
 import { Anchors, nearby, reach, same } from './Anchors';
 import { booksNamedIn } from './booksNamedIn';
-import { citationOf, isHeading, versesAt, type Citation } from './citation';
+import { citationOf, isHeading, versesAt, type Citation, type LoneVerses } from './citation';
 import * as clues from './clues';
 import { mayBeSung, mayBeTime } from './isLookalike';
 import type { Mention } from './Mention';
@@ -25,7 +26,10 @@ export class ContextReader {
   private isOnSong = false;
   private hasBareRanges = false;
 
-  constructor(private readonly language: Language) {}
+  constructor(
+    private readonly language: Language,
+    private readonly psalms?: PsalmNumbering,
+  ) {}
 
   startLine(text: string, line: number): void {
     this.text = text;
@@ -68,8 +72,9 @@ export class ContextReader {
     if (!anchor) return [];
     const placed: FoundReference[] = [];
     for (const { start, end, reference: numbers } of mention.items) {
-      const chapter = numbers.chapter || anchor.chapter;
-      const reference = { ...numbers, bookCode: anchor.bookCode, chapter };
+      const reference = numbers.chapter
+        ? fromNumbering({ ...numbers, bookCode: anchor.bookCode }, this.psalms)
+        : versesBeside(anchor, numbers, this.psalms);
       if (!referenceExists(reference)) break;
       placed.push({ start, end, reference, inContext: true });
     }
@@ -78,8 +83,12 @@ export class ContextReader {
     return placed;
   }
 
+  private versesOf({ first }: Mention): LoneVerses {
+    return { ...first.reference, psalms: this.psalms };
+  }
+
   private placeVerses(mention: Mention): Reference | null {
-    const verses = mention.first.reference;
+    const verses = this.versesOf(mention);
     const { last } = this.anchors;
     if (!last || verses.chapterEnd) return null;
     if (!mention.label) {
@@ -103,8 +112,9 @@ export class ContextReader {
   }
 
   /** Verses that follow a reference on its line. */
-  private placeAfter(last: Citation, { start, first }: Mention): Reference | null {
-    const verses = first.reference;
+  private placeAfter(last: Citation, mention: Mention): Reference | null {
+    const { start } = mention;
+    const verses = this.versesOf(mention);
     const home = this.anchors.home(verses);
     const words = clues.wordsBefore(this.text, start);
     const inside = versesAt(last.reference, verses);
@@ -126,7 +136,10 @@ export class ContextReader {
     const { start, first } = mention;
     if (this.isOnOtherWork && !first.verse) return null;
     const within = (bookCode: string | undefined) => {
-      const reference = { ...first.reference, bookCode: bookCode ?? '' };
+      const reference = fromNumbering(
+        { ...first.reference, bookCode: bookCode ?? '' },
+        this.psalms,
+      );
       return referenceExists(reference) ? reference : null;
     };
     const { last, book } = this.anchors;

@@ -1,3 +1,4 @@
+import { versesBeside, type PsalmNumbering } from '../psalms/psalmNumbering';
 import { referenceExists, type Reference } from '../reference';
 import { referenceSpan } from '../referenceSpan';
 import type { FoundReference } from '../scanner/scanText';
@@ -11,6 +12,11 @@ export interface Citation extends FoundReference {
   role: Role;
   /** It stands in brackets. */
   isAside: boolean;
+}
+
+/** Verses that lack their chapter, and how they are counted should it be a psalm. */
+export interface LoneVerses extends Reference {
+  psalms?: PsalmNumbering;
 }
 
 const heading = /^\s*(?:#{1,6} |\*\*[^*]+\*\*:?\s*$)/;
@@ -57,12 +63,15 @@ export function lengthOf(reference: Reference): number {
 }
 
 /** The verses in the anchor's chapter, if they start within `margin` verses of the anchor. */
-export function versesAt(anchor: Reference, verses: Reference, margin = 0): Reference | null {
-  const { bookCode, chapter, chapterEnd = chapter } = anchor;
+export function versesAt(anchor: Reference, verses: LoneVerses, margin = 0): Reference | null {
+  const { chapter, chapterEnd = chapter } = anchor;
   if (chapterEnd > chapter + 1) return null;
   const { from, to } = referenceSpan(anchor);
   const fitting = [...new Set([chapter, chapterEnd])]
-    .map((each) => ({ ...verses, bookCode, chapter: each }))
+    .flatMap((each) => {
+      const placed = versesBeside({ ...anchor, chapter: each }, verses, verses.psalms);
+      return placed.chapter === each ? placed : [];
+    })
     .filter((placed) => {
       const at = referenceSpan(placed).from;
       return referenceExists(placed) && at >= from - margin && at <= to + margin;

@@ -1,4 +1,5 @@
 import type { Language } from '../../text';
+import type { PsalmNumbering } from '../psalms/psalmNumbering';
 import type { Reference } from '../reference';
 import { referenceLabel } from '../referenceLabel';
 import type { FoundReference } from '../scanner/scanText';
@@ -11,6 +12,7 @@ export function correctReference(
   { start, end }: FoundReference,
   meant: Reference,
   language: Language,
+  psalms?: PsalmNumbering,
 ): { start: number; end: number; text: string } {
-  return { start, end, text: referenceLabel(meant, language) };
+  return { start, end, text: referenceLabel(meant, language, psalms) };
 }

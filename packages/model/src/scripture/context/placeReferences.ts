@@ -1,4 +1,5 @@
 import type { Language } from '../../text';
+import type { PsalmNumbering } from '../psalms/psalmNumbering';
 import { referenceKey, type Reference } from '../reference';
 import type { FoundReference } from '../scanner/scanText';
 import { ContextReader } from './ContextReader';
@@ -7,6 +8,7 @@ import type { Line } from './readLine';
 /** What a note says of its references outside its text. A `Note` is one. */
 export interface NoteContext {
   language: Language;
+  psalmNumbering?: PsalmNumbering;
   references?: readonly Reference[];
   dismissedReferences?: readonly string[];
   mainPassage?: Reference | null;
@@ -18,7 +20,7 @@ export function placeReferences(lines: readonly Line[], note: NoteContext): Foun
   const dismissed = new Set(note.dismissedReferences);
   const picked = new Set(references.map(referenceKey));
   const isKept = (found: FoundReference) => !isDismissed(found, dismissed);
-  const reader = new ContextReader(language);
+  const reader = new ContextReader(language, note.psalmNumbering);
   let lastMention = lines.length - 1;
   while (lines[lastMention]?.mentions.length === 0) lastMention--;
 

@@ -1,4 +1,5 @@
 import type { Language } from '../../text';
+import type { PsalmNumbering } from '../psalms/psalmNumbering';
 import { spelledNumbersIn } from '../scanner/candidates';
 import { proseScan } from '../scanner/Scan';
 import { scanText, type FoundReference } from '../scanner/scanText';
@@ -16,7 +17,7 @@ export interface Line {
 
 const none: never[] = [];
 
-export function readLines(text: string, language: Language): Line[] {
+export function readLines(text: string, language: Language, psalms?: PsalmNumbering): Line[] {
   const starts = numberStarts(text);
   let [lineStart, next] = [0, 0];
   return text.split('\n').map((line) => {
@@ -24,13 +25,18 @@ export function readLines(text: string, language: Language): Line[] {
     while (next < starts.length && starts[next]! < lineStart + line.length)
       inLine.push(starts[next++]! - lineStart);
     lineStart += line.length + 1;
-    return readLine(line, language, inLine);
+    return readLine(line, language, psalms, inLine);
   });
 }
 
-export function readLine(text: string, language: Language, starts = numberStarts(text)): Line {
+export function readLine(
+  text: string,
+  language: Language,
+  psalms?: PsalmNumbering,
+  starts = numberStarts(text),
+): Line {
   if (starts.length === 0) return { text, named: none, doubted: none, mentions: none };
-  const scan = proseScan(text, language);
+  const scan = proseScan(text, language, psalms);
   const doubted: FoundReference[] = [];
   const named = scanText(scan, doubted);
   return { text, named, doubted, mentions: findMentions(scan, starts, named, doubted) };

@@ -1,13 +1,16 @@
 import { versesIn, type Book } from '../canon';
+import { lastVerseOf } from '../psalms/psalmNumbering';
+import { meantPsalm, psalmNumber } from '../psalms/typedPsalm';
 import type { Reference } from '../reference';
 import type { Scan } from './Scan';
-import { anchored, wordEnd } from './characters';
 import { closesPhrase, followingOf, opensNextBook } from './following';
 import { stepAfter, type Step } from './steps';
 
 /** One item of a list such as "1:4, 9; 8:12". Its reference is not yet checked against the canon. */
 export interface Passage {
   reference: Reference;
+  /** Its numbers as they stand, which for a psalm may not be the stored ones. */
+  typed: Reference;
   first: Step;
   /** The step from chapter to verse, where the passage has one of its own. */
   verse: Step | null;
@@ -18,6 +21,8 @@ export interface Passage {
 export class NumberReader {
   /** The mark that this reference puts before a verse. The other marks then separate items. */
   private verseMark = '';
+  /** The number of the chapter that listed verses are in. */
+  private chapterStep: Step | undefined;
 
   constructor(
     private readonly scan: Scan,
@@ -25,7 +30,7 @@ export class NumberReader {
   ) {}
 
   first(typed: Step): Passage {
-    const step = this.book.code === 'PSA' ? psalmNumber(this.scan.text, typed) : typed;
+    const step = this.book.code === 'PSA' ? psalmNumber(this.scan, typed) : typed;
     const verse = this.verseAfter(step);
     if (verse) return this.passage(step.value, step, verse);
     const isVerse =
@@ -43,9 +48,9 @@ export class NumberReader {
   }
 
   next(previous: Passage): Passage | null {
-    const step = stepAfter(this.scan.text, previous.last);
+    const step = this.numberAfter(previous.last);
     if (!step || !this.isListed(step, previous)) return null;
-    const { chapter, chapterEnd = chapter, verseStart, verseEnd } = previous.reference;
+    const { chapter, chapterEnd = chapter, verseStart, verseEnd } = previous.typed;
     const verse = step.unit === 'verse' ? null : this.verseOfListed(step, verseStart !== null);
     if (verse) return opensNextBook(this.scan, step) ? null : this.passage(step.value, step, verse);
     if (!this.standsAlone(step)) return null;
@@ -67,16 +72,27 @@ export class NumberReader {
       verseStart: verse && verse.value,
       verseEnd: null,
     };
-    const passage = {
+    const passage: Passage = {
       reference,
+      typed: reference,
       first,
       verse: verse === first ? null : verse,
       last: verse ?? first,
     };
     if (passage.verse && !this.verseMark) this.verseMark = passage.verse.joint;
-    const end = stepAfter(this.scan.text, passage.last);
+    const end = this.numberAfter(passage.last);
     if (end?.joint === 'range') this.extend(passage, end);
+    if (verse !== first) this.chapterStep = first;
+    if (this.book.code === 'PSA')
+      passage.reference = meantPsalm(this.scan, reference, this.chapterStep ?? first, passage.last);
     return passage;
+  }
+
+  /** In the Greek numbering, any psalm of a list or a range may have both its numbers. */
+  private numberAfter(previous: Step): Step | null {
+    const step = stepAfter(this.scan.text, previous);
+    const isGreekPsalm = this.scan.psalms === 'greek' && this.book.code === 'PSA';
+    return step && isGreekPsalm ? psalmNumber(this.scan, step) : step;
   }
 
   private extend(passage: Passage, end: Step): void {
@@ -184,7 +200,7 @@ export class NumberReader {
 
   private isListed(step: Step, previous: Passage): boolean {
     if (step.joint === ',' || step.joint === ';' || step.joint === 'and') return true;
-    const { verseStart, verseEnd } = previous.reference;
+    const { verseStart, verseEnd } = previous.typed;
     if ((step.joint === '.' || step.joint === '(') && verseStart !== null) {
       const goesUp = step.value >= (verseEnd ?? verseStart + 1);
       const goesOn =
@@ -212,21 +228,11 @@ export class NumberReader {
   }
 
   private hasVerse(chapter: Step, verse: Step): boolean {
-    return verse.value >= 1 && verse.value <= (versesIn(this.book.code, chapter.value) ?? 0);
+    const { code } = this.book;
+    const last =
+      code === 'PSA' ? lastVerseOf(chapter.value, this.scan.psalms) : versesIn(code, chapter.value);
+    return verse.value >= 1 && verse.value <= (last ?? 0);
   }
-}
-
-/** Psalters letter the settings of a long psalm up to "119w". */
-const settingAt = anchored(`[gi-w]${wordEnd}`, 'i');
-const otherNumberAt = anchored(` ?\\((\\d{1,3})\\)`);
-
-/** Missals give a psalm both its numbers, "Sl 22(23)". Bible apps go by the higher one. */
-function psalmNumber(text: string, step: Step): Step {
-  if (step.glued && settingAt(text, step.end)) return { ...step, end: step.end + 1, glued: false };
-  const match = otherNumberAt(text, step.end);
-  if (!match || Math.abs(+match[1]! - step.value) !== 1) return step;
-  const end = step.end + match[0].length;
-  return { ...step, value: Math.max(+match[1]!, step.value), digitsEnd: end, end, next: undefined };
 }
 
 /** "Psalm 119:105-12" ends at verse 112. */

@@ -1,4 +1,5 @@
 import type { Language } from '../../text';
+import type { PsalmNumbering } from '../psalms/psalmNumbering';
 import { proseScan } from './Scan';
 import { scanText, type FoundReference } from './scanText';
 
@@ -6,6 +7,10 @@ import { scanText, type FoundReference } from './scanText';
  * The references that name their book, for text that is no whole note. Each depends on its own
  * line alone. Full names are read in every language and abbreviations in `language`.
  */
-export function findNamedReferences(text: string, language: Language): FoundReference[] {
-  return scanText(proseScan(text, language));
+export function findNamedReferences(
+  text: string,
+  language: Language,
+  psalms?: PsalmNumbering,
+): FoundReference[] {
+  return scanText(proseScan(text, language, psalms));
 }

@@ -1,3 +1,4 @@
+import { versesBeside } from '../psalms/psalmNumbering';
 import { referenceExists, referenceProblem } from '../reference';
 import { compareReferences } from '../referenceSpan';
 import type { Scan } from './Scan';
@@ -83,14 +84,15 @@ function isAfterLabel(scan: Scan, start: number): boolean {
 }
 
 /** "verse 16 of John 3" */
-function takeVersesBefore({ text, floor }: Scan, found: FoundReference): void {
+function takeVersesBefore({ text, floor, psalms }: Scan, found: FoundReference): void {
   const match = versesBefore(text, found.start);
   if (!match || found.reference.chapterEnd || found.start - match[1]!.length < floor) return;
-  const reference = {
+  const verses = {
     ...found.reference,
     verseStart: +match[2]!,
     verseEnd: match[3] ? +match[3] : null,
   };
+  const reference = versesBeside(found.reference, verses, psalms);
   if (!referenceProblem(reference))
     Object.assign(found, { reference, start: found.start - match[1]!.length });
 }

@@ -1,5 +1,5 @@
 import type { NoteDraft } from '@notebook/client';
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { useWorkspace } from '@/components/client';
 import { useShowNotes } from '@/components/passages';
 import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { ReferencePicker } from '@/components/ReferencePicker';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Chip, Text, Touchable, touchTarget, useColors } from '@/ui';
 import { useReferenceActions } from '../chips/useReferenceActions';
@@ -84,7 +84,7 @@ const OtherNotes = observer(function OtherNotes({ reference, noteId }: OtherNote
 
 function Correction({ taken, surface }: { taken: Reference; surface: Surface }): ReactNode {
   const { t } = useTranslation();
-  const passage = referenceLabel(taken, useLanguage());
+  const passage = useReferenceLabel()(taken);
   const [picking, setPicking] = useState(false);
 
   function correct([meant]: Reference[]) {

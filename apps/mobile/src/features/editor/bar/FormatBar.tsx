@@ -1,5 +1,10 @@
 import type { InsertedReferences } from '@notebook/client';
-import { referenceLabel, type Language, type Reference } from '@notebook/model';
+import {
+  referenceLabel,
+  type Language,
+  type PsalmNumbering,
+  type Reference,
+} from '@notebook/model';
 import Bold from 'lucide-react-native/icons/bold';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
@@ -56,6 +61,7 @@ interface FormatBarProps {
   inserted: InsertedReferences;
   /** The note's, so that an inserted reference reads back as itself. */
   language: Language;
+  psalms: PsalmNumbering | undefined;
   /** The picker opens there. */
   near: Reference | null;
 }
@@ -64,6 +70,7 @@ export const FormatBar = memo(function FormatBar({
   surface,
   inserted,
   language,
+  psalms,
   near,
 }: FormatBarProps): ReactNode {
   const { t } = useTranslation();
@@ -77,7 +84,9 @@ export const FormatBar = memo(function FormatBar({
 
   function insert(references: Reference[]) {
     inserted.add(references);
-    surface.insert(references.map((reference) => referenceLabel(reference, language)).join('; '));
+    surface.insert(
+      references.map((reference) => referenceLabel(reference, language, psalms)).join('; '),
+    );
     focusAfterPicker(surface);
   }
 

@@ -1,9 +1,9 @@
 import type { NoteDraft } from '@notebook/client';
-import { dismissedExcept, parseReferenceKey, referenceKey, referenceLabel } from '@notebook/model';
+import { dismissedExcept, parseReferenceKey, referenceKey } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Sheet, Text } from '@/ui';
 
@@ -18,7 +18,7 @@ export const DismissedSheet = observer(function DismissedSheet({
   onClose,
 }: DismissedSheetProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const dismissed = draft.note.dismissedReferences.flatMap((key) => parseReferenceKey(key) ?? []);
   return (
     <Sheet title={t('scripture.dismissed.title')} onClose={onClose}>
@@ -26,7 +26,7 @@ export const DismissedSheet = observer(function DismissedSheet({
         {t(dismissed.length > 0 ? 'scripture.dismissed.hint' : 'scripture.dismissed.none')}
       </Text>
       {dismissed.map((reference) => {
-        const passage = referenceLabel(reference, language);
+        const passage = referenceLabel(reference);
         return (
           <View key={referenceKey(reference)} style={styles.row}>
             <Text style={styles.passage}>{passage}</Text>

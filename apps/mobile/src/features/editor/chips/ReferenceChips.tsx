@@ -1,5 +1,5 @@
 import type { NoteDraft } from '@notebook/client';
-import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import { referenceKey, type Reference } from '@notebook/model';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,7 +9,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { ReferenceLabel } from '@/components/references/ReferenceLabel';
 import { ReferencePicker } from '@/components/ReferencePicker';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import {
   Chip,
@@ -39,7 +39,7 @@ export const ReferenceChips = observer(function ReferenceChips({
   draft: NoteDraft;
 }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const wide = useWide();
   const textScale = useTextScale();
   const window = useWindowDimensions();
@@ -51,7 +51,7 @@ export const ReferenceChips = observer(function ReferenceChips({
 
   const hasArrow = (at: number) => at === 0 || wide;
   const widthOf = (chip: Reference, at: number) =>
-    referenceLabel(chip, language).length * letterWidth * textScale +
+    referenceLabel(chip).length * letterWidth * textScale +
     padding[hasArrow(at) ? 'withArrow' : 'plain'];
   const fitting = chipsThatFit(chips.slice(0, mostShown).map(widthOf), chips.length, rowWidth);
   const folded = chips.length - fitting;

@@ -1,10 +1,10 @@
-import { referenceKey, referenceLabel, type Reference } from '@notebook/model';
+import { referenceKey, type Reference } from '@notebook/model';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ReferenceChip } from '@/components/references/ReferenceChip';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Sheet, type MenuItem } from '@/ui';
 
@@ -24,7 +24,7 @@ export function ReferencesSheet({
   onClose,
 }: ReferencesSheetProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   return (
     <Sheet scroll={false} title={t('editor.references.title')} onClose={onClose}>
       <FlatList
@@ -34,7 +34,7 @@ export function ReferencesSheet({
         initialNumToRender={16}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => {
-          const passage = referenceLabel(item, language);
+          const passage = referenceLabel(item);
           const { label, onPress } = removalOf(item);
           return (
             <View style={styles.row}>

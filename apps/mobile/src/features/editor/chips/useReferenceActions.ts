@@ -3,13 +3,12 @@ import {
   dismissedExcept,
   noteLimits,
   referenceKey,
-  referenceLabel,
   withoutChip,
   type Reference,
 } from '@notebook/model';
 import X from 'lucide-react-native/icons/x';
 import { useWorkspace } from '@/components/client';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useToast, type MenuItem } from '@/ui';
 import { useNoteField } from '../useNoteField';
@@ -30,7 +29,7 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
   const { t } = useTranslation();
   const { notes } = useWorkspace();
   const toast = useToast();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const pickedKeys = useNoteField(draft, 'references').map(referenceKey);
   const chosenMain = useNoteField(draft, 'mainPassage');
 
@@ -73,7 +72,7 @@ export function useReferenceActions(draft: NoteDraft): ReferenceActions {
       draft.update({ ...choices, dismissedReferences });
       toast({
         message: t(picked ? 'editor.references.removed' : 'editor.references.dismissed', {
-          passage: referenceLabel(reference, language),
+          passage: referenceLabel(reference),
         }),
         action: { label: t('common.undo'), onPress: undo },
       });

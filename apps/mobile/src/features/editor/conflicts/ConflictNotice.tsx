@@ -47,6 +47,7 @@ export const ConflictNotice = observer(function ConflictNotice({
         <ConflictSheet
           conflict={conflicts[0]}
           language={draft.note.language}
+          psalms={draft.note.psalmNumbering}
           after={count - 1}
           onChoose={(choice) => draft.settle(conflicts[0]!, choice)}
           onClose={() => setChoosing(false)}

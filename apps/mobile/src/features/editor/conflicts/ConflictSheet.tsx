@@ -4,6 +4,7 @@ import {
   type ConflictChoice,
   type Language,
   type NoteConflict,
+  type PsalmNumbering,
 } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { FormattedText } from '@/components/FormattedText';
@@ -14,6 +15,7 @@ import { Wording } from './Wording';
 interface ConflictSheetProps {
   conflict: NoteConflict;
   language: Language;
+  psalms: PsalmNumbering | undefined;
   /** How many more there are. */
   after: number;
   onChoose(choice: ConflictChoice): void;
@@ -23,6 +25,7 @@ interface ConflictSheetProps {
 export function ConflictSheet({
   conflict,
   language,
+  psalms,
   after,
   onChoose,
   onClose,
@@ -32,7 +35,7 @@ export function ConflictSheet({
   // Where the words are the same, it is their look that is chosen.
   const form = (side: 0 | 1, text: string, other: string) =>
     first === second ? (
-      <FormattedText text={conflict.forms[side]} language={language} />
+      <FormattedText text={conflict.forms[side]} language={language} psalmNumbering={psalms} />
     ) : (
       <Wording text={text} other={other} />
     );

@@ -1,11 +1,10 @@
 import type { NoteDraft } from '@notebook/client';
-import { referenceLabel } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { ReferenceLabel } from '@/components/references/ReferenceLabel';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Text, textSize, Touchable, touchTarget } from '@/ui';
 import { passagesOf } from '../chips/passagesOf';
@@ -14,7 +13,7 @@ import { passagesOf } from '../chips/passagesOf';
 export const FoldedHead = observer(function FoldedHead({ draft }: { draft: NoteDraft }): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const { main } = passagesOf(draft);
   const title = draft.title.trim();
   return (
@@ -31,7 +30,7 @@ export const FoldedHead = observer(function FoldedHead({ draft }: { draft: NoteD
       </Text>
       {main && (
         <Touchable onPress={() => void bibleLinks.open(main)} style={styles.passage}>
-          <ReferenceLabel small label={referenceLabel(main, language)} />
+          <ReferenceLabel small label={referenceLabel(main)} />
         </Touchable>
       )}
     </View>

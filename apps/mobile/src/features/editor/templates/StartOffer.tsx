@@ -1,12 +1,12 @@
 import type { NoteDraft } from '@notebook/client';
-import { firstGapIn, referenceLabel } from '@notebook/model';
+import { firstGapIn } from '@notebook/model';
 import Layers from 'lucide-react-native/icons/layers';
 import { when } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, Chip } from '@/ui';
 import type { Surface } from '../surface';
@@ -55,7 +55,7 @@ export const StartOffer = observer(function StartOffer({
 const NextParts = observer(function NextParts({ draft }: { draft: NoteDraft }): ReactNode {
   const { t } = useTranslation();
   const { seriesParts } = useWorkspace();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const due = seriesParts.placeOf(draft.note) ? [] : seriesParts.dueOn(draft.note.studyDate);
   if (due.length === 0) return null;
   return (
@@ -66,7 +66,7 @@ const NextParts = observer(function NextParts({ draft }: { draft: NoteDraft }): 
           <Chip
             key={next.series.id}
             icon={Layers}
-            label={next.passage ? `${part} · ${referenceLabel(next.passage, language)}` : part}
+            label={next.passage ? `${part} · ${referenceLabel(next.passage)}` : part}
             onPress={() => seriesParts.continueIn(draft, next)}
           />
         );

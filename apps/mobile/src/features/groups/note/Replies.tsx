@@ -96,7 +96,12 @@ const ReplyItem = observer(function ReplyItem({
             />
           </View>
         </View>
-        <FormattedText text={reply.body} language={reply.language} size={15} />
+        <FormattedText
+          text={reply.body}
+          language={reply.language}
+          psalmNumbering={reply.psalmNumbering}
+          size={15}
+        />
       </View>
     </View>
   );

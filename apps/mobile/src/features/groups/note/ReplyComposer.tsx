@@ -5,6 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRules } from '@/components/community';
+import { usePsalms } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { centeredColumn, IconButton, Input, Text, useColors, usePageInsets } from '@/ui';
@@ -24,6 +25,7 @@ export const ReplyComposer = observer(function ReplyComposer({
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
+  const psalms = usePsalms();
   const { bottom } = usePageInsets();
   const { busy, problem, setProblem, run } = useCommand();
   const { underRules, rulesDialog } = useRules();
@@ -75,7 +77,7 @@ export const ReplyComposer = observer(function ReplyComposer({
             color="onAccent"
             aria-busy={busy}
             disabled={busy || body.trim() === '' || excess > 0}
-            onPress={() => underRules(() => run(() => thread.send(language).then(onSent)))}
+            onPress={() => underRules(() => run(() => thread.send(language, psalms).then(onSent)))}
             style={{ backgroundColor: colors.accent }}
           />
         </View>

@@ -65,6 +65,7 @@ export const SharedNoteText = observer(function SharedNoteText({
             text={note.body}
             photosFrom={photoSourceOf(note)}
             language={note.language}
+            psalmNumbering={note.psalmNumbering}
             title={note.title}
             references={note.references}
             mainPassage={note.mainPassage}

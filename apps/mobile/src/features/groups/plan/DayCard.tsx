@@ -1,5 +1,5 @@
 import type { GroupStore } from '@notebook/client';
-import { chapterKeyOf, chaptersLabel, referenceLabel } from '@notebook/model';
+import { chapterKeyOf } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { goTo } from '@/components/navigation';
+import { useChaptersLabel, useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Card, Text, useToast } from '@/ui';
@@ -22,6 +23,7 @@ interface DayCardProps {
 
 export function DayCard({ group, day }: DayCardProps): ReactNode {
   const language = useLanguage();
+  const chaptersLabel = useChaptersLabel();
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -31,7 +33,7 @@ export function DayCard({ group, day }: DayCardProps): ReactNode {
         <Text variant="caption" color="muted">
           {day.when}
         </Text>
-        <Text variant="display">{chaptersLabel(day.chapters, language)}</Text>
+        <Text variant="display">{chaptersLabel(day.chapters)}</Text>
       </View>
       {day.reading ? <ReadingActions day={day} /> : <JoinPlan group={group} day={day} />}
     </Card>
@@ -40,7 +42,8 @@ export function DayCard({ group, day }: DayCardProps): ReactNode {
 
 function ReadingActions({ day: { plan, unread } }: { day: GroupDay }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
+  const chaptersLabel = useChaptersLabel();
   const { reading, readingPrompt } = useWorkspace();
   const toast = useToast();
   const [next] = unread;
@@ -49,7 +52,7 @@ function ReadingActions({ day: { plan, unread } }: { day: GroupDay }): ReactNode
     const undo = reading.mark(plan.id, unread.map(chapterKeyOf), true);
     const action = { label: t('common.undo'), onPress: undo };
     toast({
-      message: t('groups.plan.marked', { chapters: chaptersLabel(unread, language) }),
+      message: t('groups.plan.marked', { chapters: chaptersLabel(unread) }),
       action,
     });
   }
@@ -58,7 +61,7 @@ function ReadingActions({ day: { plan, unread } }: { day: GroupDay }): ReactNode
     <>
       {next ? (
         <Button
-          label={t('groups.plan.read', { chapter: referenceLabel(next, language) })}
+          label={t('groups.plan.read', { chapter: referenceLabel(next) })}
           trailingIcon={ArrowUpRight}
           onPress={() => readingPrompt.open(plan.id, next)}
         />

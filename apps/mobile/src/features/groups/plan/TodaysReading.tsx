@@ -1,12 +1,11 @@
 import type { GroupStore } from '@notebook/client';
-import { chaptersLabel } from '@notebook/model';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLanguage } from '@/components/useLanguage';
+import { useChaptersLabel } from '@/components/references/useReferenceLabel';
 import { Row, Section } from '@/ui';
 import { useGroupDay } from './useGroupDay';
 
@@ -16,7 +15,7 @@ export const TodaysReading = observer(function TodaysReading({
 }: {
   group: GroupStore;
 }): ReactNode {
-  const language = useLanguage();
+  const chaptersLabel = useChaptersLabel();
   const day = useGroupDay(group);
   if (!day?.isToday) return null;
   return (
@@ -25,7 +24,7 @@ export const TodaysReading = observer(function TodaysReading({
         <Row
           chevron
           icon={day.unread.length === 0 ? CircleCheck : BookOpen}
-          label={chaptersLabel(day.chapters, language)}
+          label={chaptersLabel(day.chapters)}
           detail={day.when}
           onPress={() => router.setParams({ tab: 'plan' })}
         />

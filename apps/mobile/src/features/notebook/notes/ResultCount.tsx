@@ -1,20 +1,19 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { announce, Text } from '@/ui';
 
 export const ResultCount = observer(function ResultCount(): ReactNode {
   const { t } = useTranslation();
   const { search, notebook, sync } = useWorkspace();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const count = search.results.length;
   const { passages, named, rankedBy } = search.query;
-  const labelOf = (all: Reference[]) =>
-    all.map((each) => referenceLabel(each, language)).join('; ');
+  const labelOf = (all: Reference[]) => all.map((each) => referenceLabel(each)).join('; ');
   const passage = labelOf(passages);
   // A name also finds the notes that only have its words, so its passage is merely shown.
   const meant = !passage && named && rankedBy.length > 0 ? ` · ${labelOf(named.passages)}` : '';

@@ -1,6 +1,6 @@
-import { chapterReference, referenceKey, referenceLabel } from '@notebook/model';
+import { chapterReference, referenceKey } from '@notebook/model';
 import { memo, type ReactNode } from 'react';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { NumberCell, useColors } from '@/ui';
 import { useSetPlace } from '../place';
 
@@ -34,7 +34,7 @@ export const ChapterCell = memo(function ChapterCell({
   return (
     <NumberCell
       number={chapter}
-      aria-label={`${referenceLabel(reference, useLanguage())}, ${tally}`}
+      aria-label={`${useReferenceLabel()(reference)}, ${tally}`}
       selected={selected}
       tint={selected ? colors.reference : shade && colors.reference + shade}
       ink={selected ? 'surface' : shade ? 'ink' : 'muted'}

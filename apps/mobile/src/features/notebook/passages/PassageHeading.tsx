@@ -1,12 +1,12 @@
 import type { OnPassage } from '@notebook/client';
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { RelatedSheet } from '@/components/passages';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Chip, ChipRow, Text, useColors } from '@/ui';
 
@@ -19,7 +19,7 @@ export function PassageHeading({
 }): ReactNode {
   const { t } = useTranslation();
   const { bibleLinks } = useWorkspace();
-  const label = referenceLabel(passage, useLanguage());
+  const label = useReferenceLabel()(passage);
   const lists = new Set(found.listItems.map(({ list }) => list.id)).size;
   const [showsRelated, setShowsRelated] = useState(false);
   return (

@@ -1,10 +1,10 @@
-import { referenceLabel, type Reference } from '@notebook/model';
+import type { Reference } from '@notebook/model';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Icon, IconButton, Text, Touchable } from '@/ui';
 
@@ -17,7 +17,7 @@ interface ChapterRowProps {
 
 export function ChapterRow({ chapter, read, onMark, onOpen }: ChapterRowProps): ReactNode {
   const { t } = useTranslation();
-  const label = referenceLabel(chapter, useLanguage());
+  const label = useReferenceLabel()(chapter);
   return (
     <View style={styles.row}>
       {read === undefined ? (

@@ -1,8 +1,8 @@
-import { chapterKeyOf, referenceLabel, type Plan } from '@notebook/model';
+import { chapterKeyOf, type Plan } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui';
@@ -20,7 +20,7 @@ export const DayActions = observer(function DayActions({
   onClose,
 }: DayProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const store = useWorkspace().reading;
   const offerUndo = useUndoToast();
   const standing = store.find(plan.id)?.standing;
@@ -37,7 +37,7 @@ export const DayActions = observer(function DayActions({
     const last = chapters.at(-1)!;
     const undo = store.markUpTo(plan.id, chapterKeyOf(last));
     onClose();
-    offerUndo(t('reading.grid.markedUpTo', { chapter: referenceLabel(last, language) }), undo);
+    offerUndo(t('reading.grid.markedUpTo', { chapter: referenceLabel(last) }), undo);
   }
 
   return (

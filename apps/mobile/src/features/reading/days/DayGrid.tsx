@@ -1,8 +1,8 @@
 import type { PlanReading } from '@notebook/client';
-import { referenceLabel, type Plan, type PlanDay } from '@notebook/model';
+import type { Plan, PlanDay } from '@notebook/model';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useLanguage } from '@/components/useLanguage';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, Text, usePainted } from '@/ui';
 import { DayCells } from './DayCells';
@@ -66,7 +66,7 @@ export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
 
 const BlockCaption = memo(function BlockCaption({ days }: { days: PlanDay[] }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const [first, last] = [days[0]!, days.at(-1)!];
   const ends = new Set([first.chapters[0]!, last.chapters.at(-1)!]);
   return (
@@ -77,7 +77,7 @@ const BlockCaption = memo(function BlockCaption({ days }: { days: PlanDay[] }): 
           : t('reading.grid.range', { first: first.day, last: last.day })}
       </Text>
       <Text variant="caption" color="muted">
-        {[...ends].map((chapter) => referenceLabel(chapter, language)).join(' – ')}
+        {[...ends].map((chapter) => referenceLabel(chapter)).join(' – ')}
       </Text>
     </View>
   );

@@ -1,5 +1,4 @@
 import type { PlanReading } from '@notebook/client';
-import { referenceLabel } from '@notebook/model';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { useOpenDetail } from '@/components/layout/SplitView';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, Card, Divider, Icon, Text, Touchable, touchTarget } from '@/ui';
@@ -59,6 +59,7 @@ export const CompactPlanCard = observer(function CompactPlanCard({
 }: PlanCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const { readingPrompt, community } = useWorkspace();
   const { plan, standing } = reading;
   return (
@@ -68,7 +69,7 @@ export const CompactPlanCard = observer(function CompactPlanCard({
         <GroupLink planId={plan.id} />
         {standing.next && !community.groupReading(plan.id) && (
           <Text variant="caption" color="muted" style={styles.shrinking}>
-            {referenceLabel(standing.next.chapters[0], language)}
+            {referenceLabel(standing.next.chapters[0])}
           </Text>
         )}
         <Button

@@ -4,7 +4,6 @@ import {
   chapterOfKey,
   dateOfDay,
   findBundledPlan,
-  referenceLabel,
   type Plan,
 } from '@notebook/model';
 import { router } from 'expo-router';
@@ -13,6 +12,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
+import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -115,9 +115,9 @@ const UnderWay = observer(function UnderWay({ reading }: { reading: PlanReading 
 
 function Stopped({ reading: { plan, progress } }: { reading: PlanReading }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const referenceLabel = useReferenceLabel();
   const store = useWorkspace().reading;
-  const chapter = progress.lastKey && referenceLabel(chapterOfKey(progress.lastKey), language);
+  const chapter = progress.lastKey && referenceLabel(chapterOfKey(progress.lastKey));
   return (
     <>
       <Text variant="heading">

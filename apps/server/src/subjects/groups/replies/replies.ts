@@ -77,7 +77,8 @@ export async function addReply(
   await tx
     .insertInto('replies')
     .values({
-      ...reply,
+      body: reply.body,
+      language: reply.language,
       share_id: shareId,
       id: place.replyId,
       group_id: seat.id,

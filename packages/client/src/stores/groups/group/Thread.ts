@@ -1,4 +1,10 @@
-import { allPages, cleanText, type Language, type Reply } from '@notebook/model';
+import {
+  allPages,
+  cleanText,
+  type Language,
+  type PsalmNumbering,
+  type Reply,
+} from '@notebook/model';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { SharePlace } from '../../../ports';
 import type { Feed } from './Feed';
@@ -53,10 +59,10 @@ export class Thread {
   }
 
   /** When this fails, the draft stays. */
-  async send(language: Language): Promise<void> {
+  async send(language: Language, psalmNumbering?: PsalmNumbering): Promise<void> {
     const { draft, place } = this;
     if (!draft) return;
-    const reply = { body: draft.body, language };
+    const reply = { body: draft.body, language, psalmNumbering };
     await this.source.link.call((service) => service.sendReply(place, draft.id, reply));
     // Words typed while the reply was on its way begin the next one.
     const typed = this.draft?.body ?? '';

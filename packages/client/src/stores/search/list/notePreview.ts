@@ -4,10 +4,11 @@ import {
   replacePhotoLines,
   type Language,
   type MarkdownBlock,
+  type Numbered,
   type Reference,
 } from '@notebook/model';
 
-interface Previewed {
+interface Previewed extends Numbered {
   title: string;
   body: string;
   language: Language;
@@ -20,10 +21,13 @@ const announcement = /^\s*(?:\p{L}+(?: \p{L}+)?:\s*)?\(?$/u;
 const leadingSigns = /^[\s.,;:)|·–—-]+/;
 
 /** A note's first words for its row, less the title and the passage that the row shows anyway. */
-export function notePreview({ title, body, language }: Previewed, shown?: Reference): string {
+export function notePreview(
+  { title, body, language, psalmNumbering }: Previewed,
+  shown?: Reference,
+): string {
   const words = replacePhotoLines(body, ({ caption }) => caption);
   const start = words.slice(0, readLength).replace(/[\ud800-\udbff]$/, '');
-  const lines = parseMarkdown(start, shown && { language })
+  const lines = parseMarkdown(start, shown && { language, psalmNumbering })
     .map((block) => ({ isHeading: block.kind === 'heading', words: wordsOf(block, shown) }))
     .filter(({ words }) => words !== '' && words !== title.trim());
   // Without a title, a heading at the top is the note's only name.

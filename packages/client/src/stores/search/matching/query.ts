@@ -7,6 +7,7 @@ import {
   referenceSpan,
   type Language,
   type PassageReading,
+  type PsalmNumbering,
   type Reference,
   type Span,
 } from '@notebook/model';
@@ -35,8 +36,8 @@ const quoted = /["“][^"“”]*(?:["”]|$)/g;
 const plain: Record<string, string> = { '’': "'", '\t': ' ', '\u00a0': ' ', '\u202f': ' ' };
 const punctuationAround = /^[,.;:!?¡¿()]+|[,.;:!?()]+$/g;
 
-export function parseQuery(text: string, language: Language): Query {
-  const reading = readPassage(text, language);
+export function parseQuery(text: string, language: Language, psalms?: PsalmNumbering): Query {
+  const reading = readPassage(text, language, psalms);
   if (reading.kind === 'references') return passageQuery(reading.references);
   if (reading.kind === 'problem') return { ...wordQuery(text), problem: reading };
   if (reading.kind === 'book' && text.trim().length >= shortestBookName) {
@@ -46,9 +47,9 @@ export function parseQuery(text: string, language: Language): Query {
   // Quotes ask for the very words, even those that spell a reference or a name.
   const phrases = text.match(quoted) ?? [];
   const unquoted = text.replace(quoted, ' ').trim();
-  const whole = phrases.length > 0 ? readPassage(unquoted, language) : reading;
+  const whole = phrases.length > 0 ? readPassage(unquoted, language, psalms) : reading;
   const [passages, words] =
-    whole.kind === 'references' ? [whole.references, ''] : takePassages(unquoted, language);
+    whole.kind === 'references' ? [whole.references, ''] : takePassages(unquoted, language, psalms);
   const name = findPassageName(termsOf(words), language);
   const named = name && nameOf(name.words, name.references);
   const spans = passages.map(referenceSpan);
@@ -91,8 +92,12 @@ function nameOf(terms: string[], passages: Reference[]): Query['named'] {
   return { terms, passages, spans: passages.map(referenceSpan) };
 }
 
-function takePassages(text: string, language: Language): [passages: Reference[], rest: string] {
-  const found = findNamedReferences(text, language);
+function takePassages(
+  text: string,
+  language: Language,
+  psalms?: PsalmNumbering,
+): [passages: Reference[], rest: string] {
+  const found = findNamedReferences(text, language, psalms);
   const rest = [...found, null].map((next, at) => text.slice(found[at - 1]?.end, next?.start));
   return [found.map(({ reference }) => reference), rest.join(' ')];
 }

@@ -17,6 +17,7 @@ export function inferredAtCaret(state: EditorState): FoundReference | undefined 
 export function correctAtCaret(view: EditorView, meant: Reference): void {
   const found = inferredAtCaret(view.state);
   if (!found) return;
-  const change = correctReference(found, meant, view.state.facet(settings).reading.language);
+  const { language, psalmNumbering } = view.state.facet(settings).reading;
+  const change = correctReference(found, meant, language, psalmNumbering);
   editing((text) => typeText(text, change, change.text))(view);
 }
