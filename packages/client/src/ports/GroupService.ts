@@ -26,7 +26,7 @@ export interface SharePlace {
 export interface GroupService {
   community(): Promise<Community>;
 
-  create(name: string): Promise<Group>;
+  create(name: string, requestId: string): Promise<Group>;
   preview(inviteCode: string): Promise<GroupPreview>;
   join(inviteCode: string): Promise<Group>;
   rename(groupId: string, name: string): Promise<void>;

@@ -14,6 +14,8 @@ export interface Community {
   blocked: Person[];
   suspendedShares: SuspendedShare[];
   friendCode: string;
+  /** Without mail people cannot confirm an address, so requests by email seldom arrive. */
+  sendsMail: boolean;
   /** How to reach whoever runs the server. */
   contact: string | null;
   /** By the server's clock. */

@@ -36,6 +36,14 @@ export interface Group {
   awaits: 'you' | 'owner' | 'friend' | 'operator' | null;
   /** Differs from the cursor of a cached feed when there are changes to fetch. */
   cursor: string;
+  /** Changes whenever the member list may have. */
+  rosterVersion: string;
+}
+
+export interface NewGroup {
+  name: string;
+  /** The same one again makes no second group. */
+  requestId?: string;
 }
 
 export interface Member extends Person {

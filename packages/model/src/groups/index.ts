@@ -3,6 +3,7 @@ export * from './feed';
 export * from './friend';
 export * from './group';
 export * from './inviteCode';
+export * from './namesakes';
 export * from './reply';
 export * from './report';
 export * from './suspension';

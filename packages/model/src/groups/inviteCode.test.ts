@@ -8,6 +8,7 @@ test.each([
   ['look-alike letters', 'AoClDSEb'],
   ['full-width characters', 'Ａ０Ｃ１Ｄ５Ｅ８'],
   ['a pasted invitation', 'Join us: https://notes.example.org/join/A0C1D5E8.'],
+  ['the message around it', 'Add me (https://notes.example.org).\nMy code is A0C1 D5E8.'],
 ])('a code is read despite %s', (_, typed) => {
   expect(readInviteCode(typed)).toBe('A0C1D5E8');
 });

@@ -16,11 +16,14 @@ const lookAlikes: Record<string, string> = {
 };
 
 const codeInLink = /\/join\/([\w-]+)/;
+const half = `[${inviteCodeAlphabet}]{4}`;
+/** The last one, since our messages end with it. */
+const codeInMessage = new RegExp(`^.*\\b(${half}\\s${half})\\b`, 's');
 const wholeCode = new RegExp(`^[${inviteCodeAlphabet}]{${inviteCodeLength}}$`);
 
-/** Reads a code as people type or paste it, also from an invite link. Null when it is none. */
+/** Reads a code as people type or paste it, also in a link or a message. Null when it is none. */
 export function readInviteCode(typed: string): string | null {
-  const code = (codeInLink.exec(typed)?.[1] ?? typed)
+  const code = ((codeInLink.exec(typed) ?? codeInMessage.exec(typed))?.[1] ?? typed)
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s._\u200b-\u2015\u2212-]/g, '')

@@ -118,7 +118,9 @@ export const groups = {
     removeTitle: 'Take this note out?',
     removeWhy: 'Its replies here are deleted. The note stays in its author’s notebook.',
     goneTitle: 'This note is no longer shared',
-    gone: 'Its author or the group’s owner took it out.',
+    gone: 'It was taken out of the group.',
+    goneOrBlockedTitle: 'This note is not shown',
+    goneOrBlocked: 'Either you have blocked its author, or it was taken out of the group.',
     backTo: 'Back to {{name}}',
   },
   replies: {
@@ -141,6 +143,7 @@ export const groups = {
   members: {
     owner: 'Owner',
     since: 'Since {{date}}',
+    namesake: 'Someone else has your name. You can add to yours in Profile',
     handOver: 'Make owner',
     handOverTitle: 'Hand the group to {{name}}?',
     handOverWhy: 'You stay as a member. Only the new owner can hand it back.',
@@ -184,6 +187,9 @@ export const groups = {
     empty: 'Add a friend to share a note with just one person, or to invite them to a group.',
     add: 'Add a friend',
     address: 'Their code or email',
+    theirCode: 'Their code',
+    noMail:
+      'Ask your friend for their code. This server sends no mail to confirm addresses, so a request by email may never arrive.',
     addressHint:
       'A request by email appears in their app once they have confirmed that address. No mail is sent.',
     notAnAddress: 'Enter a code of 8 characters, or an email address.',

@@ -124,7 +124,9 @@ export const groups: Translation<typeof english> = {
     removeWhy:
       'Sus respuestas aquí se eliminarán. La nota sigue en el cuaderno de quien la escribió.',
     goneTitle: 'Esta nota ya no está compartida',
-    gone: 'La retiró quien la escribió o quien dirige el grupo.',
+    gone: 'Se retiró del grupo.',
+    goneOrBlockedTitle: 'Esta nota no se muestra',
+    goneOrBlocked: 'O bloqueaste a quien la escribió, o se retiró del grupo.',
     backTo: 'Volver a {{name}}',
   },
   replies: {
@@ -147,6 +149,7 @@ export const groups: Translation<typeof english> = {
   members: {
     owner: 'Responsable',
     since: 'Desde el {{date}}',
+    namesake: 'Otra persona tiene tu nombre. Puedes completar el tuyo en Perfil',
     handOver: 'Hacer responsable',
     handOverTitle: '¿Pasar el grupo a {{name}}?',
     handOverWhy: 'Sigues como miembro. Solo el nuevo responsable puede devolvértelo.',
@@ -190,6 +193,9 @@ export const groups: Translation<typeof english> = {
     empty: 'Añade un amigo para compartir una nota con una sola persona o invitarlo a un grupo.',
     add: 'Añadir un amigo',
     address: 'Código o correo de tu amigo',
+    theirCode: 'Su código',
+    noMail:
+      'Pídele su código. Este servidor no envía correos para confirmar direcciones, así que una solicitud por correo puede no llegar nunca.',
     addressHint:
       'Una solicitud por correo aparece en su app cuando haya confirmado esa dirección. No se envía ningún correo.',
     notAnAddress: 'Escribe un código de 8 caracteres o una dirección de correo.',

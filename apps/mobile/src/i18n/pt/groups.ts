@@ -125,7 +125,9 @@ export const groups: Translation<typeof english> = {
     removeWhy:
       'As respostas que ela recebeu aqui serão excluídas. A nota continua no caderno de quem a escreveu.',
     goneTitle: 'Esta nota não está mais compartilhada',
-    gone: 'Quem a escreveu ou quem lidera o grupo a retirou.',
+    gone: 'Ela foi retirada do grupo.',
+    goneOrBlockedTitle: 'Esta nota não é mostrada',
+    goneOrBlocked: 'Ou você bloqueou quem a escreveu, ou ela foi retirada do grupo.',
     backTo: 'Voltar para {{name}}',
   },
   replies: {
@@ -148,6 +150,7 @@ export const groups: Translation<typeof english> = {
   members: {
     owner: 'Líder',
     since: 'Desde {{date}}',
+    namesake: 'Outra pessoa tem o seu nome. Você pode completar o seu no Perfil',
     handOver: 'Tornar líder',
     handOverTitle: 'Passar o grupo para {{name}}?',
     handOverWhy: 'Você continua como membro. Só o novo líder pode devolvê-lo.',
@@ -192,6 +195,9 @@ export const groups: Translation<typeof english> = {
       'Adicione um amigo para compartilhar uma nota com uma só pessoa ou convidá-lo para um grupo.',
     add: 'Adicionar amigo',
     address: 'Código ou e-mail da pessoa',
+    theirCode: 'Código da pessoa',
+    noMail:
+      'Peça o código à pessoa. Este servidor não envia e-mails para confirmar endereços, então um pedido por e-mail pode nunca chegar.',
     addressHint:
       'Um pedido por e-mail aparece no app da pessoa depois que ela confirma o endereço. Nenhum e-mail é enviado.',
     notAnAddress: 'Digite um código de 8 caracteres ou um endereço de e-mail.',

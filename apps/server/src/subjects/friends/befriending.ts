@@ -22,8 +22,8 @@ import { storedAddress } from './storedAddress';
 export type Addressee = { addressee_id: string } | { address: string };
 
 /**
- * By email, no answer depends on who has the address, unless that person has already asked
- * the sender.
+ * By email, no answer depends on who has the address, unless that person is the sender's friend
+ * or has asked to be.
  */
 export function askFriend(
   context: Context,
@@ -55,6 +55,13 @@ async function checkAddress(tx: Transaction, userId: string, address: string) {
     .executeTakeFirst();
   if (!own) throw refusal('not-found');
   if (own.email === address) throw refusal('own-address');
+  const friend = await tx
+    .selectFrom('friendships')
+    .innerJoin('users', 'users.id', 'friendships.friend_id')
+    .select('friend_id')
+    .where((eb) => eb.and({ user_id: userId, email: address }))
+    .executeTakeFirst();
+  if (friend) throw refusal('already-friends');
 }
 
 async function checkPerson(tx: Transaction, userId: string, otherId: string) {
@@ -147,7 +154,7 @@ export async function endFriendship(
   await lockAuthors(tx, friendship.group_id);
   await lockGroup(tx, friendship.group_id);
   await deleteGroup(context, tx, friendship.group_id);
-  // One sent by email while they were friends would otherwise turn up now.
+  // One sent to an address that the other took since would otherwise turn up now.
   await declineRequests(tx, userId, otherId);
   await declineRequests(tx, otherId, userId);
   return true;

@@ -39,15 +39,11 @@ describeServer('friends', (server) => {
     }
   });
 
-  test('by email, the sender sees the same for no account, any account, a refusal and a friend', async () => {
+  test('by email, the sender sees the same for no account, any account and a refusal', async () => {
     const sender = await addPerson(server());
     const [verified, declining] = await two();
-    const [unverified, friend] = [
-      await addPerson(server(), 'New', false),
-      await addPerson(server()),
-    ];
-    await befriend(sender, friend);
-    const people = [verified, unverified, declining, friend];
+    const unverified = await addPerson(server(), 'New', false);
+    const people = [verified, unverified, declining];
     const emails = ['nobody@example.org', ...people.map(({ email }) => email)];
     const views = [];
     for (const email of emails) {
@@ -61,7 +57,18 @@ describeServer('friends', (server) => {
     }
     expect(views).toEqual(emails.map(() => views[0]));
     const reached = await Promise.all(people.map(communityOf));
-    expect(reached.map(({ incoming }) => incoming.length)).toEqual([1, 0, 0, 0]);
+    expect(reached.map(({ incoming }) => incoming.length)).toEqual([1, 0, 0]);
+  });
+
+  test('no request to a friend stays pending, whether or not their address is confirmed', async () => {
+    const [sender, friend] = [await addPerson(server()), await addPerson(server(), 'New', false)];
+    const byEmail = () => sender.post('/friends/requests', { email: friend.email });
+    await byEmail();
+    await sender.post('/friends/requests', { code: (await communityOf(friend)).friendCode });
+    await friend.post('/friends/requests', { email: sender.email });
+
+    expect(await byEmail()).toMatchObject(refused(409, 'already-friends'));
+    expect(await communityOf(sender)).toMatchObject({ outgoing: [], sendsMail: false });
   });
 
   test('deleting the account behind an address changes nothing for the sender', async () => {

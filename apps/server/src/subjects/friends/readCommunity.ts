@@ -21,6 +21,7 @@ export async function readCommunity(context: Context, userId: string): Promise<C
     blocked: await blockedPeople(db, userId),
     suspendedShares: await suspendedSharesOf(db, userId),
     friendCode: await friendCodeOf(context, userId),
+    sendsMail: Boolean(settings.SMTP_URL),
     contact: settings.OPERATOR_CONTACT ?? null,
   };
 }

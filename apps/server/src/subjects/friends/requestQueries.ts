@@ -17,8 +17,8 @@ export async function holderOfAddress(db: Db, address: string): Promise<string |
 }
 
 /** Worked out when it is read, so a request also finds someone who signs up or verifies later. */
-async function addressedTo(db: Db, userId: string) {
-  const user = await verifiedUsers(db).select('email').where('id', '=', userId).executeTakeFirst();
+async function addressedTo(db: Db, userId: string, among = verifiedUsers(db)) {
+  const user = await among.select('email').where('id', '=', userId).executeTakeFirst();
   const address_hash = user?.email ? hashAddress(user.email) : undefined;
   return (eb: ExpressionBuilder<Tables, 'friend_requests'>) =>
     eb.or({ addressee_id: userId, address_hash });
@@ -80,11 +80,12 @@ export async function declineRequests(tx: Transaction, from: string, to: string)
     .execute();
 }
 
+/** Between new friends, so also one that waits for an address to be confirmed. */
 export async function dropRequests(tx: Transaction, from: string, to: string): Promise<void> {
   await tx
     .deleteFrom('friend_requests')
     .where('requester_id', '=', from)
-    .where(await addressedTo(tx, to))
+    .where(await addressedTo(tx, to, tx.selectFrom('users')))
     .execute();
 }
 

@@ -1,7 +1,7 @@
 import type { Community } from '@notebook/model';
 import Joi from 'joi';
 import { groupResponse, personResponse } from '../groups/responseSchemas';
-import { count, listOf, text, textOrNull } from '../../foundations/http/responseParts';
+import { count, flag, listOf, text, textOrNull } from '../../foundations/http/responseParts';
 
 export const communityResponse = Joi.object<Community, true>({
   groups: listOf(groupResponse),
@@ -19,6 +19,7 @@ export const communityResponse = Joi.object<Community, true>({
     }),
   ),
   friendCode: text,
+  sendsMail: flag,
   contact: textOrNull,
   asOf: text,
 });

@@ -8,6 +8,8 @@ export interface GroupRow {
   plan: string | null;
   /** Counts the group's changes. It is raised under the row's lock, so no reader skips one. */
   seq: number;
+  /** Counts those that may have changed the member list. */
+  roster_seq: number;
   created_at: string;
   /** Who must confirm the members after a restore. Until then the group shows nothing. */
   awaits: 'owner' | 'friends' | 'operator' | null;

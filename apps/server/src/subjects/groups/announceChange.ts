@@ -9,14 +9,36 @@ export type Live = Pick<Context, 'live'>;
  * at this point. Returns the number to stamp changed shares with.
  */
 export async function announceChange(
-  { live }: Live,
+  context: Live,
   tx: Transaction,
   groupId: string,
   fields: Partial<GroupRow> = {},
 ): Promise<number> {
+  await outdateRoster(tx, groupId, fields);
+  return announcePost(context, tx, groupId);
+}
+
+export async function outdateRoster(
+  tx: Transaction,
+  groupId: string,
+  fields: Partial<GroupRow> = {},
+): Promise<void> {
+  await tx
+    .updateTable('groups')
+    .set((eb) => ({ ...fields, roster_seq: eb('roster_seq', '+', 1) }))
+    .where('id', '=', groupId)
+    .execute();
+}
+
+/** Like `announceChange`, for a change to the feed alone: no open member list is fetched again. */
+export async function announcePost(
+  { live }: Live,
+  tx: Transaction,
+  groupId: string,
+): Promise<number> {
   const group = await tx
     .updateTable('groups')
-    .set((eb) => ({ ...fields, seq: eb('seq', '+', 1) }))
+    .set((eb) => ({ seq: eb('seq', '+', 1) }))
     .where('id', '=', groupId)
     .returning('seq')
     .executeTakeFirst();

@@ -69,5 +69,6 @@ function groupOf(seat: Seat, memberCount: number): Group {
     followsPlan: seat.chapters_read !== null,
     awaits: awaitedBy(seat),
     cursor: writeCursor(seat),
+    rosterVersion: `${seat.epoch}.${seat.roster_seq}`,
   };
 }

@@ -1,4 +1,4 @@
-import { groupNameSchema, typedCodeSchema } from '@notebook/model';
+import { groupNameSchema, idSchema, typedCodeSchema, type NewGroup } from '@notebook/model';
 import Joi from 'joi';
 import type { Context } from '../../foundations/Context';
 import type { Api } from '../../foundations/http';
@@ -14,6 +14,10 @@ import { done, idsNamed } from './routeParts';
 
 const params = idsNamed('id');
 const named = Joi.object<{ name: string }>({ name: groupNameSchema.required() }).required();
+const newGroup = Joi.object<NewGroup>({
+  name: groupNameSchema.required(),
+  requestId: idSchema,
+}).required();
 const coded = Joi.object<{ inviteCode: string }>({
   inviteCode: typedCodeSchema.required(),
 }).required();
@@ -34,8 +38,8 @@ export function groupRoutes(api: Api, context: Context): void {
 
   api.post(
     '/groups',
-    { schema: { summary: 'Create a group', reply: groupResponse, body: named } },
-    ({ session, body }) => createGroup(context, session.userId, body.name),
+    { schema: { summary: 'Create a group', reply: groupResponse, body: newGroup } },
+    ({ session, body }) => createGroup(context, session.userId, body),
   );
 
   api.post(

@@ -5,6 +5,7 @@ import { readAsMember } from './feed/feedQueries';
 import { feedRoutes } from './feed/feedRoutes';
 import { followWrites } from './shares/followWrites';
 import { groupRoutes } from './groupRoutes';
+import { addRosterVersion } from './members/addRosterVersion';
 import { memberRoutes } from './members/memberRoutes';
 import { planRoutes } from './plans/planRoutes';
 import { replyRoutes } from './replies/replyRoutes';
@@ -21,7 +22,7 @@ export { eraseKeptShares } from './suspension/erasing';
 export const groups: Subject = {
   name: 'groups',
   order: 60,
-  migrations: [createGroupTables, addSuspensions],
+  migrations: [createGroupTables, addSuspensions, addRosterVersion],
   routes(api, context) {
     for (const mount of [
       groupRoutes,

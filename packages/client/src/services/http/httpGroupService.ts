@@ -8,7 +8,7 @@ function repliesPath({ groupId, shareId }: SharePlace, ...rest: string[]): strin
 export function httpGroupService(api: HttpApi): GroupService {
   return {
     community: () => api.request('GET', '/community'),
-    create: (name) => api.request('POST', '/groups', { body: { name } }),
+    create: (name, requestId) => api.request('POST', '/groups', { body: { name, requestId } }),
     preview: (inviteCode) => api.request('POST', '/groups/preview', { body: { inviteCode } }),
     join: (inviteCode) => api.request('POST', '/groups/join', { body: { inviteCode } }),
     rename: (id, name) => api.request('PATCH', path('groups', id), { body: { name } }),

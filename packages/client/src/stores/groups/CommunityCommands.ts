@@ -12,6 +12,7 @@ import {
 import type { GroupService } from '../../ports';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { CommunityStore } from './CommunityStore';
+import { endsAccess } from './GroupLink';
 
 interface PlanStarter {
   start(planId: string, startedAt: CalendarDate): void;
@@ -22,12 +23,28 @@ interface PlanStarter {
  * and resolves once the community shows the result.
  */
 export class CommunityCommands {
+  /** By name: the requests for new groups whose answers may have been lost. */
+  private readonly unanswered = new Map<string, string>();
+
   constructor(
     private readonly community: CommunityStore,
-    private readonly workspace: Pick<WorkspaceCore, 'replica' | 'userId'>,
+    private readonly workspace: Pick<WorkspaceCore, 'ports' | 'replica' | 'userId'>,
   ) {}
 
-  createGroup = (name: string): Promise<Group> => this.run((s) => s.create(cleanText(name)));
+  async createGroup(typed: string): Promise<Group> {
+    const name = cleanText(typed);
+    const requestId = this.unanswered.get(name) ?? this.workspace.ports.newId();
+    this.unanswered.set(name, requestId);
+    try {
+      const group = await this.run((s) => s.create(name, requestId));
+      this.unanswered.delete(name);
+      return group;
+    } catch (error) {
+      if (endsAccess(error)) this.unanswered.delete(name);
+      throw error;
+    }
+  }
+
   preview = (code: string): Promise<GroupPreview> =>
     this.community.link.call((s) => s.preview(code));
   join = (code: string): Promise<Group> => this.run((s) => s.join(code));

@@ -1,5 +1,13 @@
+import { namesakesAmong } from '@notebook/model';
 import type { Community, Friend, Group, GroupNote, Note } from '@notebook/model';
-import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import {
+  computed,
+  computedStruct,
+  makeObservable,
+  observable,
+  observableRef,
+  runInAction,
+} from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { coalesce } from './coalesce';
 import { fetchCommunity } from './fetchCommunity';
@@ -31,6 +39,7 @@ export class CommunityStore {
       groups: computed,
       groupNotes: computed,
       attention: computed,
+      namesakes: computedStruct,
     });
     this.whenLoaded = this.cache.read<Community>('community').then(async (cached) => {
       if (cached) await this.show(cached);
@@ -71,6 +80,20 @@ export class CommunityStore {
     return this.groups
       .map((group) => group.details)
       .find(({ plan, followsPlan }) => followsPlan && plan?.planId === planId);
+  }
+
+  /** The ids of the people in sight who share a name. */
+  get namesakes(): ReadonlySet<string> {
+    const groups = [...this.stores.values()];
+    const { friends = [], blocked = [], incoming = [] } = this.overview ?? {};
+    // The freshest names come last.
+    return namesakesAmong([
+      ...groups.flatMap(({ roster }) => roster.value?.members ?? []),
+      ...groups.flatMap(({ feed }) => feed.unordered.map(({ author }) => author)),
+      ...incoming.map(({ from }) => from),
+      ...friends,
+      ...blocked,
+    ]);
   }
 
   isBlocked(userId: string): boolean {

@@ -1,6 +1,7 @@
 import type { Query } from '@notebook/client';
 import { calendarDateOf, isUnread, type GroupNote, type Reference } from '@notebook/model';
-import { memo, type ReactNode } from 'react';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
@@ -15,9 +16,15 @@ interface FeedRowProps {
   query: Query | null;
 }
 
-export const FeedRow = memo(function FeedRow({ note, references, query }: FeedRowProps): ReactNode {
+export const FeedRow = observer(function FeedRow({
+  note,
+  references,
+  query,
+}: FeedRowProps): ReactNode {
   const { t } = useTranslation();
-  const { landing } = useWorkspace();
+  const { landing, sharing, userId } = useWorkspace();
+  const isLeaving =
+    note.author.id === userId && sharing.audienceOf(note.id).get(note.groupId) === 'unsharing';
   const path = `/groups/${note.groupId}/notes/${note.shareId}`;
   const facts = [
     useNames().ofAuthor(note.author),
@@ -33,7 +40,7 @@ export const FeedRow = memo(function FeedRow({ note, references, query }: FeedRo
       passage={references[0]}
       query={query}
       onOpen={() => landing.aimAt(note.shareId, query)}
-      caption={facts.filter(Boolean).join(' · ')}
+      caption={isLeaving ? t('groups.share.row.unsharing') : facts.filter(Boolean).join(' · ')}
       mark={isUnread(note) && <UnreadMark label={news} />}
     />
   );

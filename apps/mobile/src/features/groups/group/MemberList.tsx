@@ -57,6 +57,7 @@ const MemberRow = observer(function MemberRow({ group, member }: MemberRowProps)
     member.role === 'owner' && t('groups.members.owner'),
     community.isBlocked(member.id) && t('groups.safety.blocked'),
     t('groups.members.since', { date: joined }),
+    isSelf && community.namesakes.has(member.id) && t('groups.members.namesake'),
   ];
 
   const ownerItems = (confirm: Confirm) =>

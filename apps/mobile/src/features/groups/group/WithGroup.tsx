@@ -2,7 +2,7 @@ import type { GroupStore } from '@notebook/client';
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { CommunityGate, NotLoaded, useCommunity } from '@/components/community';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -17,6 +17,8 @@ export const WithGroup = observer(function WithGroup({ children }: WithGroupProp
   const { t } = useTranslation();
   const community = useCommunity();
   const group = community.find(useLocalSearchParams<{ id: string }>().id);
+  // Namesakes are told apart on every screen of the group.
+  useEffect(() => group?.roster.watch(), [group]);
   if (group) return children(group);
   return (
     <Screen>

@@ -18,22 +18,25 @@ export const AddFriendSheet = observer(function AddFriendSheet({
   const { user } = useClient().session;
   const { community, communityCommands: commands } = useWorkspace();
   const toast = useToast();
-  const code = community.overview!.friendCode;
+  const { friendCode: code, sendsMail } = community.overview!;
   const message = t('groups.friend.codeMessage', { code: formatInviteCode(code), link: serverUrl });
 
   async function ask(typed: string) {
-    const { status } = await commands.askFriend(readFriendAddress(typed)!);
+    const address = readFriendAddress(typed)!;
+    const { status } = await commands.askFriend(address);
     onClose();
-    toast({ message: t(`groups.friend.${status}`) });
+    const mayNotArrive = status === 'pending' && 'email' in address && !sendsMail;
+    if (mayNotArrive) toast({ message: t('groups.friend.noMail'), durationMs: 10_000 });
+    else toast({ message: t(`groups.friend.${status}`) });
   }
 
   return (
     <CommandSheet
       title={t('groups.friend.add')}
       field={{
-        label: t('groups.friend.address'),
-        hint: t('groups.friend.addressHint'),
-        inputMode: 'email',
+        label: t(sendsMail ? 'groups.friend.address' : 'groups.friend.theirCode'),
+        hint: t(sendsMail ? 'groups.friend.addressHint' : 'groups.friend.noMail'),
+        inputMode: sendsMail ? 'email' : 'text',
         autoCapitalize: 'none',
         autoCorrect: false,
         autoComplete: 'off',
@@ -54,7 +57,7 @@ export const AddFriendSheet = observer(function AddFriendSheet({
           renew={commands.renewFriendCode}
         />
       </Card>
-      {user?.email && !user.emailVerified && (
+      {sendsMail && user?.email && !user.emailVerified && (
         <Text variant="caption" color="muted">
           {t('groups.friend.unverified')}
         </Text>

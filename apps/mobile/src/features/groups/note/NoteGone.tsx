@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '@/components/client';
 import { NotLoaded, useNames } from '@/components/community';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -17,6 +18,8 @@ interface NoteGoneProps {
 export const NoteGone = observer(function NoteGone({ group, thread }: NoteGoneProps): ReactNode {
   const { t } = useTranslation();
   const name = useNames().ofGroup(group.id);
+  // The feed leaves out blocked people's notes without saying which they are.
+  const why = useWorkspace().community.overview?.blocked.length ? 'goneOrBlocked' : 'gone';
   const parent = `/groups/${group.id}`;
   const back = (
     <Button label={t('groups.note.backTo', { name })} onPress={() => router.dismissTo(parent)} />
@@ -32,8 +35,8 @@ export const NoteGone = observer(function NoteGone({ group, thread }: NoteGonePr
         ) : group.feed.isWhole ? (
           <EmptyState
             icon={EyeOff}
-            title={t('groups.note.goneTitle')}
-            message={t('groups.note.gone')}
+            title={t(`groups.note.${why}Title`)}
+            message={t(`groups.note.${why}`)}
           >
             {back}
           </EmptyState>

@@ -1,5 +1,5 @@
-import { groupLimits, timestampOf, type Group } from '@notebook/model';
-import { randomUUID } from 'node:crypto';
+import { groupLimits, timestampOf, type Group, type NewGroup } from '@notebook/model';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Context } from '../../../foundations/Context';
 import type { Db, Transaction } from '../../../foundations/db';
 import { lockDocuments } from '../../documents';
@@ -16,11 +16,19 @@ export function unusedGroupCode(db: Db): Promise<string> {
   return unusedCode((code) => groupWithCode(db, code));
 }
 
-export function createGroup(context: Context, userId: string, name: string): Promise<Group> {
+/** The id follows from `requestId`, so a request that is sent again finds the group that it made. */
+export function createGroup(
+  context: Context,
+  userId: string,
+  { name, requestId = randomUUID() }: NewGroup,
+): Promise<Group> {
+  const id = createHash('sha256').update(`${userId} ${requestId}`).digest('hex').slice(0, 32);
   return context.transaction(async (tx) => {
     await lockDocuments(tx, userId);
+    if (await lockGroup(tx, id)) return presentGroup(tx, await requireSeat(tx, id, userId));
     const invite_code = await unusedGroupCode(tx);
-    const id = await insertGroup(context, tx, {
+    await insertGroup(context, tx, {
+      id,
       kind: 'group',
       name,
       owner_id: userId,
@@ -37,7 +45,8 @@ export async function createPair(
   userIds: string[],
 ): Promise<string> {
   const pair = { kind: 'pair', name: '', owner_id: null, invite_code: null } as const;
-  const id = await insertGroup(context, tx, pair);
+  const id = randomUUID();
+  await insertGroup(context, tx, { ...pair, id });
   for (const userId of userIds) await insertMember(context, tx, id, userId, 0);
   return id;
 }
@@ -71,14 +80,12 @@ async function admit(context: Context, tx: Transaction, groupId: string, userId:
 async function insertGroup(
   { clock }: Context,
   tx: Transaction,
-  fields: Pick<GroupRow, 'kind' | 'name' | 'owner_id' | 'invite_code'>,
+  fields: Pick<GroupRow, 'id' | 'kind' | 'name' | 'owner_id' | 'invite_code'>,
 ) {
-  const id = randomUUID();
   await tx
     .insertInto('groups')
-    .values({ ...fields, id, plan: null, seq: 0, created_at: timestampOf(clock.now()) })
+    .values({ ...fields, plan: null, seq: 0, roster_seq: 0, created_at: timestampOf(clock.now()) })
     .execute();
-  return id;
 }
 
 async function insertMember(

@@ -4,7 +4,7 @@ import type { Transaction } from '../../../foundations/db';
 import { lockDocuments, readDocuments } from '../../documents';
 import { invalidRequest } from '../../../foundations/http';
 import { lockSeat, type GroupRequest, type Seat } from '../access';
-import { announceChange, type Live } from '../announceChange';
+import { announceChange, outdateRoster, type Live } from '../announceChange';
 import { planOf } from '../groupQueries';
 import { refusal } from '../refusal';
 
@@ -62,4 +62,5 @@ export async function setChaptersRead(
     .where('group_id', '=', seat.id)
     .where('user_id', '=', seat.user_id)
     .execute();
+  await outdateRoster(tx, seat.id);
 }

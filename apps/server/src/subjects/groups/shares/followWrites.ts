@@ -3,7 +3,7 @@ import type { Context } from '../../../foundations/Context';
 import type { Transaction } from '../../../foundations/db';
 import type { WrittenDocument } from '../../documents';
 import { seatsOf } from '../access';
-import { announceChange } from '../announceChange';
+import { announcePost } from '../announceChange';
 import { countRead, setChaptersRead } from '../plans/groupPlans';
 import { planOf } from '../groupQueries';
 import type { ShareRow } from '../GroupTables';
@@ -36,7 +36,7 @@ export async function followWrites(
   ];
   // Groups are locked in one order, so that two writers never wait for each other.
   for (const groupId of [...new Set(changes.map((change) => change.groupId))].sort()) {
-    const seq = await announceChange(context, tx, groupId);
+    const seq = await announcePost(context, tx, groupId);
     for (const change of changes) if (change.groupId === groupId) await change.apply(seq);
   }
 }

@@ -5,7 +5,7 @@ import type { Db, Transaction } from '../../../foundations/db';
 import { hasNoteChangedSince, lockDocuments, readDocuments, touchNotes } from '../../documents';
 import { ApiError } from '../../../foundations/http';
 import { lockSeat, type Seat } from '../access';
-import { announceChange, type Live } from '../announceChange';
+import { announcePost, type Live } from '../announceChange';
 import type { ShareRow } from '../GroupTables';
 import { refusal } from '../refusal';
 import { removeShares } from './shareRemoval';
@@ -48,7 +48,7 @@ export function shareNote(
     await requireUnchanged(tx, userId, noteId, head);
     await touchNotes(context, tx, userId, [noteId]);
     if (own) return resumeShare(context, tx, own, note);
-    const seq = await announceChange(context, tx, groupId);
+    const seq = await announcePost(context, tx, groupId);
     await tx
       .insertInto('shares')
       .values({
@@ -83,7 +83,7 @@ export async function resumeShare(
   share: Pick<ShareRow, 'id' | 'group_id' | 'owner_id'>,
   note: Note,
 ): Promise<void> {
-  const seq = await announceChange(context, tx, share.group_id);
+  const seq = await announcePost(context, tx, share.group_id);
   const fields = await shareFieldsOf(tx, share.owner_id, note);
   await tx
     .updateTable('shares')
@@ -110,7 +110,7 @@ export function unshareNote(
     if (!share)
       return touchNotes(context, tx, target.userId, meant === target.userId ? [target.noteId] : []);
     if (![share.owner_id, seat.owner_id].includes(target.userId)) throw refusal('author-only');
-    await removeShares(tx, seat.id, await announceChange(context, tx, seat.id), { id: share.id });
+    await removeShares(tx, seat.id, await announcePost(context, tx, seat.id), { id: share.id });
     await touchNotes(context, tx, share.owner_id, [target.noteId]);
     if (share.suspension !== null) context.live.publish(tx, [share.owner_id], { type: 'social' });
   });

@@ -2,7 +2,7 @@ import { timestampOf } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import type { Transaction } from '../../../foundations/db';
 import { lockDocuments, readDocuments } from '../../documents';
-import { announceChange, type Live } from '../announceChange';
+import { announcePost, type Live } from '../announceChange';
 import type { ShareRow } from '../GroupTables';
 import { sharesOfNotes } from '../shares/shareQueries';
 import { removeShares } from '../shares/shareRemoval';
@@ -55,7 +55,7 @@ async function erase(
 ) {
   // Groups are locked in one order. A device that missed the suspension still hears of this.
   for (const groupId of [...new Set(shares.map((share) => share.group_id))].sort()) {
-    const seq = await announceChange(context, tx, groupId);
+    const seq = await announcePost(context, tx, groupId);
     for (const { id, group_id } of shares) {
       if (group_id === groupId) await removeShares(tx, groupId, seq, { id });
     }

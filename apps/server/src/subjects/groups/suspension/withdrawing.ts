@@ -1,6 +1,6 @@
 import type { Context } from '../../../foundations/Context';
 import { lockDocuments, readDocuments, touchNotes } from '../../documents';
-import { announceChange } from '../announceChange';
+import { announcePost } from '../announceChange';
 import { sharesOfNotes } from '../shares/shareQueries';
 import { requireUnchanged, resumeShare } from '../shares/sharing';
 import { suspendShare } from './suspendedShares';
@@ -11,7 +11,7 @@ export function withdrawNote(context: Context, userId: string, noteId: string): 
     await lockDocuments(tx, userId);
     for (const share of await sharesOfNotes(tx, userId, [noteId])) {
       if (share.suspension !== null) continue;
-      const seq = await announceChange(context, tx, share.group_id);
+      const seq = await announcePost(context, tx, share.group_id);
       await suspendShare(context, tx, { ...share, seq }, 'undoable');
     }
     // Also when nothing was shared, so that a share or an undo still on its way is found stale.

@@ -45,7 +45,7 @@ export class GroupStore {
       link,
       cache,
       key: 'roster',
-      version: () => this.details.cursor,
+      version: () => this.details.rosterVersion,
       fetch: () => link.call((service) => service.roster(this.id)),
     });
     makeObservable<this, 'planChoice'>(this, {
