@@ -59,6 +59,7 @@ export const exportResponse = Joi.object({
   format: text.valid(exportFormat.format),
   version: Joi.number().valid(exportFormat.version).required(),
   exportedAt: text,
+  leavesOut: text,
   user: userResponse.required(),
   ...Object.fromEntries(
     exportedCollections.map((name) => [name, listOf(collections[name].schema)]),

@@ -34,6 +34,7 @@ export const groupResponse = Joi.object<Group, true>({
   followsPlan: flag,
   awaits: textOrNull.valid('you', 'owner', 'friend', 'operator'),
   cursor: text,
+  rosterVersion: text,
 });
 
 export const groupsResponse = pageResponse(groupResponse);
