@@ -13,6 +13,7 @@ import {
   type Reference,
 } from '../scripture';
 import { languageSchema, textSchema, type Language } from '../text';
+import { askedQuestionSchema, type AskedQuestion } from './askedQuestion';
 import { noteConflictSchema, type NoteConflict } from './conflicts/noteConflict';
 
 export const noteLimits = {
@@ -50,6 +51,10 @@ export interface Note extends PersonalDocument {
   dismissedReferences: string[];
   /** Where the writer chose one. Otherwise `notePassages` derives it. */
   mainPassage?: Reference | null;
+  /** Groups see its numbered lines as questions, each with its own answers. */
+  asksQuestions?: boolean;
+  /** It is the writer's private answer to a question in a group's post. */
+  answerTo?: { shareId: string; question: AskedQuestion };
   theme: NoteTheme;
   pinned: boolean;
   /** A read-only view of the server's share rows. Writing it shares nothing. */
@@ -78,6 +83,8 @@ export const noteSchema = documentSchema<Note>({
     .max(noteLimits.dismissedReferences)
     .default([]),
   mainPassage: referenceSchema.allow(null),
+  asksQuestions: Joi.boolean(),
+  answerTo: Joi.object({ shareId: idSchema.required(), question: askedQuestionSchema.required() }),
   theme: noteThemeSchema,
   pinned: Joi.boolean().default(false),
   sharedGroupIds: Joi.array().items(idSchema).max(noteLimits.shares).default([]),
