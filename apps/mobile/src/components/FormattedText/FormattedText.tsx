@@ -9,6 +9,7 @@ import { memo, useCallback, useContext, useMemo, useState, type ReactNode } from
 import { View } from 'react-native';
 import { usePainted } from '@/ui';
 import { PhotoBlock, PhotoViewer } from '../photos';
+import { BlockOverride } from './BlockOverride';
 import { DrawnBlocks } from './DrawnBlocks';
 import { FormattedBlock } from './FormattedBlock';
 import { ShownMatches } from './ShownMatches';
@@ -97,25 +98,29 @@ interface InstalmentProps extends Pick<FormattedTextProps, 'onToggleItem' | 'pho
 const Instalment = memo(
   function Instalment({ blocks, photosFrom, openPhoto, ...props }: InstalmentProps): ReactNode {
     const drawn = useContext(DrawnBlocks);
+    const override = useContext(BlockOverride);
     function register(start: number, view: View) {
       drawn?.set(start, view);
       return () => void drawn?.delete(start);
     }
     return (
       <View>
-        {blocks.map((block, index) => (
-          <View key={index} ref={(view) => register(block.start, view!)}>
-            {block.photo ? (
-              <PhotoBlock
-                photo={block.photo}
-                from={photosFrom}
-                onPress={() => openPhoto(block.start)}
-              />
-            ) : (
-              <FormattedBlock block={block} {...props} />
-            )}
-          </View>
-        ))}
+        {blocks.map(
+          (block, index) =>
+            override?.(block) ?? (
+              <View key={index} ref={(view) => register(block.start, view!)}>
+                {block.photo ? (
+                  <PhotoBlock
+                    photo={block.photo}
+                    from={photosFrom}
+                    onPress={() => openPhoto(block.start)}
+                  />
+                ) : (
+                  <FormattedBlock block={block} {...props} />
+                )}
+              </View>
+            ),
+        )}
       </View>
     );
   },

@@ -10,6 +10,7 @@ import { photos } from './photos';
 import { pulpit } from './pulpit';
 import { reading } from './reading';
 import { scripture } from './scripture';
+import { study } from './study';
 import { sunday } from './sunday';
 import { suspension } from './suspension';
 import { sync } from './sync';
@@ -30,6 +31,7 @@ export const es = {
   pulpit,
   reading,
   scripture,
+  study,
   sunday,
   suspension,
   sync,
