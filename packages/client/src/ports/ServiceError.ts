@@ -10,13 +10,16 @@ export class UnreachableError extends Error {
 /** The service itself answered, and said no. */
 export class RefusedError extends Error {
   readonly code: string;
+  /** With `blocked-word`: the one to change. */
+  readonly word?: string;
 
   constructor(
     readonly status: number,
-    { code, message }: ApiErrorBody,
+    { code, message, word }: ApiErrorBody & { word?: string },
   ) {
     super(message);
     this.code = code;
+    this.word = word;
   }
 }
 

@@ -8,3 +8,4 @@ export * from './mailDelivery';
 export * from './providerProof';
 export * from './user';
 export * from './writeExport';
+export * from './admission';

@@ -1,7 +1,7 @@
 import type { Timestamp } from '../calendar';
 import type { Friend, IncomingRequest, OutgoingRequest } from './friend';
 import type { Group, Invitation, Person } from './group';
-import type { SuspendedShare } from './suspension';
+import type { HeldNote, SuspendedShare } from './suspension';
 
 /** Everyone a person is connected to, in one reply, so that polling costs one request. */
 export interface Community {
@@ -13,6 +13,7 @@ export interface Community {
   outgoing: OutgoingRequest[];
   blocked: Person[];
   suspendedShares: SuspendedShare[];
+  heldNotes: HeldNote[];
   friendCode: string;
   /** Without mail people cannot confirm an address, so requests by email seldom arrive. */
   sendsMail: boolean;
@@ -40,6 +41,8 @@ export const communityRefusals = {
   'too-many-replies': 409,
   'quota-exceeded': 413,
   'no-plan': 409,
+  'blocked-word': 422,
+  'taken-down': 403,
 } as const;
 
 export type CommunityRefusal = keyof typeof communityRefusals;

@@ -16,6 +16,12 @@ export interface SuspendedShare {
   replyCount: number;
 }
 
+/** One of the user's shared notes, hidden from its groups while it holds a blocked word. */
+export interface HeldNote {
+  noteId: string;
+  word: string;
+}
+
 /** A block that a device remembers and the server does not list. */
 export interface RememberedBlock {
   displayName: string;

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, Row, Section } from '@/ui';
 import { useWorkspace } from '../client';
+import { moderationWords } from '../community/useModerationNotice';
 import { goTo } from '../navigation';
 import { nameOf } from './nameOf';
 
@@ -53,7 +54,10 @@ export const UnsentWork = observer(function UnsentWork({
       <Row
         key={`${noteId}/${groupId}`}
         label={notebook.note(noteId)?.title || t('common.untitled')}
-        detail={[t(shared ? 'sync.share' : 'sync.unshare'), refusal && reasonOf(refusal, t)]
+        detail={[
+          t(shared ? 'sync.share' : 'sync.unshare'),
+          refusal && (moderationWords(refusal, t) ?? reasonOf(refusal, t)),
+        ]
           .filter(Boolean)
           .join(' · ')}
         trailing={

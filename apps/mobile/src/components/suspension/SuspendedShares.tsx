@@ -5,6 +5,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Banner } from '@/ui';
 import { useWorkspace } from '../client';
 import { useNames } from '../community';
+import { useModerationNotice } from '../community/useModerationNotice';
 import { useDeclining } from './useDeclining';
 
 /** Says where a note was shared until a deletion or a restore, and offers to share it again. */
@@ -17,6 +18,7 @@ export const SuspendedShares = observer(function SuspendedShares({
   const { sharing } = useWorkspace();
   const { ofGroup } = useNames();
   const { decline, declineDialog } = useDeclining();
+  const moderation = useModerationNotice(noteId);
   return (
     <>
       {sharing.suspendedOf(noteId).map((share) => {
@@ -39,6 +41,7 @@ export const SuspendedShares = observer(function SuspendedShares({
           />
         );
       })}
+      {moderation && <Banner tone="danger" message={moderation} style={styles.banner} />}
       {declineDialog}
     </>
   );

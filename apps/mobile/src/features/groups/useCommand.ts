@@ -12,7 +12,9 @@ export function describeProblem(error: unknown, t: TFunction): string {
   if (error.status === 401) return t('groups.problems.unauthorized');
   if (error.status === 429) return t('groups.problems.rate-limited');
   const known = error.code in communityRefusals;
-  return t(`groups.problems.${known ? (error.code as CommunityRefusal) : 'other'}`);
+  return t(`groups.problems.${known ? (error.code as CommunityRefusal) : 'other'}`, {
+    word: error.word,
+  });
 }
 
 export interface Command {

@@ -229,7 +229,7 @@ export const groups = {
   },
   rules: {
     title: 'Community rules',
-    kind: 'Be kind. No harassment, hate, threats, sexual content or spam.',
+    kind: 'Be kind. Abuse is not tolerated: no harassment, hate, threats, sexual content or spam.',
     confidence: 'What is shared in a group stays in the group.',
     yours: 'Share only what is yours to share, above all about other people.',
     report: 'Report what breaks these rules. It can be removed, and the account closed.',
@@ -289,6 +289,9 @@ export const groups = {
     'too-many-friends': 'There are too many friends or open requests. Remove some first.',
     'quota-exceeded': 'Your account is full. Delete some notes to make room.',
     'too-many-replies': 'This note can take no more replies.',
+    'blocked-word': '“{{word}}” is not allowed in groups on this server. Change it and try again.',
+    'taken-down':
+      'Whoever runs this server took this note down. It stays in your notebook, and cannot be shared again.',
     'no-plan': 'The group’s plan has changed. Look at it again.',
     'rate-limited': 'Too many tries. Wait a few minutes and try again.',
   },

@@ -10,6 +10,7 @@ export const suspension = {
   },
   repliesReturn_one: 'Its reply returns if you share it again.',
   repliesReturn_other: 'Its {{count, number}} replies return if you share it again.',
+  held: 'Your groups cannot see this note: “{{word}}” is not allowed there. It returns once you change that.',
   shareAgain: 'Share again',
   keepPrivate: 'Don’t share',
   keepPrivateTitle: 'Delete the replies?',

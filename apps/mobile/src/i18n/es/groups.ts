@@ -237,7 +237,7 @@ export const groups: Translation<typeof english> = {
   },
   rules: {
     title: 'Normas de la comunidad',
-    kind: 'Sé amable. Nada de acoso, odio, amenazas, contenido sexual ni spam.',
+    kind: 'Sé amable. No se tolera el abuso: nada de acoso, odio, amenazas, contenido sexual ni spam.',
     confidence: 'Lo que se comparte en el grupo se queda en el grupo.',
     yours: 'Comparte solo lo que te corresponde compartir, sobre todo acerca de otras personas.',
     report:
@@ -296,6 +296,10 @@ export const groups: Translation<typeof english> = {
     'too-many-friends': 'Hay demasiados amigos o solicitudes abiertas. Quita algunos primero.',
     'quota-exceeded': 'Tu cuenta está llena. Elimina algunas notas para liberar espacio.',
     'too-many-replies': 'Esta nota no admite más respuestas.',
+    'blocked-word':
+      '«{{word}}» no se permite en los grupos de este servidor. Cambia el texto e inténtalo de nuevo.',
+    'taken-down':
+      'Quien administra este servidor retiró esta nota. Sigue en tu cuaderno, pero no se puede volver a compartir.',
     'no-plan': 'El plan del grupo cambió. Revísalo de nuevo.',
     'rate-limited': 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   },

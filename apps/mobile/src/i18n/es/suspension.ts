@@ -14,6 +14,7 @@ export const suspension: Translation<typeof english> = {
   },
   repliesReturn_one: 'Su respuesta vuelve si la compartes de nuevo.',
   repliesReturn_other: 'Sus {{count, number}} respuestas vuelven si la compartes de nuevo.',
+  held: 'Tus grupos no ven esta nota: «{{word}}» no se permite en ellos. Volverá cuando lo cambies.',
   shareAgain: 'Compartir de nuevo',
   keepPrivate: 'No compartir',
   keepPrivateTitle: '¿Eliminar las respuestas?',

@@ -239,7 +239,7 @@ export const groups: Translation<typeof english> = {
   },
   rules: {
     title: 'Regras da comunidade',
-    kind: 'Seja gentil. Nada de assédio, ódio, ameaças, conteúdo sexual ou spam.',
+    kind: 'Seja gentil. Abusos não são tolerados: nada de assédio, ódio, ameaças, conteúdo sexual ou spam.',
     confidence: 'O que é compartilhado no grupo fica no grupo.',
     yours:
       'Compartilhe só o que você tem o direito de compartilhar, sobretudo a respeito de outras pessoas.',
@@ -300,6 +300,10 @@ export const groups: Translation<typeof english> = {
     'too-many-friends': 'Há amigos ou pedidos em aberto demais. Remova alguns primeiro.',
     'quota-exceeded': 'Sua conta está cheia. Exclua algumas notas para liberar espaço.',
     'too-many-replies': 'Esta nota não aceita mais respostas.',
+    'blocked-word':
+      '“{{word}}” não é permitido nos grupos deste servidor. Altere o texto e tente de novo.',
+    'taken-down':
+      'Quem administra este servidor retirou esta nota. Ela fica no seu caderno, mas não pode ser compartilhada de novo.',
     'no-plan': 'O plano do grupo mudou. Confira de novo.',
     'rate-limited': 'Tentativas demais. Espere alguns minutos e tente de novo.',
   },

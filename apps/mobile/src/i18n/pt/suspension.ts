@@ -14,6 +14,7 @@ export const suspension: Translation<typeof english> = {
   },
   repliesReturn_one: 'A resposta volta se você compartilhá-la de novo.',
   repliesReturn_other: 'As {{count, number}} respostas voltam se você compartilhá-la de novo.',
+  held: 'Seus grupos não veem esta nota: “{{word}}” não é permitido neles. Ela volta quando você alterar isso.',
   shareAgain: 'Compartilhar de novo',
   keepPrivate: 'Não compartilhar',
   keepPrivateTitle: 'Excluir as respostas?',

@@ -2,6 +2,7 @@ import { timestampOf, type Community } from '@notebook/model';
 import type { Context } from '../../foundations/Context';
 import { groupsOf } from '../groups/groupQueries';
 import { invitationsTo } from '../groups/members/invitations';
+import { heldNotesOf } from '../groups/moderation/heldNotes';
 import { suspendedSharesOf } from '../groups/suspension/suspendedShares';
 import { blockedPeople } from '../relations/blockQueries';
 import { friendCodeOf } from './friendCodes';
@@ -19,6 +20,7 @@ export async function readCommunity(context: Context, userId: string): Promise<C
     incoming: await incomingRequests(db, userId),
     outgoing: await outgoingRequests(db, userId),
     blocked: await blockedPeople(db, userId),
+    heldNotes: await heldNotesOf(context, userId),
     suspendedShares: await suspendedSharesOf(db, userId),
     friendCode: await friendCodeOf(context, userId),
     sendsMail: Boolean(settings.SMTP_URL),

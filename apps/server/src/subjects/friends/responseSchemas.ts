@@ -10,6 +10,7 @@ export const communityResponse = Joi.object<Community, true>({
   incoming: listOf(Joi.object({ id: text, from: personResponse, createdAt: text })),
   outgoing: listOf(Joi.object({ id: text, to: text, createdAt: text })),
   blocked: listOf(personResponse),
+  heldNotes: listOf(Joi.object({ noteId: text, word: text })),
   suspendedShares: listOf(
     Joi.object({
       noteId: text,

@@ -19,8 +19,10 @@ const messages: Record<CommunityRefusal, string> = {
   'too-many-replies': 'The note has too many replies',
   'quota-exceeded': quotaRefusal.message,
   'no-plan': "This is not the group's plan",
+  'blocked-word': 'This server does not allow one of these words in groups',
+  'taken-down': 'The operator took this note down, and it cannot be shared again',
 };
 
-export function refusal(code: CommunityRefusal): ApiError {
-  return new ApiError(communityRefusals[code], code, messages[code]);
+export function refusal(code: CommunityRefusal, details?: ApiError['details']): ApiError {
+  return new ApiError(communityRefusals[code], code, messages[code], details);
 }

@@ -1,5 +1,7 @@
 import { timestampOf } from '@notebook/model';
 import type { Subject } from '../../foundations/Subject';
+import { releaseHeldNotes } from '../groups/moderation/heldNotes';
+import { createTakedownsTable } from '../groups/moderation/takedowns';
 import { addBlockRecovery } from './addBlockRecovery';
 import { createSafetyTables } from './createSafetyTables';
 import { safetyRoutes } from './safetyRoutes';
@@ -7,7 +9,8 @@ import { safetyRoutes } from './safetyRoutes';
 export const safety: Subject = {
   name: 'safety',
   order: 80,
-  migrations: [createSafetyTables, addBlockRecovery],
+  migrations: [createSafetyTables, addBlockRecovery, createTakedownsTable],
+  sweep: releaseHeldNotes,
   routes: safetyRoutes,
   async afterRestore(tx) {
     await tx

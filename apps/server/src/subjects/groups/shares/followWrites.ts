@@ -64,10 +64,13 @@ async function noteChanges(
   return shares.flatMap((share): GroupChange[] => {
     const note = notes.get(share.note_id);
     if (note && share.suspension !== null) return [];
-    const apply = async (seq: number) =>
-      note
-        ? stamp(tx, share.id, { ...(await shareFieldsOf(tx, ownerId, note)), seq })
-        : suspendShare(context, tx, { ...share, seq }, 'deletion');
+    const apply = async (seq: number) => {
+      if (!note) return suspendShare(context, tx, { ...share, seq }, 'deletion');
+      const fields = await shareFieldsOf(context, tx, ownerId, note);
+      // An edit is never refused for a blocked word. The note is hidden, and its author told.
+      if (fields.hidden !== share.hidden) context.live.publish(tx, [ownerId], { type: 'social' });
+      return stamp(tx, share.id, { ...fields, seq });
+    };
     return [{ groupId: share.group_id, apply }];
   });
 }

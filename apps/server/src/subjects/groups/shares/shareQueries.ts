@@ -17,7 +17,7 @@ export async function groupIdsOf(
 const sharesOfSome = prepared((db, ownerId: Place<string>, noteIds: Place<string>[]) =>
   db
     .selectFrom('shares')
-    .select(['id', 'owner_id', 'note_id', 'group_id', 'suspension'])
+    .select(['id', 'owner_id', 'note_id', 'group_id', 'suspension', 'hidden'])
     .where('owner_id', '=', ownerId)
     .where('note_id', 'in', noteIds)
     .orderBy('note_id')

@@ -5,8 +5,10 @@ import type { Db, Transaction } from '../../../foundations/db';
 import { hasNoteChangedSince, lockDocuments, readDocuments, touchNotes } from '../../documents';
 import { ApiError } from '../../../foundations/http';
 import { lockSeat, type Seat } from '../access';
-import { announcePost, type Live } from '../announceChange';
+import { announcePost } from '../announceChange';
 import type { ShareRow } from '../GroupTables';
+import { blockedWordIn, requireAllowedWords } from '../moderation/blockedWords';
+import { requireNotTakenDown } from '../moderation/takedowns';
 import { refusal } from '../refusal';
 import { removeShares } from './shareRemoval';
 import { speakerNames } from './speakerNames';
@@ -19,6 +21,7 @@ export interface NoteInGroup {
 
 /** The columns of a share that follow its note. */
 export async function shareFieldsOf(
+  { settings }: Pick<Context, 'settings'>,
   db: Db,
   ownerId: string,
   note: Note,
@@ -26,7 +29,7 @@ export async function shareFieldsOf(
   return {
     speaker_ids: JSON.stringify(note.speakerIds),
     speakers: JSON.stringify(await speakerNames(db, ownerId, note.speakerIds)),
-    hidden: note.deletedAt === null ? 0 : 1,
+    hidden: note.deletedAt === null && !blockedWordIn(settings, note.title, note.body) ? 0 : 1,
   };
 }
 
@@ -46,6 +49,8 @@ export function shareNote(
     const own = (await sharesOfNote(tx, target)).find((share) => share.owner_id === userId);
     if (own?.suspension === null) return;
     await requireUnchanged(tx, userId, noteId, head);
+    await requireNotTakenDown(tx, userId, noteId);
+    requireAllowedWords(context.settings, note.title, note.body);
     await touchNotes(context, tx, userId, [noteId]);
     if (own) return resumeShare(context, tx, own, note);
     const seq = await announcePost(context, tx, groupId);
@@ -56,7 +61,7 @@ export function shareNote(
         group_id: groupId,
         owner_id: userId,
         note_id: noteId,
-        ...(await shareFieldsOf(tx, userId, note)),
+        ...(await shareFieldsOf(context, tx, userId, note)),
         shared_at: timestampOf(context.clock.now()),
         shared_seq: seq,
         seq,
@@ -78,13 +83,13 @@ export async function requireUnchanged(
 
 /** The note takes its old place in the feed, with its replies and read marks. */
 export async function resumeShare(
-  context: Live,
+  context: Context,
   tx: Transaction,
   share: Pick<ShareRow, 'id' | 'group_id' | 'owner_id'>,
   note: Note,
 ): Promise<void> {
   const seq = await announcePost(context, tx, share.group_id);
-  const fields = await shareFieldsOf(tx, share.owner_id, note);
+  const fields = await shareFieldsOf(context, tx, share.owner_id, note);
   await tx
     .updateTable('shares')
     .set({ ...fields, suspension: null, expires_at: null, seq })
