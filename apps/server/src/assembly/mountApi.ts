@@ -1,15 +1,16 @@
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import { authenticate, bearerToken } from '../subjects/auth';
 import type { Context } from '../foundations/Context';
 import { liveRoute } from '../subjects/live/liveRoute';
 import type { Subject } from '../foundations/Subject';
 import type { Api, ApiRoute } from '../foundations/http/Api';
-import { ApiError, notFound, unauthorized } from '../foundations/http/errors/ApiError';
+import { notFound, unauthorized } from '../foundations/http/errors/ApiError';
 import { checkInput } from '../foundations/http/checkInput';
 import { compressReplies } from '../foundations/http/compressReplies';
 import { describeApi } from '../foundations/http/describeApi';
 import { gatherRequests } from '../foundations/http/gatherRequests';
+import { keepReserve } from '../foundations/disk/keepReserve';
+import { healthRoute } from './healthRoute';
 
 /** Adds each route to `routes` as it is mounted. */
 export async function mountApi(
@@ -37,17 +38,10 @@ export async function mountApi(
     request.session = session;
   });
 
+  keepReserve(api, context.settings);
+
   await describeApi(api);
-  api.get(
-    '/health',
-    { config: { public: true }, schema: { summary: 'Answers 200 when the database does' } },
-    async () => {
-      await sql`select 1`.execute(context.db).catch(() => {
-        throw new ApiError(503, 'database-unavailable', 'The database does not answer');
-      });
-      return { status: 'ok' };
-    },
-  );
+  healthRoute(api, context);
 
   // Otherwise the web app would answer for an unknown address under /api.
   api.all('/*', { config: { public: true } }, () => {

@@ -1,4 +1,10 @@
-import { collectionNames, collections, isDeleted, quotaExceeded } from '@notebook/model';
+import {
+  collectionNames,
+  collections,
+  isDeleted,
+  quotaExceeded,
+  serverFull,
+} from '@notebook/model';
 import type { CollectionName, PersonalDocument, Refusal } from '@notebook/model';
 import { computed, makeObservable, observable, runInAction } from 'mobx';
 import type { Replica } from '../replica';
@@ -59,7 +65,7 @@ export class Outbox {
   unparkOverQuota(): void {
     runInAction(() => {
       for (const [key, { refusal }] of this.parked) {
-        if (refusal.code === quotaExceeded) this.parked.delete(key);
+        if ([quotaExceeded, serverFull].includes(refusal.code)) this.parked.delete(key);
       }
     });
   }

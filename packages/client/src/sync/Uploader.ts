@@ -1,4 +1,10 @@
-import { batchLimits, isLabelCollection, noteLimits, sizeProblem } from '@notebook/model';
+import {
+  batchLimits,
+  isLabelCollection,
+  noteLimits,
+  sizeProblem,
+  unknownDeletion,
+} from '@notebook/model';
 import type { CollectionName, Documents, Op, OpResult, Refusal } from '@notebook/model';
 import { runInAction } from 'mobx';
 import type { Ports, SyncService } from '../ports';
@@ -85,7 +91,8 @@ export class Uploader {
   }
 
   private settle(op: Op, { applied, rev, doc = op.payload, refusal, refill }: OpResult) {
-    if (refusal) return this.refuse(op, refusal);
+    // What the server never had is as deleted as it can be.
+    if (refusal && refusal.code !== unknownDeletion) return this.refuse(op, refusal);
     this.replica.reconciler.answered(
       op.collection,
       op.docId,

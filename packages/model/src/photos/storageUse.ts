@@ -9,3 +9,9 @@ export interface StorageUse {
 }
 
 export const quotaExceeded = 'quota-exceeded';
+
+/** The server's disk is full, or its database is read-only. */
+export const serverFull = 'server-full';
+
+/** The server never had what was deleted, and records no more such deletions for this account. */
+export const unknownDeletion = 'unknown-deletion';

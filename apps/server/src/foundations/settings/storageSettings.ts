@@ -2,6 +2,7 @@ import Joi from 'joi';
 
 export interface StorageSettings {
   ACCOUNT_QUOTA_MB: number;
+  DISK_RESERVE_MB: number;
   S3_BUCKET_URL?: string;
   S3_ACCESS_KEY_ID?: string;
   S3_SECRET_ACCESS_KEY?: string;
@@ -14,6 +15,11 @@ export const storageSettings: Joi.SchemaMap<StorageSettings> = {
     .min(1)
     .default(1000)
     .description('The most that one account may store, words and photos together'),
+  DISK_RESERVE_MB: Joi.number()
+    .integer()
+    .min(0)
+    .default(100)
+    .description('Free disk space that is kept for signing in and deleting'),
   S3_BUCKET_URL: Joi.string()
     .uri({ scheme: ['http', 'https'] })
     .description('A private S3 bucket for photos, instead of DATA_DIR'),

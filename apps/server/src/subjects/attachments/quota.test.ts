@@ -71,6 +71,7 @@ describeServer(
 
     test('leaves out files that no note names, and bounds them apart', async () => {
       const user = await addPerson(server());
+      await user.write('/notes/n', {});
       await user.write('/noteVersions/v', { noteId: 'n', reason: 'sitting', ...naming('a') });
       for (const id of 'abcde')
         expect((await user.put(`/attachments/${id}`, photo)).status).toBe(200);

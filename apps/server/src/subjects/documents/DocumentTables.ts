@@ -1,4 +1,5 @@
 import type { CollectionName } from '@notebook/model';
+import type { Generated } from 'kysely';
 
 export interface DocumentRow {
   owner_id: string;
@@ -48,7 +49,7 @@ export interface RefillRow {
 
 declare module '../../foundations/db/Tables' {
   interface Tables {
-    change_counters: CounterRow;
+    change_counters: CounterRow & { unknown_deletions: Generated<number> };
     documents: DocumentRow;
     writes: WriteRow;
     refills: RefillRow;

@@ -6,13 +6,20 @@ import { createDocumentTables } from './createDocumentTables';
 import type { DocumentHooks } from './DocumentHooks';
 import { addPhotoFlag } from './quota/addPhotoFlag';
 import { addStoredBytes } from './quota/addStoredBytes';
+import { addUnknownDeletions } from './quota/unknownDeletions';
 import { createRefillsTable } from './refills/createRefillsTable';
 
 export function documentsSubject(hooks: DocumentHooks): Subject {
   return {
     name: 'documents',
     order: 40,
-    migrations: [createDocumentTables, createRefillsTable, addStoredBytes, addPhotoFlag],
+    migrations: [
+      createDocumentTables,
+      createRefillsTable,
+      addStoredBytes,
+      addPhotoFlag,
+      addUnknownDeletions,
+    ],
     routes(api, context) {
       changeRoutes(api, context, hooks);
       for (const collection of collectionNames) collectionRoutes(api, context, hooks, collection);

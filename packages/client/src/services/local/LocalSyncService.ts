@@ -1,4 +1,4 @@
-import { checkOp, collections, decideWrite } from '@notebook/model';
+import { checkOp, collections, decideWrite, versionedBy } from '@notebook/model';
 import type {
   ChangesPage,
   KnownReply,
@@ -92,9 +92,11 @@ export class LocalSyncService implements SyncService {
     const { uniqueNames, serverFields } = collections[collection];
     const { rev = null, doc: current = null } = (await documents.find(collection, docId)) ?? {};
     const names = uniqueNames && (await documents.holdersOfNames(collection));
+    const versioned = versionedBy(checked);
     const decision = decideWrite(checked, {
       appliedTo: await documents.targetOfOp(opId),
       rev,
+      isStray: versioned !== null && !(await documents.find(...versioned)),
       holderOfName: (key) => names?.get(key),
     });
     if (!decision.store) return { opId, ...decision, rev, doc: current };

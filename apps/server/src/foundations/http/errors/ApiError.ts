@@ -1,3 +1,5 @@
+import { serverFull } from '@notebook/model';
+
 /** A refusal. The app words it from `code`; `message` is for developers. */
 export class ApiError extends Error {
   constructor(
@@ -25,4 +27,8 @@ export function notFound(): ApiError {
 
 export function invalidRequest(message: string): ApiError {
   return new ApiError(400, 'invalid-request', message);
+}
+
+export function cannotStore(): ApiError {
+  return new ApiError(507, serverFull, 'The server cannot store anything now; try again later');
 }

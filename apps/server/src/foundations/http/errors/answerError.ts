@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isForeignKeyViolation } from '../../db';
-import { ApiError } from './ApiError';
+import { isForeignKeyViolation, isStorageFailure } from '../../db';
+import { ApiError, cannotStore } from './ApiError';
 
 const codesByStatus: Record<number, string> = {
   403: 'forbidden',
@@ -30,6 +30,7 @@ function asApiError(error: FastifyError): ApiError {
   if (isForeignKeyViolation(error)) {
     return new ApiError(404, 'not-found', 'What this refers to has just been deleted');
   }
+  if (isStorageFailure(error)) return cannotStore();
   const status = error.statusCode ?? 500;
   if (status >= 500) return new ApiError(500, 'server-error', 'The server failed; try again');
   return new ApiError(

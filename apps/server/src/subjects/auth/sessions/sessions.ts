@@ -1,6 +1,12 @@
 import { dayInMs } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
-import { prepared, type Db, type Transaction, type Place } from '../../../foundations/db';
+import {
+  isStorageFailure,
+  prepared,
+  type Db,
+  type Transaction,
+  type Place,
+} from '../../../foundations/db';
 import type { Session } from '../../../foundations/http';
 import { hashToken, newToken } from '../tokens';
 
@@ -35,7 +41,11 @@ export async function authenticate({ db, clock }: Context, token: string): Promi
       .updateTable('sessions')
       .set({ expires_at: now + lifetimeMs })
       .where('token_hash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch((error) => {
+        // People can still read while the database cannot be written.
+        if (!isStorageFailure(error)) throw error;
+      });
   }
   return { userId: row.user_id, tokenHash };
 }

@@ -7,7 +7,7 @@ import {
 } from '@notebook/model';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../../foundations/http';
-import { quotaRefusal } from '../quota/quota';
+import type { Allowance } from '../quota/Allowance';
 import type { WrittenDocument } from '../SharingHooks';
 import type { ServerFields } from '../ServerFields';
 import type { StagedDocuments } from './StagedDocuments';
@@ -25,8 +25,7 @@ export class BatchWrite {
     private readonly staged: StagedDocuments,
     private readonly appliedOps: Map<string, string>,
     private readonly serverFields: ServerFields,
-    /** How many bytes the documents may still grow by. */
-    private room: number,
+    private readonly allowance: Allowance,
   ) {}
 
   async decide(op: CheckedOp): Promise<OpResult> {
@@ -35,12 +34,14 @@ export class BatchWrite {
     const decision = decideWrite(op, {
       appliedTo: this.appliedOps.get(opId),
       rev,
+      isStray: this.staged.isStray(op),
       holderOfName: (key) => this.staged.holderOfName(collection, key),
     });
-    if (decision.store && this.takeRoom(target, decision.store))
-      return this.apply(op, decision.store);
+    const sizeBefore = rev === null ? null : this.staged.sizeOf(target);
+    const refusal = decision.store && (await this.allowance.take(sizeBefore, decision.store.size));
+    if (decision.store && !refusal) return this.apply(op, decision.store);
 
-    const answer = decision.store ? { applied: false, refusal: quotaRefusal } : decision;
+    const answer = decision.store ? { applied: false, refusal } : decision;
     const body = await this.staged.bodyOf(op);
     this.replySize += body?.length ?? 0;
     if (this.replySize > largestReply) {
@@ -48,15 +49,6 @@ export class BatchWrite {
     }
     const doc = body && { ...JSON.parse(body), ...this.serverFields.of(collection, docId) };
     return { opId, ...answer, rev, doc };
-  }
-
-  /** Deleting and shortening always work. */
-  private takeRoom(target: string, { size }: Content): boolean {
-    const growth = size - this.staged.sizeOf(target);
-    if (growth > this.room) return false;
-    this.room -= growth;
-    this.log.bytes += growth;
-    return true;
   }
 
   private apply(op: CheckedOp, { doc, body, size, lookupKey: lookup_key }: Content): OpResult {

@@ -1,4 +1,10 @@
-import { collections, targetOf, type CheckedOp, type CollectionName } from '@notebook/model';
+import {
+  collections,
+  targetOf,
+  versionedBy,
+  type CheckedOp,
+  type CollectionName,
+} from '@notebook/model';
 import {
   prepared,
   shortLists,
@@ -63,14 +69,20 @@ export class StagedDocuments {
         collection,
         own.map((op) => op.docId),
       );
-      if (!collections[collection].uniqueNames) continue;
-      const names = own.flatMap(({ content }) => content?.lookupKey ?? []);
-      await this.loadWith(findByNames, collection, names);
+      const { history, uniqueNames } = collections[collection];
+      const keys = own.flatMap(({ content }) => content?.lookupKey ?? []);
+      if (history) await this.loadWith(findByIds, history.of, keys);
+      if (uniqueNames) await this.loadWith(findByNames, collection, keys);
     }
   }
 
   revOf(target: string): string | null {
     return this.current.get(target)?.rev ?? null;
+  }
+
+  isStray(op: CheckedOp): boolean {
+    const versioned = versionedBy(op);
+    return versioned !== null && !this.current.has(targetOf(...versioned));
   }
 
   sizeOf(target: string): number {

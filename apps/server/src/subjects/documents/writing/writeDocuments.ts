@@ -1,5 +1,7 @@
 import { checkOp, collections, type PushReply, type PushRequest } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
+import { hasRoom } from '../../../foundations/disk';
+import { Allowance } from '../quota/Allowance';
 import { BatchWrite } from './BatchWrite';
 import { knownOps, requireKnownHead } from './knownWrites';
 import type { DocumentHooks } from '../DocumentHooks';
@@ -32,7 +34,8 @@ export function writeDocuments(
     );
     const serverFields = await ServerFields.read(hooks, tx, ownerId, ops);
     const room = await roomForWords(tx, log, ops, quotaOf(context.settings), hooks);
-    const batch = new BatchWrite(log, staged, appliedOps, serverFields, room);
+    const allowance = new Allowance(tx, log, room, hasRoom(context.settings));
+    const batch = new BatchWrite(log, staged, appliedOps, serverFields, allowance);
 
     const results = [];
     for (const op of ops) results.push(await batch.decide(op));

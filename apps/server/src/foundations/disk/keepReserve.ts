@@ -1,0 +1,22 @@
+import type { FastifyInstance } from 'fastify';
+import { cannotStore } from '../http';
+import type { Settings } from '../settings';
+import { hasRoom } from './isWritable';
+
+/** What the reserve is for: signing in, reading, protecting oneself and deleting. */
+const mayUseReserve = [
+  /^\/api\/auth\/(?!sign-up)/,
+  /^\/api\/account\/(proof|password)$/,
+  /^\/api\/(blocks|reports)\b/,
+  /\/(erase|withdrawal|reads|preview)$/,
+  // A batch is judged op by op.
+  /^\/api\/changes\b/,
+];
+
+export function keepReserve(api: FastifyInstance, settings: Settings): void {
+  api.addHook('onRequest', ({ method, routeOptions: { url = '' } }, _reply, done) => {
+    const adds =
+      ['POST', 'PUT', 'PATCH'].includes(method) && !mayUseReserve.some((kind) => kind.test(url));
+    done(adds && !hasRoom(settings) ? cannotStore() : undefined);
+  });
+}
