@@ -7,7 +7,16 @@ import { PictureFiles } from './pictures/PictureFiles';
 import { Pictures, type TakePicture } from './pictures/Pictures';
 import { Unreadable, type Skip, type SkipReason } from './Skip';
 
-export type SourceApp = 'notebook' | 'evernote' | 'keep' | 'markdown' | 'apple' | 'oliveTree';
+export type SourceApp =
+  | 'notebook'
+  | 'word'
+  | 'openDocument'
+  | 'webPage'
+  | 'evernote'
+  | 'keep'
+  | 'markdown'
+  | 'apple'
+  | 'oliveTree';
 
 export interface RestoredDocument {
   collection: Exclude<ExportedCollection, 'notes'>;

@@ -5,6 +5,7 @@ export { contentId } from './notes/fingerprint';
 export * from './notes/fitNote';
 export type { DateOrder } from './notes/readDate';
 export type { SourceNote } from './notes/SourceNote';
+export * from './notes/withFolders';
 export { readImport } from './readImport';
 export { skipScopes, type Skip, type SkipReason } from './Skip';
 export type { NamedNote } from './writers/markdownFile';

@@ -15,13 +15,17 @@ export interface SourceNote {
   created?: SourceDate;
   updated?: SourceDate;
   tags: string[];
+  /** More tags. They are no part of its id, since the next import may be told to do without. */
+  folderTags?: string[];
   speakers: string[];
   /** A note joins the first. */
   series?: string[];
   /** Passages listed apart from the text. What they mean waits for the import's language. */
   passages: string[];
+  /** Short texts, of which the first to cite a passage gives the main one. */
+  passageClues?: string[];
   pinned: boolean;
-  /** Of its Markdown file, which is how a wikilink names it. */
+  /** Of its file, which gives its folders and is how a wikilink names it. */
   path?: string;
   /** The fields that only our own files hold. They are restored as they are. */
   own?: Partial<Note>;

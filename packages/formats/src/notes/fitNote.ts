@@ -1,5 +1,6 @@
 import {
   cleanText,
+  findNamedReferences,
   fitNoteText,
   readReferenceList,
   titleOfPart,
@@ -8,7 +9,9 @@ import {
   labelKinds,
   type LabelCollection,
   noteLimits,
+  notePassages,
   referenceKey,
+  referenceProblem,
   timestampOf,
   type Language,
   type Note,
@@ -41,10 +44,11 @@ export function fitNote(source: SourceNote, language: Language, now: number): Fi
     ...datesOf(source, now),
     pinned: source.pinned,
     references: fitPassages(source.passages, own?.language ?? language, spill),
-    tags: fitNames(source.tags, 'tags', spill),
+    tags: fitNames([...source.tags, ...(source.folderTags ?? [])], 'tags', spill),
     speakers: fitNames(source.speakers, 'speakers', spill),
     series: fitNames(source.series ?? [], 'series', spill),
     language,
+    ...mainPassageOf(source, language),
     ...own,
   };
   const writing = [source.body, spill.join('\n')].filter(Boolean).join('\n\n');
@@ -68,6 +72,18 @@ function datesOf({ studied, created, updated }: SourceNote, now: number) {
     createdAt: notLater(made.at),
     updatedAt: notLater((updated ?? made).at),
   };
+}
+
+/** Stated only where the note would not come to it by itself, so that it otherwise follows the text. */
+function mainPassageOf({ title, body, passageClues = [] }: SourceNote, language: Language) {
+  for (const clue of passageClues) {
+    const [found] = findNamedReferences(clue, language);
+    const mainPassage = found?.run ?? found?.reference;
+    if (!mainPassage || referenceProblem(mainPassage)) continue;
+    const { main } = notePassages({ title, body: body.slice(0, 2000), language, references: [] });
+    return main && referenceKey(main) === referenceKey(mainPassage) ? {} : { mainPassage };
+  }
+  return {};
 }
 
 function fitNames(names: string[], kind: LabelCollection, spill: string[]): string[] {

@@ -2,6 +2,7 @@ export const transfer = {
   importNotes: 'Import notes',
   shareText: 'Share as text',
   print: 'Print or save as PDF',
+  saveWord: 'Save as Word',
   exportAll: 'Export all notes as Markdown',
   exportFound_one: 'Export this note as Markdown',
   exportFound_other: 'Export these {{count, number}} notes as Markdown',
@@ -19,11 +20,15 @@ export const transfer = {
     message:
       'They keep their dates and tags, and every Scripture reference in them is found. The files are read on this device, even offline.',
     action: 'Choose files',
+    folder: 'Choose a folder',
     sources: 'What you can bring',
     limits:
       'Pictures come along, and other attachments stay behind. Importing the same file again adds nothing.',
   },
   apps: {
+    word: 'Word and Google Docs',
+    openDocument: 'OpenDocument',
+    webPage: 'Web pages',
     evernote: 'Evernote',
     keep: 'Google Keep',
     apple: 'Apple Notes',
@@ -32,6 +37,9 @@ export const transfer = {
     notebook: 'Bible Study Notebook',
   },
   howTo: {
+    word: '.docx files, a folder of them, or the zip that Google Drive makes of a folder',
+    openDocument: '.odt files, from LibreOffice or OpenOffice',
+    webPage: '.html files, loose or zipped with their pictures',
     evernote: 'Export a notebook from the desktop app as an .enex file',
     keep: 'The zip from takeout.google.com, or its .json files',
     apple: 'The iCloud Notes zip from privacy.apple.com',
@@ -90,6 +98,13 @@ export const transfer = {
     nothingNew: 'Nothing new to import',
     nothingRead: 'Nothing could be read',
   },
+  folders: {
+    question: 'Keep the folders as',
+    hint: 'Such as {{names}}.',
+    nothing: 'Nothing',
+    tags: 'Tags',
+    series: 'Series',
+  },
   done: {
     title_one: '{{count, number}} note imported',
     title_other: '{{count, number}} notes imported',
@@ -134,18 +149,30 @@ export const transfer = {
   },
   reasons: {
     unsupported:
-      'Not a file we can read. We accept Evernote (.enex), Google Keep Takeout, Apple Notes, Olive Tree (.csv), Markdown and text files, loose or zipped, and our own export (.json).',
+      'Not a file we can read. We accept Word (.docx), OpenDocument (.odt), web pages (.html), Evernote (.enex), Google Keep Takeout, Apple Notes, Olive Tree (.csv), Markdown and text files, loose or zipped, and our own export (.json).',
     'not-utf8': 'This text could not be decoded. Save the file as UTF-8 and try again.',
     damaged: 'The file is damaged or incomplete. Export or download it again.',
     'no-notes': 'The file holds no notes.',
     'too-large':
-      'The file is too large. The limits are 4 GB for Evernote, 250 MB for JSON and CSV, and 10 MB for a text file.',
+      'The file is too large. The limits are 4 GB for Evernote, 250 MB for JSON, CSV and documents, and 10 MB for a text file.',
     'too-much':
       'Too much for one import. The limits are 100,000 notes, 250 MB of writing and 200,000 files. Import it in parts.',
     'zip-bomb': 'This zip expands far beyond its size, so it was not opened.',
     'locked-zip':
       'This zip has a password or an unusual compression. Unpack it and choose its files.',
-    'nested-zip': 'A zip inside a zip. Unpack the outer one, then choose this file.',
+    'nested-zip':
+      'A zip inside a zip that is over 250 MB, or too many zips deep. Unpack the outer one, then choose this file.',
+    unopened:
+      'It could not be opened. If it is in cloud storage, download it to this device and choose it again.',
+    password: 'It has a password. Open it, save a copy without the password, and choose that.',
+    'old-word':
+      'An older kind of document (.doc, .rtf or .wps). Open it in Word, LibreOffice or Google Docs, and save it as .docx.',
+    pages: 'A Pages document. In Pages, choose File, Export To, Word, and import that file.',
+    pdf: 'A PDF. Choose the document it was made from, or open it in Word or Google Docs and save it as .docx.',
+    'google-doc':
+      'Only a shortcut to a Google document. Download its folder at drive.google.com, and choose that zip.',
+    embedded:
+      'A chart, a drawing or a picture that is kept elsewhere: the rest of its note is imported',
     'newer-export': 'Exported by a newer version of the app. Update the app and try again.',
     'ambiguous-date': 'Its date is ambiguous. Say whether the day or the month comes first.',
     broken: 'Damaged, so it could not be read',

@@ -5,6 +5,7 @@ export const transfer: Translation<typeof english> = {
   importNotes: 'Importar notas',
   shareText: 'Compartir como texto',
   print: 'Imprimir o guardar en PDF',
+  saveWord: 'Guardar como Word',
   exportAll: 'Exportar todas las notas en Markdown',
   exportFound_one: 'Exportar esta nota en Markdown',
   exportFound_other: 'Exportar estas {{count, number}} notas en Markdown',
@@ -22,11 +23,15 @@ export const transfer: Translation<typeof english> = {
     message:
       'Conservan sus fechas y etiquetas, y se encuentra cada referencia bíblica. Los archivos se leen en este dispositivo, incluso sin conexión.',
     action: 'Elegir archivos',
+    folder: 'Elegir una carpeta',
     sources: 'Lo que puedes traer',
     limits:
       'Las imágenes se incluyen, y los demás adjuntos quedan fuera. Importar de nuevo el mismo archivo no duplica nada.',
   },
   apps: {
+    word: 'Word y Google Docs',
+    openDocument: 'OpenDocument',
+    webPage: 'Páginas web',
     evernote: 'Evernote',
     keep: 'Google Keep',
     apple: 'Notas de Apple',
@@ -35,6 +40,9 @@ export const transfer: Translation<typeof english> = {
     notebook: 'Cuaderno de Estudio Bíblico',
   },
   howTo: {
+    word: 'Archivos .docx, una carpeta con ellos o el zip que Google Drive hace de una carpeta',
+    openDocument: 'Archivos .odt, de LibreOffice u OpenOffice',
+    webPage: 'Archivos .html, sueltos o en zip con sus imágenes',
     evernote: 'En la app de escritorio, exporta una libreta como archivo .enex',
     keep: 'El zip de takeout.google.com, o sus archivos .json',
     apple: 'El zip de Notas de iCloud, de privacy.apple.com',
@@ -93,6 +101,13 @@ export const transfer: Translation<typeof english> = {
     nothingNew: 'No hay nada nuevo que importar',
     nothingRead: 'No se pudo leer nada',
   },
+  folders: {
+    question: 'Conservar las carpetas como',
+    hint: 'Por ejemplo: {{names}}.',
+    nothing: 'Nada',
+    tags: 'Etiquetas',
+    series: 'Series',
+  },
   done: {
     title_one: '{{count, number}} nota importada',
     title_other: '{{count, number}} notas importadas',
@@ -137,19 +152,32 @@ export const transfer: Translation<typeof english> = {
   },
   reasons: {
     unsupported:
-      'No podemos leer este tipo de archivo. Aceptamos Evernote (.enex), Takeout de Google Keep, Notas de Apple, Olive Tree (.csv), archivos Markdown y de texto, sueltos o en zip, y nuestra propia exportación (.json).',
+      'No podemos leer este tipo de archivo. Aceptamos Word (.docx), OpenDocument (.odt), páginas web (.html), Evernote (.enex), Takeout de Google Keep, Notas de Apple, Olive Tree (.csv), archivos Markdown y de texto, sueltos o en zip, y nuestra propia exportación (.json).',
     'not-utf8':
       'No se pudo decodificar el texto. Guarda el archivo como UTF-8 e inténtalo de nuevo.',
     damaged: 'El archivo está dañado o incompleto. Expórtalo o descárgalo de nuevo.',
     'no-notes': 'El archivo no contiene notas.',
     'too-large':
-      'El archivo es demasiado grande. Los límites son 4 GB para Evernote, 250 MB para JSON y CSV, y 10 MB para un archivo de texto.',
+      'El archivo es demasiado grande. Los límites son 4 GB para Evernote, 250 MB para JSON, CSV y documentos, y 10 MB para un archivo de texto.',
     'too-much':
       'Es demasiado para una sola importación. Los límites son 100 000 notas, 250 MB de texto y 200 000 archivos. Impórtalo por partes.',
     'zip-bomb': 'Este zip se expande mucho más allá de su tamaño, así que no se abrió.',
     'locked-zip':
       'Este zip tiene contraseña o una compresión poco común. Descomprímelo y elige sus archivos.',
-    'nested-zip': 'Un zip dentro de otro. Descomprime el de fuera y elige este archivo.',
+    'nested-zip':
+      'Un zip dentro de otro, de más de 250 MB o con demasiados niveles. Descomprime el de fuera y elige este archivo.',
+    unopened:
+      'No se pudo abrir. Si está en la nube, descárgalo en este dispositivo y elígelo de nuevo.',
+    password: 'Tiene contraseña. Ábrelo, guarda una copia sin contraseña y elige esa copia.',
+    'old-word':
+      'Un tipo antiguo de documento (.doc, .rtf o .wps). Ábrelo en Word, LibreOffice o Google Docs y guárdalo como .docx.',
+    pages:
+      'Un documento de Pages. En Pages, elige Archivo, Exportar a, Word, e importa ese archivo.',
+    pdf: 'Un PDF. Elige el documento original, o abre el PDF en Word o Google Docs y guárdalo como .docx.',
+    'google-doc':
+      'Es solo un acceso directo a un documento de Google. Descarga su carpeta en drive.google.com y elige ese zip.',
+    embedded:
+      'Un gráfico, un dibujo o una imagen guardada en otro lugar: el resto de su nota se importa',
     'newer-export': 'Lo exportó una versión más nueva de la app. Actualízala e inténtalo de nuevo.',
     'ambiguous-date': 'Su fecha es ambigua. Indica si va primero el día o el mes.',
     broken: 'Con daños: no se pudo leer',

@@ -5,6 +5,7 @@ export const transfer: Translation<typeof english> = {
   importNotes: 'Importar notas',
   shareText: 'Compartilhar como texto',
   print: 'Imprimir ou salvar em PDF',
+  saveWord: 'Salvar como Word',
   exportAll: 'Exportar todas as notas em Markdown',
   exportFound_one: 'Exportar esta nota em Markdown',
   exportFound_other: 'Exportar estas {{count, number}} notas em Markdown',
@@ -22,11 +23,15 @@ export const transfer: Translation<typeof english> = {
     message:
       'Elas mantêm as datas e as etiquetas, e cada referência bíblica é encontrada. Os arquivos são lidos neste aparelho, mesmo sem internet.',
     action: 'Escolher arquivos',
+    folder: 'Escolher uma pasta',
     sources: 'O que você pode trazer',
     limits:
       'As imagens vêm junto, e os outros anexos ficam de fora. Importar o mesmo arquivo de novo não duplica nada.',
   },
   apps: {
+    word: 'Word e Google Docs',
+    openDocument: 'OpenDocument',
+    webPage: 'Páginas da web',
     evernote: 'Evernote',
     keep: 'Google Keep',
     apple: 'Notas da Apple',
@@ -35,6 +40,9 @@ export const transfer: Translation<typeof english> = {
     notebook: 'Caderno de Estudo Bíblico',
   },
   howTo: {
+    word: 'Arquivos .docx, uma pasta com eles ou o zip que o Google Drive faz de uma pasta',
+    openDocument: 'Arquivos .odt, do LibreOffice ou do OpenOffice',
+    webPage: 'Arquivos .html, soltos ou em zip com as imagens',
     evernote: 'No computador, exporte um caderno como arquivo .enex',
     keep: 'O zip de takeout.google.com, ou os arquivos .json dele',
     apple: 'O zip das Notas do iCloud, de privacy.apple.com',
@@ -92,6 +100,13 @@ export const transfer: Translation<typeof english> = {
     nothingNew: 'Nada de novo para importar',
     nothingRead: 'Não foi possível ler nada',
   },
+  folders: {
+    question: 'Manter as pastas como',
+    hint: 'Por exemplo: {{names}}.',
+    nothing: 'Nada',
+    tags: 'Etiquetas',
+    series: 'Séries',
+  },
   done: {
     title_one: '{{count, number}} nota importada',
     title_other: '{{count, number}} notas importadas',
@@ -137,18 +152,31 @@ export const transfer: Translation<typeof english> = {
   },
   reasons: {
     unsupported:
-      'Não conseguimos ler este tipo de arquivo. Aceitamos Evernote (.enex), Takeout do Google Keep, Notas da Apple, Olive Tree (.csv), arquivos Markdown e de texto, soltos ou em zip, e a nossa própria exportação (.json).',
+      'Não conseguimos ler este tipo de arquivo. Aceitamos Word (.docx), OpenDocument (.odt), páginas da web (.html), Evernote (.enex), Takeout do Google Keep, Notas da Apple, Olive Tree (.csv), arquivos Markdown e de texto, soltos ou em zip, e a nossa própria exportação (.json).',
     'not-utf8': 'Não foi possível decodificar o texto. Salve o arquivo como UTF-8 e tente de novo.',
     damaged: 'O arquivo está danificado ou incompleto. Exporte-o ou baixe-o de novo.',
     'no-notes': 'O arquivo não contém notas.',
     'too-large':
-      'O arquivo é grande demais. Os limites são 4 GB para Evernote, 250 MB para JSON e CSV e 10 MB para um arquivo de texto.',
+      'O arquivo é grande demais. Os limites são 4 GB para Evernote, 250 MB para JSON, CSV e documentos, e 10 MB para um arquivo de texto.',
     'too-much':
       'É demais para uma só importação. Os limites são 100.000 notas, 250 MB de texto e 200.000 arquivos. Importe em partes.',
     'zip-bomb': 'Este zip se expande muito além do próprio tamanho, por isso não foi aberto.',
     'locked-zip':
       'Este zip tem senha ou uma compactação incomum. Descompacte-o e escolha os arquivos.',
-    'nested-zip': 'Um zip dentro de outro. Descompacte o de fora e escolha este arquivo.',
+    'nested-zip':
+      'Um zip dentro de outro, com mais de 250 MB ou em níveis demais. Descompacte o de fora e escolha este arquivo.',
+    unopened:
+      'Não foi possível abrir. Se estiver na nuvem, baixe para este aparelho e escolha de novo.',
+    password: 'O arquivo tem senha. Abra-o, salve uma cópia sem senha e escolha essa cópia.',
+    'old-word':
+      'Um tipo antigo de documento (.doc, .rtf ou .wps). Abra no Word, no LibreOffice ou no Google Docs e salve como .docx.',
+    pages:
+      'Um documento do Pages. No Pages, escolha Arquivo, Exportar Para, Word, e importe esse arquivo.',
+    pdf: 'Um PDF. Escolha o documento original, ou abra o PDF no Word ou no Google Docs e salve como .docx.',
+    'google-doc':
+      'É só um atalho para um documento do Google. Baixe a pasta em drive.google.com e escolha esse zip.',
+    embedded:
+      'Um gráfico, um desenho ou uma imagem guardada em outro lugar: o resto da nota é importado',
     'newer-export': 'Exportado por uma versão mais nova do app. Atualize o app e tente de novo.',
     'ambiguous-date': 'A data é ambígua. Informe se vem primeiro o dia ou o mês.',
     broken: 'Com defeito: não foi possível ler',

@@ -1,4 +1,5 @@
 import { shownText } from '@notebook/model';
+import { decodeAddress } from '../../files/decodeAddress';
 import { baseName } from '../../files/ImportFile';
 import { pendingLink } from './wikilinks';
 
@@ -73,11 +74,7 @@ function withPhotosAlone(text: string): string {
 /** Without the title and the fragment that may follow it. */
 function pathIn(address: string): string {
   const path = address.replace(/ "[^"]*"$/, '').replace(/(\.\w+)#.*$/, '$1');
-  try {
-    return decodeURIComponent(path);
-  } catch {
-    return path;
-  }
+  return decodeAddress(path);
 }
 
 /** Obsidian takes a number there for the picture's width. */
