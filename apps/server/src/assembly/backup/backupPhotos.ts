@@ -1,6 +1,8 @@
 import Sqlite from 'better-sqlite3';
+import { openAsBlob } from 'node:fs';
+import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import type { FileStore } from '../../foundations/files';
+import type { FileStore, FolderStore } from '../../foundations/files';
 import { OperatorError } from '../../foundations/OperatorError';
 import { readFileKey } from '../../subjects/attachments';
 
@@ -10,13 +12,11 @@ import { readFileKey } from '../../subjects/attachments';
 export function packPhotos(backup: string, files: FileStore) {
   return withFile(backup, async (connection) => {
     const counts = { packed: 0, absent: 0 };
-    if (!hasTable(connection, 'attachments')) return counts;
-    const keys = connection.prepare<[], string>('select file_key from attachments').pluck().all();
     connection.exec(
       'begin; create table backup_files (file_key text not null, bytes blob not null)',
     );
     const insert = connection.prepare('insert into backup_files values (?, ?)');
-    for (const key of keys) {
+    for (const key of photoKeys(connection)) {
       const file = await files.get(key);
       if (file) insert.run(key, await buffer(file));
       counts[file ? 'packed' : 'absent']++;
@@ -37,6 +37,24 @@ export function unpackPhotos(copy: string, files: FileStore): Promise<void> {
     }
     connection.exec('drop table backup_files; vacuum');
   });
+}
+
+/** Those that the store has are left alone, and so go on sharing their room with daily backups. */
+export async function copyMissingPhotos(folder: FolderStore, files: FileStore): Promise<void> {
+  const present = new Set<string>();
+  for await (const { key } of files.list()) present.add(key);
+  for await (const { key } of folder.list()) {
+    if (!present.has(key)) await files.put(key, await openAsBlob(join(folder.root, key)));
+  }
+}
+
+export function photoKeysIn(backup: string): Promise<string[]> {
+  return withFile(backup, async (connection) => photoKeys(connection));
+}
+
+function photoKeys(connection: Sqlite.Database): string[] {
+  if (!hasTable(connection, 'attachments')) return [];
+  return connection.prepare<[], string>('select file_key from attachments').pluck().all();
 }
 
 function hasTable(connection: Sqlite.Database, name: string): boolean {

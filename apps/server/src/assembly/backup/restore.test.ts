@@ -25,6 +25,7 @@ test('a restore brings back what a running server held, signs everyone out and k
   await run('backup', backup);
   expect(statSync(backup).mode & 0o077).toBe(0);
   await expect(run('backup', backup)).rejects.toThrow('already exists');
+  await expect(run('backup', join(folder, 'usb', 'b'))).rejects.toThrow('There is no folder');
   const { head } = (await user.write('/notes/b', {})).body;
   await expect(run('restore', backup)).rejects.toThrow('Stop the server first');
   await server.app.close();

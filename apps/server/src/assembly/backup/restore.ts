@@ -1,52 +1,57 @@
-import Sqlite from 'better-sqlite3';
-import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { sqliteFileIn } from '../../foundations/db';
-import { openFileStore } from '../../foundations/files';
+import { FolderStore, openFileStore } from '../../foundations/files';
 import { OperatorError } from '../../foundations/OperatorError';
 import type { Settings } from '../../foundations/settings';
-import { unpackPhotos } from './backupPhotos';
-import { copySqlite, openAlone } from './sqliteFiles';
+import { copyMissingPhotos, unpackPhotos } from './backupPhotos';
+import { finishRestore, readyFileIn, scratchPrefix } from './finishRestore';
+import { withFolderLocked } from './lockFolder';
+import { copySqlite, inUse, isSoundBackup, openAlone } from './sqliteFiles';
 import { withdrawRevived } from './withdrawRevived';
 
 /** The current database is touched only once the backup has proved good, and it is kept. */
-export async function restore(settings: Settings, backup: string): Promise<string> {
+export async function restore(
+  settings: Settings,
+  backup: string,
+  confirm: () => Promise<void>,
+): Promise<string> {
   const { DATABASE_URL, DATA_DIR } = settings;
   if (DATABASE_URL) {
     throw new OperatorError('DATABASE_URL is set. Use pg_restore, then the after-restore command.');
   }
-  requireBackup(backup);
-  requireStopped(sqliteFileIn(DATA_DIR));
-  const files = await openFileStore(settings);
-  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  const scratch = mkdtempSync(join(DATA_DIR, 'restoring-'));
-  try {
-    const restored = sqliteFileIn(scratch);
-    copySqlite(backup, restored);
-    await unpackPhotos(restored, files);
-    const withdrawn = await withdrawRevived({ DATA_DIR: scratch }, files);
-    const kept = setAside(sqliteFileIn(DATA_DIR));
-    renameSync(restored, sqliteFileIn(DATA_DIR));
-    return `Restored ${backup}. ${withdrawn}${kept ? ` The old database is now ${kept}` : ''}`;
-  } finally {
-    rmSync(scratch, { recursive: true });
-  }
+  const file = databaseOf(backup);
+  return withFolderLocked(DATA_DIR, inUse, async () => {
+    requireStopped(sqliteFileIn(DATA_DIR));
+    await confirm();
+    finishRestore(DATA_DIR);
+    const files = await openFileStore(settings);
+    const scratch = mkdtempSync(join(DATA_DIR, scratchPrefix));
+    try {
+      const restored = sqliteFileIn(scratch);
+      copySqlite(file, restored);
+      await unpackPhotos(restored, files);
+      const folder = dirname(file);
+      if (join(file) === sqliteFileIn(folder))
+        await copyMissingPhotos(new FolderStore(folder), files);
+      const withdrawn = await withdrawRevived({ DATA_DIR: scratch }, files);
+      requireStopped(sqliteFileIn(DATA_DIR));
+      renameSync(restored, readyFileIn(DATA_DIR));
+      const kept = finishRestore(DATA_DIR);
+      return `Restored ${backup}. ${withdrawn}${kept ? ` The old database is now ${kept}` : ''}`;
+    } finally {
+      rmSync(scratch, { recursive: true, force: true });
+    }
+  });
 }
 
-function requireBackup(file: string): void {
-  if (!existsSync(file)) throw new OperatorError(`There is no file ${file}`);
-  let connection: Sqlite.Database | undefined;
-  try {
-    connection = new Sqlite(file);
-    connection.prepare('select 1 from kysely_migration, documents');
-    if (connection.pragma('integrity_check', { simple: true }) === 'ok') return;
-  } catch {
-    // Refused below.
-  } finally {
-    connection?.close();
-  }
+/** A backup is one file, or a daily one's folder. */
+function databaseOf(backup: string): string {
+  if (!existsSync(backup)) throw new OperatorError(`There is no file ${backup}`);
+  const file = statSync(backup).isDirectory() ? sqliteFileIn(backup) : backup;
+  if (isSoundBackup(file)) return file;
   throw new OperatorError(
-    `${file} is damaged, or is no backup of this server. Nothing was changed.`,
+    `${backup} is damaged, or is no backup of this server. Nothing was changed.`,
   );
 }
 
@@ -57,14 +62,4 @@ function requireStopped(file: string): void {
     // Any other failure means a damaged database, which is what a restore is for.
     if (error instanceof OperatorError) throw error;
   }
-}
-
-function setAside(file: string): string | null {
-  requireStopped(file);
-  const kept = `${file}.before-restore-${Date.now()}`;
-  // A journal left behind would be replayed into the restored file.
-  for (const suffix of ['', '-wal', '-shm']) {
-    if (existsSync(file + suffix)) renameSync(file + suffix, kept + suffix);
-  }
-  return existsSync(kept) ? kept : null;
 }

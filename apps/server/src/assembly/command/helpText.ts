@@ -1,9 +1,15 @@
 import type Joi from 'joi';
 import { settingsSchema } from '../../foundations/settings';
-import { commands, type Command } from './commands';
+import type { Command } from './Command';
+import { commands } from './commands';
 
 export function usageOf({ name, operands = [] }: Command): string {
   return [name, ...operands].join(' ');
+}
+
+export function helpFor(command: Command): string {
+  const usage = `Usage: bible-study-notebook ${usageOf(command)}`;
+  return [usage, '', `${command.summary}.`, command.details ?? []].flat().join('\n');
 }
 
 export function helpText(): string {
@@ -14,10 +20,11 @@ export function helpText(): string {
     '',
     'Commands:',
     ...commands.map((command) => row(usageOf(command), command.summary)),
-    row('-h, --help', 'Show this'),
+    row('-y, --yes', 'Go ahead where a command would ask first'),
+    row('-h, --help', 'Show this, or after a command its own help'),
     row('-v, --version', 'Show the version'),
     '',
-    'Settings, as environment variables:',
+    'Settings, as environment variables or lines of DATA_DIR/settings.env:',
     ...settings.map(([name, { flags }]) => {
       const { description, default: fallback } = flags as { description: string; default: unknown };
       const shown = ['string', 'number'].includes(typeof fallback);

@@ -6,6 +6,7 @@ export interface ServerSettings {
   HOST: string;
   DATA_DIR: string;
   DATABASE_URL?: string;
+  BACKUP_DAYS: number;
   PUBLIC_URL?: string;
   TRUST_PROXY?: string;
   RATE_LIMIT: 'on' | 'off';
@@ -40,6 +41,11 @@ export const serverSettings: Joi.SchemaMap<ServerSettings> = {
     .pattern(/^postgres(ql)?:\/\//)
     .message('{{#label}} must start with postgres://')
     .description('A PostgreSQL database to use instead of SQLite'),
+  BACKUP_DAYS: Joi.number()
+    .integer()
+    .min(0)
+    .default(7)
+    .description("How many days SQLite's daily backups are kept; 0 makes none"),
   PUBLIC_URL: Joi.string()
     .uri({ scheme: ['http', 'https'] })
     .replace(/\/+$/, '')

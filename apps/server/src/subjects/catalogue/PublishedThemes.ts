@@ -1,6 +1,7 @@
-import { readReferenceList, themeSchema, type Theme } from '@notebook/model';
+import type { Theme } from '@notebook/model';
 import type { Context } from '../../foundations/Context';
 import type { ThemeRow } from './CatalogueTables';
+import { checkTheme } from './checkTheme';
 
 /** Reads the table on every call, so a curator's change shows at once on every instance. */
 export class PublishedThemes {
@@ -24,17 +25,9 @@ export class PublishedThemes {
   }
 
   private check(row: ThemeRow): Theme | null {
-    // SQLite lets a text column hold a blob.
-    const { references, unread } = readReferenceList(String(row.passages), 'en');
-    const { value, error } = themeSchema.validate({
-      id: row.id,
-      title: { en: row.title_en, pt: row.title_pt, es: row.title_es },
-      description: { en: row.description_en, pt: row.description_pt, es: row.description_es },
-      references,
-    });
-    const problem = unread.length > 0 ? `not a passage: ${unread.join('; ')}` : error?.message;
-    if (problem === undefined) return value;
-    this.context.log.warn({ themeId: row.id, problem }, 'Skipped a malformed theme');
+    const checked = checkTheme(row);
+    if ('theme' in checked) return checked.theme;
+    this.context.log.warn({ themeId: row.id, ...checked }, 'Skipped a malformed theme');
     return null;
   }
 }
