@@ -4,6 +4,8 @@ import type { CollectionName, Note, PersonalDocument } from '@notebook/model';
 export interface PlannedDocument {
   collection: CollectionName;
   doc: PersonalDocument;
+  /** Once the plan is settled: the notebook's own copy, to which `doc` only adds. */
+  joins?: PersonalDocument;
 }
 
 /** What an import would add to this notebook. Nothing is saved until the user confirms it. */

@@ -13,6 +13,8 @@ export interface ImportReceipt {
   added: Partial<Record<CollectionName, [id: string, stamp: string][]>>;
   mayBeOnServer: boolean;
   replacedPreferences?: Preferences;
+  /** By collection and id, the plans and lists that it added to, as they were before. */
+  joined?: Record<string, PersonalDocument>;
   /** Set until all of `added` is in storage, so it stays if the app is closed halfway. */
   unfinished?: true;
 }
@@ -33,12 +35,14 @@ export function receiptFor(
   const added: ImportReceipt['added'] = {
     notes: plan.notes.map((note) => [note.id, stampOf(note)]),
   };
-  for (const { collection, doc } of plan.documents) {
+  const joined: ImportReceipt['joined'] = {};
+  for (const { collection, doc, joins } of plan.documents) {
+    if (joins) joined[`${collection}/${doc.id}`] = joins;
     (added[collection] ??= []).push([doc.id, stampOf(doc)]);
   }
   const [replacedPreferences] = added.preferences ? replica.all('preferences') : [];
   const at = timestampOf(ports.clock.now());
-  return { at, fileNames, added, replacedPreferences, mayBeOnServer: plan.mayBeOnServer };
+  return { at, fileNames, added, joined, replacedPreferences, mayBeOnServer: plan.mayBeOnServer };
 }
 
 /** An import that brings what a stopped one had yet to is its second part, and one Undo covers both. */
@@ -57,6 +61,7 @@ export function withStoppedPart(
   return {
     ...receipt,
     added,
+    joined: { ...receipt.joined, ...earlier.joined },
     fileNames: [...new Set([...earlier.fileNames, ...receipt.fileNames])],
     mayBeOnServer: earlier.mayBeOnServer || receipt.mayBeOnServer,
     replacedPreferences: earlier.replacedPreferences ?? receipt.replacedPreferences,
@@ -80,12 +85,14 @@ export async function undoImport(
     await ports.scheduler.each(receipt.added[collection] ?? [], ([id, stamp]) => {
       const doc = replica.get(collection, id);
       if (!doc) return;
-      const unsure = receipt.mayBeOnServer && replica.wasSent(collection, id);
+      const joined = receipt.joined?.[`${collection}/${id}`];
+      const isSent = joined ? !replica.isUnsent(collection, id) : replica.wasSent(collection, id);
+      const unsure = receipt.mayBeOnServer && isSent;
       const spared = stampOf(doc) !== stamp || isNeeded(doc);
       if (collection === 'notes') result[unsure ? 'unsure' : spared ? 'spared' : 'removed']++;
       if (unsure || spared) return;
-      const earlier = collection === 'preferences' && receipt.replacedPreferences;
-      if (earlier) replica.save('preferences', earlier);
+      const earlier = collection === 'preferences' ? receipt.replacedPreferences : joined;
+      if (earlier) replica.save(collection, earlier as Documents[C]);
       else remove(collection, id);
     });
   }

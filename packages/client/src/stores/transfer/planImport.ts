@@ -4,6 +4,7 @@ import { photoIdsIn, replacePhotoIds } from '@notebook/model';
 import type { Label, LabelCollection, Language, Note, Preferences } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan, PlannedDocument } from './ImportPlan';
+import { joinDocument } from './joinDocument';
 import { PlannedLabels } from './PlannedLabels';
 
 type Labels = Record<LabelCollection, PlannedLabels>;
@@ -91,8 +92,9 @@ function withLabelIds(
 function restoreDocuments(
   { documents }: ImportContents,
   labels: Labels,
-  { replica }: WorkspaceCore,
+  workspace: WorkspaceCore,
 ): PlannedDocument[] {
+  const { replica } = workspace;
   const restored: PlannedDocument[] = [];
   const seen = new Set<string>();
   for (const { collection, doc } of documents) {
@@ -103,7 +105,8 @@ function restoreDocuments(
       collection === 'preferences' &&
       replica.all('notes').length === 0 &&
       !isSameContent(collection, (here as Preferences) ?? null, doc as Preferences);
-    if (seen.has(key) || (here && !replaces)) continue;
+    if (seen.has(key) || (here && !replaces && !joinDocument({ collection, doc }, workspace)))
+      continue;
     seen.add(key);
     if (isLabelCollection(collection)) labels[collection].restore(doc as Label);
     else restored.push({ collection, doc });

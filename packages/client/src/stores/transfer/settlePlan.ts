@@ -1,5 +1,6 @@
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { ImportPlan } from './ImportPlan';
+import { joinDocument } from './joinDocument';
 
 const pullWaitMs = 5000;
 
@@ -20,10 +21,11 @@ export async function settlePlan(plan: ImportPlan, workspace: WorkspaceCore): Pr
     ...plan,
     mayBeOnServer,
     notes: plan.notes.filter(({ id }) => !replica.get('notes', id)),
-    documents: plan.documents.filter(
-      ({ collection, doc }) =>
-        !replica.get(collection, doc.id) || (collection === 'preferences' && isUnused),
-    ),
+    documents: plan.documents.flatMap((planned) => {
+      const { collection, doc } = planned;
+      const isNew = !replica.get(collection, doc.id) || (collection === 'preferences' && isUnused);
+      return isNew ? planned : (joinDocument(planned, workspace) ?? []);
+    }),
   };
 }
 
