@@ -3,7 +3,8 @@ import { importLimits } from '../importLimits';
 import { checklistLine } from '../notes/checklist';
 import { Unreadable } from '../Skip';
 import { MarkdownLines } from './MarkdownLines';
-import { styleOf, type Attributes } from './styleOf';
+import { raised } from './raised';
+import { indentOf, isRaised, styleOf, type Attributes } from './styleOf';
 
 export interface ReadHtml {
   markdown: string;
@@ -29,6 +30,9 @@ interface Scope {
   rowStart?: number;
   /** Word writes out a list item's bullet or number, in an element of its own. */
   isWordMarker?: boolean;
+  /** In tab stops. */
+  indent?: number;
+  raised?: boolean;
   preformatted?: boolean;
   hidden?: boolean;
 }
@@ -38,6 +42,9 @@ const lineElements =
 const paragraphElements = /^(?:p|h[1-6]|ul|ol|dl|blockquote|table|pre|hr)$/;
 const hiddenElements = /^(?:en-crypt|style|script|title|template|noscript|xml)$/;
 const deepestMargin = 40;
+const deepestIndent = 8;
+/** Em spaces, since Markdown shows ordinary ones only under a list item. */
+const tabStop = '\u2003\u2003';
 
 /**
  * Turns HTML from Evernote, Word, Google Docs or a web page into the Markdown that someone would
@@ -71,6 +78,10 @@ export class HtmlReader {
     };
     scope.hidden ||= hiddenElements.test(name);
     scope.preformatted ||= name === 'pre';
+    scope.raised ||= isRaised(name, css);
+    if ((name === 'p' || name === 'div') && !isCompact(outer)) {
+      scope.indent = Math.min(deepestIndent, (outer.indent ?? 0) + indentOf(css));
+    }
     scope.isWordMarker ||= /mso-list:\s*ignore/i.test(css);
     this.scopes.push(scope);
     this.separate(scope);
@@ -91,9 +102,10 @@ export class HtmlReader {
     if (name === 'tr') this.lines.joint = '';
   }
 
-  ontext(text: string): void {
+  ontext(written: string): void {
     const scope = this.scopes.at(-1)!;
     if (scope.hidden) return;
+    const text = scope.raised ? raised(written) : written;
     if (scope.isWordMarker) return this.takeWordMarker(text);
     if (!scope.preformatted) return this.write(text.replace(/[ \t\r\n]+/g, ' '), scope);
     text.split(/\r?\n/).forEach((line, index) => {
@@ -104,6 +116,9 @@ export class HtmlReader {
 
   private openList(name: string, attributes: Attributes, scope: Scope) {
     const outer = scope.list;
+    // An item that only holds this list gives its number back.
+    if (outer?.next && this.lines.marker === `${outer.next - 1}. `) outer.next--;
+    scope.indent = 0;
     // Evernote puts a nested list beside its parent item, not inside it.
     if (outer) scope.margin = deeper(outer.margin, outer.next === null ? '  ' : '   ');
     const next = name === 'ol' ? Number(attributes.start) || 1 : null;
@@ -138,7 +153,7 @@ export class HtmlReader {
     } else if (name === 'td' || name === 'th') {
       if (lines.count > (scope.rowStart ?? Infinity)) lines.joint = ' | ';
     } else if (name === 'tr') scope.rowStart = lines.count;
-    else if (name === 'hr') this.write('---', { ...scope, style: {} });
+    else if (name === 'hr') this.write('---', { ...scope, style: {}, indent: 0 });
     else if (name === 'blockquote') scope.margin = deeper(scope.margin, '> ');
     else if (name === 'en-media' || name === 'img') this.openMedia(attributes, scope);
     else if (name === 'en-crypt') this.counts.encrypted++;
@@ -164,8 +179,9 @@ export class HtmlReader {
     this.markerMargin = margin;
   }
 
-  private write(text: string, { style, margin }: Scope) {
-    this.lines.write(text, style, this.lines.marker ? this.markerMargin : margin);
+  private write(text: string, { style, margin, indent = 0 }: Scope) {
+    const lead = this.lines.marker ? this.markerMargin : margin + tabStop.repeat(indent);
+    this.lines.write(text, style, lead);
   }
 
   private separate({ breaks }: Scope) {

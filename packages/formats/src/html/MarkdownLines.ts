@@ -8,6 +8,7 @@ import {
 } from '@notebook/model';
 import { importLimits } from '../importLimits';
 import { markEmphasis } from '../notes/markEmphasis';
+import { withTimesSigns } from '../notes/withTimesSigns';
 import { Unreadable } from '../Skip';
 
 /** A longer address might not be read back as a link, so it follows its label as text. */
@@ -86,7 +87,7 @@ function markRuns(runs: TextRun[]): string {
   });
   const plain = styled.map(({ text }) => text).join('');
   const isStyled = styled.some(({ style }) => Object.values(style).some(Boolean));
-  if (!isStyled || plain.length > noteLimits.body) return plain;
+  if (!isStyled || plain.length > noteLimits.body) return withTimesSigns(plain);
   const letters = styled.flatMap(({ text, style }) => lettersOf(text, style));
   return writeLine({ prefix: '', letters });
 }

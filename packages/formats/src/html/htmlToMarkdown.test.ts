@@ -55,6 +55,22 @@ test.each([
     '<table><tr><td><div>One</div><div>Two</div></td></tr></table>',
     'One\nTwo',
   ],
+  [
+    'numbers past an item that only holds a list',
+    '<ol><li>A</li><li>B</li><li><ol><li>b</li></ol></li><li>C</li></ol>',
+    '1. A\n2. B\n   1. b\n3. C',
+  ],
+  [
+    'indented outlines',
+    '<div>I</div><div style="padding-left:40px">A</div><div style="margin-left:72pt"><b>a</b></div>',
+    'I\n\u2003\u2003A\n\u2003\u2003\u2003\u2003**a**',
+  ],
+  [
+    'raised numbers',
+    'Psalm 11<sup>9</sup>, 2<sup>nd</sup>: <span style="vertical-align:super">16</span>For',
+    'Psalm 11⁹, 2nd: ¹⁶For',
+  ],
+  ['sums', '<div>7*7*10 is *many*</div>', '7\\*7\\*10 is *many*'],
   ['preformatted text', '<pre>A\n  B</pre><hr/>C', 'A\n  B\n\n---\n\nC'],
 ])("it keeps Evernote's %s", (_, html, markdown) => {
   expect(htmlToMarkdown(`<en-note>${html}</en-note>`).markdown).toBe(markdown);

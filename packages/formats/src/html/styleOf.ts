@@ -19,6 +19,20 @@ export function styleOf(name: string, attributes: Attributes, outer: SpanStyle):
   return style;
 }
 
+export function isRaised(name: string, css: string): boolean {
+  return name === 'sup' || /vertical-align:\s*super/.test(css);
+}
+
+const pixelsIn: Record<string, number> = { px: 1, pt: 4 / 3, em: 16, cm: 37.8, in: 96 };
+
+/** How many tab stops a paragraph is set in. One is 30 or 40 pixels in Evernote, and 48 in Word. */
+export function indentOf(css: string): number {
+  const [, size, unit] = /(?:padding|margin)-left:\s*([\d.]{1,9})(px|pt|em|cm|in)/.exec(css) ?? [];
+  if (!unit) return 0;
+  const pixels = Number(size) * pixelsIn[unit]!;
+  return pixels >= 30 ? Math.round(pixels / (unit === 'px' ? 40 : 48)) : 0;
+}
+
 /** From the start of the property's name: Word's real bold carries `mso-bidi-font-weight:normal`. */
 function valueOf(css: string, property: string): string | undefined {
   const declarations = css.split(';').map((declaration) => declaration.split(':'));
@@ -26,10 +40,13 @@ function valueOf(css: string, property: string): string | undefined {
   return found?.[1]?.trim().toLowerCase();
 }
 
-/** A browser copies the page's own ground with the text. A highlighter's colour is bright and vivid. */
 function isMarked(css: string): boolean {
   if (valueOf(css, 'mso-highlight') ?? valueOf(css, '--en-highlight')) return true;
-  const color = valueOf(css, 'background-color') ?? valueOf(css, 'background') ?? '';
+  return isHighlighterColor(valueOf(css, 'background-color') ?? valueOf(css, 'background') ?? '');
+}
+
+/** A browser copies the page's own ground with the text. A highlighter's colour is bright and vivid. */
+export function isHighlighterColor(color: string): boolean {
   const hex = /^#(\w\w)(\w\w)(\w\w)$/.exec(color)?.map((part) => parseInt(part, 16));
   const channels = (hex ?? /^rgb\((\d+), ?(\d+), ?(\d+)\)/.exec(color)?.map(Number))?.slice(1);
   if (!channels) return color === 'yellow';
