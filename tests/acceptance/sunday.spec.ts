@@ -1,6 +1,7 @@
 import { expect, expectAccessible, test } from './support';
 import { followLink } from './support/followLink';
-import { startWithoutAccount } from './support/signIn';
+import { GroupsPage, wednesdayGroup } from './support/GroupsPage';
+import { signIn, startWithoutAccount } from './support/signIn';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -24,7 +25,8 @@ test("Sunday's readings are turned on offline, ask which Bible, open in it, and 
   await page.getByRole('radio', { name: /^Catholic/ }).click();
   await expect(button(/^Translation/)).toContainText('NABRE');
   await expectAccessible(page);
-  await button('Done').click();
+  await button('Next').click();
+  await page.getByRole('radio', { name: /^Psalm 22/ }).click();
   await expect(page.getByText('Which Bible do you read?')).toHaveCount(0);
 
   await context.setOffline(false);
@@ -33,4 +35,27 @@ test("Sunday's readings are turned on offline, ask which Bible, open in it, and 
   await button('Start a note with these readings').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('2nd Sunday of Advent');
   await expect(page.getByText('Mark 1:1–8').first()).toBeVisible();
+});
+
+test("a member reads a note's and a reply's psalms as their writer numbered them", async ({
+  page,
+  server,
+}) => {
+  const { leader, member, path } = await wednesdayGroup(server);
+  const missal = { language: 'es', psalmNumbering: 'greek' };
+  await leader.create('notes', [{ id: 'mass', title: 'Domingo', body: 'Sal 95', ...missal }]);
+  await leader.call('PUT', `${path}/notes/mass`, {});
+  const [{ shareId }] = (await leader.call('GET', `${path}/feed`)).items;
+  await leader.call('PUT', `${path}/shares/${shareId}/replies/one`, {
+    body: 'Sal 50, 12',
+    ...missal,
+  });
+
+  await signIn(page, member.email);
+  await page.goto(path);
+  const groups = new GroupsPage(page);
+  await groups.note('Domingo').click();
+  await expect(groups.button('Psalm 96')).toBeVisible();
+  expect(await followLink(page.getByRole('link', { name: 'Sal 95' }))).toMatch(/PSA.96$/);
+  expect(await followLink(page.getByRole('link', { name: 'Sal 50, 12' }))).toMatch(/PSA.51.10$/);
 });

@@ -50,3 +50,27 @@ story('two devices that comment on one passage end with one list', async ({ worl
     expect(notes.sort()).toEqual(['Life,Love', 'Life'.repeat(100), 'Love'.repeat(100)]);
   }
 });
+
+for (const first of ['deletion', 'tick']) {
+  story(
+    `a deleted plan leaves no progress without it, when the ${first} syncs first`,
+    async ({ world, phone }) => {
+      const other = await world.addDevice('other').launch();
+      const outline = { title: 'Ruth', bookCodes: ['RUT'], canonSize: 66, dayCount: 4 };
+      const [ticked, left] = [1, 2].map(() => phone.app.reading.createPlan(outline).id);
+      await world.syncAll();
+      for (const device of [phone, other]) device.goOffline();
+      for (const id of [ticked, left]) phone.app.reading.library.remove(id);
+      other.app.reading.mark(ticked, ['RUT.1'], true);
+      await (first === 'tick' ? other : phone).sync();
+      await world.syncAll();
+      await world.syncAll();
+      for (const { app } of [phone, other]) {
+        expect(app.reading.library.own.map(({ id }) => id)).toEqual([ticked]);
+        expect(app.replica.all('planProgress')).toMatchObject([
+          { planId: ticked, readKeys: ['RUT.1'] },
+        ]);
+      }
+    },
+  );
+}

@@ -1,4 +1,4 @@
-import type { Language } from '@notebook/model';
+import type { CalendarDate, Language } from '@notebook/model';
 
 export type AlertPermission = 'granted' | 'denied' | 'unasked';
 
@@ -8,6 +8,10 @@ export interface DailyReminder {
   language: Language;
   /** What comes next in each active plan, already in `language`. */
   readings: { plan: string; passage: string }[];
+  /** Weekdays on which every plan rests, 0 being Sunday. */
+  restDays: number[];
+  /** Today, once nothing is left to read on it. */
+  silentOn: CalendarDate | null;
 }
 
 /** The one daily local notification. */

@@ -1,4 +1,11 @@
-import { books, cleanText, languages, nameKey, type Reference } from '@notebook/model';
+import {
+  books,
+  cleanText,
+  languages,
+  nameKey,
+  psalmNumberings,
+  type Reference,
+} from '@notebook/model';
 import fc from 'fast-check';
 
 const awkward = [
@@ -48,6 +55,7 @@ export const arbitraryNote = fc.record(
     title: arbitraryText(200),
     body: arbitraryText(2000),
     language: fc.constantFrom(...languages),
+    psalmNumbering: fc.constantFrom(...psalmNumberings),
     studyDate: timestamp.map((at) => at.slice(0, 10)),
     tags: arbitraryNames(40),
     speakers: arbitraryNames(80),

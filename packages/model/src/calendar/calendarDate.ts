@@ -24,6 +24,11 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / dayInMs;
 }
 
+/** 0 is Sunday. */
+export function weekdayOf(date: CalendarDate): number {
+  return new Date(date).getUTCDay();
+}
+
 export function isCalendarDate(text: string): boolean {
   if (!/^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/.test(text)) return false;
   // Parsing is a large part of validating a note, and every month has 28 days.

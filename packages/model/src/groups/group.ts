@@ -84,6 +84,8 @@ export const groupPlanSchema = Joi.object<GroupPlan>({
 });
 
 /** Members are sent the plan, so nothing else that the owner's document holds is let in. */
-function barePlan({ id, updatedAt, title, bookCodes, canonSize, dayCount }: CustomPlan) {
-  return { id, updatedAt, title, bookCodes, canonSize, dayCount };
+function barePlan(plan: CustomPlan) {
+  const { id, updatedAt, title, bookCodes, bookSets, canonSize, dayCount, restDays } = plan;
+  const extras = { ...(bookSets && { bookSets }), ...(restDays && { restDays }) };
+  return { id, updatedAt, title, bookCodes, canonSize, dayCount, ...extras };
 }

@@ -1,6 +1,7 @@
 import { booksOfCanon, chapterReference, findBook, type CanonSize } from '../scripture';
 import type { Localized } from '../text';
 import { chapterOfKey, type PlanPart } from './chapterKey';
+import type { PlanWeek } from './planCalendar';
 
 export interface PlanDay {
   /** Counted from 1. */
@@ -8,7 +9,7 @@ export interface PlanDay {
   chapters: PlanPart[];
 }
 
-export interface Plan {
+export interface Plan extends PlanWeek {
   id: string;
   title: Localized;
   days: PlanDay[];

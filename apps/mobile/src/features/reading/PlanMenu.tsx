@@ -2,6 +2,7 @@ import type { PlanReading } from '@notebook/client';
 import { findBundledPlan, type Plan } from '@notebook/model';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Pause from 'lucide-react-native/icons/pause';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,6 +15,7 @@ import { useLanguage } from '@/components/useLanguage';
 import { useUndoToast } from '@/components/useUndoToast';
 import { useTranslation } from '@/i18n/useTranslation';
 import { MenuButton } from '@/ui';
+import { MarkUpToPicker } from './progress/MarkUpToPicker';
 
 export function PlanMenu({ plan, reading }: { plan: Plan; reading?: PlanReading }): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export function PlanMenu({ plan, reading }: { plan: Plan; reading?: PlanReading 
   const store = useWorkspace().reading;
   const offerUndo = useUndoToast();
   const [pickingDate, setPickingDate] = useState(false);
+  const [pickingChapter, setPickingChapter] = useState(false);
   const group = reading?.group;
 
   const items = [
@@ -30,6 +33,11 @@ export function PlanMenu({ plan, reading }: { plan: Plan; reading?: PlanReading 
         icon: Calendar,
         onPress: () => setPickingDate(true),
       },
+    reading?.standing.next && {
+      label: t('reading.plan.markUpTo'),
+      icon: CheckCheck,
+      onPress: () => setPickingChapter(true),
+    },
     group && {
       label: t('reading.withGroup', { name: group.name }),
       detail: t('reading.plan.groupDetail'),
@@ -61,6 +69,9 @@ export function PlanMenu({ plan, reading }: { plan: Plan; reading?: PlanReading 
   return (
     <>
       {items.some(Boolean) && <MenuButton title={plan.title[language]} items={items} />}
+      {pickingChapter && (
+        <MarkUpToPicker planId={plan.id} onClose={() => setPickingChapter(false)} />
+      )}
       {pickingDate && reading && (
         <DatePicker
           title={t('reading.plan.startDate')}

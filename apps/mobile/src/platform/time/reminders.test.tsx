@@ -82,6 +82,33 @@ it('rewords the alert as progress and the language change', async () => {
   ]);
 });
 
+it("stays silent today once today's reading is done, and still comes on every other day", async () => {
+  await turnOn();
+  const { reading } = app.workspace;
+  await act(async () => void reading.markUpTo('gospels', 'MAT.5'));
+  await waitFor(() => expect(mockSystem.scheduled.size).toBe(10));
+  const triggers = [...mockSystem.scheduled.values()].map(({ trigger }) => trigger);
+  const nextWeek = new Date(`${reading.today.date}T07:00:00`);
+  nextWeek.setDate(nextWeek.getDate() + 7);
+  expect(triggers.flatMap(({ weekday }) => weekday ?? [])).toEqual(
+    [1, 2, 3, 4, 5, 6, 7].filter((weekday) => weekday !== nextWeek.getDay() + 1),
+  );
+  expect(triggers.find(({ date }) => date).date).toEqual(nextWeek);
+
+  await act(async () => void reading.mark('gospels', ['MAT.5'], false));
+  await expectScheduled([{ trigger: { type: 'daily' } }]);
+});
+
+it('does not come on a weekday when every plan rests', async () => {
+  const { reading } = app.workspace;
+  const today = new Date(`${reading.today.date}T12:00:00`).getDay();
+  const restDays = [0, 1, 2, 3, 4, 5, 6].filter((day) => day !== today);
+  reading.stop('gospels');
+  reading.createPlan({ title: 'Ruth', bookCodes: ['RUT'], canonSize: 66, dayCount: 4, restDays });
+  await turnOn();
+  await expectScheduled([{ trigger: { type: 'weekly', weekday: today + 1 } }]);
+});
+
 it.each([
   ['the plan is stopped', () => app.workspace.reading.stop('gospels')],
   ['the plan is finished', () => app.workspace.reading.markUpTo('gospels', 'JHN.21')],

@@ -4,9 +4,13 @@ import { Linking } from 'react-native';
 import { reading as en } from '../../i18n/en/reading';
 import { reading as es } from '../../i18n/es/reading';
 import { reading as pt } from '../../i18n/pt/reading';
+import { mostTriggers, reminderTriggers } from './reminderTriggers';
 
 // Scheduling under the same identifier replaces the earlier notification on both systems.
 const identifier = 'daily-reading';
+const identifiers = Array.from({ length: mostTriggers }, (_, at) =>
+  at === 0 ? identifier : `${identifier}-${at}`,
+);
 
 // The reminder is worded as the account's language changes, before any screen follows it.
 const alertTitles = { en: en.alert.title, pt: pt.alert.title, es: es.alert.title };
@@ -24,9 +28,9 @@ export const reminders: Reminders | null = {
 
   openSettings: () => Linking.openSettings(),
 
-  async schedule({ time, language, readings }) {
+  async schedule(reminder) {
+    const { language, readings } = reminder;
     const title = alertTitles[language];
-    const [hour, minute] = time.split(':').map(Number) as [number, number];
     // Without a handler, a notification that comes while the app is open is dropped.
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
@@ -40,30 +44,29 @@ export const reminders: Reminders | null = {
       name: title,
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-    await Notifications.scheduleNotificationAsync({
-      identifier,
-      content: {
-        title,
-        body: readings.map(({ plan, passage }) => `${passage} · ${plan}`).join('\n'),
-        sound: true,
-      },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DAILY,
-        channelId: identifier,
-        hour,
-        minute,
-      },
-    });
+    const body = readings.map(({ plan, passage }) => `${passage} · ${plan}`).join('\n');
+    const triggers = reminderTriggers(reminder);
+    for (const unused of identifiers.slice(triggers.length))
+      await Notifications.cancelScheduledNotificationAsync(unused);
+    for (const [at, trigger] of triggers.entries()) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: identifiers[at],
+        content: { title, body, sound: true },
+        trigger: { ...trigger, channelId: identifier },
+      });
+    }
   },
 
   async cancel() {
-    await Notifications.cancelScheduledNotificationAsync(identifier);
-    await Notifications.dismissNotificationAsync(identifier);
+    for (const each of identifiers) {
+      await Notifications.cancelScheduledNotificationAsync(each);
+      await Notifications.dismissNotificationAsync(each);
+    }
   },
 
   onTap(listener) {
     function handle(response: Notifications.NotificationResponse | null) {
-      if (response?.notification.request.identifier !== identifier) return;
+      if (!response || !identifiers.includes(response.notification.request.identifier)) return;
       // Otherwise the same tap would be heard again after the next sign-in.
       Notifications.clearLastNotificationResponse();
       listener();

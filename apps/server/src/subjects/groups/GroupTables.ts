@@ -1,3 +1,5 @@
+import type { PsalmNumbering } from '@notebook/model';
+
 export interface GroupRow {
   id: string;
   kind: 'group' | 'pair';
@@ -67,6 +69,7 @@ declare module '../../foundations/db/Tables' {
       author_id: string;
       body: string;
       language: string;
+      psalm_numbering: PsalmNumbering | null;
       seq: number;
       created_at: string;
     };

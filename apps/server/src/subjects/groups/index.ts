@@ -3,6 +3,7 @@ import type { Subject } from '../../foundations/Subject';
 import { createGroupTables } from './createGroupTables';
 import { readAsMember } from './feed/feedQueries';
 import { feedRoutes } from './feed/feedRoutes';
+import { addPsalmNumbering } from './replies/addPsalmNumbering';
 import { followWrites } from './shares/followWrites';
 import { groupRoutes } from './groupRoutes';
 import { addRosterVersion } from './members/addRosterVersion';
@@ -22,7 +23,7 @@ export { eraseKeptShares } from './suspension/erasing';
 export const groups: Subject = {
   name: 'groups',
   order: 60,
-  migrations: [createGroupTables, addSuspensions, addRosterVersion],
+  migrations: [createGroupTables, addSuspensions, addRosterVersion, addPsalmNumbering],
   routes(api, context) {
     for (const mount of [
       groupRoutes,

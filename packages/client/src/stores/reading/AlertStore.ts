@@ -68,11 +68,17 @@ export class AlertStore {
     const { time } = this;
     if (this.permission !== 'granted' || time === null) return null;
     const { language, psalms } = this.workspace.preferences;
-    const readings = this.reading.active.slice(0, plansNamed).map(({ plan, standing }) => ({
+    const { active, today } = this.reading;
+    if (active.length === 0) return null;
+    const restDays = (active[0]!.plan.restDays ?? []).filter((day) =>
+      active.every(({ plan }) => plan.restDays?.includes(day)),
+    );
+    const silentOn = active.some(({ isDueToday }) => isDueToday) ? null : today.date;
+    const readings = active.slice(0, plansNamed).map(({ plan, standing }) => ({
       plan: plan.title[language],
       passage: chaptersLabel(standing.next?.chapters ?? [], language, psalms),
     }));
-    return readings.length > 0 ? { time, language, readings } : null;
+    return { time, language, readings, restDays, silentOn };
   }
 
   private follow(reminders: Reminders) {

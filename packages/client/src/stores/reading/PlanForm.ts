@@ -16,7 +16,11 @@ const suggestedDays = 30;
 /** What someone has chosen so far for a plan of their own, and what it comes to. */
 export class PlanForm {
   title = '';
-  chosen = new Set<string>();
+  /** They are read side by side. A book is in one at most. */
+  sets = [new Set<string>()];
+  /** The set whose books are being chosen. */
+  editing = 0;
+  restDays: number[] = [];
   lengthBy: 'days' | 'date' = 'days';
   typedDays = `${suggestedDays}`;
   endDate: CalendarDate;
@@ -29,33 +33,64 @@ export class PlanForm {
     makeAutoObservable<this, 'today'>(this, { today: false });
   }
 
-  update(changes: Partial<Pick<PlanForm, 'title' | 'lengthBy' | 'typedDays' | 'endDate'>>): void {
+  update(
+    changes: Partial<Pick<PlanForm, 'title' | 'lengthBy' | 'typedDays' | 'endDate' | 'editing'>>,
+  ): void {
     Object.assign(this, changes);
   }
 
-  choose(codes: readonly string[], chosen: boolean): void {
-    codes.forEach((code) => (chosen ? this.chosen.add(code) : this.chosen.delete(code)));
+  get chosen(): Set<string> {
+    return this.sets[this.editing]!;
   }
 
-  /** In Bible order, whatever order they were tapped in. */
+  /** A chosen book leaves the set that it was in. */
+  choose(codes: readonly string[], chosen: boolean): void {
+    for (const code of codes) {
+      (chosen ? this.sets : [this.chosen]).forEach((set) => set.delete(code));
+      if (chosen) this.chosen.add(code);
+    }
+  }
+
+  get canAddSet(): boolean {
+    return this.sets.length < planLimits.sets && this.sets.every(({ size }) => size > 0);
+  }
+
+  addSet(): void {
+    if (this.canAddSet) this.editing = this.sets.push(new Set()) - 1;
+  }
+
+  /** One day of the week always keeps its reading. */
+  toggleRest(weekday: number): void {
+    const others = this.restDays.filter((each) => each !== weekday);
+    if (others.length < this.restDays.length) this.restDays = others;
+    else if (others.length < 6) this.restDays = [...others, weekday].sort();
+  }
+
+  /** Each in Bible order, whatever order its books were tapped in. */
+  get bookSets(): Book[][] {
+    return this.sets.map((set) => booksOfCanon(this.canonSize).filter(({ code }) => set.has(code)));
+  }
+
   get books(): Book[] {
-    return booksOfCanon(this.canonSize).filter(({ code }) => this.chosen.has(code));
+    return this.bookSets.flat();
   }
 
   get chapterCount(): number {
-    return this.books.reduce((count, book) => count + book.chapters, 0);
+    return chaptersIn(this.books);
   }
 
   /** Null for anything but a whole number of days from today on. */
   get wantedDays(): number | null {
     const days =
-      this.lengthBy === 'days' ? Number(this.typedDays) : dayNumberOn(this.startsOn, this.endDate);
+      this.lengthBy === 'days'
+        ? Number(this.typedDays)
+        : dayNumberOn(this.startsOn, this.endDate, this);
     return Number.isInteger(days) && days >= 1 ? days : null;
   }
 
   /** Every day has a chapter, so a few books cannot be spread over many days. */
   get dayCount(): number {
-    return Math.min(this.wantedDays ?? 0, this.chapterCount);
+    return Math.min(this.wantedDays ?? 0, Math.max(...this.bookSets.map(chaptersIn)));
   }
 
   get startsOn(): CalendarDate {
@@ -63,7 +98,7 @@ export class PlanForm {
   }
 
   get finishesOn(): CalendarDate {
-    return dateOfDay(this.startsOn, this.dayCount);
+    return dateOfDay(this.startsOn, this.dayCount, this);
   }
 
   get isComplete(): boolean {
@@ -71,11 +106,20 @@ export class PlanForm {
   }
 
   outline(fallbackTitle: string): PlanOutline {
+    const bookSets = this.bookSets
+      .filter((set) => set.length > 0)
+      .map((set) => set.map(({ code }) => code));
     return {
       title: this.title.trim() || fallbackTitle,
-      bookCodes: this.books.map(({ code }) => code),
+      bookCodes: bookSets.flat(),
+      ...(bookSets.length > 1 && { bookSets }),
+      ...(this.restDays.length > 0 && { restDays: [...this.restDays] }),
       canonSize: this.canonSize,
       dayCount: this.dayCount,
     };
   }
+}
+
+function chaptersIn(books: Book[]): number {
+  return books.reduce((count, book) => count + book.chapters, 0);
 }

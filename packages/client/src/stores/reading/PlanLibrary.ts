@@ -7,7 +7,7 @@ import {
   type CustomPlan,
   type Plan,
 } from '@notebook/model';
-import { runInAction } from 'mobx';
+import { reaction, runInAction } from 'mobx';
 import type { Ports } from '../../ports';
 import type { Replica } from '../../replica';
 
@@ -68,6 +68,23 @@ export class PlanLibrary {
         replica.save('customPlans', custom);
         progress.forEach((doc) => replica.save('planProgress', doc));
       });
+  }
+
+  /**
+   * A tick beats a deletion made elsewhere, and the progress that so returns is nothing without its
+   * plan. Returns the way to stop.
+   */
+  keepPlansWithProgress(): () => void {
+    const { replica } = this;
+    return reaction(
+      () => [...replica.all('customPlans')],
+      (_, before) => {
+        const isRead = ({ id }: CustomPlan) =>
+          replica.all('planProgress').some(({ planId }) => planId === id);
+        for (const plan of before)
+          if (!this.findOwn(plan.id) && isRead(plan)) replica.save('customPlans', plan);
+      },
+    );
   }
 
   private planOf(custom: CustomPlan): Plan {

@@ -1,6 +1,7 @@
 import {
   dateOfDay,
   dayNumberOn,
+  restsOn,
   standingOf,
   statusAfter,
   type CalendarDate,
@@ -53,15 +54,29 @@ export class PlanReading {
 
   /** Below 1 before the start, and past the last day after the end. */
   get todayNumber(): number {
-    return dayNumberOn(this.startedAt, this.today.date);
+    return dayNumberOn(this.startedAt, this.today.date, this.plan);
+  }
+
+  get restsToday(): boolean {
+    return restsOn(this.plan, this.today.date);
   }
 
   /** Negative for a reader who is ahead: -1 means that today's reading is done. */
   get daysBehind(): number {
-    return this.standing.next ? this.todayNumber - this.standing.next.day : 0;
+    if (!this.standing.next) return 0;
+    const behind = this.todayNumber - this.standing.next.day;
+    return behind >= 0 && this.restsToday ? behind + 1 : behind;
+  }
+
+  get isDueToday(): boolean {
+    return this.status === 'active' && !this.restsToday && this.daysBehind >= 0;
+  }
+
+  dateOfDay(day: number): CalendarDate {
+    return dateOfDay(this.startedAt, day, this.plan);
   }
 
   get finishesOn(): CalendarDate {
-    return dateOfDay(this.startedAt, this.plan.days.length);
+    return this.dateOfDay(this.plan.days.length);
   }
 }

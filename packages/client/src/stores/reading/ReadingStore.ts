@@ -1,9 +1,11 @@
 import {
   addDays,
   calendarDateOf,
+  chapterKeyOf,
   chapterKeysOf,
   newProgress,
   planLimits,
+  referenceSpan,
   startPuttingDayOn,
   timestampOf,
   withChaptersMarked,
@@ -11,6 +13,7 @@ import {
   type ChapterKey,
   type Plan,
   type PlanProgress,
+  type Reference,
 } from '@notebook/model';
 import { computed, makeObservable } from 'mobx';
 import type { Ports } from '../../ports';
@@ -143,9 +146,29 @@ export class ReadingStore {
     return this.mark(planId, keys.slice(0, keys.indexOf(key) + 1), true);
   }
 
-  private startCatchingUp({ standing, daysBehind, startedAt, group }: PlanReading): CalendarDate {
+  /** Where the plan comes to the end of a passage: of two readings of it, the first that is unread. */
+  keyReaching(planId: string, passage: Reference): ChapterKey | undefined {
+    const reading = this.find(planId);
+    const { bookCode, chapter, chapterEnd = chapter } = passage;
+    const { to } = referenceSpan(passage);
+    const parts = (reading?.plan.days ?? [])
+      .flatMap((day) => day.chapters)
+      .filter((part) => part.bookCode === bookCode && part.chapter === chapterEnd)
+      .filter((part) => referenceSpan(part).from <= to);
+    const { turn } = parts.find((part) => !reading?.isRead(chapterKeyOf(part))) ?? {};
+    const last = parts.filter((part) => part.turn === turn).at(-1);
+    return last && chapterKeyOf(last);
+  }
+
+  private startCatchingUp({
+    plan,
+    standing,
+    daysBehind,
+    startedAt,
+    group,
+  }: PlanReading): CalendarDate {
     if (group || !standing.next || daysBehind <= 0) return startedAt;
-    return startPuttingDayOn(standing.next.day, this.today.date);
+    return startPuttingDayOn(standing.next.day, this.today.date, plan);
   }
 
   private change(planId: string, changes: Partial<PlanProgress>): Undo {

@@ -24,6 +24,7 @@ export function createReadingStores(
     const group = community.groupReading(planId);
     return group && { id: group.id, name: group.name, startDate: group.plan!.startDate };
   });
+  workspace.onClose(reading.library.keepPlansWithProgress());
   const lists = new ListStore(replica, ports);
   return {
     reading,

@@ -1,5 +1,12 @@
 import type { GroupStore, PlanReading } from '@notebook/client';
-import { chapterKeyOf, dateOfDay, dayNumberOn, type Plan, type Reference } from '@notebook/model';
+import {
+  chapterKeyOf,
+  dateOfDay,
+  dayNumberOn,
+  restsOn,
+  type Plan,
+  type Reference,
+} from '@notebook/model';
 import { useWorkspace } from '@/components/client';
 import { useDateFormats } from '@/components/dateFormats';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -9,7 +16,7 @@ export interface GroupDay {
   /** "Today, day 3 of 30", or when the plan starts or ended. */
   when: string;
   isToday: boolean;
-  /** Today's chapters; outside the plan's dates, those of its first or last day. */
+  /** Today's chapters, or the next after a rest; outside the plan's dates, those of its first or last day. */
   chapters: Reference[];
   /** The user's own progress, once they have joined. */
   reading: PlanReading | undefined;
@@ -24,18 +31,19 @@ export function useGroupDay({ plan, details }: GroupStore): GroupDay | null {
   if (!plan || !details.plan) return null;
   const { startDate } = details.plan;
   const total = plan.days.length;
-  const today = dayNumberOn(startDate, store.today.date);
-  const day = Math.min(Math.max(today, 1), total);
+  const rests = restsOn(plan, store.today.date);
+  const today = dayNumberOn(startDate, store.today.date, plan);
+  const day = Math.min(Math.max(today + Number(rests), 1), total);
   const { chapters } = plan.days[day - 1]!;
   const reading = details.followsPlan ? store.find(plan.id) : undefined;
-  const date = dates.full(dateOfDay(startDate, day));
+  const date = dates.full(dateOfDay(startDate, day, plan));
+  const isToday = today === day && !rests;
+  const outside =
+    today < 1 ? 'groups.plan.starts' : today < day ? 'reading.pace.restUntil' : 'groups.plan.ended';
   return {
     plan,
-    when:
-      today === day
-        ? t('groups.plan.today', { day, total })
-        : t(today < day ? 'groups.plan.starts' : 'groups.plan.ended', { date }),
-    isToday: today === day,
+    when: isToday ? t('groups.plan.today', { day, total }) : t(outside, { date }),
+    isToday,
     chapters,
     reading,
     unread: chapters.filter((chapter) => !reading?.isRead(chapterKeyOf(chapter))),

@@ -2,9 +2,11 @@ import type { PlanReading } from '@notebook/client';
 import { chaptersLabel, type PlanDay } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { usePsalms } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
-import { NumberCell, NumberGrid } from '@/ui';
+import { Text, Touchable, useColors, useTextScale } from '@/ui';
 
 const looks = {
   read: { ground: 'accent', ink: 'onAccent' },
@@ -24,14 +26,16 @@ function stateOf({ day, chapters }: PlanDay, reading: PlanReading | undefined): 
 function useDayWords() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const psalms = usePsalms();
   return useMemo(
     () => ({
       language,
+      psalms,
       day: t('reading.grid.day', { day: '#' }),
       today: t('common.today'),
       states: t('reading.grid.states', { returnObjects: true }),
     }),
-    [t, language],
+    [t, language, psalms],
   );
 }
 
@@ -48,9 +52,10 @@ export const DayCells = observer(function DayCells({
   onOpen,
 }: DayCellsProps): ReactNode {
   const words = useDayWords();
+  const columns = useWindowDimensions().width < 360 * useTextScale() ? 2 : 3;
   const today = reading?.status === 'active' ? reading.todayNumber : null;
   return (
-    <NumberGrid>
+    <View style={styles.grid}>
       {days.map((planDay) => (
         <DayCell
           key={planDay.day}
@@ -58,10 +63,11 @@ export const DayCells = observer(function DayCells({
           state={stateOf(planDay, reading)}
           isToday={planDay.day === today}
           words={words}
+          columns={columns}
           onOpen={onOpen}
         />
       ))}
-    </NumberGrid>
+    </View>
   );
 });
 
@@ -69,27 +75,53 @@ interface DayCellProps {
   planDay: PlanDay;
   state: DayState;
   isToday: boolean;
+  columns: number;
   words: ReturnType<typeof useDayWords>;
   onOpen(day: number): void;
 }
 
-const DayCell = memo(function DayCell({ planDay, state, isToday, words, onOpen }: DayCellProps) {
+const DayCell = memo(function DayCell({
+  planDay,
+  state,
+  isToday,
+  columns,
+  words,
+  onOpen,
+}: DayCellProps) {
   const { day, chapters } = planDay;
   const { ground, ink } = looks[state];
+  const colors = useColors();
+  const passages = chaptersLabel(chapters, words.language, words.psalms);
   const label = [
     words.day.replace('#', `${day}`),
     isToday && words.today,
-    chaptersLabel(chapters, words.language),
+    passages,
     words.states[state],
   ];
+  const outline = colors[state === 'read' ? 'ink' : 'accent'];
   return (
-    <NumberCell
-      number={day}
-      aria-label={label.filter(Boolean).join(', ')}
-      ground={ground}
-      ink={isToday && state === 'unread' ? 'ink' : ink}
-      outlined={isToday}
-      onPress={() => onOpen(day)}
-    />
+    <View style={[styles.slot, { width: `${99.9 / columns}%` }]}>
+      <Touchable
+        aria-label={label.filter(Boolean).join(', ')}
+        onPress={() => onOpen(day)}
+        style={[
+          styles.cell,
+          { backgroundColor: colors[ground], borderColor: isToday ? outline : colors[ground] },
+        ]}
+      >
+        <Text variant="chip" color={state === 'unread' ? 'ink' : ink}>
+          {day}
+        </Text>
+        <Text variant="caption" color={ink} numberOfLines={6}>
+          {passages.replaceAll('; ', '\n')}
+        </Text>
+      </Touchable>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  slot: { padding: 3 },
+  cell: { flexGrow: 1, minHeight: 48, padding: 6, borderRadius: 8, borderWidth: 2 },
 });

@@ -2,7 +2,6 @@ import type { PlanReading } from '@notebook/client';
 import type { Plan, PlanDay } from '@notebook/model';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, Text, usePainted } from '@/ui';
 import { DayCells } from './DayCells';
@@ -66,20 +65,13 @@ export function DayGrid({ plan, reading, header }: DayGridProps): ReactNode {
 
 const BlockCaption = memo(function BlockCaption({ days }: { days: PlanDay[] }): ReactNode {
   const { t } = useTranslation();
-  const referenceLabel = useReferenceLabel();
   const [first, last] = [days[0]!, days.at(-1)!];
-  const ends = new Set([first.chapters[0]!, last.chapters.at(-1)!]);
   return (
-    <View style={styles.caption}>
-      <Text role="heading" variant="chip">
-        {first === last
-          ? t('reading.grid.day', { day: first.day })
-          : t('reading.grid.range', { first: first.day, last: last.day })}
-      </Text>
-      <Text variant="caption" color="muted">
-        {[...ends].map((chapter) => referenceLabel(chapter)).join(' – ')}
-      </Text>
-    </View>
+    <Text role="heading" variant="chip">
+      {first === last
+        ? t('reading.grid.day', { day: first.day })
+        : t('reading.grid.range', { first: first.day, last: last.day })}
+    </Text>
   );
 });
 
@@ -95,10 +87,4 @@ const styles = StyleSheet.create({
   content: { paddingBottom: 32 },
   unfold: { marginTop: 12, marginBottom: -8 },
   block: { paddingTop: 20, gap: 10 },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
 });

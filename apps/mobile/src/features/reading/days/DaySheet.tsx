@@ -1,4 +1,4 @@
-import { chapterKeyOf, dateOfDay, type Reference } from '@notebook/model';
+import { chapterKeyOf, type Reference } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -16,7 +16,7 @@ export const DaySheet = observer(function DaySheet({ plan, day, onClose }: DayPr
   const { reading: store, readingPrompt } = useWorkspace();
   const reading = store.find(plan.id);
   const { chapters } = plan.days[day - 1]!;
-  const date = reading?.status === 'active' && dateOfDay(reading.startedAt, day);
+  const date = reading?.status === 'active' && reading.dateOfDay(day);
   const title = [t('reading.grid.day', { day }), date && dates.near(date)];
 
   function open(chapter: Reference) {

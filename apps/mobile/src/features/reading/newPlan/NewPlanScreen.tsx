@@ -20,8 +20,10 @@ import {
   usePageInsets,
 } from '@/ui';
 import { BookChoice } from './BookChoice';
+import { BookSets } from './BookSets';
 import { planFacts } from '../planFacts';
 import { PlanLength } from './PlanLength';
+import { RestDays } from './RestDays';
 
 const testaments = ['oldTestament', 'newTestament'] as const;
 
@@ -58,6 +60,7 @@ export const NewPlanScreen = observer(function NewPlanScreen(): ReactNode {
           onChangeText={(title) => form.update({ title })}
         />
         <PlanLength form={form} />
+        <RestDays form={form} />
         {testaments.map((testament) => (
           <BookChoice
             key={testament}
@@ -72,6 +75,7 @@ export const NewPlanScreen = observer(function NewPlanScreen(): ReactNode {
       </ScreenContent>
       <Divider />
       <View style={[centeredColumn, styles.footer, { marginBottom: bottom }]}>
+        <BookSets form={form} />
         <Outcome form={form} />
         <Button label={t('reading.plan.start')} disabled={!form.isComplete} onPress={start} />
       </View>

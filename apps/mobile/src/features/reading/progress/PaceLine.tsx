@@ -18,11 +18,13 @@ export const PaceLine = observer(function PaceLine({
   const dates = useDateFormats();
   const store = useWorkspace().reading;
   const offerUndo = useUndoToast();
-  const { plan, group, startedAt, daysBehind, todayNumber } = reading;
+  const { plan, group, daysBehind, todayNumber } = reading;
 
   function pace(): string {
-    if (todayNumber < 1) return t('reading.pace.starts', { date: dates.near(startedAt) });
+    if (todayNumber < 1)
+      return t('reading.pace.starts', { date: dates.near(reading.dateOfDay(1)) });
     if (daysBehind > 0) return t('reading.pace.behind', { count: daysBehind });
+    if (reading.restsToday) return t('reading.pace.rest');
     if (daysBehind === -1) return t('reading.pace.todayDone');
     if (daysBehind < 0) return t('reading.pace.ahead', { count: -daysBehind - 1 });
     return t('reading.pace.onTime', { day: todayNumber, total: plan.days.length });

@@ -72,7 +72,7 @@ const Invitation = observer(function Invitation({ plan }: { plan: Plan }): React
   const dates = useDateFormats();
   const store = useWorkspace().reading;
   const description = findBundledPlan(plan.id)?.description[language];
-  const date = dates.full(dateOfDay(store.today.date, plan.days.length));
+  const date = dates.full(dateOfDay(store.today.date, plan.days.length, plan));
 
   function start() {
     store.start(plan.id);

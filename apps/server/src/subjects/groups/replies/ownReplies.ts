@@ -32,6 +32,7 @@ export async function listOwnReplies(
       shareId: row.share_id,
       body: row.body,
       language: row.language as Language,
+      psalmNumbering: row.psalm_numbering ?? undefined,
       createdAt: row.created_at,
     })),
     next,

@@ -45,6 +45,7 @@ export async function listReplies(
       author: { id: row.author_id, displayName: row.display_name },
       body: row.body,
       language: row.language as Language,
+      psalmNumbering: row.psalm_numbering ?? undefined,
       createdAt: row.created_at,
     })),
     next,
@@ -79,6 +80,7 @@ export async function addReply(
     .values({
       body: reply.body,
       language: reply.language,
+      psalm_numbering: reply.psalmNumbering ?? null,
       share_id: shareId,
       id: place.replyId,
       group_id: seat.id,
