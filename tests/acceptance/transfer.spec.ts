@@ -58,7 +58,7 @@ test('a wrong file is explained, a repeat adds nothing, and undo outlasts a relo
   await page.goto('/import');
   await startWithoutAccount(page);
   await screen.choose({ name: 'talk.pdf', content: '%PDF-1.7' });
-  await expect(page.getByRole('alert')).toContainText('We accept Evernote');
+  await expect(page.getByRole('alert')).toContainText('save it as .docx');
 
   await screen.choose({ name: 'Hope.md', content: '---\ndate: 01/02/2024\n---\nRom 5:5' });
   await page.getByRole('radio', { name: 'Day first' }).click();

@@ -4,7 +4,7 @@ const megabyte = 1_000_000;
 export const importLimits = {
   /** An Evernote file, which is never held whole. */
   streamedBytes: 4000 * megabyte,
-  /** A JSON or CSV file. */
+  /** A JSON, CSV or HTML file, and a document or a zip that lies inside a zip. */
   wholeBytes: 250 * megabyte,
   /** One note as its app stored it, markup included. */
   noteBytes: 10 * megabyte,
@@ -18,6 +18,7 @@ export const importLimits = {
   /** A zip may unpack to this many bytes, or to `zipRatio` times its size if that is more. */
   zipBytes: 100 * megabyte,
   zipRatio: 100,
+  zipDepth: 3,
   frontMatterCharacters: 200_000,
   markupDepth: 1000,
   /** Recovering from each one in a table can mean reading on to its end. */

@@ -3,6 +3,7 @@ import { EntryText } from './files/EntryText';
 import { splitPath, type Entry } from './files/ImportFile';
 import type { Findings } from './Findings';
 import { importLimits } from './importLimits';
+import { readDocument } from './readers/documents/readDocument';
 import { isEvernote, readEvernote } from './readers/evernote/readEvernote';
 import { readMarkdown } from './readers/markdown/readMarkdown';
 import { parseJsonInSteps } from './readers/parseJsonInSteps';
@@ -28,10 +29,9 @@ const otherFormat = /^\s*(?:%PDF-|\{\\rtf|<\?xml|<!doctype html|<html)/i;
 export async function readEntry(entry: Entry, reading: EntryReading): Promise<void> {
   const { findings, apple } = reading;
   const { extension } = splitPath(entry.path);
-  if (entry.zipped && extension === 'zip') throw new Unreadable('nested-zip');
+  const meantAsText = extension && (textExtension.test(extension) || dataExtension.test(extension));
+  if (!meantAsText && (await readDocument(entry, findings))) return;
   const text = await EntryText.open(entry, reading.onBytes).catch((error) => {
-    const meantAsText =
-      extension && (textExtension.test(extension) || dataExtension.test(extension));
     const isBinary = error instanceof Unreadable && error.reason === 'not-utf8' && !meantAsText;
     throw isBinary ? new Unreadable('unsupported') : error;
   });

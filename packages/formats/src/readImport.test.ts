@@ -28,10 +28,9 @@ describe('text', () => {
 test.each([
   ['photo.png', Uint8Array.of(0x89, 0x50, 0x4e, 0x47)],
   ['talk.txt', '%PDF-1.7'],
-  ['page.html', '<html><p>Hi'],
   ['package.json', '{"name": "x"}'],
   ['budget.csv', 'month,total\nMay,3'],
-  ['sermon.docx', zipOf({ '[Content_Types].xml': '<a/>', 'word/a.txt': 'x' })],
+  ['book.epub', zipOf({ mimetype: 'application/epub+zip', 'a.html': '<p>x' })],
   ['photos.zip', zipOf({ 'a.png': Uint8Array.of(0x89) })],
 ])('%s is not taken for notes', async (name, content) => {
   expect(await read(name, content)).toEqual({ notes: [], skipped: [`unsupported: ${name}`] });
@@ -76,7 +75,7 @@ describe('a zip', () => {
 
   test('never has its attachments read through, nor mistaken for its own files', async () => {
     const attached = zipOf({ 'inner.md': 'x', 'big.bin': new Uint8Array(5e6) }, 0);
-    const file = fileOf('a.zip', zipOf({ 'talk.docx': attached, 'a.md': markdown }, 0));
+    const file = fileOf('a.zip', zipOf({ 'talk.pptx': attached, 'a.md': markdown }, 0));
     let bytesRead = 0;
     const counted = {
       ...file,

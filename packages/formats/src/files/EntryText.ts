@@ -13,8 +13,12 @@ export class EntryText {
     private readonly rest: AsyncGenerator<string>,
   ) {}
 
-  static async open(entry: Entry, onBytes: (count: number) => Promise<void>): Promise<EntryText> {
-    const pieces = decode(entry, onBytes);
+  static async open(
+    entry: Entry,
+    onBytes: (count: number) => Promise<void>,
+    encoding = 'utf-8',
+  ): Promise<EntryText> {
+    const pieces = decode(entry, onBytes, encoding);
     const head = (await pieces.next()).value ?? '';
     if (runOfNuls.test(head)) throw new Unreadable('not-utf8');
     return new EntryText(entry, head, pieces);
@@ -37,15 +41,15 @@ export function unixLines(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-async function* decode(entry: Entry, onBytes: (count: number) => Promise<void>) {
+async function* decode(entry: Entry, onBytes: (count: number) => Promise<void>, encoding: string) {
   let decoder: InstanceType<typeof TextDecoder> | undefined;
   let read = 0;
   for await (const chunk of entry.chunks()) {
     await onBytes(chunk.length);
     read += chunk.length;
-    decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8', { fatal: true });
     let text: string;
     try {
+      decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? encoding, { fatal: true });
       text = decoder.decode(chunk, { stream: read < entry.size });
     } catch {
       throw new Unreadable('not-utf8');

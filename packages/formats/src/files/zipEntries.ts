@@ -2,7 +2,7 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import { Inflate, inflateSync } from 'fflate';
 import { importLimits } from '../importLimits';
 import { Unreadable } from '../Skip';
-import type { Entry, ImportFile } from './ImportFile';
+import type { Entry, ImportFile, ZipRoom } from './ImportFile';
 import { viewOf, zipDirectory, type ZipRecord } from './zipDirectory';
 
 const methods = { stored: 0, deflated: 8 };
@@ -15,19 +15,21 @@ export function isZip(head: Uint8Array): boolean {
 }
 
 /** Nothing is unpacked until an entry's chunks are asked for. */
-export async function zipEntries(zip: ImportFile, pace: () => Promise<void>): Promise<Entry[]> {
+export async function zipEntries(
+  zip: ImportFile,
+  pace: () => Promise<void>,
+  room: ZipRoom = { bytes: Math.max(importLimits.zipBytes, zip.size * importLimits.zipRatio) },
+): Promise<Entry[]> {
   const file = readingAhead(zip);
   const entries: Entry[] = [];
-  let room = Math.max(importLimits.zipBytes, zip.size * importLimits.zipRatio);
   for await (const record of zipDirectory(file)) {
-    const { path, size, modifiedAt } = record;
-    room -= Math.max(size, record.packedSize);
-    if (room < 0) throw new Unreadable('zip-bomb');
+    const { path, size, modifiedAt, crc } = record;
+    room.bytes -= Math.max(size, record.packedSize);
+    if (room.bytes < 0) throw new Unreadable('zip-bomb');
     if (record.locked) throw new Unreadable('locked-zip');
-    // Word, Excel and EPUB files are zips too.
-    if (path === '[Content_Types].xml' || path === 'mimetype') throw new Unreadable('unsupported');
     if (!path.endsWith('/')) {
-      entries.push({ path, size, modifiedAt, zipped: true, chunks: () => unpack(file, record) });
+      const chunks = () => unpack(file, record);
+      entries.push({ path, size, modifiedAt, zipped: true, crc, room, chunks });
     }
     await pace();
   }

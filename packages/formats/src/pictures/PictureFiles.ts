@@ -1,7 +1,5 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { baseName, splitPath, type Entry } from '../files/ImportFile';
+import { baseName, entryBytes, splitPath, type Entry } from '../files/ImportFile';
 import { importLimits } from '../importLimits';
-import { Unreadable } from '../Skip';
 import type { FoundPicture, Pictures } from './Pictures';
 
 const pictureExtension = /^(?:jpe?g|png|gif|webp|bmp|avif|hei[cf])$/;
@@ -16,7 +14,7 @@ export class PictureFiles {
 
   list(entries: readonly Entry[]): void {
     for (const entry of entries) {
-      if (!pictureExtension.test(splitPath(entry.path).extension)) continue;
+      if (!isPicture(entry.path)) continue;
       this.byPath.set(pathKey(entry.path), entry);
       this.byName.set(pathKey(baseName(entry.path)), entry);
     }
@@ -44,11 +42,12 @@ export class PictureFiles {
   }
 }
 
-export async function pictureBytes(entry: Entry): Promise<Uint8Array> {
-  if (entry.size > importLimits.pictureBytes) throw new Unreadable('too-large');
-  const chunks: Uint8Array[] = [];
-  for await (const chunk of entry.chunks()) chunks.push(chunk);
-  return concatBytes(...chunks);
+export function isPicture(path: string): boolean {
+  return pictureExtension.test(splitPath(path).extension);
+}
+
+export function pictureBytes(entry: Entry): Promise<Uint8Array> {
+  return entryBytes(entry, importLimits.pictureBytes);
 }
 
 /** Keep's notes say `.jpeg` of files that end in `.jpg`. */

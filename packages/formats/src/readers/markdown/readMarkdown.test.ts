@@ -108,6 +108,6 @@ test('a vault gives its notes, with wikilinks as words and each attachment count
     'attachment: map.pdf',
     'trashed: Vault/.trash/Old.md',
     'empty: Vault/Blank.md',
-    'attachment: Vault/files/talk.pdf',
+    'pdf: Vault/files/talk.pdf',
   ]);
 });
