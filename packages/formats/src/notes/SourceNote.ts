@@ -27,6 +27,8 @@ export interface SourceNote {
   pinned: boolean;
   /** Of its file, which gives its folders and is how a wikilink names it. */
   path?: string;
+  /** In our own zip: by stand-in id, the id that each photo had. */
+  exportedPhotoIds?: Map<string, string>;
   /** The fields that only our own files hold. They are restored as they are. */
   own?: Partial<Note>;
 }

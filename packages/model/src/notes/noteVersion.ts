@@ -17,6 +17,8 @@ export interface NoteVersion extends PersonalDocument {
   reason: (typeof versionReasons)[number];
   /** How many sentences, deleted earlier in the same sitting, were added at the end of `body`. */
   gathers?: number;
+  /** It is what an imported file said of the note. */
+  imported?: boolean;
 }
 
 export const noteVersionSchema = documentSchema<NoteVersion>({
@@ -27,6 +29,7 @@ export const noteVersionSchema = documentSchema<NoteVersion>({
     .valid(...versionReasons)
     .required(),
   gathers: Joi.number().integer().min(1),
+  imported: Joi.boolean(),
 });
 
 /** Each id once, as it was last written. Of two from the same moment, the first given stays first. */

@@ -36,7 +36,9 @@ export const HistoryScreen = observer(function HistoryScreen(): ReactNode {
   function detailOf({ version, side, difference }: DescribedVersion): string {
     const reason = side
       ? t('sync.history.mergeSide', { side })
-      : t(`sync.history.reasons.${version.gathers ? 'deletions' : version.reason}`);
+      : version.imported
+        ? t('transfer.earlier.inHistory')
+        : t(`sync.history.reasons.${version.gathers ? 'deletions' : version.reason}`);
     if (!difference) return reason;
     return `${reason}\n${t(`sync.history.${difference.kind}`, { words: difference.words })}`;
   }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, centeredColumn, ScreenContent, useColors, usePageInsets } from '@/ui';
+import { EarlierTexts } from './EarlierTexts';
 import { DateOrderQuestion, LanguageQuestion } from './ImportQuestions';
 import { LeftOut } from './LeftOut';
 import { PlanSummary } from './PlanSummary';
@@ -25,7 +26,8 @@ export const ImportPreview = observer(function ImportPreview({
   const { bottom } = usePageInsets();
   const chooseFiles = useChooseFiles();
   const count = plan.notes.length;
-  const addsAnything = count + plan.documents.length > 0;
+  const addsAnything =
+    count + plan.documents.length + plan.versions.length + plan.lostPhotos.size > 0;
   const awaitsDateOrder = importer.ambiguousDate !== undefined && !importer.dateOrder;
   const fileProblems = plan.skipped.file.length <= mostFileProblems ? plan.skipped.file : [];
   const others = [...plan.skipped.file.slice(fileProblems.length), ...plan.skipped.note];
@@ -43,6 +45,7 @@ export const ImportPreview = observer(function ImportPreview({
         ))}
         <DateOrderQuestion />
         {plan.needsLanguage && <LanguageQuestion />}
+        <EarlierTexts versions={plan.versions} />
         <SampleNotes notes={plan.notes} />
         <LeftOut skips={[...others, ...plan.skipped.part]} />
         {plan.apps.length === 0 && <Sources />}

@@ -21,6 +21,8 @@ export const LastImport = observer(function LastImport(): ReactNode {
   const notes = stopped
     ? t('transfer.stopped.at', { arrived: stopped.arrived, count: stopped.total })
     : t('common.notes', { count: receipt.added.notes?.length ?? 0 });
+  const canUndo = Object.values(receipt.added).some((added) => added.length > 0);
+  const staying = receipt.recovered ? ` ${t('transfer.undo.recoveredStays')}` : '';
   return (
     <>
       <Section title={t('transfer.undo.last')}>
@@ -36,18 +38,20 @@ export const LastImport = observer(function LastImport(): ReactNode {
             onPress={chooseFiles}
           />
         )}
-        <Row
-          danger
-          icon={Undo2}
-          label={t('transfer.undo.action')}
-          onPress={() => setAsking(true)}
-        />
+        {canUndo && (
+          <Row
+            danger
+            icon={Undo2}
+            label={t('transfer.undo.action')}
+            onPress={() => setAsking(true)}
+          />
+        )}
       </Section>
       {/* It asks, because weeks later the files may be gone, and these notes skip Recently deleted. */}
       {asking && (
         <Dialog
           title={t('transfer.undo.question')}
-          message={t('transfer.undo.hint')}
+          message={t('transfer.undo.hint') + staying}
           actions={[
             {
               variant: 'danger',

@@ -48,8 +48,11 @@ export function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
   );
 }
 
-function headlineOf({ notes, documents, skipped }: ImportPlan, t: TFunction): string {
-  if (notes.length + documents.length > 0) return t('common.notes', { count: notes.length });
+function headlineOf(plan: ImportPlan, t: TFunction): string {
+  const { notes, documents, versions, lostPhotos, skipped } = plan;
+  if (notes.length > 0) return t('common.notes', { count: notes.length });
+  if (documents.length + versions.length + lostPhotos.size > 0)
+    return t('transfer.preview.noNewNotes');
   return t(`transfer.preview.${skipped.note.length > 0 ? 'nothingNew' : 'nothingRead'}`);
 }
 
@@ -60,7 +63,8 @@ function factsOf(plan: ImportPlan, t: TFunction): string[] {
     ).length;
   const counts = [
     ['continuations', plan.continuations],
-    ['photos', plan.pictureNames.size],
+    ['photos', plan.pictureNames.size + plan.lostPhotos.size],
+    ['versions', plan.versions.length],
     ...counted.map((name) => [name, countOf(name)] as const),
     ['skipped', plan.skipped.note.length],
     ['attachments', plan.skipped.part.filter(({ reason }) => reason === 'attachment').length],

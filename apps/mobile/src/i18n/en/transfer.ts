@@ -72,6 +72,8 @@ export const transfer = {
     savedThemes_one: '{{count, number}} saved theme',
     savedThemes_other: '{{count, number}} saved themes',
     preferences: 'Your preferences',
+    versions_one: '{{count, number}} earlier text',
+    versions_other: '{{count, number}} earlier texts',
     photos_one: '{{count, number}} photo',
     photos_other: '{{count, number}} photos',
     attachments_one: '{{count, number}} attachment left behind',
@@ -95,6 +97,7 @@ export const transfer = {
     confirm_other: 'Import {{count, number}} notes',
     confirmRest: 'Import',
     chooseOthers: 'Choose other files',
+    noNewNotes: 'No new notes',
     nothingNew: 'Nothing new to import',
     nothingRead: 'Nothing could be read',
   },
@@ -113,6 +116,13 @@ export const transfer = {
     open: 'Open the Notebook',
     more: 'Import more',
   },
+  earlier: {
+    title: 'Changed since these files were made',
+    inHistory: 'From an imported file',
+    planned:
+      'These notes stay as they are. What the files say goes into their History, where you can restore it.',
+    saved: 'What the files say is in each note’s History. Open one to compare or restore it.',
+  },
   stopped: {
     at_one: 'Stopped at {{arrived, number}} of {{count, number}} note',
     at_other: 'Stopped at {{arrived, number}} of {{count, number}} notes',
@@ -125,6 +135,7 @@ export const transfer = {
     question: 'Undo this import?',
     hint: 'What it added is removed from all your devices. Notes that you have edited or shared since are kept.',
     confirm: 'Remove imported notes',
+    recoveredStays: 'Earlier texts and photos that it gave back to your notes stay.',
     removed_one: '{{count, number}} imported note was removed.',
     removed_other: '{{count, number}} imported notes were removed.',
     removed_zero: 'The import was undone.',

@@ -75,6 +75,8 @@ export const transfer: Translation<typeof english> = {
     savedThemes_one: '{{count, number}} tema guardado',
     savedThemes_other: '{{count, number}} temas guardados',
     preferences: 'Tus preferencias',
+    versions_one: '{{count, number}} texto anterior',
+    versions_other: '{{count, number}} textos anteriores',
     photos_one: '{{count, number}} foto',
     photos_other: '{{count, number}} fotos',
     attachments_one: '{{count, number}} adjunto queda fuera',
@@ -98,6 +100,7 @@ export const transfer: Translation<typeof english> = {
     confirm_other: 'Importar {{count, number}} notas',
     confirmRest: 'Importar',
     chooseOthers: 'Elegir otros archivos',
+    noNewNotes: 'Ninguna nota nueva',
     nothingNew: 'No hay nada nuevo que importar',
     nothingRead: 'No se pudo leer nada',
   },
@@ -116,6 +119,14 @@ export const transfer: Translation<typeof english> = {
     open: 'Abrir el Cuaderno',
     more: 'Importar más',
   },
+  earlier: {
+    title: 'Cambiadas después de estos archivos',
+    inHistory: 'De un archivo importado',
+    planned:
+      'Estas notas quedan como están. El texto de los archivos pasa a su historial, donde puedes restaurarlo.',
+    saved:
+      'El texto de los archivos está en el historial de cada nota. Abre una para comparar o restaurar.',
+  },
   stopped: {
     at_one: 'Se detuvo en {{arrived, number}} de {{count, number}} nota',
     at_other: 'Se detuvo en {{arrived, number}} de {{count, number}} notas',
@@ -128,6 +139,7 @@ export const transfer: Translation<typeof english> = {
     question: '¿Deshacer esta importación?',
     hint: 'Lo que añadió se quita de todos tus dispositivos. Se conservan las notas que hayas editado o compartido desde entonces.',
     confirm: 'Quitar notas importadas',
+    recoveredStays: 'Se quedan los textos anteriores y las fotos que devolvió a tus notas.',
     removed_one: 'Se quitó {{count, number}} nota importada.',
     removed_other: 'Se quitaron {{count, number}} notas importadas.',
     removed_zero: 'Se deshizo la importación.',

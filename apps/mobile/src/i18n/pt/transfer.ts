@@ -75,6 +75,8 @@ export const transfer: Translation<typeof english> = {
     savedThemes_one: '{{count, number}} tema salvo',
     savedThemes_other: '{{count, number}} temas salvos',
     preferences: 'Suas preferências',
+    versions_one: '{{count, number}} texto anterior',
+    versions_other: '{{count, number}} textos anteriores',
     photos_one: '{{count, number}} foto',
     photos_other: '{{count, number}} fotos',
     attachments_one: '{{count, number}} anexo fica de fora',
@@ -97,6 +99,7 @@ export const transfer: Translation<typeof english> = {
     confirm_other: 'Importar {{count, number}} notas',
     confirmRest: 'Importar',
     chooseOthers: 'Escolher outros arquivos',
+    noNewNotes: 'Nenhuma nota nova',
     nothingNew: 'Nada de novo para importar',
     nothingRead: 'Não foi possível ler nada',
   },
@@ -116,6 +119,14 @@ export const transfer: Translation<typeof english> = {
     open: 'Abrir o Caderno',
     more: 'Importar mais',
   },
+  earlier: {
+    title: 'Alteradas depois destes arquivos',
+    inHistory: 'De um arquivo importado',
+    planned:
+      'Estas notas ficam como estão. O texto dos arquivos vai para o histórico delas, onde você pode restaurá-lo.',
+    saved:
+      'O texto dos arquivos está no histórico de cada nota. Abra uma para comparar ou restaurar.',
+  },
   stopped: {
     at_one: 'Parou em {{arrived, number}} de {{count, number}} nota',
     at_other: 'Parou em {{arrived, number}} de {{count, number}} notas',
@@ -128,6 +139,7 @@ export const transfer: Translation<typeof english> = {
     question: 'Desfazer esta importação?',
     hint: 'O que ela trouxe é removido de todos os seus aparelhos. As notas que você editou ou compartilhou desde então são mantidas.',
     confirm: 'Remover notas importadas',
+    recoveredStays: 'Os textos anteriores e as fotos que ela devolveu às suas notas ficam.',
     removed_one: '{{count, number}} nota importada foi removida.',
     removed_other: '{{count, number}} notas importadas foram removidas.',
     removed_zero: 'A importação foi desfeita.',

@@ -75,16 +75,21 @@ export class PhotoStore {
   }
 
   /** Resolves once the file is safe on the device. Only then may its line be written. */
-  async add(bytes: Uint8Array): Promise<Photo> {
-    const size = jpegSize(bytes);
-    if (!size) throw new PhotoError('not-jpeg');
-    if (bytes.length > photoLimits.bytes) throw new PhotoError('too-large');
-    const id = this.workspace.ports.newId();
-    await this.files.keep(id, bytes, 'unsent').catch(() => {
-      this.evict([id]);
-      throw new PhotoError('device-full');
-    });
-    return { id, ...size };
+  add(bytes: Uint8Array): Promise<Photo> {
+    return this.keep(this.workspace.ports.newId(), bytes);
+  }
+
+  /** The file of a photo that a note names already, from an export. */
+  async putBack(id: string, bytes: Uint8Array): Promise<Photo> {
+    const photo = await this.keep(id, bytes);
+    this.hearChange();
+    return photo;
+  }
+
+  /** Of the files on this device. */
+  async heldIds(): Promise<Set<string>> {
+    await this.files.load();
+    return new Set(this.files.held.keys());
   }
 
   /** As `add`, for any picture that the device can read, turned clockwise by `degrees`. */
@@ -139,6 +144,17 @@ export class PhotoStore {
   async refreshUsage(): Promise<void> {
     const usage = await this.service?.usage().catch(() => null);
     if (usage) runInAction(() => (this.usage = usage));
+  }
+
+  private async keep(id: string, bytes: Uint8Array): Promise<Photo> {
+    const size = jpegSize(bytes);
+    if (!size) throw new PhotoError('not-jpeg');
+    if (bytes.length > photoLimits.bytes) throw new PhotoError('too-large');
+    await this.files.keep(id, bytes, 'unsent').catch(() => {
+      this.evict([id]);
+      throw new PhotoError('device-full');
+    });
+    return { id, ...size };
   }
 
   /** Only after the notes, so that a launch costs the same with any number of photos. */

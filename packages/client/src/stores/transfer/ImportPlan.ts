@@ -1,5 +1,5 @@
 import type { Skip, SourceApp } from '@notebook/formats';
-import type { CollectionName, Note, PersonalDocument } from '@notebook/model';
+import type { CollectionName, Note, NoteVersion, PersonalDocument } from '@notebook/model';
 
 export interface PlannedDocument {
   collection: CollectionName;
@@ -15,8 +15,12 @@ export interface ImportPlan {
   notes: Note[];
   /** Tags, speakers and the rest of our own export. They are saved before the notes. */
   documents: PlannedDocument[];
+  /** For History: what the files say of notes that have been changed here since. */
+  versions: NoteVersion[];
+  /** Photos that notes here name and this device lacks: their ids, by those that stand in for them. */
+  lostPhotos: Map<string, string>;
   references: number;
-  /** The pictures of `notes`, by the ids that stand in for them until they are saved. */
+  /** The pictures of `notes` and `versions`, by the ids that stand in for them until they are saved. */
   pictureNames: Map<string, string>;
   /** How many of `notes` hold the rest of an overlong one. */
   continuations: number;

@@ -15,6 +15,8 @@ export interface ImportReceipt {
   replacedPreferences?: Preferences;
   /** By collection and id, the plans and lists that it added to, as they were before. */
   joined?: Record<string, PersonalDocument>;
+  /** It gave texts or photos back to notes that were here, which Undo leaves. */
+  recovered?: boolean;
   /** Set until all of `added` is in storage, so it stays if the app is closed halfway. */
   unfinished?: true;
 }
@@ -42,7 +44,9 @@ export function receiptFor(
   }
   const [replacedPreferences] = added.preferences ? replica.all('preferences') : [];
   const at = timestampOf(ports.clock.now());
-  return { at, fileNames, added, joined, replacedPreferences, mayBeOnServer: plan.mayBeOnServer };
+  const recovered = plan.versions.length + plan.lostPhotos.size > 0;
+  const { mayBeOnServer } = plan;
+  return { at, fileNames, added, joined, recovered, replacedPreferences, mayBeOnServer };
 }
 
 /** An import that brings what a stopped one had yet to is its second part, and one Undo covers both. */

@@ -81,7 +81,8 @@ test('importing again adds nothing and keeps edits, whatever the language', asyn
   app.preferences.update({ locale: 'es' });
 
   const plan = await bring(app, evernote);
-  expect(plan.skipped.note.map(({ reason }) => reason)).toEqual(['already-here', 'already-here']);
+  expect(plan.skipped.note.map(({ reason }) => reason)).toEqual(['already-here']);
+  expect(plan.versions).toMatchObject([{ title: 'Jonah' }]);
   expect(titlesIn(app)).toEqual(['Jonah', 'Romans']);
   expect(titled(app, 'Jonah').body).toBe('Mine now');
 });

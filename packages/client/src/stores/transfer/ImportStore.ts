@@ -121,7 +121,7 @@ export class ImportStore {
         // Stored first, so that what a kill leaves half done can be undone.
         await this.storeReceipt({ ...bothParts, unfinished: true });
         await task.pace();
-        const share = plan.pictureNames.size > 0 ? picturesShare : 0;
+        const share = plan.pictureNames.size + plan.lostPhotos.size > 0 ? picturesShare : 0;
         const whole = await savePictures(plan, this.files, workspace.photos, {
           dateOrder: this.dateOrder,
           pace: task.pace,

@@ -1,11 +1,13 @@
 import type { FittedNote, ImportContents, Skip, SourceNote } from '@notebook/formats';
 import { isLabelCollection, isSameContent, noteReferences, noteSchema } from '@notebook/model';
-import { photoIdsIn, replacePhotoIds } from '@notebook/model';
+import { photoIdsIn } from '@notebook/model';
 import type { Label, LabelCollection, Language, Note, Preferences } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
+import type { PhotoStore } from '../photos';
 import type { ImportPlan, PlannedDocument } from './ImportPlan';
 import { joinDocument } from './joinDocument';
 import { PlannedLabels } from './PlannedLabels';
+import { Recovery, saysTheSame } from './Recovery';
 
 type Labels = Record<LabelCollection, PlannedLabels>;
 
@@ -13,7 +15,7 @@ type Labels = Record<LabelCollection, PlannedLabels>;
 export async function planImport(
   contents: ImportContents,
   language: Language,
-  workspace: WorkspaceCore,
+  workspace: WorkspaceCore & { photos: PhotoStore },
   step: (fraction: number) => Promise<void>,
 ): Promise<ImportPlan> {
   const { contentId, fitNote, skipScopes } = await import('@notebook/formats');
@@ -25,6 +27,7 @@ export async function planImport(
     series: new PlannedLabels('series', workspace),
   };
   const restored = restoreDocuments(contents, labels, workspace);
+  const recovery = new Recovery(workspace, await workspace.photos.heldIds(), contentId);
   const planned = new Map<string, Note>();
   const skipped: ImportPlan['skipped'] = { file: [], note: [], part: [] };
   const skip = (each: Skip) => skipped[skipScopes[each.reason]].push(each);
@@ -37,7 +40,7 @@ export async function planImport(
     const parts = fitNote(source, language, ports.clock.now());
     const [first] = parts as [FittedNote];
     const holder = source.own?.id ? holderOf(first.id) : undefined;
-    const differs = holder && (holder.title !== first.title || wordsOf(holder) !== wordsOf(first));
+    const differs = holder && !saysTheSame(holder, first);
     if (!differs || (!planned.has(first.id) && holder.updatedAt > first.updatedAt!)) return parts;
     const own = { ...source.own, id: contentId(source) };
     return fitNote({ ...source, own }, language, ports.clock.now());
@@ -50,8 +53,14 @@ export async function planImport(
     const results = parts
       .filter((part) => !holderOf(part.id))
       .map((part) => noteSchema.validate(withLabelIds(part, labels)));
-    if (results.length === 0) skip({ name, reason: planned.has(id) ? 'repeated' : 'already-here' });
-    else if (results.some(({ error }) => error)) skip({ name, reason: 'broken' });
+    const recovered = parts.filter((part) => {
+      const holder = holderOf(part.id);
+      return holder && recovery.offer(part, holder, source);
+    });
+    if (results.length === 0) {
+      const reason = planned.has(id) ? 'repeated' : 'already-here';
+      if (recovered.length === 0) skip({ name, reason });
+    } else if (results.some(({ error }) => error)) skip({ name, reason: 'broken' });
     else {
       totals.continuations += results.length - 1;
       totals.needsLanguage ||= !source.own?.language;
@@ -67,14 +76,11 @@ export async function planImport(
   const documents = [...Object.values(labels).flatMap(({ added }) => added), ...restored];
   const notes = [...planned.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
   const keepsIds = contents.documents.length > 0 || contents.notes.some(({ own }) => own?.id);
-  const photoIds = new Set(notes.flatMap(({ body }) => photoIdsIn(body)));
+  const [versions, lostPhotos] = [[...recovery.versions.values()], recovery.photos];
+  const photoIds = new Set([...notes, ...versions].flatMap(({ body }) => photoIdsIn(body)));
   const pictureNames = new Map([...contents.pictureNames].filter(([id]) => photoIds.has(id)));
-  return { apps: contents.apps, pictureNames, keepsIds, notes, documents, skipped, ...totals };
-}
-
-/** An imported photo gets a new id, and is still the same photo. */
-function wordsOf({ body }: { body: string }): string {
-  return replacePhotoIds(body, () => '');
+  const additions = { notes, documents, versions, pictureNames, lostPhotos };
+  return { apps: contents.apps, keepsIds, skipped, ...additions, ...totals };
 }
 
 function withLabelIds(

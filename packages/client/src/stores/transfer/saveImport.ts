@@ -15,7 +15,8 @@ export async function saveImport(
 ): Promise<void> {
   const { replica } = workspace;
   const notes = plan.notes.map((doc) => ({ collection: 'notes' as const, doc }));
-  const all: PlannedDocument[] = [...plan.documents, ...notes];
+  const versions = plan.versions.map((doc) => ({ collection: 'noteVersions' as const, doc }));
+  const all: PlannedDocument[] = [...plan.documents, ...notes, ...versions];
 
   for (let start = 0; start < all.length; start += batchSize) {
     await task.each(all.slice(start, start + batchSize), (planned) => {

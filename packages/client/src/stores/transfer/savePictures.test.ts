@@ -7,6 +7,7 @@ import { enex, enexNote, enexResource } from '../../../../formats/src/testing/en
 import { fileOf, zipOf } from '../../../../formats/src/testing/files';
 import { jpegOf } from '../../../../model/src/photos/testing/jpegOf';
 import { createTestPorts, openTestWorkspace } from '../../testing';
+import { exportNotebook } from '../account';
 import { PhotoError } from '../photos';
 import { exportMarkdown } from './exportMarkdown';
 
@@ -98,6 +99,26 @@ test('our zip holds each photo where its line points, and gives it back unchange
   expect(base64(await second.app.photos.read(back.id))).toBe(base64(wide));
   expect(second.encoded).not.toHaveBeenCalled();
   for (const { bring } of [first, second]) expect((await bring(name, zip)).notes).toEqual([]);
+});
+
+test.each([
+  ['one after the other', (json, zip) => [[json], [zip]]],
+  ['the zip first', (json, zip) => [[zip], [json]]],
+  ['together', (json, zip) => [[json, zip]]],
+])('both exports, %s, give one note with its photo', async (_, turns) => {
+  const [{ app: old }, { app }] = [await open(), await open()];
+  old.notes.create({ title: 'A', body: writePhotoLine(await old.photos.add(wide)) });
+  const json = fileOf('a.json', (await exportNotebook(old, null)).parts.join(''));
+  const zip = fileOf('a.zip', await buffer((await exportMarkdown(old)).content));
+  for (const files of turns(json, zip)) {
+    await app.importer.choose(files);
+    await app.importer.confirm();
+  }
+  const ids = app.replica.all('notes').flatMap(({ body }) => photoIdsIn(body));
+  expect(ids).toHaveLength(1);
+  expect(base64(await app.photos.read(ids[0]))).toBe(base64(wide));
+  await app.importer.choose([zip]);
+  expect(app.importer.plan.skipped.note).toEqual([{ name: 'A', reason: 'already-here' }]);
 });
 
 test('the preview stores no picture, and a device that fills with them imports nothing', async () => {

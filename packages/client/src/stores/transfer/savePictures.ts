@@ -19,30 +19,30 @@ export async function savePictures<Plan extends ImportPlan>(
   photos: PhotoStore,
   options: ReadOptions,
 ): Promise<Plan> {
-  const { pictureNames } = plan;
-  if (pictureNames.size === 0) return plan;
-  const lines = plan.notes.flatMap(({ body }) => photoLinesIn(body));
+  const { pictureNames, lostPhotos } = plan;
+  if (pictureNames.size + lostPhotos.size === 0) return plan;
+  const lines = [...plan.notes, ...plan.versions].flatMap(({ body }) => photoLinesIn(body));
   const wanted = new Map(lines.map((line) => [line.id, line]));
   const saved = new Map<string, Photo>();
+  const found = new Map<string, string>();
 
   async function takePicture(id: string, bytes: Uint8Array) {
+    const lostId = found.has(id) ? undefined : lostPhotos.get(id);
+    if (lostId && (await unlessUnreadable(photos.putBack(lostId, bytes)))) found.set(id, lostId);
     const line = wanted.get(id);
     if (!line || !wanted.delete(id)) return;
     // Only our own export states a size. Its photos would lose a little with each encoding.
     const size = jpegSize(bytes);
     const isOurs = size?.width === line.width && size.height === line.height;
-    try {
-      saved.set(id, await (isOurs ? photos.add(bytes) : photos.addPicture(bytes)));
-    } catch (error) {
-      if (!(error instanceof PhotoError) || error.reason === 'device-full') throw error;
-    }
+    const photo = await unlessUnreadable(isOurs ? photos.add(bytes) : photos.addPicture(bytes));
+    if (photo) saved.set(id, photo);
   }
 
   const { readImport } = await import('@notebook/formats');
   await readImport(files, { ...options, takePicture });
 
   const unread: Skip[] = [];
-  const notes = plan.notes.map((note) => ({
+  const withPhotos = <Text extends { title: string; body: string }>(note: Text): Text => ({
     ...note,
     body: replacePhotoLines(note.body, ({ id, caption }, line) => {
       const [photo, name] = [saved.get(id), pictureNames.get(id)];
@@ -51,6 +51,15 @@ export async function savePictures<Plan extends ImportPlan>(
       unread.push({ name, reason: 'unreadable-picture', detail: note.title });
       return `[${caption || name}]`;
     }),
-  }));
-  return { ...plan, notes, skipped: { ...plan.skipped, part: [...plan.skipped.part, ...unread] } };
+  });
+  const [notes, versions] = [plan.notes.map(withPhotos), plan.versions.map(withPhotos)];
+  const skipped = { ...plan.skipped, part: [...plan.skipped.part, ...unread] };
+  return { ...plan, notes, versions, lostPhotos: found, skipped };
+}
+
+function unlessUnreadable(adding: Promise<Photo>): Promise<Photo | undefined> {
+  return adding.catch((error) => {
+    if (!(error instanceof PhotoError) || error.reason === 'device-full') throw error;
+    return undefined;
+  });
 }

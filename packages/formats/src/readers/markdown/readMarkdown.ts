@@ -47,19 +47,23 @@ export function readMarkdown(text: string, entry: Entry, findings: Findings): vo
     const parts = splitFrontMatter(text.startsWith('---\n') ? text : unixLines(text));
     if (!parts.fields) findings.skip(entry.path, 'front-matter');
     const own = readOwnMarkdown(parts);
-    if (own) return { ...own, path: entry.path, body: withOwnPhotos(own.body, entry, findings) };
+    if (own) return { ...own, path: entry.path, ...withOwnPhotos(own.body, entry, findings) };
     return noteOf(parts.fields, unixLines(parts.body), entry, findings);
   });
 }
 
 /** A line whose file is not in the import stays, since the account may have that file. */
-function withOwnPhotos(body: string, { path }: Entry, { pictureFiles }: Findings): string {
-  return body.replace(/^.*\]\(photos\/.*$/gm, (line) => {
+function withOwnPhotos(text: string, { path }: Entry, { pictureFiles }: Findings) {
+  const exportedPhotoIds = new Map<string, string>();
+  const body = text.replace(/^.*\]\(photos\/.*$/gm, (line) => {
     const photo = readPhotoLine(line);
     if (!photo) return line;
     const details = { caption: photo.caption, size: photo };
-    return pictureFiles.lineFor(photoPath(photo.id), path, details) ?? line;
+    const standIn = pictureFiles.lineFor(photoPath(photo.id), path, details);
+    if (standIn) exportedPhotoIds.set(readPhotoLine(standIn)!.id, photo.id);
+    return standIn ?? line;
   });
+  return { body, exportedPhotoIds };
 }
 
 function noteOf(
