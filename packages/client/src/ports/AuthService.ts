@@ -1,4 +1,5 @@
 import type {
+  AdmissionTerms,
   AttemptRequest,
   Confirmation,
   Credentials,
@@ -26,6 +27,7 @@ import type {
 export interface AuthService {
   signUp(form: SignUp): Promise<Session>;
   signIn(credentials: Credentials): Promise<Session>;
+  admissionTerms(): Promise<AdmissionTerms>;
   offeredProviders(): Promise<ProviderOffer[]>;
   beginAttempt(request: AttemptRequest): Promise<ProviderAttempt>;
   /** Makes an account for an identity that has none. */

@@ -17,6 +17,8 @@ export interface Credentials {
 export interface SignUp extends Credentials {
   displayName?: string;
   locale?: Language;
+  /** For a server that takes only invited people. */
+  inviteCode?: string;
 }
 
 export interface NameChange {
@@ -88,13 +90,17 @@ export const signInSchema = Joi.object<SignUp>({
   email,
   password: password.required(),
   displayName: Joi.any().strip(),
+  inviteCode: Joi.any().strip(),
 });
 
 export const newCredentialsSchema = Joi.object<Credentials>({ email, password: newPassword });
 
+export const typedInviteSchema = textSchema(500).empty('');
+
 export const signUpSchema = newCredentialsSchema.append<SignUp>({
   displayName: displayNameSchema.empty(['', null]),
   locale: languageSchema,
+  inviteCode: typedInviteSchema,
 });
 
 export const nameChangeSchema = Joi.object<NameChange>({

@@ -2,6 +2,11 @@
 export const accountRefusals = {
   'wrong-credentials': { status: 401, message: 'The email or the password is wrong.' },
   'account-gone': { status: 401, message: 'This account was deleted.' },
+  'account-suspended': { status: 401, message: 'The operator has suspended this account.' },
+  'account-closed': { status: 403, message: 'The operator closed the account that had this.' },
+  'sign-up-closed': { status: 403, message: 'This server takes no new accounts.' },
+  'invite-needed': { status: 403, message: 'This server needs an inviteCode for a new account.' },
+  'invite-unknown': { status: 403, message: 'That invite code admits nobody.' },
   'email-in-use': { status: 409, message: 'That email is already in use.' },
   // Not a 401, which would tell the app that its session has ended.
   'wrong-password': { status: 403, message: 'The current password is wrong.' },

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { languageSchema, textSchema, type Language } from '../text';
-import { displayNameSchema } from './accountForms';
+import { displayNameSchema, typedInviteSchema } from './accountForms';
 import { identityProviders, type IdentityProvider } from './user';
 
 export interface ProviderOffer {
@@ -38,6 +38,7 @@ export interface ProviderSignIn extends ProviderProof {
   locale?: Language;
   /** For a device that signs in again: an unknown identity must not become a new account. */
   existingOnly?: boolean;
+  inviteCode?: string;
 }
 
 export const identityProviderSchema = Joi.string()
@@ -63,4 +64,5 @@ export const providerProofSchema = Joi.object<ProviderProof>({
 export const providerSignInSchema = providerProofSchema.append<ProviderSignIn>({
   locale: languageSchema,
   existingOnly: Joi.boolean(),
+  inviteCode: typedInviteSchema,
 });

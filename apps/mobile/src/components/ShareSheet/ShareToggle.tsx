@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Dialog, Row, type RowProps } from '@/ui';
+import { Banner, Dialog, Row, type RowProps } from '@/ui';
 import { useWorkspace } from '../client';
 import { useNames, useRules } from '../community';
+import { moderationWords } from '../community/useModerationNotice';
 
 interface ShareToggleProps extends Pick<RowProps, 'label' | 'detail' | 'leading'> {
   noteId: string;
@@ -18,12 +19,16 @@ export const ShareToggle = observer(function ShareToggle({
   ...row
 }: ShareToggleProps): ReactNode {
   const { t } = useTranslation();
-  const { sharing } = useWorkspace();
+  const { sharing, sync } = useWorkspace();
   const names = useNames();
   const { underRules, rulesDialog } = useRules();
   const [repliesAtStake, setRepliesAtStake] = useState(0);
   const state = sharing.audienceOf(noteId).get(groupId);
   const selected = state === 'shared' || state === 'sharing';
+  const refused = sync.shares.refused.find(
+    (share) => share.noteId === noteId && share.groupId === groupId,
+  );
+  const objection = refused && moderationWords(refused.refusal, t);
 
   function stop() {
     setRepliesAtStake(0);
@@ -46,6 +51,7 @@ export const ShareToggle = observer(function ShareToggle({
         detail={state && state !== 'shared' ? t(`groups.share.row.${state}`) : detail}
         onPress={toggle}
       />
+      {objection && <Banner tone="danger" message={objection} />}
       {rulesDialog}
       {repliesAtStake > 0 && (
         <Dialog

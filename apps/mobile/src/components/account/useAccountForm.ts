@@ -6,7 +6,7 @@ import type { TextFieldProps } from '@/ui';
 import { problemWords, refusalCodeOf } from './problemWords';
 import { useAccountAction } from './useAccountAction';
 
-type FieldName = 'email' | 'password' | 'currentPassword' | 'displayName' | 'token';
+type FieldName = 'email' | 'password' | 'currentPassword' | 'displayName' | 'token' | 'inviteCode';
 type Values = Partial<Record<FieldName, string>>;
 
 export interface AccountForm {
@@ -21,6 +21,8 @@ export interface AccountForm {
 
 const fieldsByRefusal: Record<string, FieldName> = {
   'email-in-use': 'email',
+  'invite-needed': 'inviteCode',
+  'invite-unknown': 'inviteCode',
   'wrong-password': 'currentPassword',
 };
 

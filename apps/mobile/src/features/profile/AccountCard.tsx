@@ -51,7 +51,13 @@ export const AccountCard = observer(function AccountCard({
           tone="accent"
           message={t(`account.${account.standing}.banner`)}
           action={{
-            label: t(account.standing === 'gone' ? 'account.gone.choose' : 'account.signIn.action'),
+            label: t(
+              account.standing === 'gone'
+                ? 'account.gone.choose'
+                : account.standing === 'suspended'
+                  ? 'account.suspended.more'
+                  : 'account.signIn.action',
+            ),
             onPress: () => router.push('/sign-in'),
           }}
         />

@@ -65,7 +65,8 @@ export const SignOutDialog = observer(function SignOutDialog({
   const reasons = [
     count > 0 && t('account.signOut.unsent', { count }),
     photos.unsentCount > 0 && t('sync.storage.signOut', { count: photos.unsentCount }),
-    (isExpired || check.server === 'unconfirmed') && t('account.signOut.unconfirmed'),
+    (account.standing !== 'valid' || check.server === 'unconfirmed') &&
+      t('account.signOut.unconfirmed'),
     isExpired && t('account.signOut.signInFirst'),
     replies.length > 0 && t('account.signOut.replies', { count: replies.length }),
   ];

@@ -7,6 +7,7 @@ import { useAccountForm } from '@/components/account/useAccountForm';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, TextField } from '@/ui';
+import { InviteCodeField } from './InviteCodeField';
 import { LostAccountCard } from './LostAccountCard';
 
 interface CredentialsFormProps {
@@ -40,7 +41,7 @@ export function CredentialsForm({ signingUp, email, onForgot }: CredentialsFormP
 
   const form = useAccountForm(
     signingUp ? signUpSchema : signInSchema,
-    { email, password: '', displayName: '' },
+    { email, password: '', displayName: '', inviteCode: '' },
     (value) => (signingUp ? session.signUp(value) : signIn(value)),
   );
   return (
@@ -67,6 +68,7 @@ export function CredentialsForm({ signingUp, email, onForgot }: CredentialsFormP
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
         <PasswordField ref={passwordInput} isNew={signingUp} {...form.field('password')} />
+        {signingUp && <InviteCodeField {...form.field('inviteCode')} />}
         {!signingUp && (
           <Button
             variant="text"

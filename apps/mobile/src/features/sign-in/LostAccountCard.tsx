@@ -4,6 +4,7 @@ import { useAccountAction } from '@/components/account/useAccountAction';
 import { useClient } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Card, Text, useToast } from '@/ui';
+import { InviteCodeField } from './InviteCodeField';
 
 interface LostAccountCardProps {
   /** Another device has already made the account again. */
@@ -17,7 +18,9 @@ export function LostAccountCard({ remade, move }: LostAccountCardProps): ReactNo
   const toast = useToast();
   const { session } = useClient();
   const [problem, setProblem] = useState<string | null>(null);
+  const [codeProblem, setCodeProblem] = useState<string | null>(null);
   const { busy, run } = useAccountAction((error) => {
+    if (refusalCodeOf(error)?.startsWith('invite-')) return setCodeProblem(problemWords(error, t));
     const stillThere = refusalCodeOf(error) === 'email-in-use';
     setProblem(stillThere ? t('account.lost.stillThere') : problemWords(error, t));
   });
@@ -37,6 +40,7 @@ export function LostAccountCard({ remade, move }: LostAccountCardProps): ReactNo
       <Text variant="small" color="muted">
         {t(remade ? 'account.lost.remade' : 'account.lost.message')}
       </Text>
+      {!remade && <InviteCodeField error={codeProblem} onChangeText={() => setCodeProblem(null)} />}
       <Button
         variant={remade ? 'primary' : 'secondary'}
         label={t(remade ? 'account.lost.move' : 'account.lost.remake')}

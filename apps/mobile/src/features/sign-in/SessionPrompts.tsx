@@ -16,7 +16,9 @@ export const SessionPrompts = observer(function SessionPrompts(): ReactNode {
   const work = join && !join.declined && join.work;
   return (
     <>
-      {ended && account && <EndedSession account={account} gone={account.standing === 'gone'} />}
+      {ended && account && account.standing !== 'valid' && (
+        <EndedSession account={account} standing={account.standing} />
+      )}
       {work && !join.postponed && <JoinDialog join={join} work={work} />}
       {work && join.postponed && !ended && <WorkLeftOut join={join} />}
     </>
@@ -24,7 +26,13 @@ export const SessionPrompts = observer(function SessionPrompts(): ReactNode {
 });
 
 /** A banner and never a dialog, which would take the keyboard from someone who is writing. */
-function EndedSession({ account, gone }: { account: AccountStore; gone: boolean }): ReactNode {
+function EndedSession({
+  account,
+  standing,
+}: {
+  account: AccountStore;
+  standing: Exclude<AccountStore['standing'], 'valid'>;
+}): ReactNode {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   // Profile covers this place, and so has the same notice in its own page.
@@ -34,11 +42,16 @@ function EndedSession({ account, gone }: { account: AccountStore; gone: boolean 
       <EdgeBanner
         edge="bottom"
         tone="accent"
-        message={t(gone ? 'account.gone.banner' : 'account.expired.banner')}
+        message={t(`account.${standing}.banner`)}
         action={
-          gone
+          standing === 'gone'
             ? { label: t('account.gone.choose'), onPress: () => setChoosing(true) }
-            : { label: t('account.signIn.action'), onPress: () => router.push('/sign-in') }
+            : {
+                label: t(
+                  standing === 'suspended' ? 'account.suspended.more' : 'account.signIn.action',
+                ),
+                onPress: () => router.push('/sign-in'),
+              }
         }
         onDismiss={() => account.dismissNotice()}
       />

@@ -1,3 +1,4 @@
+import { formatInviteCode, readInviteCode } from '@notebook/model';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { useAccountAction } from '@/components/account/useAccountAction';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
-import { afterPaint, Button, Screen, Tabs } from '@/ui';
+import { afterPaint, Banner, Button, Screen, Tabs } from '@/ui';
 import { CredentialsForm } from './CredentialsForm';
 import { enterApp, safeRoute } from './enterApp';
 import { FrontPage, Lead } from './front/FrontPage';
@@ -18,8 +19,12 @@ import { Welcome } from './Welcome';
 export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { session } = useClient();
-  const { account, workspace } = session;
-  const params = useLocalSearchParams<{ next?: string; mode?: 'sign-up' | 'forgot' }>();
+  const { account, workspace, admission } = session;
+  const params = useLocalSearchParams<{
+    next?: string;
+    mode?: 'sign-up' | 'forgot';
+    invite?: string;
+  }>();
   const next = safeRoute(params.next);
   const [signingUp, setSigningUp] = useState(params.mode === 'sign-up');
   const [forgot, setForgot] = useState(params.mode === 'forgot');
@@ -28,6 +33,19 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   // Whoever came by a link, or from inside the notebook, came for the form.
   const [welcoming, setWelcoming] = useState(!workspace && !params.mode && !params.next);
   const starting = useAccountAction();
+
+  useEffect(() => {
+    if (!welcoming) void admission.load();
+    // A suspension may be over.
+    if (account?.standing === 'suspended') void account.refresh();
+  }, [admission, account, welcoming]);
+  const { signUp: policy, contact } = admission.terms;
+  const linkedCode = readInviteCode(params.invite ?? (next.startsWith('/join/') ? next : ''));
+  useEffect(() => {
+    if (linkedCode && policy === 'invited') admission.setCode(formatInviteCode(linkedCode));
+  }, [admission, linkedCode, policy]);
+  const withContact = (message: string) =>
+    contact ? `${message} ${t('account.admission.ask', { contact })}` : message;
 
   const signedIn = account?.standing === 'valid' && !forgot;
   const focused = useIsFocused();
@@ -62,7 +80,12 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
       compact={account !== null}
       onBack={workspace && !starting.busy ? () => goBack() : undefined}
     >
-      {account ? (
+      {account?.standing === 'suspended' ? (
+        <Lead
+          title={t('account.suspended.title')}
+          message={withContact(t('account.suspended.message'))}
+        />
+      ) : account ? (
         <Lead title={t('account.expired.title')} message={t('account.expired.message')} />
       ) : (
         <Tabs
@@ -73,16 +96,22 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
         />
       )}
 
-      <CredentialsForm
-        signingUp={signingUp && !account}
-        email={email}
-        onForgot={(typed) => {
-          setEmail(typed);
-          setForgot(true);
-        }}
-      />
-      <OrRule />
-      <ProviderButtons next={next} />
+      {signingUp && !account && policy === 'closed' ? (
+        <Banner tone="accent" message={withContact(t('account.problems.sign-up-closed'))} />
+      ) : (
+        <>
+          <CredentialsForm
+            signingUp={signingUp && !account}
+            email={email}
+            onForgot={(typed) => {
+              setEmail(typed);
+              setForgot(true);
+            }}
+          />
+          <OrRule />
+          <ProviderButtons next={next} />
+        </>
+      )}
       {account ? (
         <Button
           variant="secondary"

@@ -42,6 +42,11 @@ export const account = {
       'This device could not store your latest writing, and signing in would lose it. Free some space first, or export it from Profile.',
     'wrong-credentials': 'Wrong email or password',
     'account-gone': 'This account was deleted.',
+    'account-suspended': 'This account is suspended. Ask whoever runs this server.',
+    'account-closed': 'Whoever runs this server closed this account, and it cannot be made again.',
+    'sign-up-closed': 'This server is not taking new accounts. You can still write without one.',
+    'invite-needed': 'This server needs an invite code. Enter it under “Create account”.',
+    'invite-unknown': 'That code does not work. Check it, or ask for a new one.',
     'email-in-use': 'That email is already in use',
     'wrong-password': 'Wrong password',
     'email-needed': 'Add an email first.',
@@ -103,6 +108,18 @@ export const account = {
     resent: 'Link sent to {{email}}.',
     expiredTitle: 'This link no longer works',
     changed: 'Email changed',
+  },
+  suspended: {
+    banner: 'This account is suspended. Your writing is saved on this device.',
+    more: 'Learn more',
+    title: 'This account is suspended',
+    message:
+      'Whoever runs this server has paused its sync and groups. You can keep writing and export your notes, and they sync once that ends.',
+  },
+  admission: {
+    code: 'Invite code',
+    codeHint: 'From your church’s invitation, or from a group’s.',
+    ask: 'Contact: {{contact}}',
   },
   expired: {
     banner: 'Sign in again to sync. Your writing is saved on this device.',

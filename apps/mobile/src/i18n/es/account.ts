@@ -45,6 +45,12 @@ export const account: Translation<typeof english> = {
       'Este dispositivo no pudo guardar lo último que escribiste, y al iniciar sesión se perdería. Libera espacio primero, o expórtalo desde Perfil.',
     'wrong-credentials': 'Correo o contraseña incorrectos',
     'account-gone': 'Esta cuenta fue eliminada.',
+    'account-suspended': 'Esta cuenta está suspendida. Habla con quien administra este servidor.',
+    'account-closed':
+      'Quien administra este servidor cerró esta cuenta, y no se puede volver a crear.',
+    'sign-up-closed': 'Este servidor no acepta cuentas nuevas. Aún puedes escribir sin cuenta.',
+    'invite-needed': 'Este servidor pide un código de invitación. Escríbelo en «Crear cuenta».',
+    'invite-unknown': 'Ese código no funciona. Revísalo o pide uno nuevo.',
     'email-in-use': 'Ese correo ya está en uso',
     'wrong-password': 'Contraseña incorrecta',
     'email-needed': 'Primero añade un correo.',
@@ -106,6 +112,18 @@ export const account: Translation<typeof english> = {
     resent: 'Se envió un enlace a {{email}}.',
     expiredTitle: 'Este enlace ya no sirve',
     changed: 'Correo cambiado',
+  },
+  suspended: {
+    banner: 'Esta cuenta está suspendida. Lo que escribes se guarda en este dispositivo.',
+    more: 'Más información',
+    title: 'Esta cuenta está suspendida',
+    message:
+      'Quien administra este servidor pausó su sincronización y sus grupos. Puedes seguir escribiendo y exportar tus notas, que se sincronizarán cuando termine la suspensión.',
+  },
+  admission: {
+    code: 'Código de invitación',
+    codeHint: 'Está en la invitación de tu iglesia o de un grupo.',
+    ask: 'Contacto: {{contact}}',
   },
   expired: {
     banner:

@@ -45,6 +45,13 @@ export const account: Translation<typeof english> = {
       'Este aparelho não conseguiu guardar o que você escreveu, e entrar agora faria você perdê-lo. Libere espaço antes, ou exporte pelo Perfil.',
     'wrong-credentials': 'E-mail ou senha incorretos',
     'account-gone': 'Esta conta foi excluída.',
+    'account-suspended': 'Esta conta está suspensa. Fale com quem administra este servidor.',
+    'account-closed':
+      'Quem administra este servidor encerrou esta conta, e ela não pode ser criada de novo.',
+    'sign-up-closed':
+      'Este servidor não está aceitando novas contas. Você ainda pode escrever sem conta.',
+    'invite-needed': 'Este servidor pede um código de convite. Informe-o em “Criar conta”.',
+    'invite-unknown': 'Esse código não funciona. Confira ou peça um novo.',
     'email-in-use': 'Este e-mail já está em uso',
     'wrong-password': 'Senha incorreta',
     'email-needed': 'Adicione um e-mail primeiro.',
@@ -107,6 +114,18 @@ export const account: Translation<typeof english> = {
     resent: 'Um link foi enviado para {{email}}.',
     expiredTitle: 'Este link não vale mais',
     changed: 'E-mail alterado',
+  },
+  suspended: {
+    banner: 'Esta conta está suspensa. O que você escreve fica salvo neste aparelho.',
+    more: 'Saiba mais',
+    title: 'Esta conta está suspensa',
+    message:
+      'Quem administra este servidor pausou a sincronização e os grupos dela. Você pode continuar escrevendo e exportar suas notas, que sincronizam quando a suspensão terminar.',
+  },
+  admission: {
+    code: 'Código de convite',
+    codeHint: 'Está no convite da sua igreja ou de um grupo.',
+    ask: 'Contato: {{contact}}',
   },
   expired: {
     banner: 'Entre de novo para sincronizar. O que você escreve fica salvo neste aparelho.',

@@ -45,6 +45,16 @@ export class Mailer {
     return this.smtp !== null;
   }
 
+  /** Connects and signs in, and sends nothing. */
+  async findProblem(): Promise<string | null> {
+    try {
+      await this.smtp?.verify();
+      return null;
+    } catch (error) {
+      return (error as Error).message;
+    }
+  }
+
   async send(
     { id, email, locale }: Recipient,
     kind: MailKind | NoticeKind,

@@ -1,6 +1,7 @@
 import type { Language } from '@notebook/model';
 
-export type MailKind = 'verify-email' | 'reset-password' | 'no-password' | 'no-account';
+export type MailKind =
+  'verify-email' | 'reset-password' | 'no-password' | 'no-account' | 'report-filed';
 
 export interface Words {
   subject: string;
@@ -14,6 +15,8 @@ export const senderNames: Record<Language, string> = {
   pt: 'Caderno de Estudo Bíblico',
   es: 'Cuaderno de Estudio Bíblico',
 };
+
+const reportsCommand = 'bible-study-notebook reports';
 
 // Nothing a user typed goes into a mail: anyone can sign up with another person's address.
 export const mailWords: Record<MailKind, Record<Language, Words>> = {
@@ -50,6 +53,26 @@ export const mailWords: Record<MailKind, Record<Language, Words>> = {
       opening:
         'Abre este enlace para elegir una contraseña nueva. Sirve una vez, durante una hora.',
       closing: 'Si no lo pediste, ignora este mensaje. Tu contraseña sigue siendo la misma.',
+    },
+  },
+  'report-filed': {
+    en: {
+      subject: 'A report awaits you',
+      opening:
+        'Someone reported a post or a person on the server that you run. To read the report, run this there:',
+      closing: reportsCommand,
+    },
+    pt: {
+      subject: 'Há uma denúncia para você',
+      opening:
+        'Alguém denunciou uma publicação ou uma pessoa no servidor que você administra. Para ler a denúncia, execute nele:',
+      closing: reportsCommand,
+    },
+    es: {
+      subject: 'Tienes una denuncia pendiente',
+      opening:
+        'Alguien denunció una publicación o a una persona en el servidor que administras. Para leer la denuncia, ejecuta allí:',
+      closing: reportsCommand,
     },
   },
   'no-password': {

@@ -12,7 +12,13 @@ declare module '../../foundations/db/Tables' {
       display_name: string;
       locale: Generated<Language>;
       created_at: string;
+      suspended_at: string | null;
     };
+    suspended_sessions: { token_hash: string; user_id: string; expires_at: number };
+    /** Hashes of the ids, addresses and identities of accounts that the operator closed. */
+    closed_accounts: { key_hash: string; account_hash: string };
+    /** The code on the operator's invitation, made when that is first printed. */
+    sign_up_codes: { code: string };
     sessions: {
       token_hash: string;
       user_id: string;

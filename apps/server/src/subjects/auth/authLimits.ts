@@ -5,6 +5,7 @@ const minutes = (count: number) => count * 60_000;
 /** A network's limits leave room for 200 people on one church's Wi-Fi, mistakes included. */
 export const authLimits = {
   signUpsByNetwork: { name: 'sign-ups', max: 600, windowMs: minutes(10) },
+  signUpCodesByNetwork: { name: 'sign-up-codes', max: 300, windowMs: minutes(15) },
   providerCallsByNetwork: { name: 'provider-calls', max: 1500, windowMs: minutes(10) },
   linkRequestsByNetwork: { name: 'link-requests', max: 600, windowMs: minutes(10) },
   guessesByNetwork: { name: 'network-guesses', max: 400, windowMs: minutes(10) },

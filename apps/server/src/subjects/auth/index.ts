@@ -5,6 +5,7 @@ import { Argon2 } from './passwords/Argon2';
 import { emailRoutes } from './mail/emailRoutes';
 import { BackgroundTasks } from '../../foundations/http/BackgroundTasks';
 import { AccountMail } from './mail/AccountMail';
+import { addAdmission } from './migrations/addAdmission';
 import { addProofsAndDeliveries } from './migrations/addProofsAndDeliveries';
 import { createAuthTables } from './migrations/createAuthTables';
 import { PasswordChecks } from './passwords/PasswordChecks';
@@ -25,6 +26,7 @@ export { lockUser, readUser, updateUser } from './userQueries';
 
 const expiringTables = [
   'sessions',
+  'suspended_sessions',
   'mail_tokens',
   'mail_deliveries',
   'provider_attempts',
@@ -35,7 +37,7 @@ const expiringTables = [
 export const auth: Subject = {
   name: 'auth',
   order: 20,
-  migrations: [createAuthTables, addProofsAndDeliveries],
+  migrations: [createAuthTables, addProofsAndDeliveries, addAdmission],
 
   async routes(api, serverContext) {
     const background = new BackgroundTasks(api, serverContext.log);
@@ -58,6 +60,8 @@ export const auth: Subject = {
 
   async afterRestore(tx) {
     await tx.deleteFrom('sessions').execute();
+    await tx.deleteFrom('suspended_sessions').execute();
+    await tx.deleteFrom('sign_up_codes').execute();
     await tx.deleteFrom('mail_tokens').execute();
     await tx.deleteFrom('mail_deliveries').execute();
     await tx.deleteFrom('provider_attempts').execute();

@@ -7,8 +7,9 @@ import {
   languageSchema,
   noteThemeSchema,
   signInMethods,
+  signUpPolicies,
 } from '@notebook/model';
-import type { LinkedIdentity, MailDelivery, ResetLink } from '@notebook/model';
+import type { AdmissionTerms, LinkedIdentity, MailDelivery, ResetLink } from '@notebook/model';
 import type { ProviderAttempt, ProviderOffer, Session, User } from '@notebook/model';
 import Joi from 'joi';
 import { flag, listOf, pageResponse, text, textOrNull } from '../../foundations/http/responseParts';
@@ -30,6 +31,11 @@ export const userResponse = Joi.object<User, true>({
 export const sessionResponse = Joi.object<Session, true>({
   token: text,
   user: userResponse.required(),
+});
+
+export const admissionResponse = Joi.object<AdmissionTerms, true>({
+  signUp: text.valid(...signUpPolicies),
+  contact: textOrNull,
 });
 
 export const deliveryResponse = Joi.object<MailDelivery, true>({

@@ -6,6 +6,7 @@ import type { Db, Transaction, Tables } from '../../foundations/db';
 import { readDocuments } from '../documents';
 import { unauthorized } from '../../foundations/http';
 import type { UserRow } from './AuthTables';
+import { refusal } from './refusal';
 import { startSession } from './sessions/sessions';
 
 type NewUser = Omit<Insertable<Tables['users']>, 'id' | 'created_at'>;
@@ -73,5 +74,6 @@ export async function readUser(db: Db, userId: string): Promise<User> {
 }
 
 export async function signInUser(tx: Transaction, userId: string, now: number): Promise<Session> {
+  if ((await lockUser(tx, userId))?.suspended_at) throw refusal('account-suspended');
   return { token: await startSession(tx, userId, now), user: await readUser(tx, userId) };
 }

@@ -2,15 +2,20 @@ import { rememberedBlockSchema, reportSchema, type Report } from '@notebook/mode
 import Joi from 'joi';
 import type { Context } from '../../foundations/Context';
 import { done, idsNamed } from '../groups/routeParts';
-import type { Api } from '../../foundations/http';
+import { BackgroundTasks, type Api } from '../../foundations/http';
+import { Mailer } from '../../foundations/mail';
 import { textOrNull } from '../../foundations/http/responseParts';
 import { block, restoreBlock, unblock } from './blocking';
 import { fileReport } from './reporting';
+import { mailOperator } from './reportMail';
 
 const reporting = { name: 'report', max: 30, windowMs: 3_600_000 };
 const params = idsNamed('userId');
 
 export function safetyRoutes(api: Api, context: Context): void {
+  const background = new BackgroundTasks(api, context.log);
+  const mailer = new Mailer(context, (ms) => background.wait(ms));
+
   api.put(
     '/blocks/:userId',
     { schema: { summary: 'Block someone', params } },
@@ -41,7 +46,9 @@ export function safetyRoutes(api: Api, context: Context): void {
     { schema: { summary: 'Report a note, reply or member', body: reportSchema.required() } },
     async ({ session, body }, reply) => {
       await context.limits.take(reporting, session.userId);
-      return done(reply, fileReport(context, session.userId, body as Report));
+      await fileReport(context, session.userId, body as Report);
+      background.run('Mailing the operator', () => mailOperator(context, mailer));
+      return reply.status(204).send();
     },
   );
 

@@ -1,4 +1,4 @@
-import { deliveryStates } from '@notebook/model';
+import { deliveryStates, signUpPolicies, type AdmissionTerms } from '@notebook/model';
 import type { MailDelivery, ProofStanding, ResetLink, Session, User } from '@notebook/model';
 import type { AccountService, AuthService } from '../../ports';
 import { HttpApi, ours } from './HttpApi';
@@ -13,6 +13,10 @@ export function httpAuthService(api: HttpApi): AuthService {
   return {
     signUp: (body) => openSession('/auth/sign-up', body),
     signIn: (body) => openSession('/auth/sign-in', body),
+    async admissionTerms() {
+      const terms = await api.request<AdmissionTerms>('GET', '/auth/admission');
+      return ours(terms, signUpPolicies.includes(terms?.signUp));
+    },
     offeredProviders: () => api.list('/auth/providers'),
     beginAttempt: (body) => api.request('POST', '/auth/attempts', { body }),
     signInWithProvider: (body) => openSession('/auth/provider-sign-in', body),

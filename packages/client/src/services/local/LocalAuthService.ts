@@ -3,6 +3,7 @@ import {
   resetRequestSchema,
   signInSchema,
   signUpSchema,
+  type AdmissionTerms,
   timestampOf,
   userOf,
   type Credentials,
@@ -56,6 +57,10 @@ export class LocalAuthService implements AuthService {
       throw refusal('wrong-credentials');
     }
     return this.openSession(account);
+  }
+
+  async admissionTerms(): Promise<AdmissionTerms> {
+    return { signUp: 'open', contact: null };
   }
 
   async offeredProviders(): Promise<ProviderOffer[]> {

@@ -13,8 +13,13 @@ import { RefusedError, type AccountService } from '../../ports';
 import type { WorkspaceCore } from '../../workspace';
 import { carryLanguage } from './carryLanguage';
 
-/** `expired` and `gone` pause sync and nothing else. */
-export type Standing = 'valid' | 'expired' | 'gone';
+/** All but `valid` pause sync and nothing else. */
+export type Standing = 'valid' | 'expired' | 'suspended' | 'gone';
+
+const standingsByRefusal: Record<string, Standing> = {
+  'account-gone': 'gone',
+  'account-suspended': 'suspended',
+};
 
 // A change takes a while to type, and a provider's page to go through.
 const timeForChangeMs = 3 * 60_000;
@@ -55,10 +60,12 @@ export class AccountStore {
     const changesBefore = this.changes;
     try {
       const user = await this.service.currentUser();
-      if (changesBefore === this.changes) await this.accept(user);
+      if (changesBefore !== this.changes) return;
+      if (this.standing === 'suspended') this.resume(user);
+      await this.accept(user);
     } catch (error) {
       if (changesBefore !== this.changes || !endsSession(error)) return;
-      this.setStanding(error.code === 'account-gone' ? 'gone' : 'expired');
+      this.setStanding(standingsByRefusal[error.code] ?? 'expired');
     }
   }
 

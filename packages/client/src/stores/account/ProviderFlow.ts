@@ -6,6 +6,7 @@ import type {
 } from '@notebook/model';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { RefusedError, type Ports } from '../../ports';
+import type { Admission } from './Admission';
 
 /** `move` signs in with the device's notes, for an account that the server lost. */
 export type ProviderIntent = 'signIn' | 'link' | 'prove' | 'move';
@@ -24,6 +25,7 @@ export interface WebFlowRequest extends AttemptRequest {
 interface WebFlow extends WebFlowRequest {
   secret: string;
   nonce: string;
+  inviteCode?: string;
 }
 
 export interface ReturnedFlow extends Pick<WebFlowRequest, 'provider' | 'intent' | 'next'> {
@@ -39,6 +41,7 @@ export class ProviderFlow {
 
   constructor(
     private readonly ports: Pick<Ports, 'services' | 'secrets'>,
+    private readonly admission: Admission,
     private readonly present: Record<ProviderIntent, (proof: ProviderProof) => Promise<void>>,
   ) {
     makeObservable(this, { offered: observableRef });
@@ -66,7 +69,7 @@ export class ProviderFlow {
     const { provider, returnTo } = request;
     const { url, secret, nonce } = await this.auth.beginAttempt({ provider, returnTo });
     if (!url) throw new RefusedError(404, { code: 'provider-not-offered', message: provider });
-    const flow: WebFlow = { ...request, secret, nonce };
+    const flow: WebFlow = { ...request, ...this.admission.ticket, secret, nonce };
     await this.ports.secrets.write(webFlowKey, JSON.stringify(flow));
     return url;
   }
@@ -76,7 +79,8 @@ export class ProviderFlow {
     const flow: WebFlow | null = JSON.parse((await this.ports.secrets.read(webFlowKey)) ?? 'null');
     if (!flow || flow.nonce !== nonce) return null;
     await this.ports.secrets.write(webFlowKey, null);
-    const { provider, intent, secret, next } = flow;
+    const { provider, intent, secret, next, inviteCode } = flow;
+    if (inviteCode) this.admission.setCode(inviteCode);
     return {
       provider,
       intent,

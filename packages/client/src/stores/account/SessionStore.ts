@@ -6,6 +6,7 @@ import { openWorkspace, type Workspace } from '../../workspace';
 import { PhotoFiles } from '../photos';
 import type { DeviceSettings } from '../preferences';
 import { AccountStore } from './AccountStore';
+import { Admission } from './Admission';
 import { JoinOffer } from './JoinOffer';
 import { ProviderFlow } from './ProviderFlow';
 import { SessionVault, type Occupant } from './SessionVault';
@@ -20,6 +21,7 @@ export class SessionStore {
   /** Set while signed in. */
   join: JoinOffer | null = null;
   readonly providers: ProviderFlow;
+  readonly admission: Admission;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   private constructor(
@@ -28,9 +30,15 @@ export class SessionStore {
     private readonly vault: SessionVault,
   ) {
     makeObservable(this, { workspace: observableRef, account: observableRef, join: observableRef });
+    this.admission = new Admission(ports);
     const signInBy = (proof: ProviderProof, existingOnly: boolean) =>
-      this.auth.signInWithProvider({ ...proof, locale: device.language, existingOnly });
-    this.providers = new ProviderFlow(ports, {
+      this.auth.signInWithProvider({
+        ...proof,
+        ...this.admission.ticket,
+        locale: device.language,
+        existingOnly,
+      });
+    this.providers = new ProviderFlow(ports, this.admission, {
       link: async (proof) => this.account?.link(proof),
       prove: async (proof) => this.account?.prove(proof),
       signIn: (proof) => this.enter(() => signInBy(proof, this.user !== null)),
@@ -51,7 +59,9 @@ export class SessionStore {
   }
 
   async signUp(form: SignUp): Promise<void> {
-    await this.enter(() => this.auth.signUp({ locale: this.device.language, ...form }));
+    await this.enter(() =>
+      this.auth.signUp({ locale: this.device.language, ...this.admission.ticket, ...form }),
+    );
   }
 
   /** While signed in, this renews an ended session, and refuses any other account. */
@@ -63,6 +73,7 @@ export class SessionStore {
   async remakeAccount(credentials: Credentials): Promise<void> {
     const form = {
       ...credentials,
+      ...this.admission.ticket,
       displayName: this.user?.displayName,
       locale: this.device.language,
     };
@@ -137,6 +148,7 @@ export class SessionStore {
   private async enter(openSession: () => Promise<Session>, { moving = false } = {}) {
     await this.storeNoAccountWork();
     const session = await openSession();
+    this.admission.setCode('');
     await this.inTurn(async () => {
       if (!this.account) {
         await this.storeNoAccountWork();

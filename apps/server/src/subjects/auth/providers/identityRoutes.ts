@@ -3,6 +3,8 @@ import { confirmationSchema, signInMethods, type SignInMethod } from '@notebook/
 import Joi from 'joi';
 import { isUniqueViolation } from '../../../foundations/db';
 import type { Api } from '../../../foundations/http';
+import { objectionToSignUp } from '../admission/admission';
+import { requireNotClosed } from '../admission/closedAccounts';
 import type { AuthContext } from '../AuthContext';
 import { authLimits } from '../authLimits';
 import { changeAccount } from '../changeAccount';
@@ -72,12 +74,15 @@ export function identityRoutes(api: Api, context: AuthContext): void {
     },
     async (request) => {
       await count(request);
-      const { locale = 'en', existingOnly } = request.body;
+      const { locale = 'en', existingOnly, inviteCode } = request.body;
       const identity = await providers.identify(request.body);
+      const objection = await objectionToSignUp(context, networkOf(request), inviteCode);
       const signIn = () =>
         context.transaction(async (tx) => {
           const knownId = await renewIdentity(tx, identity);
           if (!knownId && existingOnly) throw refusal('identity-unknown');
+          if (!knownId && objection) throw objection;
+          if (!knownId) await requireNotClosed(tx, identity);
           const userId =
             knownId ?? (await insertUserWithIdentity(tx, identity, locale, clock.now()));
           return signInUser(tx, userId, clock.now());

@@ -1,16 +1,28 @@
 import { signInSchema, signUpSchema } from '@notebook/model';
 import { unauthorized, type Api } from '../../../foundations/http';
+import { objectionToSignUp } from '../admission/admission';
+import { requireNotClosed } from '../admission/closedAccounts';
+import { isOfSuspendedAccount } from '../admission/suspending';
 import type { AuthContext } from '../AuthContext';
 import { authLimits } from '../authLimits';
 import { networkOf } from '../../../foundations/limits/networkOf';
 import { refusal } from '../refusal';
-import { sessionResponse, userResponse } from '../responseSchemas';
+import { admissionResponse, sessionResponse, userResponse } from '../responseSchemas';
 import { authenticate, bearerToken, endSessions, wasOfDeletedAccount } from './sessions';
 import { insertUser, lockUser, readUser, signInUser } from '../userQueries';
 
 export function sessionRoutes(api: Api, context: AuthContext): void {
-  const { db, clock, limits, argon2, passwords, mail } = context;
+  const { db, clock, limits, argon2, passwords, mail, settings } = context;
   const config = { public: true };
+
+  api.get(
+    '/auth/admission',
+    {
+      config,
+      schema: { summary: 'Who may make an account, and whom to ask', reply: admissionResponse },
+    },
+    () => ({ signUp: settings.SIGN_UP, contact: settings.OPERATOR_CONTACT ?? null }),
+  );
 
   api.post(
     '/auth/sign-up',
@@ -24,7 +36,10 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
     },
     async (request) => {
       await limits.take(authLimits.signUpsByNetwork, networkOf(request));
-      const { email, password, displayName = '', locale = 'en' } = request.body;
+      const { email, password, displayName = '', locale = 'en', inviteCode } = request.body;
+      const objection = await objectionToSignUp(context, networkOf(request), inviteCode);
+      if (objection) throw objection;
+      await requireNotClosed(db, { email });
       const password_hash = await argon2.hash(password);
       const session = await context.transaction(async (tx) => {
         const user = { email, password_hash, display_name: displayName, locale };
@@ -72,6 +87,7 @@ export function sessionRoutes(api: Api, context: AuthContext): void {
       if (!token) throw unauthorized();
       const session = await authenticate(context, token);
       if (session) return readUser(db, session.userId);
+      if (await isOfSuspendedAccount(db, token)) throw refusal('account-suspended');
       throw (await wasOfDeletedAccount(db, token)) ? refusal('account-gone') : unauthorized();
     },
   );
