@@ -38,6 +38,7 @@ export class Mishaps {
       device.storageDelayMs = dice.pick([0, 15])!;
       device.link.latencyMs = dice.pick([10, 150, 900])!;
       device.link.allowsSockets = dice.chance(0.8);
+      device.link.allowsLiveEdits = true;
       device.link.fateOf = () => (dice.chance(faultRate) ? dice.pick(badFates)! : 'delivered');
       device.onKill = () => {
         ledger.killed(device, this.fullSince.get(device) ?? Infinity);

@@ -1,3 +1,4 @@
+import { LiveConversation } from '../../../apps/server/src/subjects/live/LiveConversation';
 import type { Surroundings } from './Surroundings';
 
 export interface Call {
@@ -28,6 +29,10 @@ const lateMs = 25_000;
 export class Link {
   isUp = true;
   allowsSockets = true;
+  /** Off, every upload is a request, which is how a story follows and upsets it. */
+  allowsLiveEdits = false;
+  /** What came down, as text. */
+  readonly received: string[] = [];
   latencyMs = 20;
   bytesPerSecond = Infinity;
   fateOf: (call: Call) => Fate = () => 'delivered';
@@ -59,10 +64,12 @@ export class Link {
     const restores = this.world.restores;
     return new Promise((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('Aborted')));
-      const answer = (status: number, raw: Buffer) =>
+      const answer = (status: number, raw: Buffer) => {
+        this.received.push(String(raw));
         clock.after(this.timeFor(raw.length), () =>
           resolve({ status, text: async () => String(raw), arrayBuffer: async () => raw }),
         );
+      };
       if (fate === 'no-network') return reject(new TypeError('Failed to fetch'));
       if (typeof fate === 'object') return answer(fate.status, Buffer.from(fate.text));
       if (fate === 'request-lost') return;
@@ -76,25 +83,52 @@ export class Link {
     });
   }
 
-  /** Stands in for the WebSocket, fed by the server's own hub. */
+  /** Stands in for the WebSocket, with the server's own code at its other end. */
   openSocket(isAlive: () => boolean) {
-    const { clock, server, userId } = this.world;
+    const { clock, server, userId, token, restores } = this.world;
     const later = (run: () => void) => clock.after(this.latencyMs, () => isAlive() && run());
-    const say = (message: object) =>
-      later(() => socket.onmessage?.({ data: JSON.stringify(message) }));
-    const unsubscribe = server.context.live.subscribe(userId, say);
+    let isAnswerLost = false;
+    const conversation = new LiveConversation(server.app, token, (message: any) => {
+      if (isAnswerLost && message.type.endsWith('saved')) return;
+      const data = JSON.stringify(message);
+      this.received.push(data);
+      later(() => socket.onmessage?.({ data }));
+    });
+    const unsubscribe = server.context.live.subscribe(userId, (news: any) =>
+      conversation.tell(news),
+    );
     const drop = () => {
       socket.close();
       later(() => socket.onclose?.());
     };
     const socket: any = {
+      send: (text: string) => {
+        const body = JSON.parse(text);
+        const edits = body.edits && this.allowsLiveEdits;
+        if ('token' in body) return conversation.begin(JSON.stringify({ ...body, edits }));
+        if (!body.patch) return void conversation.hear(text);
+        const call = {
+          method: 'SEND',
+          path: '/api/live',
+          body,
+          bytes: text.length,
+          at: clock.now(),
+        };
+        this.calls.push(call);
+        const fate = this.isUp ? this.fateOf(call) : 'no-network';
+        if (fate === 'no-network' || typeof fate === 'object') return drop();
+        if (fate === 'request-lost') return;
+        isAnswerLost = fate === 'reply-lost';
+        const arrive = () => restores === this.world.restores && conversation.hear(text);
+        clock.after(fate === 'late' ? lateMs : this.timeFor(text.length), arrive);
+      },
       close: () => {
         unsubscribe();
         this.sockets.delete(drop);
       },
     };
     this.sockets.add(drop);
-    if (this.isUp && this.allowsSockets) say({ type: 'ready' });
+    if (this.isUp && this.allowsSockets) queueMicrotask(() => socket.onopen?.());
     else drop();
     return socket;
   }

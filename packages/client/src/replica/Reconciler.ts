@@ -27,6 +27,8 @@ import {
 
 /** Every merge goes through here. Nothing in it awaits, so no keystroke can fall in between. */
 export class Reconciler {
+  /** An op was refused whose answer was to bring a change. Only pulling from the start finds it. */
+  hasMissedChange = false;
   private readonly lastCombinedAt = new Map<string, number>();
 
   constructor(
@@ -36,11 +38,13 @@ export class Reconciler {
   ) {}
 
   pulled<C extends CollectionName>(collection: C, id: string, current: ServerCopy<Documents[C]>) {
-    const { pending, lostBase, base, baseRev } = this.records.get(collection, id);
-    // Only its answer says what a pending op's record is to be merged against. The loop has every
-    // op answered before it pulls, so no change is missed by this. A refill is yet to be sent.
-    if (pending || lostBase || (baseRev === current.rev && isEqual(base, current.doc))) return;
-    this.takeIn(collection, id, current);
+    const record = this.records.get(collection, id);
+    const { pending, lostBase, base, baseRev } = record;
+    // A refill is yet to be sent.
+    if (lostBase || (baseRev === current.rev && isEqual(base, current.doc))) return;
+    // Only its answer says what a pending op's record is to be merged against.
+    if (!pending) this.takeIn(collection, id, current);
+    else if (!record.isBehind) this.records.put(collection, id, { ...record, isBehind: true });
   }
 
   answered<C extends CollectionName>(
@@ -64,7 +68,8 @@ export class Reconciler {
   }
 
   refused(collection: CollectionName, id: string): void {
-    const { pending: _, ...record } = this.records.get(collection, id);
+    const { pending: _, isBehind, ...record } = this.records.get(collection, id);
+    if (isBehind) this.hasMissedChange = true;
     this.records.put(collection, id, withCopy(collection, record, copyIn(record)));
   }
 
@@ -114,7 +119,7 @@ export class Reconciler {
     current: ServerCopy<Documents[C]>,
     applied = false,
   ) {
-    const { pending, displaced: _, ...record } = this.freshRecord(collection, id);
+    const { pending, displaced: _, isBehind: __, ...record } = this.freshRecord(collection, id);
     const { rev, doc, refill } = current;
     const base = commonPast(record, current, applied && pending ? pending.payload : record.base);
     const isRefilled = includesLostBase(record, applied ? pending?.refill : refill);

@@ -1,5 +1,6 @@
 import { collectionNames, type CollectionName, type Documents } from '@notebook/model';
 import { runInAction } from 'mobx';
+import type { Drafts } from './Draft';
 import { RecordTable } from './RecordTable';
 import { emptyRecord, isEmpty, isWaiting, type RecordOf } from './ReplicaRecord';
 import { encodeRecord, keys } from './storage/storedFormat';
@@ -19,7 +20,10 @@ export class RecordStore {
   /** Hear of each write that leaves something to send. */
   readonly waitingListeners = new Set<ChangeListener>();
 
-  constructor(private readonly writes: WriteQueue) {}
+  constructor(
+    private readonly writes: WriteQueue,
+    private readonly drafts: Drafts,
+  ) {}
 
   get<C extends CollectionName>(collection: C, id: string): RecordOf<C> {
     return this.tables[collection].record(id);
@@ -41,7 +45,8 @@ export class RecordStore {
     // A new record may hold what another is about to lose: a version, or half of a split note.
     const turn = this.get(collection, id) === emptyRecord ? 'safeguard' : 'change';
     const encode = isEmpty(record) ? null : () => encodeRecord(record);
-    this.writes.set(keys.records(collection) + id, turn, encode);
+    const open = this.drafts[collection]?.has(id) && encode ? record : undefined;
+    this.writes.set(keys.records(collection) + id, turn, encode, open);
     this.show(collection, id, record);
     if (isWaiting(record)) this.waitingListeners.forEach((listener) => listener(collection, id));
   }

@@ -10,7 +10,7 @@ import {
   type Timestamp,
 } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
-import type { Ports, StorageArea } from '../ports';
+import type { Ports, StorageArea, StoredEntry } from '../ports';
 import type { Task } from '../scheduler';
 import type { StoredTest } from './loading/Backlog';
 import type { Damage } from './loading/damage';
@@ -21,6 +21,7 @@ import { Reconciler } from './Reconciler';
 import { RecordLoader } from './loading/RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
 import { copyIn, isWaiting, withCopy, type Notice } from './ReplicaRecord';
+import { RecordEdits } from './storage/RecordEdits';
 import { formatVersion, keys, NewerFormatError } from './storage/storedFormat';
 import { StoredMap } from './storage/StoredMap';
 import { SyncPosition } from './storage/SyncPosition';
@@ -62,9 +63,11 @@ export class Replica {
   private constructor(
     area: StorageArea,
     private readonly ports: ReplicaPorts,
-    stored: { head?: string; cursor?: string },
+    stored: { head?: string; cursor?: string; edits: StoredEntry[] },
+    /** Tells the server which ops came from this copy of the notebook. */
+    readonly deviceId: string,
   ) {
-    this.writes = new WriteQueue(area, ports.clock);
+    this.writes = new WriteQueue(area, ports.clock, new RecordEdits(stored.edits));
     this.loading = ports.scheduler.start();
     this.trash = new StoredMap(keys.trash, this.writes);
     this.deletedLabels = new StoredMap(keys.deletedLabels, this.writes);
@@ -72,7 +75,7 @@ export class Replica {
     this.shares = new StoredMap(keys.shares, this.writes);
     this.damage = new StoredMap(keys.damageNotices, this.writes);
     this.position = new SyncPosition(this.writes, stored);
-    this.records = new RecordStore(this.writes);
+    this.records = new RecordStore(this.writes, this.drafts);
     this.reconciler = new Reconciler(this.records, this.drafts, ports);
     this.loader = new RecordLoader(area, this.writes, this);
     makeObservable<this, 'readFailure'>(this, { loaded: observable, readFailure: observableRef });
@@ -80,13 +83,17 @@ export class Replica {
 
   /** Resolves with the small collections and the notes that top the list; the rest follows. */
   static async open(area: StorageArea, ports: ReplicaPorts): Promise<Replica> {
-    const [[format, head, cursor, hint], shares] = await Promise.all([
-      area.read([keys.format, keys.head, keys.cursor, keys.firstNotes]),
+    const [[format, head, cursor, hint, device], shares, edits] = await Promise.all([
+      area.read([keys.format, keys.head, keys.cursor, keys.firstNotes, keys.device]),
       area.scan(keys.shares),
+      area.scan(keys.edits),
     ]);
     if (Number(format) > formatVersion) throw new NewerFormatError(Number(format));
-    const replica = new Replica(area, ports, { head, cursor });
-    if (format === undefined) replica.writes.set(keys.format, 'head', () => `${formatVersion}`);
+    const deviceId = device && /^[\w-]{1,64}$/.test(device) ? device : ports.newId();
+    const replica = new Replica(area, ports, { head, cursor, edits }, deviceId);
+    if (deviceId !== device) replica.writes.set(keys.device, 'head', () => deviceId);
+    if (Number(format) !== formatVersion)
+      replica.writes.set(keys.format, 'head', () => `${formatVersion}`);
     for (const entry of shares) replica.shares.load(entry);
 
     const hinted = parseJson<unknown>(hint);

@@ -41,6 +41,8 @@ export interface ReplicaRecord<T = PersonalDocument> {
   /** The user's copy while the server lacks it. Null is a deletion. */
   readonly local?: T | null;
   readonly pending?: PendingOp<T>;
+  /** A pull passed over a change, which the pending op's answer is to bring. */
+  readonly isBehind?: true;
   readonly lineage?: Lineage;
   /** A base that the server forgot. The record waits until the server's copy has taken it in. */
   readonly lostBase?: LostBase<T>;

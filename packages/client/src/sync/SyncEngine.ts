@@ -103,7 +103,7 @@ export class SyncEngine {
   /** Syncs, and says whether the server has just shown that it holds all that is not unsent. */
   async confirm(): Promise<boolean> {
     await this.syncNow();
-    return this.isActive && !this.steps.isPullDue;
+    return this.isActive && !this.steps.isPullDue && !this.backoff.isWaiting;
   }
 
   /** After the same user has signed in again. */
@@ -116,7 +116,7 @@ export class SyncEngine {
 
   /** Something may have become due. */
   wake(): void {
-    if (!this.isActive || this.backoff.isWaiting) return;
+    if (!this.isActive || (this.backoff.isWaiting && !this.steps.canPullMeanwhile)) return;
     this.wokenBy ??= 'work';
     this.round ??= this.runRound();
   }
@@ -138,7 +138,11 @@ export class SyncEngine {
 
   private async runRound() {
     await this.replica.whenLoaded();
-    while (this.isActive && this.wokenBy && !this.backoff.isWaiting) {
+    while (this.isActive && (this.backoff.isWaiting ? this.steps.canPullMeanwhile : this.wokenBy)) {
+      if (this.backoff.isWaiting) {
+        await this.steps.pullMeanwhile(this.service!);
+        continue;
+      }
       this.wokenBy = null;
       try {
         if (!(await this.steps.takeNext(this.service!))) continue;
@@ -171,12 +175,17 @@ export class SyncEngine {
     this.connection.live?.close();
   }
 
-  private hear({ type }: News) {
+  private hear(news: News) {
+    const { type } = news;
     if (!this.isActive) return;
     if (type === 'account' || type === 'foreground' || type === 'ready')
       this.outbox.unparkOverQuota();
+    if (news.type === 'account') {
+      this.steps.hearOfWrite(news.head);
+      this.wake();
+    }
     // A server on the same machine still answers, so only a failed request proves "offline".
-    if (type === 'account' || type === 'dropped' || type === 'offline') this.pullSoon();
+    if (type === 'dropped' || type === 'offline') this.pullSoon();
     if (type === 'online' || (type === 'foreground' && !this.liveConnected))
       this.connection.live?.open();
     if (type === 'online' || type === 'foreground' || type === 'ready') this.retry();

@@ -12,6 +12,7 @@ import type { Replica } from '../replica';
 import type { Task } from '../scheduler';
 import type { Outbox } from './Outbox';
 import { isAboutContent, Pace } from './Pace';
+import type { PatchSender } from './PatchSender';
 import { mergeIntoNamesake } from './mergeIntoNamesake';
 
 type Copy = Documents[CollectionName] | null;
@@ -28,6 +29,7 @@ export class Uploader {
   constructor(
     private readonly replica: Replica,
     private readonly outbox: Outbox,
+    private readonly sender: PatchSender,
     { clock, scheduler }: Pick<Ports, 'clock' | 'scheduler'>,
   ) {
     this.pace = new Pace(batchLimits.bytes / 4, batchLimits.bytes, clock);
@@ -49,7 +51,8 @@ export class Uploader {
     try {
       const reply = await this.pace.run(
         { size, canShrink: ops.length > 1, longestMs },
-        (timeoutMs) => service.push({ head: position.head, after: position.after, ops }, timeoutMs),
+        (timeoutMs) =>
+          this.sender.push(service, { head: position.head, after: position.after, ops }, timeoutMs),
       );
       position.setHead(reply.head);
       await this.task.each([...ops.entries()], ([index, op]) =>

@@ -13,13 +13,36 @@ export interface Refill {
   copyOf: string | null;
 }
 
+/** Positions count UTF-16 code units in the text as it was. */
+export type Splice = [start: number, removed: number, added: string];
+
+export interface FieldChanges {
+  /** In text order. */
+  text?: Record<string, Splice[]>;
+  set?: Record<string, unknown>;
+  unset?: string[];
+}
+
+export interface Patch extends FieldChanges {
+  /** Of the whole document that it makes. */
+  check: string;
+}
+
+/** The refusal of a patch that does not make the document that it says. Send that whole. */
+export const patchMismatch = 'patch-mismatch';
+
+/** The most fields that each part of a patch may name, and the most splices in each. */
+export const patchLimit = 100;
+
 export interface Op {
   opId: string;
   collection: CollectionName;
   docId: string;
   op: 'upsert' | 'delete';
   baseRev: string | null;
-  payload: PersonalDocument | null;
+  payload?: PersonalDocument | null;
+  /** In place of the payload. */
+  patch?: Patch;
   refill?: Refill;
 }
 
@@ -45,6 +68,8 @@ export interface PushRequest {
   ops: Op[];
   /** The device's cursor; null before its first pull. */
   after?: string | null;
+  /** Tells whose ops these are, across sessions. The session, if it is left out. */
+  device?: string;
 }
 
 export interface PushReply {
@@ -83,14 +108,8 @@ export interface Page<T> {
   next: string | null;
 }
 
-/** All that `/api/live` ever says. Content comes by REST, where access is checked each time. */
-export type LiveMessage =
-  { type: 'ready' } | { type: 'account' } | { type: 'social' } | { type: 'group'; groupId: string };
-
 /** A batch or a page stops near `bytes`. One past `ops` or `values` is refused. */
 export const batchLimits = { ops: 500, bytes: 1_000_000, values: 300_000 } as const;
-
-export const liveCloseCodes = { unauthorized: 4401, tryAgain: 1013 } as const;
 
 /** For a whole document, the fields that the server does not know included. */
 export const documentLimits = { bytes: 2_000_000, values: 20_000, nesting: 16 } as const;

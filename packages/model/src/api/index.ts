@@ -1,3 +1,4 @@
 export * from './allPages';
 export * from './changes';
+export * from './live';
 export * from './revisions';

@@ -1,4 +1,4 @@
-import { documentLimits, type Op, type Refusal } from '../api';
+import { documentLimits, patchMismatch, type Op, type Refusal } from '../api';
 import { collections, type CollectionName, type PersonalDocument } from '../documents';
 import type { Label } from '../notes';
 import { nameKey } from '../text';
@@ -28,6 +28,7 @@ export function targetOf(collection: CollectionName, id: string): string {
   return `${collection}/${id}`;
 }
 
+/** A patch that fits has been made a payload before this. */
 export function checkOp(sent: Op): CheckedOp {
   const { opId, collection, docId, op, baseRev, payload } = sent;
   const target = targetOf(collection, docId);
@@ -35,7 +36,11 @@ export function checkOp(sent: Op): CheckedOp {
   return { opId, collection, docId, op, baseRev, payload, target, ...verdict };
 }
 
-function checkPayload({ collection, docId, payload }: Op) {
+function checkPayload({ collection, docId, payload, patch }: Op) {
+  if (patch) {
+    const message = 'The patch does not fit; send the whole document';
+    return { refusal: { status: 409, code: patchMismatch, message } };
+  }
   const { schema, serverFields = {} } = collections[collection];
   if (typeof payload !== 'object' || payload === null || Array.isArray(payload)) {
     return invalid('"payload" must be an object');

@@ -1,4 +1,4 @@
-import type { Refusal } from '../api';
+import { patchMismatch, type Refusal } from '../api';
 import { collections, type CollectionName } from '../documents';
 import type { CheckedOp, Content } from './checkOp';
 
@@ -31,9 +31,11 @@ export function decideWrite(op: CheckedOp, standing: Standing): WriteDecision {
     const message = 'This opId was already used for another document';
     return { applied: false, refusal: { status: 422, code: 'op-reused', message } };
   }
-  if (op.refusal) return { applied: false, refusal: op.refusal };
   // Devices do not pull history, so they have no revision of it to name.
-  if (op.baseRev !== standing.rev && !history) return { applied: false };
+  const isStale = op.baseRev !== standing.rev && !history;
+  // A stale patch would be just as stale whole.
+  if (isStale && (!op.refusal || op.refusal.code === patchMismatch)) return { applied: false };
+  if (op.refusal) return { applied: false, refusal: op.refusal };
   if (standing.isStray) {
     const message = 'Write the document before its versions';
     return { applied: false, refusal: { status: 404, code: 'not-found', message } };

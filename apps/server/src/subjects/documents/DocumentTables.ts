@@ -15,6 +15,8 @@ export interface DocumentRow {
   size: number;
   /** 1 if `body` names a photo, so that other writes need not ask about any. */
   has_photos: number;
+  /** Which of the applied ops are its own, in the form that `rememberedOps` reads. */
+  ops: string;
   /** JSON without `ownerId` and `sharedGroupIds`; null once deleted. */
   body: string | null;
 }
@@ -27,14 +29,18 @@ export interface CounterRow {
   bytes: number;
 }
 
-export interface WriteRow {
+/** How far a run of revisions got. The head's own run is told by the counter instead. */
+export interface RunRow {
   owner_id: string;
-  seq: number;
-  rev: string;
-  /** Null where the server itself moved the feed on, as when a note is shared. */
-  op_id: string | null;
+  run: string;
+  last_seq: number;
+}
+
+export interface AppliedOpRow {
+  owner_id: string;
+  op_id: string;
   /** What the op wrote, as `collection/id`. */
-  target: string | null;
+  target: string;
 }
 
 export interface RefillRow {
@@ -51,7 +57,8 @@ declare module '../../foundations/db/Tables' {
   interface Tables {
     change_counters: CounterRow & { unknown_deletions: Generated<number> };
     documents: DocumentRow;
-    writes: WriteRow;
+    runs: RunRow;
+    applied_ops: AppliedOpRow;
     refills: RefillRow;
   }
 }

@@ -4,6 +4,7 @@ import { changeRoutes } from './routes/changeRoutes';
 import { collectionRoutes } from './routes/collectionRoutes';
 import { createDocumentTables } from './createDocumentTables';
 import type { DocumentHooks } from './DocumentHooks';
+import { compactWriteLog } from './log/compactWriteLog';
 import { addPhotoFlag } from './quota/addPhotoFlag';
 import { addStoredBytes } from './quota/addStoredBytes';
 import { addUnknownDeletions } from './quota/unknownDeletions';
@@ -19,6 +20,7 @@ export function documentsSubject(hooks: DocumentHooks): Subject {
       addStoredBytes,
       addPhotoFlag,
       addUnknownDeletions,
+      compactWriteLog,
     ],
     routes(api, context) {
       changeRoutes(api, context, hooks);

@@ -5,6 +5,7 @@ import { authenticate } from '../auth';
 import type { Context } from '../../foundations/Context';
 import { ApiError } from '../../foundations/http';
 import type { Signal } from '../../foundations/live/LiveHub';
+import { LiveConversation } from './LiveConversation';
 
 const greetingTimeoutMs = 10_000;
 
@@ -22,13 +23,22 @@ export function liveRoute(api: FastifyInstance, context: Context): void {
       socket.once('close', () => clearTimeout(timeout));
       socket.once('message', (greeting) => {
         clearTimeout(timeout);
-        void serve(context, socket, tokenIn(String(greeting)));
+        void serve(api, context, socket, String(greeting));
       });
     },
   });
 }
 
-async function serve(context: Context, socket: WebSocket, token: string): Promise<void> {
+async function serve(
+  api: FastifyInstance,
+  context: Context,
+  socket: WebSocket,
+  greeting: string,
+): Promise<void> {
+  const token = tokenIn(greeting);
+  const conversation = new LiveConversation(api, token, (said) =>
+    socket.send(JSON.stringify(said)),
+  );
   const checkSession = async () => {
     try {
       const session = await authenticate(context, token);
@@ -42,13 +52,14 @@ async function serve(context: Context, socket: WebSocket, token: string): Promis
     if (signal.type === 'sessions') void checkSession();
     // A device asks for everything again when it reconnects.
     else if (signal.type === 'missed') socket.close(liveCloseCodes.tryAgain);
-    else socket.send(JSON.stringify(signal));
+    else conversation.tell(signal);
   };
 
   const session = await checkSession();
   if (!session || socket.readyState !== socket.OPEN) return;
   socket.once('close', context.live.subscribe(session.userId, forward));
-  forward({ type: 'ready' });
+  socket.on('message', (message) => void conversation.hear(String(message)));
+  conversation.begin(greeting);
 }
 
 /** The greeting is `{ token }`, or the token alone. */

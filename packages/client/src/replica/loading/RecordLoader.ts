@@ -6,6 +6,7 @@ import { damageIn, type Damage } from './damage';
 import type { RecordStore } from '../RecordStore';
 import { emptyRecord, type RecordOf } from '../ReplicaRecord';
 import type { Reconciler } from '../Reconciler';
+import { withEdits } from '../storage/RecordEdits';
 import { decodeRecord, keys } from '../storage/storedFormat';
 import type { StoredMap } from '../storage/StoredMap';
 import type { SyncPosition } from '../storage/SyncPosition';
@@ -130,20 +131,31 @@ export class RecordLoader {
       if (!this.isUnread(collection, id)) return;
       this.lookedUp.get(collection)!.add(id);
     }
-    const decoded = value === undefined ? emptyRecord : decodeRecord(id, value);
-    if (!decoded) this.setAside(collection, id, value!);
+    const edits = value && this.writes.edits.leftFor(keys.records(collection) + id);
+    const decoded = value === undefined ? emptyRecord : this.decode(collection, id, value, edits);
     const stored = (decoded ?? emptyRecord) as RecordOf<CollectionName>;
     const { records, reconciler } = this.into;
-    if (records.get(collection, id) === emptyRecord) records.show(collection, id, stored);
-    else reconciler.joinStored(collection, id, stored);
+    if (records.get(collection, id) !== emptyRecord) reconciler.joinStored(collection, id, stored);
+    // Written whole, so that the next launch has only its own edits to read.
+    else if (edits && decoded) records.put(collection, id, stored);
+    else records.show(collection, id, stored);
+  }
+
+  private decode(collection: CollectionName, id: string, value: string, edits?: string) {
+    const decoded = decodeRecord(id, (edits ? withEdits(value, edits) : value) ?? '');
+    if (decoded) return decoded;
+    // If only its edits are damaged, the record is as it was a little earlier.
+    const earlier = edits ? decodeRecord(id, value) : undefined;
+    this.setAside(collection, id, earlier ? '' : value, edits);
+    if (!earlier) this.writes.set(keys.records(collection) + id, 'last', null);
+    return earlier;
   }
 
   /** What is left of its text stays on the device, and the server's copy is pulled again. */
-  private setAside(collection: CollectionName, id: string, value: string) {
-    this.writes.set(`${keys.damaged}${collection}/${id}`, 'safeguard', () => value);
-    const damage = damageIn(collection, id, value);
+  private setAside(collection: CollectionName, id: string, value: string, edits = '') {
+    this.writes.set(`${keys.damaged}${collection}/${id}`, 'safeguard', () => value + edits);
+    const damage = damageIn(collection, id, value, edits);
     if (damage) this.into.damage.set(`${collection}/${id}`, damage);
     this.into.position.rewind();
-    this.writes.set(keys.records(collection) + id, 'last', null);
   }
 }

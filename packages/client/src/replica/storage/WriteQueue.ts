@@ -1,5 +1,7 @@
 import { observable, runInAction } from 'mobx';
 import type { Clock, StorageArea, StorageWrite } from '../../ports';
+import type { ReplicaRecord } from '../ReplicaRecord';
+import { RecordEdits } from './RecordEdits';
 
 /**
  * The app can be killed between any two writes, so what waits is written in this order:
@@ -13,6 +15,8 @@ interface WaitingWrite {
   turn: WriteTurn;
   /** Called only when it is written, so a value replaced meanwhile costs nothing. Null removes. */
   encode: (() => string) | null;
+  /** The record that it encodes, if its document is open and so will change again and again. */
+  open?: ReplicaRecord;
 }
 
 type KeyedWrite = [key: string, write: WaitingWrite];
@@ -35,6 +39,7 @@ export class WriteQueue {
   constructor(
     private readonly area: StorageArea,
     private readonly clock: Clock,
+    readonly edits = new RecordEdits([]),
   ) {}
 
   /** Why the last write failed, until one succeeds. Observable. */
@@ -42,9 +47,9 @@ export class WriteQueue {
     return this.lastFailure.get();
   }
 
-  set(key: string, turn: WriteTurn, encode: WaitingWrite['encode']): void {
+  set(key: string, turn: WriteTurn, encode: WaitingWrite['encode'], open?: ReplicaRecord): void {
     if (this.isClosed) return;
-    this.enqueue(key, { turn, encode });
+    this.enqueue(key, { turn, encode, open });
     void this.flush();
   }
 
@@ -70,7 +75,7 @@ export class WriteQueue {
   setAside(): void {
     if (this.isClosed) return;
     const unstored = [...this.underWay, ...(this.blockers.size === 0 ? this.waitingInOrder() : [])];
-    if (unstored.length > 0) this.area.setAside?.(unstored.map(encoded));
+    if (unstored.length > 0) this.area.setAside?.(unstored.flatMap((write) => this.whole(write)));
   }
 
   /** Makes a last attempt. Nothing is written afterwards, so the area can be erased. */
@@ -96,11 +101,13 @@ export class WriteQueue {
     this.waiting = new Map();
     try {
       while (this.underWay.length > 0) {
-        await this.area.write(this.underWay.slice(0, writesPerCall).map(encoded));
+        const some = this.underWay.slice(0, writesPerCall);
+        await this.area.write(some.flatMap((write) => this.shortest(write)));
         this.underWay.splice(0, writesPerCall);
       }
       this.report(null);
     } catch (error) {
+      this.edits.failed();
       const newer = this.waiting;
       this.waiting = new Map(this.underWay.splice(0));
       newer.forEach((write, key) => this.enqueue(key, write));
@@ -110,11 +117,15 @@ export class WriteQueue {
     }
   }
 
+  private whole([key, { encode }]: KeyedWrite): StorageWrite[] {
+    return this.edits.replacing(key, encode?.() ?? null);
+  }
+
+  private shortest([key, write]: KeyedWrite): StorageWrite[] {
+    return write.open ? this.edits.writesFor(key, write.open) : this.whole([key, write]);
+  }
+
   private report(failure: Error | null) {
     if (!failure !== !this.failure) runInAction(() => this.lastFailure.set(failure));
   }
-}
-
-function encoded([key, { encode }]: KeyedWrite): StorageWrite {
-  return [key, encode?.() ?? null];
 }

@@ -1,10 +1,12 @@
 import { parseJson, type CollectionName } from '@notebook/model';
 import type { ReplicaRecord } from '../ReplicaRecord';
 
-export const formatVersion = 1;
+export const formatVersion = 2;
 
 export const keys = {
   format: 'replica/format',
+  device: 'replica/device',
+  edits: 'replica/edits/',
   head: 'replica/head',
   cursor: 'replica/cursor',
   firstNotes: 'replica/first-notes',
@@ -18,6 +20,10 @@ export const keys = {
   records: (collection: CollectionName) => `replica/records/${collection}/`,
 };
 
+export function editsKeyOf(recordKey: string): string {
+  return recordKey.replace('replica/', keys.edits);
+}
+
 /** A newer app wrote this storage. It is left as it is, since this one could only spoil it. */
 export class NewerFormatError extends Error {
   constructor(readonly found: number) {
@@ -26,7 +32,7 @@ export class NewerFormatError extends Error {
 }
 
 /** A copy that is the same as `local` is left out. */
-export function encodeRecord(record: ReplicaRecord): string {
+export function encodeRecord(record: ReplicaRecord<unknown>): string {
   const { pending, lostBase, local } = record;
   return JSON.stringify({
     ...record,

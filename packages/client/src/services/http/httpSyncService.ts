@@ -1,11 +1,16 @@
-import { parseJson } from '@notebook/model';
-import type { ChangesPage, KnownReply, LiveMessage, PushReply } from '@notebook/model';
+import type { ChangesPage, KnownReply, PushReply } from '@notebook/model';
 import type { SyncService } from '../../ports';
 import { ours, path, type HttpApi } from './HttpApi';
+import { LiveSocket } from './LiveSocket';
 
 export function httpSyncService(api: HttpApi): SyncService {
+  let socket: LiveSocket | undefined;
+  let isWatching = false;
   return {
     async push(body, timeoutMs) {
+      const saving = socket?.push(body);
+      const saved = saving && (await saving);
+      if (saved) return saved;
       const reply = await api.request<PushReply>('POST', '/changes', { body, timeoutMs });
       const answersAll = body.ops.every(({ opId }, at) => reply?.results?.[at]?.opId === opId);
       return ours(reply, answersAll);
@@ -28,20 +33,12 @@ export function httpSyncService(api: HttpApi): SyncService {
       api.command('DELETE', path('notes', noteId, 'withdrawal'), { query: { head } }),
     eraseReplies: (noteIds) => api.command('POST', '/shares/erase', { body: { noteIds } }),
     listen(listener) {
-      const { serverUrl, WebSocket } = api.network;
-      const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/live`);
-      socket.onopen = () => socket.send(JSON.stringify({ token: api.token() }));
-      socket.onmessage = ({ data }) => {
-        const message = parseJson<LiveMessage>(data);
-        if (message) listener.onMessage(message);
-      };
-      // A close follows every error.
-      socket.onerror = () => {};
-      socket.onclose = () => listener.onClose();
-      return () => {
-        socket.onopen = socket.onmessage = socket.onclose = null;
-        socket.close();
-      };
+      const opened = (socket = new LiveSocket(api, listener, isWatching));
+      return () => opened.close();
+    },
+    watchGroups(watching) {
+      if (watching !== isWatching) socket?.watch(watching);
+      isWatching = watching;
     },
   };
 }

@@ -12,6 +12,7 @@ import type { WriteLog } from '../writing/WriteLog';
 export async function exchangeRefills(
   tx: Transaction,
   log: WriteLog,
+  written: ReadonlyMap<string, string>,
   ops: Op[],
   results: OpResult[],
 ): Promise<void> {
@@ -23,8 +24,7 @@ export async function exchangeRefills(
   const targets = refills.map(({ target }) => target);
   const rows = await readRefills(tx, ownerId, targets);
   const named = refills.flatMap(({ refill, result }) => (result.applied ? [] : refill.includes));
-  const surviving = new Set(await knownRevs(tx, ownerId, named));
-  const written = new Map(log.added.map(({ op_id, rev }) => [op_id, rev]));
+  const surviving = new Set(await knownRevs(tx, ownerId, log, named));
   const changed = new Map<string, RefillRow>();
 
   for (const { opId, target, refill, result } of refills) {

@@ -2,7 +2,9 @@ import { batchLimits, type KnownReply, type KnownRequest } from '@notebook/model
 import type { Context } from '../../../foundations/Context';
 import type { Db } from '../../../foundations/db';
 import { ApiError, type Api } from '../../../foundations/http';
-import { knownOps, knownRevs, positionOf } from '../writing/knownWrites';
+import { knownOps } from '../log/AppliedOps';
+import { expandPatches } from '../writing/expandPatches';
+import { knownRevs, positionOf } from '../writing/knownWrites';
 import type { DocumentHooks } from '../DocumentHooks';
 import { readChanges } from '../reading/readChanges';
 import { changesResponse, knownResponse, pushResponse } from './responseSchemas';
@@ -18,7 +20,10 @@ export function changeRoutes(api: Api, context: Context, hooks: DocumentHooks): 
       schema: { summary: 'Write a batch of documents', body: pushSchema, reply: pushResponse },
       preValidation: refuseLongBatch,
     },
-    ({ session, body }) => writeDocuments(context, hooks, session.userId, body),
+    async ({ session: { userId, tokenHash }, body }) => {
+      const ops = await expandPatches(context.db, hooks, userId, body.ops);
+      return writeDocuments(context, hooks, userId, { device: tokenHash, ...body, ops });
+    },
   );
 
   api.get(
@@ -59,9 +64,8 @@ async function refuseLongBatch({ body }: { body: unknown }): Promise<void> {
 }
 
 async function findKnown(db: Db, ownerId: string, asked: KnownRequest): Promise<KnownReply> {
-  const revs = await knownRevs(db, ownerId, asked.revs);
+  const position = await positionOf(db, ownerId);
+  const revs = await knownRevs(db, ownerId, position, asked.revs);
   const opIds = [...(await knownOps(db, ownerId, asked.opIds)).keys()];
-  // Read last, so that it is no older than anything reported as known.
-  const { head } = await positionOf(db, ownerId);
-  return { revs, opIds, head };
+  return { revs, opIds, head: position.head };
 }

@@ -78,7 +78,8 @@ export function collectionRoutes(
       },
       async handler({ session, params, body: { opId, baseRev, payload, head } }) {
         const ops = [{ opId, collection, docId: params.id, op, baseRev, payload }];
-        const reply = await writeDocuments(context, hooks, session.userId, { head, ops });
+        const request = { device: session.tokenHash, head, ops };
+        const reply = await writeDocuments(context, hooks, session.userId, request);
         const result = reply.results[0]!;
         if (!result.refusal) return { ...result, head: reply.head };
         const { status, code, message, ...details } = result.refusal;

@@ -1,4 +1,11 @@
-import { batchLimits, collectionNames, idSchema, knownLimit, refillLimit } from '@notebook/model';
+import {
+  batchLimits,
+  collectionNames,
+  idSchema,
+  knownLimit,
+  patchLimit,
+  refillLimit,
+} from '@notebook/model';
 import type { KnownRequest, Op, PushRequest } from '@notebook/model';
 import Joi from 'joi';
 import { pageQuerySchema } from '../../../foundations/http';
@@ -21,9 +28,22 @@ export const singleWriteSchema = Joi.object<
   Pick<Op, 'opId' | 'baseRev' | 'payload'> & Pick<PushRequest, 'head'>
 >({ ...opFields, head: rev }).unknown();
 
+const count = Joi.number().integer().min(0).required();
+const splice = Joi.array().ordered(count, count, Joi.string().min(0).required());
+
+const patch = Joi.object({
+  text: Joi.object()
+    .max(patchLimit)
+    .pattern(Joi.string(), Joi.array().max(patchLimit).items(splice)),
+  set: Joi.object().max(patchLimit),
+  unset: Joi.array().max(patchLimit).items(Joi.string()),
+  check: token.required(),
+});
+
 export const pushSchema = Joi.object<PushRequest>({
   head: rev,
   after: token.allow(null),
+  device: token,
   ops: Joi.array()
     .min(1)
     .max(batchLimits.ops)
@@ -35,6 +55,7 @@ export const pushSchema = Joi.object<PushRequest>({
           .required(),
         docId: idSchema.required(),
         op: Joi.string().valid('upsert', 'delete').required(),
+        patch,
         refill: Joi.object({
           includes: Joi.array().max(refillLimit).items(token).required(),
           copyOf: rev,

@@ -7,6 +7,7 @@ import {
 } from '@notebook/model';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../../foundations/http';
+import type { AppliedOps } from '../log/AppliedOps';
 import type { Allowance } from '../quota/Allowance';
 import type { WrittenDocument } from '../SharingHooks';
 import type { ServerFields } from '../ServerFields';
@@ -23,7 +24,7 @@ export class BatchWrite {
   constructor(
     private readonly log: WriteLog,
     private readonly staged: StagedDocuments,
-    private readonly appliedOps: Map<string, string>,
+    private readonly appliedOps: AppliedOps,
     private readonly serverFields: ServerFields,
     private readonly allowance: Allowance,
   ) {}
@@ -32,7 +33,7 @@ export class BatchWrite {
     const { opId, collection, docId, target } = op;
     const rev = this.staged.revOf(target);
     const decision = decideWrite(op, {
-      appliedTo: this.appliedOps.get(opId),
+      appliedTo: this.appliedOps.targetOf(opId),
       rev,
       isStray: this.staged.isStray(op),
       holderOfName: (key) => this.staged.holderOfName(collection, key),
@@ -53,12 +54,12 @@ export class BatchWrite {
 
   private apply(op: CheckedOp, { doc, body, size, lookupKey: lookup_key }: Content): OpResult {
     const { opId, collection, docId: id, target } = op;
-    const { owner_id, rev, seq } = this.log.append(opId, target);
+    const { rev, seq } = this.log.append();
+    const ops = this.appliedOps.add(op, rev, this.staged.opsOf(target));
     const updated_at = doc?.updatedAt ?? '';
     const has_photos = photoIdsIn(body ?? '').length > 0 ? 1 : 0;
-    const content = { lookup_key, size, has_photos, body };
-    this.staged.put({ owner_id, collection, id, rev, seq, updated_at, ...content });
-    this.appliedOps.set(opId, target);
+    const content = { updated_at, lookup_key, size, has_photos, ops, body };
+    this.staged.put({ owner_id: this.log.ownerId, collection, id, rev, seq, ...content });
     this.written.push({ collection, id, body, isShared: this.serverFields.areSet(collection, id) });
 
     const standing = doc && { ...doc, ...this.serverFields.of(collection, id) };

@@ -17,14 +17,14 @@ import type { DocumentRow } from '../DocumentTables';
 
 type Summary = Pick<
   DocumentRow,
-  'collection' | 'id' | 'rev' | 'lookup_key' | 'size' | 'has_photos'
+  'collection' | 'id' | 'rev' | 'lookup_key' | 'size' | 'has_photos' | 'ops'
 >;
 
 const findBy = (column: 'id' | 'lookup_key') =>
   prepared(
     (db, ownerId: Place<string>, collection: Place<CollectionName>, values: Place<string>[]) =>
       documentsIn(db, ownerId, collection)
-        .select(['collection', 'id', 'rev', 'lookup_key', 'size', 'has_photos'])
+        .select(['collection', 'id', 'rev', 'lookup_key', 'size', 'has_photos', 'ops'])
         .where(column, 'in', values),
   );
 
@@ -43,6 +43,7 @@ const upsert = prepared((db, rows: Places<DocumentRow>[]) =>
         lookup_key: ref('excluded.lookup_key'),
         size: ref('excluded.size'),
         has_photos: ref('excluded.has_photos'),
+        ops: ref('excluded.ops'),
         body: ref('excluded.body'),
       })),
     ),
@@ -87,6 +88,10 @@ export class StagedDocuments {
 
   sizeOf(target: string): number {
     return this.current.get(target)?.size ?? 0;
+  }
+
+  opsOf(target: string): string {
+    return this.current.get(target)?.ops ?? '';
   }
 
   holderOfName(collection: CollectionName, key: string): string | undefined {

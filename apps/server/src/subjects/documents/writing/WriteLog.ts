@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { isForeignKeyViolation, shortLists, type Transaction } from '../../../foundations/db';
+import { isForeignKeyViolation, type Transaction } from '../../../foundations/db';
 import { unauthorized } from '../../../foundations/http';
-import type { WriteRow } from '../DocumentTables';
-import type { Position } from './knownWrites';
-import { createCounter, insertWrites, lockCounter, setCounter } from './writeLogQueries';
+import { knownRevs, runOf, type Position } from './knownWrites';
+import { createCounter, lockCounter, setCounter, setRun } from './writeLogQueries';
 
 /** By account, the revision that this process made last. It must not come back with a backup. */
 const lastMade = new Map<string, string>();
@@ -13,7 +12,7 @@ const lastMade = new Map<string, string>();
  * so writes become visible in the order of their numbers and a cursor never skips one.
  */
 export class WriteLog implements Position {
-  readonly added: WriteRow[] = [];
+  private readonly start: Position;
 
   private constructor(
     private readonly tx: Transaction,
@@ -21,37 +20,46 @@ export class WriteLog implements Position {
     public seq: number,
     public head: string | null,
     public bytes: number,
-  ) {}
+    private readonly run: string,
+  ) {
+    this.start = { seq, head };
+  }
 
   static async open(tx: Transaction, ownerId: string): Promise<WriteLog> {
     try {
       const { seq, head, bytes } =
         (await lockCounter(tx, ownerId))[0] ?? (await createCounter(tx, ownerId))[0]!;
-      return new WriteLog(tx, ownerId, seq, head, bytes);
+      const run = await ownRun(tx, ownerId, { seq, head });
+      return new WriteLog(tx, ownerId, seq, head, bytes, run);
     } catch (error) {
       // The account was deleted after the session was checked.
       throw isForeignKeyViolation(error) ? unauthorized() : error;
     }
   }
 
-  /**
-   * The random part, the run, tells this write from one that had its number before a restore.
-   * A run goes on only from the revision made last, so no restore can make it fork.
-   */
-  append(opId: string | null, target: string | null): WriteRow {
+  append(): { seq: number; rev: string } {
     this.seq += 1;
-    const source = this.head === lastMade.get(this.ownerId) ? this.head : randomUUID();
-    this.head = `${this.seq}-${source.slice(-12)}`;
+    this.head = `${this.seq}-${this.run}`;
     lastMade.set(this.ownerId, this.head);
-    const write = { owner_id: this.ownerId, seq: this.seq, rev: this.head, op_id: opId, target };
-    this.added.push(write);
-    return write;
+    return { seq: this.seq, rev: this.head };
   }
 
   async save(): Promise<void> {
-    if (this.added.length === 0) return;
-    for (const some of shortLists(this.added)) await insertWrites(this.tx, some);
-    const { seq, head, bytes } = this;
-    await setCounter(this.tx, this.ownerId, { seq, head, bytes });
+    const { tx, ownerId, start, seq, head, bytes } = this;
+    if (seq === start.seq) return;
+    if (start.head !== null && runOf(start.head) !== this.run) {
+      await setRun(tx, { owner_id: ownerId, run: runOf(start.head), last_seq: start.seq });
+    }
+    await setCounter(tx, ownerId, { seq, head, bytes });
   }
+}
+
+/**
+ * A revision's random part, its run, tells it from one that had its number before a restore.
+ * A run goes on only while the database holds all of it, so no restore can make it fork.
+ */
+async function ownRun(tx: Transaction, ownerId: string, position: Position): Promise<string> {
+  const last = lastMade.get(ownerId);
+  const [held] = await knownRevs(tx, ownerId, position, last ? [last] : []);
+  return held ? runOf(held) : randomUUID().slice(-12);
 }

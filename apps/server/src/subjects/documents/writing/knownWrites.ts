@@ -1,6 +1,6 @@
 import { shortLists, type Db } from '../../../foundations/db';
 import { ApiError } from '../../../foundations/http';
-import { readCounter, writesAt, writesOfOps } from './writeLogQueries';
+import { readCounter, readRuns } from './writeLogQueries';
 
 export interface Position {
   seq: number;
@@ -16,27 +16,25 @@ export function seqOf(rev: string): number | undefined {
   return /^\d{1,15}(?=-)/.exec(rev)?.map(Number)[0];
 }
 
-export async function knownRevs(db: Db, ownerId: string, revs: string[]): Promise<string[]> {
-  const seqs = revs.flatMap((rev) => seqOf(rev) ?? []);
-  const known = new Set<string>();
-  for (const some of shortLists(seqs)) {
-    for (const { rev } of await writesAt(db, ownerId, some)) known.add(rev);
-  }
-  return revs.filter((rev) => known.has(rev));
+export function runOf(rev: string): string {
+  return rev.slice(rev.indexOf('-') + 1);
 }
 
-/** The target of each of these ops that has been applied. */
-export async function knownOps(
+/** A run never forks, so one that got as far as a revision holds it. */
+export async function knownRevs(
   db: Db,
   ownerId: string,
-  opIds: string[],
-): Promise<Map<string, string>> {
-  const targets = new Map<string, string>();
-  for (const some of shortLists(opIds)) {
-    for (const write of await writesOfOps(db, ownerId, some))
-      targets.set(write.op_id!, write.target!);
+  { seq, head }: Position,
+  revs: string[],
+): Promise<string[]> {
+  const ends = new Map(head === null ? [] : [[runOf(head), seq]]);
+  const others = [...new Set(revs.map(runOf))].filter((run) => !ends.has(run));
+  for (const some of shortLists(others)) {
+    for (const { run, last_seq } of await readRuns(db, ownerId, some)) {
+      ends.set(run, Math.min(last_seq, seq));
+    }
   }
-  return targets;
+  return revs.filter((rev) => (seqOf(rev) ?? Infinity) <= (ends.get(runOf(rev)) ?? -1));
 }
 
 export async function requireKnownHead(
@@ -46,7 +44,7 @@ export async function requireKnownHead(
   head: string | null,
 ): Promise<void> {
   if (head === null || head === current.head) return;
-  if ((await knownRevs(db, ownerId, [head])).length === 0) throw unknownHead();
+  if ((await knownRevs(db, ownerId, current, [head])).length === 0) throw unknownHead();
 }
 
 export function unknownHead(): ApiError {

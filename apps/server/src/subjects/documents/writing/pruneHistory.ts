@@ -2,12 +2,14 @@ import { collections, historyOf, surplusHistory, type CollectionName } from '@no
 import { shortLists, type Transaction } from '../../../foundations/db';
 import { documentsIn } from '../documentQueries';
 import type { DocumentRow } from '../DocumentTables';
+import type { AppliedOps } from '../log/AppliedOps';
 
 /** Versions are in no change feed, so they leave no marker behind. */
 export async function pruneHistory(
   tx: Transaction,
   ownerId: string,
   changed: DocumentRow[],
+  appliedOps: AppliedOps,
 ): Promise<void> {
   const histories = new Set(changed.map(({ collection }) => historyOf(collection) ?? collection));
   for (const history of histories) {
@@ -25,12 +27,14 @@ export async function pruneHistory(
       unwanted.push(...(await surplusOf(tx, ownerId, { history, of }, some)));
     }
     for (const some of shortLists(unwanted)) {
-      await tx
+      const removed = await tx
         .deleteFrom('documents')
         .where('owner_id', '=', ownerId)
         .where('collection', '=', history)
         .where('id', 'in', some)
+        .returning('ops')
         .execute();
+      for (const { ops } of removed) appliedOps.forgetOwn(ops);
     }
   }
 }

@@ -30,7 +30,7 @@ export async function touchNotes(
 ): Promise<void> {
   if (noteIds.length === 0) return;
   const log = await WriteLog.open(tx, ownerId);
-  for (const id of noteIds) await moveNote(tx, ownerId, id, log.append(null, null).seq);
+  for (const id of noteIds) await moveNote(tx, ownerId, id, log.append().seq);
   await log.save();
   live.publish(tx, [ownerId], { type: 'account' });
 }

@@ -3,7 +3,8 @@ import type { Context } from '../../../foundations/Context';
 import { hasRoom } from '../../../foundations/disk';
 import { Allowance } from '../quota/Allowance';
 import { BatchWrite } from './BatchWrite';
-import { knownOps, requireKnownHead } from './knownWrites';
+import { requireKnownHead } from './knownWrites';
+import { AppliedOps } from '../log/AppliedOps';
 import type { DocumentHooks } from '../DocumentHooks';
 import { pruneHistory } from './pruneHistory';
 import { quotaOf } from '../quota/quota';
@@ -18,7 +19,7 @@ export function writeDocuments(
   context: Context,
   hooks: DocumentHooks,
   ownerId: string,
-  request: PushRequest,
+  request: PushRequest & { device: string },
 ): Promise<PushReply> {
   const ops = request.ops.map(checkOp);
   return context.transaction(async (tx) => {
@@ -27,11 +28,7 @@ export function writeDocuments(
     const caughtUp = request.after !== undefined && (request.after ?? '0') === String(log.seq);
     const staged = new StagedDocuments(tx, ownerId);
     await staged.load(ops);
-    const appliedOps = await knownOps(
-      tx,
-      ownerId,
-      ops.map(({ opId }) => opId),
-    );
+    const appliedOps = await AppliedOps.read(tx, ownerId, request.device, ops);
     const serverFields = await ServerFields.read(hooks, tx, ownerId, ops);
     const room = await roomForWords(tx, log, ops, quotaOf(context.settings), hooks);
     const allowance = new Allowance(tx, log, room, hasRoom(context.settings));
@@ -40,20 +37,21 @@ export function writeDocuments(
     const results = [];
     for (const op of ops) results.push(await batch.decide(op));
 
-    await exchangeRefills(tx, log, request.ops, results);
+    await exchangeRefills(tx, log, appliedOps.made, request.ops, results);
 
     const changed = [...staged.changed.values()];
     if (changed.length > 0) {
       await staged.save();
       await log.save();
-      await pruneHistory(tx, ownerId, changed);
+      await pruneHistory(tx, ownerId, changed, appliedOps);
+      await appliedOps.save();
       const withPhotos = changed.filter((row) => staged.mayConcernPhotos(row));
       await hooks.followMentions(context, tx, ownerId, withPhotos);
       await hooks.documentsWritten(context, tx, ownerId, batch.written);
     }
     // A resent op counts too: the instance that applied it may have died before saying so.
     if (results.some(({ applied }, at) => applied && !collections[ops[at]!.collection].history)) {
-      context.live.publish(tx, [ownerId], { type: 'account' });
+      context.live.publish(tx, [ownerId], { type: 'account', head: log.head });
     }
     return { results, head: log.head, ...(caughtUp && { cursor: String(log.seq) }) };
   });

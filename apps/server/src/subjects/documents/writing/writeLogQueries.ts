@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { prepared, type Db, type Place, type Places } from '../../../foundations/db';
-import type { CounterRow, WriteRow } from '../DocumentTables';
+import type { CounterRow, RunRow } from '../DocumentTables';
 
 const counterOf = (db: Db, ownerId: Place<string>) =>
   db.selectFrom('change_counters').select(['seq', 'head']).where('owner_id', '=', ownerId);
@@ -25,18 +25,19 @@ export const setCounter = prepared(
     db.updateTable('change_counters').set(counter).where('owner_id', '=', ownerId),
 );
 
-export const insertWrites = prepared((db, writes: Places<WriteRow>[]) =>
-  db.insertInto('writes').values(writes),
-);
-
-export const writesAt = prepared((db, ownerId: Place<string>, seqs: Place<number>[]) =>
-  db.selectFrom('writes').select('rev').where('owner_id', '=', ownerId).where('seq', 'in', seqs),
-);
-
-export const writesOfOps = prepared((db, ownerId: Place<string>, opIds: Place<string>[]) =>
+export const setRun = prepared((db, run: Places<RunRow>) =>
   db
-    .selectFrom('writes')
-    .select(['op_id', 'target'])
+    .insertInto('runs')
+    .values(run)
+    .onConflict((row) =>
+      row.columns(['owner_id', 'run']).doUpdateSet({ last_seq: sql`excluded.last_seq` }),
+    ),
+);
+
+export const readRuns = prepared((db, ownerId: Place<string>, runs: Place<string>[]) =>
+  db
+    .selectFrom('runs')
+    .select(['run', 'last_seq'])
     .where('owner_id', '=', ownerId)
-    .where('op_id', 'in', opIds),
+    .where('run', 'in', runs),
 );
