@@ -82,7 +82,7 @@ describe.skipIf(!hasReleasedApp)('the released app', () => {
     const { inject } = world.server.app;
     world.server.app.inject = async (request) => {
       const reply = await inject.call(world.server.app, request);
-      return { ...reply, body: reply.body.replaceAll('"lists"', '"later"') };
+      return { ...reply, rawPayload: Buffer.from(reply.body.replaceAll('"lists"', '"later"')) };
     };
     await old.sync().finally(() => (world.server.app.inject = inject));
     expect(old.app.lists.all).toEqual([]);

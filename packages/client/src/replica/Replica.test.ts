@@ -138,8 +138,8 @@ test('a damaged record is set aside with what is left of it, stops nothing, and 
 
 test("a newer app's storage is refused and left untouched", async () => {
   await launchWith(1);
-  expect(stored().get('replica/format')).toBe('1');
-  stored().set('replica/format', '2');
+  expect(stored().get('replica/format')).toBe('2');
+  stored().set('replica/format', '3');
   await expect(launch()).rejects.toBeInstanceOf(NewerFormatError);
   expect(storage.written).toEqual([]);
 });

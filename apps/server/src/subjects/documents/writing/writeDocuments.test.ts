@@ -86,13 +86,13 @@ describeServer("a note's history", (server) => {
 
   test('keeps the newest 50, for its owner only and out of the feed', async () => {
     const user = await server().signUp();
-    await push(user, opFor('notes/a', {}), version('b', 0));
+    await push(user, opFor('notes/a', {}), opFor('notes/b', {}), version('b', 0));
     await push(user, ...Array.from({ length: 55 }, (_, at) => version('a', at)));
     const kept = await bodies(user, 'a');
     expect([kept.length, Math.min(...kept)]).toEqual([50, 5]);
     expect(await bodies(user, 'b')).toEqual([0]);
     expect(await bodies(await server().signUp(), 'a')).toEqual([]);
-    expect((await pullAll(user)).changes).toMatchObject([{ docId: 'a' }]);
+    expect((await pullAll(user)).changes).toMatchObject([{ docId: 'a' }, { docId: 'b' }]);
   });
 
   test('goes with the note, and a late version does not bring it back', async () => {
@@ -106,7 +106,7 @@ describeServer("a note's history", (server) => {
 
   test('lets a version be deleted by its id alone', async () => {
     const user = await server().signUp();
-    await push(user, version('a', 1), version('a', 2));
+    await push(user, opFor('notes/a', {}), version('a', 1), version('a', 2));
     await push(user, opFor('noteVersions/a1', null));
     expect(await bodies(user, 'a')).toEqual([2]);
   });
