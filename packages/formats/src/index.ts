@@ -10,3 +10,4 @@ export { readImport } from './readImport';
 export { skipScopes, type Skip, type SkipReason } from './Skip';
 export type { NamedNote } from './writers/markdownFile';
 export { markdownZip } from './writers/markdownZip';
+export { wordFile } from './writers/word/wordFile';

@@ -2,7 +2,7 @@ import type { Handout, PhotoFiles } from '@notebook/formats/handouts';
 import { noteReferences, type List, type Note, type Series } from '@notebook/model';
 import { useTranslation } from '@/i18n/useTranslation';
 import { printPage } from '@/platform/otherApps/print';
-import { shareText } from '@/platform/otherApps/shareSheet';
+import { shareFile, shareText } from '@/platform/otherApps/shareSheet';
 import { useToast } from '@/ui';
 import { useExportZip } from './account/useExportZip';
 import { useWorkspace } from './client';
@@ -14,6 +14,7 @@ import { useLanguage } from './useLanguage';
 export interface SendOut {
   shareNote(note: Note): Promise<void>;
   printNote(note: Note): Promise<void>;
+  saveAsWord(note: Note): Promise<void>;
   shareList(list: List): Promise<void>;
   printList(list: List): Promise<void>;
   printSeries(series: Series): Promise<void>;
@@ -54,7 +55,18 @@ export function useSendOut(): SendOut {
 
   async function print(subject: Note | List) {
     const [handout, { handoutPage }] = await Promise.all([handoutOf(subject), loadHandouts()]);
-    await printWithPhotos([handout], (files) => handoutPage(handout, files));
+    await withPhotos([handout], (files) => printPage(handoutPage(handout, files)));
+  }
+
+  async function saveAsWord(note: Note) {
+    const [handout, { wordFile }] = await Promise.all([
+      handoutOf(note),
+      import('@notebook/formats'),
+    ]);
+    await withPhotos([handout], (files) => {
+      const file = wordFile(handout, files);
+      return shareFile({ ...file, content: [file.content] });
+    });
   }
 
   async function printBooklet({ id, name }: Series) {
@@ -75,10 +87,10 @@ export function useSendOut(): SendOut {
         references: noteReferences(note),
       })),
     };
-    await printWithPhotos(handouts, (files) => bookletPage(booklet, files));
+    await withPhotos(handouts, (files) => printPage(bookletPage(booklet, files)));
   }
 
-  async function printWithPhotos(handouts: Handout[], pageWith: (files: PhotoFiles) => string) {
+  async function withPhotos(handouts: Handout[], send: (files: PhotoFiles) => Promise<void>) {
     const files = new Map<string, Uint8Array>();
     const blocks = handouts.flatMap((handout) => handout.blocks);
     const ids = new Set(blocks.flatMap(({ photo }) => photo?.id ?? []));
@@ -86,7 +98,7 @@ export function useSendOut(): SendOut {
       const bytes = await workspace.photos.read(id).catch(() => undefined);
       if (bytes) files.set(id, bytes);
     }
-    await printPage(pageWith(files));
+    await send(files);
     const count = ids.size - files.size;
     if (count > 0) toast({ message: t('photos.leftOut', { count }), durationMs: 10_000 });
   }
@@ -95,6 +107,7 @@ export function useSendOut(): SendOut {
   return {
     shareNote: (note) => share(note).catch(sayFailure),
     printNote: (note) => print(note).catch(sayFailure),
+    saveAsWord: (note) => saveAsWord(note).catch(sayFailure),
     shareList: (list) => share(list).catch(sayFailure),
     printList: (list) => print(list).catch(sayFailure),
     printSeries: (series) => printBooklet(series).catch(sayFailure),

@@ -1,5 +1,6 @@
 import type { ImportOutcome } from '@notebook/client';
 import type { TFunction } from 'i18next';
+import FileInput from 'lucide-react-native/icons/file-input';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -24,7 +25,13 @@ export const ChooseFiles = observer(function ChooseFiles(): ReactNode {
         <Text variant="small" color="muted">
           {t('transfer.choose.message')}
         </Text>
-        <Button icon={FolderInput} label={t('transfer.choose.action')} onPress={useChooseFiles()} />
+        <Button icon={FileInput} label={t('transfer.choose.action')} onPress={useChooseFiles()} />
+        <Button
+          variant="secondary"
+          icon={FolderInput}
+          label={t('transfer.choose.folder')}
+          onPress={useChooseFiles('folder')}
+        />
       </Card>
       <LastImport />
       <Sources />

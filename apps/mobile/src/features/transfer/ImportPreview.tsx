@@ -6,7 +6,7 @@ import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, centeredColumn, ScreenContent, useColors, usePageInsets } from '@/ui';
 import { EarlierTexts } from './EarlierTexts';
-import { DateOrderQuestion, LanguageQuestion } from './ImportQuestions';
+import { DateOrderQuestion, FolderQuestion, LanguageQuestion } from './ImportQuestions';
 import { LeftOut } from './LeftOut';
 import { PlanSummary } from './PlanSummary';
 import { SampleNotes } from './SampleNotes';
@@ -46,7 +46,8 @@ export const ImportPreview = observer(function ImportPreview({
         <DateOrderQuestion />
         {plan.needsLanguage && <LanguageQuestion />}
         <EarlierTexts versions={plan.versions} />
-        <SampleNotes notes={plan.notes} />
+        {count > 0 && <FolderQuestion />}
+        <SampleNotes plan={plan} />
         <LeftOut skips={[...others, ...plan.skipped.part]} />
         {plan.apps.length === 0 && <Sources />}
       </ScreenContent>

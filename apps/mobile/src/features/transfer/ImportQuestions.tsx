@@ -6,6 +6,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Card, Segmented, Text } from '@/ui';
 
 const dateOrders = ['day-first', 'month-first'] as const;
+const folderUses = ['nothing', 'tags', 'series'] as const;
 
 export const LanguageQuestion = observer(function LanguageQuestion(): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +33,21 @@ export const DateOrderQuestion = observer(function DateOrderQuestion(): ReactNod
       options={dateOrders.map((value) => ({ value, label: t(`transfer.preview.${value}`) }))}
       value={importer.dateOrder}
       onChange={(order) => order && importer.setDateOrder(order)}
+    />
+  );
+});
+
+export const FolderQuestion = observer(function FolderQuestion(): ReactNode {
+  const { t } = useTranslation();
+  const { importer } = useWorkspace();
+  if (importer.folders.length === 0) return null;
+  return (
+    <Question
+      label={t('transfer.folders.question')}
+      hint={t('transfer.folders.hint', { names: importer.folders.slice(0, 3).join(', ') })}
+      options={folderUses.map((value) => ({ value, label: t(`transfer.folders.${value}`) }))}
+      value={importer.folderUse}
+      onChange={(use) => importer.setFolderUse(use)}
     />
   );
 });

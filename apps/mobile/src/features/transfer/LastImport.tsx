@@ -13,8 +13,8 @@ export const LastImport = observer(function LastImport(): ReactNode {
   const { importer } = useWorkspace();
   const dates = useDateFormats();
   const [asking, setAsking] = useState(false);
-  const chooseFiles = useChooseFiles();
   const { receipt, stopped } = importer;
+  const chooseFiles = useChooseFiles(receipt?.fileNames[0]?.endsWith('/') ? 'folder' : 'files');
   if (!receipt) return null;
 
   const [name, ...others] = receipt.fileNames;

@@ -1,4 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import FileType from 'lucide-react-native/icons/file-type';
+import Globe from 'lucide-react-native/icons/globe';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
@@ -9,6 +11,9 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section } from '@/ui';
 
 const sources = [
+  ['word', FileType],
+  ['openDocument', FileType],
+  ['webPage', Globe],
   ['evernote', NotebookText],
   ['keep', Lightbulb],
   ['apple', StickyNote],

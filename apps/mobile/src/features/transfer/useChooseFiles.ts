@@ -1,10 +1,11 @@
 import { useWorkspace } from '@/components/client';
-import { pickFiles } from '@/platform/otherApps/pickFiles';
+import { pickFiles, pickFolder } from '@/platform/otherApps/pickFiles';
 
-export function useChooseFiles(): () => void {
+export function useChooseFiles(what: 'files' | 'folder' = 'files'): () => void {
   const { importer } = useWorkspace();
+  const pick = what === 'folder' ? pickFolder : pickFiles;
   return () =>
-    void pickFiles().then(
+    void pick().then(
       (files) => importer.choose(files),
       () => importer.giveUp(),
     );

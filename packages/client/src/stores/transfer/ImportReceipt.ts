@@ -8,6 +8,7 @@ import type { SettledPlan } from './settlePlan';
 /** What one import added, stored so that it can be undone after a restart too. */
 export interface ImportReceipt {
   at: Timestamp;
+  /** A folder's ends in a slash. */
   fileNames: string[];
   /** By collection and id, the `stampOf` each document as it came. */
   added: Partial<Record<CollectionName, [id: string, stamp: string][]>>;

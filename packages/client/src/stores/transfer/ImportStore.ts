@@ -1,4 +1,4 @@
-import type { DateOrder, ImportContents, ImportFile } from '@notebook/formats';
+import type { DateOrder, FolderUse, ImportContents, ImportFile } from '@notebook/formats';
 import type { Language } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { TaskCancelled, type Task } from '../../scheduler';
@@ -35,6 +35,9 @@ export class ImportStore {
   dateOrder: DateOrder | undefined = undefined;
   /** A date of these files that reads two ways, such as 01/02/2024. */
   ambiguousDate: string | undefined = undefined;
+  /** The names of the folders that tell these notes apart. */
+  folders: string[] = [];
+  folderUse: FolderUse = 'nothing';
   outcome: ImportOutcome | null = null;
   receipt: ImportReceipt | null = null;
   private files: readonly ImportFile[] = [];
@@ -50,6 +53,8 @@ export class ImportStore {
       language: observable,
       dateOrder: observable,
       ambiguousDate: observable,
+      folders: observableRef,
+      folderUse: observable,
       outcome: observableRef,
       receipt: observableRef,
     });
@@ -92,11 +97,17 @@ export class ImportStore {
     const { language } = this.workspace.preferences;
     this.hold(files);
     this.set({ language, dateOrder: undefined, ambiguousDate: undefined, plan: null });
+    this.set({ folderUse: 'nothing' });
     return this.preview('reading');
   }
 
   setLanguage(language: Language): Promise<void> {
     this.set({ language });
+    return this.preview('recounting');
+  }
+
+  setFolderUse(folderUse: FolderUse): Promise<void> {
+    this.set({ folderUse });
     return this.preview('recounting');
   }
 
@@ -113,7 +124,7 @@ export class ImportStore {
       await this.enter();
       const earlier = this.receipt;
       const plan = await settlePlan(previewed, workspace);
-      const fileNames = this.files.map((file) => file.name);
+      const fileNames = [...new Set(this.files.map(({ name }) => name.replace(/\/.*/s, '/')))];
       const receipt = receiptFor(plan, fileNames, workspace);
       const bothParts = withStoppedPart(receipt, earlier, workspace);
       try {
@@ -171,13 +182,16 @@ export class ImportStore {
     if (step === 'reading') this.contents = null;
     return this.run(step, async (task) => {
       try {
-        const { readImport } = await import('@notebook/formats');
+        const { foldersOf, readImport, withFolders } = await import('@notebook/formats');
         this.contents ??= await readImport(this.files, {
           dateOrder: this.dateOrder,
           pace: task.pace,
           onProgress: (fraction) => this.setPercent(fraction * readingShare),
         });
-        const plan = await planImport(this.contents, this.language, this.workspace, (fraction) =>
+        const { notes } = this.contents;
+        this.set({ folders: [...new Set(foldersOf(notes).flat())] });
+        const contents = { ...this.contents, notes: withFolders(notes, this.folderUse) };
+        const plan = await planImport(contents, this.language, this.workspace, (fraction) =>
           this.advance(readingShare + fraction * (1 - readingShare), task),
         );
         const ambiguous = plan.skipped.note.find(({ reason }) => reason === 'ambiguous-date');
