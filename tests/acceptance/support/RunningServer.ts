@@ -47,7 +47,8 @@ export class RunningServer {
 
   /** One of the operator's commands, on this server's data. */
   run(...args: string[]) {
-    execFileSync(process.execPath, [command, ...args], { env: { DATA_DIR: this.dataDir } });
+    const env = { DATA_DIR: this.dataDir, PUBLIC_URL: this.url, ...this.settings };
+    return execFileSync(process.execPath, [command, ...args], { env, encoding: 'utf8' });
   }
 
   async stop() {

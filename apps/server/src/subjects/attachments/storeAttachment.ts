@@ -2,7 +2,7 @@ import { timestampOf, type StorageUse } from '@notebook/model';
 import type { Context } from '../../foundations/Context';
 import type { Db, Transaction } from '../../foundations/db';
 import { ApiError } from '../../foundations/http';
-import { documentBytesOf, lockDocuments, quotaOf, quotaRefusal } from '../documents';
+import { documentBytesOf, lockDocuments, quotaRefusal, readQuota } from '../documents';
 import { replyBytesOf } from '../groups';
 import { chargedSize, newFileKey, readFileKey } from './files/fileKeys';
 import { dayMs, dropAttachments, loosen } from './files/looseFiles';
@@ -12,7 +12,7 @@ import { attachmentsOf, isMentionedIn, photoBytesOf } from './mentions/mentionQu
 export async function usageOf({ settings }: Context, db: Db, ownerId: string): Promise<StorageUse> {
   const photos = await photoBytesOf(db, ownerId);
   const words = (await documentBytesOf(db, ownerId)) + (await replyBytesOf(db, ownerId));
-  return { used: photos + words, photos, ...quotaOf(settings) };
+  return { used: photos + words, photos, ...(await readQuota(settings, db, ownerId)) };
 }
 
 /** Sending a file again changes nothing, also in a full account. */
@@ -54,7 +54,8 @@ export async function storeAttachment(
       .insertInto('attachments')
       .values({ owner_id: ownerId, id, file_key: key, size, stored_at, is_lost: 0 })
       .execute();
-    await boundSpareFiles(tx, ownerId, quotaOf(context.settings).quota);
+    const { quota } = await readQuota(context.settings, tx, ownerId);
+    await boundSpareFiles(tx, ownerId, quota);
   });
 }
 

@@ -55,7 +55,11 @@ export interface RefillRow {
 
 declare module '../../foundations/db/Tables' {
   interface Tables {
-    change_counters: CounterRow & { unknown_deletions: Generated<number> };
+    change_counters: CounterRow & {
+      unknown_deletions: Generated<number>;
+      /** Set by the operator, in place of `ACCOUNT_QUOTA_MB`. */
+      quota_mb: number | null;
+    };
     documents: DocumentRow;
     runs: RunRow;
     applied_ops: AppliedOpRow;

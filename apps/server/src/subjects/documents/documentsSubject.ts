@@ -5,6 +5,7 @@ import { collectionRoutes } from './routes/collectionRoutes';
 import { createDocumentTables } from './createDocumentTables';
 import type { DocumentHooks } from './DocumentHooks';
 import { compactWriteLog } from './log/compactWriteLog';
+import { addOwnQuota } from './quota/addOwnQuota';
 import { addPhotoFlag } from './quota/addPhotoFlag';
 import { addStoredBytes } from './quota/addStoredBytes';
 import { addUnknownDeletions } from './quota/unknownDeletions';
@@ -21,6 +22,7 @@ export function documentsSubject(hooks: DocumentHooks): Subject {
       addPhotoFlag,
       addUnknownDeletions,
       compactWriteLog,
+      addOwnQuota,
     ],
     routes(api, context) {
       changeRoutes(api, context, hooks);

@@ -10,8 +10,18 @@ export const quotaRefusal: Refusal = {
   message: 'The account is full; delete something first',
 };
 
-export function quotaOf({ ACCOUNT_QUOTA_MB }: Settings): Quota {
-  return { quota: ACCOUNT_QUOTA_MB * 1_000_000, photoQuota: ACCOUNT_QUOTA_MB * 900_000 };
+export function quotaOf({ ACCOUNT_QUOTA_MB }: Settings, ownMb?: number | null): Quota {
+  const megabytes = ownMb ?? ACCOUNT_QUOTA_MB;
+  return { quota: megabytes * 1_000_000, photoQuota: megabytes * 900_000 };
+}
+
+export async function readQuota(settings: Settings, db: Db, ownerId: string): Promise<Quota> {
+  const counter = await db
+    .selectFrom('change_counters')
+    .select('quota_mb')
+    .where('owner_id', '=', ownerId)
+    .executeTakeFirst();
+  return quotaOf(settings, counter?.quota_mb ?? null);
 }
 
 export async function documentBytesOf(db: Db, ownerId: string): Promise<number> {

@@ -20,6 +20,7 @@ export class WriteLog implements Position {
     public seq: number,
     public head: string | null,
     public bytes: number,
+    readonly quotaMb: number | null,
     private readonly run: string,
   ) {
     this.start = { seq, head };
@@ -27,10 +28,10 @@ export class WriteLog implements Position {
 
   static async open(tx: Transaction, ownerId: string): Promise<WriteLog> {
     try {
-      const { seq, head, bytes } =
+      const { seq, head, bytes, quota_mb } =
         (await lockCounter(tx, ownerId))[0] ?? (await createCounter(tx, ownerId))[0]!;
       const run = await ownRun(tx, ownerId, { seq, head });
-      return new WriteLog(tx, ownerId, seq, head, bytes, run);
+      return new WriteLog(tx, ownerId, seq, head, bytes, quota_mb, run);
     } catch (error) {
       // The account was deleted after the session was checked.
       throw isForeignKeyViolation(error) ? unauthorized() : error;

@@ -8,7 +8,7 @@ const counterOf = (db: Db, ownerId: Place<string>) =>
 export const readCounter = prepared(counterOf);
 
 export const lockCounter = prepared((db, ownerId: Place<string>) =>
-  counterOf(db, ownerId).select('bytes').forUpdate(),
+  counterOf(db, ownerId).select(['bytes', 'quota_mb']).forUpdate(),
 );
 
 /** Locks the row too, and also if another transaction has just made it. */
@@ -17,7 +17,7 @@ export const createCounter = prepared((db, ownerId: Place<string>) =>
     .insertInto('change_counters')
     .values({ owner_id: ownerId, seq: 0, head: null, bytes: 0 })
     .onConflict((row) => row.column('owner_id').doUpdateSet({ seq: sql`change_counters.seq` }))
-    .returning(['seq', 'head', 'bytes']),
+    .returning(['seq', 'head', 'bytes', 'quota_mb']),
 );
 
 export const setCounter = prepared(
