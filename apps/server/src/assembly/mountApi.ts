@@ -10,6 +10,7 @@ import { compressReplies } from '../foundations/http/compressReplies';
 import { describeApi } from '../foundations/http/describeApi';
 import { gatherRequests } from '../foundations/http/gatherRequests';
 import { keepReserve } from '../foundations/disk/keepReserve';
+import { admitRequests } from '../foundations/limits/admitRequests';
 import { healthRoute } from './healthRoute';
 
 /** Adds each route to `routes` as it is mounted. */
@@ -38,7 +39,8 @@ export async function mountApi(
     request.session = session;
   });
 
-  keepReserve(api, context.settings);
+  admitRequests(api, context.turns);
+  keepReserve(api, context);
 
   await describeApi(api);
   healthRoute(api, context);

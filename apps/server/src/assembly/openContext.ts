@@ -2,14 +2,14 @@ import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import type { Clock } from '../foundations/Clock';
 import type { Context } from '../foundations/Context';
-import { runTransaction, sqliteFileIn } from '../foundations/db';
-import { emptyJournal } from '../foundations/db/sqlite/emptyJournal';
+import { runTransaction } from '../foundations/db';
 import { openFileStore } from '../foundations/files';
 import { RateLimits } from '../foundations/limits';
 import { LiveHub } from '../foundations/live';
 import { PostgresRelay } from '../foundations/live/PostgresRelay';
 import { openMigrated } from './openMigrated';
 import type { Settings } from '../foundations/settings';
+import { upkeepOf } from './upkeepOf';
 
 /** Opens and migrates the database. Closing `app` closes all that this opens. */
 export async function openContext(
@@ -38,13 +38,7 @@ export async function openContext(
     db,
     databaseKind: url ? 'postgres' : 'sqlite',
     transaction: (work) => runTransaction(db, work),
-    eraseDeleted() {
-      try {
-        if (!url) emptyJournal(sqliteFileIn(settings.DATA_DIR));
-      } catch (err) {
-        app.log.warn({ err }, 'Could not empty the journal');
-      }
-    },
+    ...upkeepOf(app, settings),
     files,
     clock,
     settings,

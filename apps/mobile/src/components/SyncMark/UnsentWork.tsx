@@ -1,5 +1,5 @@
 import type { ShareCommand, UnsentDocument } from '@notebook/client';
-import { quotaExceeded, type Refusal } from '@notebook/model';
+import { quotaExceeded, serverFull, type Refusal } from '@notebook/model';
 import type { TFunction } from 'i18next';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
@@ -104,6 +104,7 @@ export const UnsentWork = observer(function UnsentWork({
 
 function reasonOf({ status, code }: Refusal, t: TFunction): string {
   if (code === quotaExceeded) return t('sync.refusal.full');
+  if (code === serverFull) return t('sync.refusal.serverFull');
   if (status === 413) return t('sync.refusal.tooLarge');
   return t(status === 403 || status === 404 ? 'sync.refusal.noAccess' : 'sync.refusal.invalid');
 }

@@ -1,8 +1,8 @@
 import type { SyncObstacle, Workspace } from '@notebook/client';
-import { quotaExceeded } from '@notebook/model';
+import { quotaExceeded, serverFull } from '@notebook/model';
 
 type StorageState = 'storage' | 'account-only';
-type FullState = 'full' | 'full-for-photos';
+type FullState = 'full' | 'full-for-photos' | 'server-full';
 
 export type SyncState =
   | SyncObstacle
@@ -21,6 +21,7 @@ const faults: SyncState[] = [
   'damaged',
   'full',
   'full-for-photos',
+  'server-full',
   'refused',
   'unauthorized',
 ];
@@ -32,6 +33,7 @@ export function syncState({ sync, photos, notebook, userId }: Workspace): SyncSt
   if (userId === null) return 'no-account';
   if (sync.obstacle) return sync.obstacle;
   if (sync.outbox.refused.some(({ refusal }) => refusal?.code === quotaExceeded)) return 'full';
+  if (sync.outbox.refused.some(({ refusal }) => refusal?.code === serverFull)) return 'server-full';
   if (photos.obstacle === 'quota') return 'full-for-photos';
   const refusedCount = sync.outbox.refused.length + sync.shares.refused.length;
   if (refusedCount > 0 || photos.obstacle === 'refused') return 'refused';

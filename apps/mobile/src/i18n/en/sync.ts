@@ -15,6 +15,8 @@ export const sync = {
     sending: 'Sending your latest changes.',
     refused: 'The server turned some changes down. They are still on this device.',
     full: 'Your account is full. New writing stays on this device, and goes up by itself once you delete some notes or photos.',
+    'server-full':
+      'The server is out of space. New writing stays on this device, and goes up by itself once there is room. Tell whoever runs the server.',
     'full-for-photos':
       'Your account has no room for more photos. They stay on this device, and go up once you remove others. Your writing still syncs.',
     'photos-waiting':
@@ -79,6 +81,7 @@ export const sync = {
     preferences: 'Preferences',
   },
   refusal: {
+    serverFull: 'The server has no room for it yet',
     full: 'There is no room for it in your account',
     tooLarge: 'It is too large to send. Shorten it, or move part of it elsewhere.',
     noAccess: 'You no longer have access',

@@ -18,6 +18,8 @@ export const sync: Translation<typeof english> = {
     sending: 'Enviando tus últimos cambios.',
     refused: 'El servidor rechazó algunos cambios. Siguen en este dispositivo.',
     full: 'Tu cuenta está llena. Lo que escribas se queda en este dispositivo y se enviará solo cuando elimines algunas notas o fotos.',
+    'server-full':
+      'El servidor se quedó sin espacio. Lo que escribas se queda en este dispositivo y se envía solo cuando haya espacio. Avisa a quien administra el servidor.',
     'full-for-photos':
       'Tu cuenta no tiene espacio para más fotos. Se quedan en este dispositivo y se enviarán cuando quites otras. Tus textos se siguen sincronizando.',
     'photos-waiting':
@@ -83,6 +85,7 @@ export const sync: Translation<typeof english> = {
     preferences: 'Preferencias',
   },
   refusal: {
+    serverFull: 'Aún no hay espacio en el servidor',
     full: 'No hay espacio para esto en tu cuenta',
     tooLarge: 'Es demasiado grande para enviarlo. Acórtalo o mueve una parte a otro lugar.',
     noAccess: 'Ya no tienes acceso',

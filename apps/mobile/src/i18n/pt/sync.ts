@@ -18,6 +18,8 @@ export const sync: Translation<typeof english> = {
     sending: 'Enviando suas últimas alterações.',
     refused: 'O servidor recusou algumas alterações. Elas continuam neste aparelho.',
     full: 'Sua conta está cheia. O que você escrever fica neste aparelho e é enviado sozinho quando você excluir algumas notas ou fotos.',
+    'server-full':
+      'O servidor está sem espaço. O que você escrever fica neste aparelho e é enviado sozinho quando houver espaço. Avise quem cuida do servidor.',
     'full-for-photos':
       'Sua conta não tem espaço para mais fotos. Elas ficam neste aparelho e são enviadas quando você remover outras. Seus textos continuam sincronizando.',
     'photos-waiting':
@@ -83,6 +85,7 @@ export const sync: Translation<typeof english> = {
     preferences: 'Preferências',
   },
   refusal: {
+    serverFull: 'Ainda não há espaço no servidor',
     full: 'Não há espaço para isto na sua conta',
     tooLarge: 'É grande demais para enviar. Encurte ou mova uma parte para outro lugar.',
     noAccess: 'Você não tem mais acesso',

@@ -50,6 +50,7 @@ async function serveUntilStopped(settings: Settings): Promise<string> {
   clearInterval(sweeper);
   for (const stop of stops) stop();
   setTimeout(() => process.exit(1), graceMs).unref();
+  context.closing.abort();
   await sweeping;
   await app.close();
   return 'Stopped';

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { cannotStore } from '../http';
-import type { Settings } from '../settings';
+import type { Context } from '../Context';
 import { hasRoom } from './isWritable';
 
 /** What the reserve is for: signing in, reading, protecting oneself and deleting. */
@@ -13,7 +13,16 @@ const mayUseReserve = [
   /^\/api\/changes\b/,
 ];
 
-export function keepReserve(api: FastifyInstance, settings: Settings): void {
+export function keepReserve(api: FastifyInstance, { settings, live }: Context): void {
+  // Devices then send what was refused.
+  let hadRoom = true;
+  const watch = setInterval(() => {
+    const isRoom = hasRoom(settings);
+    if (isRoom && !hadRoom) live.deliverToAll({ type: 'account' });
+    hadRoom = isRoom;
+  }, 1000).unref();
+  api.addHook('onClose', async () => clearInterval(watch));
+
   api.addHook('onRequest', ({ method, routeOptions: { url = '' } }, _reply, done) => {
     const adds =
       ['POST', 'PUT', 'PATCH'].includes(method) && !mayUseReserve.some((kind) => kind.test(url));

@@ -24,6 +24,8 @@ declare module 'fastify' {
     public?: boolean;
     /** The handler checks the body's text and nesting itself. */
     screensOwnBody?: boolean;
+    /** What a streamed reply counts for, among the bytes that its account has under way. */
+    holdsBytes?: number;
   }
 
   interface FastifySchema {

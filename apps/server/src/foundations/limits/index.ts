@@ -1,2 +1,4 @@
 export * from './networkOf';
 export * from './RateLimits';
+export * from './Tally';
+export * from './Turns';

@@ -1,22 +1,20 @@
 import { exportFileName, nameChangeSchema, timestampOf, writeExport } from '@notebook/model';
 import { Readable } from 'node:stream';
-import { dropAllAttachments, removeLooseFiles } from '../attachments';
 import {
   AccountMail,
   changeAccount,
   lockSignedInUser,
   readUser,
-  removeUser,
   requireFreshProof,
   updateUser,
 } from '../auth';
 import { exportResponse, userResponse } from '../auth/responseSchemas';
 import type { Context } from '../../foundations/Context';
-import { lockDocuments } from '../documents';
 import { ownReplies } from '../groups';
 import { exportedReplies } from '../groups/responseSchemas';
 import { BackgroundTasks, type Api } from '../../foundations/http';
-import { authorRenamed, removeFromCommunity } from './communityChanges';
+import { authorRenamed } from './communityChanges';
+import { deleteAccount } from './deleteAccount';
 import { erasureRoute } from './erasureRoute';
 import { exportPages } from './exportPages';
 
@@ -41,6 +39,7 @@ export function accountRoutes(api: Api, context: Context): void {
   api.get(
     '/account/export',
     {
+      config: { holdsBytes: 10_000_000 },
       schema: {
         summary: 'All personal data, as one JSON file',
         reply: exportResponse.keys({ replies: exportedReplies }),
@@ -51,7 +50,7 @@ export function accountRoutes(api: Api, context: Context): void {
       const text = writeExport({
         user: await readUser(db, userId),
         exportedAt,
-        pagesOf: (collection) => exportPages(db, userId, collection),
+        pagesOf: (collection) => exportPages(context, userId, collection),
         replies: ownReplies(db, userId),
       });
       const name = exportFileName(exportedAt.slice(0, 10));
@@ -68,15 +67,9 @@ export function accountRoutes(api: Api, context: Context): void {
     async ({ session }, reply) => {
       await requireFreshProof(context, session);
       const owner = await readUser(db, session.userId);
-      await context.transaction(async (tx) => {
-        const { id } = await lockSignedInUser(tx, session);
-        await lockDocuments(tx, id);
-        await removeFromCommunity(tx, context, id);
-        await dropAllAttachments(tx, id);
-        await removeUser({ ...context, background }, tx, id);
-      });
-      context.eraseDeleted();
-      background.run('Removing photos', () => removeLooseFiles(context));
+      await deleteAccount({ ...context, background }, session.userId, (tx) =>
+        lockSignedInUser(tx, session),
+      );
       mail.notifyOfDeletion(owner);
       return reply.status(204).send();
     },

@@ -6,7 +6,7 @@ import type { BackgroundTasks } from '../../foundations/http/BackgroundTasks';
 import { removeIdentities } from './providers/revocations';
 import { endSessions, markSessionsDeleted } from './sessions/sessions';
 
-/** Every table that names a user refers to this row, and goes with it. */
+/** Leaves a row that says nothing and lets nobody in, with its own id in place of an address. */
 export async function removeUser(
   context: Context & { background: BackgroundTasks },
   tx: Transaction,
@@ -15,7 +15,11 @@ export async function removeUser(
   await removeIdentities(context, tx, userId, identityProviders);
   await markSessionsDeleted(tx, userId);
   await endSessions(context, tx, userId);
-  await tx.deleteFrom('users').where('id', '=', userId).execute();
+  await tx
+    .updateTable('users')
+    .set({ email: userId, email_verified: 0, password_hash: null, display_name: '' })
+    .where('id', '=', userId)
+    .execute();
   const folder = new MailFolder(context.settings.DATA_DIR);
   tx.afterCommit(() => context.background.run('Removing mail', () => folder.removeOf(userId)));
 }

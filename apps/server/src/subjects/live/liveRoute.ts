@@ -4,12 +4,17 @@ import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../auth';
 import type { Context } from '../../foundations/Context';
 import { ApiError } from '../../foundations/http';
+import { networkOf, Tally } from '../../foundations/limits';
 import type { Signal } from '../../foundations/live/LiveHub';
 import { LiveConversation } from './LiveConversation';
 
 const greetingTimeoutMs = 10_000;
+/** A device that is turned away polls instead. A whole church can share one network. */
+const mostSockets = { ofAccount: 32, ungreetedFromNetwork: 500 };
 
 export function liveRoute(api: FastifyInstance, context: Context): void {
+  const ungreeted = new Tally(mostSockets.ungreetedFromNetwork);
+  const signedIn = new Tally(mostSockets.ofAccount);
   api.route({
     method: 'GET',
     url: '/live',
@@ -18,23 +23,29 @@ export function liveRoute(api: FastifyInstance, context: Context): void {
     handler() {
       throw new ApiError(426, 'upgrade-required', 'This address is a WebSocket');
     },
-    wsHandler(socket) {
+    wsHandler(socket, request) {
+      const release = ungreeted.take(networkOf(request));
+      if (!release) return socket.terminate();
+      socket.once('close', release);
       const timeout = setTimeout(() => socket.terminate(), greetingTimeoutMs);
       socket.once('close', () => clearTimeout(timeout));
-      socket.once('message', (greeting) => {
+      socket.once('message', async (greeting) => {
+        if (!(await serve(api, context, signedIn, socket, String(greeting)))) return;
         clearTimeout(timeout);
-        void serve(api, context, socket, String(greeting));
+        release();
       });
     },
   });
 }
 
+/** Says whether the socket was taken. */
 async function serve(
   api: FastifyInstance,
   context: Context,
+  signedIn: Tally,
   socket: WebSocket,
   greeting: string,
-): Promise<void> {
+): Promise<boolean> {
   const token = tokenIn(greeting);
   const conversation = new LiveConversation(api, token, (said) =>
     socket.send(JSON.stringify(said)),
@@ -56,10 +67,17 @@ async function serve(
   };
 
   const session = await checkSession();
-  if (!session || socket.readyState !== socket.OPEN) return;
+  if (!session || socket.readyState !== socket.OPEN) return false;
+  const release = signedIn.take(session.userId);
+  if (!release) {
+    socket.close(liveCloseCodes.tryAgain);
+    return false;
+  }
+  socket.once('close', release);
   socket.once('close', context.live.subscribe(session.userId, forward));
   socket.on('message', (message) => void conversation.hear(String(message)));
   conversation.begin(greeting);
+  return true;
 }
 
 /** The greeting is `{ token }`, or the token alone. */

@@ -13,6 +13,10 @@ export class SqliteFile {
     this.connection = new Sqlite(path);
     // A typical note fills over half of a 4 KB page, which wastes the rest.
     this.connection.pragma('page_size = 8192');
+    // So that the file can shrink. It can be chosen only while the file is empty.
+    if (this.connection.pragma('page_count', { simple: true }) === 0) {
+      this.connection.pragma('auto_vacuum = INCREMENTAL');
+    }
     this.connection.pragma('journal_mode = WAL');
     // With less, WAL mode acknowledges writes that a power cut would lose.
     this.connection.pragma('synchronous = FULL');

@@ -6,15 +6,13 @@ import {
   type OpResult,
 } from '@notebook/model';
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError } from '../../../foundations/http';
 import type { AppliedOps } from '../log/AppliedOps';
 import type { Allowance } from '../quota/Allowance';
 import type { WrittenDocument } from '../SharingHooks';
 import type { ServerFields } from '../ServerFields';
 import type { StagedDocuments } from './StagedDocuments';
+import { requireSmallReply } from './writeInSlices';
 import type { WriteLog } from './WriteLog';
-
-const largestReply = 32_000_000;
 
 /** Decides a batch's ops in order, each seeing what those before it did. */
 export class BatchWrite {
@@ -45,9 +43,7 @@ export class BatchWrite {
     const answer = decision.store ? { applied: false, refusal } : decision;
     const body = await this.staged.bodyOf(op);
     this.replySize += body?.length ?? 0;
-    if (this.replySize > largestReply) {
-      throw new ApiError(413, 'too-large', 'The reply would be too large; send fewer ops');
-    }
+    requireSmallReply(this.replySize);
     const doc = body && { ...JSON.parse(body), ...this.serverFields.of(collection, docId) };
     return { opId, ...answer, rev, doc };
   }

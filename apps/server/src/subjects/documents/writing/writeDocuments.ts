@@ -12,10 +12,22 @@ import { roomForWords } from '../quota/roomForWords';
 import { ServerFields } from '../ServerFields';
 import { exchangeRefills } from '../refills/exchangeRefills';
 import { StagedDocuments } from './StagedDocuments';
+import { writeInSlices } from './writeInSlices';
 import { WriteLog } from './WriteLog';
 
 /** The one way in for personal documents. It resolves only once the writes are on disk. */
 export function writeDocuments(
+  context: Context,
+  hooks: DocumentHooks,
+  ownerId: string,
+  request: PushRequest & { device: string },
+): Promise<PushReply> {
+  return writeInSlices(context, ownerId, request, (slice) =>
+    writeAtOnce(context, hooks, ownerId, slice),
+  );
+}
+
+function writeAtOnce(
   context: Context,
   hooks: DocumentHooks,
   ownerId: string,
