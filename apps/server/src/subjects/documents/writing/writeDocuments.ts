@@ -42,7 +42,7 @@ function writeAtOnce(
     await staged.load(ops);
     const appliedOps = await AppliedOps.read(tx, ownerId, request.device, ops);
     const serverFields = await ServerFields.read(hooks, tx, ownerId, ops);
-    const room = await roomForWords(tx, log, ops, quotaOf(context.settings), hooks);
+    const room = await roomForWords(tx, log, ops, quotaOf(context.settings, log.quotaMb), hooks);
     const allowance = new Allowance(tx, log, room, hasRoom(context.settings));
     const batch = new BatchWrite(log, staged, appliedOps, serverFields, allowance);
 
