@@ -12,10 +12,7 @@ export class ImportPage {
 
   /** Picks a file, by its path or its content, through the browser's own picker. */
   async choose(file: Picked) {
-    const [picker] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      this.button(/^(Choose (other )?files|Import more)$/).click(),
-    ]);
+    const picker = await this.openPicker(/^(Choose (other )?files|Import more)$/);
     await picker.setFiles(
       typeof file === 'string'
         ? file
@@ -25,6 +22,16 @@ export class ImportPage {
             buffer: Buffer.from(file.content),
           },
     );
+  }
+
+  async chooseFolder(path: string) {
+    await (await this.openPicker('Choose a folder')).setFiles(path);
+  }
+
+  private async openPicker(button: string | RegExp) {
+    const opening = this.page.waitForEvent('filechooser');
+    const [picker] = await Promise.all([opening, this.button(button).click()]);
+    return picker;
   }
 
   async confirm(timeout?: number) {

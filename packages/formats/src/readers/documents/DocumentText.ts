@@ -124,7 +124,7 @@ export class DocumentText {
       else if (!words.trim()) this.leaveSpace();
       else {
         // Many outlines are indented with the Tab key.
-        const tabs = marker ? 0 : /^\t*/.exec(words)![0].length;
+        const tabs = marker || this.footnoteMark ? 0 : /^\t*/.exec(words)![0].length;
         const lead = lines.joint ? '' : margin + indentation(tabs, tabStop);
         for (const { text, ...style } of line) {
           lines.write(text.replace(/[ \t]{2,}|\t/g, ' '), style, lead);

@@ -12,6 +12,12 @@ export interface XmlElement {
 /** Called as each element ends. One that it takes is not kept, so a long text is never held whole. */
 export type TakeElement = (element: XmlElement, parent: XmlElement) => boolean;
 
+// Two thirds of a Word file are typefaces, spelling marks and revision ids, which no reader asks
+// for. The parser takes a step for each character, so they are dropped before it sees them.
+const unreadElement =
+  /<w:(?:lsdException|rFonts|sz|szCs|bCs|iCs|color|lang|noProof|proofErr|rtl|bookmark[SE]\w{2,4})\b[^<>]*\/>/g;
+const unreadAttributes = /(<w:[prt]) [^<>/]*(?=\/?>)/g;
+
 export function emptyElement(name = ''): XmlElement {
   return { name, attributes: {}, children: [] };
 }
@@ -39,7 +45,10 @@ export async function readXml(
     },
     { xmlMode: true },
   );
-  for await (const piece of pieces) parser.write(piece);
+  for await (const piece of pieces) {
+    const lean = piece.replace(unreadElement, '').replaceAll('<w:rPr></w:rPr>', '');
+    parser.write(lean.replace(unreadAttributes, '$1'));
+  }
   const [root] = elementsIn(current);
   if (open.length > 0 || !root) throw new Unreadable('damaged');
   return root;

@@ -70,6 +70,8 @@ export class WebPage {
 function nameOf(name: string, classes: string[]): string {
   // A site's menu, and Word's tracked deletions, are hidden as a template is.
   if (name === 'nav' || classes.includes('msoDel')) return 'template';
+  // LibreOffice runs a footnote's number into its text, which would make "1John" of John.
+  if (classes.includes('sdfootnotesym')) return 'sup';
   return name === 'p' && classes.includes('title') ? 'h1' : name;
 }
 

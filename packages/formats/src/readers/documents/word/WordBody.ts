@@ -108,7 +108,8 @@ export class WordBody {
     const end = childOf(properties, 'rPr');
     if (childOf(end, 'del') ?? childOf(end, 'moveFrom')) return;
     const item = this.parts.lists.next(format);
-    this.text.endParagraph({ ...format, indent: indentOf(properties, format, item) }, item);
+    format.indent = indentOf(properties, format, item);
+    this.text.endParagraph(format, item);
   }
 
   private readNote(key: string) {

@@ -6,6 +6,7 @@ import { valueOf, wordFormat, type WordFormat } from './wordFormat';
 export class WordStyles {
   private readonly sheet = new StyleSheet<WordFormat>();
   private readonly defaults: WordFormat;
+  private readonly paragraphStyles = new Map<string, WordFormat>();
   private normalId: string | undefined;
 
   constructor(styles: XmlElement) {
@@ -25,9 +26,12 @@ export class WordStyles {
 
   ofParagraph(properties: XmlElement | undefined): WordFormat {
     const id = valueOf(properties, 'pStyle') ?? this.normalId ?? '';
-    // Some programs use "Heading1" without defining it.
-    const styled = { ...formatOfStyleName(id.replace(/\d/, ' $&')), ...this.sheet.resolve(id) };
-    return { ...this.defaults, ...withoutOwnLook(styled), ...wordFormat(properties) };
+    if (!this.paragraphStyles.has(id)) {
+      // Some programs use "Heading1" without defining it.
+      const styled = { ...formatOfStyleName(id.replace(/\d/, ' $&')), ...this.sheet.resolve(id) };
+      this.paragraphStyles.set(id, { ...this.defaults, ...withoutOwnLook(styled) });
+    }
+    return { ...this.paragraphStyles.get(id), ...wordFormat(properties) };
   }
 
   ofRun(properties: XmlElement | undefined, paragraph: WordFormat): WordFormat {
