@@ -59,7 +59,9 @@ export function documentNote(document: ReadDocument, entry: Entry, findings: Fin
     stem;
 
   const details = opening.map(({ words }) => words).filter((words) => !isSentence(words));
-  const dateInText = [title.slice(0, longestOpeningLine), ...details].map(findDate).find(Boolean);
+  const dateInText = [title.slice(0, longestOpeningLine).normalize('NFC'), ...details]
+    .map(findDate)
+    .find(Boolean);
   const studied = studyDate(dateInName, dateInText, findings.options.dateOrder);
   const ofFile = studied || !modifiedAt ? undefined : dateAt(modifiedAt);
   const labelled = details.filter((words) => passageLabel.test(foldText(words)));
@@ -79,7 +81,7 @@ function openingOf(lines: string[]): OpeningLine[] {
   const opening: OpeningLine[] = [];
   for (const [at, line] of lines.entries()) {
     if (!line || readPhotoLine(line)) continue;
-    const words = plainExcerpt(line, 2 * longestOpeningLine);
+    const words = plainExcerpt(line, 2 * longestOpeningLine).normalize('NFC');
     if (words.length > longestOpeningLine || opening.length === openingLineCount) break;
     opening.push({ at, words, isHeading: /^#+ /.test(line) });
   }

@@ -31,6 +31,7 @@ test.each([
 test.each([
   ['2019-03-10 Hope', ['5 May 2020'], '2019-03-10'],
   ['Fé', ['Igreja Central, 3 de março de 2019'], '2019-03-03'],
+  ['Fé', ['3 de março de 2019'.normalize('NFD')], '2019-03-03'],
   ['03-04-2019 Hope', ['April 3rd, 2019'], '2019-04-03'],
   ['Hope', ['On 11 September 2001 the world changed for us.'], '2008-05-04'],
   ['Psalm 23 March 2019', ['Words'], '2008-05-04'],
