@@ -16,7 +16,12 @@ export type SourceApp =
   | 'keep'
   | 'markdown'
   | 'apple'
-  | 'oliveTree';
+  | 'simplenote'
+  | 'standardNotes'
+  | 'bear'
+  | 'oliveTree'
+  | 'andBible'
+  | 'table';
 
 export interface RestoredDocument {
   collection: Exclude<ExportedCollection, 'notes'>;

@@ -7,7 +7,10 @@ import { Unreadable } from './Skip';
 
 /** What apps and operating systems leave beside the notes. */
 const clutter =
-  /(?:^|\/)(?:__MACOSX\/|\.(?:obsidian|git)\/|\._[^/]*$|\.DS_Store$|~\$[^/]*$|Thumbs\.db$|desktop\.ini$|archive_browser\.html$|(?:Shared|Subscribed) Notes Info\.csv$)/;
+  /(?:^|\/)(?:__MACOSX\/|\.(?!trash\/|[^/]*\.(?:md|txt|docx|odt|html)$)[a-z~]|[^/]*\.bear2bk\/[^/]*\.json$|\._[^/]*$|\.DS_Store$|~\$[^/]*$|Thumbs\.db$|desktop\.ini$|archive_browser\.html$|(?:Shared|Subscribed) Notes Info\.csv$)/;
+
+/** These say something of the files beside them, and so are read first. */
+const indexName = /\.[ct]sv$|(?:^|\/)(?:notes|info)\.json$|Backup and Import File[^/]*$/i;
 
 /** Word, Excel and OpenDocument files are zips too, but no folders. */
 const documentName = /\.(?:docx|odt|pages)$/i;
@@ -40,7 +43,8 @@ export async function listEntries(
     const folder = folderFor(zip, entries);
     for (const each of entries) {
       const entry = { ...each, path: folder + each.path };
-      if (!/\.zip$/i.test(entry.path) || clutter.test(entry.path)) listed.push(entry);
+      if (!/\.(?:zip|textpack|bear2?bk)$/i.test(entry.path) || clutter.test(entry.path))
+        listed.push(entry);
       else await listInner(entry, depth).catch((error) => findings.skipFor(entry.path, error));
     }
   }
@@ -51,9 +55,8 @@ export async function listEntries(
   }
   const wanted = withWholePages(listed).filter(({ path }) => !clutter.test(path));
   const entries = withoutKeepExtras(wanted);
-  // Apple's table of dates has to be read before its notes.
-  const isTable = ({ path }: Entry) => /\.[ct]sv$/i.test(path);
-  return [...entries.filter(isTable), ...entries.filter((entry) => !isTable(entry))];
+  const isIndex = ({ path }: Entry) => indexName.test(path);
+  return [...entries.filter(isIndex), ...entries.filter((entry) => !isIndex(entry))];
 }
 
 /** Where a zip among other files would be unpacked: into a folder of its name, unless it holds that. */

@@ -3,6 +3,7 @@ import { Findings, ImportTooLarge, type ImportContents, type ReadOptions } from 
 import { listEntries } from './listEntries';
 import { pathKey } from './pictures/PictureFiles';
 import { readEntry } from './readEntry';
+import { Backups } from './readers/backups/Backups';
 import { settleWikilinks } from './readers/markdown/wikilinks';
 import { AppleNotes } from './readers/tables/AppleNotes';
 import { skipScopes, Unreadable, type SkipReason } from './Skip';
@@ -34,6 +35,7 @@ export async function readImport(
 
 async function readEntries(entries: Entry[], findings: Findings): Promise<void> {
   const apple = new AppleNotes(findings);
+  const backups = new Backups(findings);
   const total = entries.reduce((sum, entry) => sum + entry.size, 1);
   const otherFiles: [Entry, SkipReason][] = [];
   let done = 0;
@@ -46,11 +48,11 @@ async function readEntries(entries: Entry[], findings: Findings): Promise<void> 
       return findings.pace();
     };
     try {
-      await readEntry(entry, { findings, apple, onBytes });
+      await readEntry(entry, { findings, apple, backups, onBytes });
     } catch (error) {
       const reason = error instanceof Unreadable && error.reason;
       if (reason === 'unsupported') otherFiles.push([entry, entry.zipped ? 'attachment' : reason]);
-      else if (reason === 'pdf') otherFiles.push([entry, reason]);
+      else if (reason === 'pdf' || reason === 'no-columns') otherFiles.push([entry, reason]);
       else findings.skipFor(entry.path, error);
     }
     findings.options.onProgress?.((done += entry.size) / total);

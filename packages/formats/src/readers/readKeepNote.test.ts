@@ -67,3 +67,11 @@ test('a date beyond any calendar skips its note alone', async () => {
     skipped: ['broken: keep.json'],
   });
 });
+
+test('emphasis comes from the HTML, and spacing from the text', async () => {
+  const { notes } = await read('a.json', {
+    textContent: 'Main point\n\n\n  2*3*4\nNewer',
+    textContentHtml: '<p><span style="font-weight:700">Main point</span></p><p>2*3*4</p><b>Old</b>',
+  });
+  expect(notes).toMatchObject([{ body: '**Main point**\n\n\n  2\\*3\\*4\nNewer' }]);
+});

@@ -33,7 +33,12 @@ export const transfer = {
     keep: 'Google Keep',
     apple: 'Apple Notes',
     markdown: 'Markdown and text',
+    simplenote: 'Simplenote',
+    standardNotes: 'Standard Notes',
+    bear: 'Bear',
     oliveTree: 'Olive Tree',
+    andBible: 'AndBible',
+    table: 'Spreadsheet',
     notebook: 'Bible Study Notebook',
   },
   howTo: {
@@ -44,7 +49,12 @@ export const transfer = {
     keep: 'The zip from takeout.google.com, or its .json files',
     apple: 'The iCloud Notes zip from privacy.apple.com',
     markdown: 'Files or a zip, from Obsidian, Joplin, Bear or any editor',
+    simplenote: 'The zip from Settings, Tools, Export Notes',
+    standardNotes: 'A decrypted backup, from Preferences, Backups',
+    bear: 'A backup (.bear2bk), or notes exported as TextBundle',
     oliveTree: 'Your annotations, exported as a .csv file',
+    andBible: 'Your bookmarks, exported as a .csv file',
+    table: 'A .csv file with a Passage column and a Comment column',
     notebook: 'An export from Profile, which restores everything in it',
   },
   working: {
@@ -160,7 +170,7 @@ export const transfer = {
   },
   reasons: {
     unsupported:
-      'Not a file we can read. We accept Word (.docx), OpenDocument (.odt), web pages (.html), Evernote (.enex), Google Keep Takeout, Apple Notes, Olive Tree (.csv), Markdown and text files, loose or zipped, and our own export (.json).',
+      'Not a file we can read. We accept Word (.docx), OpenDocument (.odt), web pages (.html), Evernote (.enex), Google Keep Takeout, Apple Notes, Simplenote, Standard Notes, Bear, Olive Tree, AndBible, spreadsheets (.csv), Markdown and text files, loose or zipped, and our own export (.json).',
     'not-utf8': 'This text could not be decoded. Save the file as UTF-8 and try again.',
     damaged: 'The file is damaged or incomplete. Export or download it again.',
     'no-notes': 'The file holds no notes.',
@@ -184,6 +194,11 @@ export const transfer = {
       'Only a shortcut to a Google document. Download its folder at drive.google.com, and choose that zip.',
     embedded:
       'A chart, a drawing or a picture that is kept elsewhere: the rest of its note is imported',
+    'locked-notes':
+      'Encrypted. In Standard Notes, download a decrypted backup. In Bear, remove the note’s password and export again.',
+    'no-columns':
+      'Its columns were not recognised. Name them “Passage” and “Comment” in the first row, and save it as .csv again.',
+    'not-writing': 'A drawing or an app’s data, with no writing to import',
     'newer-export': 'Exported by a newer version of the app. Update the app and try again.',
     'ambiguous-date': 'Its date is ambiguous. Say whether the day or the month comes first.',
     broken: 'Damaged, so it could not be read',

@@ -36,7 +36,12 @@ export const transfer: Translation<typeof english> = {
     keep: 'Google Keep',
     apple: 'Notas de Apple',
     markdown: 'Markdown y texto',
+    simplenote: 'Simplenote',
+    standardNotes: 'Standard Notes',
+    bear: 'Bear',
     oliveTree: 'Olive Tree',
+    andBible: 'AndBible',
+    table: 'Hoja de cálculo',
     notebook: 'Cuaderno de Estudio Bíblico',
   },
   howTo: {
@@ -47,7 +52,12 @@ export const transfer: Translation<typeof english> = {
     keep: 'El zip de takeout.google.com, o sus archivos .json',
     apple: 'El zip de Notas de iCloud, de privacy.apple.com',
     markdown: 'Archivos o un zip, de Obsidian, Joplin, Bear o cualquier editor',
+    simplenote: 'El zip que se crea al exportar las notas',
+    standardNotes: 'Una copia sin cifrar, desde Preferences, Backups',
+    bear: 'Una copia de seguridad (.bear2bk) o notas exportadas como TextBundle',
     oliveTree: 'Tus anotaciones, exportadas como archivo .csv',
+    andBible: 'Tus marcadores, exportados como archivo .csv',
+    table: 'Un archivo .csv con las columnas Pasaje y Comentario',
     notebook: 'Una exportación del Perfil, que restaura todo lo que contiene',
   },
   working: {
@@ -164,7 +174,7 @@ export const transfer: Translation<typeof english> = {
   },
   reasons: {
     unsupported:
-      'No podemos leer este tipo de archivo. Aceptamos Word (.docx), OpenDocument (.odt), páginas web (.html), Evernote (.enex), Takeout de Google Keep, Notas de Apple, Olive Tree (.csv), archivos Markdown y de texto, sueltos o en zip, y nuestra propia exportación (.json).',
+      'No podemos leer este tipo de archivo. Aceptamos Word (.docx), OpenDocument (.odt), páginas web (.html), Evernote (.enex), Takeout de Google Keep, Notas de Apple, Simplenote, Standard Notes, Bear, Olive Tree, AndBible, hojas de cálculo (.csv), archivos Markdown y de texto, sueltos o en zip, y nuestra propia exportación (.json).',
     'not-utf8':
       'No se pudo decodificar el texto. Guarda el archivo como UTF-8 e inténtalo de nuevo.',
     damaged: 'El archivo está dañado o incompleto. Expórtalo o descárgalo de nuevo.',
@@ -190,6 +200,11 @@ export const transfer: Translation<typeof english> = {
       'Es solo un acceso directo a un documento de Google. Descarga su carpeta en drive.google.com y elige ese zip.',
     embedded:
       'Un gráfico, un dibujo o una imagen guardada en otro lugar: el resto de su nota se importa',
+    'locked-notes':
+      'Contenido cifrado. En Standard Notes, descarga una copia sin cifrar. En Bear, quita la contraseña de la nota y vuelve a exportar.',
+    'no-columns':
+      'No se reconocieron las columnas. Escribe “Pasaje” y “Comentario” en la primera fila y vuelve a guardarlo como .csv.',
+    'not-writing': 'Un dibujo o datos de una aplicación, sin texto que importar',
     'newer-export': 'Lo exportó una versión más nueva de la app. Actualízala e inténtalo de nuevo.',
     'ambiguous-date': 'Su fecha es ambigua. Indica si va primero el día o el mes.',
     broken: 'Con daños: no se pudo leer',

@@ -36,7 +36,12 @@ export const transfer: Translation<typeof english> = {
     keep: 'Google Keep',
     apple: 'Notas da Apple',
     markdown: 'Markdown e texto',
+    simplenote: 'Simplenote',
+    standardNotes: 'Standard Notes',
+    bear: 'Bear',
     oliveTree: 'Olive Tree',
+    andBible: 'AndBible',
+    table: 'Planilha',
     notebook: 'Caderno de Estudo Bíblico',
   },
   howTo: {
@@ -47,7 +52,12 @@ export const transfer: Translation<typeof english> = {
     keep: 'O zip de takeout.google.com, ou os arquivos .json dele',
     apple: 'O zip das Notas do iCloud, de privacy.apple.com',
     markdown: 'Arquivos ou um zip, do Obsidian, Joplin, Bear ou de qualquer editor',
+    simplenote: 'O zip gerado ao exportar as notas',
+    standardNotes: 'Um backup descriptografado, em Preferences, Backups',
+    bear: 'Um backup (.bear2bk) ou notas exportadas como TextBundle',
     oliveTree: 'Suas anotações, exportadas como arquivo .csv',
+    andBible: 'Seus marcadores, exportados como arquivo .csv',
+    table: 'Um arquivo .csv com as colunas Passagem e Comentário',
     notebook: 'Uma exportação do Perfil, que restaura tudo o que contém',
   },
   working: {
@@ -164,7 +174,7 @@ export const transfer: Translation<typeof english> = {
   },
   reasons: {
     unsupported:
-      'Não conseguimos ler este tipo de arquivo. Aceitamos Word (.docx), OpenDocument (.odt), páginas da web (.html), Evernote (.enex), Takeout do Google Keep, Notas da Apple, Olive Tree (.csv), arquivos Markdown e de texto, soltos ou em zip, e a nossa própria exportação (.json).',
+      'Não conseguimos ler este tipo de arquivo. Aceitamos Word (.docx), OpenDocument (.odt), páginas da web (.html), Evernote (.enex), Takeout do Google Keep, Notas da Apple, Simplenote, Standard Notes, Bear, Olive Tree, AndBible, planilhas (.csv), arquivos Markdown e de texto, soltos ou em zip, e a nossa própria exportação (.json).',
     'not-utf8': 'Não foi possível decodificar o texto. Salve o arquivo como UTF-8 e tente de novo.',
     damaged: 'O arquivo está danificado ou incompleto. Exporte-o ou baixe-o de novo.',
     'no-notes': 'O arquivo não contém notas.',
@@ -189,6 +199,11 @@ export const transfer: Translation<typeof english> = {
       'É só um atalho para um documento do Google. Baixe a pasta em drive.google.com e escolha esse zip.',
     embedded:
       'Um gráfico, um desenho ou uma imagem guardada em outro lugar: o resto da nota é importado',
+    'locked-notes':
+      'Conteúdo criptografado. No Standard Notes, baixe um backup descriptografado. No Bear, remova a senha da nota e exporte de novo.',
+    'no-columns':
+      'As colunas não foram reconhecidas. Escreva “Passagem” e “Comentário” na primeira linha e salve de novo como .csv.',
+    'not-writing': 'Um desenho ou dados de um aplicativo, sem texto para importar',
     'newer-export': 'Exportado por uma versão mais nova do app. Atualize o app e tente de novo.',
     'ambiguous-date': 'A data é ambígua. Informe se vem primeiro o dia ou o mês.',
     broken: 'Com defeito: não foi possível ler',

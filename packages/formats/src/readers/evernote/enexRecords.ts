@@ -6,7 +6,7 @@ import { decodeBase64 } from '../../pictures/inlinePicture';
 import type { Pictures } from '../../pictures/Pictures';
 import { Unreadable } from '../../Skip';
 
-const fieldName = /^(?:title|content|created|updated|tag|file-name|mime|taskstatus)$/;
+const fieldName = /^(?:title|content|created|updated|tag|file-name|mime|taskstatus|source-url)$/;
 /** Base64 takes four characters for three bytes, and some for its line breaks. */
 const longestData = importLimits.pictureBytes * 1.4;
 
@@ -15,6 +15,8 @@ export interface EnexRecord {
   content: string;
   created: string;
   updated: string;
+  /** The page that it was clipped from. */
+  address?: string;
   tags: string[];
   attachments: { name: string; mime: string }[];
   tasks: { title: string; done: boolean }[];
@@ -57,6 +59,7 @@ class RecordCollector implements Partial<Handler> {
   private field?: { name: string; xml: string };
   private task?: EnexRecord['tasks'][number];
   private depth = 0;
+  private inAttachment = false;
   /** The base64 of the attachment that is passing, if pictures are wanted and it is not too large. */
   private data?: { text: string; isOpen: boolean };
 
@@ -64,6 +67,7 @@ class RecordCollector implements Partial<Handler> {
 
   onopentag(name: string): void {
     if (++this.depth > importLimits.markupDepth) throw new Unreadable('damaged');
+    if (name === 'note' || name === 'resource') this.inAttachment = name === 'resource';
     if (name === 'note') this.begin();
     else if (this.field?.name === 'content') this.ontext(`&lt;${name}&gt;`);
     else if (name === 'resource') this.record?.attachments.push({ name: '', mime: '' });
@@ -74,6 +78,7 @@ class RecordCollector implements Partial<Handler> {
 
   onclosetag(name: string): void {
     this.depth--;
+    if (name === 'resource') this.inAttachment = false;
     const { field } = this;
     if (field?.name === name) {
       this.field = undefined;
@@ -138,6 +143,7 @@ class RecordCollector implements Partial<Handler> {
       if (name === 'title') this.task.title = text.trim();
       if (name === 'taskstatus') this.task.done = text.trim() === 'completed';
     } else if (name === 'tag') record.tags.push(text);
+    else if (name === 'source-url' && !this.inAttachment) record.address = text.trim();
     else if (name === 'title' || name === 'created' || name === 'updated')
       record[name] = text.trim();
     else if (name !== 'content') return;

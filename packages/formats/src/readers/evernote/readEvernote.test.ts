@@ -72,3 +72,10 @@ test('entities that a file declares are never expanded or fetched', async () => 
   );
   expect(titles(result)).toEqual(['&a;&b;']);
 });
+
+test("a clipping keeps its page's address, and not its attachment's", async () => {
+  const address = (page) => `<source-url>https://example.org/${page}</source-url>`;
+  const more = `<note-attributes>${address('a')}</note-attributes><resource>${address('b')}</resource>`;
+  const { notes } = await read('a.enex', enex([enexNote('Hope', '<div>Text</div>', more)]));
+  expect(notes).toMatchObject([{ body: 'Text\n\nhttps://example.org/a' }]);
+});

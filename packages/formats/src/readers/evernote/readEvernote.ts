@@ -45,7 +45,9 @@ function noteOf(record: EnexRecord, name: string, findings: Findings): SourceNot
 
   const { markdown, media, encrypted } = htmlToMarkdown(record.content, photoLineFor);
   const tasks = record.tasks.map(({ title, done }) => checklistLine(title, done)).join('\n');
-  const body = [markdown, tasks].filter(Boolean).join('\n\n');
+  const { address = '' } = record;
+  const source = /^https?:/i.test(address) && !markdown.includes(address) ? address : '';
+  const body = [markdown, tasks, source].filter(Boolean).join('\n\n');
   const note = sourceNote({
     title: record.title || titleFromFirstLine(body),
     body,

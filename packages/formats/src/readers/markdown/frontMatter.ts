@@ -30,7 +30,9 @@ export function splitFrontMatter(text: string): MarkdownParts {
 export function textsOf(value: unknown): string[] {
   if (typeof value === 'string') return value.trim() ? [value] : [];
   if (value instanceof Map) {
-    return [...value].map(([key, inner]) => `${key}: ${textsOf(inner).join(', ')}`);
+    return [...value].map(([key, inner]) =>
+      [key, inner].map((side) => textsOf(side).join(', ')).join(': '),
+    );
   }
   return Array.isArray(value) ? value.flatMap(textsOf) : [];
 }
@@ -39,14 +41,25 @@ function readYaml(yaml: string): FrontMatter | undefined {
   try {
     // In the failsafe schema every value is text: `title: 007` keeps its zeros and no date gets a zone.
     const options = { schema: 'failsafe', mapAsMap: true, uniqueKeys: false } as const;
-    const fields = parse(asTyped(yaml), { ...options, customTags: ['null'], logLevel: 'error' });
+    const fields = parse(asTyped(withQuotedPlaceholders(yaml)), {
+      ...options,
+      customTags: ['null'],
+      logLevel: 'error',
+    });
     if (fields !== null && !(fields instanceof Map)) return undefined;
     // Walking it once finds an alias that holds itself.
     textsOf(fields);
-    return new Map([...(fields ?? [])].map(([key, value]) => [`${key}`, value]));
+    return new Map([...(fields ?? [])].map(([key, value]) => [textsOf(key).join(', '), value]));
   } catch {
     return undefined;
   }
+}
+
+/** A template's `{{date}}` is a map within a map to YAML. */
+function withQuotedPlaceholders(yaml: string): string {
+  return yaml.replace(valueLine, (line, key: string, value: string) =>
+    /^\[?\{\{/.test(value) ? key + JSON.stringify(value) : line,
+  );
 }
 
 /** People type `tags: #faith` and `title: Romans 8: no condemnation`, which YAML drops or refuses. */

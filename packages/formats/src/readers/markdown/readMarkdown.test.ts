@@ -65,7 +65,7 @@ test('a date is reported rather than guessed or dropped', async () => {
     skipped: ['ambiguous-date: a.md'],
   });
   expect(await read('a.md', dated('Easter'))).toMatchObject({
-    notes: [{ body: 'Body\n\nEaster' }],
+    notes: [{ body: 'Body\n\ndate: Easter' }],
     skipped: ['unreadable-date: a.md'],
   });
 });

@@ -1,5 +1,4 @@
 import {
-  foldText,
   isCalendarDate,
   isLanguage,
   isPsalmNumbering,
@@ -16,40 +15,35 @@ import { dateAt, readDate } from '../../notes/readDate';
 import { sourceNote, type SourceNote } from '../../notes/SourceNote';
 import { inlinePicture } from '../../pictures/inlinePicture';
 import { Unreadable } from '../../Skip';
-import { splitFrontMatter, textsOf, type FrontMatter } from './frontMatter';
+import { fieldOf, type Field } from './fieldOf';
+import { splitFrontMatter, textsOf, type FrontMatter, type MarkdownParts } from './frontMatter';
+import { splitOpeningFields } from './openingFields';
 import { readOwnMarkdown } from './ownFrontMatter';
 import { readVaultMarkup, withoutWikilinks } from './vaultMarkup';
-
-/** Each is matched against a key without its case, accents and punctuation. */
-const fieldKeys = {
-  title: /^(?:title|titulo)$/,
-  tags: /^(?:tags?|keywords|etiquetas?)$/,
-  studied: /^(?:date|studydate|data|fecha)$/,
-  created: /^(?:created(?:at|on|date)?|datecreated|creationdate|criado|creado)$/,
-  updated: /^(?:(?:date|last)?(?:updated|modified)(?:at|on|date)?|lastmod|modificado)$/,
-  speakers: /^(?:speakers?|preachers?|pregador|predicador|orador)$/,
-  series: /^series?$/,
-  passages: /^(?:references?|passages?|scriptures?|referencias?|passagem|pasaje)$/,
-  pinned: /^pinned$/,
-  language: /^language$/,
-  psalmNumbering: /^psalmnumbering$/,
-  bookkeeping: /^(?:notebookid|dismissed|mainpassage|cssclass(?:es)?|latitude|longitude|altitude)$/,
-};
-
-type Field = keyof typeof fieldKeys;
-const fieldNames = Object.keys(fieldKeys) as Field[];
+import { isDrawing, withoutDrawing } from './withoutDrawing';
 
 export function readMarkdown(text: string, entry: Entry, findings: Findings): void {
   findings.recognise('markdown');
-  findings.readNote(entry.path, () => {
-    if (/(?:^|\/)\.trash\//.test(entry.path)) throw new Unreadable('trashed');
-    // Our own files end their first line with LF, and any CR in them is the note's own.
-    const parts = splitFrontMatter(text.startsWith('---\n') ? text : unixLines(text));
-    if (!parts.fields) findings.skip(entry.path, 'front-matter');
-    const own = readOwnMarkdown(parts);
-    if (own) return { ...own, path: entry.path, ...withOwnPhotos(own.body, entry, findings) };
-    return noteOf(parts.fields, unixLines(parts.body), entry, findings);
-  });
+  findings.readNote(entry.path, () => markdownNote(text, entry, findings));
+}
+
+export function markdownNote(text: string, entry: Entry, findings: Findings): SourceNote {
+  if (/(?:^|\/)\.trash\//.test(entry.path)) throw new Unreadable('trashed');
+  // Our own files end their first line with LF, and any CR in them is the note's own.
+  const parts = splitFrontMatter(text.startsWith('---\n') ? text : unixLines(text));
+  if (!parts.fields) findings.skip(entry.path, 'front-matter');
+  const own = readOwnMarkdown(parts);
+  if (own) return { ...own, path: entry.path, ...withOwnPhotos(own.body, entry, findings) };
+  const written = { ...parts, body: trimLines(unixLines(parts.body)) };
+  if (isDrawing(written)) return drawingNote(withoutDrawing(written), entry, findings);
+  return noteOf(parts.fields?.size ? written : splitOpeningFields(written.body), entry, findings);
+}
+
+function drawingNote(words: MarkdownParts, entry: Entry, findings: Findings): SourceNote {
+  if (!words.body) throw new Unreadable('not-writing');
+  const note = noteOf(words, entry, findings);
+  findings.skip(entry.path, 'embedded');
+  return note;
 }
 
 /** A line whose file is not in the import stays, since the account may have that file. */
@@ -67,12 +61,11 @@ function withOwnPhotos(text: string, { path }: Entry, { pictureFiles }: Findings
 }
 
 function noteOf(
-  frontMatter: FrontMatter | undefined,
-  text: string,
+  { fields: frontMatter, body: text }: MarkdownParts,
   { path, modifiedAt }: Entry,
   findings: Findings,
 ): SourceNote {
-  const { fields, others } = sortFields(frontMatter);
+  const { fields, keys, others } = sortFields(frontMatter);
   const {
     body: writing,
     tags,
@@ -91,7 +84,7 @@ function noteOf(
   const [studied, created, updated] = (['studied', 'created', 'updated'] as const).map((field) => {
     const written = fields[field]?.join(', ');
     const date = findings.date(path, written);
-    if (written && !date) others.push(written);
+    if (written && !date) others.push(`${keys[field]}: ${written}`);
     return date;
   });
   const named = isCalendarDate(dayInName) ? readDate(dayInName) : undefined;
@@ -124,17 +117,18 @@ function noteOf(
 /** A field that we have no place for becomes a line of the note. */
 function sortFields(frontMatter: FrontMatter = new Map()) {
   const fields: Partial<Record<Field, string[]>> = {};
+  const keys: Partial<Record<Field, string>> = {};
   const others: string[] = [];
   for (const [key, value] of frontMatter) {
-    const plainKey = foldText(key).replace(/[^a-z]/g, '');
-    const field = fieldNames.find((name) => fieldKeys[name].test(plainKey));
+    const field = fieldOf(key);
     const texts = textsOf(value).map(withoutWikilinks);
     const isList = field === 'tags' || field === 'speakers' || field === 'passages';
     if (texts.length === 0) continue;
+    if (field) keys[field] ??= key;
     if (field && (isList || !fields[field])) fields[field] = [...(fields[field] ?? []), ...texts];
     else if (field !== 'bookkeeping') others.push(`${key}: ${texts.join(', ')}`);
   }
-  return { fields, others };
+  return { fields, keys, others };
 }
 
 /** An opening heading is the title, unless the front matter gives another. */

@@ -1,6 +1,9 @@
 import { shownText } from '@notebook/model';
 import { decodeAddress } from '../../files/decodeAddress';
 import { baseName } from '../../files/ImportFile';
+import { isPassage } from '../../notes/isPassage';
+import { withTimesSigns } from '../../notes/withTimesSigns';
+import { hashtagsIn } from './hashtagsIn';
 import { pendingLink } from './wikilinks';
 
 export interface VaultText {
@@ -18,8 +21,6 @@ const picture =
   /!\[((?:\\.|[^[\]\\\n]){0,1000})\]\((?:(data:[^()\s]*)|<([^<>\n]{1,500})>|((?:[^()\n]|\(\d+\)){1,500}))\)/g;
 /** Stands around a photo line until it has a line to itself. It is no character of any text. */
 const fence = '\uffff';
-// Bear closes a tag of several words with a second mark.
-const hashtag = /(?:^|\s)#(?:([^\s#][^#\n]{0,37} [^\s#]{1,30})#(?=\s|$)|([\p{L}\p{M}\p{N}_/-]+))/gu;
 const attachmentName = /\.(?!md$)[a-z][a-z\d]{1,3}$/i;
 
 /** Reads what Obsidian and Bear add to Markdown. Wikilinks are left for `settleWikilinks`. */
@@ -28,10 +29,7 @@ export function readVaultMarkup(text: string, photoLineAt?: PhotoLineAt): VaultT
   const attachments: string[] = [];
 
   function readProse(prose: string): string {
-    for (const [, phrase, word = ''] of prose.matchAll(hashtag)) {
-      // "Sermon #3" and "#1-4" are numbers.
-      if (phrase || /[^\d_/-]/.test(word)) tags.push(phrase ?? word);
-    }
+    for (const tag of hashtagsIn(prose)) tags.push(tag);
     const withPhotos = prose.replace(picture, (whole, label: string, data, angled, bare) => {
       const address: string = data ?? pathIn(angled ?? bare);
       if (!data && address.includes('://')) return whole;
@@ -54,7 +52,9 @@ export function readVaultMarkup(text: string, photoLineAt?: PhotoLineAt): VaultT
     });
   }
 
-  const parts = text.split(code).map((part, index) => (index % 2 ? part : readProse(part)));
+  const parts = text
+    .split(code)
+    .map((part, index) => (index % 2 ? part : readProse(withTimesSigns(part))));
   const body = parts.join('');
   return { body: body.includes(fence) ? withPhotosAlone(body) : body, tags, attachments };
 }
@@ -88,12 +88,14 @@ export function withoutWikilinks(text: string): string {
 
 function wikilinkText(link: string): string {
   const [target = '', label] = link.split(/\\?\|/);
-  // A Bible kept as a vault has a file for each chapter and a heading for each verse.
-  return (
-    label ||
-    target
-      .replace(/(\d)#\^?v?(\d+)$/, '$1:$2')
-      .replace(/^#/, '')
-      .replace('#', ' › ')
-  );
+  return label || passageIn(target) || target.replace(/^#/, '').replace('#', ' › ');
+}
+
+/** A Bible kept as a vault has a file for each chapter, as `Rom-08`, and a heading for each verse. */
+function passageIn(target: string): string | undefined {
+  const [, book, chapter, verses] =
+    /^([^#]*[\p{L}.])[ _-]*0*(\d+)(?:#\^?v?0*(\d+(?:-\d+)?))?$/u.exec(baseName(target)) ?? [];
+  if (!book) return undefined;
+  const passage = `${book.replace(/[_-]/g, ' ')} ${chapter}${verses ? `:${verses}` : ''}`;
+  return isPassage(passage) ? passage : undefined;
 }

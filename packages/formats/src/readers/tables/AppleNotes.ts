@@ -5,6 +5,7 @@ import type { Findings } from '../../Findings';
 import { titleFromFirstLine, trimLines } from '../../notes/cutText';
 import { dateAt, provenOrder, type DateOrder } from '../../notes/readDate';
 import { sourceNote } from '../../notes/SourceNote';
+import { typedText } from '../../notes/typedText';
 import { Unreadable } from '../../Skip';
 import { readVaultMarkup } from '../markdown/vaultMarkup';
 import type { Row } from './Table';
@@ -60,7 +61,7 @@ export class AppleNotes {
       if (!cells.createdon && this.folders.size > 0) findings.skip(path, 'unreadable-date');
       return sourceNote({
         title: opensWithTitle ? firstLine.trim() : title,
-        body: opensWithTitle ? trimLines(text.slice(firstLine.length)) : text,
+        body: typedText(opensWithTitle ? text.slice(firstLine.length) : text),
         created: created ?? (modifiedAt ? dateAt(modifiedAt) : undefined),
         updated: findings.date(path, cells.modifiedon, this.order),
         tags: readVaultMarkup(text).tags,

@@ -2,6 +2,7 @@ import type { Findings } from '../../Findings';
 import { titleFromFirstLine } from '../../notes/cutText';
 import { provenOrder } from '../../notes/readDate';
 import { sourceNote } from '../../notes/SourceNote';
+import { typedText } from '../../notes/typedText';
 import { Unreadable } from '../../Skip';
 import type { Row } from './Table';
 
@@ -22,7 +23,7 @@ export async function readOliveTree(rows: Row[], path: string, findings: Finding
       if (broken || !type) throw new Unreadable('broken', place);
       // Highlights and bookmarks hold Bible text, which this app never stores.
       if (!/^notes?$/.test(type)) throw new Unreadable('highlight');
-      const body = cells.content?.trim() ?? '';
+      const body = typedText(cells.content?.trim() ?? '');
       if (!body && passages.length === 0) throw new Unreadable('empty');
       return sourceNote({
         title: title || titleFromFirstLine(body),
