@@ -17,8 +17,13 @@ const sources = [
   ['evernote', NotebookText],
   ['keep', Lightbulb],
   ['apple', StickyNote],
+  ['simplenote', StickyNote],
+  ['standardNotes', StickyNote],
+  ['bear', StickyNote],
   ['markdown', FileText],
   ['oliveTree', Table],
+  ['andBible', Table],
+  ['table', Table],
   ['notebook', NotebookPen],
 ] as const;
 
