@@ -55,7 +55,7 @@ describe("the release's device storage", () => {
     const group = () => app.community.find(expected.groupId);
     await expect.poll(() => group()?.feed.notes).toHaveLength(3);
     await expect
-      .poll(() => group().thread(expected.draftShareId).draft?.body)
+      .poll(() => group().thread(expected.draftShareId).box.text)
       .toBe('A reply not yet sent');
   });
 

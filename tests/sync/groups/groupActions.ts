@@ -103,8 +103,8 @@ export const groupActions = [
     const note = group && dice.pick(group.feed.notes);
     if (!note) return;
     const thread = group.thread(note.shareId);
-    thread.write('Amen');
-    start(thread.send('en'));
+    thread.box.write('Amen');
+    start(thread.box.send());
   }),
   act('(the leader removes a member)', 1, ({ circle, dice }) => {
     const { userId } = dice.pick(circle.people.slice(1))!;

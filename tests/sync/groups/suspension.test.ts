@@ -21,8 +21,8 @@ function story(name, tell, { hasOldApps = false } = {}) {
     await pass();
     const feedOf = (device) => circle.groupOn(device).feed.notes;
     const thread = circle.groupOn(member).thread(feedOf(member)[0].shareId);
-    thread.write('Amen');
-    await circle.clock.until(thread.send('en'));
+    thread.box.write('Amen');
+    await circle.clock.until(thread.box.send().then(circle.groupOn(member).queue.flush));
     await pass();
     const kept = async () => (await circle.people[1].request('GET', '/account/export')).replies;
     const cast = { circle, leader, tablet, member, other, id, pass, feedOf, kept };

@@ -7,20 +7,27 @@ import type {
   Group,
   GroupPlan,
   GroupPreview,
+  ListChanges,
+  ListQuery,
   NewReply,
+  OwnPrayer,
   OwnReply,
   Page,
+  Prayer,
   ReadMark,
   RememberedBlock,
   Reply,
   Report,
   Roster,
+  GroupWords,
 } from '@notebook/model';
 
 export interface SharePlace {
   groupId: string;
   shareId: string;
 }
+
+type PrayerMark = 'prayed' | 'answered' | 'confirmation';
 
 /** Sharing one's own note is not here: it waits in the sync queue, behind the note itself. */
 export interface GroupService {
@@ -47,11 +54,26 @@ export interface GroupService {
   feedChanges(groupId: string, cursor: string): Promise<FeedChanges>;
   markRead(groupId: string, marks: ReadMark[]): Promise<void>;
   removeNote(groupId: string, noteId: string, authorId: string): Promise<void>;
+  pin(groupId: string, shareId: string | null): Promise<void>;
 
-  replies(place: SharePlace, after: string | null): Promise<Page<Reply>>;
+  thread(place: SharePlace, query: ListQuery): Promise<ListChanges<Reply>>;
   ownReplies(after: string | null): Promise<Page<OwnReply>>;
   sendReply(place: SharePlace, replyId: string, reply: NewReply): Promise<void>;
+  editReply(place: SharePlace, replyId: string, reply: NewReply): Promise<void>;
+  setAmen(place: SharePlace, replyId: string, on: boolean): Promise<void>;
   deleteReply(place: SharePlace, replyId: string): Promise<void>;
+
+  prayers(groupId: string, query: ListQuery): Promise<ListChanges<Prayer>>;
+  ownPrayers(after: string | null): Promise<Page<OwnPrayer>>;
+  askForPrayer(groupId: string, prayerId: string, words: GroupWords): Promise<void>;
+  updatePrayer(
+    groupId: string,
+    prayerId: string,
+    updateId: string,
+    words: GroupWords,
+  ): Promise<void>;
+  markPrayer(groupId: string, prayerId: string, mark: PrayerMark, on: boolean): Promise<void>;
+  deletePrayer(groupId: string, prayerId: string): Promise<void>;
 
   setPlan(groupId: string, plan: GroupPlan | null): Promise<void>;
   followPlan(groupId: string, planId: string): Promise<void>;

@@ -12,14 +12,17 @@ export class RefusedError extends Error {
   readonly code: string;
   /** With `blocked-word`: the one to change. */
   readonly word?: string;
+  /** With `edited-since`: the reply's own. */
+  readonly revision?: number;
 
   constructor(
     readonly status: number,
-    { code, message, word }: ApiErrorBody & { word?: string },
+    { code, message, word, revision }: ApiErrorBody & { word?: string; revision?: number },
   ) {
     super(message);
     this.code = code;
     this.word = word;
+    this.revision = revision;
   }
 }
 

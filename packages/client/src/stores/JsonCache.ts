@@ -22,9 +22,12 @@ export class JsonCache {
     return parseJson<T>(stored) ?? null;
   }
 
-  async all<T>(prefix: string): Promise<T[]> {
-    const entries = await this.area.scan(this.prefix + prefix).catch(() => []);
-    return entries.flatMap(([, stored]) => parseJson<T>(stored) ?? []);
+  async entries<T>(): Promise<[key: string, value: T][]> {
+    const entries = await this.area.scan(this.prefix).catch(() => []);
+    return entries.flatMap(([key, stored]) => {
+      const value = parseJson<T>(stored);
+      return value ? [[key.slice(this.prefix.length), value] as [string, T]] : [];
+    });
   }
 
   /** A page at a time, so that a long feed does not hold up the screen. Damage reads as null. */

@@ -176,10 +176,10 @@ async function refusalOf(request: Promise<void>): Promise<Refusal | null> {
     return null;
   } catch (error) {
     if (!isFinal(error)) throw error;
-    return { status: error.status, code: error.code, message: error.message };
+    return { ...error, message: error.message };
   }
 }
 
-function isFinal(error: unknown): error is RefusedError {
+export function isFinal(error: unknown): error is RefusedError {
   return error instanceof RefusedError && error.status < 500 && ![401, 429].includes(error.status);
 }

@@ -24,8 +24,9 @@ export interface ExportSource {
   user: User | null;
   exportedAt: Timestamp;
   pagesOf(collection: ExportedCollection): Pages;
-  /** The user's own replies in groups, which only the server holds whole. */
+  /** The user's own replies and prayer requests, which only the server holds whole. */
   replies?: Pages<object>;
+  prayers?: Pages<object>;
 }
 
 /** The JSON text of a `NotebookExport`, a page at a time, so that nobody has to hold it whole. */
@@ -37,6 +38,7 @@ export async function* writeExport(source: ExportSource): AsyncGenerator<string>
     yield* writeList(collection, source.pagesOf(collection), ownerId);
   }
   if (source.replies) yield* writeList('replies', source.replies, ownerId);
+  if (source.prayers) yield* writeList('prayers', source.prayers, ownerId);
   yield '}\n';
 }
 

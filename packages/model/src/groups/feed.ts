@@ -12,6 +12,7 @@ type SharedFields =
   | 'title'
   | 'body'
   | 'language'
+  | 'asksQuestions'
   | 'psalmNumbering'
   | 'studyDate'
   | 'references'
@@ -30,7 +31,12 @@ export interface GroupNote extends SharedNote {
   /** Note ids are unique only within one account, so replies and links go by this. */
   shareId: string;
   sharedAt: Timestamp;
+  /** Answers are among them. */
   replyCount: number;
+  /** How many members have answered at least one of its questions. */
+  answeredBy: number;
+  /** Changes when a reply is added, is edited or gets an Amen. */
+  threadVersion: number;
   /** Rises with each reply, and orders one group's notes. Edits leave it alone. */
   activity: number;
   activeAt: Timestamp;
@@ -89,6 +95,7 @@ export function sharedNoteOf(note: Note, author: Person, speakers: string[]): Sh
     references: note.references.map(bareReference),
     dismissedReferences: note.dismissedReferences,
     ...(note.mainPassage && { mainPassage: bareReference(note.mainPassage) }),
+    ...(note.asksQuestions && { asksQuestions: true }),
     createdAt: note.createdAt,
     updatedAt: note.updatedAt,
   };

@@ -38,6 +38,10 @@ export interface Group {
   cursor: string;
   /** Changes whenever the member list may have. */
   rosterVersion: string;
+  /** Changes whenever the prayer requests may have. */
+  prayerVersion: string;
+  /** The post at the top of the feed. It may have left the group since. */
+  pinnedShareId: string | null;
 }
 
 export interface NewGroup {

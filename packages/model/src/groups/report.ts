@@ -8,6 +8,7 @@ export const reportDetailsLimit = 1000;
 export type ReportSubject = { groupId: string } & (
   | { kind: 'note'; shareId: string }
   | { kind: 'reply'; shareId: string; replyId: string }
+  | { kind: 'prayer'; prayerId: string }
   | { kind: 'member'; userId: string }
 );
 
@@ -18,10 +19,11 @@ function idFor(...kinds: ReportSubject['kind'][]) {
 }
 
 export const reportSchema = Joi.object<Report>({
-  kind: Joi.string().valid('note', 'reply', 'member').required(),
+  kind: Joi.string().valid('note', 'reply', 'prayer', 'member').required(),
   groupId: idSchema.required(),
   shareId: idFor('note', 'reply'),
   replyId: idFor('reply'),
+  prayerId: idFor('prayer'),
   userId: idFor('member'),
   reason: Joi.string()
     .valid(...reportReasons)

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
@@ -8,6 +9,7 @@ import { useWorkspace } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, useColorStyles, useWide } from '@/ui';
+import { returnToGroup } from './PostBar';
 
 /** The bar over a note. It leads back to the list on a phone, and hides the list on a tablet. */
 export const NoteHeader = observer(function NoteHeader({
@@ -15,13 +17,20 @@ export const NoteHeader = observer(function NoteHeader({
   children,
 }: PropsWithChildren<{ folded?: boolean }>): ReactNode {
   const { t } = useTranslation();
-  const { aside, device } = useWorkspace();
+  const { aside, device, posting } = useWorkspace();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { border } = useColorStyles();
   const collapsed = device.get('columnsCollapsed') && !aside.isOpen;
 
   function toggleColumns() {
     aside.close();
     device.set('columnsCollapsed', !collapsed);
+  }
+
+  function back() {
+    const groupId = posting.destinationOf(id);
+    if (groupId) returnToGroup(groupId);
+    else goBack();
   }
 
   return (
@@ -33,7 +42,7 @@ export const NoteHeader = observer(function NoteHeader({
           onPress={toggleColumns}
         />
       ) : (
-        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => goBack()} />
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={back} />
       )}
       {children}
     </View>

@@ -17,6 +17,7 @@ import { useFolded } from './head/useFolded';
 import { NoteAside } from './links/NoteAside';
 import { NoteToolbar } from './NoteToolbar';
 import { PhotoTools } from './photos/PhotoTools';
+import { PostBar } from './PostBar';
 import { ReadingView } from './reading/ReadingView';
 import { useReadingPlace } from './reading/useReadingPlace';
 import { Surface } from './surface';
@@ -102,6 +103,7 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
               onFind={find}
               onDelete={onDelete}
             />
+            <PostBar draft={draft} onDone={stopTyping} />
             <WritingView draft={draft} surface={surface} folded={folded} onShare={share} />
           </View>
           {!reading && <FindShortcut onFind={find} />}

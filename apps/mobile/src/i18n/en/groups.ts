@@ -79,9 +79,6 @@ export const groups = {
   },
   group: {
     sections: 'Sections of the group',
-    notes: 'Notes',
-    plan: 'Reading plan',
-    members: 'Members',
     leave: 'Leave group',
     leaveTitle: 'Leave “{{name}}”?',
     leaveWhy: 'Your notes and replies leave the group with you. Your notes stay in your notebook.',
@@ -133,7 +130,6 @@ export const groups = {
     write: 'Write a reply',
     hint: 'Reply…',
     send: 'Send reply',
-    kept: 'Your reply is kept here.',
     unsent: 'Your unsent reply',
     of: 'Reply from {{name}}',
     delete: 'Delete reply',
@@ -238,6 +234,7 @@ export const groups = {
   safety: {
     title: 'Community and safety',
     reportOf: {
+      prayer: 'Report this request',
       note: 'Report this note',
       reply: 'Report this reply',
       member: 'Report this person',
@@ -289,6 +286,11 @@ export const groups = {
     'too-many-friends': 'There are too many friends or open requests. Remove some first.',
     'quota-exceeded': 'Your account is full. Delete some notes to make room.',
     'too-many-replies': 'This note can take no more replies.',
+    'too-many-prayers':
+      'You have too many open requests here. Mark one as answered, or remove one.',
+    'too-many-updates': 'This request can take no more updates. Post a new one.',
+    'closed-to-replies': 'You can’t respond to this.',
+    'edited-since': 'You also edited it on another device. Send again to use this text instead.',
     'blocked-word': '“{{word}}” is not allowed in groups on this server. Change it and try again.',
     'taken-down':
       'Whoever runs this server took this note down. It stays in your notebook, and cannot be shared again.',

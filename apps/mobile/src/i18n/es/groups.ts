@@ -83,9 +83,6 @@ export const groups: Translation<typeof english> = {
   },
   group: {
     sections: 'Secciones del grupo',
-    notes: 'Notas',
-    plan: 'Plan de lectura',
-    members: 'Miembros',
     leave: 'Salir del grupo',
     leaveTitle: '¿Salir de «{{name}}»?',
     leaveWhy: 'Tus notas y respuestas salen del grupo contigo. Tus notas siguen en tu cuaderno.',
@@ -139,7 +136,6 @@ export const groups: Translation<typeof english> = {
     write: 'Escribe una respuesta',
     hint: 'Responder…',
     send: 'Enviar respuesta',
-    kept: 'Tu respuesta queda guardada aquí.',
     unsent: 'Tu respuesta sin enviar',
     of: 'Respuesta de {{name}}',
     delete: 'Eliminar respuesta',
@@ -247,6 +243,7 @@ export const groups: Translation<typeof english> = {
   safety: {
     title: 'Comunidad y seguridad',
     reportOf: {
+      prayer: 'Denunciar esta petición',
       note: 'Denunciar esta nota',
       reply: 'Denunciar esta respuesta',
       member: 'Denunciar a esta persona',
@@ -296,6 +293,12 @@ export const groups: Translation<typeof english> = {
     'too-many-friends': 'Hay demasiados amigos o solicitudes abiertas. Quita algunos primero.',
     'quota-exceeded': 'Tu cuenta está llena. Elimina algunas notas para liberar espacio.',
     'too-many-replies': 'Esta nota no admite más respuestas.',
+    'too-many-prayers':
+      'Tienes demasiadas peticiones abiertas aquí. Marca una como respondida o quita una.',
+    'too-many-updates': 'Esta petición no admite más novedades. Publica una nueva.',
+    'closed-to-replies': 'No es posible responder a esto.',
+    'edited-since':
+      'También lo editaste en otro dispositivo. Envíalo de nuevo para quedarte con este texto.',
     'blocked-word':
       '«{{word}}» no se permite en los grupos de este servidor. Cambia el texto e inténtalo de nuevo.',
     'taken-down':

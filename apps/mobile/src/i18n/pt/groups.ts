@@ -84,9 +84,6 @@ export const groups: Translation<typeof english> = {
   },
   group: {
     sections: 'Seções do grupo',
-    notes: 'Notas',
-    plan: 'Plano de leitura',
-    members: 'Membros',
     leave: 'Sair do grupo',
     leaveTitle: 'Sair de “{{name}}”?',
     leaveWhy: 'Suas notas e respostas saem do grupo com você. Suas notas continuam no seu caderno.',
@@ -140,7 +137,6 @@ export const groups: Translation<typeof english> = {
     write: 'Escreva uma resposta',
     hint: 'Responder…',
     send: 'Enviar resposta',
-    kept: 'Sua resposta fica guardada aqui.',
     unsent: 'Sua resposta não enviada',
     of: 'Resposta de {{name}}',
     delete: 'Excluir resposta',
@@ -250,6 +246,7 @@ export const groups: Translation<typeof english> = {
   safety: {
     title: 'Comunidade e segurança',
     reportOf: {
+      prayer: 'Denunciar este pedido',
       note: 'Denunciar esta nota',
       reply: 'Denunciar esta resposta',
       member: 'Denunciar esta pessoa',
@@ -300,6 +297,12 @@ export const groups: Translation<typeof english> = {
     'too-many-friends': 'Há amigos ou pedidos em aberto demais. Remova alguns primeiro.',
     'quota-exceeded': 'Sua conta está cheia. Exclua algumas notas para liberar espaço.',
     'too-many-replies': 'Esta nota não aceita mais respostas.',
+    'too-many-prayers':
+      'Você tem pedidos demais em aberto aqui. Marque um como respondido ou remova um.',
+    'too-many-updates': 'Este pedido não aceita mais atualizações. Publique um novo.',
+    'closed-to-replies': 'Não é possível responder a isto.',
+    'edited-since':
+      'Você também editou em outro aparelho. Envie de novo para ficar com este texto.',
     'blocked-word':
       '“{{word}}” não é permitido nos grupos deste servidor. Altere o texto e tente de novo.',
     'taken-down':

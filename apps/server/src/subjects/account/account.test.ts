@@ -42,6 +42,9 @@ describeAccounts('the account', (world) => {
     await user.post('/changes', { ops: [op] });
     const others = await share(group.member, group.id);
     await user.put(`${others.replies}/r1`, { body: 'Trace of a reply' });
+    await user.put(`${others.replies}/r1/amen`);
+    await user.put(`${group.path}/prayers/p1`, { body: 'Trace of a prayer' });
+    await user.put(`${group.path}/prayers/p1/prayed`);
     const report = { kind: 'note', groupId: group.id, reason: 'spam' };
     await group.member.post('/reports', { ...report, shareId: own.shareId });
     await user.post('/reports', { ...report, shareId: others.shareId });

@@ -10,8 +10,8 @@ import {
 } from '../auth';
 import { exportResponse, userResponse } from '../auth/responseSchemas';
 import type { Context } from '../../foundations/Context';
-import { ownReplies } from '../groups';
-import { exportedReplies } from '../groups/responseSchemas';
+import { ownWords } from '../groups';
+import { exportedWords } from '../groups/responseSchemas';
 import { BackgroundTasks, type Api } from '../../foundations/http';
 import { authorRenamed } from './communityChanges';
 import { deleteAccount } from './deleteAccount';
@@ -42,7 +42,7 @@ export function accountRoutes(api: Api, context: Context): void {
       config: { holdsBytes: 10_000_000 },
       schema: {
         summary: 'All personal data, as one JSON file',
-        reply: exportResponse.keys({ replies: exportedReplies }),
+        reply: exportResponse.keys(exportedWords),
       },
     },
     async ({ session: { userId } }, reply) => {
@@ -51,7 +51,7 @@ export function accountRoutes(api: Api, context: Context): void {
         user: await readUser(db, userId),
         exportedAt,
         pagesOf: (collection) => exportPages(context, userId, collection),
-        replies: ownReplies(db, userId),
+        ...ownWords(db, userId),
       });
       const name = exportFileName(exportedAt.slice(0, 10));
       return reply

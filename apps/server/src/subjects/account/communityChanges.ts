@@ -5,6 +5,7 @@ import { dropRequestsFrom } from '../friends/requestQueries';
 import { findSeat, lockGroup, seatsOf } from '../groups/access';
 import { announceChange } from '../groups/announceChange';
 import { endMembership } from '../groups/members/leaving';
+import { restampWords } from '../groups/members/restampWords';
 
 /** Call it before the user's row is deleted, which takes the remaining rows with it. */
 export async function removeFromCommunity(
@@ -20,16 +21,18 @@ export async function removeFromCommunity(
   }
 }
 
-/** Members' cached notes carry their author's name, so these are sent again. */
+/** Members' cached notes and replies carry their author's name, so these are sent again. */
 export async function authorRenamed(
   tx: Transaction,
   context: Context,
   userId: string,
 ): Promise<void> {
   for (const groupId of await groupIdsOfMember(tx, userId)) {
+    const seq = await announceChange(context, tx, groupId);
+    await restampWords(tx, groupId, userId, seq);
     await tx
       .updateTable('shares')
-      .set({ seq: await announceChange(context, tx, groupId) })
+      .set({ seq })
       .where('group_id', '=', groupId)
       .where('owner_id', '=', userId)
       .execute();

@@ -1,4 +1,4 @@
-import type { PsalmNumbering } from '@notebook/model';
+import type { Language, PsalmNumbering } from '@notebook/model';
 
 export interface GroupRow {
   id: string;
@@ -12,6 +12,9 @@ export interface GroupRow {
   seq: number;
   /** Counts those that may have changed the member list. */
   roster_seq: number;
+  /** The `seq` of the latest change to its prayer requests. */
+  prayer_seq: number;
+  pinned_share_id: string | null;
   created_at: string;
   /** Who must confirm the members after a restore. Until then the group shows nothing. */
   awaits: 'owner' | 'friends' | 'operator' | null;
@@ -53,6 +56,27 @@ export interface ShareRow {
   seq: number;
 }
 
+export interface WordsRow {
+  body: string;
+  language: Language;
+  psalm_numbering: PsalmNumbering | null;
+}
+
+export interface ReplyRow extends WordsRow {
+  share_id: string;
+  id: string;
+  group_id: string;
+  author_id: string;
+  /** An answer's `AskedQuestion`, as JSON. */
+  question: string | null;
+  revision: number;
+  created_at: string;
+  /** The group's `seq` when it was added. */
+  seq: number;
+  /** The group's `seq` when anything that members see of it last changed. */
+  changed_seq: number;
+}
+
 declare module '../../foundations/db/Tables' {
   interface Tables {
     groups: GroupRow;
@@ -62,16 +86,7 @@ declare module '../../foundations/db/Tables' {
     /** Names nobody. It tells devices which cached note to drop. */
     share_removals: { group_id: string; seq: number; share_id: string };
     share_reads: { share_id: string; group_id: string; user_id: string; seen: number; seq: number };
-    replies: {
-      share_id: string;
-      id: string;
-      group_id: string;
-      author_id: string;
-      body: string;
-      language: string;
-      psalm_numbering: PsalmNumbering | null;
-      seq: number;
-      created_at: string;
-    };
+    replies: ReplyRow;
+    amens: { share_id: string; reply_id: string; group_id: string; user_id: string };
   }
 }

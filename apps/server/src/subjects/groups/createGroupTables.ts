@@ -3,7 +3,7 @@ import type { Db } from '../../foundations/db';
 import { belongsTo, required } from '../../foundations/db/columns';
 
 /** Rows that a member made go with the membership, whatever ends it. */
-function ofMember(table: string, column: string) {
+export function ofMember(table: string, column: string) {
   return (builder: CreateTableBuilder<string, string>) =>
     builder
       .addColumn('group_id', 'text', required)

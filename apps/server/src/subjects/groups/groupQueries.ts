@@ -68,7 +68,9 @@ function groupOf(seat: Seat, memberCount: number): Group {
     plan: isInDoubt(seat) ? null : planOf(seat),
     followsPlan: seat.chapters_read !== null,
     awaits: awaitedBy(seat),
+    pinnedShareId: seat.pinned_share_id,
     cursor: writeCursor(seat),
+    prayerVersion: `${seat.epoch}.${seat.prayer_seq}`,
     rosterVersion: `${seat.epoch}.${seat.roster_seq}`,
   };
 }

@@ -9,6 +9,10 @@ import { groupRoutes } from './groupRoutes';
 import { addRosterVersion } from './members/addRosterVersion';
 import { memberRoutes } from './members/memberRoutes';
 import { planRoutes } from './plans/planRoutes';
+import { pinRoutes } from './feed/pinRoutes';
+import { addPrayers } from './prayers/addPrayers';
+import { prayerRoutes } from './prayers/prayerRoutes';
+import { addAnswers } from './replies/addAnswers';
 import { replyRoutes } from './replies/replyRoutes';
 import { groupIdsOf } from './shares/shareQueries';
 import { addSuspensions } from './suspension/addSuspensions';
@@ -23,13 +27,22 @@ export { eraseKeptShares } from './suspension/erasing';
 export const groups: Subject = {
   name: 'groups',
   order: 60,
-  migrations: [createGroupTables, addSuspensions, addRosterVersion, addPsalmNumbering],
+  migrations: [
+    createGroupTables,
+    addSuspensions,
+    addRosterVersion,
+    addPsalmNumbering,
+    addAnswers,
+    addPrayers,
+  ],
   routes(api, context) {
     for (const mount of [
       groupRoutes,
       memberRoutes,
       feedRoutes,
+      pinRoutes,
       replyRoutes,
+      prayerRoutes,
       planRoutes,
       suspensionRoutes,
     ]) {

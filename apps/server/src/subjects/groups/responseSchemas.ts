@@ -1,10 +1,11 @@
 import {
+  askedQuestionSchema,
   groupPlanSchema,
   languageSchema,
   psalmNumberingSchema,
   referenceSchema,
 } from '@notebook/model';
-import type { Group, GroupNote, GroupPreview, Person, Reply } from '@notebook/model';
+import type { Group, GroupNote, GroupPreview, Person, Prayer, Reply } from '@notebook/model';
 import Joi from 'joi';
 import {
   count,
@@ -33,7 +34,9 @@ export const groupResponse = Joi.object<Group, true>({
   plan: groupPlanSchema.allow(null).required(),
   followsPlan: flag,
   awaits: textOrNull.valid('you', 'owner', 'friend', 'operator'),
+  pinnedShareId: textOrNull,
   cursor: text,
+  prayerVersion: text,
   rosterVersion: text,
 });
 
@@ -74,7 +77,10 @@ const groupNote = Joi.object<GroupNote, true>({
   groupId: text,
   shareId: text,
   sharedAt: text,
+  asksQuestions: Joi.boolean(),
   replyCount: count,
+  answeredBy: count,
+  threadVersion: count,
   activity: count,
   activeAt: text,
   seen: count,
@@ -92,27 +98,57 @@ export const feedChangesResponse = Joi.object({
   more: flag,
 });
 
-const ownReply = Joi.object({
+function listChangesResponse(item: Joi.ObjectSchema) {
+  return Joi.object({
+    reset: flag,
+    items: listOf(item),
+    count,
+    ids: listOf(text).optional(),
+    cursor: text,
+    more: flag,
+  });
+}
+
+const words = {
   id: text,
-  groupId: text,
-  shareId: text,
   body: text,
   language: languageSchema.required(),
   psalmNumbering: psalmNumberingSchema,
   createdAt: text,
-});
+};
+const sentReply = { ...words, question: askedQuestionSchema, revision: count };
+const sentPrayer = { ...words, updates: listOf(Joi.object(words)), answeredAt: textOrNull };
+const ownReply = Joi.object({ ...sentReply, groupId: text, shareId: text });
+const ownPrayer = Joi.object({ ...sentPrayer, groupId: text });
 
 export const ownRepliesResponse = pageResponse(ownReply);
 
-export const exportedReplies = listOf(ownReply.keys({ ownerId: text }));
+export const ownPrayersResponse = pageResponse(ownPrayer);
 
-export const repliesResponse = pageResponse(
-  Joi.object<Reply, true>({
-    id: text,
+export const exportedWords = {
+  replies: listOf(ownReply.keys({ ownerId: text })),
+  prayers: listOf(ownPrayer.keys({ ownerId: text })),
+};
+
+const reply = Joi.object<Reply, true>({
+  ...sentReply,
+  author: personResponse,
+  position: count,
+  amenCount: count,
+  saidAmen: flag,
+});
+
+export const repliesResponse = pageResponse(reply);
+
+export const threadResponse = listChangesResponse(reply);
+
+export const prayersResponse = listChangesResponse(
+  Joi.object<Prayer, true>({
+    ...sentPrayer,
     author: personResponse,
-    body: text,
-    language: languageSchema.required(),
-    psalmNumbering: psalmNumberingSchema,
-    createdAt: text,
+    activity: count,
+    prayedCount: count,
+    prayed: flag,
+    suspended: flag,
   }),
 );

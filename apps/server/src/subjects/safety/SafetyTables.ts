@@ -4,9 +4,10 @@ export interface ReportRow {
   /** Null once the reporter has deleted their account. */
   reporter_id: string | null;
   reported_id: string;
-  kind: 'note' | 'reply' | 'member';
+  kind: 'note' | 'reply' | 'prayer' | 'member';
   group_id: string;
   share_id: string | null;
+  /** A reply's id, or a prayer request's. */
   reply_id: string | null;
   reason: string;
   details: string;

@@ -5,6 +5,7 @@ import type { Db } from '../../foundations/db';
 import { lockSeat, type Seat } from '../groups/access';
 import { groupNotesIn } from '../groups/feed/feedQueries';
 import { readRoster } from '../groups/members/readRoster';
+import { requirePrayer, updatesIn } from '../groups/prayers/prayerQueries';
 import { refusal } from '../groups/refusal';
 import { findReply } from '../groups/replies/replies';
 import type { ReportRow } from './SafetyTables';
@@ -41,11 +42,20 @@ async function evidenceOf(db: Db, seat: Seat, report: Report): Promise<Evidence 
     const member = (await readRoster(db, seat)).members.find(({ id }) => id === report.userId);
     return member && { reported_id: member.id, content: member.displayName };
   }
+  if (report.kind === 'prayer') {
+    const prayer = await requirePrayer(db, seat, report.prayerId);
+    const content = [prayer, ...updatesIn(prayer)].map(({ body }) => body).join('\n');
+    return { reported_id: prayer.author_id, content, reply_id: prayer.id };
+  }
   const share_id = report.shareId;
   if (report.kind === 'reply') {
     const reply = await findReply(db, seat, report);
-    const reply_id = report.replyId;
-    return reply && { reported_id: reply.author_id, content: reply.body, share_id, reply_id };
+    if (!reply) return undefined;
+    // The question's wording is the writer's too: their device sent it.
+    const content = reply.question
+      ? `${JSON.parse(reply.question).text}\n${reply.body}`
+      : reply.body;
+    return { reported_id: reply.author_id, content, share_id, reply_id: report.replyId };
   }
   const [note] = await groupNotesIn(db, seat.user_id, [share_id]);
   if (note?.groupId !== seat.id) return undefined;

@@ -1,8 +1,17 @@
+import type { ListQuery } from '@notebook/model';
 import type { GroupService, SharePlace } from '../../ports';
 import { path, type HttpApi } from './HttpApi';
 
 function repliesPath({ groupId, shareId }: SharePlace, ...rest: string[]): string {
   return path('groups', groupId, 'shares', shareId, 'replies', ...rest);
+}
+
+function prayersPath(groupId: string, ...rest: string[]): string {
+  return path('groups', groupId, 'prayers', ...rest);
+}
+
+function since({ after, ids }: ListQuery) {
+  return { query: { after, ids: ids?.toString() } };
 }
 
 export function httpGroupService(api: HttpApi): GroupService {
@@ -28,10 +37,27 @@ export function httpGroupService(api: HttpApi): GroupService {
     markRead: (id, marks) => api.request('POST', path('groups', id, 'reads'), { body: { marks } }),
     removeNote: (id, noteId, authorId) =>
       api.request('DELETE', path('groups', id, 'notes', noteId), { query: { authorId } }),
-    replies: (place, after) => api.request('GET', repliesPath(place), { query: { after } }),
+    pin: (id, shareId) =>
+      api.request(shareId ? 'PUT' : 'DELETE', path('groups', id, 'pin'), {
+        body: shareId ? { shareId } : undefined,
+      }),
+    thread: ({ groupId, shareId }, query) =>
+      api.request('GET', path('groups', groupId, 'shares', shareId, 'thread'), since(query)),
     ownReplies: (after) => api.request('GET', '/replies', { query: { after } }),
     sendReply: (place, replyId, body) => api.request('PUT', repliesPath(place, replyId), { body }),
     deleteReply: (place, replyId) => api.request('DELETE', repliesPath(place, replyId)),
+    editReply: (place, replyId, body) =>
+      api.request('PATCH', repliesPath(place, replyId), { body }),
+    setAmen: (place, replyId, on) =>
+      api.request(on ? 'PUT' : 'DELETE', repliesPath(place, replyId, 'amen')),
+    prayers: (id, query) => api.request('GET', prayersPath(id), since(query)),
+    ownPrayers: (after) => api.request('GET', '/prayers', { query: { after } }),
+    askForPrayer: (id, prayerId, body) => api.request('PUT', prayersPath(id, prayerId), { body }),
+    updatePrayer: (id, prayerId, updateId, body) =>
+      api.request('PUT', prayersPath(id, prayerId, 'updates', updateId), { body }),
+    markPrayer: (id, prayerId, mark, on) =>
+      api.request(on ? 'PUT' : 'DELETE', prayersPath(id, prayerId, mark)),
+    deletePrayer: (id, prayerId) => api.request('DELETE', prayersPath(id, prayerId)),
     setPlan: (id, plan) =>
       api.request(plan ? 'PUT' : 'DELETE', path('groups', id, 'plan'), {
         body: plan ?? undefined,

@@ -1,7 +1,7 @@
 import { calendarDateOf, exportFileName, timestampOf, userOf, writeExport } from '@notebook/model';
 import type { ExportedCollection, User } from '@notebook/model';
 import type { Workspace } from '../../workspace';
-import { sentReplies } from '../groups/sentReplies';
+import { sentWords } from '../groups/sentWords';
 import { lacksNotes } from '../transfer/lacksNotes';
 
 export interface ExportFile {
@@ -34,10 +34,10 @@ export async function exportNotebook(
     }
   }
 
-  const replies = await sentReplies(community.link);
+  const sent = await sentWords(community.link);
   const now = ports.clock.now();
   const parts: string[] = [];
   const source = { user: user && userOf(user, preferences.values), exportedAt: timestampOf(now) };
-  for await (const part of writeExport({ ...source, pagesOf, replies })) parts.push(part);
+  for await (const part of writeExport({ ...source, ...sent, pagesOf })) parts.push(part);
   return { name: exportFileName(calendarDateOf(now)), parts, isPartial };
 }

@@ -65,6 +65,8 @@ export class CommunityCommands {
   removeNote = ({ groupId, id, author }: GroupNote) =>
     this.run((s) => s.removeNote(groupId, id, author.id));
 
+  pin = (id: string, shareId: string | null) => this.run((s) => s.pin(id, shareId));
+
   setPlan = (id: string, plan: GroupPlan | null) => this.run((s) => s.setPlan(id, plan));
   leavePlan = (id: string) => this.run((s) => s.unfollowPlan(id));
 

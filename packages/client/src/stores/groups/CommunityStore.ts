@@ -1,4 +1,4 @@
-import { namesakesAmong } from '@notebook/model';
+import { namesakesAmong, numberingOf } from '@notebook/model';
 import type { Community, Friend, Group, GroupNote, Note } from '@notebook/model';
 import {
   computed,
@@ -15,6 +15,7 @@ import { JsonCache } from '../JsonCache';
 import { GroupLink, ignoreServiceError } from './GroupLink';
 import { GroupStore } from './group/GroupStore';
 import { noteOfReply } from './noteOfReply';
+import type { RefusedWords } from './talk/ActQueue';
 
 export type Availability = 'ready' | 'needs-account' | 'needs-server';
 
@@ -104,9 +105,9 @@ export class CommunityStore {
   get waiting(): { groups: number; friends: number } {
     const { invitations = [], incoming = [] } = this.overview ?? {};
     const waiting = { groups: invitations.length, friends: incoming.length };
-    for (const { details, feed } of this.stores.values()) {
+    for (const { details, unreadCount } of this.stores.values()) {
       waiting[details.kind === 'group' ? 'groups' : 'friends'] +=
-        feed.unreadCount + (details.awaits === 'you' ? 1 : 0);
+        unreadCount + (details.awaits === 'you' ? 1 : 0);
     }
     return waiting;
   }
@@ -120,6 +121,15 @@ export class CommunityStore {
     await this.whenLoaded;
     const all = await Promise.all([...this.stores.values()].map((group) => this.repliesIn(group)));
     return all.flat();
+  }
+
+  /** Words that a group refused become a private note. Returns its id. */
+  keepAsNote(group: GroupStore, act: RefusedWords): string {
+    const { replica, ports } = this.owner;
+    const note = noteOfReply({ ...act.words, id: ports.newId() }, this.owner);
+    replica.save('notes', note);
+    void group.queue.discard(act, replica.isStored());
+    return note.id;
   }
 
   /** Resolves once the list of groups and friends is fresh. Feeds follow in the background. */
@@ -138,6 +148,7 @@ export class CommunityStore {
   readonly catchUpFeeds = coalesce(async () => {
     for (const group of [...this.stores.values()]) {
       await group.whenLoaded;
+      await group.queue.flush();
       if (group.isBehind && !this.cache.isClosed) await group.catchUp();
     }
   });
@@ -190,6 +201,10 @@ export class CommunityStore {
       link: this.link,
       cache: this.cache.section(groupId),
       ports: this.owner.ports,
+      wordsOf: (body: string) => {
+        const { language, values } = this.owner.preferences;
+        return { body, language, ...numberingOf(values) };
+      },
       onAccessEnded: () => this.forget(groupId),
     };
   }

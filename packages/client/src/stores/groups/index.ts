@@ -1,5 +1,10 @@
 export * from './CommunityStore';
 export * from './createGroupStores';
 export type { GroupStore } from './group/GroupStore';
-export type { Thread } from './group/Thread';
+export type { UnsentPost } from './PostingStore';
+export type { RefusedWords } from './talk/ActQueue';
+export * from './talk/Study';
+export type { Shown } from './talk/TalkSource';
+export type { Thread } from './talk/Thread';
+export type { WordsBox } from './talk/WordsBox';
 export type { ShareState } from './SharingStore';

@@ -1,10 +1,18 @@
-import { calendarDateOf, noteSchema, numberingOf, timestampOf, type Note } from '@notebook/model';
+import {
+  calendarDateOf,
+  cleanText,
+  noteLimits,
+  noteSchema,
+  numberingOf,
+  timestampOf,
+  type Note,
+} from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { ReplyDraft } from './group/Thread';
+import type { ReplyDraft } from './talk/WordsBox';
 
 /** A reply that cannot be sent lives on as a private note. Keeping it twice makes one note. */
 export function noteOfReply(
-  { id, body }: ReplyDraft,
+  { id, body, question }: ReplyDraft,
   { ports, preferences }: Pick<WorkspaceCore, 'ports' | 'preferences'>,
 ): Note {
   const now = ports.clock.now();
@@ -15,5 +23,6 @@ export function noteOfReply(
     ...numberingOf(preferences.values),
     ...dates,
   });
-  return { ...blank.value, body };
+  const title = cleanText(question?.text.slice(0, noteLimits.title) ?? '');
+  return { ...blank.value, title, body };
 }

@@ -14,7 +14,7 @@ async function memberWithDraft() {
   const { shareId } = await share(group.owner, group.id);
   const before = await openMember(group.member);
   await expect.poll(() => before.community.find(group.id)?.feed.isWhole).toBe(true);
-  before.community.find(group.id).thread(shareId).write('Half a thought');
+  before.community.find(group.id).thread(shareId).box.write('Half a thought');
   await before.close();
   return { ...group, shareId, device: await openMember(group.member, { storage: before.storage }) };
 }
@@ -28,8 +28,8 @@ test('a reply being written makes signing out risky, and is exported, until it i
   expect(JSON.parse(parts.join('')).notes).toMatchObject([{ body: 'Half a thought' }]);
 
   const thread = device.community.find(id).thread(shareId);
-  await expect.poll(() => thread.draft).not.toBeNull();
-  await thread.send('en');
+  await expect.poll(() => thread.box.text).not.toBe('');
+  await thread.box.send();
   await expect.poll(() => check.run()).toBe(true);
 });
 

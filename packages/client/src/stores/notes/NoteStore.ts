@@ -97,7 +97,7 @@ export class NoteStore {
     this.opened.get(id)?.flush();
     const note = replica.get('notes', id);
     if (!note) return undefined;
-    const { conflicts: _conflicts, ...content } = note;
+    const { conflicts: _conflicts, answerTo: _answerTo, ...content } = note;
     const { id: newId, studyDate, pinned, sharedGroupIds, createdAt } = this.blank(ports.newId());
     const title = titled(note.title);
     const own = { id: newId, studyDate, pinned, sharedGroupIds, createdAt };

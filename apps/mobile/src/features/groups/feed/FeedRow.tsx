@@ -22,14 +22,20 @@ export const FeedRow = observer(function FeedRow({
   query,
 }: FeedRowProps): ReactNode {
   const { t } = useTranslation();
-  const { landing, sharing, userId } = useWorkspace();
+  const { community, landing, sharing, userId } = useWorkspace();
   const isLeaving =
     note.author.id === userId && sharing.audienceOf(note.id).get(note.groupId) === 'unsharing';
   const path = `/groups/${note.groupId}/notes/${note.shareId}`;
+  const group = community.find(note.groupId)?.details;
   const facts = [
+    group?.pinnedShareId === note.shareId && t('study.post.pinned'),
+    note.answeredBy > 0 &&
+      t('study.answered', { count: note.answeredBy, total: group?.memberCount }),
     useNames().ofAuthor(note.author),
     useDateFormats().near(calendarDateOf(new Date(note.activeAt))),
-    note.replyCount > 0 && t('groups.replies.count', { count: note.replyCount }),
+    !note.answeredBy &&
+      note.replyCount > 0 &&
+      t('groups.replies.count', { count: note.replyCount }),
   ];
   const news = t(note.seen === 0 ? 'groups.feed.new' : 'groups.feed.newReplies');
   return (

@@ -33,7 +33,7 @@ export const OwnNotesSheet = observer(function OwnNotesSheet({
 
   function writeFirstNote() {
     onClose();
-    goTo(`/notes/${workspace.notes.create()}`);
+    goTo(`/notes/${workspace.posting.begin(groupId)}`);
   }
 
   const footer = <Button label={t('common.done')} onPress={onClose} />;

@@ -12,6 +12,7 @@ import { Button, centeredColumn, IconButton, Screen, Tabs, Text } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { FeedList } from '../feed/FeedList';
 import { PlanSection } from '../plan/PlanSection';
+import { PrayerSection } from '../prayer/PrayerSection';
 import { UnconfirmedGroup } from '../suspension/UnconfirmedGroup';
 import { FriendMenu } from './FriendMenu';
 import { GroupMenu } from './GroupMenu';
@@ -19,7 +20,7 @@ import { InviteSheet } from './InviteSheet';
 import { MemberList } from './MemberList';
 import { WithGroup } from './WithGroup';
 
-const sections = ['notes', 'plan', 'members'] as const;
+const sections = ['notes', 'prayer', 'plan', 'members'] as const;
 
 export function GroupScreen(): ReactNode {
   return <WithGroup>{(group) => <Group key={group.id} group={group} />}</WithGroup>;
@@ -53,7 +54,7 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
           section && (
             <Tabs
               label={t('groups.group.sections')}
-              options={sections.map((value) => ({ value, label: t(`groups.group.${value}`) }))}
+              options={sections.map((value) => ({ value, label: t(`study.tabs.${value}`) }))}
               value={section}
               onChange={(value) => router.setParams({ tab: value })}
             />
@@ -63,6 +64,7 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
       </View>
       {section === null && <UnconfirmedGroup group={group} />}
       {section === 'notes' && <FeedList group={group} onInvite={invite} />}
+      {section === 'prayer' && <PrayerSection group={group} />}
       {section === 'plan' && <PlanSection group={group} />}
       {section === 'members' && (
         <MemberList

@@ -16,10 +16,13 @@ export const GroupRow = observer(function GroupRow({ group }: { group: GroupStor
   const names = useNames();
   const { id, kind, memberCount, ownerId, awaits } = group.details;
   const [latest] = group.feed.notes;
-  const { unreadCount } = group.feed;
+  const [prayer] = group.prayers.open;
+  const { unreadCount } = group;
 
   function news() {
     if (awaits) return t(`suspension.group.row.${awaits === 'you' ? 'you' : 'other'}`);
+    if (prayer && prayer.activity > (latest?.activity ?? 0))
+      return `${names.ofAuthor(prayer.author)}: ${t('study.prayer.request')}`;
     if (!latest) return t('groups.feed.emptyTitle');
     return `${names.ofAuthor(latest.author)}: ${latest.title || t('common.untitled')}`;
   }

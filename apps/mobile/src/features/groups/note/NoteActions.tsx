@@ -1,11 +1,13 @@
 import type { GroupStore } from '@notebook/client';
-import type { GroupNote } from '@notebook/model';
+import { questionsIn, type GroupNote } from '@notebook/model';
 import { router } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Pin from 'lucide-react-native/icons/pin';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { photoProblem } from '@/components/photos';
@@ -13,6 +15,7 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, useToast } from '@/ui';
 import { photoSourceOf } from '../photoSourceOf';
 import { PersonMenu } from '../safety/PersonMenu';
+import { useCommand } from '../useCommand';
 
 interface NoteActionsProps {
   group: GroupStore;
@@ -24,10 +27,13 @@ export const NoteActions = observer(function NoteActions({
   note,
 }: NoteActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { communityCommands, photos, sharing, userId } = useWorkspace();
+  const { communityCommands, notes, photos, sharing, userId } = useWorkspace();
   const toast = useToast();
   const { groupId, shareId } = note;
   const isOwn = note.author.id === userId;
+  const { run } = useCommand('toast');
+  const isPinned = group.details.pinnedShareId === shareId;
+  const canAsk = useMemo(() => isOwn && questionsIn(note.body).length > 0, [isOwn, note.body]);
 
   const [isCopying, setCopying] = useState(false);
 
@@ -69,6 +75,16 @@ export const NoteActions = observer(function NoteActions({
         label={t('common.more')}
         items={(confirm) => [
           main,
+          group.isOwner && {
+            label: t(isPinned ? 'study.post.unpin' : 'study.post.pin'),
+            icon: Pin,
+            onPress: () => run(() => communityCommands.pin(groupId, isPinned ? null : shareId)),
+          },
+          canAsk && {
+            label: t(note.asksQuestions ? 'study.questions.stop' : 'study.questions.start'),
+            icon: ListOrdered,
+            onPress: () => notes.fileAll([note.id], () => ({ asksQuestions: !note.asksQuestions })),
+          },
           (isOwn || group.isOwner) && {
             label: removal.label,
             icon: EyeOff,

@@ -43,11 +43,13 @@ export const NoteGone = observer(function NoteGone({ group, thread }: NoteGonePr
         ) : (
           <NotLoaded />
         )}
-        {thread.draft && (
+        {thread.drafts.length > 0 && (
           <Section title={t('groups.replies.unsent')}>
-            <Text selectable style={{ padding: 16 }}>
-              {thread.draft.body}
-            </Text>
+            {thread.drafts.map(([slot, { body }]) => (
+              <Text key={slot} selectable style={{ padding: 16 }}>
+                {body}
+              </Text>
+            ))}
           </Section>
         )}
       </ScreenContent>

@@ -1,14 +1,25 @@
-import type { GroupStore } from '@notebook/client';
+import { Study, type GroupStore } from '@notebook/client';
 import type { GroupNote } from '@notebook/model';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useWorkspace } from '@/components/client';
 import { ShownMatches } from '@/components/FormattedText';
 import { DetailHeader } from '@/components/layout/DetailHeader';
-import { AboveKeyboard, centeredColumn, Divider, Screen } from '@/ui';
+import {
+  AboveKeyboard,
+  afterPaint,
+  centeredColumn,
+  Divider,
+  Screen,
+  useColors,
+  usePageInsets,
+} from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { WithGroup } from '../group/WithGroup';
+import { InViewPage } from '../talk/InView';
+import { Questions } from '../talk/Questions';
 import { NoteActions } from './NoteActions';
 import { NoteGone } from './NoteGone';
 import { Replies } from './Replies';
@@ -33,43 +44,61 @@ const NoteOrGone = observer(function NoteOrGone({
   return <SharedNote key={shareId} group={group} note={note} />;
 });
 
-function SharedNote({ group, note }: { group: GroupStore; note: GroupNote }): ReactNode {
+const SharedNote = observer(function SharedNote({
+  group,
+  note,
+}: {
+  group: GroupStore;
+  note: GroupNote;
+}): ReactNode {
+  const workspace = useWorkspace();
+  const colors = useColors();
+  const { bottom } = usePageInsets();
   const page = useRef<ScrollView>(null);
   const { shown, text, bar } = useMatches(note, page);
   const parent = `/groups/${group.id}`;
   const thread = group.thread(note.shareId);
+  const study = useMemo(() => new Study(thread, workspace), [thread, workspace]);
   useFocusEffect(useCallback(() => void group.markRead([note]), [group, note]));
+  // Beside questions the general box goes to the page's end, where nobody takes it for an answer's.
+  const asks = study.topics.some(({ start }) => start !== undefined);
+  const composer = (
+    <ReplyComposer thread={thread} onSent={() => afterPaint(() => page.current?.scrollToEnd())} />
+  );
   return (
-    <Screen ground="surface">
+    <Screen ground={asks ? 'background' : 'surface'}>
       <AboveKeyboard style={styles.fill}>
         <DetailHeader parent={parent} onBack={() => router.dismissTo(parent)}>
           <NoteActions group={group} note={note} />
         </DetailHeader>
-        <View style={centeredColumn}>
+        <InViewPage page={page}>
           <ConnectionBanner />
-        </View>
-        <ScrollView
-          ref={page}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[centeredColumn, styles.page]}
-        >
           <View ref={text} collapsable={false}>
-            <ShownMatches value={shown}>
-              <SharedNoteText note={note} />
-            </ShownMatches>
+            <Questions group={group} study={study}>
+              <ShownMatches value={shown}>
+                <SharedNoteText
+                  note={note}
+                  memberCount={asks ? group.details.memberCount : undefined}
+                />
+              </ShownMatches>
+            </Questions>
           </View>
           <Divider />
-          <Replies group={group} note={note} thread={thread} />
-        </ScrollView>
+          <Replies group={group} study={study} />
+          {asks && <View style={{ paddingBottom: bottom }}>{composer}</View>}
+        </InViewPage>
         {bar}
-        <ReplyComposer thread={thread} onSent={() => page.current?.scrollToEnd()} />
+        {!asks && (
+          <View style={[styles.dock, { borderColor: colors.line, paddingBottom: bottom + 8 }]}>
+            <View style={centeredColumn}>{composer}</View>
+          </View>
+        )}
       </AboveKeyboard>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { gap: 16, paddingTop: 4, paddingBottom: 24 },
+  dock: { borderTopWidth: 1, paddingTop: 8 },
 });

@@ -1,50 +1,48 @@
 import { noteReferences, referenceKey, type GroupNote } from '@notebook/model';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Mic from 'lucide-react-native/icons/mic';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, useNames } from '@/components/community';
+import { View } from 'react-native';
+import { useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { FormattedText } from '@/components/FormattedText';
 import { ReferenceChip } from '@/components/references/ReferenceChip';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Chip, ChipRow, Divider, Icon, Text, type IconSource } from '@/ui';
+import { Chip, ChipRow, Divider, Text } from '@/ui';
 import { photoSourceOf } from '../photoSourceOf';
 
 const chipsShown = 6;
 
 export const SharedNoteText = observer(function SharedNoteText({
   note,
+  memberCount,
 }: {
   note: GroupNote;
+  /** How many could answer, for a post that asks questions. */
+  memberCount?: number;
 }): ReactNode {
   const { t } = useTranslation();
   const names = useNames();
   const dates = useDateFormats();
   const references = useMemo(() => noteReferences(note), [note]);
   const [unfolded, setUnfolded] = useState(false);
-  const shown = unfolded ? references : references.slice(0, chipsShown);
+  const shown = unfolded ? references : references.slice(0, memberCount ? 1 : chipsShown);
   const folded = references.length - shown.length;
+  const facts = [
+    names.ofAuthor(note.author),
+    names.ofGroup(note.groupId),
+    dates.near(note.studyDate),
+    ...note.speakers,
+  ];
+  if (memberCount === undefined) facts.push(t('groups.note.readOnly'));
   return (
-    <View style={styles.note}>
+    <View style={{ gap: 6 }}>
       <Text role="heading" selectable variant="display">
         {note.title || t('common.untitled')}
       </Text>
-      <View style={styles.author}>
-        <Avatar name={note.author.displayName} />
-        <View style={styles.words}>
-          <Text variant="label">{names.ofAuthor(note.author)}</Text>
-          <Text variant="caption" color="muted">
-            {`${names.ofGroup(note.groupId)} · ${t('groups.note.readOnly')}`}
-          </Text>
-        </View>
-      </View>
-      <View style={styles.facts}>
-        <Fact icon={Calendar} text={dates.full(note.studyDate)} />
-        {note.speakers.length > 0 && <Fact icon={Mic} text={note.speakers.join(', ')} />}
-      </View>
-      {references.length > 0 && (
+      <Text variant="small" color="muted">
+        {facts.join(' · ')}
+      </Text>
+      {(references.length > 0 || memberCount !== undefined) && (
         <ChipRow>
           {shown.map((reference) => (
             <ReferenceChip key={referenceKey(reference)} reference={reference} />
@@ -56,11 +54,18 @@ export const SharedNoteText = observer(function SharedNoteText({
               onPress={() => setUnfolded(true)}
             />
           )}
+          {memberCount !== undefined && (
+            <Text variant="small" color="muted">
+              {note.answeredBy > 0
+                ? t('study.answered', { count: note.answeredBy, total: memberCount })
+                : t('study.unanswered')}
+            </Text>
+          )}
         </ChipRow>
       )}
       {note.body.trim() !== '' && (
         <>
-          <Divider />
+          {memberCount === undefined && <Divider />}
           <FormattedText
             text={note.body}
             photosFrom={photoSourceOf(note)}
@@ -75,23 +80,4 @@ export const SharedNoteText = observer(function SharedNoteText({
       )}
     </View>
   );
-});
-
-function Fact({ icon, text }: { icon: IconSource; text: string }): ReactNode {
-  return (
-    <View style={styles.fact}>
-      <Icon icon={icon} size={15} color="muted" />
-      <Text variant="chip" color="muted" style={styles.words}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  note: { gap: 12 },
-  author: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  words: { flexShrink: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4 },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

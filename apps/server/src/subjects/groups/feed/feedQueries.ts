@@ -47,6 +47,12 @@ function notesFor(db: Db, readerId: Operand<string>) {
     .select(['shares.id', 'shares.group_id', 'shares.owner_id', 'speakers', 'shared_at'])
     .select(['shared_seq', 'documents.body', 'display_name', 'share_reads.seen'])
     .select(ofReplies(sql<number>`count(*)`).as('reply_count'))
+    .select(
+      ofReplies(sql<number>`count(distinct replies.author_id)`)
+        .where('question', 'is not', null)
+        .as('answered_by'),
+    )
+    .select(ofReplies(sql<number>`max(replies.changed_seq)`).as('thread_seq'))
     .select(ofReplies(sql<number>`max(replies.seq)`).as('replied_seq'))
     .select(ofReplies(sql<string>`max(replies.created_at)`).as('replied_at'));
 }
@@ -71,6 +77,8 @@ export async function groupNotesIn(
       shareId: row.id,
       sharedAt: row.shared_at,
       replyCount: row.reply_count ?? 0,
+      answeredBy: row.answered_by ?? 0,
+      threadVersion: row.thread_seq ?? 0,
       activity: row.replied_seq ?? row.shared_seq,
       activeAt: row.replied_at ?? row.shared_at,
       seen: row.seen ?? (row.owner_id === readerId ? row.shared_seq : 0),

@@ -84,7 +84,14 @@ async function insertGroup(
 ) {
   await tx
     .insertInto('groups')
-    .values({ ...fields, plan: null, seq: 0, roster_seq: 0, created_at: timestampOf(clock.now()) })
+    .values({
+      ...fields,
+      plan: null,
+      seq: 0,
+      roster_seq: 0,
+      prayer_seq: 0,
+      created_at: timestampOf(clock.now()),
+    })
     .execute();
 }
 

@@ -6,6 +6,7 @@ import { announceChange, memberIdsOf, type Live } from '../announceChange';
 import { inviteesOf } from './invitations';
 import { unusedGroupCode } from './joining';
 import { refusal } from '../refusal';
+import { restampWords } from './restampWords';
 import { lockAuthors, removeShares, touchUnshared } from '../shares/shareRemoval';
 
 export function deleteOwnGroup(context: Context, groupId: string, userId: string): Promise<void> {
@@ -54,7 +55,7 @@ interface Departure {
   accountEnds?: boolean;
 }
 
-/** The caller holds the group's lock. The leaver's notes and replies go with them. */
+/** The caller holds the group's lock. The leaver's notes, replies and prayer requests go with them. */
 export async function endMembership(
   context: Live,
   tx: Transaction,
@@ -75,7 +76,7 @@ export async function endMembership(
   // Stamped with the number that `announceChange` is about to reach, once the leaver cannot hear it.
   const seq = seat.seq + 1;
   const removed = await removeShares(tx, groupId, seq, { owner_id: userId });
-  await restampRepliedTo(tx, seat, seq);
+  await restampWords(tx, groupId, userId, seq);
   await tx
     .deleteFrom('memberships')
     .where('group_id', '=', groupId)
@@ -91,13 +92,4 @@ export async function endMembership(
   const noteIds = removed.map((share) => share.note_id);
   await touchNotes(context, tx, userId, noteIds);
   context.live.publish(tx, [userId], { type: 'social' });
-}
-
-async function restampRepliedTo(tx: Transaction, seat: Seat, seq: number) {
-  const repliedTo = tx
-    .selectFrom('replies')
-    .select('share_id')
-    .where('group_id', '=', seat.id)
-    .where('author_id', '=', seat.user_id);
-  await tx.updateTable('shares').set({ seq }).where('id', 'in', repliedTo).execute();
 }

@@ -1,9 +1,11 @@
-import type { Language, OwnReply, Page } from '@notebook/model';
+import type { ExportSource, OwnReply, Page } from '@notebook/model';
 import Joi from 'joi';
 import { sql } from 'kysely';
 import type { Db } from '../../../foundations/db';
 import { pageOf, readPosition, type PageQuery } from '../../../foundations/http';
 import { groupsJoinedBy } from '../feed/feedQueries';
+import { listOwnPrayers } from '../prayers/prayerQueries';
+import { sentReplyIn } from './storedWords';
 
 /** All that someone has replied, by group. Hidden replies are theirs too. */
 export async function listOwnReplies(
@@ -27,33 +29,45 @@ export async function listOwnReplies(
   const { items, next } = pageOf(rows, limit, (row) => [row.group_id, row.seq]);
   return {
     items: items.map((row) => ({
-      id: row.id,
+      ...sentReplyIn(row),
       groupId: row.group_id,
       shareId: row.share_id,
-      body: row.body,
-      language: row.language as Language,
-      psalmNumbering: row.psalm_numbering ?? undefined,
-      createdAt: row.created_at,
     })),
     next,
   };
 }
 
-export async function* ownReplies(db: Db, userId: string): AsyncGenerator<OwnReply[]> {
+/** For their export. */
+export function ownWords(db: Db, userId: string): Pick<ExportSource, 'replies' | 'prayers'> {
+  return {
+    replies: allPages((query) => listOwnReplies(db, userId, query)),
+    prayers: allPages((query) => listOwnPrayers(db, userId, query)),
+  };
+}
+
+/** What someone's replies and prayer requests take of their quota. */
+export async function replyBytesOf(db: Db, userId: string): Promise<number> {
+  const bytesIn = async (table: 'replies' | 'prayers', extra: 'question' | 'updates') => {
+    const { bytes } = await db
+      .selectFrom(table)
+      .select(
+        sql<
+          number | null
+        >`sum(octet_length(body) + coalesce(octet_length(${sql.ref(extra)}), 0))`.as('bytes'),
+      )
+      .where('group_id', 'in', groupsJoinedBy(db, userId))
+      .where('author_id', '=', userId)
+      .executeTakeFirstOrThrow();
+    return bytes ?? 0;
+  };
+  return (await bytesIn('replies', 'question')) + (await bytesIn('prayers', 'updates'));
+}
+
+async function* allPages<T>(list: (query: PageQuery) => Promise<Page<T>>) {
   let after: string | undefined;
   do {
-    const page = await listOwnReplies(db, userId, { after, limit: 200 });
+    const page = await list({ after, limit: 200 });
     yield page.items;
     after = page.next ?? undefined;
   } while (after);
-}
-
-export async function replyBytesOf(db: Db, userId: string): Promise<number> {
-  const { bytes } = await db
-    .selectFrom('replies')
-    .select(sql<number | null>`sum(octet_length(body))`.as('bytes'))
-    .where('group_id', 'in', groupsJoinedBy(db, userId))
-    .where('author_id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return bytes ?? 0;
 }

@@ -1,57 +1,23 @@
-import { replyLimits, timestampOf } from '@notebook/model';
-import type { Language, NewReply, Page, Reply } from '@notebook/model';
-import Joi from 'joi';
+import { replyLimits, timestampOf, type NewReply } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import type { Db, Transaction } from '../../../foundations/db';
-import { pageOf, readPosition, type PageQuery } from '../../../foundations/http';
-import { documentBytesOf, quotaOf } from '../../documents';
-import { blockedBy } from '../../relations/blockQueries';
 import type { Seat } from '../access';
-import { announceChange } from '../announceChange';
-import { sharesFor } from '../feed/feedQueries';
+import { announcePost, type Live } from '../announceChange';
 import { markRead } from '../feed/readMarks';
+import type { ReplyRow } from '../GroupTables';
 import { refusal } from '../refusal';
-import { replyBytesOf } from './ownReplies';
+import { admitWords, requireWelcome } from './admitWords';
+import { requireShare } from './replyQueries';
+import { wordsRowOf } from './storedWords';
+
+// The caller of each holds the group's lock, and each can be repeated.
 
 export interface ReplyPlace {
   shareId: string;
   replyId: string;
 }
 
-/** The oldest first. */
-export async function listReplies(
-  db: Db,
-  seat: Seat,
-  shareId: string,
-  { after, limit }: PageQuery,
-): Promise<Page<Reply>> {
-  await requireShare(db, seat, shareId);
-  const [afterSeq] = after ? readPosition<[number]>(after, Joi.number().integer()) : [0];
-  const rows = await db
-    .selectFrom('replies')
-    .innerJoin('users', 'users.id', 'replies.author_id')
-    .selectAll('replies')
-    .select('display_name')
-    .where('share_id', '=', shareId)
-    .where('seq', '>', afterSeq)
-    .where('author_id', 'not in', blockedBy(db, seat.user_id))
-    .orderBy('seq')
-    .limit(limit + 1)
-    .execute();
-  const { items, next } = pageOf(rows, limit, (row) => [row.seq]);
-  return {
-    items: items.map((row) => ({
-      id: row.id,
-      author: { id: row.author_id, displayName: row.display_name },
-      body: row.body,
-      language: row.language as Language,
-      psalmNumbering: row.psalm_numbering ?? undefined,
-      createdAt: row.created_at,
-    })),
-    next,
-  };
-}
-
+/** Sent again with a higher revision, it was edited before its device knew that it had arrived. */
 export async function addReply(
   context: Context,
   tx: Transaction,
@@ -60,36 +26,79 @@ export async function addReply(
   reply: NewReply,
 ): Promise<void> {
   const { shareId } = place;
-  await requireShare(tx, seat, shareId);
+  const share = await requireShare(tx, seat, shareId);
   const sent = await findReply(tx, seat, place);
   if (sent && sent.author_id !== seat.user_id) throw refusal('author-only');
+  if (sent && reply.revision > sent.revision) return editReply(context, tx, seat, place, reply);
   if (sent) return;
+  await requireWelcome(tx, seat, share.owner_id);
   const { count } = await tx
     .selectFrom('replies')
     .select(tx.fn.countAll<number>().as('count'))
     .where('share_id', '=', shareId)
     .executeTakeFirstOrThrow();
   if (count >= replyLimits.perNote) throw refusal('too-many-replies');
-  const words = (await documentBytesOf(tx, seat.user_id)) + (await replyBytesOf(tx, seat.user_id));
-  if (words + Buffer.byteLength(reply.body) > quotaOf(context.settings).quota) {
-    throw refusal('quota-exceeded');
-  }
-  const seq = await stampShare(context, tx, seat, shareId);
+  await admitWords(context, tx, seat, [reply.body, reply.question?.text ?? '']);
+  const seq = await stampShare(context, tx, seat.id, shareId);
   await tx
     .insertInto('replies')
     .values({
-      body: reply.body,
-      language: reply.language,
-      psalm_numbering: reply.psalmNumbering ?? null,
-      share_id: shareId,
-      id: place.replyId,
-      group_id: seat.id,
+      ...wordsRowOf(reply),
+      ...keyOf(seat.id, place),
+      question: reply.question ? JSON.stringify(reply.question) : null,
+      revision: reply.revision,
       author_id: seat.user_id,
       seq,
+      changed_seq: seq,
       created_at: timestampOf(context.clock.now()),
     })
     .execute();
   await markRead(context, tx, seat, [{ shareId, seen: seq }]);
+}
+
+export async function editReply(
+  context: Context,
+  tx: Transaction,
+  seat: Seat,
+  place: ReplyPlace,
+  edit: NewReply,
+): Promise<void> {
+  const { share, reply } = await requireReply(tx, seat, place);
+  if (reply.author_id !== seat.user_id) throw refusal('author-only');
+  if (edit.body === reply.body) return;
+  if (edit.revision <= reply.revision) throw refusal('edited-since', { revision: reply.revision });
+  await requireWelcome(tx, seat, share.owner_id);
+  await admitWords(context, tx, seat, [edit.body], reply.body);
+  await change(context, tx, seat, place, { body: edit.body, revision: edit.revision });
+}
+
+export async function setAmen(
+  context: Context,
+  tx: Transaction,
+  seat: Seat,
+  place: ReplyPlace,
+  isSaid: boolean,
+): Promise<void> {
+  const { share, reply } = await requireReply(tx, seat, place);
+  if (isSaid)
+    for (const id of [share.owner_id, reply.author_id]) await requireWelcome(tx, seat, id);
+  const amen = {
+    share_id: place.shareId,
+    reply_id: place.replyId,
+    group_id: seat.id,
+    user_id: seat.user_id,
+  };
+  const query = isSaid
+    ? tx
+        .insertInto('amens')
+        .values(amen)
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('user_id')
+    : tx
+        .deleteFrom('amens')
+        .where((eb) => eb.and(amen))
+        .returning('user_id');
+  if (await query.executeTakeFirst()) await change(context, tx, seat, place);
 }
 
 export async function deleteReply(
@@ -101,31 +110,59 @@ export async function deleteReply(
   const reply = await findReply(tx, seat, place);
   if (!reply) return;
   if (![reply.author_id, seat.owner_id].includes(seat.user_id)) throw refusal('author-only');
+  await removeReply(context, tx, seat.id, place);
+}
+
+/** Asks nobody's leave. */
+export async function removeReply(
+  context: Live,
+  tx: Transaction,
+  groupId: string,
+  place: ReplyPlace,
+): Promise<void> {
   await tx
     .deleteFrom('replies')
-    .where((eb) => eb.and({ share_id: place.shareId, id: place.replyId }))
+    .where((eb) => eb.and(keyOf(groupId, place)))
     .execute();
-  await stampShare(context, tx, seat, place.shareId);
+  await stampShare(context, tx, groupId, place.shareId);
 }
 
-export function findReply(db: Db, seat: Seat, { shareId, replyId }: ReplyPlace) {
+export function findReply(db: Db, seat: Seat, place: ReplyPlace): Promise<ReplyRow | undefined> {
   return db
     .selectFrom('replies')
-    .select(['author_id', 'body'])
-    .where((eb) => eb.and({ share_id: shareId, id: replyId, group_id: seat.id }))
+    .selectAll()
+    .where((eb) => eb.and(keyOf(seat.id, place)))
     .executeTakeFirst();
 }
 
-async function requireShare(db: Db, seat: Seat, shareId: string) {
-  const share = await sharesFor(db, seat.user_id)
-    .select('shares.id')
-    .where((eb) => eb.and({ 'shares.id': shareId, group_id: seat.id, hidden: 0 }))
-    .executeTakeFirst();
-  if (!share) throw refusal('not-found');
+function keyOf(groupId: string, { shareId, replyId }: ReplyPlace) {
+  return { group_id: groupId, share_id: shareId, id: replyId };
 }
 
-async function stampShare(context: Context, tx: Transaction, seat: Seat, shareId: string) {
-  const seq = await announceChange(context, tx, seat.id);
+async function requireReply(db: Db, seat: Seat, place: ReplyPlace) {
+  const share = await requireShare(db, seat, place.shareId);
+  const reply = await findReply(db, seat, place);
+  if (!reply) throw refusal('not-found');
+  return { share, reply };
+}
+
+async function change(
+  context: Live,
+  tx: Transaction,
+  seat: Seat,
+  place: ReplyPlace,
+  fields?: Partial<ReplyRow>,
+) {
+  const seq = await stampShare(context, tx, seat.id, place.shareId);
+  await tx
+    .updateTable('replies')
+    .set({ ...fields, changed_seq: seq })
+    .where((eb) => eb.and(keyOf(seat.id, place)))
+    .execute();
+}
+
+async function stampShare(context: Live, tx: Transaction, groupId: string, shareId: string) {
+  const seq = await announcePost(context, tx, groupId);
   await tx.updateTable('shares').set({ seq }).where('id', '=', shareId).execute();
   return seq;
 }

@@ -3,15 +3,21 @@ import type { Context } from '../../../foundations/Context';
 import { pageQuerySchema, type Api } from '../../../foundations/http';
 import { asMember, requireSeat } from '../access';
 import { listOwnReplies } from './ownReplies';
-import { addReply, deleteReply, listReplies } from './replies';
-import { ownRepliesResponse, repliesResponse } from '../responseSchemas';
+import { addReply, deleteReply, editReply, setAmen } from './replies';
+import { listReplies, readThread } from './replyQueries';
+import { speaking } from './speaking';
+import { listQuerySchema } from '../feed/readListChanges';
+import { ownRepliesResponse, repliesResponse, threadResponse } from '../responseSchemas';
 import { done, idsNamed } from '../routeParts';
 
-const replying = { name: 'reply', max: 60, windowMs: 60_000 };
+const path = '/groups/:id/shares/:shareId/replies/:replyId';
+const body = newReplySchema.required();
 const params = idsNamed('id', 'shareId', 'replyId');
 
 export function replyRoutes(api: Api, context: Context): void {
   const { db } = context;
+  const write = speaking(context, 'words');
+  const tap = speaking(context, 'tap');
 
   api.get(
     '/replies',
@@ -39,20 +45,51 @@ export function replyRoutes(api: Api, context: Context): void {
       listReplies(db, await requireSeat(db, params.id, session.userId), params.shareId, query),
   );
 
-  api.put(
-    '/groups/:id/shares/:shareId/replies/:replyId',
-    { schema: { summary: 'Reply to a shared note', params, body: newReplySchema.required() } },
-    async (request, reply) => {
-      await context.limits.take(replying, request.session.userId);
-      const adding = asMember(context, request, (tx, seat) =>
-        addReply(context, tx, seat, request.params, request.body),
-      );
-      return done(reply, adding);
+  api.get(
+    '/groups/:id/shares/:shareId/thread',
+    {
+      schema: {
+        summary: "Read a shared note's replies, or those changed since a cursor",
+        reply: threadResponse,
+        params: idsNamed('id', 'shareId'),
+        querystring: listQuerySchema,
+      },
     },
+    async ({ session, params, query }) =>
+      readThread(db, await requireSeat(db, params.id, session.userId), params.shareId, query),
   );
 
+  api.put(
+    path,
+    { schema: { summary: 'Reply to a shared note, or answer its question', params, body } },
+    (request, reply) =>
+      write(request, reply, (tx, seat) =>
+        addReply(context, tx, seat, request.params, request.body),
+      ),
+  );
+
+  api.patch(
+    path,
+    { schema: { summary: 'Edit your reply or answer', params, body } },
+    (request, reply) =>
+      write(request, reply, (tx, seat) =>
+        editReply(context, tx, seat, request.params, request.body),
+      ),
+  );
+
+  for (const [method, summary] of [
+    ['put', 'Say Amen to a reply'],
+    ['delete', 'Take back your Amen'],
+  ] as const) {
+    api[method](`${path}/amen`, { schema: { summary, params } }, (request, reply) =>
+      tap(request, reply, (tx, seat) =>
+        setAmen(context, tx, seat, request.params, method === 'put'),
+      ),
+    );
+  }
+
   api.delete(
-    '/groups/:id/shares/:shareId/replies/:replyId',
+    path,
     { schema: { summary: 'Delete your reply, or any in your group', params } },
     (request, reply) =>
       done(

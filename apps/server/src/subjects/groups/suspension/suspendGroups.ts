@@ -17,6 +17,7 @@ export async function suspendGroups(tx: Transaction): Promise<void> {
     .set({ suspension: 'deletion' })
     .where('suspension', '=', 'undoable')
     .execute();
+  await tx.updateTable('prayers').set({ suspended: 1 }).execute();
   await tx.deleteFrom('share_removals').execute();
   await tx.deleteFrom('invitations').execute();
   await tx.updateTable('memberships').set({ epoch: newEpoch(), chapters_read: null }).execute();

@@ -24,7 +24,7 @@ export const ownerDocuments = {
 export const documentId = 'me';
 
 /**
- * A group with a plan, a shared note with a photo, and a reply, all its owner's. The owner also has one of each
+ * A group with a plan, a shared note with a photo, a reply and a prayer request, all its owner's. The owner also has one of each
  * personal document, a friend who is invited, a request received and a request sent.
  */
 export async function setScene(server: TestServer) {
@@ -45,6 +45,7 @@ export async function setScene(server: TestServer) {
     owner.post('/changes', { head: null, ops }),
     owner.put('/attachments/slide', jpegOf()),
     owner.put(`${note.replies}/first`, { body: 'Welcome' }),
+    owner.put(`${path}/prayers/first`, { body: 'For rain' }),
     owner.put(`${path}/plan`, { planId: 'gospels', startDate: '2027-01-04' }),
     owner.delete(`${path}/members/${former!.id}`),
     befriend(owner, friend!).then(() => owner.put(`${path}/invitations/${friend!.id}`)),

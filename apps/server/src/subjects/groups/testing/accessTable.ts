@@ -20,6 +20,10 @@ const members = (status: number) => [status, status, 403, 403, 401];
 const ownerOnly = (status: number, others = 403) => [status, others, others, others, 401];
 
 const inGroup = (rest: string) => (scene: Scene) => scene.path + rest;
+const onPrayer = (statuses: number[], rest: string) => ({
+  statuses,
+  path: inGroup(`/prayers/first${rest}`),
+});
 const newEmail = () => `${randomUUID()}@example.org`;
 const password = 'a long test password';
 const spoils = true;
@@ -50,6 +54,7 @@ function personalRoutes([collection, stored]: [string, object]): [string, Trial]
 
 /** Accounts in the scene have no password and no provider, and the server is set up for none. */
 const accountRoutes: Record<string, Trial> = {
+  'GET /auth/admission': { statuses: anyone(200) },
   'POST /auth/sign-up': { statuses: anyone(200), body: () => ({ email: newEmail(), password }) },
   'POST /auth/sign-in': {
     statuses: anyone(401),
@@ -173,6 +178,46 @@ const groupRoutes: Record<string, Trial> = {
     path: (s) => `${s.note.replies}/${randomUUID()}`,
     body: () => ({ body: 'Amen' }),
   },
+  'GET /groups/:id/shares/:shareId/thread': {
+    statuses: members(200),
+    path: (s) => `${s.path}/shares/${s.note.shareId}/thread`,
+  },
+  'PATCH /groups/:id/shares/:shareId/replies/:replyId': {
+    statuses: ownerOnly(204),
+    path: (s) => `${s.note.replies}/first`,
+    body: () => ({ body: 'Welcome, all', revision: 1 }),
+  },
+  'PUT /groups/:id/shares/:shareId/replies/:replyId/amen': {
+    statuses: members(204),
+    path: (s) => `${s.note.replies}/first/amen`,
+  },
+  'DELETE /groups/:id/shares/:shareId/replies/:replyId/amen': {
+    statuses: members(204),
+    path: (s) => `${s.note.replies}/first/amen`,
+  },
+  'PUT /groups/:id/pin': {
+    statuses: ownerOnly(204),
+    path: inGroup('/pin'),
+    body: (s) => ({ shareId: s.note.shareId }),
+  },
+  'DELETE /groups/:id/pin': { statuses: ownerOnly(204), path: inGroup('/pin') },
+  'GET /prayers': { statuses: signedIn(200) },
+  'GET /groups/:id/prayers': { statuses: members(200), path: inGroup('/prayers') },
+  'PUT /groups/:id/prayers/:prayerId': {
+    statuses: members(204),
+    path: (s) => `${s.path}/prayers/${randomUUID()}`,
+    body: () => ({ body: 'For work' }),
+  },
+  'PUT /groups/:id/prayers/:prayerId/updates/:updateId': {
+    ...onPrayer(ownerOnly(204), '/updates/one'),
+    body: () => ({ body: 'Clouds' }),
+  },
+  'PUT /groups/:id/prayers/:prayerId/confirmation': onPrayer(ownerOnly(204), '/confirmation'),
+  'PUT /groups/:id/prayers/:prayerId/answered': onPrayer(ownerOnly(204), '/answered'),
+  'DELETE /groups/:id/prayers/:prayerId/answered': onPrayer(ownerOnly(204), '/answered'),
+  'PUT /groups/:id/prayers/:prayerId/prayed': onPrayer(members(204), '/prayed'),
+  'DELETE /groups/:id/prayers/:prayerId/prayed': onPrayer(members(204), '/prayed'),
+  'DELETE /groups/:id/prayers/:prayerId': onPrayer(ownerOnly(204), ''),
   'DELETE /groups/:id/shares/:shareId/replies/:replyId': {
     statuses: ownerOnly(204),
     path: (s) => `${s.note.replies}/first`,

@@ -6,6 +6,7 @@ import {
   type Group,
   type GroupNote,
   type Plan,
+  type Prayer,
   type Roster,
 } from '@notebook/model';
 import { action, computed, computedStruct, makeObservable, observableRef } from 'mobx';
@@ -15,13 +16,20 @@ import { Feed } from './Feed';
 import type { JsonCache } from '../../JsonCache';
 import { endsAccess, ignoreServiceError, type GroupLink } from '../GroupLink';
 import { RemoteView } from './RemoteView';
-import { Thread, type ReplyDraft } from './Thread';
+import type { Act } from '../talk/Act';
+import { ActQueue } from '../talk/ActQueue';
+import { CachedMap } from '../talk/CachedMap';
+import { PrayerList } from '../talk/PrayerList';
+import type { TalkSource } from '../talk/TalkSource';
+import { Thread } from '../talk/Thread';
+import type { ReplyDraft } from '../talk/WordsBox';
 
 export interface GroupSource {
   userId: string | null;
   link: GroupLink;
   cache: JsonCache;
   ports: Pick<Ports, 'scheduler' | 'clock' | 'newId'>;
+  wordsOf: TalkSource['wordsOf'];
   onAccessEnded(): Promise<void>;
 }
 
@@ -30,7 +38,10 @@ export class GroupStore {
   readonly id: string;
   readonly feed: Feed;
   readonly roster: RemoteView<Roster>;
+  readonly prayers: PrayerList;
+  readonly queue: ActQueue;
   readonly whenLoaded: Promise<void>;
+  private readonly talk: TalkSource;
   private readonly threads = new Map<string, Thread>();
 
   constructor(
@@ -40,7 +51,26 @@ export class GroupStore {
     const { link, cache, ports } = source;
     this.id = details.id;
     this.feed = new Feed(cache);
-    this.whenLoaded = this.feed.load(ports.scheduler.start()).catch(() => this.feed.clear());
+    const reach = { groupId: this.id, link, cache };
+    this.queue = new ActQueue({
+      ...reach,
+      clock: ports.clock,
+      showResults: (sent) => this.showResults(sent),
+    });
+    this.talk = {
+      ...reach,
+      userId: source.userId!,
+      queue: this.queue,
+      drafts: new CachedMap(cache.section('draft')),
+      newId: () => ports.newId(),
+      wordsOf: source.wordsOf,
+      catchUp: this.catchUp,
+    };
+    this.prayers = new PrayerList(() => this.details.prayerVersion, this.talk);
+    this.whenLoaded = Promise.all([
+      this.feed.load(ports.scheduler.start()).catch(() => this.feed.clear()),
+      ...[this.queue, this.talk.drafts, this.prayers.list].map((part) => part.whenLoaded),
+    ]).then(() => {});
     this.roster = new RemoteView({
       link,
       cache,
@@ -51,6 +81,7 @@ export class GroupStore {
     makeObservable<this, 'planChoice'>(this, {
       details: observableRef,
       plan: computed,
+      posts: computed,
       planChoice: computedStruct,
       setDetails: action,
     });
@@ -77,19 +108,30 @@ export class GroupStore {
   }
 
   thread(shareId: string): Thread {
-    const { source, feed, catchUp, threads } = this;
-    if (!threads.has(shareId)) {
-      const parts = { ...source, feed, catchUp, newId: () => source.ports.newId() };
-      threads.set(shareId, new Thread({ groupId: this.id, shareId }, parts));
-    }
+    const { feed, talk, threads } = this;
+    if (!threads.has(shareId))
+      threads.set(shareId, new Thread(shareId, () => feed.find(shareId), talk));
     return threads.get(shareId)!;
   }
 
-  /** A full device holds the newest only in memory. */
+  /** The pinned note, then notes and prayer requests with the latest news first. */
+  get posts(): (GroupNote | Prayer)[] {
+    const pinned = this.feed.find(this.details.pinnedShareId ?? '');
+    const rest = [...this.feed.notes.filter((note) => note !== pinned), ...this.prayers.all];
+    return [...(pinned ? [pinned] : []), ...rest.sort((a, b) => b.activity - a.activity)];
+  }
+
+  /** Unread notes, new prayer requests, and words of the user's that were refused. */
+  get unreadCount(): number {
+    return this.feed.unreadCount + this.prayers.unreadCount + this.queue.refused.length;
+  }
+
+  /** Words that may exist only on this device: begun, waiting or refused. */
   async unsentReplies(): Promise<ReplyDraft[]> {
-    const stored = await this.source.cache.all<ReplyDraft>('draft/');
-    const open = [...this.threads.values()].flatMap(({ draft }) => draft ?? []);
-    return [...open, ...stored.filter(({ id }) => !open.some((draft) => draft.id === id))];
+    const { drafts, queue } = this.talk;
+    await Promise.all([drafts.whenLoaded, queue.whenLoaded]);
+    const queued = queue.all.flatMap((act) => ('words' in act ? { ...act.words, id: act.id } : []));
+    return [...drafts.values, ...queued];
   }
 
   /** Shows at once, also offline. The reader's other devices hear of it from the server. */
@@ -105,7 +147,12 @@ export class GroupStore {
 
   get isBehind(): boolean {
     const { cursor, unsentMarks } = this.feed.position;
-    return cursor !== this.details.cursor || !this.feed.isWhole || unsentMarks.length > 0;
+    return (
+      cursor !== this.details.cursor ||
+      !this.feed.isWhole ||
+      this.prayers.list.isBehind ||
+      unsentMarks.length > 0
+    );
   }
 
   readonly catchUp = coalesce(async () => {
@@ -114,6 +161,7 @@ export class GroupStore {
       await this.sendMarks();
       if (this.feed.position.cursor !== null) await this.pullChanges();
       while (!this.feed.isWhole && !this.source.cache.isClosed) await this.pullPage();
+      if (this.prayers.list.isBehind) await this.prayers.list.refresh();
     } catch (error) {
       if (endsAccess(error)) await this.source.onAccessEnded();
       else ignoreServiceError(error);
@@ -123,6 +171,18 @@ export class GroupStore {
   async erase(): Promise<void> {
     this.source.cache.close();
     await this.source.cache.erase();
+  }
+
+  private async clear() {
+    const lists = [this.prayers.list, ...[...this.threads.values()].map(({ replies }) => replies)];
+    await Promise.all([this.feed, ...lists].map((part) => part.clear()));
+  }
+
+  private async showResults(sent: Act[]) {
+    const lists = sent.map((act) =>
+      'shareId' in act ? this.thread(act.shareId).replies : this.prayers.list,
+    );
+    await Promise.all([this.catchUp(), ...[...new Set(lists)].map((list) => list.refresh())]);
   }
 
   private async sendMarks() {
@@ -139,7 +199,7 @@ export class GroupStore {
       service.feedChanges(this.id, cursor),
     );
     this.setDetails(group);
-    await (reset ? this.feed.clear() : this.feed.update(changes));
+    await (reset ? this.clear() : this.feed.update(changes));
     if (more) await this.pullChanges();
   }
 
