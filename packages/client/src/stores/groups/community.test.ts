@@ -26,7 +26,7 @@ test.each([true, false])(
   async (sockets) => {
     const { id, path, owner, shared, device } = await memberWithNote({}, { sockets });
     await soon(() => device.sync.liveConnected).toBe(sockets);
-    if (!sockets) device.communityUpdates.watch();
+    device.communityUpdates.watch(id);
     await share(owner, id, { title: 'Second' });
     await owner.write(`/notes/${shared.id}`, { title: 'Edited' }, shared.rev);
     await soon(() => device.titlesIn(id)).toEqual(['Second', 'Edited']);
