@@ -286,7 +286,7 @@ export const account = {
     },
     server: {
       title: 'On the server',
-      text: 'With an account, the server at {{host}} keeps a copy of them and of your notes’ history, with your email, name, linked Apple or Google address, preferences, groups and friends. Your password is stored only as a hash. Notes are not end-to-end encrypted: whoever runs the server could read them. Network addresses are kept as hashes, for up to a few hours, to stop password guessing.',
+      text: 'With an account, the server at {{host}} keeps a copy of them and of your notes’ history, with your email, name, linked Apple or Google address, preferences, groups, friends and what you post to them, your Amens and “I prayed” included. Your password is stored only as a hash. Notes are not end-to-end encrypted: whoever runs the server could read them. Network addresses are kept as hashes, for up to a few hours, to stop password guessing.',
     },
     photos: {
       title: 'Photos',
@@ -294,7 +294,7 @@ export const account = {
     },
     people: {
       title: 'What other people see',
-      text: 'Nothing, until you share. Friends and group members see your display name, the notes and replies you share with them, and your reading progress if you choose. They never see your email, tags, history or other groups. There is no directory of users, but someone who tries to sign up with your email is told that it is in use.',
+      text: 'Nothing, until you share. Friends and group members see your display name, the notes, replies, answers and prayer requests you send them, and your reading progress if you choose. Of Amens and “I prayed” they see only a count. They never see your email, private answers, tags, history or other groups. There is no directory of users, but someone who tries to sign up with your email is told that it is in use.',
     },
     others: {
       title: 'Other companies',

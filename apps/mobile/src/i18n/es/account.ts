@@ -297,7 +297,7 @@ export const account: Translation<typeof english> = {
     },
     server: {
       title: 'En el servidor',
-      text: 'Con una cuenta, el servidor en {{host}} guarda una copia de ellos y del historial de tus notas, con tu correo, nombre, dirección vinculada de Apple o Google, preferencias, grupos y amigos. Tu contraseña se guarda solo como hash. Las notas no tienen cifrado de extremo a extremo: quien administra el servidor podría leerlas. Las direcciones de red se guardan como hash, por pocas horas, para impedir que adivinen contraseñas.',
+      text: 'Con una cuenta, el servidor en {{host}} guarda una copia de ellos y del historial de tus notas, con tu correo, nombre, dirección vinculada de Apple o Google, preferencias, grupos, amigos y lo que les publicas, incluidos tus «Amén» y «Oré». Tu contraseña se guarda solo como hash. Las notas no tienen cifrado de extremo a extremo: quien administra el servidor podría leerlas. Las direcciones de red se guardan como hash, por pocas horas, para impedir que adivinen contraseñas.',
     },
     photos: {
       title: 'Fotos',
@@ -305,7 +305,7 @@ export const account: Translation<typeof english> = {
     },
     people: {
       title: 'Lo que ven los demás',
-      text: 'Nada, hasta que compartas. Tus amigos y los miembros de tus grupos ven tu nombre visible, las notas y respuestas que compartes con ellos y, si quieres, tu progreso de lectura. Nunca ven tu correo, etiquetas, historial ni otros grupos. No hay un directorio de usuarios, pero quien intente crear una cuenta con tu correo sabrá que está en uso.',
+      text: 'Nada, hasta que compartas. Tus amigos y los miembros de tus grupos ven tu nombre visible, las notas, respuestas y peticiones de oración que les envías y, si quieres, tu progreso de lectura. De «Amén» y «Oré» solo ven el total. Nunca ven tu correo, respuestas privadas, etiquetas, historial ni otros grupos. No hay un directorio de usuarios, pero quien intente crear una cuenta con tu correo sabrá que está en uso.',
     },
     others: {
       title: 'Otras empresas',

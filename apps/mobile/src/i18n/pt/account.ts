@@ -294,7 +294,7 @@ export const account: Translation<typeof english> = {
     },
     server: {
       title: 'No servidor',
-      text: 'Com uma conta, o servidor em {{host}} guarda uma cópia deles e do histórico das notas, com seu e-mail, nome, endereço vinculado da Apple ou do Google, preferências, grupos e amigos. Sua senha é guardada só como hash. As notas não têm criptografia de ponta a ponta: quem administra o servidor poderia lê-las. Endereços de rede são guardados como hash, por poucas horas, para impedir que adivinhem senhas.',
+      text: 'Com uma conta, o servidor em {{host}} guarda uma cópia deles e do histórico das notas, com seu e-mail, nome, endereço vinculado da Apple ou do Google, preferências, grupos, amigos e o que você publica para eles, inclusive seus “Amém” e “Orei”. Sua senha é guardada só como hash. As notas não têm criptografia de ponta a ponta: quem administra o servidor poderia lê-las. Endereços de rede são guardados como hash, por poucas horas, para impedir que adivinhem senhas.',
     },
     photos: {
       title: 'Fotos',
@@ -302,7 +302,7 @@ export const account: Translation<typeof english> = {
     },
     people: {
       title: 'O que as outras pessoas veem',
-      text: 'Nada, até você compartilhar. Amigos e membros dos grupos veem seu nome de exibição, as notas e respostas que você compartilha com eles e, se você quiser, seu progresso de leitura. Nunca veem seu e-mail, etiquetas, histórico ou outros grupos. Não há lista de usuários, mas quem tentar criar uma conta com seu e-mail saberá que ele está em uso.',
+      text: 'Nada, até você compartilhar. Amigos e membros dos grupos veem seu nome de exibição, as notas, respostas e pedidos de oração que você envia a eles e, se você quiser, seu progresso de leitura. De “Amém” e “Orei” veem só a contagem. Nunca veem seu e-mail, respostas privadas, etiquetas, histórico ou outros grupos. Não há lista de usuários, mas quem tentar criar uma conta com seu e-mail saberá que ele está em uso.',
     },
     others: {
       title: 'Outras empresas',
