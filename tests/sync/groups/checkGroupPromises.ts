@@ -43,6 +43,10 @@ async function settle(circle: Circle) {
 async function checkFeeds(circle: Circle) {
   const summary = (notes: any[]) =>
     notes.map(({ id, body, replyCount }) => `${id} ${body} ${replyCount}`).sort();
+  // Edits reach only those who have the group open.
+  const closings = circle.devices.map(({ app }) => app.communityUpdates.watch(circle.groupId));
+  await circle.clock.pass(10_000);
+  for (const close of closings) close();
   for (const device of circle.devices) {
     const { items = [] } = await circle
       .personAt(device)

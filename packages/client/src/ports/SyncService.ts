@@ -48,6 +48,6 @@ export interface SyncService {
   eraseReplies(noteIds: string[]): Promise<void>;
   /** One connection, which says `ready` first. Returns the way to close it unheard. */
   listen(listener: LiveListener): () => void;
-  /** Whether connections tell of edits to shared notes. Until this is called they do not. */
-  watchGroups?(isWatching: boolean): void;
+  /** The groups for which connections tell of edits to shared notes. At first there are none. */
+  watchGroups?(groupIds: string[]): void;
 }

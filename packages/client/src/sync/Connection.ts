@@ -9,8 +9,14 @@ export type News = LiveNews | { type: LifecycleEvent };
 
 /** With the socket up, polling only guards against a message that was lost. */
 const pollMs = {
-  notebook: { watched: 5000, unwatched: 60_000, live: 60_000 },
-  groups: { watched: 4000, unwatched: 60_000, live: 300_000 },
+  notebook: {
+    polling: { watched: 5000, unwatched: 60_000 },
+    live: { watched: 60_000, unwatched: 300_000 },
+  },
+  groups: {
+    polling: { watched: 4000, unwatched: 60_000 },
+    live: { watched: 300_000, unwatched: 3_600_000 },
+  },
 };
 type Subject = keyof typeof pollMs;
 
@@ -60,8 +66,9 @@ export class Connection {
   pollLater(subject: Subject, isWatched: boolean, poll: () => void): void {
     this.cancelPoll(subject);
     const isLive = this.live?.connected && !this.obstacleTo(subject);
-    const pace = isLive ? 'live' : isWatched && !this.isInBackground ? 'watched' : 'unwatched';
-    this.polls.set(subject, this.ports.clock.after(pollMs[subject][pace], poll));
+    const { watched, unwatched } = pollMs[subject][isLive ? 'live' : 'polling'];
+    const waitMs = isWatched && !this.isInBackground ? watched : unwatched;
+    this.polls.set(subject, this.ports.clock.after(waitMs, poll));
   }
 
   cancelPoll(subject: Subject): void {

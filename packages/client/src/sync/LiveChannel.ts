@@ -37,6 +37,11 @@ export class LiveChannel {
     this.disconnect();
   }
 
+  /** Edits to shared notes are told only for these groups. It outlasts a reconnection. */
+  watchGroups(groupIds: string[]): void {
+    this.service.watchGroups?.(groupIds);
+  }
+
   private connect() {
     this.cancelTimeout = this.clock.after(requestTimeoutMs, () => this.lose());
     try {

@@ -4,8 +4,10 @@ import { useCallback } from 'react';
 import { useWorkspace } from '../client';
 
 /** For a screen that shows groups: while it is in front, they are kept fresh without a socket too. */
-export function useCommunity(): CommunityStore {
+export function useCommunity(openGroupId?: string): CommunityStore {
   const { community, communityUpdates } = useWorkspace();
-  useFocusEffect(useCallback(() => communityUpdates.watch(), [communityUpdates]));
+  // The id can come from a link, so only a real group's is passed on.
+  const groupId = openGroupId && community.find(openGroupId)?.id;
+  useFocusEffect(useCallback(() => communityUpdates.watch(groupId), [communityUpdates, groupId]));
   return community;
 }

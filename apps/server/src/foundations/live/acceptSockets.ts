@@ -1,11 +1,12 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
+import { longestLiveMessage } from '@notebook/model';
 import type { FastifyInstance } from 'fastify';
 
 const heartbeatMs = 30_000;
 
 export async function acceptSockets(app: FastifyInstance): Promise<void> {
   await app.register(websocket, {
-    options: { maxPayload: 1024 },
+    options: { maxPayload: longestLiveMessage },
     errorHandler: (_error, socket) => socket.terminate(),
     // Without waiting for a goodbye, which a phone that lost its signal never sends.
     async preClose() {

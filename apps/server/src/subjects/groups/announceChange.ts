@@ -35,6 +35,7 @@ export async function announcePost(
   { live }: Live,
   tx: Transaction,
   groupId: string,
+  detail: { edited?: true } = {},
 ): Promise<number> {
   const group = await tx
     .updateTable('groups')
@@ -42,7 +43,7 @@ export async function announcePost(
     .where('id', '=', groupId)
     .returning('seq')
     .executeTakeFirst();
-  live.publish(tx, await memberIdsOf(tx, groupId), { type: 'group', groupId });
+  live.publish(tx, await memberIdsOf(tx, groupId), { type: 'group', groupId, ...detail });
   // A group deleted while this waited for its lock has no shares left to stamp.
   return group?.seq ?? 0;
 }

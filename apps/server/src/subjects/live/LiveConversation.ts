@@ -6,7 +6,10 @@ const unsaved: LiveAnswer = { type: 'unsaved' };
 
 /** All that one signed-in socket is told and asks for. */
 export class LiveConversation {
-  private isWatching = true;
+  /** The groups whose edits it wants to hear of. All, until it names some. */
+  private watching?: unknown[];
+  /** By group, the edits that happened while the device was not watching. */
+  private readonly withheld = new Map<string, LiveMessage>();
   private isSaving = false;
   private implied: Partial<LiveEdit> = {};
 
@@ -18,18 +21,21 @@ export class LiveConversation {
 
   /** Only a device that offers edits is told that they are taken. */
   begin(greeting: string): void {
-    const { edits, watching } = parseJson<{ edits?: true; watching?: boolean }>(greeting) ?? {};
-    this.isWatching = watching !== false;
+    const { edits, watching } = parseJson<{ edits?: true; watching?: unknown }>(greeting) ?? {};
+    this.watch(watching);
     this.send({ type: 'ready', ...(edits && { edits: true }) });
   }
 
   tell(news: LiveMessage): void {
-    if (this.isWatching || news.type !== 'group' || !news.edited) this.send(news);
+    const isUnwanted =
+      news.type === 'group' && news.edited && this.watching?.includes(news.groupId) === false;
+    if (isUnwanted) this.withheld.set(news.groupId, news);
+    else this.send(news);
   }
 
   async hear(text: string): Promise<void> {
-    const message = parseJson<Partial<LiveEdit> & { watching?: boolean }>(text);
-    if (typeof message?.watching === 'boolean') this.isWatching = message.watching;
+    const message = parseJson<Partial<LiveEdit> & { watching?: unknown }>(text);
+    this.watch(message?.watching);
     if (!message?.patch || this.isSaving) return;
     const edit = { ...this.implied, ...message } as LiveEdit;
     this.isSaving = true;
@@ -37,6 +43,14 @@ export class LiveConversation {
     this.isSaving = false;
     if (answer.type === 'saved') this.implied = impliedAfter(edit, answer);
     this.send(answer);
+  }
+
+  private watch(groupIds: unknown) {
+    if (!Array.isArray(groupIds)) return;
+    this.watching = groupIds;
+    const missed = [...this.withheld.values()];
+    this.withheld.clear();
+    for (const news of missed) this.tell(news);
   }
 
   /** Through the route itself, so that the session and every limit are checked as for a request. */

@@ -19,13 +19,13 @@ export class LiveSocket {
   constructor(
     private readonly api: HttpApi,
     private readonly listener: LiveListener,
-    private isWatching: boolean,
+    private watching: string[],
   ) {
     const { serverUrl, WebSocket } = api.network;
     const socket = (this.socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/live`));
     socket.onopen = () => {
       this.isOpen = true;
-      socket.send(JSON.stringify({ token: api.token(), edits: true, watching: this.isWatching }));
+      socket.send(JSON.stringify({ token: api.token(), edits: true, watching: this.watching }));
     };
     socket.onmessage = ({ data }) => this.hear(data);
     // A close follows every error.
@@ -36,8 +36,8 @@ export class LiveSocket {
     };
   }
 
-  watch(watching: boolean): void {
-    this.isWatching = watching;
+  watch(watching: string[]): void {
+    this.watching = watching;
     if (this.isOpen) this.socket.send(JSON.stringify({ watching }));
   }
 

@@ -5,7 +5,7 @@ import { LiveSocket } from './LiveSocket';
 
 export function httpSyncService(api: HttpApi): SyncService {
   let socket: LiveSocket | undefined;
-  let isWatching = false;
+  let watching: string[] = [];
   return {
     async push(body, timeoutMs) {
       const saving = socket?.push(body);
@@ -33,12 +33,12 @@ export function httpSyncService(api: HttpApi): SyncService {
       api.command('DELETE', path('notes', noteId, 'withdrawal'), { query: { head } }),
     eraseReplies: (noteIds) => api.command('POST', '/shares/erase', { body: { noteIds } }),
     listen(listener) {
-      const opened = (socket = new LiveSocket(api, listener, isWatching));
+      const opened = (socket = new LiveSocket(api, listener, watching));
       return () => opened.close();
     },
-    watchGroups(watching) {
-      if (watching !== isWatching) socket?.watch(watching);
-      isWatching = watching;
+    watchGroups(groupIds) {
+      if (String(groupIds) !== String(watching)) socket?.watch(groupIds);
+      watching = groupIds;
     },
   };
 }

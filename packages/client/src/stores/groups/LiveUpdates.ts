@@ -4,7 +4,7 @@ import type { CommunityStore } from './CommunityStore';
 
 /** Keeps groups fresh: by the socket while there is one, else by polling. */
 export class LiveUpdates {
-  private watchers = 0;
+  private readonly watchers = new Set<{ groupId?: string }>();
   private isStarted = false;
 
   constructor(
@@ -28,16 +28,30 @@ export class LiveUpdates {
     };
   }
 
-  /** A screen that shows groups calls this, which makes polling quick. Returns the way to stop. */
-  watch(): () => void {
-    if (this.watchers++ === 0) this.poll();
-    return () => void this.watchers--;
+  /**
+   * A screen that shows groups calls this, which makes polling quick. One that shows a group's notes
+   * names it, and so hears of each edit to them. Returns the way to stop.
+   */
+  watch(groupId?: string): () => void {
+    const watcher = { groupId };
+    if (this.watchers.add(watcher).size === 1) this.poll();
+    this.tellWhatIsOpen();
+    return () => {
+      this.watchers.delete(watcher);
+      this.tellWhatIsOpen();
+    };
+  }
+
+  private tellWhatIsOpen() {
+    const groupIds = [...this.watchers].flatMap(({ groupId }) => groupId ?? []);
+    this.connection.live?.watchGroups(this.connection.isInBackground ? [] : groupIds);
   }
 
   private async hear(news: News) {
     const { type } = news;
     if (type === 'account' || type === 'dropped') return;
     if (type === 'offline') return this.connection.report('groups', 'network');
+    this.tellWhatIsOpen();
     if (type === 'online' || type === 'foreground' || type === 'background') return this.poll();
     const group = news.type === 'group' && this.community.find(news.groupId);
     if (!group) return this.community.refresh();
@@ -55,6 +69,7 @@ export class LiveUpdates {
   }
 
   private pollLater() {
-    if (this.isAwake) this.connection.pollLater('groups', this.watchers > 0, () => this.poll());
+    if (this.isAwake)
+      this.connection.pollLater('groups', this.watchers.size > 0, () => this.poll());
   }
 }

@@ -19,6 +19,7 @@ async function watchMembers() {
   await soon(() => device.community.find(group.id)?.feed.isWhole).toBe(true);
   await soon(() => device.sync.liveConnected).toBe(true);
   const { roster } = device.community.find(group.id)!;
+  onTestFinished(device.communityUpdates.watch(group.id));
   onTestFinished(roster.watch());
   await roster.refresh();
   return { ...group, device, roster };

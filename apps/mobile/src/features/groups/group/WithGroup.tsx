@@ -15,8 +15,9 @@ interface WithGroupProps {
 /** Finds the group that the route names, or says why it cannot be shown. */
 export const WithGroup = observer(function WithGroup({ children }: WithGroupProps): ReactNode {
   const { t } = useTranslation();
-  const community = useCommunity();
-  const group = community.find(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const community = useCommunity(id);
+  const group = community.find(id);
   // Namesakes are told apart on every screen of the group.
   useEffect(() => group?.roster.watch(), [group]);
   if (group) return children(group);

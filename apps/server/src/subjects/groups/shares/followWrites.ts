@@ -14,6 +14,8 @@ import { suspendShare } from '../suspension/suspendedShares';
 
 interface GroupChange {
   groupId: string;
+  /** Only words changed, which a member who is not looking need not hear of. */
+  isEdit?: boolean;
   apply(seq: number): Promise<unknown>;
 }
 
@@ -36,8 +38,10 @@ export async function followWrites(
   ];
   // Groups are locked in one order, so that two writers never wait for each other.
   for (const groupId of [...new Set(changes.map((change) => change.groupId))].sort()) {
-    const seq = await announcePost(context, tx, groupId);
-    for (const change of changes) if (change.groupId === groupId) await change.apply(seq);
+    const own = changes.filter((change) => change.groupId === groupId);
+    const detail = own.every(({ isEdit }) => isEdit) ? ({ edited: true } as const) : {};
+    const seq = await announcePost(context, tx, groupId, detail);
+    for (const change of own) await change.apply(seq);
   }
 }
 
@@ -61,18 +65,21 @@ async function noteChanges(
   notes: Latest<'notes'>,
 ) {
   const shares = await sharesOfNotes(tx, ownerId, [...notes.keys()]);
-  return shares.flatMap((share): GroupChange[] => {
+  const changes: GroupChange[] = [];
+  for (const share of shares) {
     const note = notes.get(share.note_id);
-    if (note && share.suspension !== null) return [];
+    if (note && share.suspension !== null) continue;
+    const fields = note && (await shareFieldsOf(context, tx, ownerId, note));
+    const isEdit = fields?.hidden === share.hidden;
     const apply = async (seq: number) => {
-      if (!note) return suspendShare(context, tx, { ...share, seq }, 'deletion');
-      const fields = await shareFieldsOf(context, tx, ownerId, note);
+      if (!fields) return suspendShare(context, tx, { ...share, seq }, 'deletion');
       // An edit is never refused for a blocked word. The note is hidden, and its author told.
-      if (fields.hidden !== share.hidden) context.live.publish(tx, [ownerId], { type: 'social' });
+      if (!isEdit) context.live.publish(tx, [ownerId], { type: 'social' });
       return stamp(tx, share.id, { ...fields, seq });
     };
-    return [{ groupId: share.group_id, apply }];
-  });
+    changes.push({ groupId: share.group_id, isEdit, apply });
+  }
+  return changes;
 }
 
 async function speakerChanges(tx: Transaction, ownerId: string) {

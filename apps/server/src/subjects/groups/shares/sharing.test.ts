@@ -212,7 +212,10 @@ describeServer('sharing', (server) => {
     const note = await share(owner, id);
     const { messages } = await member.listen();
     await owner.write(`/notes/${note.id}`, { title: 'Edited' }, note.rev);
-    await vi.waitFor(() => expect(messages).toEqual([{ type: 'group', groupId: id }]), 10_000);
+    await vi.waitFor(
+      () => expect(messages).toEqual([{ type: 'group', groupId: id, edited: true }]),
+      10_000,
+    );
   });
 
   test('word of old removals is dropped, and a cursor from before them is void', async () => {
