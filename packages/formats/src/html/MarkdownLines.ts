@@ -1,11 +1,4 @@
-import {
-  lettersOf,
-  noteLimits,
-  readPhotoLine,
-  writeLine,
-  type SpanStyle,
-  type TextRun,
-} from '@notebook/model';
+import { lettersOf, noteLimits, writeLine, type SpanStyle, type TextRun } from '@notebook/model';
 import { importLimits } from '../importLimits';
 import { markEmphasis } from '../notes/markEmphasis';
 import { withTimesSigns } from '../notes/withTimesSigns';
@@ -25,6 +18,7 @@ export class MarkdownLines {
   private runs: TextRun[] = [];
   private lead = '';
   private size = 0;
+  private countAtPhoto = -1;
 
   get count(): number {
     return this.lines.length;
@@ -54,7 +48,7 @@ export class MarkdownLines {
     // A link around many lines is written once for each, so the text can outgrow its markup.
     if ((this.size += line.length) > importLimits.noteBytes) throw new Unreadable('too-long');
     if (!line) return this.joint ? undefined : this.endParagraph();
-    const joins = this.joint && !readPhotoLine(this.lines.at(-1) ?? '');
+    const joins = this.joint && this.count !== this.countAtPhoto;
     this.lines.push(joins ? this.lines.pop() + this.joint + line : line);
     this.joint = '';
   }
@@ -62,7 +56,7 @@ export class MarkdownLines {
   /** A photo has a line to itself, also in a list or a table. */
   writePhoto(line: string): void {
     this.endLine();
-    this.lines.push(line);
+    this.countAtPhoto = this.lines.push(line);
   }
 
   endParagraph(): void {

@@ -1,6 +1,7 @@
 import type { NoteDraft } from '@notebook/client';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import Send from 'lucide-react-native/icons/send';
 import { observer } from 'mobx-react-lite';
@@ -31,7 +32,7 @@ interface OpenNoteProps {
 
 export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNoteProps): ReactNode {
   const { t } = useTranslation();
-  const { shareNote, printNote } = useSendOut();
+  const { shareNote, printNote, saveAsWord } = useSendOut();
   const appAppearance = useAppearance();
   const light = useNoteField(draft, 'theme') === 'light';
   const inFront = useIsFocused();
@@ -76,6 +77,7 @@ export const OpenNote = observer(function OpenNote({ draft, onDelete }: OpenNote
   const ways = [
     { label: t('transfer.shareText'), icon: Send, onPress: () => shareNote(draft.note) },
     { label: t('transfer.print'), icon: Printer, onPress: () => printNote(draft.note) },
+    { label: t('transfer.saveWord'), icon: FileDown, onPress: () => saveAsWord(draft.note) },
   ].map((way) => ({ ...way, disabled: draft.isNew }));
 
   return (

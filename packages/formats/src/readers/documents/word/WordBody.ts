@@ -18,6 +18,7 @@ export interface WordParts {
 
 /** Tracked deletions, properties, and the copy of a text box that is there for older programs. */
 const unread = new Set(['del', 'moveFrom', 'pPr', 'rPr', 'sdtPr', 'tcPr', 'sectPr', 'Fallback']);
+const longestField = 4000;
 const characters = new Map([
   ['tab', '\t'],
   ['ptab', '\t'],
@@ -74,7 +75,8 @@ export class WordBody {
         if (attributes.fldCharType === 'end') this.fields.pop();
         return;
       case 'instrText':
-        if (this.fields.length > 0) this.fields.push(this.fields.pop() + textIn(element));
+        if (this.fields.length === 0) return;
+        this.fields.push((this.fields.pop() + textIn(element)).trimStart().slice(0, longestField));
         return;
       case 'tbl':
         text.leaveSpace();
