@@ -4,6 +4,7 @@ import { statSync } from 'node:fs';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
 import { deleteAccount, finishErasing } from '../subjects/account';
+import { addGroup } from '../subjects/groups/testing/people';
 import { describeServer } from '../testing/describeServer';
 import { opFor, pullAll, push } from '../testing/ops';
 import { sqliteFileIn } from '../foundations/db';
@@ -84,6 +85,20 @@ describeServer('one account among others', (server) => {
       { applied: true },
     ]);
     expect(await countOf(user)).toBe(2);
+  });
+
+  test('its 10,001st note in a group is refused, and other members still share', async () => {
+    const { id, owner, member } = await addGroup(server());
+    for (const user of [owner, member]) await push(user, ...notes(2));
+    const share = (user, noteId) => user.put(`/groups/${id}/notes/${noteId}`);
+    await share(member, 'n0');
+    await sql`with recursive copies(at) as (select 1 union all select at + 1 from copies where at < 9999)
+      insert into shares (id, note_id, group_id, owner_id, speaker_ids, speakers, hidden, shared_at, shared_seq, seq)
+      select 'copy' || at, 'copy' || at, group_id, owner_id, speaker_ids, speakers, hidden, shared_at, shared_seq, seq
+      from copies, shares where group_id = ${id}`.execute(server().context.db);
+    expect((await share(member, 'n1')).body.code).toBe('too-many-shares');
+    expect((await share(member, 'n0')).status).toBe(204);
+    expect((await share(owner, 'n1')).status).toBe(204);
   });
 
   test('a large account ends at once, a sweep can finish erasing it, and the file shrinks', async () => {

@@ -50,8 +50,11 @@ export interface GroupService {
   /** With one's own id, this is declining. */
   removeInvitation(groupId: string, userId: string): Promise<void>;
 
-  feed(groupId: string, after: string | null): Promise<FeedPage>;
-  feedChanges(groupId: string, cursor: string): Promise<FeedChanges>;
+  /** A note longer than `longest` comes `partial`. */
+  feed(groupId: string, after: string | null, longest: number | null): Promise<FeedPage>;
+  feedChanges(groupId: string, cursor: string, longest: number | null): Promise<FeedChanges>;
+  /** A page with that one note, or with none once it has left the group. */
+  wholeNote(groupId: string, shareId: string): Promise<FeedPage>;
   markRead(groupId: string, marks: ReadMark[]): Promise<void>;
   removeNote(groupId: string, noteId: string, authorId: string): Promise<void>;
   pin(groupId: string, shareId: string | null): Promise<void>;

@@ -39,6 +39,7 @@ export const communityRefusals = {
   'too-many-groups': 409,
   'too-many-friends': 409,
   'too-many-replies': 409,
+  'too-many-shares': 409,
   'too-many-prayers': 409,
   'too-many-updates': 409,
   'closed-to-replies': 403,

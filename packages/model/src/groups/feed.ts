@@ -31,6 +31,8 @@ export interface GroupNote extends SharedNote {
   /** Note ids are unique only within one account, so replies and links go by this. */
   shareId: string;
   sharedAt: Timestamp;
+  /** It holds only the opening of its text, and its first references. */
+  partial?: true;
   /** Answers are among them. */
   replyCount: number;
   /** How many members have answered at least one of its questions. */

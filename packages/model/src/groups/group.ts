@@ -4,7 +4,12 @@ import { idSchema } from '../documents/personalDocument';
 import { customPlanSchema, type CustomPlan } from '../plans';
 import { textSchema } from '../text';
 
-export const groupLimits = { name: 60, members: 2000, groupsPerPerson: 200 } as const;
+export const groupLimits = {
+  name: 60,
+  members: 2000,
+  groupsPerPerson: 200,
+  notesPerMember: 10_000,
+} as const;
 
 /** All that one person learns of another. `displayName` is empty until they choose one. */
 export interface Person {

@@ -1,6 +1,7 @@
 export * from '../notes/askedQuestion';
 export * from './community';
 export * from './feed';
+export * from './partialNotes';
 export * from './friend';
 export * from './group';
 export * from './inviteCode';

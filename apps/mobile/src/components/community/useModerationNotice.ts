@@ -17,6 +17,7 @@ export function moderationWords(
   { code, word }: { code: string; word?: string },
   t: TFunction,
 ): string | null {
-  const isModerated = code === 'blocked-word' || code === 'taken-down';
-  return isModerated ? t(`groups.problems.${code}`, { word }) : null;
+  const isExplained =
+    code === 'blocked-word' || code === 'taken-down' || code === 'too-many-shares';
+  return isExplained ? t(`groups.problems.${code}`, { word }) : null;
 }

@@ -95,6 +95,8 @@ export const groups = {
     empty: 'A shared note can be read and answered here. Only its author can change it.',
     noMatchTitle: 'No shared note matches',
     noMatch: 'Try fewer words, or a passage such as “Romans 8”.',
+    partial:
+      'This group is very large. Some notes are searched only by their beginning until you open them.',
     older: 'Loading older notes…',
     new: 'New',
     newReplies: 'New replies',
@@ -104,6 +106,7 @@ export const groups = {
     noOwnNotes: 'No note of yours matches',
   },
   note: {
+    partial: 'This is only the beginning. The rest loads once you are connected.',
     readOnly: 'Read-only',
     moreReferences_one: '{{count, number}} more reference',
     moreReferences_other: '{{count, number}} more references',
@@ -285,6 +288,7 @@ export const groups = {
     'too-many-groups': 'You are in as many groups as one person can be. Leave one first.',
     'too-many-friends': 'There are too many friends or open requests. Remove some first.',
     'quota-exceeded': 'Your account is full. Delete some notes to make room.',
+    'too-many-shares': 'You cannot share more notes here. Stop sharing an older one first.',
     'too-many-replies': 'This note can take no more replies.',
     'too-many-prayers':
       'You have too many open requests here. Mark one as answered, or remove one.',

@@ -100,6 +100,8 @@ export const groups: Translation<typeof english> = {
       'Una nota compartida se puede leer y responder aquí. Solo quien la escribió puede cambiarla.',
     noMatchTitle: 'Ninguna nota compartida coincide',
     noMatch: 'Prueba con menos palabras, o con un pasaje como «Romanos 8».',
+    partial:
+      'Este grupo es muy grande. En algunas notas, la búsqueda solo ve el comienzo hasta que las abras.',
     older: 'Cargando notas anteriores…',
     new: 'Nueva',
     newReplies: 'Respuestas nuevas',
@@ -109,6 +111,7 @@ export const groups: Translation<typeof english> = {
     noOwnNotes: 'Ninguna nota tuya coincide',
   },
   note: {
+    partial: 'Este es solo el comienzo. El resto se carga cuando haya conexión.',
     readOnly: 'Solo lectura',
     moreReferences_one: '{{count, number}} referencia más',
     moreReferences_other: '{{count, number}} referencias más',
@@ -292,6 +295,7 @@ export const groups: Translation<typeof english> = {
     'too-many-groups': 'Ya estás en el máximo de grupos. Sal de uno primero.',
     'too-many-friends': 'Hay demasiados amigos o solicitudes abiertas. Quita algunos primero.',
     'quota-exceeded': 'Tu cuenta está llena. Elimina algunas notas para liberar espacio.',
+    'too-many-shares': 'No puedes compartir más notas aquí. Primero deja de compartir una antigua.',
     'too-many-replies': 'Esta nota no admite más respuestas.',
     'too-many-prayers':
       'Tienes demasiadas peticiones abiertas aquí. Marca una como respondida o quita una.',

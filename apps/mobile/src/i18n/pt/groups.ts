@@ -101,6 +101,8 @@ export const groups: Translation<typeof english> = {
       'Uma nota compartilhada pode ser lida e respondida aqui. Só quem a escreveu pode alterá-la.',
     noMatchTitle: 'Nenhuma nota compartilhada encontrada',
     noMatch: 'Tente menos palavras, ou uma passagem como “Romanos 8”.',
+    partial:
+      'Este grupo é muito grande. Em algumas notas, a busca só vê o começo até que você as abra.',
     older: 'Carregando notas mais antigas…',
     new: 'Nova',
     newReplies: 'Novas respostas',
@@ -110,6 +112,7 @@ export const groups: Translation<typeof english> = {
     noOwnNotes: 'Nenhuma nota sua encontrada',
   },
   note: {
+    partial: 'Este é só o começo. O restante carrega quando houver conexão.',
     readOnly: 'Somente leitura',
     moreReferences_one: 'Mais {{count, number}} referência',
     moreReferences_other: 'Mais {{count, number}} referências',
@@ -296,6 +299,8 @@ export const groups: Translation<typeof english> = {
     'too-many-groups': 'Você já está no máximo de grupos. Saia de um primeiro.',
     'too-many-friends': 'Há amigos ou pedidos em aberto demais. Remova alguns primeiro.',
     'quota-exceeded': 'Sua conta está cheia. Exclua algumas notas para liberar espaço.',
+    'too-many-shares':
+      'Você não pode compartilhar mais notas aqui. Antes, deixe de compartilhar uma antiga.',
     'too-many-replies': 'Esta nota não aceita mais respostas.',
     'too-many-prayers':
       'Você tem pedidos demais em aberto aqui. Marque um como respondido ou remova um.',

@@ -21,6 +21,7 @@ const messages: Record<CommunityRefusal, string> = {
   'too-many-updates': 'The request has too many updates',
   'closed-to-replies': 'You cannot respond to this',
   'edited-since': 'The reply has been edited since',
+  'too-many-shares': 'You have shared too many notes with this group',
   'quota-exceeded': quotaRefusal.message,
   'no-plan': "This is not the group's plan",
   'blocked-word': 'This server does not allow one of these words in groups',

@@ -78,6 +78,7 @@ const groupNote = Joi.object<GroupNote, true>({
   shareId: text,
   sharedAt: text,
   asksQuestions: Joi.boolean(),
+  partial: flag.optional(),
   replyCount: count,
   answeredBy: count,
   threadVersion: count,

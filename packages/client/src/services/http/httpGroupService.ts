@@ -31,9 +31,12 @@ export function httpGroupService(api: HttpApi): GroupService {
     acceptInvitation: (id) => api.request('POST', path('groups', id, 'accept')),
     removeInvitation: (id, userId) =>
       api.request('DELETE', path('groups', id, 'invitations', userId)),
-    feed: (id, after) => api.request('GET', path('groups', id, 'feed'), { query: { after } }),
-    feedChanges: (id, after) =>
-      api.request('GET', path('groups', id, 'changes'), { query: { after } }),
+    feed: (id, after, longest) =>
+      api.request('GET', path('groups', id, 'feed'), { query: { after, longest } }),
+    wholeNote: (id, shareId) =>
+      api.request('GET', path('groups', id, 'feed'), { query: { shareId } }),
+    feedChanges: (id, after, longest) =>
+      api.request('GET', path('groups', id, 'changes'), { query: { after, longest } }),
     markRead: (id, marks) => api.request('POST', path('groups', id, 'reads'), { body: { marks } }),
     removeNote: (id, noteId, authorId) =>
       api.request('DELETE', path('groups', id, 'notes', noteId), { query: { authorId } }),

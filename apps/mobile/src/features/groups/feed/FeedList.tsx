@@ -151,6 +151,7 @@ const Notes = observer(function Notes({ group }: { group: GroupStore }): ReactNo
         ListFooterComponent={
           <Text role="status" variant="caption" color="muted" center style={styles.older}>
             {isFetching && t('groups.feed.older')}
+            {!isFetching && query !== null && feed.partialCount > 0 && t('groups.feed.partial')}
           </Text>
         }
       />

@@ -22,6 +22,7 @@ import { InViewPage } from '../talk/InView';
 import { Questions } from '../talk/Questions';
 import { NoteActions } from './NoteActions';
 import { NoteGone } from './NoteGone';
+import { NoteOpening } from './NoteOpening';
 import { Replies } from './Replies';
 import { ReplyComposer } from './ReplyComposer';
 import { SharedNoteText } from './SharedNoteText';
@@ -39,8 +40,10 @@ const NoteOrGone = observer(function NoteOrGone({
   group: GroupStore;
   shareId: string;
 }): ReactNode {
+  useFocusEffect(useCallback(() => group.wantWhole(shareId), [group, shareId]));
   const note = group.feed.find(shareId);
   if (!note) return <NoteGone group={group} thread={group.thread(shareId)} />;
+  if (note.partial) return <NoteOpening group={group} note={note} />;
   return <SharedNote key={shareId} group={group} note={note} />;
 });
 

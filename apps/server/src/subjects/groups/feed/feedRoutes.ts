@@ -1,8 +1,8 @@
-import { idSchema, readMarksSchema, type ReadMark } from '@notebook/model';
+import { cutLongNotes, idSchema, readMarksSchema, type ReadMark } from '@notebook/model';
 import Joi from 'joi';
 import type { Context } from '../../../foundations/Context';
 import { headParameter } from '../../documents';
-import { pageQuerySchema, type Api } from '../../../foundations/http';
+import { pageQuerySchema, type Api, type PageQuery } from '../../../foundations/http';
 import { asMember, requireSeat } from '../access';
 import { readFeed, readFeedChanges } from './readFeed';
 import { markRead } from './readMarks';
@@ -12,6 +12,13 @@ import { shareNote, unshareNote } from '../shares/sharing';
 
 const params = idsNamed('id');
 const noteParams = idsNamed('id', 'noteId');
+const longest = Joi.number()
+  .integer()
+  .min(0)
+  .empty('')
+  .description('A longer note comes as its opening, marked `partial`');
+
+type Bounded = { longest?: number };
 
 export function feedRoutes(api: Api, context: Context): void {
   const { db } = context;
@@ -49,11 +56,17 @@ export function feedRoutes(api: Api, context: Context): void {
         summary: "List a group's notes",
         reply: feedResponse,
         params,
-        querystring: pageQuerySchema(100),
+        querystring: pageQuerySchema(100).append<PageQuery & Bounded & { shareId?: string }>({
+          longest,
+          shareId: idSchema.description('Only this note'),
+        }),
       },
     },
     async ({ session, params, query }) =>
-      readFeed(db, await requireSeat(db, params.id, session.userId), query),
+      cutLongNotes(
+        await readFeed(db, await requireSeat(db, params.id, session.userId), query),
+        query.longest,
+      ),
   );
 
   api.get(
@@ -63,11 +76,17 @@ export function feedRoutes(api: Api, context: Context): void {
         summary: "Read what changed in a group's feed since a cursor",
         reply: feedChangesResponse,
         params,
-        querystring: Joi.object<{ after: string }>({ after: Joi.string().max(200).required() }),
+        querystring: Joi.object<{ after: string } & Bounded>({
+          after: Joi.string().max(200).required(),
+          longest,
+        }),
       },
     },
     async ({ session, params, query }) =>
-      readFeedChanges(db, await requireSeat(db, params.id, session.userId), query.after),
+      cutLongNotes(
+        await readFeedChanges(db, await requireSeat(db, params.id, session.userId), query.after),
+        query.longest,
+      ),
   );
 
   api.post(

@@ -13,13 +13,18 @@ const changesPerPage = 200;
 
 // `seat` was read before the shares, so a cursor made from it never skips a change.
 
-export async function readFeed(db: Db, seat: Seat, { after, limit }: PageQuery): Promise<FeedPage> {
+export async function readFeed(
+  db: Db,
+  seat: Seat,
+  { after, limit, shareId }: PageQuery & { shareId?: string },
+): Promise<FeedPage> {
   const [before] = after ? readPosition<[number]>(after, Joi.number().integer()) : [seat.seq + 1];
   const rows = await sharesFor(db, seat.user_id)
     .select(['shares.id', 'shared_seq', 'size'])
     .where('group_id', '=', seat.id)
     .where('hidden', '=', 0)
     .where('shared_seq', '<', before)
+    .$if(shareId !== undefined, (query) => query.where('shares.id', '=', shareId!))
     .orderBy('shared_seq', 'desc')
     .limit(limit + 1)
     .execute();

@@ -1,4 +1,4 @@
-import { timestampOf, type Note } from '@notebook/model';
+import { groupLimits, timestampOf, type Note } from '@notebook/model';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../foundations/Context';
 import type { Db, Transaction } from '../../../foundations/db';
@@ -53,6 +53,7 @@ export function shareNote(
     requireAllowedWords(context.settings, note.title, note.body);
     await touchNotes(context, tx, userId, [noteId]);
     if (own) return resumeShare(context, tx, own, note);
+    await requireRoomInGroup(tx, target);
     const seq = await announcePost(context, tx, groupId);
     await tx
       .insertInto('shares')
@@ -131,6 +132,15 @@ function withNoteAndSeat(
     await lockDocuments(tx, userId);
     await change(tx, await lockSeat(tx, groupId, userId));
   });
+}
+
+async function requireRoomInGroup(db: Db, { userId, groupId }: NoteInGroup) {
+  const { count } = await db
+    .selectFrom('shares')
+    .select(db.fn.countAll<number>().as('count'))
+    .where((eb) => eb.and({ group_id: groupId, owner_id: userId }))
+    .executeTakeFirstOrThrow();
+  if (count >= groupLimits.notesPerMember) throw refusal('too-many-shares');
 }
 
 function sharesOfNote(db: Db, { groupId, noteId }: NoteInGroup) {

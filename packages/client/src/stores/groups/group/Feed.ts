@@ -1,4 +1,10 @@
-import { isUnread, type GroupNote, type ReadMark } from '@notebook/model';
+import {
+  cachedSizeOf,
+  isUnread,
+  longestWanted,
+  type GroupNote,
+  type ReadMark,
+} from '@notebook/model';
 import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Task } from '../../../scheduler';
 import type { JsonCache } from '../../JsonCache';
@@ -24,6 +30,7 @@ export class Feed {
   position = start;
   /** Once a write has failed, the stored position stays behind, so a relaunch fetches the rest. */
   private hasGap = false;
+  private size = 0;
   private readonly byShareId = observable.map<string, GroupNote>([], { deep: false });
 
   constructor(private readonly cache: JsonCache) {
@@ -32,6 +39,7 @@ export class Feed {
       notes: computed,
       unordered: computed,
       unreadCount: computed,
+      partialCount: computed,
     });
   }
 
@@ -47,6 +55,15 @@ export class Feed {
 
   get unreadCount(): number {
     return this.unordered.filter(isUnread).length;
+  }
+
+  /** How many are held only by their opening. */
+  get partialCount(): number {
+    return this.unordered.filter((note) => note.partial).length;
+  }
+
+  get longestWanted(): number | null {
+    return longestWanted(this.size);
   }
 
   /** False while notes that exist may still be missing here. */
@@ -68,7 +85,7 @@ export class Feed {
       await task.pause();
     }
     runInAction(() => {
-      for (const note of stored) this.byShareId.set(note.shareId, note);
+      for (const note of stored) this.put(note.shareId, note);
       this.position = position;
     });
   }
@@ -84,12 +101,12 @@ export class Feed {
     const keep = (note: GroupNote | undefined, seen: number) => {
       if (!note) return;
       const kept = { ...note, seen: Math.max(note.seen, seen) };
-      this.byShareId.set(note.shareId, kept);
+      this.put(note.shareId, kept);
       writes.push([`note/${note.shareId}`, kept]);
     };
     runInAction(() => {
       for (const shareId of removedShareIds) {
-        this.byShareId.delete(shareId);
+        this.put(shareId, null);
         writes.push([`note/${shareId}`, null], [`replies/${shareId}`, null]);
       }
       for (const note of items) keep(note, this.find(note.shareId)?.seen ?? 0);
@@ -105,10 +122,18 @@ export class Feed {
   async clear(): Promise<void> {
     runInAction(() => {
       this.byShareId.clear();
+      this.size = 0;
       this.position = { ...start, unsentMarks: this.position.unsentMarks };
     });
     await this.cache.write([['position', null]]);
     await this.cache.erase('note/');
     await this.cache.erase('replies/');
+  }
+
+  private put(shareId: string, note: GroupNote | null) {
+    const old = this.find(shareId);
+    this.size += (note ? cachedSizeOf(note) : 0) - (old ? cachedSizeOf(old) : 0);
+    if (note) this.byShareId.set(shareId, note);
+    else this.byShareId.delete(shareId);
   }
 }

@@ -16,6 +16,7 @@ import { Feed } from './Feed';
 import type { JsonCache } from '../../JsonCache';
 import { endsAccess, ignoreServiceError, type GroupLink } from '../GroupLink';
 import { RemoteView } from './RemoteView';
+import { WantedNotes } from './WantedNotes';
 import type { Act } from '../talk/Act';
 import { ActQueue } from '../talk/ActQueue';
 import { CachedMap } from '../talk/CachedMap';
@@ -42,6 +43,7 @@ export class GroupStore {
   readonly queue: ActQueue;
   readonly whenLoaded: Promise<void>;
   private readonly talk: TalkSource;
+  private readonly wanted: WantedNotes;
   private readonly threads = new Map<string, Thread>();
 
   constructor(
@@ -51,6 +53,11 @@ export class GroupStore {
     const { link, cache, ports } = source;
     this.id = details.id;
     this.feed = new Feed(cache);
+    this.wanted = new WantedNotes(
+      this.feed,
+      async (shareId) =>
+        (await link.call((service) => service.wholeNote(this.id, shareId))).items[0],
+    );
     const reach = { groupId: this.id, link, cache };
     this.queue = new ActQueue({
       ...reach,
@@ -145,7 +152,15 @@ export class GroupStore {
     await this.catchUp();
   }
 
+  /** While a screen shows the note. Returns the way to stop. */
+  wantWhole(shareId: string): () => void {
+    const stop = this.wanted.add(shareId);
+    if (this.feed.find(shareId)?.partial) void this.catchUp();
+    return stop;
+  }
+
   get isBehind(): boolean {
+    if (this.wanted.missing.length > 0) return true;
     const { cursor, unsentMarks } = this.feed.position;
     return (
       cursor !== this.details.cursor ||
@@ -160,6 +175,7 @@ export class GroupStore {
     try {
       await this.sendMarks();
       if (this.feed.position.cursor !== null) await this.pullChanges();
+      await this.pullWanted();
       while (!this.feed.isWhole && !this.source.cache.isClosed) await this.pullPage();
       if (this.prayers.list.isBehind) await this.prayers.list.refresh();
     } catch (error) {
@@ -196,16 +212,25 @@ export class GroupStore {
   private async pullChanges(): Promise<void> {
     const cursor = this.feed.position.cursor!;
     const { group, reset, more, ...changes } = await this.source.link.call((service) =>
-      service.feedChanges(this.id, cursor),
+      service.feedChanges(this.id, cursor, this.feed.longestWanted),
     );
     this.setDetails(group);
-    await (reset ? this.clear() : this.feed.update(changes));
+    const items = await this.wanted.complete(changes.items);
+    await (reset ? this.clear() : this.feed.update({ ...changes, items }));
     if (more) await this.pullChanges();
   }
 
   private async pullPage() {
     const { cursor, next } = this.feed.position;
-    const page = await this.source.link.call((service) => service.feed(this.id, next));
+    const page = await this.source.link.call((service) =>
+      service.feed(this.id, next, this.feed.longestWanted),
+    );
     await this.feed.update({ items: page.items, next: page.next, cursor: cursor ?? page.cursor });
+    await this.pullWanted();
+  }
+
+  private async pullWanted() {
+    const { missing } = this.wanted;
+    if (missing.length > 0) await this.feed.update({ items: await this.wanted.complete(missing) });
   }
 }
