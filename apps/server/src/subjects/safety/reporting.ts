@@ -5,7 +5,8 @@ import type { Db } from '../../foundations/db';
 import { lockSeat, type Seat } from '../groups/access';
 import { groupNotesIn } from '../groups/feed/feedQueries';
 import { readRoster } from '../groups/members/readRoster';
-import { requirePrayer, updatesIn } from '../groups/prayers/prayerQueries';
+import { prayerText, replyText } from '../groups/moderation/wholeText';
+import { requirePrayer } from '../groups/prayers/prayerQueries';
 import { refusal } from '../groups/refusal';
 import { findReply } from '../groups/replies/replies';
 import type { ReportRow } from './SafetyTables';
@@ -44,17 +45,13 @@ async function evidenceOf(db: Db, seat: Seat, report: Report): Promise<Evidence 
   }
   if (report.kind === 'prayer') {
     const prayer = await requirePrayer(db, seat, report.prayerId);
-    const content = [prayer, ...updatesIn(prayer)].map(({ body }) => body).join('\n');
-    return { reported_id: prayer.author_id, content, reply_id: prayer.id };
+    return { reported_id: prayer.author_id, content: prayerText(prayer), reply_id: prayer.id };
   }
   const share_id = report.shareId;
   if (report.kind === 'reply') {
     const reply = await findReply(db, seat, report);
     if (!reply) return undefined;
-    // The question's wording is the writer's too: their device sent it.
-    const content = reply.question
-      ? `${JSON.parse(reply.question).text}\n${reply.body}`
-      : reply.body;
+    const content = replyText(reply);
     return { reported_id: reply.author_id, content, share_id, reply_id: report.replyId };
   }
   const [note] = await groupNotesIn(db, seat.user_id, [share_id]);
