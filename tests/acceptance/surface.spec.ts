@@ -29,9 +29,14 @@ async function openOnWeb(page, server, fields) {
   };
 }
 
-async function openOnPhone(page, fields) {
+async function withPhone({ page }, use) {
   const { PhoneEditor } = createRequire(import.meta.url)(join(phones!, 'PhoneEditor.cjs'));
-  const phone = await PhoneEditor.start(page, join(phones!, 'www.bundle'));
+  const phone = await PhoneEditor.start((url) => page.goto(url), join(phones!, 'www.bundle'));
+  await use((note) => openOnPhone(page, phone, note));
+  phone.close();
+}
+
+async function openOnPhone(page, phone, fields) {
   const { notes, replica } = phone.workspace;
   const draft = notes.open(notes.create(fields));
   const surface = phone.show(draft.id, fields.language);
@@ -53,7 +58,7 @@ async function openOnPhone(page, fields) {
 }
 
 const test = phones
-  ? plainTest.extend<{ open }>({ open: ({ page }, use) => use((note) => openOnPhone(page, note)) })
+  ? plainTest.extend<{ open }>({ open: withPhone })
   : webTest.extend<{ open }>({
       open: ({ page, server }, use) => use((note) => openOnWeb(page, server, note)),
     });
