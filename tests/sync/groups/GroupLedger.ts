@@ -60,6 +60,7 @@ export class GroupLedger {
         }
         return;
       case 'GET groups/*/shares/*/replies':
+      case 'GET groups/*/shares/*/thread':
         return this.checkReader(userId, this.noteIdsByShare.get(second)!);
       case 'PUT groups/*/shares/*/replies/*':
         return this.replies.set(third, {

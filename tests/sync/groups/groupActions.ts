@@ -103,8 +103,10 @@ export const groupActions = [
     const note = group && dice.pick(group.feed.notes);
     if (!note) return;
     const thread = group.thread(note.shareId);
-    thread.box.write('Amen');
-    start(thread.box.send());
+    // In release 0.1.0 a thread is its own box, and is told the language.
+    const box: any = thread.box ?? thread;
+    box.write('Amen');
+    start(box === thread ? box.send('en') : box.send());
   }),
   act('(the leader removes a member)', 1, ({ circle, dice }) => {
     const { userId } = dice.pick(circle.people.slice(1))!;

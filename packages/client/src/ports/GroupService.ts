@@ -1,4 +1,5 @@
 import type {
+  BlockedPost,
   Community,
   FeedChanges,
   FeedPage,
@@ -57,6 +58,7 @@ export interface GroupService {
   wholeNote(groupId: string, shareId: string): Promise<FeedPage>;
   markRead(groupId: string, marks: ReadMark[]): Promise<void>;
   removeNote(groupId: string, noteId: string, authorId: string): Promise<void>;
+  blockedPosts(groupId: string, after: string | null): Promise<Page<BlockedPost>>;
   pin(groupId: string, shareId: string | null): Promise<void>;
 
   thread(place: SharePlace, query: ListQuery): Promise<ListChanges<Reply>>;

@@ -1,4 +1,5 @@
 export * from '../notes/askedQuestion';
+export * from './blockedPost';
 export * from './community';
 export * from './feed';
 export * from './partialNotes';

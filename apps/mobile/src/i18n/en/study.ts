@@ -56,6 +56,14 @@ export const study = {
     unpin: 'Unpin',
     pinned: 'Pinned',
   },
+  blocked: {
+    title: 'Posts by people you blocked',
+    why: 'The rest of the group can read these.',
+    none: 'They have posted nothing here.',
+    where: 'In a group that you lead, its menu still lets you check and remove their posts.',
+    removeTitle: 'Remove this from the group?',
+    earlier: 'Show earlier posts',
+  },
   questions: {
     title: 'Post the numbered lines as questions?',
     why: 'Each gets its own answer box.',

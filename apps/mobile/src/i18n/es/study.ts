@@ -59,6 +59,14 @@ export const study: Translation<typeof english> = {
     unpin: 'Dejar de fijar',
     pinned: 'Fijada',
   },
+  blocked: {
+    title: 'Publicaciones de quienes bloqueaste',
+    why: 'El resto del grupo puede leerlas.',
+    none: 'No han publicado nada aquí.',
+    where: 'En el menú de un grupo que diriges aún puedes revisar y quitar lo que publica.',
+    removeTitle: '¿Quitar esto del grupo?',
+    earlier: 'Mostrar publicaciones anteriores',
+  },
   questions: {
     title: '¿Publicar las líneas numeradas como preguntas?',
     why: 'Cada una tiene su campo de respuesta.',

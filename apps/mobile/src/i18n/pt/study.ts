@@ -59,6 +59,15 @@ export const study: Translation<typeof english> = {
     unpin: 'Desafixar',
     pinned: 'Fixada',
   },
+  blocked: {
+    title: 'Publicações de quem você bloqueou',
+    why: 'O resto do grupo pode ler estas publicações.',
+    none: 'Essas pessoas não publicaram nada aqui.',
+    where:
+      'No menu de um grupo que você lidera, ainda é possível conferir e remover o que essa pessoa publica.',
+    removeTitle: 'Remover isto do grupo?',
+    earlier: 'Mostrar publicações anteriores',
+  },
   questions: {
     title: 'Publicar as linhas numeradas como perguntas?',
     why: 'Cada uma ganha seu campo de resposta.',

@@ -109,6 +109,7 @@ describeAccounts('the account', (world) => {
       'user',
       ...exportedCollections,
       'replies',
+      'prayers',
     ]);
     expect(body.notes.map(({ id }) => id).sort()).toEqual([...ids, 'shared'].sort());
     expect(body.notes).toContainEqual((await owner.get('/notes/shared')).body);

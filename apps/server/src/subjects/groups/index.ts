@@ -8,6 +8,7 @@ import { followWrites } from './shares/followWrites';
 import { groupRoutes } from './groupRoutes';
 import { addRosterVersion } from './members/addRosterVersion';
 import { memberRoutes } from './members/memberRoutes';
+import { blockedPostsRoute } from './moderation/blockedPostsRoute';
 import { planRoutes } from './plans/planRoutes';
 import { pinRoutes } from './feed/pinRoutes';
 import { addPrayers } from './prayers/addPrayers';
@@ -41,6 +42,7 @@ export const groups: Subject = {
       memberRoutes,
       feedRoutes,
       pinRoutes,
+      blockedPostsRoute,
       replyRoutes,
       prayerRoutes,
       planRoutes,

@@ -40,6 +40,8 @@ export function httpGroupService(api: HttpApi): GroupService {
     markRead: (id, marks) => api.request('POST', path('groups', id, 'reads'), { body: { marks } }),
     removeNote: (id, noteId, authorId) =>
       api.request('DELETE', path('groups', id, 'notes', noteId), { query: { authorId } }),
+    blockedPosts: (id, after) =>
+      api.request('GET', path('groups', id, 'blocked-posts'), { query: { after } }),
     pin: (id, shareId) =>
       api.request(shareId ? 'PUT' : 'DELETE', path('groups', id, 'pin'), {
         body: shareId ? { shareId } : undefined,

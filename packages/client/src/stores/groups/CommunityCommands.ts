@@ -1,5 +1,6 @@
 import {
   cleanText,
+  type BlockedPost,
   type CalendarDate,
   type Friend,
   type FriendAddress,
@@ -64,6 +65,15 @@ export class CommunityCommands {
 
   removeNote = ({ groupId, id, author }: GroupNote) =>
     this.run((s) => s.removeNote(groupId, id, author.id));
+
+  blockedPosts = (id: string, after: string | null) =>
+    this.community.link.call((s) => s.blockedPosts(id, after));
+
+  removeBlockedPost = (groupId: string, { kind, id, shareId, author }: BlockedPost) =>
+    this.run((s) => {
+      if (kind === 'note') return s.removeNote(groupId, id, author.id);
+      return shareId ? s.deleteReply({ groupId, shareId }, id) : s.deletePrayer(groupId, id);
+    });
 
   pin = (id: string, shareId: string | null) => this.run((s) => s.pin(id, shareId));
 

@@ -1,5 +1,6 @@
 import type { GroupStore } from '@notebook/client';
 import { groupLimits } from '@notebook/model';
+import Ban from 'lucide-react-native/icons/ban';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,15 +10,17 @@ import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { MenuButton, PromptDialog } from '@/ui';
+import { BlockedPostsSheet } from '../safety/BlockedPostsSheet';
 import { describeProblem } from '../useCommand';
 import { useConfirmation } from '../useConfirmation';
 import { backToGroups } from './WithGroup';
 
 export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupStore }): ReactNode {
   const { t } = useTranslation();
-  const { communityCommands: commands } = useWorkspace();
+  const { community, communityCommands: commands } = useWorkspace();
   const { confirm, confirmation } = useConfirmation();
   const [renaming, setRenaming] = useState(false);
+  const [moderating, setModerating] = useState(false);
   const { id, name, memberCount } = group.details;
   const { isOwner, feed } = group;
   const succession = t(memberCount > 1 ? 'groups.group.leavePasses' : 'groups.group.leaveEnds');
@@ -50,6 +53,12 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupSt
             onPress: () => group.markRead(feed.notes),
           },
           isOwner && { label: t('common.rename'), icon: Pencil, onPress: () => setRenaming(true) },
+          isOwner &&
+            Boolean(community.overview?.blocked.length) && {
+              label: t('study.blocked.title'),
+              icon: Ban,
+              onPress: () => setModerating(true),
+            },
           { label: t('groups.group.leave'), icon: LogOut, danger: true, onPress: askToLeave },
           isOwner && {
             label: t('groups.group.delete'),
@@ -60,6 +69,7 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupSt
         ]}
       />
       {confirmation}
+      {moderating && <BlockedPostsSheet groupId={id} onClose={() => setModerating(false)} />}
       {renaming && (
         <PromptDialog
           title={t('common.rename')}

@@ -30,6 +30,7 @@ export const PersonMenu = observer(function PersonMenu(props: PersonMenuProps): 
   const { run } = useCommand('toast');
   const [reporting, setReporting] = useState(false);
 
+  const leads = community.groups.some((group) => group.isOwner);
   const block: MenuItem = {
     label: t('groups.safety.block', { name }),
     icon: Ban,
@@ -37,7 +38,9 @@ export const PersonMenu = observer(function PersonMenu(props: PersonMenuProps): 
     onPress: () =>
       confirm({
         title: t('groups.safety.blockTitle', { name }),
-        message: t('groups.safety.blockWhy'),
+        message: [t('groups.safety.blockWhy'), ...(leads ? [t('study.blocked.where')] : [])].join(
+          ' ',
+        ),
         label: t('groups.safety.block', { name }),
         command: () => commands.setBlocked(person.id, true),
       }),

@@ -4,8 +4,8 @@ import { prepared, type Db, type Operand, type Place } from '../../../foundation
 import { blockedBy } from '../../relations/blockQueries';
 import { refusal } from '../refusal';
 
-/** Shares with their notes, less those in unconfirmed groups and by people whom the reader has blocked. */
-export function sharesFor(db: Db, readerId: Operand<string>) {
+/** Less those in unconfirmed groups. */
+export function sharesWithNotes(db: Db) {
   return db
     .selectFrom('shares')
     .innerJoin('documents', (join) =>
@@ -15,8 +15,11 @@ export function sharesFor(db: Db, readerId: Operand<string>) {
         .onRef('documents.id', '=', 'shares.note_id'),
     )
     .innerJoin('groups', 'groups.id', 'shares.group_id')
-    .where('groups.awaits', 'is', null)
-    .where('shares.owner_id', 'not in', blockedBy(db, readerId));
+    .where('groups.awaits', 'is', null);
+}
+
+export function sharesFor(db: Db, readerId: Operand<string>) {
+  return sharesWithNotes(db).where('shares.owner_id', 'not in', blockedBy(db, readerId));
 }
 
 /** Those whose notes the reader may read now, in any group. */

@@ -44,10 +44,12 @@ function personalRoutes([collection, stored]: [string, object]): [string, Trial]
           { statuses: ownerOnly(200), path: ({ owner }) => `/${collection}?ownerId=${owner.id}` },
         ];
   const write = { statuses: signedIn(200), path };
+  // A version needs its note, which the others lack.
+  const statuses = collection === 'noteVersions' ? ownerOnly(200, 404) : write.statuses;
   return [
     list,
     [`GET /${collection}/:id`, { statuses: ownerOnly(200, 404), path }],
-    [`PUT /${collection}/:id`, { ...write, body: (scene) => ({ ...op(scene), payload }) }],
+    [`PUT /${collection}/:id`, { statuses, path, body: (scene) => ({ ...op(scene), payload }) }],
     [`DELETE /${collection}/:id`, { ...write, body: op }],
   ];
 }
@@ -201,6 +203,7 @@ const groupRoutes: Record<string, Trial> = {
     body: (s) => ({ shareId: s.note.shareId }),
   },
   'DELETE /groups/:id/pin': { statuses: ownerOnly(204), path: inGroup('/pin') },
+  'GET /groups/:id/blocked-posts': { statuses: ownerOnly(200), path: inGroup('/blocked-posts') },
   'GET /prayers': { statuses: signedIn(200) },
   'GET /groups/:id/prayers': { statuses: members(200), path: inGroup('/prayers') },
   'PUT /groups/:id/prayers/:prayerId': {

@@ -72,6 +72,31 @@ test('what is written with no signal shows at once, outlives a relaunch, and arr
   expect(exported).toMatchObject({ prayers: [prayer], replies: [{ body: 'Waiting' }], notes: [] });
 });
 
+test('eleven members answer and pray with no signal, and all come to see the same counts', async () => {
+  const group = await addGroup(server, 11);
+  const note = await share(group.owner, group.id, { ...post, body: '1. Why wait?\n2. Who helps?' });
+  await group.owner.put(`${group.path}/prayers/job`, { body: 'For the interview' });
+  const phones = await Promise.all(
+    group.members.map((member) => attend({ ...group, member }, note)),
+  );
+  for (const [at, { device, store, study, write, answer }] of phones.entries()) {
+    await soon(() => store.prayers.open).toHaveLength(1);
+    device.network.online = false;
+    write(0, 'Between me and God');
+    await study.keepPrivate(study.topics[0]);
+    if (at < 7) await answer(1, `Neighbour ${at}`);
+    if (at < 9) await store.prayers.mark('job', 'prayed', true);
+  }
+  for (const { device } of phones) device.network.online = true;
+  for (const { store, thread } of phones) {
+    await soon(() => [
+      thread.note.answeredBy,
+      thread.shown.length,
+      store.prayers.open[0].prayedCount,
+    ]).toEqual([7, 7, 9]);
+  }
+});
+
 test('sent, private and half-written answers follow their questions through an edit', async () => {
   const { owner, note, study, write, answer } = await week();
   await answer(0, 'Waiting');
