@@ -95,7 +95,7 @@ export class ActQueue {
     this.cancelRetry?.();
     if (cache.isClosed || this.waiting.length === 0) return;
     // Each poll tries too, but with a socket those are minutes apart.
-    this.cancelRetry = clock.after(retryMs, this.flush);
+    this.cancelRetry = clock.after(retryMs, () => void this.flush());
     const sent: Queued[] = [];
     try {
       for (const act of this.waiting) {
