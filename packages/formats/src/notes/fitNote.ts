@@ -35,6 +35,8 @@ export interface FittedNote extends Partial<Note> {
   series: string[];
 }
 
+const namedNumber = /\p{L}{1,20}\.?\s?\d|\band\b/gu;
+
 /** Nothing is cut: what a field cannot hold goes to the body, and a long body to further notes. */
 export function fitNote(source: SourceNote, language: Language, now: number): FittedNote[] {
   const { own } = source;
@@ -103,9 +105,22 @@ function fitPassages(passages: string[], language: Language, spill: string[]): R
     const { references, unread } = readInAnyLanguage(passage, language);
     const fits = fitted.size + references.length <= noteLimits.references;
     if (fits) references.forEach((reference) => fitted.set(referenceKey(reference), reference));
-    if (!fits || references.length === 0 || unread.length > 0) spill.push(passage);
+    const isRead = references.length > 0 && unread.length === 0 && !saysMore(passage);
+    if (!fits || !isRead) spill.push(passage);
   }
   return [...fitted.values()];
+}
+
+/** As "Rom 5:5 (hope)" does. */
+function saysMore(passage: string): boolean {
+  const hasWords = (text: string) => /\p{L}{2}/u.test(text.replace(namedNumber, ''));
+  if (!hasWords(passage)) return false;
+  return languages.every((language) => {
+    const found = findNamedReferences(passage, language);
+    return [...found, null].some((next, at) =>
+      hasWords(passage.slice(found[at - 1]?.end, next?.start)),
+    );
+  });
 }
 
 /** It is known to be a passage, so another language's abbreviation beats none. */

@@ -1,8 +1,8 @@
 import { fieldOf } from './fieldOf';
 import type { FrontMatter, MarkdownParts } from './frontMatter';
 
-const titleBlock = /^% +(\S.*)(?:\n%(?: (.*))?)?(?:\n%(?: (.*))?)?(?:\n(?!%)|$)/;
-const keyLines = /^(?:\p{L}[\p{L} _-]{0,30}:(?:[ \t].*)?(?:\n|$)){1,40}/u;
+const titleBlock = /^%[^\S\n]+(\S.*)(?:\n%(.*))?(?:\n%(.*))?(?:\n(?!%)|$)/;
+const keyLines = /^(?:\p{L}[\p{L} _-]{0,30}:(?:[^\S\n].*)?(?:\n|$)){1,40}/u;
 /** A passage stays in the text, where it is found anyway. */
 const lifted = /^(?:title|tags|studied|created|updated|speakers|series)$/;
 
@@ -14,7 +14,7 @@ export function splitOpeningFields(text: string): MarkdownParts {
 function splitTitleBlock(text: string): MarkdownParts | undefined {
   const [block, title, second = '', third] = titleBlock.exec(text) ?? [];
   if (!block) return undefined;
-  const [authors, date] = !third && /\d{4}/.test(second) ? ['', second] : [second, third];
+  const [authors, date] = !third?.trim() && /\d{4}/.test(second) ? ['', second] : [second, third];
   const fields = new Map(Object.entries({ title, speaker: authors.split(';'), date }));
   return { fields, body: text.slice(block.length) };
 }

@@ -41,6 +41,16 @@ test('no cell of a sermon log is lost', async () => {
   ]);
 });
 
+test.each([
+  ['Rom 5:5 (hope)', true],
+  ['God loves us, as John 3:16 says', true],
+  ['Song of Solomon 2:1 and 1 John 5:7', false],
+  ['Cântico dos Cânticos 2.1', false],
+])('the cell %j is also kept as text: %s', async (cell, isKept) => {
+  const { notes } = await read('a.csv', `title,text\nHope,"${cell}"`);
+  expect(notes).toMatchObject([{ body: isKept ? cell : '' }]);
+});
+
 test("AndBible's notes keep their labels, and its bare bookmarks are listed", async () => {
   const { notes, skipped } = await read(
     'a.csv',
