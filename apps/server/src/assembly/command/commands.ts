@@ -1,6 +1,7 @@
 import type { Command } from './Command';
 import { dataCommands } from './dataCommands';
 import { invite, renewInvite } from './invite/invite';
+import { peopleCommands } from './people/peopleCommands';
 import { serve } from './serve';
 import { status } from './status/status';
 import { loadThemes, printThemes } from './themeCommands';
@@ -28,6 +29,7 @@ export const commands: Command[] = [
     summary: 'Void the code on the invitations printed so far',
     run: withContext(renewInvite),
   },
+  ...peopleCommands,
   { name: 'themes', summary: 'Print the themes as CSV', run: withContext(printThemes) },
   {
     name: 'load-themes',

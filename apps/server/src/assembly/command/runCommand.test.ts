@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import { request } from 'node:http';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -42,7 +42,8 @@ test("data goes in the user's data folder, and a busy port gets one line", async
   const HOME = scratch.settings.DATA_DIR;
   const server = await startServerProcess({ HOME });
   const PORT = new URL(server.url).port;
-  const second = await spawnCommand([], { HOME, PORT, LOG_LEVEL: 'error' }).ended;
+  const second = await spawnCommand([], { DATA_DIR: join(HOME, 'other'), PORT, LOG_LEVEL: 'error' })
+    .ended;
   const { stdout } = await server.stop();
   expect(second).toEqual({
     status: 1,
@@ -51,6 +52,40 @@ test("data goes in the user's data folder, and a busy port gets one line", async
   });
   const dataDir = /data is in (.+)/.exec(stdout)![1];
   expect(dataDir.startsWith(HOME) && existsSync(join(dataDir, 'notebook.sqlite'))).toBe(true);
+});
+
+test("a server keeps its SQLite folder to itself, and passes on a command's change", async () => {
+  const { settings, remove } = await createTestDatabase('sqlite');
+  const server = await startServerProcess(settings);
+  const user = await server.signUp();
+  const { closed } = await user.listen();
+  await runCommand(['suspend', user.email, '--yes'], settings);
+  await closed;
+  const second = await spawnCommand([], settings).ended;
+  await server.stop();
+  await remove();
+  expect(second).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^Another server.*\n$/),
+  });
+});
+
+test('a restore that was killed is cleared away, or finished, when the server starts', async () => {
+  const { settings, remove } = await createTestDatabase('sqlite');
+  const inData = (name: string) => join(settings.DATA_DIR, name);
+  const first = await startServerProcess(settings);
+  const { email, password } = await first.signUp();
+  await first.stop();
+  mkdirSync(inData('restoring-early'));
+  await runCommand(['backup', inData('restoring-early/notebook.sqlite')], settings);
+  renameSync(inData('notebook.sqlite'), inData('notebook.sqlite.restored'));
+
+  const second = await startServerProcess(settings);
+  const { status } = await second.post('/auth/sign-in', { email, password });
+  await second.stop();
+  const left = readdirSync(settings.DATA_DIR).filter((name) => name.includes('restor'));
+  await remove();
+  expect({ status, left }).toEqual({ status: 200, left: [] });
 });
 
 describe.each(testDatabases)('the server as a process, on %s', (kind) => {

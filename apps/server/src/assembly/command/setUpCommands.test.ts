@@ -14,8 +14,11 @@ test.each(commands.slice(1))('$name has its own help', async ({ name }) => {
 describeServer(
   'setting a server up',
   (server) => {
-    const run = (args: string[], more = {}) =>
-      runCommand(args, { ...server().environment, ...more });
+    async function run(args: string[], more = {}) {
+      // A refused request may still hold SQLite's lock, in this same thread.
+      await server().context.transaction(async () => {});
+      return runCommand(args, { ...server().environment, ...more });
+    }
     const fileOf = (name: string, content: string | Buffer) => {
       const file = join(server().environment.DATA_DIR, name);
       writeFileSync(file, content);
@@ -51,6 +54,16 @@ describeServer(
       fileOf('settings.env', 'SIGNUP=closed');
       await expect(run(['status'])).rejects.toThrow('cannot set "SIGNUP"');
       fileOf('settings.env', '');
+    });
+
+    test('status still runs where nothing can be written, and says so', async () => {
+      const { DATABASE_URL } = server().environment;
+      const unwritable = DATABASE_URL
+        ? {
+            DATABASE_URL: `${DATABASE_URL}${DATABASE_URL.includes('?') ? '&' : '?'}options=-cdefault_transaction_read_only%3Don`,
+          }
+        : { DISK_RESERVE_MB: '1000000000' };
+      expect(await run(['status'], unwritable)).toContain('writable: false');
     });
 
     test("themes load from a spreadsheet's file, whole or not at all", async () => {

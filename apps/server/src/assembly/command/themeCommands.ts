@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { readFileSync, statSync } from 'node:fs';
+import { accessSync, constants, readFileSync, statSync } from 'node:fs';
 import { OperatorError } from '../../foundations/OperatorError';
 import { readThemeSheet, writeThemeSheet } from '../../subjects/catalogue/themeSheet';
 import { printable } from './printable';
@@ -38,11 +38,20 @@ export async function loadThemes(context: CommandContext, file: string): Promise
 }
 
 function textOf(file: string): string {
-  const stats = statSync(file, { throwIfNoEntry: false });
-  if (!stats?.isFile()) throw new OperatorError(`There is no file ${file}`);
-  if (stats.size > largestFileMb * 1e6)
+  if (!isReadableFile(file))
+    throw new OperatorError(`There is no file ${file} that this user can read.`);
+  if (statSync(file).size > largestFileMb * 1e6)
     throw new OperatorError(`${file} is over ${largestFileMb} MB.`);
   const bytes = readFileSync(file);
   if (!isUtf8(bytes)) throw new OperatorError(`${file} is not UTF-8 text. Save it as "CSV UTF-8".`);
   return bytes.toString();
+}
+
+function isReadableFile(file: string): boolean {
+  try {
+    accessSync(file, constants.R_OK);
+    return statSync(file).isFile();
+  } catch {
+    return false;
+  }
 }

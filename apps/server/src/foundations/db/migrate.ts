@@ -1,4 +1,4 @@
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../OperatorError';
 import type { Db } from './Tables';
 
@@ -22,6 +22,8 @@ export async function migrate(db: Db, subjects: TableOwner[]): Promise<void> {
       ]),
     ),
   );
+  // A command such as `status` must also open a database that is busy, full or read-only.
+  if (await hasRunExactly(db, Object.keys(migrations))) return;
   const migrator = new Migrator({
     db,
     provider: { getMigrations: async () => migrations },
@@ -36,4 +38,11 @@ export async function migrate(db: Db, subjects: TableOwner[]): Promise<void> {
     );
   }
   throw error;
+}
+
+async function hasRunExactly(db: Db, names: string[]): Promise<boolean> {
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`
+    .execute(db)
+    .catch(() => ({ rows: [] }));
+  return rows.length === names.length && rows.every(({ name }) => names.includes(name));
 }

@@ -7,6 +7,7 @@ export interface ReportRow {
   kind: 'note' | 'reply' | 'prayer' | 'member';
   group_id: string;
   share_id: string | null;
+  note_id: string | null;
   /** A reply's id, or a prayer request's. */
   reply_id: string | null;
   reason: string;

@@ -12,7 +12,7 @@ import { findReply } from '../groups/replies/replies';
 import type { ReportRow } from './SafetyTables';
 
 type Evidence = Pick<ReportRow, 'reported_id' | 'content'> &
-  Partial<Pick<ReportRow, 'share_id' | 'reply_id'>>;
+  Partial<Pick<ReportRow, 'share_id' | 'note_id' | 'reply_id'>>;
 
 export async function fileReport(context: Context, userId: string, report: Report): Promise<void> {
   const id = randomUUID();
@@ -57,5 +57,5 @@ async function evidenceOf(db: Db, seat: Seat, report: Report): Promise<Evidence 
   const [note] = await groupNotesIn(db, seat.user_id, [share_id]);
   if (note?.groupId !== seat.id) return undefined;
   const content = [note.title, ...note.speakers, note.body].join('\n');
-  return { reported_id: note.author.id, content, share_id };
+  return { reported_id: note.author.id, content, share_id, note_id: note.id };
 }

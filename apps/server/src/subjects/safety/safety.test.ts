@@ -1,32 +1,11 @@
-import { sql } from 'kysely';
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { addGroup, addPerson, befriend, communityOf } from '../groups/testing/people';
 import { feedOf, refused, share } from '../groups/testing/people';
 import { describeServer } from '../../testing';
 
-const manual = readFileSync(new URL('../../../../../docs/moderation.md', import.meta.url), 'utf8');
-
 describeServer(
   'safety',
   (server) => {
-    /** Runs the SQL under one of the manual's headings. Returns the rows of its last statement. */
-    async function followManual(heading: string, reportId = '') {
-      const script = /```sql\n([^`]+)```/.exec(manual.split(`## ${heading}\n`)[1]!)![1]!;
-      const statements = script.replaceAll('REPORT_ID', reportId).split(';').slice(0, -1);
-      return server().context.transaction(async (tx) => {
-        let rows: any[] = [];
-        for (const statement of statements.filter((text) => !/^\s*(BEGIN|COMMIT)/.test(text))) {
-          rows = (await sql.raw(statement).execute(tx)).rows;
-        }
-        return rows;
-      });
-    }
-
-    async function reportsOf(groupName: string) {
-      return (await followManual('Read the reports')).filter((row) => row.group_name === groupName);
-    }
-
     test("blocking hides a person's notes and replies from the blocker alone, until undone", async () => {
       const { id, path, owner, members } = await addGroup(server(), 2);
       const [rude, hurt] = members as [any, any];
@@ -68,49 +47,6 @@ describeServer(
       );
       await hurt.delete(`/blocks/${rude.id}`);
       expect(await communityOf(hurt)).toMatchObject({ ...quiet, blocked: [] });
-    });
-
-    test('the operator reads reports with what was reported, and takes it down', async () => {
-      const { id: groupId, path, owner, member } = await addGroup(server());
-      await owner.patch(path, { name: 'Reported' });
-      const good = await share(owner, groupId);
-      const bad = await share(member, groupId, { body: 'Buy now' });
-      await member.put(`${good.replies}/r1`, { body: 'Buy more' });
-      for (const subject of [
-        { kind: 'note', shareId: bad.shareId },
-        { kind: 'reply', shareId: good.shareId, replyId: 'r1' },
-      ]) {
-        await owner.post('/reports', { ...subject, groupId, reason: 'spam' });
-      }
-      await member.write(`/notes/${bad.id}`, { body: 'Innocent' }, bad.rev);
-      const { cursor } = (await owner.get(path)).body;
-
-      const reports = await reportsOf('Reported');
-      expect(reports.map(({ content }) => content).sort()).toEqual(['Buy more', 'Shared\nBuy now']);
-      for (const { id } of reports) {
-        await followManual('Take down a note or reply', id);
-        await followManual('Close a report', id);
-      }
-      expect(await reportsOf('Reported')).toEqual([]);
-      expect(await feedOf(owner, groupId)).toMatchObject([{ id: good.id, replyCount: 0 }]);
-      expect((await owner.get(`${path}/changes?after=${cursor}`)).body.reset).toBe(true);
-    });
-
-    test("the operator closes a reported owner's account, and the group lives on", async () => {
-      const { id: groupId, path, owner, member } = await addGroup(server());
-      await owner.patch(path, { name: 'Badly led' });
-      await owner.post('/groups', { name: 'Alone' });
-      await befriend(owner, member);
-      await share(owner, groupId);
-      await member.post('/reports', { kind: 'member', groupId, userId: owner.id, reason: 'abuse' });
-
-      await followManual('Close an account', (await reportsOf('Badly led'))[0].id);
-      expect((await owner.get('/community')).status).toBe(401);
-      expect(await feedOf(member, groupId)).toEqual([]);
-      expect(await communityOf(member)).toMatchObject({
-        friends: [],
-        groups: [{ id: groupId, ownerId: member.id }],
-      });
     });
 
     test('a note in another group cannot be copied into a report', async () => {

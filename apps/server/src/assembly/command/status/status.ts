@@ -6,6 +6,7 @@ import { Mailer } from '../../../foundations/mail';
 import { version } from '../../../foundations/version';
 import { operatorEmailOf } from '../../../subjects/safety/reportMail';
 import { dailyBackupsIn } from '../../backup/daily/dailyBackups';
+import { accountsIn } from '../people/findAccounts';
 import { megabytes, printable } from '../printable';
 import type { CommandContext } from '../withContext';
 import { unsafeSettings } from './unsafeSettings';
@@ -40,8 +41,7 @@ function setUp({ settings, publicUrl }: CommandContext): Finding {
 }
 
 async function people({ db }: CommandContext): Promise<Finding> {
-  const users = await db
-    .selectFrom('users')
+  const users = await accountsIn(db)
     .select([count, db.fn.count<number>('suspended_at').as('suspended')])
     .executeTakeFirstOrThrow();
   const groups = await db

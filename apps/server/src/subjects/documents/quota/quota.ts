@@ -10,7 +10,7 @@ export const quotaRefusal: Refusal = {
   message: 'The account is full; delete something first',
 };
 
-export function quotaOf({ ACCOUNT_QUOTA_MB }: Settings, ownMb?: number | null): Quota {
+export function quotaOf({ ACCOUNT_QUOTA_MB }: Settings, ownMb: number | null): Quota {
   const megabytes = ownMb ?? ACCOUNT_QUOTA_MB;
   return { quota: megabytes * 1_000_000, photoQuota: megabytes * 900_000 };
 }
