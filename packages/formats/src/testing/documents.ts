@@ -1,4 +1,4 @@
-import { zipOf } from './files';
+import { zipOf } from './zipOf';
 
 type Parts = Record<string, string | Uint8Array>;
 

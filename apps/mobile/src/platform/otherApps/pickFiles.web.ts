@@ -1,9 +1,10 @@
 import type { ImportFile } from '@notebook/formats';
 import { getDocumentAsync } from 'expo-document-picker';
+import { scheduler } from '../time/scheduler';
 
 export async function pickFiles(): Promise<ImportFile[]> {
   const { output } = await getDocumentAsync({ multiple: true, base64: false });
-  return Array.from(output ?? [], importFileOf);
+  return importFilesOf(output);
 }
 
 /** A browser that cannot pick a folder offers its files instead. */
@@ -18,7 +19,14 @@ export async function pickFolder(): Promise<ImportFile[]> {
     input.click();
   });
   input.remove();
-  return Array.from(input.files ?? [], importFileOf);
+  return importFilesOf(input.files);
+}
+
+/** The browser asks the disk for each file's size, so a thousand are taken in slices. */
+async function importFilesOf(picked?: FileList | null): Promise<ImportFile[]> {
+  const files: ImportFile[] = [];
+  await scheduler.each(Array.from(picked ?? []), (file) => files.push(importFileOf(file)));
+  return files;
 }
 
 function importFileOf(file: File): ImportFile {

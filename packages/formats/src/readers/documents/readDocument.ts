@@ -30,7 +30,9 @@ async function open(entry: Entry, findings: Findings): Promise<ReadDocument | un
   // Slides beside the sermons are large, and are not unpacked just to learn what they are.
   const mayBeText = !entry.zipped || /^(?:do[ct].?|o[dt]t|)$/.test(extension);
   if (isZip(first) && !mayBeText) throw new Unreadable('unsupported');
-  if (isZip(first)) return readOfficeFile(entry, findings);
+  // Most documents have come whole by now, and need no second trip to the device.
+  const file = first.length === entry.size ? fileOfBytes(entry, first) : entry.file;
+  if (isZip(first)) return readOfficeFile({ ...entry, file }, findings);
 
   const head = strFromU8(first.subarray(0, 4096), true);
   const refusal = refusalOf(head, extension);
