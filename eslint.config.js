@@ -12,7 +12,9 @@ const app = 'apps/mobile/src';
 const server = 'apps/server/src';
 // From the ground up.
 const subjects =
-  'documents catalogue auth live relations groups attachments friends safety account'.split(' ');
+  'documents catalogue auth live relations groups attachments friends safety account notifications'.split(
+    ' ',
+  );
 const features = readdirSync(new URL(`${app}/features`, import.meta.url));
 const platformCode = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'];
 const noReplica = { property: 'replica', message: 'Screens go through a store.' };

@@ -3,13 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const appId = process.env.APP_ID ?? 'org.biblestudynotebook.app';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const pushProjectId = process.env.EXPO_PUBLIC_PUSH_PROJECT_ID;
 
 if (process.env.EAS_BUILD_PROFILE === 'production' && !serverUrl?.startsWith('https://')) {
   throw new Error('A store build needs EXPO_PUBLIC_SERVER_URL, the https address of its server.');
 }
 
 const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
-const linkPaths = ['/join/', '/reset-password', '/verify-email'];
+const linkPaths = ['/join/', '/groups/', '/reset-password', '/verify-email'];
 
 /** Declared so that the app can tell which of them is installed. */
 const bibleAppSchemes = [
@@ -55,6 +56,7 @@ const collectedData = [
   'OtherUserContent',
   'PhotosorVideos',
   'SensitiveInfo',
+  ...(pushProjectId ? ['DeviceID'] : []),
 ];
 
 const config: ExpoConfig = {
@@ -105,6 +107,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: pushProjectId ? process.env.GOOGLE_SERVICES_JSON : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/silhouette.png',
@@ -119,7 +122,7 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
-      'com.google.android.c2dm.permission.RECEIVE',
+      ...(pushProjectId ? [] : ['com.google.android.c2dm.permission.RECEIVE']),
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
     intentFilters: linkHosts.map((host) => ({
@@ -132,7 +135,7 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     // First, because a plugin listed earlier has the last word.
-    './plugins/withoutPush',
+    ['./plugins/withoutPush', { untilAsked: Boolean(pushProjectId) }],
     './plugins/withOldAndroidCamera',
     ['./plugins/withQueriedSchemes', bibleAppSchemes],
     ['expo-router', { sitemap: false }],

@@ -44,6 +44,7 @@ async function writeServiceWorker() {
     swDest: join(output, 'sw.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//, /^\/\.well-known\//],
+    importScripts: ['push-worker.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -6,10 +6,13 @@ const {
 
 const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
 
-/** Reading alerts are local, but expo-notifications also sets up push on both platforms. */
-module.exports = function withoutPush(config) {
+/**
+ * expo-notifications sets up push on both platforms, and Firebase would register at launch.
+ * With `untilAsked` the app keeps the right to register, for a user who turns notifications on.
+ */
+module.exports = function withoutPush(config, { untilAsked }) {
   withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults['aps-environment'];
+    if (!untilAsked) delete mod.modResults['aps-environment'];
     return mod;
   });
   return withAndroidManifest(config, (mod) => {

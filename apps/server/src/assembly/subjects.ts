@@ -6,6 +6,7 @@ import { documentsSubject } from '../subjects/documents/documentsSubject';
 import { friends } from '../subjects/friends';
 import { groups, sharingHooks } from '../subjects/groups';
 import { limits } from '../foundations/limits/limitsSubject';
+import { followAlertTime, notifications } from '../subjects/notifications';
 import { safety } from '../subjects/safety';
 import type { Subject } from '../foundations/Subject';
 
@@ -13,10 +14,18 @@ export const subjects: Subject[] = [
   limits,
   auth,
   account,
-  documentsSubject({ ...sharingHooks, ...photoHooks }),
+  documentsSubject({
+    ...sharingHooks,
+    ...photoHooks,
+    async documentsWritten(...write) {
+      await sharingHooks.documentsWritten(...write);
+      await followAlertTime(...write);
+    },
+  }),
   catalogue,
   groups,
   attachments,
   friends,
   safety,
+  notifications,
 ];

@@ -6,3 +6,4 @@ export * from './testDatabases';
 export * from './ops';
 export * from './testBuckets';
 export * from './photos';
+export * from '../subjects/notifications/testing/startPushServices';

@@ -35,6 +35,8 @@ export interface GroupService {
   community(): Promise<Community>;
 
   create(name: string, requestId: string): Promise<Group>;
+  /** Needs no session. */
+  invitation(inviteCode: string): Promise<{ name: string }>;
   preview(inviteCode: string): Promise<GroupPreview>;
   join(inviteCode: string): Promise<Group>;
   rename(groupId: string, name: string): Promise<void>;

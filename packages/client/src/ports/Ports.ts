@@ -8,6 +8,7 @@ import type { GroupService } from './GroupService';
 import type { Lifecycle } from './Lifecycle';
 import type { Links } from './Links';
 import type { PhotoService } from './PhotoService';
+import type { PushService } from './Push';
 import type { Reminders } from './Reminders';
 import type { Secrets, Storage } from './Storage';
 import type { SyncService } from './SyncService';
@@ -22,6 +23,7 @@ export interface Services {
   photos(token: TokenSource): PhotoService;
   /** Null in the local build: group rules are written once, on the server. */
   groups(token: TokenSource): GroupService | null;
+  push(token: TokenSource): PushService | null;
 }
 
 /** Everything the client needs from the device, handed over in one call. */

@@ -7,6 +7,7 @@ export * from './Lifecycle';
 export * from './Links';
 export * from './PhotoService';
 export * from './Ports';
+export type * from './Push';
 export * from './Reminders';
 export * from './Storage';
 export * from './SyncService';

@@ -6,4 +6,5 @@ export * from './customPlan';
 export * from './plan';
 export * from './planCalendar';
 export * from './planProgress';
+export * from './PlanReading';
 export * from './planStanding';

@@ -6,29 +6,38 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Row, Section, SwitchRow } from '@/ui';
 import { AlertTimeSheet, clockTime } from './AlertTimeSheet';
-import { useWorkspace } from '../client';
+import { useClient, useWorkspace } from '../client';
 import { useDateFormats } from '../dateFormats';
+import { askToNotify, PushObstacle } from '../notifications';
 
 /** Profile's section for the daily reading alert. */
 export const AlertSetting = observer(function AlertSetting(): ReactNode {
   const { t } = useTranslation();
   const { locale } = useDateFormats();
+  const client = useClient();
   const { alerts } = useWorkspace();
   const [choosingTime, setChoosingTime] = useState(false);
   const { time, permission } = alerts;
   const on = time !== null;
+
+  function turnOn() {
+    void alerts.turnOn();
+    // A browser cannot ring by itself, so the server sends the alert.
+    if (!alerts.available) void askToNotify(client);
+  }
+
   return (
     <>
-      <Section
-        title={t('reading.alert.heading')}
-        footer={t(alerts.available ? 'reading.alert.whileActive' : 'reading.alert.phoneOnly')}
-      >
-        <SwitchRow
-          icon={Bell}
-          label={t('reading.alert.switch')}
-          value={on}
-          onChange={(wanted) => (wanted ? void alerts.turnOn() : alerts.turnOff())}
-        />
+      <Section title={t('reading.alert.heading')} footer={t('reading.alert.whileActive')}>
+        <>
+          <SwitchRow
+            icon={Bell}
+            label={t('reading.alert.switch')}
+            value={on}
+            onChange={(wanted) => (wanted ? turnOn() : alerts.turnOff())}
+          />
+          {on && !alerts.available && <PushObstacle />}
+        </>
         {permission === 'denied' && (
           <Row
             icon={BellOff}

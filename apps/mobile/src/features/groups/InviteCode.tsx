@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCopy } from '@/components/useCopy';
 import { useTranslation } from '@/i18n/useTranslation';
-import { shareText } from '@/platform/otherApps/shareSheet';
-import { Button, Text, textSize, useToast } from '@/ui';
+import { Button, Text, textSize } from '@/ui';
 import { useConfirmation } from './useConfirmation';
+import { useSendText } from './useSendText';
 
 interface InviteCodeProps {
   code: string;
@@ -20,13 +20,9 @@ interface InviteCodeProps {
 /** A group's code or a person's, large enough to read aloud, with the ways to pass it on. */
 export function InviteCode({ code, send, copy, renew }: InviteCodeProps): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
+  const sendText = useSendText();
   const copyText = useCopy();
   const { confirm, confirmation } = useConfirmation();
-  const sayCopied = () => toast({ message: t('common.copied') });
-  const sayFailed = () => toast({ message: t('groups.problems.other') });
-  const share = () =>
-    shareText(send.text).then((outcome) => outcome === 'copied' && sayCopied(), sayFailed);
   const askToRenew = () =>
     confirm({
       title: t('groups.invite.renewTitle'),
@@ -39,7 +35,12 @@ export function InviteCode({ code, send, copy, renew }: InviteCodeProps): ReactN
       <Text selectable center style={styles.code}>
         {formatInviteCode(code)}
       </Text>
-      <Button variant={send.variant} icon={Share} label={send.label} onPress={share} />
+      <Button
+        variant={send.variant}
+        icon={Share}
+        label={send.label}
+        onPress={() => sendText(send.text)}
+      />
       <View style={styles.others}>
         <Button variant="text" icon={Copy} label={copy.label} onPress={() => copyText(copy.text)} />
         <Button

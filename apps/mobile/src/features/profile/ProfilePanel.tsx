@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AlertSetting } from '@/components/alerts/AlertSetting';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
+import { NewsSection } from '@/components/notifications';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Panel } from '@/ui';
 import { AccountCard, NoAccountCard } from './AccountCard';
@@ -20,6 +21,7 @@ export const ProfilePanel = observer(function ProfilePanel(): ReactNode {
       {account ? <AccountCard account={account} /> : <NoAccountCard />}
       <PreferenceSections />
       <AlertSetting />
+      <NewsSection />
       {account && <MethodsSection account={account} />}
       {account && <StorageSection />}
       <DataSection />

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { useColorScheme } from 'react-native';
 import { ClientContext } from '@/components/client';
+import { PushCompanion } from '@/components/notifications';
 import { deviceLanguage } from '@/platform/language/deviceLocale';
 import {
   AppearanceProvider,
@@ -21,6 +22,7 @@ import {
   TextScaleProvider,
   ToastProvider,
   useBundledFonts,
+  usePainted,
   type Appearance,
 } from '@/ui';
 import { LaunchProblem } from './LaunchProblem';
@@ -66,6 +68,7 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
                           <Stack />
                         </Boundary>
                         <WebAppNotices />
+                        <AfterFirstScreen />
                       </EdgesProvider>
                     </ToastProvider>
                   </SingleTaps>
@@ -80,6 +83,10 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
     </AppearanceProvider>
   );
 });
+
+function AfterFirstScreen(): ReactNode {
+  return usePainted() && <PushCompanion />;
+}
 
 function navigationThemeFor(appearance: Appearance): typeof DefaultTheme {
   const theme = appearance === 'dark' ? DarkTheme : DefaultTheme;

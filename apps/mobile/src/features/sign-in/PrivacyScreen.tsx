@@ -5,7 +5,16 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { serverUrl } from '@/platform/serverUrl';
 import { Screen, ScreenContent, Text } from '@/ui';
 
-const topics = ['device', 'server', 'photos', 'people', 'others', 'crashes', 'leaving'] as const;
+const topics = [
+  'device',
+  'server',
+  'photos',
+  'people',
+  'others',
+  'notifications',
+  'crashes',
+  'leaving',
+] as const;
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();

@@ -298,7 +298,11 @@ export const account = {
     },
     others: {
       title: 'Other companies',
-      text: 'The app talks to its own server and to no one else. A Bible app or website hears from you only when you open a reference, and Apple or Google only if you sign in with them. Mail to you passes through the server’s mail provider.',
+      text: 'The app talks to its own server and, unless you turn notifications on, to no one else. A Bible app or website hears from you only when you open a reference, and Apple or Google only if you sign in with them. Mail to you passes through the server’s mail provider.',
+    },
+    notifications: {
+      title: 'Notifications',
+      text: 'They are off until you turn them on. They then pass through your browser’s push service, or in the phone app through Expo and Apple or Google. These learn when this server notifies your device, and in the phone app also a general line such as “A new reply” and the link that it opens. No name and nothing that anyone wrote is ever in one. The server keeps your device’s push address, language and time zone until you turn them off or sign out. The phone app’s daily alert passes through nobody.',
     },
     crashes: {
       title: 'Crash logs',

@@ -23,6 +23,9 @@ export const groups = {
     needsServer:
       'This version of the app keeps everything on this device. To study together, use the app or the web address that your church gives you.',
     toGroups: 'Back to Groups',
+    membersOnly: 'This group is only for its members',
+    membersOnlyWhy:
+      'If you were in it, you left or were removed, or it was deleted, and your own notes are still in your notebook. To join, ask its leader for an invitation.',
     noAccess: 'You no longer have access',
     noAccessWhy:
       'You left or were removed, or the group was deleted. Your own notes are still in your notebook.',
@@ -55,6 +58,7 @@ export const groups = {
     notACode: 'A code has 8 letters and digits.',
     submit: 'Join group',
     invited: 'You are invited to a study group',
+    invitedTo: 'You are invited to “{{name}}”',
     signInFirst: 'Create a free account or sign in, and you come straight back to this invitation.',
     ledBy: 'Led by {{name}}',
     privacy: 'Members see your name and what you choose to share. Nothing else.',
@@ -78,6 +82,7 @@ export const groups = {
     withdrawName: 'Withdraw from {{name}}',
   },
   group: {
+    notifications: 'Notifications',
     sections: 'Sections of the group',
     leave: 'Leave group',
     leaveTitle: 'Leave “{{name}}”?',
@@ -106,6 +111,7 @@ export const groups = {
     noOwnNotes: 'No note of yours matches',
   },
   note: {
+    sendLink: 'Send link',
     partial: 'This is only the beginning. The rest loads once you are connected.',
     readOnly: 'Read-only',
     moreReferences_one: '{{count, number}} more reference',

@@ -126,9 +126,7 @@ export const reading = {
     time: 'Alert time',
     hour: 'Hour',
     minute: 'Minute',
-    whileActive: 'It names your next reading, and comes only while a plan is under way.',
-    phoneOnly:
-      'Alerts come from the phone app. What you choose here applies there when you sign in.',
+    whileActive: 'It comes while a plan is under way, unless the day’s reading is done.',
     denied: 'Allow notifications in Settings',
     unasked: 'Allow notifications on this device',
     failed: 'The alert could not be set. It is tried again the next time you open the app.',

@@ -309,7 +309,11 @@ export const account: Translation<typeof english> = {
     },
     others: {
       title: 'Otras empresas',
-      text: 'La app habla con su propio servidor y con nadie más. Una app o un sitio de la Biblia solo sabe de ti cuando abres una referencia, y Apple o Google solo si inicias sesión con ellos. Los correos para ti pasan por el proveedor de correo del servidor.',
+      text: 'La app habla con su propio servidor y, si no activas las notificaciones, con nadie más. Una app o un sitio de la Biblia solo sabe de ti cuando abres una referencia, y Apple o Google solo si inicias sesión con ellos. Los correos para ti pasan por el proveedor de correo del servidor.',
+    },
+    notifications: {
+      title: 'Notificaciones',
+      text: 'Están apagadas hasta que las actives. Entonces pasan por el servicio de notificaciones de tu navegador o, en la app del teléfono, por Expo y por Apple o Google. Ellos saben cuándo este servidor avisa a tu dispositivo y, en la app del teléfono, ven también una frase genérica, como «Una respuesta nueva», y el enlace que abre. Nunca llevan nombres ni nada que alguien haya escrito. El servidor guarda la dirección de notificación, el idioma y la zona horaria del dispositivo hasta que las apagues o cierres sesión. El recordatorio diario de la app del teléfono no pasa por nadie.',
     },
     crashes: {
       title: 'Registros de fallos',

@@ -26,6 +26,9 @@ export const groups: Translation<typeof english> = {
     needsServer:
       'Esta versión de la app guarda todo en este dispositivo. Para estudiar en grupo, usa la app o la dirección web que te dé tu iglesia.',
     toGroups: 'Volver a Grupos',
+    membersOnly: 'Este grupo es solo para sus miembros',
+    membersOnlyWhy:
+      'Si estabas en él, saliste o te quitaron, o se eliminó, y tus notas siguen en tu cuaderno. Para unirte, pide una invitación a quien lo dirige.',
     noAccess: 'Ya no tienes acceso',
     noAccessWhy: 'Saliste o te quitaron, o se eliminó el grupo. Tus notas siguen en tu cuaderno.',
   },
@@ -57,6 +60,7 @@ export const groups: Translation<typeof english> = {
     notACode: 'El código tiene 8 letras y números.',
     submit: 'Unirse al grupo',
     invited: 'Te invitaron a un grupo de estudio',
+    invitedTo: 'Te invitaron a «{{name}}»',
     signInFirst: 'Crea una cuenta gratuita o inicia sesión y volverás directo a esta invitación.',
     ledBy: 'Dirigido por {{name}}',
     privacy: 'Los miembros ven tu nombre y lo que decidas compartir. Nada más.',
@@ -82,6 +86,7 @@ export const groups: Translation<typeof english> = {
     withdrawName: 'Retirar la invitación o solicitud a {{name}}',
   },
   group: {
+    notifications: 'Notificaciones',
     sections: 'Secciones del grupo',
     leave: 'Salir del grupo',
     leaveTitle: '¿Salir de «{{name}}»?',
@@ -111,6 +116,7 @@ export const groups: Translation<typeof english> = {
     noOwnNotes: 'Ninguna nota tuya coincide',
   },
   note: {
+    sendLink: 'Enviar enlace',
     partial: 'Este es solo el comienzo. El resto se carga cuando haya conexión.',
     readOnly: 'Solo lectura',
     moreReferences_one: '{{count, number}} referencia más',

@@ -128,9 +128,7 @@ export const reading: Translation<typeof english> = {
     time: 'Hora del recordatorio',
     hour: 'Hora',
     minute: 'Minuto',
-    whileActive: 'Indica tu próxima lectura y solo llega mientras haya un plan en curso.',
-    phoneOnly:
-      'Los recordatorios llegan desde la app del teléfono. Lo que elijas aquí se aplica allí al iniciar sesión.',
+    whileActive: 'Llega mientras haya un plan en curso, si aún falta la lectura del día.',
     denied: 'Permite las notificaciones en Ajustes',
     unasked: 'Permitir notificaciones en este dispositivo',
     failed:

@@ -306,7 +306,11 @@ export const account: Translation<typeof english> = {
     },
     others: {
       title: 'Outras empresas',
-      text: 'O app fala com o próprio servidor e com mais ninguém. Um app ou site da Bíblia só sabe de você quando você abre uma referência, e a Apple ou o Google só se você entrar com eles. Os e-mails para você passam pelo provedor de e-mail do servidor.',
+      text: 'O app fala com o próprio servidor e, se você não ativar as notificações, com mais ninguém. Um app ou site da Bíblia só sabe de você quando você abre uma referência, e a Apple ou o Google só se você entrar com eles. Os e-mails para você passam pelo provedor de e-mail do servidor.',
+    },
+    notifications: {
+      title: 'Notificações',
+      text: 'Ficam desligadas até você ativá-las. Então passam pelo serviço de notificações do seu navegador ou, no app do celular, pela Expo e pela Apple ou pelo Google. Eles ficam sabendo quando este servidor avisa o seu aparelho e, no app do celular, veem também uma frase genérica, como “Uma nova resposta”, e o link que ela abre. Nunca há nomes nem nada que alguém escreveu. O servidor guarda o endereço de notificação, o idioma e o fuso horário do aparelho até você desativá-las ou sair da conta. O lembrete diário do app do celular não passa por ninguém.',
     },
     crashes: {
       title: 'Registros de falhas',

@@ -26,6 +26,9 @@ export const groups: Translation<typeof english> = {
     needsServer:
       'Esta versão do app guarda tudo neste aparelho. Para estudar em grupo, use o app ou o endereço web que a sua igreja indicar.',
     toGroups: 'Voltar aos Grupos',
+    membersOnly: 'Este grupo é só para os membros',
+    membersOnlyWhy:
+      'Se você estava nele, saiu ou foi removido, ou ele foi excluído, e suas notas continuam no seu caderno. Para entrar, peça um convite a quem lidera.',
     noAccess: 'Você não tem mais acesso',
     noAccessWhy:
       'Você saiu ou foi removido, ou o grupo foi excluído. Suas notas continuam no seu caderno.',
@@ -58,6 +61,7 @@ export const groups: Translation<typeof english> = {
     notACode: 'O código tem 8 letras e números.',
     submit: 'Entrar no grupo',
     invited: 'Você recebeu um convite para um grupo de estudo',
+    invitedTo: 'Você recebeu um convite para “{{name}}”',
     signInFirst: 'Crie uma conta gratuita ou entre, e você volta direto para este convite.',
     ledBy: 'Liderado por {{name}}',
     privacy: 'Os membros veem o seu nome e o que você compartilhar. Nada mais.',
@@ -83,6 +87,7 @@ export const groups: Translation<typeof english> = {
     withdrawName: 'Cancelar para {{name}}',
   },
   group: {
+    notifications: 'Notificações',
     sections: 'Seções do grupo',
     leave: 'Sair do grupo',
     leaveTitle: 'Sair de “{{name}}”?',
@@ -112,6 +117,7 @@ export const groups: Translation<typeof english> = {
     noOwnNotes: 'Nenhuma nota sua encontrada',
   },
   note: {
+    sendLink: 'Enviar link',
     partial: 'Este é só o começo. O restante carrega quando houver conexão.',
     readOnly: 'Somente leitura',
     moreReferences_one: 'Mais {{count, number}} referência',

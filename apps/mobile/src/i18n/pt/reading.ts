@@ -129,9 +129,8 @@ export const reading: Translation<typeof english> = {
     time: 'Horário do lembrete',
     hour: 'Hora',
     minute: 'Minuto',
-    whileActive: 'Ele indica sua próxima leitura e só chega enquanto houver um plano em andamento.',
-    phoneOnly:
-      'Os lembretes chegam pelo app do celular. O que você escolher aqui vale lá quando entrar na sua conta.',
+    whileActive:
+      'Ele chega enquanto houver um plano em andamento, se a leitura do dia ainda não foi feita.',
     denied: 'Permita as notificações nos Ajustes',
     unasked: 'Permitir notificações neste aparelho',
     failed:

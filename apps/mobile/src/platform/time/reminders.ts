@@ -1,9 +1,10 @@
-import type { AlertPermission, Reminders } from '@notebook/client';
+import type { Reminders } from '@notebook/client';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import { reading as en } from '../../i18n/en/reading';
 import { reading as es } from '../../i18n/es/reading';
 import { reading as pt } from '../../i18n/pt/reading';
+import { onTapOf, permission, prepareToShow, requestPermission } from '../push/phoneNotifications';
 import { mostTriggers, reminderTriggers } from './reminderTriggers';
 
 // Scheduling under the same identifier replaces the earlier notification on both systems.
@@ -15,35 +16,15 @@ const identifiers = Array.from({ length: mostTriggers }, (_, at) =>
 // The reminder is worded as the account's language changes, before any screen follows it.
 const alertTitles = { en: en.alert.title, pt: pt.alert.title, es: es.alert.title };
 
-function permissionOf(status: Notifications.NotificationPermissionsStatus): AlertPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'unasked' : 'denied';
-}
-
 export const reminders: Reminders | null = {
-  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
-
-  requestPermission: async () =>
-    (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
-
+  permission,
+  requestPermission,
   openSettings: () => Linking.openSettings(),
 
   async schedule(reminder) {
     const { language, readings } = reminder;
     const title = alertTitles[language];
-    // Without a handler, a notification that comes while the app is open is dropped.
-    Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: false,
-        shouldSetBadge: false,
-      }),
-    });
-    await Notifications.setNotificationChannelAsync(identifier, {
-      name: title,
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
+    await prepareToShow(identifier, title);
     const body = readings.map(({ plan, passage }) => `${passage} · ${plan}`).join('\n');
     const triggers = reminderTriggers(reminder);
     for (const unused of identifiers.slice(triggers.length))
@@ -64,15 +45,9 @@ export const reminders: Reminders | null = {
     }
   },
 
-  onTap(listener) {
-    function handle(response: Notifications.NotificationResponse | null) {
-      if (!response || !identifiers.includes(response.notification.request.identifier)) return;
-      // Otherwise the same tap would be heard again after the next sign-in.
-      Notifications.clearLastNotificationResponse();
-      listener();
-    }
-    handle(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
-    return () => subscription.remove();
-  },
+  onTap: (listener) =>
+    onTapOf(
+      (request) => identifiers.includes(request.identifier),
+      () => listener(),
+    ),
 };

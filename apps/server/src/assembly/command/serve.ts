@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { Context } from '../../foundations/Context';
+import { keepNotifying } from '../../subjects/notifications';
 import { scheduleBackups } from '../backup/daily/scheduleBackups';
 import { finishRestore } from '../backup/finishRestore';
 import { withFolderLocked } from '../backup/lockFolder';
@@ -44,6 +45,7 @@ async function serveUntilStopped(settings: Settings): Promise<string> {
   let sweeping = sweep(context);
   const sweeper = setInterval(() => (sweeping = sweep(context)), sweepEveryMs);
   const stops = settings.DATABASE_URL ? [] : [scheduleBackups(context), heedNudges(context)];
+  const notifying = keepNotifying(context);
   await askedToStop;
   // A terminal sends Ctrl+C to this process, and so may the script that started it.
   process.on('SIGINT', () => {}).on('SIGTERM', () => {});
@@ -51,7 +53,7 @@ async function serveUntilStopped(settings: Settings): Promise<string> {
   for (const stop of stops) stop();
   setTimeout(() => process.exit(1), graceMs).unref();
   context.closing.abort();
-  await sweeping;
+  await Promise.all([sweeping, notifying]);
   await app.close();
   return 'Stopped';
 }

@@ -8,13 +8,14 @@ import { startTestServer } from '../../testing';
 const folder = mkdtempSync(join(tmpdir(), 'notebook-web-'));
 const script = `/_expo/static/js/web/entry-${'0a'.repeat(16)}.js`;
 const fingerprint = Array(32).fill('AB').join(':');
+const page = '<title>page</title>';
 let plain, configured;
 
 beforeAll(async () => {
   const files = {
     'secret.txt': 'secret',
-    'web/index.html': 'page',
-    'web/index.html.gz': gzipSync('page'),
+    'web/index.html': page,
+    'web/index.html.gz': gzipSync(page),
     'web/sw.js': 'worker',
     [`web${script}`]: 'script',
     [`web${script}.br`]: brotliCompressSync('script'),
@@ -42,16 +43,31 @@ afterAll(async () => {
   rmSync(folder, { recursive: true });
 });
 
-test.each(['/', '/notes', '/notes/a.b/history', '/join/ABCD2345?from=a.b', '/notes/a%20b'])(
+test.each(['/', '/notes', '/notes/a.b/history', '/groups?from=a.b', '/notes/a%20b'])(
   'the deep link %s gets the page, which is never cached',
   async (path) => {
     const response = await fetch(plain.url + path);
-    expect([response.status, await response.text()]).toEqual([200, 'page']);
+    expect([response.status, await response.text()]).toEqual([200, page]);
     expect(response.headers.get('cache-control')).toBe('no-cache');
     expect(response.headers.get('content-type')).toContain('text/html');
     expect(response.headers.get('content-security-policy')).toContain("script-src 'self';");
   },
 );
+
+test.each([
+  ['/join/ABCD2345?from=a.b', 'pt-BR,en;q=0.8', 'Você recebeu um convite para um grupo de estudo'],
+  ['/groups/ABCD2345/notes/b', 'de', 'A post in your study group'],
+])('%s has generic tags for a link preview', async (url, language, title) => {
+  const { body, headers } = await configured.app.inject({
+    url,
+    headers: { 'accept-language': language },
+  });
+  expect(body).toContain(`<meta property="og:title" content="${title}" />`);
+  expect(body).toContain(`content="https://notes.example.org/icon-512.png" />${page}`);
+  expect(body).not.toContain('ABCD2345');
+  expect(headers['cache-control']).toBe('no-cache');
+  expect(headers['content-security-policy']).toContain("script-src 'self';");
+});
 
 test('a hashed script is cached for good and sent compressed, and the worker is not cached', async () => {
   const { headers } = await plain.app.inject({

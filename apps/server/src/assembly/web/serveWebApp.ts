@@ -7,6 +7,7 @@ import { notFound } from '../../foundations/http';
 import type { Settings } from '../../foundations/settings';
 import type { Subject } from '../../foundations/Subject';
 import { appLinkRoutes } from './appLinkRoutes';
+import { linkPreviews } from './linkPreviews';
 import { securityHeaders } from './securityHeaders';
 
 const hashedName = /[.-][\da-f]{32}[.@]/;
@@ -39,6 +40,7 @@ export async function serveWebApp(
         );
       },
     });
+    linkPreviews(web, settings, join(root, 'index.html'));
   } else if (root) {
     web.log.warn({ folder: root }, 'No web app was found, so only the API is served');
   }

@@ -16,6 +16,7 @@ export interface ServerSettings {
   IOS_APP_ID?: string;
   ANDROID_PACKAGE?: string;
   ANDROID_CERT_SHA256?: string;
+  EXPO_ACCESS_TOKEN?: string;
 }
 
 function listOf(item: Joi.StringSchema, what: string): Joi.StringSchema {
@@ -73,4 +74,7 @@ export const serverSettings: Joi.SchemaMap<ServerSettings> = {
     Joi.string().pattern(/^([\dA-F]{2}:){31}[\dA-F]{2}$/),
     'SHA-256 fingerprints, as keytool prints them',
   ).description("Fingerprints of the Android app's signing certificates, comma-separated"),
+  EXPO_ACCESS_TOKEN: Joi.string().description(
+    "For notifications to phones, if the app's Expo project requires one",
+  ),
 };

@@ -6,6 +6,8 @@ export interface FriendRequestRow {
   /** Set for a request by email, whether or not anyone has the address. */
   address_hash: string | null;
   address_hint: string | null;
+  /** Whom it reached when it was sent, to notify them. The sender never learns of it. */
+  reached_id: string | null;
   status: 'pending' | 'declined';
   created_at: string;
 }

@@ -41,7 +41,7 @@ export function askFriend(
       await befriend(context, tx, userId, otherId);
       return { status: 'accepted' };
     }
-    await storeRequest(context, tx, userId, to);
+    await storeRequest(context, tx, userId, to, (bothExist && otherId) || null);
     context.live.publish(tx, otherId ? [userId, otherId] : [userId], { type: 'social' });
     return { status: 'pending' };
   });
@@ -70,7 +70,13 @@ async function checkPerson(tx: Transaction, userId: string, otherId: string) {
   if (await isBlocked(tx, userId, otherId)) throw refusal('blocked-by-you');
 }
 
-async function storeRequest({ clock }: Context, tx: Transaction, userId: string, to: Addressee) {
+async function storeRequest(
+  { clock }: Context,
+  tx: Transaction,
+  userId: string,
+  to: Addressee,
+  reached_id: string | null,
+) {
   const request: FriendRequestRow = {
     id: randomUUID(),
     requester_id: userId,
@@ -78,6 +84,7 @@ async function storeRequest({ clock }: Context, tx: Transaction, userId: string,
     address_hash: null,
     address_hint: null,
     ...('address' in to ? storedAddress(to.address) : to),
+    reached_id,
     status: 'pending',
     created_at: timestampOf(clock.now()),
   };

@@ -2,6 +2,7 @@ import { groupNameSchema, idSchema, typedCodeSchema, type NewGroup } from '@note
 import Joi from 'joi';
 import type { Context } from '../../foundations/Context';
 import type { Api } from '../../foundations/http';
+import { text } from '../../foundations/http/responseParts';
 import { asOwner, requireSeat } from './access';
 import { announceChange } from './announceChange';
 import { groupsOf, groupWithCode, presentGroup, previewGroup } from './groupQueries';
@@ -53,6 +54,19 @@ export function groupRoutes(api: Api, context: Context): void {
     },
     async (request) =>
       previewGroup(db, await groupByCode(request, request.body.inviteCode), request.session.userId),
+  );
+
+  api.post(
+    '/groups/invitation',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'See the name of the group that an invite code opens, before signing up',
+        reply: Joi.object({ name: text }),
+        body: coded,
+      },
+    },
+    async (request) => ({ name: (await groupByCode(request, request.body.inviteCode)).name }),
   );
 
   api.post(

@@ -4,6 +4,7 @@ import { httpAuthService } from './httpAuthService';
 import { httpCatalogueService } from './httpCatalogueService';
 import { httpGroupService } from './httpGroupService';
 import { HttpPhotoService } from './HttpPhotoService';
+import { httpPushService } from './httpPushService';
 import { httpSyncService } from './httpSyncService';
 
 export function createHttpServices(network: Network): Services {
@@ -12,6 +13,7 @@ export function createHttpServices(network: Network): Services {
     catalogue: httpCatalogueService(new HttpApi(network)),
     sync: (token) => httpSyncService(new HttpApi(network, token)),
     photos: (token) => new HttpPhotoService(new HttpApi(network, token)),
+    push: (token) => httpPushService(new HttpApi(network, token)),
     groups: (token) => httpGroupService(new HttpApi(network, token)),
   };
 }

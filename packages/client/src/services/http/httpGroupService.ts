@@ -18,6 +18,7 @@ export function httpGroupService(api: HttpApi): GroupService {
   return {
     community: () => api.request('GET', '/community'),
     create: (name, requestId) => api.request('POST', '/groups', { body: { name, requestId } }),
+    invitation: (inviteCode) => api.request('POST', '/groups/invitation', { body: { inviteCode } }),
     preview: (inviteCode) => api.request('POST', '/groups/preview', { body: { inviteCode } }),
     join: (inviteCode) => api.request('POST', '/groups/join', { body: { inviteCode } }),
     rename: (id, name) => api.request('PATCH', path('groups', id), { body: { name } }),

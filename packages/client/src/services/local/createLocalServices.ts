@@ -17,5 +17,6 @@ export function createLocalServices(
     sync: (token) => new LocalSyncService(ports, () => auth.areaOf(token())),
     photos: (token) => new LocalPhotoService(() => auth.areaOf(token())),
     groups: () => null,
+    push: () => null,
   };
 }

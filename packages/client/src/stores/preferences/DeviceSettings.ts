@@ -40,6 +40,10 @@ export interface DeviceValues {
   /** How many notes there were when the warning that a browser may erase them was dismissed. */
   keepWarningSeenAt: number;
   arrivalNoticeSeen: boolean;
+  /** Whether the person signed in wants notifications about groups here. Null until they say. */
+  groupNews: { userId: string; isWanted: boolean } | null;
+  /** A push service may hold an address for this device. */
+  mayBeSubscribed: boolean;
 }
 
 const defaults: DeviceValues = {
@@ -62,6 +66,8 @@ const defaults: DeviceValues = {
   httpsNoticeSeen: false,
   keepWarningSeenAt: 0,
   arrivalNoticeSeen: false,
+  groupNews: null,
+  mayBeSubscribed: false,
 };
 
 const storageKey = 'settings';

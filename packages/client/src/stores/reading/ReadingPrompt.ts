@@ -1,8 +1,13 @@
-import { chapterKeyOf, chapterOfKey, type ChapterKey, type Reference } from '@notebook/model';
+import {
+  chapterKeyOf,
+  chapterOfKey,
+  type ChapterKey,
+  type PlanReading,
+  type Reference,
+} from '@notebook/model';
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { JsonCache } from '../JsonCache';
-import type { PlanReading } from './PlanReading';
 import type { ReadingStore } from './ReadingStore';
 
 interface OpenedChapter {

@@ -5,12 +5,14 @@ import {
   chapterKeysOf,
   newProgress,
   planLimits,
+  PlanReading,
   referenceSpan,
   startPuttingDayOn,
   timestampOf,
   withChaptersMarked,
   type CalendarDate,
   type ChapterKey,
+  type GroupSchedule,
   type Plan,
   type PlanProgress,
   type Reference,
@@ -19,7 +21,6 @@ import { computed, makeObservable } from 'mobx';
 import type { Ports } from '../../ports';
 import type { Replica } from '../../replica';
 import type { PlanLibrary, PlanOutline } from './PlanLibrary';
-import { PlanReading, type GroupSchedule } from './PlanReading';
 import { Today } from './Today';
 
 type Undo = () => void;

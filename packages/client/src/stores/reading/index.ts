@@ -4,6 +4,6 @@ export * from './AlertStore';
 export * from './createReadingStores';
 export * from './PlanForm';
 export * from './PlanLibrary';
-export * from './PlanReading';
+export { PlanReading, type GroupSchedule } from '@notebook/model';
 export * from './ReadingPrompt';
 export * from './ReadingStore';

@@ -5,11 +5,13 @@ import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { useTranslation } from '@/i18n/useTranslation';
 import { PersonMenu } from '../safety/PersonMenu';
+import { useNewsChoice } from './useNewsChoice';
 import { backToGroups } from './WithGroup';
 
 export function FriendMenu({ friend }: { friend: Friend }): ReactNode {
   const { t } = useTranslation();
   const { communityCommands } = useWorkspace();
+  const news = useNewsChoice(friend.groupId);
   const question = {
     title: t('groups.members.removeTitle', { name: useNames().ofPerson(friend) }),
     message: t('groups.friend.removeWhy'),
@@ -17,12 +19,16 @@ export function FriendMenu({ friend }: { friend: Friend }): ReactNode {
     command: () => communityCommands.removeFriend(friend, backToGroups),
   };
   return (
-    <PersonMenu
-      person={friend}
-      subject={{ kind: 'member', groupId: friend.groupId, userId: friend.id }}
-      items={(confirm) => [
-        { label: question.label, icon: UserRoundMinus, onPress: () => confirm(question) },
-      ]}
-    />
+    <>
+      <PersonMenu
+        person={friend}
+        subject={{ kind: 'member', groupId: friend.groupId, userId: friend.id }}
+        items={(confirm) => [
+          news.item,
+          { label: question.label, icon: UserRoundMinus, onPress: () => confirm(question) },
+        ]}
+      />
+      {news.sheet}
+    </>
   );
 }

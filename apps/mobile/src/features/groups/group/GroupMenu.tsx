@@ -13,6 +13,7 @@ import { MenuButton, PromptDialog } from '@/ui';
 import { BlockedPostsSheet } from '../safety/BlockedPostsSheet';
 import { describeProblem } from '../useCommand';
 import { useConfirmation } from '../useConfirmation';
+import { useNewsChoice } from './useNewsChoice';
 import { backToGroups } from './WithGroup';
 
 export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupStore }): ReactNode {
@@ -23,6 +24,7 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupSt
   const [moderating, setModerating] = useState(false);
   const { id, name, memberCount } = group.details;
   const { isOwner, feed } = group;
+  const news = useNewsChoice(id);
   const succession = t(memberCount > 1 ? 'groups.group.leavePasses' : 'groups.group.leaveEnds');
 
   const askToLeave = () =>
@@ -52,6 +54,7 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupSt
             icon: CheckCheck,
             onPress: () => group.markRead(feed.notes),
           },
+          news.item,
           isOwner && { label: t('common.rename'), icon: Pencil, onPress: () => setRenaming(true) },
           isOwner &&
             Boolean(community.overview?.blocked.length) && {
@@ -70,6 +73,7 @@ export const GroupMenu = observer(function GroupMenu({ group }: { group: GroupSt
       />
       {confirmation}
       {moderating && <BlockedPostsSheet groupId={id} onClose={() => setModerating(false)} />}
+      {news.sheet}
       {renaming && (
         <PromptDialog
           title={t('common.rename')}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { DetailHeader } from '@/components/layout/DetailHeader';
+import { NewsOffer } from '@/components/notifications';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, centeredColumn, IconButton, Screen, Tabs, Text } from '@/ui';
 import { ConnectionBanner } from '../ConnectionBanner';
@@ -61,6 +62,7 @@ const Group = observer(function Group({ group }: { group: GroupStore }): ReactNo
           )
         )}
         <ConnectionBanner />
+        {section === 'notes' && <NewsOffer groupId={group.id} />}
       </View>
       {section === null && <UnconfirmedGroup group={group} />}
       {section === 'notes' && <FeedList group={group} onInvite={invite} />}

@@ -2,7 +2,7 @@ import type { GroupStore } from '@notebook/client';
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { CommunityGate, NotLoaded, useCommunity } from '@/components/community';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -18,6 +18,10 @@ export const WithGroup = observer(function WithGroup({ children }: WithGroupProp
   const { id } = useLocalSearchParams<{ id: string }>();
   const community = useCommunity(id);
   const group = community.find(id);
+  // A link can bring someone who never was a member.
+  const [wasShown, setShown] = useState(Boolean(group));
+  if (group && !wasShown) setShown(true);
+  const why = wasShown ? 'noAccess' : 'membersOnly';
   // Namesakes are told apart on every screen of the group.
   useEffect(() => group?.roster.watch(), [group]);
   if (group) return children(group);
@@ -28,8 +32,8 @@ export const WithGroup = observer(function WithGroup({ children }: WithGroupProp
         {community.link.state === 'online' ? (
           <EmptyState
             icon={Lock}
-            title={t('groups.state.noAccess')}
-            message={t('groups.state.noAccessWhy')}
+            title={t(`groups.state.${why}`)}
+            message={t(`groups.state.${why}Why`)}
           >
             <Button label={t('groups.state.toGroups')} onPress={backToGroups} />
           </EmptyState>

@@ -1,12 +1,13 @@
-import { formatInviteCode, readInviteCode } from '@notebook/model';
+import { readInviteCode } from '@notebook/model';
 import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useClient, WorkspaceContext } from '@/components/client';
-import { CommunityGate, SignInButtons } from '@/components/community';
+import { CommunityGate } from '@/components/community';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, EmptyState, Screen, ScreenContent, Text } from '@/ui';
+import { Button, EmptyState, Screen, ScreenContent } from '@/ui';
+import { Invitation } from './Invitation';
 import { JoinOffer } from './JoinOffer';
 
 /** Where an invite link or QR code leads. It is open to people who have no account yet. */
@@ -32,18 +33,7 @@ export const JoinScreen = observer(function JoinScreen(): ReactNode {
         </WorkspaceContext>
       );
     }
-    return (
-      <EmptyState
-        icon={Users}
-        title={t('groups.join.invited')}
-        message={t('groups.join.signInFirst')}
-      >
-        <SignInButtons />
-        <Text selectable variant="caption" color="muted" center>
-          {`${t('groups.join.code')}: ${formatInviteCode(code)}`}
-        </Text>
-      </EmptyState>
-    );
+    return <Invitation key={code} code={code} />;
   }
 
   return (

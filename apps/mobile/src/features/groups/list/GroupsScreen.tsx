@@ -1,7 +1,7 @@
-import { usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { CommunityGate } from '@/components/community';
@@ -32,6 +32,10 @@ const GroupsAndFriends = observer(function GroupsAndFriends(): ReactNode {
   const openDetail = useOpenDetail();
   const detailShowsBanner = /^\/groups\/(?!safety)/.test(usePathname());
   const [shown, setShown] = useState<'groups' | 'friends'>('groups');
+  // Where the notification of a friend request leads.
+  const asksForFriends = useGlobalSearchParams().show === 'friends';
+  if (asksForFriends && shown !== 'friends') setShown('friends');
+  useEffect(() => void (asksForFriends && router.setParams({ show: undefined })), [asksForFriends]);
   const withCount = (place: string, count: number) =>
     count > 0 ? t('groups.list.withNews', { place, count }) : place;
   const { groups, friends } = community.waiting;

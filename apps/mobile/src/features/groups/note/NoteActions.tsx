@@ -6,16 +6,19 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pin from 'lucide-react-native/icons/pin';
+import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { photoProblem } from '@/components/photos';
 import { useTranslation } from '@/i18n/useTranslation';
+import { serverUrl } from '@/platform/serverUrl';
 import { IconButton, useToast } from '@/ui';
 import { photoSourceOf } from '../photoSourceOf';
 import { PersonMenu } from '../safety/PersonMenu';
 import { useCommand } from '../useCommand';
+import { useSendText } from '../useSendText';
 
 interface NoteActionsProps {
   group: GroupStore;
@@ -29,6 +32,7 @@ export const NoteActions = observer(function NoteActions({
   const { t } = useTranslation();
   const { communityCommands, notes, photos, sharing, userId } = useWorkspace();
   const toast = useToast();
+  const sendText = useSendText();
   const { groupId, shareId } = note;
   const isOwn = note.author.id === userId;
   const { run } = useCommand('toast');
@@ -75,6 +79,11 @@ export const NoteActions = observer(function NoteActions({
         label={t('common.more')}
         items={(confirm) => [
           main,
+          {
+            label: t('groups.note.sendLink'),
+            icon: Share,
+            onPress: () => sendText(`${serverUrl}/groups/${groupId}/notes/${shareId}`),
+          },
           group.isOwner && {
             label: t(isPinned ? 'study.post.unpin' : 'study.post.pin'),
             icon: Pin,

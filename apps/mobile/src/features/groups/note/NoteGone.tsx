@@ -2,7 +2,7 @@ import type { GroupStore, Thread } from '@notebook/client';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { NotLoaded, useNames } from '@/components/community';
 import { DetailHeader } from '@/components/layout/DetailHeader';
@@ -20,6 +20,13 @@ export const NoteGone = observer(function NoteGone({ group, thread }: NoteGonePr
   const name = useNames().ofGroup(group.id);
   // The feed leaves out blocked people's notes without saying which they are.
   const why = useWorkspace().community.overview?.blocked.length ? 'goneOrBlocked' : 'gone';
+  // A link or a notification can be ahead of this device's feed.
+  const [checked, setChecked] = useState<Thread | null>(null);
+  const isOnline = useWorkspace().community.link.state === 'online';
+  useEffect(
+    () => void (isOnline && group.catchUp().then(() => setChecked(thread))),
+    [group, thread, isOnline],
+  );
   const parent = `/groups/${group.id}`;
   const back = (
     <Button label={t('groups.note.backTo', { name })} onPress={() => router.dismissTo(parent)} />
@@ -32,7 +39,7 @@ export const NoteGone = observer(function NoteGone({ group, thread }: NoteGonePr
           <EmptyState icon={EyeOff} title={t('suspension.group.row.other')}>
             {back}
           </EmptyState>
-        ) : group.feed.isWhole ? (
+        ) : group.feed.isWhole && isOnline && checked === thread ? (
           <EmptyState
             icon={EyeOff}
             title={t(`groups.note.${why}Title`)}

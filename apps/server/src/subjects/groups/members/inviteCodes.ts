@@ -17,7 +17,8 @@ export async function unusedCode(holderOf: (code: string) => Promise<unknown>): 
 
 export interface Guesser {
   ip: string;
-  session: { userId: string };
+  /** Missing before sign-up. */
+  session?: { userId: string };
 }
 
 /** Only wrong codes count. Past the limit a right one is refused too, or guessing could go on. */
@@ -29,12 +30,12 @@ export async function lookUpCode<T>(
 ): Promise<T> {
   const { session } = guesser;
   const network = networkOf(guesser);
-  await limits.take(byAccount, session.userId);
+  if (session) await limits.take(byAccount, session.userId);
   await limits.take(byAddress, network);
   const code = readInviteCode(typed);
   const holder = code === null ? undefined : await holderOf(code);
   if (holder === undefined) throw refusal('unknown-code');
-  await limits.giveBack(byAccount, session.userId);
+  if (session) await limits.giveBack(byAccount, session.userId);
   await limits.giveBack(byAddress, network);
   return holder;
 }

@@ -105,6 +105,7 @@ const groupRoutes: Record<string, Trial> = {
   'GET /groups': { statuses: signedIn(200) },
   'POST /groups': { statuses: signedIn(200), body: () => ({ name: 'Another' }) },
   'POST /groups/preview': { statuses: signedIn(200), body: ({ inviteCode }) => ({ inviteCode }) },
+  'POST /groups/invitation': { statuses: anyone(200), body: ({ inviteCode }) => ({ inviteCode }) },
   'POST /groups/join': {
     statuses: signedIn(200),
     body: ({ inviteCode }) => ({ inviteCode }),
@@ -273,6 +274,26 @@ const groupRoutes: Record<string, Trial> = {
   'POST /friends/code': { statuses: signedIn(204) },
 };
 
+const notificationRoutes: Record<string, Trial> = {
+  'GET /push-key': { statuses: signedIn(200) },
+  'PUT /push-subscriptions': { statuses: signedIn(400) },
+  'PUT /push-subscriptions/expo': {
+    statuses: signedIn(204),
+    body: () => ({ token: 'ExponentPushToken[a]' }),
+  },
+  'DELETE /push-subscriptions': { statuses: signedIn(204) },
+  'GET /notification-settings': { statuses: signedIn(200) },
+  'PATCH /notification-settings': {
+    statuses: signedIn(204),
+    body: () => ({ friendRequests: false }),
+  },
+  'PUT /groups/:id/notifications': {
+    statuses: members(204),
+    path: inGroup('/notifications'),
+    body: () => ({ level: 'none' }),
+  },
+};
+
 /** Every route of the API. */
 export const accessTable: Record<string, Trial> = {
   'GET /health': { statuses: anyone(200) },
@@ -315,5 +336,6 @@ export const accessTable: Record<string, Trial> = {
   },
   ...Object.fromEntries(Object.entries(ownerDocuments).flatMap(personalRoutes)),
   ...groupRoutes,
+  ...notificationRoutes,
   ...accountRoutes,
 };

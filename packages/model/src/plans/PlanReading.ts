@@ -1,17 +1,9 @@
-import {
-  dateOfDay,
-  dayNumberOn,
-  restsOn,
-  standingOf,
-  statusAfter,
-  type CalendarDate,
-  type ChapterKey,
-  type Plan,
-  type PlanProgress,
-  type PlanStanding,
-  type PlanStatus,
-} from '@notebook/model';
-import type { Today } from './Today';
+import type { CalendarDate } from '../calendar';
+import type { ChapterKey } from './chapterKey';
+import type { Plan } from './plan';
+import { dateOfDay, dayNumberOn, restsOn } from './planCalendar';
+import { statusAfter, type PlanProgress, type PlanStatus } from './planProgress';
+import { standingOf, type PlanStanding } from './planStanding';
 
 /** The group that a plan is read with. */
 export interface GroupSchedule {
@@ -30,7 +22,7 @@ export class PlanReading {
   constructor(
     readonly plan: Plan,
     readonly progress: PlanProgress,
-    private readonly today: Today,
+    private readonly today: { readonly date: CalendarDate },
     readonly group?: GroupSchedule,
   ) {
     this.readKeys = new Set(progress.readKeys);

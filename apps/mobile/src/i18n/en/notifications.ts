@@ -1,0 +1,28 @@
+export const notifications = {
+  heading: 'Groups and friends',
+  offer: 'Hear when someone posts or replies to you.',
+  turnOn: 'Notify me',
+  turnedOn: 'Notifications are on. Each group’s menu has its choices.',
+  here: 'Notifications on this device',
+  generic:
+    'They never show a name or what was written, and news that comes close together arrives as one.',
+  perGroup: 'Each group’s menu has its own choices.',
+  about: 'Tell me about',
+  all: 'Everything',
+  allDetail: 'New posts, prayer requests and replies to me',
+  replies: 'Only replies to me',
+  repliesDetail: 'Under my posts, and where I have replied',
+  none: 'Nothing',
+  noneDetail: 'News is still marked in the app',
+  friendRequests: 'Friend requests',
+  notLoaded: 'Your choices did not load. Check your connection, and tap to try again.',
+  notSaved: 'That change was not confirmed. Check your connection and choose again.',
+  needsAccount: 'In a browser, the alert needs an account.',
+  needsHttps: 'This server has no HTTPS, so a browser can show no notifications from it.',
+  needsHomeScreen: 'To be notified here, tap Share, then Add to Home Screen, and sign in there.',
+  unsupported:
+    'This browser cannot show notifications. Open the notebook in Chrome, Firefox or Safari.',
+  blocked: 'This browser blocks notifications from the notebook. Allow them in its site settings.',
+  settling: 'Setting up…',
+  failed: 'Notifications could not be confirmed. Check your connection, and tap to try again.',
+};

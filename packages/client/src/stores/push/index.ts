@@ -1,0 +1,2 @@
+export * from './NewsSettings';
+export * from './PushStore';
