@@ -95,6 +95,8 @@ test('a full device, a server that is down and a refused copy are each called wh
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const groups = new GroupsPage(page);
   await server.account();
+  // Edits would still get through on a socket that was open before the server went down.
+  await page.routeWebSocket(/live/, (blocked) => blocked.close());
   await signIn(page);
   await setFull(page, true);
   const editor = await writeNote(page, 'In the account');

@@ -100,3 +100,29 @@ test('words typed behind a captive portal outlast a reload, and go up afterwards
   await page.unrouteAll();
   await expect.poll(() => account.list('notes')).toMatchObject([{ body: 'Grace upon grace' }]);
 });
+
+test('typing in a long note sends only the new words, on the socket', async ({ page, server }) => {
+  const account = await server.account();
+  const body = 'There is now no condemnation. '.repeat(100).trim();
+  await account.create('notes', [{ id: 'sermon', body }]);
+  const [frames, requests] = [[], []] as string[][];
+  page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => frames.push(`${payload}`)),
+  );
+  page.on('request', (request) => requests.push(request.postData() ?? ''));
+  const editor = new EditorPage(page);
+  await signIn(page);
+  await editor.open('sermon');
+  await editor.body.press('Control+End');
+
+  let text = body;
+  for (const words of [' Grace', ' and peace']) {
+    await page.keyboard.insertText(words);
+    text += words;
+    await expect.poll(() => account.list('notes')).toMatchObject([{ body: text }]);
+  }
+  expect(frames.join()).toContain(' and peace');
+  expect([...frames, ...requests].join()).not.toContain('condemnation');
+  await page.reload();
+  await editor.expectText(text);
+});

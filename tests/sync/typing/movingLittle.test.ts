@@ -62,6 +62,23 @@ story('typing stores little, and a kill between any two writes loses none of it'
   }
 });
 
+story('damaged edits leave the earlier note, and offer their unsent words', async (cast) => {
+  const { world, phone, id } = cast;
+  const type = await openLongNote(cast);
+  phone.goOffline();
+  await type('Never sent anywhere.');
+  phone.kill();
+  for (const { values } of phone.disk.areas.values()) {
+    const key = `replica/edits/records/notes/${id}`;
+    if (values.has(key)) values.set(key, values.get(key).slice(0, -5));
+  }
+  await phone.launch();
+  await world.pass(1000);
+
+  expect(phone.note(id).body).toContain(page);
+  expect(phone.app.replica.damage.entries()[0][1].remains).toContain('sent anywhere.');
+});
+
 for (const fate of ['request-lost', 'reply-lost', 'late']) {
   story(`an edit on the socket is written once (${fate})`, async (cast) => {
     const { world, phone, tablet, id } = cast;
