@@ -140,6 +140,8 @@ const config: ExpoConfig = {
     ['./plugins/withQueriedSchemes', bibleAppSchemes],
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       {

@@ -65,7 +65,7 @@ test('photos come by camera, paste and drop, are one unit in the text, and open 
   await press('Close');
 
   await editor.sendOut('Print or save as PDF');
-  await expect(page.frameLocator('#printed-page').locator('figure img')).toHaveCount(2);
+  await expect(page.locator('#printed-page figure img')).toHaveCount(2);
 });
 
 test('photos added offline reach a second device and a group, and a copy outlasts the share', async ({

@@ -49,7 +49,7 @@ test('a tag becomes a series, which is continued, printed, searched and deleted'
 
   await series.getByRole('button', { name: 'Print or export' }).click();
   await inDialog('Print as a booklet').click();
-  await expect(page.frameLocator('iframe').locator('.index p').first()).toHaveText('Psalm 142');
+  await expect(page.locator('#printed-page .index p').first()).toHaveText('Psalm 142');
 
   await series.getByRole('button', { name: 'Rename, merge or delete' }).click();
   await inDialog('Rename').click();

@@ -106,9 +106,12 @@ test('a note is shared as text and printed, and a search leaves as Markdown', as
     /^\*No condemnation\*\n.+\n\n\*Free\* in Rom 8:1 <b>now<\/b>\n\nRomans 8:1\nhttps:\/\/\S+$/,
   );
   await editor.sendOut('Print or save as PDF');
-  await expect(page.frameLocator('iframe').locator('main')).toHaveText(
-    'Free in Rom 8:1 <b>now</b>',
+  await page.emulateMedia({ media: 'print' });
+  await expect(page.locator('body')).toHaveText(
+    /^No condemnation\s+.+\s+Free in Rom 8:1 <b>now<\/b>\s+Romans 8:1\s*$/,
+    { useInnerText: true },
   );
+  await page.emulateMedia({ media: 'screen' });
 
   const other = new ImportPage(await newDevice());
   await other.page.goto('/import');

@@ -1,4 +1,4 @@
-import { bibleAppSchemes } from '@notebook/model';
+import { appLinkPaths, bibleAppSchemes } from '@notebook/model';
 import { execFile } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -67,6 +67,11 @@ describe('the iOS project', () => {
     expect(entitlements()).toContain('applinks:notes.example.org');
   });
 
+  test('starts in a scene, as Xcode 27 requires', () => {
+    expect(info()).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+    expect(read('ios/StudyNotebook/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
   test('runs on tablets, declares no tracking, and is named in Portuguese', () => {
     expect(read('ios/StudyNotebook.xcodeproj/project.pbxproj')).toContain(
       'TARGETED_DEVICE_FAMILY = "1,2"',
@@ -103,9 +108,8 @@ describe('the Android project', () => {
   });
 
   test('opens invite and reset links, and is named in Spanish', () => {
-    for (const path of ['/join/', '/reset-password']) {
-      expect(manifest()).toContain(`android:host="notes.example.org" android:pathPrefix="${path}"`);
-    }
+    const claimed = manifest().match(/(?<=host="notes.example.org" android:pathPrefix=")[^"]+/g);
+    expect(claimed).toEqual(appLinkPaths);
     expect(read('android/app/src/main/res/values-b+es/strings.xml')).toContain('Cuaderno Bíblico');
   });
 });

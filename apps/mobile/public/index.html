@@ -39,6 +39,22 @@
       #root:empty {
         background: url(/icon.svg) center / 72px no-repeat;
       }
+      #too-old {
+        display: none;
+        position: fixed;
+        top: 0;
+        padding: 24px;
+        font: 16px/1.4 sans-serif;
+      }
+      /* The lh unit came with Safari 16.4, the first that can read the app's script. */
+      @supports not (height: 1lh) {
+        #root:empty {
+          background: none;
+        }
+        #root:empty + #too-old {
+          display: block;
+        }
+      }
       * {
         scrollbar-width: thin;
       }
@@ -59,5 +75,16 @@
       necesita JavaScript.</noscript
     >
     <div id="root"></div>
+    <div id="too-old">
+      <p>This browser is too old for the notebook. Update it, or iOS on an iPhone or iPad.</p>
+      <p lang="pt">
+        Este navegador é antigo demais para o caderno. Atualize-o, ou o iOS no iPhone e no iPad.
+      </p>
+      <p lang="es">
+        Este navegador es demasiado antiguo para el cuaderno. Actualízalo, o iOS en un iPhone o
+        iPad.
+      </p>
+      <p>iOS 16.4+ · Safari 16.4+ · Chrome 109+ · Firefox 120+</p>
+    </div>
   </body>
 </html>

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import type { Timestamp } from '../calendar';
 import { documentSchema, idSchema, type PersonalDocument } from '../documents/personalDocument';
-import { textSchema } from '../text';
+import { compareTimes, textSchema } from '../text';
 import { fitNoteText } from './fitNoteText';
 import { noteLimits, type Note } from './note';
 
@@ -36,7 +36,7 @@ export const noteVersionSchema = documentSchema<NoteVersion>({
 export function newestFirst<V extends PersonalDocument>(versions: readonly V[]): V[] {
   const ids = new Set<string>();
   return [...versions]
-    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+    .sort((a, b) => compareTimes(b.updatedAt, a.updatedAt))
     .filter(({ id }) => !ids.has(id) && ids.add(id));
 }
 

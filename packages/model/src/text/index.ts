@@ -3,4 +3,5 @@ export * from './findTerms';
 export * from './foldText';
 export * from './language';
 export * from './nameKey';
+export * from './order';
 export * from './parseJson';

@@ -61,7 +61,8 @@ export const AlertSetting = observer(function AlertSetting(): ReactNode {
           <Row
             icon={Clock}
             label={t('reading.alert.time')}
-            detail={clockTime(time, locale)}
+            // Android delays an alarm unless the user grants a special permission.
+            detail={t('reading.alert.around', { time: clockTime(time, locale) })}
             chevron
             onPress={() => setChoosingTime(true)}
           />

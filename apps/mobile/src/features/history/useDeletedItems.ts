@@ -1,4 +1,4 @@
-import { plainExcerpt, type Note } from '@notebook/model';
+import { compareTimes, plainExcerpt, type Note } from '@notebook/model';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 
@@ -42,5 +42,5 @@ export function useDeletedItems(): DeletedItem[] {
       erase: () => trash.erase(label.id),
     })),
   );
-  return [...notes, ...labels].sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
+  return [...notes, ...labels].sort((a, b) => compareTimes(b.deletedAt, a.deletedAt));
 }

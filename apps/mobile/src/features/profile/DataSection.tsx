@@ -5,11 +5,13 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Merge from 'lucide-react-native/icons/merge';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useExport } from '@/components/account/useExport';
 import { useClient } from '@/components/client';
+import { useInstalling } from '@/components/keeping';
 import { goTo } from '@/components/navigation';
 import { useSendOut } from '@/components/SendOut';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -52,8 +54,12 @@ export const DataSection = observer(function DataSection(): ReactNode {
 export const PrivacySection = observer(function PrivacySection(): ReactNode {
   const { t } = useTranslation();
   const { user } = useClient().session;
+  const installing = useInstalling();
   return (
     <Section title={t('account.profile.about')}>
+      {installing.start && (
+        <Row icon={SquarePlus} label={t('keeping.offer.title')} onPress={installing.start} />
+      )}
       <Row
         chevron
         icon={ShieldCheck}
@@ -69,6 +75,7 @@ export const PrivacySection = observer(function PrivacySection(): ReactNode {
         />
       )}
       <CrashLogRow />
+      {installing.sheet}
     </Section>
   );
 });

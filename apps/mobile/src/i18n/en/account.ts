@@ -282,7 +282,7 @@ export const account = {
     lead: 'What you study is your own business. The app is free, and has no ads, analytics or trackers.',
     device: {
       title: 'On your device',
-      text: 'Your notes, lists and progress are kept on your device, so that they work offline. Without an account they never leave it. Signing out removes them from it.',
+      text: 'Your notes, lists and progress are kept on your device, so that they work offline. Without an account the app sends them nowhere, though an iPhone’s or iPad’s own backup includes them. Signing out removes them from the device.',
     },
     server: {
       title: 'On the server',

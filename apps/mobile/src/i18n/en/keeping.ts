@@ -13,6 +13,11 @@ export const keeping = {
     message: 'Your notes come along, and the browser is more likely to keep them.',
     action: 'Install',
   },
+  offer: {
+    title: 'Install the notebook',
+    message: 'Open the notebook with one tap, even with no signal.',
+    signIn: 'Open the notebook from there and sign in. Everything that has synced will be there.',
+  },
   homeScreen: {
     title: 'Or move to the Home Screen',
     message: 'The notebook lasts there, but starts empty, so take your notes along:',

@@ -124,6 +124,7 @@ export const reading = {
     switch: 'Daily reading alert',
     heading: 'Reading alert',
     time: 'Alert time',
+    around: 'Around {{time}}',
     hour: 'Hour',
     minute: 'Minute',
     whileActive: 'It comes while a plan is under way, unless the day’s reading is done.',

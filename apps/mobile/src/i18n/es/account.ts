@@ -293,7 +293,7 @@ export const account: Translation<typeof english> = {
     lead: 'Lo que estudias es asunto tuyo. La app es gratis y no tiene anuncios, analítica ni rastreadores.',
     device: {
       title: 'En tu dispositivo',
-      text: 'Tus notas, listas y progreso se guardan en tu dispositivo, para funcionar sin conexión. Sin cuenta, nunca salen de él. Al cerrar sesión se quitan de él.',
+      text: 'Tus notas, listas y progreso se guardan en tu dispositivo, para funcionar sin conexión. Sin cuenta, la app no los envía a ningún sitio, aunque la copia de seguridad del propio iPhone o iPad los incluye. Al cerrar sesión se quitan del dispositivo.',
     },
     server: {
       title: 'En el servidor',

@@ -16,6 +16,12 @@ export const keeping: Translation<typeof english> = {
     message: 'Tus notas van con él, y es más probable que el navegador las conserve.',
     action: 'Instalar',
   },
+  offer: {
+    title: 'Instalar el cuaderno',
+    message: 'Abre el cuaderno con un toque, incluso sin señal.',
+    signIn:
+      'Abre el cuaderno desde allí e inicia sesión. Todo lo que ya se sincronizó estará allí.',
+  },
   homeScreen: {
     title: 'O pásalo a la pantalla de inicio',
     message: 'Allí el cuaderno se conserva, pero empieza vacío. Lleva tus notas así:',

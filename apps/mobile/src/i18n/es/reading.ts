@@ -126,6 +126,7 @@ export const reading: Translation<typeof english> = {
     switch: 'Recordatorio diario',
     heading: 'Recordatorio de lectura',
     time: 'Hora del recordatorio',
+    around: '{{time}}, aproximadamente',
     hour: 'Hora',
     minute: 'Minuto',
     whileActive: 'Llega mientras haya un plan en curso, si aún falta la lectura del día.',

@@ -290,7 +290,7 @@ export const account: Translation<typeof english> = {
     lead: 'O que você estuda é assunto seu. O app é grátis e não tem anúncios, análise de uso nem rastreadores.',
     device: {
       title: 'No seu aparelho',
-      text: 'Suas notas, listas e progresso ficam no seu aparelho, para funcionar sem internet. Sem conta, nunca saem dele. Ao sair da conta, são removidos dele.',
+      text: 'Suas notas, listas e progresso ficam no seu aparelho, para funcionar sem internet. Sem conta, o app não os envia a lugar algum, mas o backup do próprio iPhone ou iPad os inclui. Ao sair da conta, são removidos do aparelho.',
     },
     server: {
       title: 'No servidor',

@@ -16,6 +16,11 @@ export const keeping: Translation<typeof english> = {
     message: 'Suas notas vão junto, e é mais provável que o navegador as mantenha.',
     action: 'Instalar',
   },
+  offer: {
+    title: 'Instalar o caderno',
+    message: 'Abra o caderno com um toque, mesmo sem sinal.',
+    signIn: 'Abra o caderno por lá e entre na sua conta. Tudo o que já foi sincronizado estará lá.',
+  },
   homeScreen: {
     title: 'Ou passe para a Tela de Início',
     message: 'Lá o caderno permanece, mas começa vazio. Leve suas notas assim:',

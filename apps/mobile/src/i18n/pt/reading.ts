@@ -127,6 +127,7 @@ export const reading: Translation<typeof english> = {
     switch: 'Lembrete diário de leitura',
     heading: 'Lembrete de leitura',
     time: 'Horário do lembrete',
+    around: 'Por volta de {{time}}',
     hour: 'Hora',
     minute: 'Minuto',
     whileActive:

@@ -1,19 +1,34 @@
-const frameId = 'printed-page';
+const pageId = 'printed-page';
 
-/** expo-print would print the app's own screen, so the page goes in a frame of its own. */
+const onPaper = `
+html, body { height: auto; overflow: visible; background: none; color-scheme: light }
+body > :not(#${pageId}) { display: none !important }
+#${pageId} { display: block }`;
+
+/**
+ * The page joins the app's own and takes its place on paper. expo-print would print the app's
+ * screen, and so would a frame in Chrome and Firefox on iOS.
+ */
 export async function printPage(html: string): Promise<void> {
-  document.getElementById(frameId)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { id: frameId, srcdoc: html });
-  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  await new Promise((resolve) => {
-    frame.addEventListener('load', resolve);
-    document.body.append(frame);
+  const source = new DOMParser().parseFromString(html, 'text/html');
+  const style = Object.assign(document.createElement('style'), {
+    media: 'print',
+    textContent: source.querySelector('style')!.textContent + onPaper,
   });
+  const { lang } = source.documentElement;
+  const page = Object.assign(document.createElement('div'), { id: pageId, hidden: true, lang });
+  page.append(style, ...source.body.children);
+  document.getElementById(pageId)?.remove();
+  document.body.append(page);
+  await Promise.allSettled([...page.querySelectorAll('img')].map((image) => image.decode()));
 
-  // The browser names the PDF after the top page.
+  // The browser names the PDF after the page.
   const { title } = document;
-  document.title = frame.contentDocument?.title || title;
-  frame.contentWindow?.print();
+  document.title = source.title || title;
+  print();
   document.title = title;
+  // On phones `print` returns while its dialog is still reading the page.
+  for (const type of ['pointerdown', 'keydown']) {
+    addEventListener(type, () => page.remove(), { once: true, capture: true });
+  }
 }

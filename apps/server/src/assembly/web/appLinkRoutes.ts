@@ -1,3 +1,4 @@
+import { appLinkPaths } from '@notebook/model';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../../foundations/settings';
 
@@ -6,7 +7,7 @@ export function appLinkRoutes(web: FastifyInstance, settings: Settings): void {
   const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = settings;
   if (IOS_APP_ID) {
     const appIDs = [IOS_APP_ID];
-    const components = [{ '/': '/api/*', exclude: true }, { '/': '/*' }];
+    const components = appLinkPaths.map((start) => ({ '/': `${start}*` }));
     web.get('/.well-known/apple-app-site-association', async () => ({
       applinks: { details: [{ appIDs, components }] },
       webcredentials: { apps: appIDs },

@@ -124,9 +124,12 @@ test('only a listed origin may call the API from a browser', async () => {
 
 test('the phone apps are named for links once their ids are set', async () => {
   const read = async (name: string) => (await configured.app.inject(`/.well-known/${name}`)).json();
-  expect((await read('apple-app-site-association')).applinks.details[0].appIDs).toEqual([
-    'ABCDE12345.org.example.notebook',
-  ]);
+  expect((await read('apple-app-site-association')).applinks.details[0]).toEqual({
+    appIDs: ['ABCDE12345.org.example.notebook'],
+    components: ['/join/*', '/groups/*', '/reset-password*', '/verify-email*'].map((path) => ({
+      '/': path,
+    })),
+  });
   expect((await read('assetlinks.json'))[0].target).toMatchObject({
     package_name: 'org.example.notebook',
     sha256_cert_fingerprints: [fingerprint],

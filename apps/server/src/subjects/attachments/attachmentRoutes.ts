@@ -63,7 +63,8 @@ export function attachmentRoutes(api: Api, context: Context): void {
     async ({ session, params, query }, reply) => {
       const file = await openAttachment(context, session.userId, params.id, query);
       if (!file) throw notFound();
-      return reply.headers(inertHeaders).send(file);
+      // By the length a device tells a photo that was cut off.
+      return reply.headers({ ...inertHeaders, 'content-length': file.size }).send(file.content);
     },
   );
 

@@ -31,6 +31,7 @@ describeServer(
       const { body, headers } = await user.get('/attachments/a');
       expect(body).toEqual(slide);
       expect(Object.fromEntries(headers)).toMatchObject({
+        'content-length': expect.stringMatching(/^[1-9]/),
         'x-content-type-options': 'nosniff',
         'content-security-policy': "default-src 'none'; sandbox",
         'content-disposition': expect.stringMatching(/^attachment/),

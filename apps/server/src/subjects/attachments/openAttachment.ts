@@ -16,7 +16,7 @@ export async function openAttachment(
   readerId: string,
   id: string,
   through: SharedThrough,
-): Promise<Readable | null> {
+): Promise<{ content: Readable; size: number } | null> {
   const own = attachmentsOf(db, readerId).selectAll().where('id', '=', id);
   const row =
     (!through.noteId && (await own.executeTakeFirst())) ||
@@ -31,7 +31,7 @@ export async function openAttachment(
       .where((eb) => eb.and({ owner_id: row.owner_id, id, file_key: row.file_key }))
       .execute();
   }
-  return file;
+  return file && { content: file, size: row.size };
 }
 
 function findShared(db: Db, readerId: string, id: string, { groupId, noteId }: SharedThrough) {

@@ -28,12 +28,8 @@ export class HttpApi {
   ) {}
 
   async request<T>(method: Method, path: string, options: RequestOptions = {}): Promise<T> {
-    const text = await this.exchange(method, path, options, async (response) =>
-      response.status === 204 ? null : response.text(),
-    );
-    if (text === null) return undefined as T;
-    const reply = parseJson(text);
-    return ours(reply as T, reply !== undefined);
+    const { reply, isEmpty } = await this.exchange(method, path, options, readJson);
+    return ours(reply as T, isEmpty || reply !== undefined);
   }
 
   /** For a request that is answered with nothing. */
@@ -50,9 +46,8 @@ export class HttpApi {
     });
   }
 
-  async download(path: string, options: RequestOptions): Promise<Uint8Array> {
-    const read = (response: Response) => response.arrayBuffer();
-    return new Uint8Array(await this.exchange('GET', path, options, read));
+  download(path: string, options: RequestOptions): Promise<Uint8Array> {
+    return this.exchange('GET', path, options, readBytes);
   }
 
   private async exchange<T>(
@@ -87,6 +82,24 @@ export class HttpApi {
     }
     throw failure;
   }
+}
+
+// Android's `fetch` gives a body that was cut off as if it were whole, so both readers check.
+async function readJson(response: Response): Promise<{ reply?: unknown; isEmpty: boolean }> {
+  if (response.status === 204) return { isEmpty: true };
+  const reply = parseJson(await response.text());
+  if (reply === undefined && response.headers.get('content-type')?.includes('json')) {
+    throw new UnreachableError('network');
+  }
+  return { reply, isEmpty: false };
+}
+
+async function readBytes(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (bytes.length < Number(response.headers.get('content-length'))) {
+    throw new UnreachableError('network');
+  }
+  return bytes;
 }
 
 /** A captive portal can answer 200 with JSON of its own. */

@@ -1,4 +1,4 @@
-import { namesakesAmong, numberingOf } from '@notebook/model';
+import { compareNames, namesakesAmong, numberingOf } from '@notebook/model';
 import type { Community, Friend, Group, GroupNote, Note } from '@notebook/model';
 import {
   computed,
@@ -51,7 +51,7 @@ export class CommunityStore {
   get groups(): GroupStore[] {
     return [...this.stores.values()]
       .filter((group) => group.details.kind === 'group')
-      .sort((a, b) => a.details.name.localeCompare(b.details.name));
+      .sort((a, b) => compareNames(a.details.name, b.details.name));
   }
 
   find(groupId: string): GroupStore | undefined {

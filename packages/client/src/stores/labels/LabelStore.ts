@@ -1,5 +1,6 @@
 import {
   cleanText,
+  compareNames,
   foldText,
   followMerges,
   labelKinds,
@@ -40,7 +41,7 @@ export class LabelStore<C extends LabelCollection> {
     return this.replica
       .all(this.collection)
       .filter((label) => this.resolve(label.id) === label)
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort((a, b) => compareNames(a.name, b.name));
   }
 
   resolve(id: string): Documents[C] | undefined {

@@ -1,4 +1,5 @@
 import {
+  compareTimes,
   labelIdsOf,
   timestampOf,
   type Documents,
@@ -39,7 +40,7 @@ export class LabelTrash<C extends LabelCollection> {
   get labels(): DeletedLabel<C>[] {
     return this.stored
       .filter((label) => this.isKept(label) && !label.withdrawn)
-      .sort((a, b) => b.deletedAt.localeCompare(a.deletedAt));
+      .sort((a, b) => compareTimes(b.deletedAt, a.deletedAt));
   }
 
   daysLeft({ deletedAt }: DeletedLabel): number {

@@ -1,6 +1,7 @@
 import {
   admitReferences,
   cleanText,
+  compareNames,
   listLimits,
   orderedItems,
   timestampOf,
@@ -24,7 +25,7 @@ export class ListStore {
 
   /** By name, so that a list stays where it was while it is being edited. */
   get all(): List[] {
-    return [...this.replica.all('lists')].sort((a, b) => a.name.localeCompare(b.name));
+    return [...this.replica.all('lists')].sort((a, b) => compareNames(a.name, b.name));
   }
 
   find(id: string): List | undefined {

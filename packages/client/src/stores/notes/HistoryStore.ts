@@ -1,4 +1,10 @@
-import { newestFirst, newVersions, timestampOf, versionsKeptPerNote } from '@notebook/model';
+import {
+  compareTimes,
+  newestFirst,
+  newVersions,
+  timestampOf,
+  versionsKeptPerNote,
+} from '@notebook/model';
 import type { Note, NoteVersion } from '@notebook/model';
 import { action, makeObservable, observable, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
@@ -114,7 +120,7 @@ export class HistoryStore {
 
   private list(version: NoteVersion) {
     const versions = [...(this.byNote.get(version.noteId) ?? []), version];
-    versions.sort((a, b) => a.updatedAt.localeCompare(b.updatedAt));
+    versions.sort((a, b) => compareTimes(a.updatedAt, b.updatedAt));
     this.unsent.set(version.id, version);
     this.byNote.set(version.noteId, versions);
     // Never the one just kept, whatever the clock says.

@@ -40,6 +40,7 @@ export interface DeviceValues {
   /** How many notes there were when the warning that a browser may erase them was dismissed. */
   keepWarningSeenAt: number;
   arrivalNoticeSeen: boolean;
+  installOfferSeen: boolean;
   /** Whether the person signed in wants notifications about groups here. Null until they say. */
   groupNews: { userId: string; isWanted: boolean } | null;
   /** A push service may hold an address for this device. */
@@ -66,6 +67,7 @@ const defaults: DeviceValues = {
   httpsNoticeSeen: false,
   keepWarningSeenAt: 0,
   arrivalNoticeSeen: false,
+  installOfferSeen: false,
   groupNews: null,
   mayBeSubscribed: false,
 };

@@ -1,6 +1,7 @@
 import {
   bundledPlans,
   cleanText,
+  compareNames,
   findBundledPlan,
   planOfCustom,
   timestampOf,
@@ -26,7 +27,7 @@ export class PlanLibrary {
     return this.replica
       .all('customPlans')
       .map((custom) => this.planOf(custom))
-      .sort((a, b) => a.title.en.localeCompare(b.title.en));
+      .sort((a, b) => compareNames(a.title.en, b.title.en));
   }
 
   get all(): Plan[] {

@@ -3,6 +3,7 @@ import {
   calendarDateOf,
   chapterKeyOf,
   chapterKeysOf,
+  compareTimes,
   newProgress,
   planLimits,
   PlanReading,
@@ -46,7 +47,7 @@ export class ReadingStore {
   /** Every plan that was ever started, the one touched last first. */
   get all(): PlanReading[] {
     const newestFirst = [...this.replica.all('planProgress')].sort((a, b) =>
-      b.updatedAt.localeCompare(a.updatedAt),
+      compareTimes(b.updatedAt, a.updatedAt),
     );
     const byPlan = new Map<string, PlanReading>();
     for (const progress of newestFirst) {

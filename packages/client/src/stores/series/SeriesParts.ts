@@ -2,6 +2,7 @@ import {
   addDays,
   bookCoverage,
   calendarDateOf,
+  compareTimes,
   daysBetween,
   followingPassage,
   type BookCoverage,
@@ -55,7 +56,7 @@ export class SeriesParts {
   inOrder(some: readonly Series[]): Series[] {
     return some
       .map((series) => ({ series, date: this.lastOf(series.id)?.studyDate ?? '9999' }))
-      .sort((a, b) => b.date.localeCompare(a.date))
+      .sort((a, b) => compareTimes(b.date, a.date))
       .map(({ series }) => series);
   }
 

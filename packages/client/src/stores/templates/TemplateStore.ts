@@ -1,6 +1,7 @@
 import {
   builtInTemplates,
   cleanText,
+  compareNames,
   findNamedReferences,
   nameKey,
   noteLimits,
@@ -22,7 +23,7 @@ export class TemplateStore {
 
   get saved(): SavedTemplate[] {
     return [...this.workspace.replica.all('templates')].sort((a, b) =>
-      a.name.localeCompare(b.name),
+      compareNames(a.name, b.name),
     );
   }
 

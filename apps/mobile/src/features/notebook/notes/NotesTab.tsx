@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { KeepingNotice } from '@/components/keeping';
+import { InstallOffer, KeepingNotice } from '@/components/keeping';
 import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton, SearchField } from '@/ui';
 import { useSearchFieldRef } from '../searchFocus';
@@ -19,6 +19,7 @@ export const NotesTab = memo(function NotesTab(): ReactNode {
   return (
     <>
       <KeepingNotice />
+      <InstallOffer />
       <SearchBar />
       <FilterChips />
       <ResultCount />
