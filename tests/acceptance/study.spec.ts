@@ -42,7 +42,7 @@ test('a leader posts questions, and a member answers and prays with no signal', 
   await question('Who can help?').getByRole('textbox').click();
   // What a keyboard leaves.
   await other.setViewportSize({ ...small, height: 340 });
-  await other.keyboard.type('My sister');
+  await other.keyboard.type('My sister, v. 4');
   await expect(member.text('Who can help?')).toBeInViewport({ ratio: 1 });
   await expect(member.button('Send to group')).toBeInViewport({ ratio: 1 });
   await other.setViewportSize(small);
@@ -57,6 +57,7 @@ test('a leader posts questions, and a member answers and prays with no signal', 
   await expectAccessible(page);
   await leader.note('James 1:2-8').click();
   await leader.button('See 1 answer').click();
+  await expect(page.getByRole('link').filter({ hasText: 'v. 4' })).toBeVisible();
   await leader.button('Amen').click();
   await expect(question('Who can help?')).toContainText('Amen (1)');
   await expect(question('What trial are you facing?')).toContainText('A debt');

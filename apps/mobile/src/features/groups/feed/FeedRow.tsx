@@ -31,6 +31,7 @@ export const FeedRow = observer(function FeedRow({
     group?.pinnedShareId === note.shareId && t('study.post.pinned'),
     note.answeredBy > 0 &&
       t('study.answered', { count: note.answeredBy, total: group?.memberCount }),
+    note.asksQuestions && note.replyCount === 0 && t('study.unanswered'),
     useNames().ofAuthor(note.author),
     useDateFormats().near(calendarDateOf(new Date(note.activeAt))),
     !note.answeredBy &&

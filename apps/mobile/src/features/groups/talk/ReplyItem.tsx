@@ -136,6 +136,8 @@ export const ReplyItem = observer(function ReplyItem({
         text={reply.body}
         language={reply.language}
         psalmNumbering={reply.psalmNumbering}
+        title=""
+        mainPassage={study.passage}
         size={16}
       />
       {reply.isWaiting && <Remark icon={Clock} text={t('study.waiting')} />}

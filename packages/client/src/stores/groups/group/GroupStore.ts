@@ -77,7 +77,7 @@ export class GroupStore {
     this.whenLoaded = Promise.all([
       this.feed.load(ports.scheduler.start()).catch(() => this.feed.clear()),
       ...[this.queue, this.talk.drafts, this.prayers.list].map((part) => part.whenLoaded),
-    ]).then(() => {});
+    ]).then(() => this.latestStudy()?.replies.whenLoaded);
     this.roster = new RemoteView({
       link,
       cache,
@@ -166,6 +166,7 @@ export class GroupStore {
       cursor !== this.details.cursor ||
       !this.feed.isWhole ||
       this.prayers.list.isBehind ||
+      this.latestStudy()?.replies.isBehind ||
       unsentMarks.length > 0
     );
   }
@@ -177,7 +178,10 @@ export class GroupStore {
       if (this.feed.position.cursor !== null) await this.pullChanges();
       await this.pullWanted();
       while (!this.feed.isWhole && !this.source.cache.isClosed) await this.pullPage();
-      if (this.prayers.list.isBehind) await this.prayers.list.refresh();
+      for (const list of [this.prayers.list, this.latestStudy()?.replies]) {
+        await list?.whenLoaded;
+        if (list?.isBehind) await list.refresh();
+      }
     } catch (error) {
       if (endsAccess(error)) await this.source.onAccessEnded();
       else ignoreServiceError(error);
@@ -187,6 +191,14 @@ export class GroupStore {
   async erase(): Promise<void> {
     this.source.cache.close();
     await this.source.cache.erase();
+  }
+
+  /** Its answers are fetched unopened, for a meeting where there is no signal. */
+  private latestStudy() {
+    const [note] = this.feed.unordered
+      .filter(({ asksQuestions }) => asksQuestions)
+      .sort((a, b) => b.sharedAt.localeCompare(a.sharedAt));
+    return note && this.thread(note.shareId);
   }
 
   private async clear() {

@@ -34,6 +34,8 @@ export class ActQueue {
   readonly whenLoaded: Promise<void>;
   private readonly acts: CachedMap<Queued>;
   private readonly errors = new WeakMap<Act, RefusedError>();
+  /** Sending one of these again could bring back what has been removed since. */
+  private readonly accepted = new WeakSet<Act>();
   private cancelRetry?: () => void;
 
   constructor(private readonly source: QueueSource) {
@@ -113,8 +115,10 @@ export class ActQueue {
   });
 
   private async send(act: Queued) {
+    if (this.accepted.has(act)) return true;
     try {
       await this.source.link.call((service) => perform(service, this.source.groupId, act));
+      this.accepted.add(act);
       return true;
     } catch (error) {
       if (!isFinal(error) || endsAccess(error)) throw error;

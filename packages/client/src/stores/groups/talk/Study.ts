@@ -6,8 +6,8 @@ import {
   questionKey,
   questionsIn,
 } from '@notebook/model';
-import type { AskedQuestion, Note, Question, Reply } from '@notebook/model';
-import { computed, makeObservable } from 'mobx';
+import type { AskedQuestion, Note, Question, Reference, Reply } from '@notebook/model';
+import { computed, computedStruct, makeObservable } from 'mobx';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 import type { NoteStores } from '../../notes';
 import type { RefusedWords } from './ActQueue';
@@ -41,6 +41,7 @@ export class Study {
       questions: computed,
       privateAnswers: computed,
       topics: computed,
+      passage: computedStruct,
     });
   }
 
@@ -66,6 +67,12 @@ export class Study {
       if (act.words.question) topicOf(act.words.question).refused.push(act);
     for (const { slot, question } of this.thread.begunAnswers) topicOf(question).slot ??= slot;
     return [...topics.values()];
+  }
+
+  /** With the post's passage, "v. 5" means in an answer what it means in the post. */
+  get passage(): Reference | undefined {
+    const { note } = this.thread;
+    return (note && notePassages(note).main) ?? undefined;
   }
 
   get hasOwnAnswers(): boolean {
@@ -118,10 +125,8 @@ export class Study {
     return this.workspace.replica.isStored();
   }
 
-  /** With the post's passage, "v. 5" means in the note what it meant there. */
   private create(title: string, body: string, answerTo?: Note['answerTo']) {
-    const { note } = this.thread;
-    const mainPassage = note && notePassages(note).main;
+    const mainPassage = this.passage;
     return this.workspace.notes.create({
       title: cleanText(title.slice(0, noteLimits.title)),
       body,

@@ -97,6 +97,15 @@ test('eleven members answer and pray with no signal, and all come to see the sam
   }
 });
 
+test("the latest study's answers reach a device that has not opened it", async () => {
+  const { id, owner, note, answer } = await week();
+  const { community } = await openMember(owner);
+  await answer(0, 'Waiting');
+  await soon(() => community.find(id)?.thread(note.shareId).shown).toMatchObject([
+    { body: 'Waiting' },
+  ]);
+});
+
 test('sent, private and half-written answers follow their questions through an edit', async () => {
   const { owner, note, study, write, answer } = await week();
   await answer(0, 'Waiting');
@@ -142,7 +151,8 @@ test('refused words wait for their writer, and hold up nothing', async () => {
   expect(study.topics[0].refused).toMatchObject([{ refusal: { word: 'casino' } }]);
   store.queue.reword(store.queue.refused[0], 'Gambling');
   store.queue.sendAgain(store.queue.refused[0]);
-  await soon(onServer).toMatchObject([{ body: 'Wisdom' }, { body: 'Gambling' }]);
+  await sent();
+  expect(await onServer()).toMatchObject([{ body: 'Wisdom' }, { body: 'Gambling' }]);
 
   device.network.online = false;
   await answer(2, 'My sister');
@@ -155,6 +165,20 @@ test('refused words wait for their writer, and hold up nothing', async () => {
     body: 'My sister',
   });
   expect(store.queue.all).toEqual([]);
+});
+
+test('an answer that arrived just before the signal went is not sent again', async () => {
+  const { owner, note, device, store, thread, answer, sent, onServer } = await week();
+  vi.spyOn(store, 'showResults').mockImplementationOnce(() => {
+    device.network.online = false;
+    return store.catchUp();
+  });
+  await answer(0, 'Unkind');
+  await store.queue.flush();
+  await owner.delete(`${note.replies}/${thread.shown[0].id}`);
+  device.network.online = true;
+  await sent();
+  expect(await onServer()).toEqual([]);
 });
 
 test('an edit from a device that is behind replaces a newer one only when asked to', async () => {
