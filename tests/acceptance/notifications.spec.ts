@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { GroupsPage, wednesdayGroup } from './support/GroupsPage';
-import { ProfilePage, signIn, test } from './support';
+import { signIn, test } from './support';
+import { ProfilePage } from './support/ProfilePage';
 
 test.use({
   serviceWorkers: 'allow',
@@ -10,11 +11,15 @@ test.use({
 /** Subscribing for real would contact Google. No server would take this endpoint. */
 function standInForSubscribing() {
   const subscription = {
+    options: {},
     toJSON: () => ({ endpoint: location.origin }),
     unsubscribe: async () => delete sessionStorage.subscribed,
   };
   Object.assign(PushManager.prototype, {
-    subscribe: async () => (sessionStorage.subscribed = 'yes') && subscription,
+    async subscribe() {
+      sessionStorage.subscribed = 'yes';
+      return subscription;
+    },
     getSubscription: async () => (sessionStorage.subscribed ? subscription : null),
   });
 }
@@ -44,7 +49,7 @@ test('one tap turns notifications on, a tap on one opens its post, and signing o
   await expect(groups.text('Notifications are on')).toBeVisible();
   expect(saved).toEqual([{ endpoint: server.url, news: true, language: 'en' }]);
 
-  await groups.show('Notebook');
+  await page.goto('/notes');
   const profile = await new ProfilePage(page).open();
   const path = await post(group);
   const devTools = await context.newCDPSession(page);
@@ -68,8 +73,7 @@ test('one tap turns notifications on, a tap on one opens its post, and signing o
   await expect(profile.panel).toBeHidden();
   await expect(groups.text('The true vine')).toBeVisible();
 
-  await groups.button('Back').click();
-  await groups.show('Notebook');
+  await page.goto('/notes');
   await (await profile.open()).signOut();
   await expect.poll(() => page.evaluate(() => sessionStorage.subscribed)).toBeUndefined();
 });

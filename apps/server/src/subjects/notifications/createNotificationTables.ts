@@ -5,8 +5,12 @@ import { ofMember } from '../groups/createGroupTables';
 
 export async function createNotificationTables(db: Db): Promise<void> {
   const { schema } = db;
-  const index = (table: string, column: string) =>
-    schema.createIndex(`${table}_by_${column}`).on(table).column(column).execute();
+  const index = (table: string, ...columns: string[]) =>
+    schema
+      .createIndex(`${table}_by_${columns.join('_')}`)
+      .on(table)
+      .columns(columns)
+      .execute();
 
   await schema
     .createTable('push_state')
@@ -72,9 +76,14 @@ export async function createNotificationTables(db: Db): Promise<void> {
     .execute();
 
   // News is found by its time, so that writing a post costs nothing more for each listener.
-  await index('shares', 'shared_at');
-  await index('replies', 'created_at');
-  await index('prayers', 'created_at');
-  await index('prayers', 'answered_at');
+  for (const [table, time] of [
+    ['shares', 'shared_at'],
+    ['replies', 'created_at'],
+    ['prayers', 'created_at'],
+    ['prayers', 'answered_at'],
+  ] as const) {
+    await index(table, time);
+    await index(table, 'group_id', time);
+  }
   await index('friend_requests', 'created_at');
 }

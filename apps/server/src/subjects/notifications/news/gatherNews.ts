@@ -1,3 +1,4 @@
+import { dayInMs } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import type { Transaction } from '../../../foundations/db';
 import { inTurn, perTurn } from '../inTurn';
@@ -14,8 +15,9 @@ const longestQuietMs = 120 * 60_000;
 
 /** Marks those who may have something to hear of, since any instance last looked. */
 export function noticeNews(context: Context): Promise<void> {
-  return inTurn(context, async (tx, since) => {
+  return inTurn(context, async (tx, noticedUntil) => {
     const now = context.clock.now();
+    const since = Math.max(noticedUntil, now - dayInMs);
     const until = now - settleMs;
     // A mark in the future is from a clock that has since been put right.
     if (until <= since && since <= now) return;

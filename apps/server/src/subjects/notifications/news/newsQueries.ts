@@ -1,6 +1,7 @@
 import { timestampOf, type NewsLevel } from '@notebook/model';
 import { sql } from 'kysely';
 import type { Db } from '../../../foundations/db';
+import { groupsJoinedBy } from '../../groups/feed/feedQueries';
 
 /** In the order in which a notification names them. */
 export const newsKinds = ['reply', 'post', 'prayer', 'answered', 'friend'] as const;
@@ -56,8 +57,10 @@ function hasBlocked(db: Db, blocker: string, blocked: string) {
   return sql<boolean>`exists ${block}`;
 }
 
-/** What happened in any group, and is still there to be seen. */
-function groupEvents(db: Db, period: Period) {
+/** What happened in any group, or in one member's, and is still there to be seen. */
+function groupEvents(db: Db, period: Period, memberId?: string) {
+  const inScope = (column: string) =>
+    memberId ? sql<boolean>`${sql.ref(column)} in ${groupsJoinedBy(db, memberId)}` : sql.lit(true);
   const kind = (name: NewsKind) => sql.lit(name).as('kind');
   const posts = db
     .selectFrom('shares')
@@ -69,21 +72,24 @@ function groupEvents(db: Db, period: Period) {
       'shared_at as at',
     ])
     .where('hidden', '=', 0)
-    .where(within('shared_at', period));
+    .where(within('shared_at', period))
+    .where(inScope('group_id'));
   const replies = db
     .selectFrom('replies')
     .innerJoin('shares', 'shares.id', 'replies.share_id')
     .select([kind('reply'), 'replies.group_id', 'share_id'])
     .select(['author_id', 'owner_id as poster_id', 'replies.seq', 'created_at as at'])
     .where('hidden', '=', 0)
-    .where(within('created_at', period));
+    .where(within('created_at', period))
+    .where(inScope('replies.group_id'));
   const prayers = (name: NewsKind, column: 'created_at' | 'answered_at') =>
     db
       .selectFrom('prayers')
       .select([kind(name), 'group_id', sql<null>`null`.as('share_id')])
       .select(['author_id', 'author_id as poster_id', 'seq', sql.ref<string>(column).as('at')])
       .where('suspended', '=', 0)
-      .where(within(column, period));
+      .where(within(column, period))
+      .where(inScope('group_id'));
   return posts
     .unionAll(replies)
     .unionAll(prayers('prayer', 'created_at'))
