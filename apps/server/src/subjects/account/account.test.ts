@@ -7,7 +7,7 @@ import { addGroup, addPerson, befriend, share } from '../groups/testing/people';
 
 /** Tables that name no user for long. A new table joins this list, or the life lived below. */
 const impersonal =
-  /^(kysely_.*|theme.*|catalogue.*|rate_limits|loose_files|closed_accounts|sign_up_codes|provider_attempts|spent_tokens|revocations|share_removals|restores)$/;
+  /^(kysely_.*|theme.*|catalogue.*|rate_limits|loose_files|closed_accounts|sign_up_codes|provider_attempts|spent_tokens|revocations|share_removals|restores|push_state|push_outbox)$/;
 
 describeAccounts('the account', (world) => {
   async function tablesNaming(traces: RegExp) {
@@ -45,6 +45,8 @@ describeAccounts('the account', (world) => {
     await user.put(`${others.replies}/r1/amen`);
     await user.put(`${group.path}/prayers/p1`, { body: 'Trace of a prayer' });
     await user.put(`${group.path}/prayers/p1/prayed`);
+    await user.put(`${group.path}/notifications`, { level: 'replies' });
+    await user.put('/push-subscriptions/expo', { token: 'ExponentPushToken[a]' });
     const report = { kind: 'note', groupId: group.id, reason: 'spam' };
     await group.member.post('/reports', { ...report, shareId: own.shareId });
     await user.post('/reports', { ...report, shareId: others.shareId });
