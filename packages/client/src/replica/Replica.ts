@@ -12,7 +12,6 @@ import {
 import { makeObservable, observable, observableRef, runInAction, when } from 'mobx';
 import type { Ports, StorageArea, StoredEntry } from '../ports';
 import type { Task } from '../scheduler';
-import type { StoredTest } from './loading/Backlog';
 import type { Damage } from './loading/damage';
 import { FirstNotes } from './loading/FirstNotes';
 import { VersionShelf } from './history/VersionShelf';
@@ -21,6 +20,7 @@ import { Reconciler } from './Reconciler';
 import { RecordLoader } from './loading/RecordLoader';
 import { RecordStore, type ChangeListener } from './RecordStore';
 import { copyIn, isWaiting, withCopy, type Notice } from './ReplicaRecord';
+import { Checkpoint } from './storage/Checkpoint';
 import { RecordEdits } from './storage/RecordEdits';
 import { formatVersion, keys, NewerFormatError } from './storage/storedFormat';
 import { StoredMap } from './storage/StoredMap';
@@ -50,6 +50,7 @@ export class Replica {
   readonly shares: StoredMap<Record<string, boolean>>;
   /** What the user has yet to be told of. */
   readonly damage: StoredMap<Damage>;
+  readonly checkpoint: Checkpoint;
   readonly drafts: Drafts = {};
   /** These three are for sync. Stores use the methods below. */
   readonly records: RecordStore;
@@ -63,7 +64,7 @@ export class Replica {
   private constructor(
     area: StorageArea,
     private readonly ports: ReplicaPorts,
-    stored: { head?: string; cursor?: string; edits: StoredEntry[] },
+    stored: { head?: string; cursor?: string; checkpoint?: string; edits: StoredEntry[] },
     /** Tells the server which ops came from this copy of the notebook. */
     readonly deviceId: string,
   ) {
@@ -75,7 +76,8 @@ export class Replica {
     this.shares = new StoredMap(keys.shares, this.writes);
     this.damage = new StoredMap(keys.damageNotices, this.writes);
     this.position = new SyncPosition(this.writes, stored);
-    this.records = new RecordStore(this.writes, this.drafts);
+    this.checkpoint = new Checkpoint(this.writes, stored.checkpoint);
+    this.records = new RecordStore(this.writes, this.drafts, this.checkpoint, ports.newId);
     this.reconciler = new Reconciler(this.records, this.drafts, ports);
     this.loader = new RecordLoader(area, this.writes, this);
     makeObservable<this, 'readFailure'>(this, { loaded: observable, readFailure: observableRef });
@@ -83,14 +85,21 @@ export class Replica {
 
   /** Resolves with the small collections and the notes that top the list; the rest follows. */
   static async open(area: StorageArea, ports: ReplicaPorts): Promise<Replica> {
-    const [[format, head, cursor, hint, device], shares, edits] = await Promise.all([
-      area.read([keys.format, keys.head, keys.cursor, keys.firstNotes, keys.device]),
+    const [[format, head, cursor, checkpoint, hint, device], shares, edits] = await Promise.all([
+      area.read([
+        keys.format,
+        keys.head,
+        keys.cursor,
+        keys.checkpoint,
+        keys.firstNotes,
+        keys.device,
+      ]),
       area.scan(keys.shares),
       area.scan(keys.edits),
     ]);
     if (Number(format) > formatVersion) throw new NewerFormatError(Number(format));
     const deviceId = device && /^[\w-]{1,64}$/.test(device) ? device : ports.newId();
-    const replica = new Replica(area, ports, { head, cursor, edits }, deviceId);
+    const replica = new Replica(area, ports, { head, cursor, checkpoint, edits }, deviceId);
     if (deviceId !== device) replica.writes.set(keys.device, 'head', () => deviceId);
     if (Number(format) !== formatVersion)
       replica.writes.set(keys.format, 'head', () => `${formatVersion}`);
@@ -99,9 +108,7 @@ export class Replica {
     const hinted = parseJson<unknown>(hint);
     const firstIds: string[] = Array.isArray(hinted) ? hinted : [];
     const firstNotes = new FirstNotes(replica.writes, new Set(firstIds));
-    replica.onChange((collection, id) => {
-      if (collection === 'notes') firstNotes.update(id, replica.get('notes', id));
-    });
+    replica.onNoteChange((id, note) => firstNotes.update(id, note));
     if (await replica.loader.loadFirst('notes', firstIds)) replica.finishLoading();
     else void replica.loadRest();
     return replica;
@@ -121,6 +128,16 @@ export class Replica {
     return this.records.tables[collection].doc(id);
   }
 
+  /** As `get`, but not observable: for an index, which tells of changes in its own way. */
+  peek<C extends CollectionName>(collection: C, id: string): Documents[C] | undefined {
+    return this.records.tables[collection].peek(id);
+  }
+
+  /** The same at any launch for as long as the note is, and never again once it has changed. */
+  editionOf(noteId: string): string {
+    return this.records.tables.notes.edition(noteId);
+  }
+
   /** Observable for the whole collection. */
   all<C extends CollectionName>(collection: C): readonly Documents[C][] {
     return this.records.tables[collection].docs();
@@ -135,9 +152,12 @@ export class Replica {
     return this.get(collection, id);
   }
 
-  /** While the notebook is loading, the notes that pass the test are loaded ahead of the others. */
-  loadSooner(isSought: StoredTest | null): void {
-    this.loader.seek('notes', isSought);
+  /** Loads these without waiting for their turn. False if that failed or was cancelled. */
+  loadAhead(collection: CollectionName, ids: readonly string[], task: Task): Promise<boolean> {
+    return this.loader.fetchMany(collection, ids, task).then(
+      () => true,
+      () => false,
+    );
   }
 
   save<C extends CollectionName>(collection: C, doc: Documents[C], options?: SaveOptions): void {
@@ -228,6 +248,13 @@ export class Replica {
   onChange(listener: ChangeListener): () => void {
     this.records.changeListeners.add(listener);
     return () => this.records.changeListeners.delete(listener);
+  }
+
+  /** As `onChange`, for notes. One that is gone is undefined. */
+  onNoteChange(listener: (id: string, note: Note | undefined) => void): () => void {
+    const { listeners } = this.records.tables.notes;
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   }
 
   whenLoaded(): Promise<void> {

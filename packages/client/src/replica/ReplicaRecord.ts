@@ -35,6 +35,8 @@ export interface LostBase<T> {
 
 /** All that the device knows of one document. It is one stored value, so it changes atomically. */
 export interface ReplicaRecord<T = PersonalDocument> {
+  /** Of a note: names what `copyIn` gives. Absent while that is as release 0.1.0 stored it. */
+  readonly edition?: string;
   /** The last copy agreed with the server. Null with a `baseRev` is an agreed deletion. */
   readonly base: T | null;
   readonly baseRev: string | null;

@@ -1,6 +1,6 @@
 import type { IAtom } from 'mobx';
 import type { Clock } from '../ports/Clock';
-import { Task, TaskCancelled, type Steps } from './Task';
+import { Task, unlessCancelled, type Steps } from './Task';
 
 /** The answer to a key; work that someone waits for; work done ahead of need. */
 const priorities = ['input', 'awaited', 'idle'] as const;
@@ -32,9 +32,7 @@ export class Scheduler {
       yield* steps;
       task.finish();
     }
-    task.run(whole()).catch((error) => {
-      if (!(error instanceof TaskCancelled)) throw error;
-    });
+    task.run(whole()).catch(unlessCancelled);
     return () => task.cancel();
   }
 

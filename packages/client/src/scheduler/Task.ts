@@ -6,6 +6,11 @@ export type Steps = Generator<'pause' | void, void>;
 
 export class TaskCancelled extends Error {}
 
+/** For the `catch` of work that nobody awaits. */
+export function unlessCancelled(error: unknown): void {
+  if (!(error instanceof TaskCancelled)) throw error;
+}
+
 // Storing a slice and redrawing for it come on top of its time, which the count keeps in check.
 const slice = { ms: 10, steps: 200 };
 const redrawMs = { first: 1000, longest: 8000 };

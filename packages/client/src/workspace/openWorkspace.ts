@@ -63,7 +63,8 @@ export async function openWorkspace(
     ports.lifecycle.subscribe((event) => event === 'background' && replica.prepareToEnd()),
   );
   sync.start();
-  void core.bibleLinks.findInstalledApps();
+  // The list needs none of the links that this builds.
+  core.onClose(ports.clock.after(0, () => void core.bibleLinks.findInstalledApps()));
 
   async function close() {
     sync.stop();

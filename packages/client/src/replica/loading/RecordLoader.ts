@@ -1,7 +1,7 @@
 import { collectionNames, collections, type CollectionName } from '@notebook/model';
+import { runInAction } from 'mobx';
 import type { StorageArea, StoredEntry } from '../../ports';
 import type { Task } from '../../scheduler';
-import { Backlog, type StoredTest } from './Backlog';
 import { damageIn, type Damage } from './damage';
 import type { RecordStore } from '../RecordStore';
 import { emptyRecord, type RecordOf } from '../ReplicaRecord';
@@ -20,7 +20,6 @@ const pageSize = 200;
 interface Shelf {
   prefix: string;
   load(entry: StoredEntry): void;
-  backlog: Backlog;
   after?: string;
   isRead?: boolean;
 }
@@ -49,7 +48,6 @@ export class RecordLoader {
       ...into.laterMaps.map((map): Shelf => ({
         prefix: map.prefix,
         load: (entry) => map.load(entry),
-        backlog: new Backlog(),
       })),
       ...largeCollections.map((collection) => this.shelfOf(collection)),
     ];
@@ -63,10 +61,13 @@ export class RecordLoader {
   /** Takes as long for any notebook. Says whether that was all of it. */
   async loadFirst(listed: CollectionName, topIds: readonly string[]): Promise<boolean> {
     const small = collectionNames.filter((name) => !collections[name].large);
+    // With more notes than a page, that page could neither finish them nor add to the top.
+    const skipped = topIds.length > firstPageSize && keys.records(listed);
+    const begun = this.shelves.filter(({ prefix }) => prefix !== skipped);
     await Promise.all([
       this.fetch(listed, topIds),
       ...small.map((collection) => this.loadPage(this.shelfOf(collection))),
-      ...this.shelves.map((shelf) => this.loadPage(shelf, firstPageSize)),
+      ...begun.map((shelf) => this.loadPage(shelf, firstPageSize)),
     ]);
     return this.shelves.every((shelf) => shelf.isRead);
   }
@@ -74,17 +75,11 @@ export class RecordLoader {
   /** After a failure, calling it again carries on from where it was. */
   async loadRest(task: Task): Promise<void> {
     for (const shelf of this.shelves) {
-      const { backlog } = shelf;
-      while (!shelf.isRead || !backlog.isEmpty) {
+      while (!shelf.isRead) {
         await task.pause();
-        if (!shelf.isRead && !backlog.hasUrgent) backlog.add(await this.readPage(shelf, pageSize));
-        await task.each(backlog.take(pageSize), shelf.load);
+        await task.each(await this.readPage(shelf, pageSize), shelf.load);
       }
     }
-  }
-
-  seek(collection: CollectionName, isSought: StoredTest | null): void {
-    this.shelves.find(({ prefix }) => prefix === keys.records(collection))?.backlog.seek(isSought);
   }
 
   /** Stores whatever was saved under an id that storage turned out not to hold. */
@@ -99,24 +94,33 @@ export class RecordLoader {
     if (position.expectsMoreThan(records.agreedCount)) position.rewind();
   }
 
-  async fetch(collection: CollectionName, ids: readonly string[]): Promise<void> {
+  async fetch(collection: CollectionName, ids: readonly string[], task?: Task): Promise<void> {
     const unread = ids.filter((id) => this.isUnread(collection, id));
     if (unread.length === 0) return;
     const values = await this.area.read(unread.map((id) => keys.records(collection) + id));
-    unread.forEach((id, index) => this.load(collection, id, values[index]));
+    const load = (at: number) => this.load(collection, unread[at]!, values[at]);
+    if (task) await task.each([...unread.keys()], load);
+    else runInAction(() => [...unread.keys()].forEach(load));
+  }
+
+  async fetchMany(collection: CollectionName, ids: readonly string[], task: Task): Promise<void> {
+    for (let at = 0; at < ids.length; at += pageSize) {
+      await task.pace();
+      await this.fetch(collection, ids.slice(at, at + pageSize), task);
+    }
   }
 
   private shelfOf(collection: CollectionName): Shelf {
     const prefix = keys.records(collection);
     return {
       prefix,
-      backlog: new Backlog(),
       load: ([key, value]) => this.load(collection, key.slice(prefix.length), value),
     };
   }
 
   private async loadPage(shelf: Shelf, limit?: number) {
-    (await this.readPage(shelf, limit)).forEach(shelf.load);
+    const entries = await this.readPage(shelf, limit);
+    runInAction(() => entries.forEach(shelf.load));
   }
 
   private async readPage(shelf: Shelf, limit?: number): Promise<StoredEntry[]> {
@@ -138,7 +142,7 @@ export class RecordLoader {
     if (records.get(collection, id) !== emptyRecord) reconciler.joinStored(collection, id, stored);
     // Written whole, so that the next launch has only its own edits to read.
     else if (edits && decoded) records.put(collection, id, stored);
-    else records.show(collection, id, stored);
+    else records.showStored(collection, id, stored);
   }
 
   private decode(collection: CollectionName, id: string, value: string, edits?: string) {

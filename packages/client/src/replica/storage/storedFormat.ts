@@ -9,6 +9,7 @@ export const keys = {
   edits: 'replica/edits/',
   head: 'replica/head',
   cursor: 'replica/cursor',
+  checkpoint: 'replica/checkpoint',
   firstNotes: 'replica/first-notes',
   trash: 'replica/trash/',
   deletedLabels: 'replica/deleted-labels/',
@@ -35,6 +36,8 @@ export class NewerFormatError extends Error {
 export function encodeRecord(record: ReplicaRecord<unknown>): string {
   const { pending, lostBase, local } = record;
   return JSON.stringify({
+    // First, since how a damaged record ends tells whether it held unsent work.
+    edition: record.edition,
     ...record,
     pending: pending && pending.payload === local ? { ...pending, payload: undefined } : pending,
     lostBase: lostBase && lostBase.doc === local ? { ...lostBase, doc: undefined } : lostBase,

@@ -9,8 +9,8 @@ export class Backlinks {
 
   constructor(private readonly workspace: Pick<WorkspaceCore, 'replica' | 'onClose'>) {
     const { replica, onClose } = workspace;
-    for (const { id } of replica.all('notes')) this.read(id);
-    onClose(replica.onChange((collection, id) => collection === 'notes' && this.read(id)));
+    for (const note of replica.all('notes')) this.read(note.id, note);
+    onClose(replica.onNoteChange((id, note) => this.read(id, note)));
   }
 
   /** Observable. The latest study date comes first. */
@@ -20,10 +20,11 @@ export class Backlinks {
       .sort((a, b) => b.studyDate.localeCompare(a.studyDate));
   }
 
-  private read(id: string) {
-    const body = this.workspace.replica.get('notes', id)?.body ?? '';
+  private read(id: string, note: Note | undefined) {
+    const linked = linkedNoteIds(note?.body ?? '');
+    if (linked.length === 0 && !this.targets.has(id)) return;
     const before = this.targets.get(id) ?? [];
-    const after = linkedNoteIds(body).filter((target) => target !== id);
+    const after = linked.filter((target) => target !== id);
     if (before.join() === after.join()) return;
     this.targets.set(id, after);
     runInAction(() => {

@@ -33,7 +33,7 @@ export class Trash {
       finishDeleting: action,
     });
     const { replica, ports, onClose } = workspace;
-    onClose(replica.onChange((collection, id) => collection === 'notes' && this.review(id)));
+    onClose(replica.onNoteChange((id) => this.review(id)));
     onClose(ports.lifecycle.subscribe((event) => event === 'foreground' && this.reviewAll()));
     onClose(() => this.undoTimers.forEach((cancel) => cancel()));
     if (replica.loaded) this.reviewAll();

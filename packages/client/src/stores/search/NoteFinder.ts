@@ -75,7 +75,7 @@ export class NoteFinder<N extends ReferencedText> {
       candidates: all,
       mayPause: true,
       judge: (some) =>
-        notes.push(...some.filter((note) => searchables.of(note).matches(query, this.isNamed))),
+        notes.push(...some.filter((note) => searchables.once(note).matches(query, this.isNamed))),
       showFirst: () => {
         const shown = this.found.query === query ? this.found.notes.length : 0;
         if (!isNew || notes.length === shown) return shown;

@@ -7,8 +7,10 @@ import {
   observable,
   observableRef,
   reaction,
+  runInAction,
   when,
 } from 'mobx';
+import { unlessCancelled, type Task } from '../../scheduler';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import type { NoteIndex } from './indexes/NoteIndex';
 import { noFilters, noteMatcher, type NoteFilters, type NoteMatcher } from './matching/noteMatcher';
@@ -23,7 +25,6 @@ import {
 import { parseQuery, type Query } from './matching/query';
 import { SortedIds } from './indexes/SortedIds';
 import { sweep } from './sweep';
-import { likelyToHold } from './matching/termPatterns';
 
 interface Run {
   query: Query;
@@ -41,12 +42,17 @@ export class NoteSearch {
   /** Null while the list is simply every note, the last updated first. */
   private run: Run | null = null;
   private cancelSweep?: () => void;
+  private loading?: Task;
+  /** Though the notebook is still loading, every note that may match has been. */
+  private hasCandidates = false;
 
   constructor(
     private readonly workspace: WorkspaceCore,
     private readonly index: NoteIndex,
   ) {
-    makeObservable<this, 'chosenFilters' | 'run' | 'firstResults'>(this, {
+    makeObservable<this, 'chosenFilters' | 'run' | 'firstResults' | 'hasCandidates'>(this, {
+      hasCandidates: observable,
+      isFinal: computed,
       text: observable,
       firstResults: observableRef,
       isRunning: computed,
@@ -61,7 +67,7 @@ export class NoteSearch {
       clear: action,
     });
     const { replica, onClose } = workspace;
-    onClose(() => this.cancelSweep?.());
+    onClose(() => this.cancel());
     onClose(
       reaction(
         () => this.plan(),
@@ -69,11 +75,7 @@ export class NoteSearch {
         { fireImmediately: true },
       ),
     );
-    onClose(
-      replica.onChange(
-        (collection, id) => collection === 'notes' && this.run && this.judge(this.run, id),
-      ),
-    );
+    onClose(replica.onNoteChange((id, note) => this.rejudge(id, note)));
   }
 
   get query(): Query {
@@ -115,9 +117,14 @@ export class NoteSearch {
     return this.firstResults ?? (this.run?.found ?? this.index.recent).ids;
   }
 
-  /** True while more results may come. */
+  /** True while the notes that are loaded are being searched. */
   get isRunning(): boolean {
     return this.firstResults !== null;
+  }
+
+  /** Every note on the device has been searched. */
+  get isFinal(): boolean {
+    return !this.isRunning && (this.hasCandidates || this.workspace.replica.loaded);
   }
 
   setText(text: string): void {
@@ -159,7 +166,7 @@ export class NoteSearch {
     return action(() => {
       index.editTimes.hold(undefined);
       index.place(id);
-      if (this.run) this.judge(this.run, id);
+      this.rejudge(id, this.workspace.replica.peek('notes', id));
     });
   }
 
@@ -176,8 +183,8 @@ export class NoteSearch {
 
   /** Every note found, once the whole notebook has been searched. */
   async allFound(): Promise<Note[]> {
-    await when(() => this.workspace.replica.loaded && !this.isRunning);
-    return this.results.map((id) => this.index.entry(id)!.note);
+    await when(() => this.isFinal);
+    return this.results.map((id) => this.workspace.replica.peek('notes', id)!);
   }
 
   private plan(): Run | null {
@@ -192,12 +199,11 @@ export class NoteSearch {
   }
 
   private start(run: Run | null) {
-    this.cancelSweep?.();
+    this.cancel();
     this.run = run;
+    this.hasCandidates = false;
     this.firstResults = run && [];
     const { replica, ports } = this.workspace;
-    const terms = run?.query.terms ?? [];
-    if (!replica.loaded) replica.loadSooner(terms.length > 0 ? likelyToHold(terms) : null);
     if (!run) return;
     const { passages } = run.query;
     const { index } = this;
@@ -207,16 +213,43 @@ export class NoteSearch {
       candidates: run.order.reversed ? [...ids].reverse() : ids,
       // Passages are ranked, so their first screenful is known only at the end.
       mayPause: passages.length === 0,
-      judge: (some) => some.forEach((id) => this.judge(run, id)),
+      judge: (some) => some.forEach((id) => this.judge(run, id, replica.peek('notes', id))),
       showFirst: () => (this.firstResults = run.found.ids).length,
       showAll: () => (this.firstResults = null),
     });
     this.cancelSweep = ports.scheduler.spawn('input', steps);
+    if (replica.loaded || !this.isNarrowed) return;
+    this.loading = ports.scheduler.start('input');
+    void this.loadCandidates(run, this.loading).catch(unlessCancelled);
   }
 
-  private judge({ query, order, matcher, found }: Run, id: string) {
-    const entry = this.index.entry(id);
-    if (!entry || !matcher(entry)) return found.set(id, null);
+  /** Each is judged as it arrives, like any note that changes. */
+  private async loadCandidates(run: Run, task: Task) {
+    await when(() => this.index.isComplete);
+    for (const slots of this.index.unloaded()) {
+      await task.pace();
+      const ids = slots.filter(run.matcher.mayMatch).map(({ id }) => id);
+      if (!(await this.workspace.replica.loadAhead('notes', ids, task))) return task.finish();
+    }
+    runInAction(() => {
+      task.finish();
+      this.hasCandidates ||= this.run === run;
+    });
+  }
+
+  private cancel() {
+    this.cancelSweep?.();
+    this.loading?.cancel();
+  }
+
+  private rejudge(id: string, note: Note | undefined) {
+    const { run } = this;
+    if (run) this.judge(run, id, note);
+  }
+
+  private judge({ query, order, matcher, found }: Run, id: string, note: Note | undefined) {
+    const entry = note && this.index.searchables.once(note);
+    if (!entry || !matcher.matches(entry)) return found.set(id, null);
     const key = sortKey(entry, this.index.editTimes.of(entry.note), order);
     found.set(
       id,

@@ -25,6 +25,8 @@ export interface OnPassage {
   noteIds: string[];
   groupNotes: Searchable<GroupNote>[];
   listItems: ListedItem[];
+  /** Just after a launch: some of its notes are still being read from storage. */
+  isPartial: boolean;
 }
 
 export interface CountedPassage {
@@ -72,6 +74,8 @@ export class PassageStore {
       listItems: lowestFirst(this.listItemsIn(passage.bookCode), ({ item }) =>
         distanceBetween([span], [referenceSpan(item.reference)]),
       ),
+      isPartial:
+        !this.replica.loaded && this.notes.idsNear(passage).some((id) => !this.notes.entry(id)),
     };
   }
 
@@ -91,8 +95,8 @@ export class PassageStore {
 
   private countNotes(bookCode: string, chapter?: number): number {
     return (
-      this.notes.chapters.idsIn(bookCode, chapter).size +
-      this.groupNotes.chapters.idsIn(bookCode, chapter).size
+      this.notes.chapters.countIn(bookCode, chapter) +
+      this.groupNotes.chapters.countIn(bookCode, chapter)
     );
   }
 
@@ -113,13 +117,13 @@ export class PassageStore {
   }
 }
 
-type Index<N extends Note | GroupNote> = Pick<NoteIndex, 'chapters'> & {
+type Index<N extends Note | GroupNote> = Pick<NoteIndex, 'idsNear'> & {
   entry(id: string): Searchable<N> | undefined;
 };
 
 function citing<N extends Note | GroupNote>(index: Index<N>, passage: Reference): Searchable<N>[] {
   const wanted = [referenceSpan(passage)];
-  const near = index.chapters.idsNear([passage]).flatMap((id) => index.entry(id) ?? []);
+  const near = index.idsNear(passage).flatMap((id) => index.entry(id) ?? []);
   return near.filter(({ spans }) => distanceBetween(wanted, spans) < Infinity);
 }
 

@@ -9,7 +9,7 @@ import { NoteSelection } from './list/NoteSelection';
 import { NoteIndex } from './indexes/NoteIndex';
 import { NoteSearch } from './NoteSearch';
 import { PassageStore } from './PassageStore';
-import { Searchables } from './matching/Searchables';
+import type { Searchables } from './matching/Searchables';
 
 export interface SearchStores {
   noteIndex: NoteIndex;
@@ -25,8 +25,8 @@ export interface SearchStores {
 
 export function createSearchStores(workspace: WorkspaceCore & GroupStores): SearchStores {
   const { replica, community, ports, onClose } = workspace;
-  const searchables = new Searchables();
-  const noteIndex = new NoteIndex(workspace, searchables);
+  const noteIndex = new NoteIndex(workspace);
+  const { searchables } = noteIndex;
   const groupNotes = new GroupNoteIndex(ports.scheduler, searchables);
   const search = new NoteSearch(workspace, noteIndex);
   onClose(

@@ -16,7 +16,10 @@ export interface NoteOrder {
   reversed: boolean;
 }
 
-export const usualOrder: NoteOrder = { sort: 'updated', reversed: false };
+/** Pinned notes first, then the last edited. */
+export function usualKey({ pinned, updatedAt, id }: Note, editedAt: Timestamp): string {
+  return (pinned ? '1' : '0') + editedAt + updatedAt + id;
+}
 
 /** What a note stands under in the list. A month is `YYYY-MM`. */
 export type NoteSection =

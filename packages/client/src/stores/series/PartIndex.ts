@@ -20,8 +20,8 @@ export class PartIndex {
     private readonly workspace: Pick<WorkspaceCore, 'replica' | 'series' | 'ports' | 'onClose'>,
   ) {
     const { replica, onClose } = workspace;
-    for (const note of replica.all('notes')) this.update(note.id);
-    onClose(replica.onChange((collection, id) => collection === 'notes' && this.update(id)));
+    for (const note of replica.all('notes')) this.update(note.id, note);
+    onClose(replica.onNoteChange((id, note) => this.update(id, note)));
   }
 
   /** Each part's number by its note id, oldest first. Observable. */
@@ -55,9 +55,9 @@ export class PartIndex {
     return aliases;
   }
 
-  private update(id: string) {
-    const note = this.workspace.replica.get('notes', id);
-    const [before, now] = [this.seriesIdOf.get(id), note?.seriesIds?.[0]];
+  private update(id: string, note: Note | undefined) {
+    const before = this.seriesIdOf.get(id);
+    const now = note?.seriesIds?.[0];
     if (before && before !== now) {
       this.seriesIdOf.delete(id);
       this.place(before, id, undefined);

@@ -68,7 +68,7 @@ export class ThemeStore {
     const matching = (partsOf: (theme: Theme) => string[]) =>
       this.all.filter((theme) =>
         matchesQuery(query, {
-          text: foldForSearch(partsOf(theme).join('\n')),
+          holds: (term) => foldForSearch(partsOf(theme).join('\n')).includes(term),
           spans: theme.references.map(referenceSpan),
         }),
       );

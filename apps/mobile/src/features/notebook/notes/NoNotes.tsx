@@ -23,10 +23,10 @@ export function NoNotes(): ReactNode {
 
 const Reason = observer(function Reason(): ReactNode {
   const { t } = useTranslation();
-  const { search, notebook, sync, preferences } = useWorkspace();
+  const { search, sync, preferences } = useWorkspace();
   const language = useLanguage();
   const newNote = useNewNote();
-  if (search.isRunning || !notebook.isLoaded)
+  if (!search.isFinal)
     return <Loading label={search.isNarrowed ? t('notebook.searching') : undefined} />;
   if (sync.awaitingFirstPull) return <Loading label={t('notebook.arriving.loading')} />;
   if (search.isNarrowed) {

@@ -9,7 +9,7 @@ import { announce, Text } from '@/ui';
 
 export const ResultCount = observer(function ResultCount(): ReactNode {
   const { t } = useTranslation();
-  const { search, notebook, sync } = useWorkspace();
+  const { search, sync } = useWorkspace();
   const referenceLabel = useReferenceLabel();
   const count = search.results.length;
   const { passages, named, rankedBy } = search.query;
@@ -19,7 +19,7 @@ export const ResultCount = observer(function ResultCount(): ReactNode {
   const meant = !passage && named && rankedBy.length > 0 ? ` · ${labelOf(named.passages)}` : '';
   // A large notebook arrives oldest first, and would look complete long before it is.
   const isArriving = sync.awaitingFirstPull && count > 0;
-  const isFinal = search.isNarrowed && notebook.isLoaded && !search.isRunning && !isArriving;
+  const isFinal = search.isNarrowed && search.isFinal && !isArriving;
   const total = passage
     ? t('notebook.foundOn', { count, passage })
     : t('common.notes', { count }) + meant;

@@ -29,7 +29,9 @@ export function PassageHeading({
           {label}
         </Text>
         <Text variant="caption" color="muted">
-          {t('common.notes', { count: found.noteIds.length + found.groupNotes.length })}
+          {found.isPartial
+            ? t('notebook.searching')
+            : t('common.notes', { count: found.noteIds.length + found.groupNotes.length })}
           {lists > 0 && ` · ${t('notebook.lists', { count: lists })}`}
         </Text>
       </View>

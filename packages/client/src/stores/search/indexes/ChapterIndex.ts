@@ -1,6 +1,7 @@
 import { chaptersOf, referenceKey, type Reference } from '@notebook/model';
 import { createAtom } from 'mobx';
 import type { Scheduler } from '../../../scheduler';
+import type { Segment } from '../stored/Segment';
 
 const nobody: ReadonlySet<string> = new Set();
 
@@ -10,20 +11,28 @@ export class ChapterIndex {
   private readonly referencesById = new Map<string, readonly Reference[]>();
   private readonly atom = createAtom('ChapterIndex');
 
-  constructor(private readonly scheduler: Scheduler) {}
+  /** The `segments` answer for further ids, which are not set here. */
+  constructor(
+    private readonly scheduler: Scheduler,
+    private readonly segments: Iterable<Segment> = [],
+  ) {}
 
   /** Without a chapter, those anywhere in the book. */
-  idsIn(bookCode: string, chapter?: number): ReadonlySet<string> {
-    this.atom.reportObserved();
-    return this.idsByPlace.get(chapter ? `${bookCode} ${chapter}` : bookCode) ?? nobody;
+  countIn(bookCode: string, chapter?: number): number {
+    let count = this.setIn(bookCode, chapter).size;
+    for (const segment of this.segments) count += segment.countIn(bookCode, chapter);
+    return count;
   }
 
   /** Those that share a chapter with any of the passages. */
   idsNear(passages: readonly Reference[]): string[] {
-    const sets = passages.flatMap((passage) =>
-      chaptersOf(passage).map((chapter) => this.idsIn(passage.bookCode, chapter)),
+    const ids = passages.flatMap((passage) =>
+      chaptersOf(passage).flatMap((chapter) => [
+        ...this.setIn(passage.bookCode, chapter),
+        ...[...this.segments].flatMap((segment) => segment.idsIn(passage.bookCode, chapter)),
+      ]),
     );
-    return [...new Set(sets.flatMap((ids) => [...ids]))];
+    return [...new Set(ids)];
   }
 
   /** No references remove the id. */
@@ -42,7 +51,17 @@ export class ChapterIndex {
     }
     if (references.length > 0) this.referencesById.set(id, references);
     else this.referencesById.delete(id);
+    this.reportChanged();
+  }
+
+  /** Also for when a segment starts or stops answering for a note. */
+  reportChanged(): void {
     this.scheduler.reportChanged(this.atom);
+  }
+
+  private setIn(bookCode: string, chapter?: number): ReadonlySet<string> {
+    this.atom.reportObserved();
+    return this.idsByPlace.get(chapter ? `${bookCode} ${chapter}` : bookCode) ?? nobody;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { GroupNote } from '@notebook/model';
+import type { GroupNote, Reference } from '@notebook/model';
 import type { Scheduler, Steps } from '../../../scheduler';
 import { ChapterIndex } from './ChapterIndex';
 import type { Searchable } from '../matching/Searchable';
@@ -19,6 +19,10 @@ export class GroupNoteIndex {
 
   entry(shareId: string): Searchable<GroupNote> | undefined {
     return this.entries.get(shareId);
+  }
+
+  idsNear(passage: Reference): string[] {
+    return this.chapters.idsNear([passage]);
   }
 
   /** A note that is no longer shared goes at once. The rest are scanned in slices. */

@@ -1,17 +1,27 @@
-import { labelIdsOf, type LabelCollection, type Note } from '@notebook/model';
-import { makeObservable, observable, when } from 'mobx';
-import type { Steps } from '../../../scheduler';
+import { labelIdsOf, type LabelCollection, type Note, type Reference } from '@notebook/model';
+import { action, makeObservable, observable, runInAction } from 'mobx';
+import { unlessCancelled, type Steps, type Task } from '../../../scheduler';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
 import { ChapterIndex } from './ChapterIndex';
 import { EditTimes } from '../list/EditTimes';
-import { sortKey, usualOrder } from '../noteOrder';
+import { usualKey } from '../noteOrder';
 import type { Searchable } from '../matching/Searchable';
-import type { Searchables } from '../matching/Searchables';
+import { Searchables } from '../matching/Searchables';
+import type { Slot } from '../stored/Segment';
+import { fewestPacked, SegmentPacker } from '../stored/SegmentPacker';
+import { SegmentShelf } from '../stored/SegmentShelf';
 import { SortedIds } from './SortedIds';
 
-type Source = Pick<WorkspaceCore, 'replica' | LabelCollection | 'device' | 'ports' | 'onClose'>;
+type Source = Pick<
+  WorkspaceCore,
+  'replica' | 'area' | LabelCollection | 'device' | 'ports' | 'onClose'
+>;
 
-/** What is derived from the user's own notes, kept up to date one note at a time. */
+/**
+ * What is derived from the user's own notes, kept up to date one note at a time. What an earlier
+ * launch stored is believed for a note whose record still has the edition that was read, and until
+ * that record is loaded, for a note that the replica's checkpoint says has not changed.
+ */
 export class NoteIndex {
   /** False until `chapters` covers every note. Observable. */
   isComplete = false;
@@ -19,36 +29,52 @@ export class NoteIndex {
   /** Every note: pinned first, then the last updated. */
   readonly recent: SortedIds;
   readonly editTimes: EditTimes;
-  private readonly entries = new Map<string, Searchable<Note>>();
-  private readonly unindexed = new Set<string>();
+  readonly searchables: Searchables;
+  readonly packer: SegmentPacker;
+  /** The notes that no segment answers for. */
+  readonly looseIds = new Set<string>();
+  private readonly unscanned = new Set<string>();
+  private readonly requested = new Set<string>();
+  private readonly shelf: SegmentShelf;
 
-  constructor(
-    private readonly source: Source,
-    private readonly searchables: Searchables,
-  ) {
-    makeObservable(this, { isComplete: observable });
+  constructor(private readonly source: Source) {
+    makeObservable(this, { isComplete: observable, review: action });
     const { replica, onClose } = source;
     const { scheduler } = source.ports;
-    this.chapters = new ChapterIndex(scheduler);
+    this.shelf = new SegmentShelf(source.area, source.ports.newId);
+    this.chapters = new ChapterIndex(scheduler, this.shelf.segments);
     this.editTimes = new EditTimes(source.ports.clock, source.device);
     this.recent = new SortedIds(scheduler);
-    for (const note of replica.all('notes')) this.update(note.id);
-    onClose(replica.onChange((collection, id) => collection === 'notes' && this.update(id)));
-    // Reading the notes from storage comes first. A search derives what it needs by itself.
-    onClose(
-      when(
-        () => replica.loaded,
-        () => onClose(scheduler.spawn('idle', this.catchUp())),
-      ),
-    );
+    this.searchables = new Searchables((note) => this.slotFor(note));
+    this.packer = new SegmentPacker(source, this.shelf, this.searchables, this);
+    for (const note of replica.all('notes')) this.update(note.id, note);
+    onClose(replica.onNoteChange((id, note) => this.update(id, note)));
+    const [reading, scanning] = [scheduler.start('input'), scheduler.start('idle')];
+    onClose(() => [reading, scanning].forEach((task) => task.cancel()));
+    void this.catchUp(reading, scanning).catch(unlessCancelled);
   }
 
   entry(id: string): Searchable<Note> | undefined {
-    return this.entries.get(id);
+    const note = this.source.replica.peek('notes', id);
+    return note && this.searchables.of(note);
+  }
+
+  /** Those that share a chapter with it. Any that are not loaded yet are sent for. Observable. */
+  idsNear(passage: Reference): string[] {
+    const ids = this.chapters.idsNear([passage]);
+    if (!this.source.replica.loaded) void this.request(ids);
+    return ids;
+  }
+
+  /** Once `isComplete`, these stand for every note that is not loaded yet. A segment at a time. */
+  *unloaded(): Generator<Slot[]> {
+    for (const { slots } of this.shelf.segments) {
+      yield slots.filter((slot) => slot.isCurrent && !slot.note);
+    }
   }
 
   countOnChapter(bookCode: string, chapter: number): number {
-    return this.chapters.idsIn(bookCode, chapter).size;
+    return this.chapters.countIn(bookCode, chapter);
   }
 
   /** How many notes each label has. Observable. */
@@ -68,35 +94,87 @@ export class NoteIndex {
   }
 
   /** Puts a note where it belongs among the recent ones. */
-  place(id: string): void {
-    const entry = this.entries.get(id);
-    this.recent.set(id, entry ? sortKey(entry, this.editTimes.of(entry.note), usualOrder) : null);
+  place(id: string, note = this.source.replica.peek('notes', id)): void {
+    this.recent.set(id, note ? usualKey(note, this.editTimes.of(note)) : null);
   }
 
-  private update(id: string) {
-    const note = this.source.replica.get('notes', id);
-    const entry = note && this.searchables.of(note);
-    const isNew = !this.entries.has(id);
-    if (entry) this.entries.set(id, entry);
-    else this.entries.delete(id);
-    this.place(id);
-    if (this.isComplete) this.index(id, isNew);
-    else this.unindexed.add(id);
-  }
-
-  private *catchUp(): Steps {
-    if (this.unindexed.size > 0) yield 'pause';
-    for (const id of this.unindexed) {
-      this.unindexed.delete(id);
-      yield this.index(id, true);
+  /** For notes that may have gained or lost a slot. */
+  review(ids: readonly string[]): void {
+    for (const id of ids) {
+      const note = this.source.replica.peek('notes', id);
+      this.index(id, note);
+      if (note && !this.looseIds.has(id)) this.searchables.forget(note);
     }
+  }
+
+  private slotFor(note: { id?: string }): Slot | undefined {
+    const slot = this.shelf.slotOf(note.id ?? '');
+    return slot?.note === note ? slot : undefined;
+  }
+
+  private update(id: string, note: Note | undefined) {
+    this.index(id, note);
+    this.place(id, note);
+  }
+
+  private index(id: string, note: Note | undefined) {
+    const { chapters, looseIds } = this;
+    const slot = this.shelf.slotOf(id);
+    const isStored = !!note && slot?.edition === this.source.replica.editionOf(id);
+    if (slot?.setCurrent(isStored, note)) chapters.reportChanged();
+    if (note && !isStored) {
+      looseIds.add(id);
+      if (this.isComplete) this.scan(id);
+      else this.unscanned.add(id);
+    } else if (looseIds.delete(id)) {
+      this.unscanned.delete(id);
+      chapters.set(id, []);
+    }
+    if (this.isComplete && (note ? looseIds.size >= fewestPacked : slot)) this.packer.packSoon();
+  }
+
+  /** Segments are read ahead of the notes, or a search begun at launch would read each one's text. */
+  private async catchUp(reading: Task, scanning: Task) {
+    const { replica } = this.source;
+    const isEmpty = replica.loaded && this.looseIds.size === 0;
+    runInAction(() => (this.isComplete = isEmpty));
+    await this.shelf.read(reading);
+    const changed = replica.loaded ? undefined : replica.checkpoint.changedSince(this.shelf.name);
+    if (changed) this.shelf.believeAllBut([...changed, ...this.looseIds]);
+    await reading.each([...this.looseIds], (id) => this.review([id]));
+    const isCovered = changed && (await replica.loadAhead('notes', [...changed], reading));
+    reading.finish();
+    if (isCovered) await reading.run(this.scanTheRest(reading));
+    await replica.whenLoaded();
+    await scanning.pace();
+    // Their records turned out to be damaged or gone.
+    for (const slots of this.unloaded()) this.review(slots.map(({ id }) => id));
+    await scanning.run(this.scanTheRest(scanning));
+    this.packer.packSoon();
+  }
+
+  private async request(ids: readonly string[]) {
+    const { replica, ports } = this.source;
+    const missing = ids.filter((id) => !this.requested.has(id) && !replica.peek('notes', id));
+    if (missing.length === 0) return;
+    for (const id of missing) this.requested.add(id);
+    const task = ports.scheduler.start('input');
+    await replica.loadAhead('notes', missing, task);
+    task.finish();
+    this.chapters.reportChanged();
+  }
+
+  private *scanTheRest(task: Task): Steps {
+    for (const id of this.unscanned) {
+      this.unscanned.delete(id);
+      yield this.scan(id);
+    }
+    this.chapters.reportChanged();
+    task.finish();
     this.isComplete = true;
   }
 
-  /** A note being written changes too often for its text to be folded ahead of a search. */
-  private index(id: string, foldAhead: boolean) {
-    const entry = this.entries.get(id);
-    this.chapters.set(id, entry?.references ?? []);
-    if (foldAhead) void entry?.text;
+  private scan(id: string) {
+    this.chapters.set(id, this.entry(id)!.references);
   }
 }

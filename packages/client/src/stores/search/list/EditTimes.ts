@@ -1,6 +1,6 @@
 import { timestampOf, type Note, type Timestamp } from '@notebook/model';
-import { observable, runInAction } from 'mobx';
 import type { Clock } from '../../../ports';
+import { KeyedAtoms } from '../../../replica';
 import type { DeviceSettings } from '../../preferences';
 
 /** Clocks that are right still differ by about this much. */
@@ -8,7 +8,8 @@ const slackMs = 60_000;
 
 /** When each note counts as last edited, for its place in the list. No note is changed. */
 export class EditTimes {
-  private readonly held = observable.map<string, Timestamp>();
+  private held: { id: string; at: Timestamp } | undefined;
+  private readonly atoms = new KeyedAtoms();
 
   constructor(
     private readonly clock: Clock,
@@ -16,8 +17,8 @@ export class EditTimes {
   ) {}
 
   of({ id, updatedAt }: Note): Timestamp {
-    const held = this.held.get(id);
-    if (held) return held;
+    this.atoms.reportObserved(id);
+    if (this.held?.id === id) return this.held.at;
     return Date.parse(updatedAt) > this.clock.now() + slackMs
       ? this.firstSeen(updatedAt)
       : updatedAt;
@@ -25,7 +26,9 @@ export class EditTimes {
 
   /** Its time stands still, until another note is held or none. */
   hold(note: Note | undefined): void {
-    runInAction(() => this.held.replace(note ? [[note.id, this.of(note)]] : []));
+    const before = this.held;
+    this.held = note && { id: note.id, at: this.of(note) };
+    if (before) this.atoms.reportChanged(before.id);
   }
 
   /** A fast clock's edit counts from when this device first saw it, so later edits pass it. */

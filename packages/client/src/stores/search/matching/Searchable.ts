@@ -15,21 +15,43 @@ import { searchedBody } from './searchedBody';
 /** More than any two passages of one book lie apart. */
 const farthest = 1_000_000;
 
+/** What was derived from a note earlier, and spares reading its text. */
+export interface Digest {
+  /** Undefined when only the text can tell, as for a phrase whose words it has. */
+  holds(term: string): boolean | undefined;
+  readonly spans: Span[];
+}
+
 /** One version of a note, with what searching derives from it. Each part is derived once, on demand. */
 export class Searchable<N extends ReferencedText = ReferencedText> {
   private knownText: string | undefined;
   private knownPassages: NotePassages | undefined;
   private knownSpans: Span[] | undefined;
+  /** A phrase grows as it is typed, and what lacks its start lacks the rest. */
+  private lackedPhrase: string | undefined;
 
   constructor(
     readonly note: N,
     private readonly scanner?: NoteScanner,
+    private readonly digest?: Digest,
   ) {}
 
+  /** Folded. It is as large as the note, so it is kept only where no digest stands in for it. */
   get text(): string {
-    return (this.knownText ??= foldForSearch(
-      `${this.note.title}\n${searchedBody(this.note.body)}`,
-    ));
+    const { title, body } = this.note;
+    const text = this.knownText ?? foldForSearch(`${title}\n${searchedBody(body)}`);
+    if (!this.digest) this.knownText = text;
+    return text;
+  }
+
+  holds(term: string): boolean {
+    if (!this.digest) return this.text.includes(term);
+    const answer = this.digest.holds(term);
+    if (answer !== undefined) return answer;
+    if (this.lackedPhrase && term.includes(this.lackedPhrase)) return false;
+    if (this.text.includes(term)) return true;
+    this.lackedPhrase = term;
+    return false;
   }
 
   get passages(): NotePassages {
@@ -42,7 +64,7 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
 
   /** Of every reference, with or without a chip. The main passage comes first. */
   get spans(): Span[] {
-    return (this.knownSpans ??= this.passages.cited.map(referenceSpan));
+    return (this.knownSpans ??= this.digest?.spans ?? this.passages.cited.map(referenceSpan));
   }
 
   /** `hasElsewhere` says whether the note has a term outside its text, as in a tag. */

@@ -3,8 +3,8 @@ import type { Query } from './query';
 
 /** A note or a theme. Each part is asked for only when the query needs it. */
 interface Searched {
-  /** Folded. */
-  readonly text: string;
+  /** Whether its folded text does. One that cannot tell is taken to. */
+  holds(term: string): boolean | undefined;
   readonly spans: readonly Span[];
 }
 
@@ -15,7 +15,7 @@ export function matchesQuery(
 ): boolean {
   if (spans.length > 0 && distanceBetween(spans, searched.spans) === Infinity) return false;
   for (const term of terms) {
-    if (hasElsewhere?.(term) || searched.text.includes(term)) continue;
+    if (searched.holds(term) !== false || hasElsewhere?.(term)) continue;
     if (!named?.terms.includes(term)) return false;
     if (distanceBetween(named.spans, searched.spans) === Infinity) return false;
   }

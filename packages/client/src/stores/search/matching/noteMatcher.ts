@@ -1,6 +1,8 @@
 import { labelCollections, labelIdsOf } from '@notebook/model';
 import type { CalendarDate, Label, LabelCollection, Note } from '@notebook/model';
 import type { WorkspaceCore } from '../../../workspace/WorkspaceCore';
+import type { Slot } from '../stored/Segment';
+import { matchesQuery } from './matchesQuery';
 import { foldForSearch, type Query } from './query';
 import type { Searchable } from './Searchable';
 
@@ -15,7 +17,11 @@ export interface NoteFilters {
 
 export const noFilters: NoteFilters = { tagIds: [], speakerId: null, from: null, to: null };
 
-export type NoteMatcher = (entry: Searchable<Note>) => boolean;
+export interface NoteMatcher {
+  matches(entry: Searchable<Note>): boolean;
+  /** For a note that is not loaded yet. False only when it surely does not match. */
+  mayMatch(slot: Slot): boolean;
+}
 
 type Labels = Pick<WorkspaceCore, 'replica' | LabelCollection>;
 
@@ -43,12 +49,18 @@ export function noteMatcher(query: Query, filters: NoteFilters, labels: Labels):
   };
   const { from, to } = filters;
 
-  return (entry) => {
-    const { studyDate, tagIds, speakerIds } = entry.note;
-    if ((from && studyDate < from) || (to && studyDate > to)) return false;
-    if (speakers && !hasAny(speakerIds, speakers)) return false;
-    for (const tags of tagSets) if (!hasAny(tagIds, tags)) return false;
-    return entry.matches(query, hasLabelNamed);
+  return {
+    matches(entry) {
+      const { studyDate, tagIds, speakerIds } = entry.note;
+      if ((from && studyDate < from) || (to && studyDate > to)) return false;
+      if (speakers && !hasAny(speakerIds, speakers)) return false;
+      for (const tags of tagSets) if (!hasAny(tagIds, tags)) return false;
+      return entry.matches(query, hasLabelNamed);
+    },
+    mayMatch: (slot) =>
+      (!speakers || slot.hasAnyLabel(speakers)) &&
+      tagSets.every((tags) => slot.hasAnyLabel(tags)) &&
+      matchesQuery(query, slot, (term) => slot.hasAnyLabel(namedBy.get(term)!)),
   };
 }
 

@@ -1,0 +1,123 @@
+import type { Note, Span } from '@notebook/model';
+import type { Digest } from '../matching/Searchable';
+import { markAt, positionOf, unpackSpans, wordsIn, type StoredSegment } from './segmentFormat';
+
+const termsRemembered = 32;
+
+/** Answers for those of its notes that are still as they were when it was written. */
+export class Segment {
+  readonly slots: readonly Slot[];
+  currentCount = 0;
+  private readonly answersByTerm = new Map<string, (boolean | undefined)[]>();
+  private readonly marksByBook = new Map<string, string[]>();
+  private readonly marksByLabels = new WeakMap<ReadonlySet<string>, string>();
+
+  constructor(
+    readonly key: string,
+    readonly stored: StoredSegment,
+  ) {
+    this.slots = stored.ids.map((id, at) => new Slot(this, at, id, stored.editions[at]!));
+  }
+
+  get outdatedIds(): string[] {
+    if (this.currentCount === this.slots.length) return [];
+    return this.slots.filter((slot) => !slot.isCurrent).map(({ id }) => id);
+  }
+
+  /** Without a chapter, those anywhere in the book. */
+  countIn(bookCode: string, chapter?: number): number {
+    const isWhole = this.currentCount === this.slots.length;
+    return (isWhole ? this.marksIn(bookCode, chapter) : this.idsIn(bookCode, chapter)).length;
+  }
+
+  idsIn(bookCode: string, chapter?: number): string[] {
+    const ids = [];
+    for (const mark of this.marksIn(bookCode, chapter)) {
+      const slot = this.slots[positionOf(mark)]!;
+      if (slot.isCurrent) ids.push(slot.id);
+    }
+    return ids;
+  }
+
+  /** `Digest.holds`, for each slot. */
+  answersFor(term: string): (boolean | undefined)[] {
+    const known = this.answersByTerm.get(term);
+    if (known) return known;
+    const parts = wordsIn(term);
+    const answers = this.slots.map<boolean | undefined>(() => parts[0] === term || undefined);
+    for (const part of parts) {
+      const marks = this.marksOfWordsWith(part);
+      for (let at = 0; at < answers.length; at++) {
+        if (!marks.includes(markAt(at))) answers[at] = false;
+      }
+    }
+    if (this.answersByTerm.size === termsRemembered) this.answersByTerm.clear();
+    this.answersByTerm.set(term, answers);
+    return answers;
+  }
+
+  marksWithAny(labelIds: ReadonlySet<string>): string {
+    if (!this.marksByLabels.has(labelIds)) {
+      const marks = this.stored.labels.map(([id, own]) => (labelIds.has(id) ? own : ''));
+      this.marksByLabels.set(labelIds, marks.join(''));
+    }
+    return this.marksByLabels.get(labelIds)!;
+  }
+
+  private marksOfWordsWith(part: string): string {
+    const { words } = this.stored;
+    let marks = '';
+    for (let at = words.indexOf(part); at >= 0;) {
+      const space = words.indexOf(' ', at);
+      const end = words.indexOf('\n', at);
+      // Where it was marks that spelled it, the line's space is already behind.
+      if (space > at && space < end) marks += words.slice(space + 1, end);
+      at = words.indexOf(part, end);
+    }
+    return marks;
+  }
+
+  private marksIn(bookCode: string, chapter?: number): string {
+    const places = this.stored.books[bookCode];
+    if (!places) return '';
+    if (!chapter) return places.slice(0, places.indexOf(' '));
+    if (!this.marksByBook.has(bookCode)) this.marksByBook.set(bookCode, places.split(' '));
+    return this.marksByBook.get(bookCode)![chapter] ?? '';
+  }
+}
+
+/** One note's place in a segment. */
+export class Slot implements Digest {
+  /** The notebook is known to hold this very edition. Otherwise the slot is passed over. */
+  isCurrent = false;
+  /** While it is current, once the note has been read from storage. */
+  note: Note | undefined;
+
+  constructor(
+    readonly segment: Segment,
+    private readonly at: number,
+    readonly id: string,
+    readonly edition: string,
+  ) {}
+
+  /** Says whether it thereby started or stopped answering. */
+  setCurrent(isCurrent: boolean, note?: Note): boolean {
+    this.note = isCurrent ? note : undefined;
+    if (isCurrent === this.isCurrent) return false;
+    this.isCurrent = isCurrent;
+    this.segment.currentCount += isCurrent ? 1 : -1;
+    return true;
+  }
+
+  hasAnyLabel(labelIds: ReadonlySet<string>): boolean {
+    return labelIds.size > 0 && this.segment.marksWithAny(labelIds).includes(markAt(this.at));
+  }
+
+  holds(term: string): boolean | undefined {
+    return this.segment.answersFor(term)[this.at];
+  }
+
+  get spans(): Span[] {
+    return unpackSpans(this.segment.stored.spans[this.at]!);
+  }
+}
