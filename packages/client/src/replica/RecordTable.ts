@@ -62,18 +62,20 @@ export class RecordTable<T extends PersonalDocument> {
     if (before.baseRev !== null) this.agreedCount--;
     // Once answered, a record that still waits goes to the back, so that none holds up the rest.
     if (before.pending && !record.pending && this.waitingIds.delete(id)) this.waitingIds.add(id);
-    if (isWaiting(record) !== isWaiting(before)) {
-      if (isWaiting(record)) this.waitingIds.add(id);
+    const waits = isWaiting(record);
+    if (waits !== isWaiting(before)) {
+      if (waits) this.waitingIds.add(id);
       else this.waitingIds.delete(id);
       this.waitingAtom.reportChanged();
     }
     const doc = shownIn(record);
     if (doc === this.shown.get(id)) return false;
-    this.shownDocs = null;
     if (doc) this.shown.set(id, doc);
     else this.shown.delete(id);
     this.docAtoms.reportChanged(id);
-    this.docsAtom.reportChanged();
+    // Otherwise nobody has looked since they were last told.
+    if (this.shownDocs) this.docsAtom.reportChanged();
+    this.shownDocs = null;
     for (const listener of this.listeners) listener(id, doc);
     return true;
   }

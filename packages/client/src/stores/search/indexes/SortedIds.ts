@@ -48,14 +48,16 @@ export class SortedIds {
   private settle() {
     const { moved, keys } = this;
     const kept = this.hasStale ? this.order.filter((id) => !moved.has(id)) : this.order;
-    const added = [...moved].filter((id) => keys.has(id));
-    added.sort((a, b) => (keys.get(a)! < keys.get(b)! ? 1 : -1));
+    const added = new Map<string | undefined, string>();
+    moved.forEach((id) => added.set(keys.get(id), id));
+    added.delete(undefined);
     const pieces: (string | string[])[] = [];
     let next = 0;
-    for (const id of added) {
-      const at = this.placeOf(keys.get(id)!, kept, next);
+    // Without a comparator, the engine sorts by itself.
+    for (const key of [...added.keys()].sort().reverse()) {
+      const at = this.placeOf(key!, kept, next);
       if (at > next) pieces.push(kept.slice(next, at));
-      pieces.push(id);
+      pieces.push(added.get(key)!);
       next = at;
     }
     this.order = ([] as string[]).concat(...pieces, kept.slice(next));

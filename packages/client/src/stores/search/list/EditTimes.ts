@@ -9,6 +9,8 @@ const slackMs = 60_000;
 /** When each note counts as last edited, for its place in the list. No note is changed. */
 export class EditTimes {
   private held: { id: string; at: Timestamp } | undefined;
+  /** A later stamp is a fast clock's. A launch compares many, which is quicker than parsing them. */
+  private horizon = { asOf: NaN, stamp: '' };
   private readonly atoms = new KeyedAtoms();
 
   constructor(
@@ -19,9 +21,9 @@ export class EditTimes {
   of({ id, updatedAt }: Note): Timestamp {
     this.atoms.reportObserved(id);
     if (this.held?.id === id) return this.held.at;
-    return Date.parse(updatedAt) > this.clock.now() + slackMs
-      ? this.firstSeen(updatedAt)
-      : updatedAt;
+    const now = this.clock.now();
+    if (now !== this.horizon.asOf) this.horizon = { asOf: now, stamp: timestampOf(now + slackMs) };
+    return updatedAt > this.horizon.stamp ? this.firstSeen(updatedAt) : updatedAt;
   }
 
   /** Its time stands still, until another note is held or none. */

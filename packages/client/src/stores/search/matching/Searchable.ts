@@ -20,6 +20,8 @@ export interface Digest {
   /** Undefined when only the text can tell, as for a phrase whose words it has. */
   holds(term: string): boolean | undefined;
   readonly spans: Span[];
+  /** The last that its text was read for in vain. A phrase grows as it is typed. */
+  lackedPhrase: string | undefined;
 }
 
 /** One version of a note, with what searching derives from it. Each part is derived once, on demand. */
@@ -27,8 +29,6 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
   private knownText: string | undefined;
   private knownPassages: NotePassages | undefined;
   private knownSpans: Span[] | undefined;
-  /** A phrase grows as it is typed, and what lacks its start lacks the rest. */
-  private lackedPhrase: string | undefined;
 
   constructor(
     readonly note: N,
@@ -45,12 +45,13 @@ export class Searchable<N extends ReferencedText = ReferencedText> {
   }
 
   holds(term: string): boolean {
-    if (!this.digest) return this.text.includes(term);
-    const answer = this.digest.holds(term);
+    const { digest } = this;
+    if (!digest) return this.text.includes(term);
+    const answer = digest.holds(term);
     if (answer !== undefined) return answer;
-    if (this.lackedPhrase && term.includes(this.lackedPhrase)) return false;
+    if (digest.lackedPhrase && term.includes(digest.lackedPhrase)) return false;
     if (this.text.includes(term)) return true;
-    this.lackedPhrase = term;
+    digest.lackedPhrase = term;
     return false;
   }
 

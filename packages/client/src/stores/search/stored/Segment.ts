@@ -92,6 +92,7 @@ export class Slot implements Digest {
   isCurrent = false;
   /** While it is current, once the note has been read from storage. */
   note: Note | undefined;
+  lackedPhrase: string | undefined;
 
   constructor(
     readonly segment: Segment,
