@@ -5,7 +5,19 @@ import { when } from 'mobx';
 import { FakeClock } from '../../../packages/client/src/testing/FakeClock';
 
 const searches = [
-  ...['oracao', 'GRAÇ', 'hope love', "god's", '"hope a', '"hope and"', 'αγαπ', '🙏', '40', 'advent', 'a-c'],
+  ...[
+    'oracao',
+    'GRAÇ',
+    'hope love',
+    "god's",
+    '"hope a',
+    '"hope and"',
+    'αγαπ',
+    '🙏',
+    '40',
+    'advent',
+    'a-c',
+  ],
   ...['Rom 8', 'Ps 23', 'Job 3', 'John 3:16 hope', 'romans', 'prodigal son'],
 ];
 
