@@ -2,6 +2,7 @@ export * from './createClient';
 export * from './ports';
 export * from './replica';
 export * from './scheduler';
+export * from './servers/serverChoice';
 export * from './services/http/createHttpServices';
 export * from './services/local/createLocalServices';
 export * from './stores/account';

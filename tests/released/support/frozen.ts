@@ -1,10 +1,11 @@
 import { createClient, createHttpServices, systemClock } from '@notebook/client';
+import { onChosenServer } from '@notebook/client/servers';
 import { createTestPorts, MemorySecrets, MemoryStorage } from '@notebook/client/testing';
 import { createTestDatabase, startTestServer } from '@notebook/server/testing';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { runCommand } from '../../../apps/server/src/assembly/command/runCommand';
 
@@ -46,7 +47,10 @@ export async function openFrozenDevice(serverUrl: string) {
     WebSocket: WebSocket as any,
     fetch: (url, init) => (link.isUp ? fetch(url, init) : Promise.reject(new TypeError('Offline'))),
   });
-  const client = await createClient(createTestPorts({ services, storage, secrets, clock }));
+  const ports = createTestPorts({ services, storage, secrets, clock });
+  const client = await createClient(
+    await onChosenServer(ports, () => expect.unreachable("The release's data is its own server's")),
+  );
   onTestFinished(() => client.session.close());
   const app = client.session.workspace!;
   await app.replica.whenLoaded();

@@ -1,4 +1,9 @@
-import { createHttpServices, createLocalServices, type Ports } from '@notebook/client';
+import {
+  createHttpServices,
+  createLocalServices,
+  type Ports,
+  type Services,
+} from '@notebook/client';
 import { clock } from './time/clock';
 import { deviceLanguage } from './language/deviceLocale';
 import { lifecycle } from './lifecycle';
@@ -8,24 +13,16 @@ import { encodePicture } from './pictures/encodePicture';
 import { reminders } from './time/reminders';
 import { scheduler } from './time/scheduler';
 import { createSecrets } from './storage/secrets';
-import { serverUrl } from './serverUrl';
+import { onChosenServer } from './server/onChosenServer';
+import { ownServerUrl } from './server/ownServerUrl';
 import { createStorage } from './storage/storage';
 
-export function createPorts(): Ports {
+export async function createPorts(): Promise<Ports> {
   const basics = { storage: createStorage(), clock, newId };
-  const services =
-    process.env.EXPO_PUBLIC_SERVICES === 'local'
-      ? // With no server there is no mail, so the links for reset and verification go to the console.
-        createLocalServices(basics, (_email, path) => console.info(path))
-      : createHttpServices({
-          serverUrl,
-          fetch: (url, init) => fetch(url, init),
-          WebSocket,
-          clock,
-        });
-  return {
+  const ownUrl = ownServerUrl();
+  const device = {
     ...basics,
-    services,
+    server: { url: ownUrl, ownUrl, servicesAt: null },
     scheduler,
     secrets: createSecrets(basics.storage),
     lifecycle,
@@ -34,4 +31,19 @@ export function createPorts(): Ports {
     reminders,
     deviceLanguage,
   };
+  if (process.env.EXPO_PUBLIC_SERVICES === 'local') {
+    // With no server there is no mail, so the links for reset and verification go to the console.
+    const services = createLocalServices(basics, (_email, path) => console.info(path));
+    return { ...device, services };
+  }
+  return onChosenServer({ ...device, services: servicesAt(ownUrl) }, servicesAt);
+}
+
+function servicesAt(serverUrl: string | null): Services {
+  return createHttpServices({
+    serverUrl: serverUrl ?? '',
+    fetch: (url, init) => (serverUrl ? fetch(url, init) : Promise.reject(new Error('No server'))),
+    WebSocket,
+    clock,
+  });
 }

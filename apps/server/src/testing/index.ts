@@ -6,4 +6,5 @@ export * from './testDatabases';
 export * from './ops';
 export * from './testBuckets';
 export * from './photos';
+export * from '../subjects/auth/testing/startIssuer';
 export * from '../subjects/notifications/testing/startPushServices';

@@ -26,8 +26,19 @@ export interface Services {
   push(token: TokenSource): PushService | null;
 }
 
+/** The server behind the services. */
+export interface Server {
+  /** Links for other people are built on it. Null until a build without one is given one. */
+  url: string | null;
+  /** The one that the app was built for, or served by. */
+  ownUrl: string | null;
+  /** Null where the app keeps to its own server. */
+  servicesAt: ((url: string) => Services) | null;
+}
+
 /** Everything the client needs from the device, handed over in one call. */
 export interface Ports {
+  server: Server;
   services: Services;
   storage: Storage;
   secrets: Secrets;

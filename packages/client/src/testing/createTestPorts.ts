@@ -5,6 +5,8 @@ import { DeviceSettings } from '../stores/preferences';
 import { openWorkspace } from '../workspace';
 import { MemorySecrets, MemoryStorage } from './MemoryStorage';
 
+const serverUrl = 'https://notes.example.org';
+
 /** A device in memory. `emit` plays the part of the operating system. */
 export function createTestPorts(overrides: Partial<Ports> = {}) {
   const listeners = new Set<(event: LifecycleEvent) => void>();
@@ -16,6 +18,7 @@ export function createTestPorts(overrides: Partial<Ports> = {}) {
     ...overrides,
   };
   const ports: Ports = {
+    server: { url: serverUrl, ownUrl: serverUrl, servicesAt: null },
     services: createLocalServices(basics),
     scheduler: new Scheduler(basics.clock),
     secrets: new MemorySecrets(),

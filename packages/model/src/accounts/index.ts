@@ -6,6 +6,7 @@ export * from './deletionWords';
 export * from './freshProof';
 export * from './mailDelivery';
 export * from './providerProof';
+export * from './serverLink';
 export * from './user';
 export * from './writeExport';
 export * from './admission';

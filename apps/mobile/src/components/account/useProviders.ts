@@ -22,13 +22,16 @@ export function useProviders(): Providers {
     });
   }, [providers, ports]);
 
+  const promptFor = (provider: IdentityProvider) =>
+    providers.isOnOwnServer ? nativePromptFor(provider) : null;
+
   return {
     offered: providers.offered
-      .filter(({ provider, webFlow }) => webFlow || nativePromptFor(provider))
+      .filter(({ provider, webFlow }) => webFlow || promptFor(provider))
       .map(({ provider }) => provider),
 
     async start(provider, intent, next) {
-      const prompt = nativePromptFor(provider);
+      const prompt = promptFor(provider);
       if (prompt) return providers.runNative(provider, intent, prompt);
       const url = await providers.beginWeb({ provider, intent, next, returnTo: webFlowReturnsTo });
       // A browser leaves the page, and with it whatever is not stored yet.

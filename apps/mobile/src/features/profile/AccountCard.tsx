@@ -1,11 +1,12 @@
 import type { AccountStore } from '@notebook/client';
-import { accountLimits } from '@notebook/model';
+import { accountLimits, hostOf } from '@notebook/model';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { problemWords } from '@/components/account/problemWords';
+import { useClient } from '@/components/client';
 import { Avatar } from '@/components/community';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, Card, Icon, PromptDialog, Text, Touchable } from '@/ui';
@@ -18,6 +19,7 @@ export const AccountCard = observer(function AccountCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, emailVerified } = account.user;
+  const { server } = useClient().ports;
   const [naming, setNaming] = useState(false);
   useEffect(() => {
     void account.refresh();
@@ -41,6 +43,11 @@ export const AccountCard = observer(function AccountCard({
           {email !== null && (
             <Text variant="small" color="muted">
               {email}
+            </Text>
+          )}
+          {server.servicesAt && server.url !== null && (
+            <Text variant="small" color="muted">
+              {`${t('servers.server')}: ${hostOf(server.url)}`}
             </Text>
           )}
         </View>

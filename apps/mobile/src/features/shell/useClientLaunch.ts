@@ -1,4 +1,5 @@
 import { createClient, type Client } from '@notebook/client';
+import { when } from 'mobx';
 import { useCallback, useEffect, useState } from 'react';
 import { claimActiveTab } from '@/platform/storage/activeTab';
 import { createPorts } from '@/platform/createPorts';
@@ -10,7 +11,11 @@ export type Launch =
 export function useClientLaunch(): [Launch, () => void] {
   const [launch, setLaunch] = useState<Launch>({ state: 'opening' });
   useEffect(() => void open(setLaunch, { takeOver: false }), []);
-  return [launch, useCallback(() => void open(setLaunch, { takeOver: true }), [])];
+  const retry = useCallback(() => {
+    setLaunch({ state: 'opening' });
+    void open(setLaunch, { takeOver: true });
+  }, []);
+  return [launch, retry];
 }
 
 async function open(
@@ -28,11 +33,12 @@ async function open(
       client?.session.close().catch(() => {});
     },
   };
-  report({ state: 'opening' });
   try {
-    if (await claimActiveTab(owner, options)) client = await createClient(createPorts());
-    if (client && !lost) report({ state: 'open', client });
-    else owner.onLost();
+    if (await claimActiveTab(owner, options)) client = await createClient(await createPorts());
+    if (!client || lost) return owner.onLost();
+    report({ state: 'open', client });
+    const { session } = client;
+    void when(() => session.hasLeftServer).then(() => open(report, options));
   } catch {
     report({ state: lost ? 'other-tab' : 'failed' });
   }

@@ -1,8 +1,9 @@
+import { hostOf } from '@notebook/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useClient } from '@/components/client';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { useTranslation } from '@/i18n/useTranslation';
-import { serverUrl } from '@/platform/serverUrl';
 import { Screen, ScreenContent, Text } from '@/ui';
 
 const topics = [
@@ -18,7 +19,8 @@ const topics = [
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
-  const host = serverUrl.replace(/^\w+:\/\//, '');
+  const { url } = useClient().ports.server;
+  const host = url ? hostOf(url) : t('servers.unchosen');
   return (
     <Screen ground="surface">
       <DetailHeader title={t('account.privacy.title')} parent="/" />

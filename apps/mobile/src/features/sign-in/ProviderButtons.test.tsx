@@ -118,6 +118,20 @@ test('a provider is not offered where neither its library nor its web flow can w
   expect(screen.queryByText('Continue with Apple') !== null).toBe(onIos);
 });
 
+test("on another server than the build's own, both providers take the web flow", async () => {
+  const ports = createPorts();
+  ports.server.url = 'https://other.example';
+  await launch(ports);
+  await choose('Google');
+  await choose('Apple');
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(2);
+  expect(GoogleSignin.signIn).not.toHaveBeenCalled();
+  expect(signInAsync).not.toHaveBeenCalled();
+
+  await launch({ ...createPorts(false), server: ports.server });
+  expect(screen.queryByText(/Continue with/)).toBeNull();
+});
+
 test('a web flow finishes even if the system closed the app meanwhile', async () => {
   delete process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
   const ports = createPorts();

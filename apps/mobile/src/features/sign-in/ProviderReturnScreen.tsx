@@ -13,7 +13,11 @@ import { LostWithProvider } from './LostWithProvider';
 export function ProviderReturnScreen(): ReactNode {
   const { t } = useTranslation();
   const { providers, account } = useClient().session;
-  const { nonce, code } = useLocalSearchParams<{ nonce?: string; code?: string }>();
+  const { nonce, code, via } = useLocalSearchParams<{
+    nonce?: string;
+    code?: string;
+    via?: string;
+  }>();
   const [failure, setFailure] = useState<{ flow?: ReturnedFlow | null; error?: unknown } | null>(
     null,
   );
@@ -21,14 +25,14 @@ export function ProviderReturnScreen(): ReactNode {
   useEffect(() => {
     let flow: ReturnedFlow | null;
     async function finish() {
-      flow = await providers.takeWeb(nonce);
+      flow = await providers.takeWeb(nonce, via);
       if (!flow) return setFailure({});
       // Without a code the user backed out, which needs no message.
       if (code) await flow.finish(code);
       enterApp(flow.next);
     }
     finish().catch((error) => setFailure({ flow, error }));
-  }, [providers, nonce, code]);
+  }, [providers, nonce, code, via]);
 
   return (
     <Screen>

@@ -13,16 +13,18 @@ import { FrontPage, Lead } from './front/FrontPage';
 import { LeftNotesDialog } from './LeftNotesDialog';
 import { ForgotPassword } from './mail/ForgotPassword';
 import { OrRule, ProviderButtons } from './ProviderButtons';
+import { ServerRow } from './server/ServerRow';
 import { Welcome } from './Welcome';
 
 /** For someone signed out, someone without an account, and someone whose session has ended. */
 export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useClient();
+  const { session, ports } = useClient();
+  const hasServer = ports.server.url !== null;
   const { account, workspace, admission } = session;
   const params = useLocalSearchParams<{
     next?: string;
-    mode?: 'sign-up' | 'forgot';
+    mode?: 'sign-in' | 'sign-up' | 'forgot';
     invite?: string;
   }>();
   const next = safeRoute(params.next);
@@ -88,29 +90,34 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
       ) : account ? (
         <Lead title={t('account.expired.title')} message={t('account.expired.message')} />
       ) : (
-        <Tabs
-          label={t('account.signIn.choice')}
-          options={modes}
-          value={signingUp}
-          onChange={setSigningUp}
-        />
+        hasServer && (
+          <Tabs
+            label={t('account.signIn.choice')}
+            options={modes}
+            value={signingUp}
+            onChange={setSigningUp}
+          />
+        )
       )}
 
+      <ServerRow />
       {signingUp && !account && policy === 'closed' ? (
         <Banner tone="accent" message={withContact(t('account.problems.sign-up-closed'))} />
       ) : (
-        <>
-          <CredentialsForm
-            signingUp={signingUp && !account}
-            email={email}
-            onForgot={(typed) => {
-              setEmail(typed);
-              setForgot(true);
-            }}
-          />
-          <OrRule />
-          <ProviderButtons next={next} />
-        </>
+        hasServer && (
+          <>
+            <CredentialsForm
+              signingUp={signingUp && !account}
+              email={email}
+              onForgot={(typed) => {
+                setEmail(typed);
+                setForgot(true);
+              }}
+            />
+            <OrRule />
+            <ProviderButtons next={next} />
+          </>
+        )
       )}
       {account ? (
         <Button

@@ -10,6 +10,7 @@ import { photos } from './photos';
 import { pulpit } from './pulpit';
 import { reading } from './reading';
 import { scripture } from './scripture';
+import { servers } from './servers';
 import { study } from './study';
 import { sunday } from './sunday';
 import { suspension } from './suspension';
@@ -31,6 +32,7 @@ export const es = {
   pulpit,
   reading,
   scripture,
+  servers,
   study,
   sunday,
   suspension,

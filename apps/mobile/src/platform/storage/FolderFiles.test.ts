@@ -9,6 +9,7 @@ test("an area's files are its own, are replaced whole, and go when it is erased"
   await other.files.write('a', Uint8Array.of(6));
   expect([...(await area.files.read('a'))]).toEqual([4]);
   expect((await area.files.show('a')).uri).toMatch(/^file:.*\/photos\/user-1\/a\.jpg$/);
+  await expect(area.files.read('../user-2/a')).rejects.toThrow('Not the name');
 
   await area.files.remove('a');
   await area.files.remove('a');

@@ -37,6 +37,8 @@ export class FolderFiles implements Files {
   }
 
   private fileOf(name: string) {
+    // Names hold ids from a server, which must not lead into another's folder.
+    if (!/^[\w.-]+$/.test(name)) throw new Error('Not the name of a file');
     return new File(this.folder, `${name}.jpg`);
   }
 }

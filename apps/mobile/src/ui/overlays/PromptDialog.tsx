@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Dialog } from './Dialog';
+import type { ButtonProps } from '../controls/Button';
 import { TextField, type TextFieldProps } from '../controls/TextField';
 
 interface PromptDialogProps {
@@ -8,6 +9,7 @@ interface PromptDialogProps {
   field: TextFieldProps;
   initialValue?: string;
   submitLabel: string;
+  otherActions?: ButtonProps[];
   /** Gets the trimmed text. Returning a message shows it and keeps the dialog open. */
   onSubmit(text: string): string | null | void | Promise<string | null | void>;
   onClose(): void;
@@ -18,6 +20,7 @@ export function PromptDialog({
   field,
   initialValue = '',
   submitLabel,
+  otherActions = [],
   onSubmit,
   ...dialog
 }: PromptDialogProps): ReactNode {
@@ -39,7 +42,10 @@ export function PromptDialog({
   }
 
   return (
-    <Dialog {...dialog} actions={[{ label: submitLabel, onPress: submit, disabled, busy }]}>
+    <Dialog
+      {...dialog}
+      actions={[{ label: submitLabel, onPress: submit, disabled, busy }, ...otherActions]}
+    >
       <TextField
         autoFocus
         selectTextOnFocus

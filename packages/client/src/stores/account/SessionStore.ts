@@ -1,6 +1,6 @@
 import type { Credentials, PasswordReset, Session, SignUp, User } from '@notebook/model';
 import type { MailDelivery, ProviderProof, ResetLink } from '@notebook/model';
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { RefusedError, type Ports } from '../../ports';
 import { openWorkspace, type Workspace } from '../../workspace';
 import { PhotoFiles } from '../photos';
@@ -20,6 +20,8 @@ export class SessionStore {
   account: AccountStore | null = null;
   /** Set while signed in. */
   join: JoinOffer | null = null;
+  /** Another server was chosen, and a new client must take this one's place. */
+  hasLeftServer = false;
   readonly providers: ProviderFlow;
   readonly admission: Admission;
   private lastTurn: Promise<unknown> = Promise.resolve();
@@ -29,7 +31,12 @@ export class SessionStore {
     private readonly device: DeviceSettings,
     private readonly vault: SessionVault,
   ) {
-    makeObservable(this, { workspace: observableRef, account: observableRef, join: observableRef });
+    makeObservable(this, {
+      workspace: observableRef,
+      account: observableRef,
+      join: observableRef,
+      hasLeftServer: observable,
+    });
     this.admission = new Admission(ports);
     const signInBy = (proof: ProviderProof, existingOnly: boolean) =>
       this.auth.signInWithProvider({
@@ -137,6 +144,22 @@ export class SessionStore {
     });
   }
 
+  /** Only while signed out, so that no account is left on the device out of its owner's sight. */
+  leaveServer(keepChoice: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.account) {
+        throw new RefusedError(409, { code: 'other-account', message: 'Sign out first.' });
+      }
+      await this.storeNoAccountWork();
+      await keepChoice();
+      try {
+        await this.workspace?.close();
+      } finally {
+        runInAction(() => (this.hasLeftServer = true));
+      }
+    });
+  }
+
   close(): Promise<void> {
     return this.inTurn(async () => this.workspace?.close());
   }
@@ -150,6 +173,7 @@ export class SessionStore {
     const session = await openSession();
     this.admission.setCode('');
     await this.inTurn(async () => {
+      if (this.hasLeftServer) return this.endOnServer(session.token);
       if (!this.account) {
         await this.storeNoAccountWork();
         await this.vault.keepSession(session);

@@ -2,7 +2,6 @@ import { DeviceSettings, openWorkspace } from '@notebook/client';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { WorkspaceContext } from '@/components/client';
-import { serverUrl } from '@/platform/serverUrl';
 import { openTestApp } from '@/testing/openTestApp';
 import { InviteSheet } from './InviteSheet';
 
@@ -16,7 +15,8 @@ const service = {
 
 test("the invite link and code go out through the phone's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const app = await openTestApp({}, 'pt');
+  const server = { url: 'https://chosen.example', ownUrl: 'https://own.example' };
+  const app = await openTestApp({ server }, 'pt');
   const ports = { ...app.ports, services: { ...app.ports.services, groups: () => service } };
   const owner = { userId: 'me', token: () => 'token' };
   const workspace = await openWorkspace(ports, await DeviceSettings.open(ports), owner);
@@ -31,7 +31,7 @@ test("the invite link and code go out through the phone's share sheet", async ()
 
   expect(screen.getByLabelText('QR code do link de convite')).toBeTruthy();
   const { message } = share.mock.lastCall[0];
-  expect(message).toContain(`${serverUrl}/join/A0C1D5E8`);
+  expect(message).toContain('https://chosen.example/join/A0C1D5E8');
   expect(message).toContain('A0C1 D5E8');
   screen.unmount();
   await Promise.all([workspace.close(), app.workspace.close()]);

@@ -2,10 +2,9 @@ import type { GroupStore } from '@notebook/client';
 import { formatInviteCode, type Friend } from '@notebook/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useWorkspace } from '@/components/client';
+import { useClient, useWorkspace } from '@/components/client';
 import { Avatar, useNames } from '@/components/community';
 import { useTranslation } from '@/i18n/useTranslation';
-import { serverUrl } from '@/platform/serverUrl';
 import { Row, Section, Sheet, Text } from '@/ui';
 import { CommandButton } from '../CommandButton';
 import { InviteCode } from '../InviteCode';
@@ -23,10 +22,11 @@ export const InviteSheet = observer(function InviteSheet({
 }: InviteSheetProps): ReactNode {
   const { t } = useTranslation();
   const { community, communityCommands: commands } = useWorkspace();
+  const { server } = useClient().ports;
   const roster = useRoster(group);
   const { id, name, inviteCode } = group.details;
   if (inviteCode === null) return null;
-  const link = `${serverUrl}/join/${inviteCode}`;
+  const link = `${server.url}/join/${inviteCode}`;
   const message = t('groups.invite.message', { name, link, code: formatInviteCode(inviteCode) });
   const memberIds = new Set(roster?.members.map((member) => member.id));
   const friends = community.overview!.friends.filter((friend) => !memberIds.has(friend.id));

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClient, useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
-import { serverUrl } from '@/platform/serverUrl';
 import { Card, Text, useToast } from '@/ui';
 import { CommandSheet } from '../CommandSheet';
 import { InviteCode } from '../InviteCode';
@@ -15,11 +14,15 @@ export const AddFriendSheet = observer(function AddFriendSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { user } = useClient().session;
+  const { session, ports } = useClient();
+  const { user } = session;
   const { community, communityCommands: commands } = useWorkspace();
   const toast = useToast();
   const { friendCode: code, sendsMail } = community.overview!;
-  const message = t('groups.friend.codeMessage', { code: formatInviteCode(code), link: serverUrl });
+  const message = t('groups.friend.codeMessage', {
+    code: formatInviteCode(code),
+    link: ports.server.url,
+  });
 
   async function ask(typed: string) {
     const address = readFriendAddress(typed)!;

@@ -1,10 +1,11 @@
 import { groupLimits, readInviteCode, type Group } from '@notebook/model';
+import { hostOf, isSameServer, readServerLink } from '@notebook/model';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { useWorkspace } from '@/components/client';
+import { useClient, useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { useOpenDetail } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -17,6 +18,7 @@ import { RequestCard } from './RequestCard';
 export const GroupList = observer(function GroupList(): ReactNode {
   const { t } = useTranslation();
   const { community, communityCommands: commands } = useWorkspace();
+  const { server } = useClient().ports;
   const names = useNames();
   const openDetail = useOpenDetail();
   const [form, setForm] = useState<'create' | 'join' | null>(null);
@@ -25,6 +27,15 @@ export const GroupList = observer(function GroupList(): ReactNode {
   function open(group: Group) {
     close();
     openDetail(`/groups/${group.id}`);
+  }
+
+  function checkInvitation(typed: string) {
+    if (!readInviteCode(typed)) return t('groups.join.notACode');
+    const link = readServerLink(typed);
+    // A browser may have reached the same server by another name.
+    if (!server.servicesAt || typeof link === 'string') return null;
+    if (isSameServer(link.serverUrl, server.url) || !link.route) return null;
+    return t('servers.otherInvitation', { host: hostOf(link.serverUrl) });
   }
 
   const actions = (
@@ -96,7 +107,7 @@ export const GroupList = observer(function GroupList(): ReactNode {
             autoFocus: true,
           }}
           submitLabel={t('groups.join.submit')}
-          check={(typed) => (readInviteCode(typed) ? null : t('groups.join.notACode'))}
+          check={checkInvitation}
           command={(typed) => commands.join(readInviteCode(typed)!).then(open)}
           onClose={close}
         />

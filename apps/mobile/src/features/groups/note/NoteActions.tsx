@@ -9,11 +9,10 @@ import Pin from 'lucide-react-native/icons/pin';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWorkspace } from '@/components/client';
+import { useClient, useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { photoProblem } from '@/components/photos';
 import { useTranslation } from '@/i18n/useTranslation';
-import { serverUrl } from '@/platform/serverUrl';
 import { IconButton, useToast } from '@/ui';
 import { photoSourceOf } from '../photoSourceOf';
 import { PersonMenu } from '../safety/PersonMenu';
@@ -31,6 +30,7 @@ export const NoteActions = observer(function NoteActions({
 }: NoteActionsProps): ReactNode {
   const { t } = useTranslation();
   const { communityCommands, notes, photos, sharing, userId } = useWorkspace();
+  const { server } = useClient().ports;
   const toast = useToast();
   const sendText = useSendText();
   const { groupId, shareId } = note;
@@ -82,7 +82,7 @@ export const NoteActions = observer(function NoteActions({
           {
             label: t('groups.note.sendLink'),
             icon: Share,
-            onPress: () => sendText(`${serverUrl}/groups/${groupId}/notes/${shareId}`),
+            onPress: () => sendText(`${server.url}/groups/${groupId}/notes/${shareId}`),
           },
           group.isOwner && {
             label: t(isPinned ? 'study.post.unpin' : 'study.post.pin'),

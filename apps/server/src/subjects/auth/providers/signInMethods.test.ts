@@ -134,7 +134,9 @@ describeAccounts('sign-in methods', (world) => {
     const { origin, pathname, searchParams: body } = new URL(await locationOf(url));
     body.set('user', JSON.stringify({ name: { firstName: 'Guest', lastName: 'preacher' } }));
     const back = await locationOf(origin + pathname, { method: 'POST', body });
-    expect(back).toMatch(/^biblestudynotebook:\/\/signing-in\?nonce=[\w-]+&code=[\w-]+$/);
+    expect(back).toMatch(
+      /^biblestudynotebook:\/\/signing-in\?nonce=[\w-]+&code=[\w-]+&via=[\w%.]+$/,
+    );
     const reply = await signIn({ provider: 'apple', secret, code: body.get('code') });
     expect(reply.body.user.displayName).toBe('Guest preacher');
   });

@@ -37,7 +37,10 @@ export async function webFlowRoutes(api: Api, { db, publicUrl }: Context): Promi
     const [returnTo, nonce = ''] = state.split('.');
     if (user) await nameAttempt(db, nonce, nameIn(user));
     const base = returnTo === 'app' ? `${appScheme}:/` : publicUrl();
-    return `${base}/${providerReturnRoute}?${new URLSearchParams({ nonce, ...(code && { code }) })}`;
+    const answer = new URLSearchParams({ nonce, ...(code && { code }) });
+    // Every server returns to the same app, which must give the code to no other.
+    if (returnTo === 'app') answer.set('via', publicUrl());
+    return `${base}/${providerReturnRoute}?${answer}`;
   }
 
   api.get(

@@ -1,0 +1,1 @@
+export { routeForSystemLink as redirectSystemPath } from '@/features/sign-in';

@@ -1,0 +1,1 @@
+export { onChosenServer } from '@notebook/client/servers';
