@@ -1,7 +1,6 @@
 import { createClient } from '@notebook/client';
 import { MemorySecrets, MemoryStorage } from '@notebook/client/testing';
-import { router } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, testRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { createPorts } from '@/platform/createPorts';
 import { ownServerUrl } from '@/platform/server/ownServerUrl';
@@ -87,7 +86,7 @@ test('an address is shown and asked about, and then gets the sign-in and names t
   await press('Use this server');
   expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
   expect(screen.getByText('church.example')).toBeTruthy();
-  expect(router.canGoBack()).toBe(false);
+  expect(testRouter.canGoBack()).toBe(false);
   await press('Privacy');
   expect(screen.getByText(/the server at church\.example keeps/)).toBeTruthy();
 
