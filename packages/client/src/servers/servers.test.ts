@@ -20,6 +20,8 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([own, other, issuer].map((server) => server.close())));
 
+const slide = jpegOf(2048, 1536, { size: 5000 });
+
 const newCredentials = () => ({
   email: `${crypto.randomUUID()}@example.org`,
   password: 'a quiet morning walk',
@@ -98,7 +100,7 @@ test("an account with the same id on another server finds none of the first one'
   const phone = newPhone();
   const home = (await phone.launch()).session;
   await home.signUp(newCredentials());
-  const photo = await home.workspace.photos.add(jpegOf());
+  const photo = await home.workspace.photos.add(slide);
   await write(home, writePhotoLine(photo));
   await home.close();
   // The app offers no change while signed in, but the separation does not rest on that.
@@ -118,7 +120,7 @@ test("an account with the same id on another server finds none of the first one'
   await back.workspace.replica.whenLoaded();
   await back.account.refresh();
   expect([back.account.standing, bodiesIn(back)]).toEqual(['valid', [writePhotoLine(photo)]]);
-  expect(await back.workspace.area.files.read(photo.id)).toEqual(jpegOf());
+  expect(await back.workspace.area.files.read(photo.id)).toEqual(slide);
   expect(phone.sent[other.url].size).toBe(0);
 });
 
@@ -126,7 +128,7 @@ test('what was written without an account comes along, and joins an account ther
   const [phone, credentials] = [newPhone(), newCredentials()];
   const first = await phone.launch();
   await first.session.startWithoutAccount();
-  const photo = await first.session.workspace.photos.add(jpegOf());
+  const photo = await first.session.workspace.photos.add(slide);
   first.session.workspace.notes.create({ body: writePhotoLine(photo) });
 
   const { session } = await phone.move(first, other);
@@ -138,7 +140,7 @@ test('what was written without an account comes along, and joins an account ther
   const second = (await tablet.move(await tablet.launch(), other)).session;
   await second.signIn(credentials);
   await expect.poll(() => bodiesIn(second)).toEqual([writePhotoLine(photo)]);
-  await expect.poll(() => second.workspace.photos.read(photo.id)).toEqual(jpegOf());
+  await expect.poll(() => second.workspace.photos.read(photo.id)).toEqual(slide);
 });
 
 test('a full device stays where it is, with its unstored writing', async () => {
