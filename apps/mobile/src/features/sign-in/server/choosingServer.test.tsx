@@ -14,6 +14,8 @@ jest.mock('@/platform/storage/storage', () => ({ createStorage: () => mockStorag
 jest.mock('@/platform/storage/secrets', () => ({ createSecrets: () => mockSecrets }));
 jest.mock('@/platform/lifecycle', () => ({ lifecycle: { subscribe: () => () => {} } }));
 jest.mock('@/platform/time/clock', () => ({ clock: require('@notebook/client').systemClock }));
+jest.mock('@/platform/time/reminders', () => ({ reminders: null }));
+jest.mock('@/platform/push/pushChannel', () => ({ pushChannel: null }));
 jest.mock('@/platform/server/ownServerUrl');
 jest.mock('@/ui/theme/useBundledFonts', () => ({ useBundledFonts: () => true }));
 
