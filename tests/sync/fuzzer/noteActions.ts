@@ -71,7 +71,8 @@ export const noteActions = [
     if (!conflict) return;
     draft.settle(conflict, user.dice.pick([0, 1, 'both'] as const)!);
     // Only what the sheet showed may go.
-    user.ledger.deletedInSight(wordsIn(conflict).filter((it) => !draft.body.includes(it)));
+    const kept = wordsIn(draft.body);
+    for (const shown of wordsIn(conflict)) if (!kept.includes(shown)) user.ledger.forgive(shown);
   }),
   action('adds a line like others', 4, (user) =>
     changeLines(user, (lines, at) => lines.splice(at, 0, user.dice.pick(['', 'Amen'])!)),

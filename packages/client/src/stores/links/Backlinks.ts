@@ -1,4 +1,4 @@
-import { linkedNoteIds, type Note } from '@notebook/model';
+import { compareTimes, linkedNoteIds, type Note } from '@notebook/model';
 import { observable, runInAction } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 
@@ -17,7 +17,7 @@ export class Backlinks {
   to(id: string): Note[] {
     return [...(this.sources.get(id) ?? [])]
       .flatMap((source) => this.workspace.replica.get('notes', source) ?? [])
-      .sort((a, b) => b.studyDate.localeCompare(a.studyDate));
+      .sort((a, b) => compareTimes(b.studyDate, a.studyDate));
   }
 
   private read(id: string, note: Note | undefined) {

@@ -1,4 +1,4 @@
-import { timestampOf, type Note } from '@notebook/model';
+import { compareTimes, timestampOf, type Note } from '@notebook/model';
 import { action, computed, makeObservable, observable } from 'mobx';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
 import { daysLeftInTrash } from './daysLeftInTrash';
@@ -45,7 +45,7 @@ export class Trash {
     return this.workspace.replica.trash
       .entries()
       .map(([, note]) => note)
-      .sort((a, b) => b.deletedAt!.localeCompare(a.deletedAt!));
+      .sort((a, b) => compareTimes(b.deletedAt!, a.deletedAt!));
   }
 
   /** The note deleted last, while its undo lasts, across a restart too. Observable. */

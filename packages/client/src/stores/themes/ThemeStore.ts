@@ -1,4 +1,5 @@
 import {
+  compareNames,
   findBook,
   newSavedTheme,
   referenceSpan,
@@ -53,7 +54,7 @@ export class ThemeStore {
   get all(): Theme[] {
     const { language } = this.workspace.preferences;
     return [...(this.catalogue ?? [])].sort((a, b) =>
-      a.title[language].localeCompare(b.title[language], language),
+      compareNames(a.title[language], b.title[language], language),
     );
   }
 

@@ -1,4 +1,5 @@
 import {
+  compareTimes,
   findBundledPlan,
   isUnread,
   planOfCustom,
@@ -197,7 +198,7 @@ export class GroupStore {
   private latestStudy() {
     const [note] = this.feed.unordered
       .filter(({ asksQuestions }) => asksQuestions)
-      .sort((a, b) => b.sharedAt.localeCompare(a.sharedAt));
+      .sort((a, b) => compareTimes(b.sharedAt, a.sharedAt));
     return note && this.thread(note.shareId);
   }
 
