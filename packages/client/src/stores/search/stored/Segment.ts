@@ -1,14 +1,20 @@
 import type { Note, Span } from '@notebook/model';
 import type { Digest } from '../matching/Searchable';
-import { markAt, positionOf, unpackSpans, wordsIn, type StoredSegment } from './segmentFormat';
+import { everyMark, positionOf, unpackSpans, wordsIn, type StoredSegment } from './segmentFormat';
 
 const termsRemembered = 32;
+
+interface Candidates {
+  marks: string;
+  /** The term is one word or part of one, so they all hold it. */
+  areSure: boolean;
+}
 
 /** Answers for those of its notes that are still as they were when it was written. */
 export class Segment {
   readonly slots: readonly Slot[];
   currentCount = 0;
-  private readonly answersByTerm = new Map<string, (boolean | undefined)[]>();
+  private readonly candidatesByTerm = new Map<string, Candidates>();
   private readonly marksByBook = new Map<string, string[]>();
   private readonly marksByLabels = new WeakMap<ReadonlySet<string>, string>();
 
@@ -39,21 +45,19 @@ export class Segment {
     return ids;
   }
 
-  /** `Digest.holds`, for each slot. */
-  answersFor(term: string): (boolean | undefined)[] {
-    const known = this.answersByTerm.get(term);
+  candidatesFor(term: string): Candidates {
+    const known = this.candidatesByTerm.get(term);
     if (known) return known;
     const parts = wordsIn(term);
-    const answers = this.slots.map<boolean | undefined>(() => parts[0] === term || undefined);
+    let marks = everyMark;
     for (const part of parts) {
-      const marks = this.marksOfWordsWith(part);
-      for (let at = 0; at < answers.length; at++) {
-        if (!marks.includes(markAt(at))) answers[at] = false;
-      }
+      const holders = this.marksOfWordsWith(part);
+      marks = holders ? marks.filter((mark) => holders.includes(mark)) : [];
     }
-    if (this.answersByTerm.size === termsRemembered) this.answersByTerm.clear();
-    this.answersByTerm.set(term, answers);
-    return answers;
+    const candidates = { marks: marks.join(''), areSure: parts[0] === term };
+    if (this.candidatesByTerm.size === termsRemembered) this.candidatesByTerm.clear();
+    this.candidatesByTerm.set(term, candidates);
+    return candidates;
   }
 
   marksWithAny(labelIds: ReadonlySet<string>): string {
@@ -111,11 +115,12 @@ export class Slot implements Digest {
   }
 
   hasAnyLabel(labelIds: ReadonlySet<string>): boolean {
-    return labelIds.size > 0 && this.segment.marksWithAny(labelIds).includes(markAt(this.at));
+    return labelIds.size > 0 && this.segment.marksWithAny(labelIds).includes(everyMark[this.at]!);
   }
 
   holds(term: string): boolean | undefined {
-    return this.segment.answersFor(term)[this.at];
+    const { marks, areSure } = this.segment.candidatesFor(term);
+    return marks.includes(everyMark[this.at]!) && (areSure || undefined);
   }
 
   get spans(): Span[] {

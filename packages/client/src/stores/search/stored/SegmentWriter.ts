@@ -1,6 +1,6 @@
 import { chaptersOf, labelCollections, labelIdsOf, type Note } from '@notebook/model';
 import type { Searchable } from '../matching/Searchable';
-import { markAt, packSpans, wordsIn, type StoredSegment } from './segmentFormat';
+import { everyMark, packSpans, wordsIn, type StoredSegment } from './segmentFormat';
 
 /** Takes one note at a time, so that the work can be sliced. */
 export class SegmentWriter {
@@ -13,7 +13,7 @@ export class SegmentWriter {
 
   add({ note, spans, references, text }: Searchable<Note>, edition: string): void {
     const { marksByBook, marksByLabel, marksByWord } = this;
-    const mark = markAt(this.ids.length);
+    const mark = everyMark[this.ids.length]!;
     this.ids.push(note.id);
     this.editions.push(edition);
     this.spans.push(packSpans(spans));

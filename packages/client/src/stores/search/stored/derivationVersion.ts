@@ -1,2 +1,2 @@
 /** Written by its test, from the code that scans and folds notes. A new one rebuilds the index. */
-export const derivationVersion = '841ef5fff04e';
+export const derivationVersion = 'aece2b2c923c';

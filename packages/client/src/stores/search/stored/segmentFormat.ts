@@ -22,9 +22,9 @@ export const notesPerSegment = 200;
 
 const firstMark = '!'.charCodeAt(0);
 
-export function markAt(position: number): string {
-  return String.fromCharCode(firstMark + position);
-}
+export const everyMark = Array.from({ length: notesPerSegment }, (_, at) =>
+  String.fromCharCode(firstMark + at),
+);
 
 export function positionOf(mark: string): number {
   return mark.charCodeAt(0) - firstMark;
