@@ -36,6 +36,23 @@ test('2. a note created offline reaches the server after reconnecting', async ({
   ]);
 });
 
+test('the Notebook works before the other screens have come, and they can be asked for again', async ({
+  page,
+}) => {
+  await page.route('**/screens-*.js', (route) => route.abort());
+  const editor = new EditorPage(page);
+  await signUp(page);
+  await newNote(page);
+  await editor.write({ title: 'Sermon notes', body: 'On John 3:16' });
+  await expect(editor.button('Saved')).toBeVisible();
+  await page.goto('/lists');
+  await expect(page.getByText('This screen could not be loaded')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('heading', { name: 'Lists', exact: true })).toBeVisible();
+});
+
 test.describe('with the offline copy', () => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { MissingAppPrompt, WhichBible } from '@/components/bibleApp';
 import { AwaitedPhoto } from '@/features/editor';
-import { UndoDeletion } from '@/features/history';
-import { ReadingCompanion } from '@/features/reading';
+// These two features' indexes would bring their screens into the first script.
+import { UndoDeletion } from '@/features/history/UndoDeletion';
+import { ReadingCompanion } from '@/features/reading/ReadingCompanion';
 import { WorkspaceLayout } from '@/features/shell';
 import { SessionPrompts } from '@/features/sign-in';
 

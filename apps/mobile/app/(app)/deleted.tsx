@@ -1,1 +1,3 @@
-export { RecentlyDeletedScreen as default } from '@/features/history';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('RecentlyDeletedScreen');

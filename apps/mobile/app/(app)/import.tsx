@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/transfer';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('ImportScreen');

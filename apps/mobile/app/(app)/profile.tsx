@@ -1,1 +1,3 @@
-export { ProfilePanel as default } from '@/features/profile';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('ProfilePanel');

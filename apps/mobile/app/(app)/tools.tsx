@@ -1,1 +1,3 @@
-export { ToolsPanel as default } from '@/features/tools';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('ToolsPanel');

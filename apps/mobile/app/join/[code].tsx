@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/features/groups';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('JoinScreen');

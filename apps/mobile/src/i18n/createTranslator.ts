@@ -1,9 +1,8 @@
 import '@/platform/language/pluralRules';
 import type { Language } from '@notebook/model';
 import { createInstance, type TFunction } from 'i18next';
-import { en } from './en';
-import { es } from './es';
-import { pt } from './pt';
+import type { en } from './en';
+import type { Translation } from './Translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,11 +10,12 @@ declare module 'i18next' {
   }
 }
 
-export function createTranslator(language: Language): TFunction {
+export function createTranslator(language: Language, words: Translation<typeof en>): TFunction {
+  // Brazil's plural rule would write "0 nota". Portugal's differs from it in nothing else that counts here.
+  const lng = language === 'pt' ? 'pt-PT' : language;
   const instance = createInstance({
-    // Brazil's plural rule would write "0 nota". Portugal's differs from it in nothing else that counts here.
-    lng: language === 'pt' ? 'pt-PT' : language,
-    resources: { en: { translation: en }, 'pt-PT': { translation: pt }, es: { translation: es } },
+    lng,
+    resources: { [lng]: { translation: words } },
     initAsync: false,
     // React escapes text itself.
     interpolation: { escapeValue: false },

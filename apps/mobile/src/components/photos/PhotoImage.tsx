@@ -1,9 +1,9 @@
 import type { SharedSource } from '@notebook/client';
-import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/platform/pictures/Picture';
 import { Icon, Text } from '@/ui';
 import { usePhoto } from './usePhoto';
 
@@ -24,16 +24,7 @@ export const PhotoImage = observer(function PhotoImage({
   return (
     <View style={styles.fill}>
       {uri && (
-        <Image
-          source={uri}
-          accessibilityLabel=""
-          recyclingKey={id}
-          // The library's own cache would outlast signing out.
-          cachePolicy="none"
-          contentFit={use === 'thumbnail' ? 'cover' : 'contain'}
-          allowDownscaling={use !== 'zoomable'}
-          style={StyleSheet.absoluteFill}
-        />
+        <Picture id={id} uri={uri} fit={use === 'thumbnail' ? 'cover' : 'contain'} whole={use === 'zoomable'} />
       )}
       {notice && <Icon icon={ImageIcon} color="muted" />}
       {notice && use !== 'thumbnail' && (

@@ -1,3 +1,2 @@
 export { HistoryScreen } from './HistoryScreen';
 export { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
-export { UndoDeletion } from './UndoDeletion';

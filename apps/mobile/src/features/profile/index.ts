@@ -1,2 +1,1 @@
-export { CrashBoundary } from './CrashBoundary';
 export { ProfilePanel } from './ProfilePanel';

@@ -6,18 +6,22 @@ import { LanguageContext } from '@/components/useLanguage';
 import { createTranslator } from '@/i18n/createTranslator';
 import { TranslationContext } from '@/i18n/useTranslation';
 import { setPageLanguage } from '@/platform/language/pageLanguage';
+import { useWords, type LanguageWords } from '@/platform/language/useWords';
 
-/** Puts everything inside it into one language and one numbering of the psalms. */
-export function LanguageProvider({
-  language,
-  psalms = 'hebrew',
-  children,
-}: {
+interface LanguageProviderProps {
   language: Language;
   psalms?: PsalmNumbering;
   children: ReactNode;
-}): ReactNode {
-  const translation = useMemo(() => ({ t: createTranslator(language) }), [language]);
+}
+
+/** Puts everything inside it into one language and one numbering of the psalms. */
+export function LanguageProvider({ language, ...props }: LanguageProviderProps): ReactNode {
+  const atHand = useWords(language);
+  return atHand && <InLanguage {...props} {...atHand} />;
+}
+
+function InLanguage({ language, words, psalms = 'hebrew', children }: LanguageProviderProps & LanguageWords): ReactNode {
+  const translation = useMemo(() => ({ t: createTranslator(language, words) }), [language, words]);
   const { t } = translation;
   const dates = useMemo(() => createDateFormats(language, t), [language, t]);
   useEffect(() => setPageLanguage(language, t('common.appName')), [language, t]);

@@ -35,9 +35,11 @@ void SplashScreen.preventAutoHideAsync();
 interface RootLayoutProps {
   /** Stands in for the screens when one of them crashes. */
   Boundary: ComponentType<PropsWithChildren>;
+  /** Drawn once the first screen has been painted. */
+  children: ReactNode;
 }
 
-export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutProps): ReactNode {
+export const RootLayout = observer(function RootLayout({ Boundary, children }: RootLayoutProps): ReactNode {
   const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const navigationTheme = useMemo(() => navigationThemeFor(appearance), [appearance]);
   const fontsReady = useBundledFonts();
@@ -68,7 +70,10 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
                           <Stack />
                         </Boundary>
                         <WebAppNotices />
-                        <AfterFirstScreen />
+                        <AfterFirstScreen>
+<PushCompanion />
+{children}
+</AfterFirstScreen>
                       </EdgesProvider>
                     </ToastProvider>
                   </SingleTaps>
@@ -84,8 +89,8 @@ export const RootLayout = observer(function RootLayout({ Boundary }: RootLayoutP
   );
 });
 
-function AfterFirstScreen(): ReactNode {
-  return usePainted() && <PushCompanion />;
+function AfterFirstScreen({ children }: PropsWithChildren): ReactNode {
+  return usePainted() && children;
 }
 
 function navigationThemeFor(appearance: Appearance): typeof DefaultTheme {

@@ -50,6 +50,10 @@ export const common = {
     message: 'The notebook works in one tab at a time, so that two never overwrite each other.',
     action: 'Use here',
   },
+  notLoaded: {
+    title: 'This screen could not be loaded',
+    message: 'Check your connection and try again. You can go on writing in the Notebook.',
+  },
   cannotOpen: {
     title: 'The notebook could not be opened',
     message:

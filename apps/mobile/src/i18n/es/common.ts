@@ -53,6 +53,10 @@ export const common: Translation<typeof english> = {
     message: 'El cuaderno funciona en una pestaña a la vez, para que ninguna sobrescriba a otra.',
     action: 'Usar aquí',
   },
+  notLoaded: {
+    title: 'No se pudo cargar esta pantalla',
+    message: 'Revisa la conexión y vuelve a intentarlo. Puedes seguir escribiendo en el Cuaderno.',
+  },
   cannotOpen: {
     title: 'No se pudo abrir el cuaderno',
     message:

@@ -54,6 +54,10 @@ export const common: Translation<typeof english> = {
       'O caderno funciona em uma aba por vez, para que uma nunca apague o que a outra escreveu.',
     action: 'Usar aqui',
   },
+  notLoaded: {
+    title: 'Não foi possível carregar esta tela',
+    message: 'Verifique a conexão e tente de novo. Você pode continuar escrevendo no Caderno.',
+  },
   cannotOpen: {
     title: 'Não foi possível abrir o caderno',
     message:

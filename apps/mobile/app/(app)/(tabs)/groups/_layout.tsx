@@ -1,3 +1,5 @@
-export { GroupsLayout as default } from '@/features/groups';
+import { laterScreen } from '@/later/laterScreen';
 
 export const unstable_settings = { anchor: 'index' };
+
+export default laterScreen('GroupsLayout');

@@ -1,1 +1,3 @@
-export { SafetyScreen as default } from '@/features/groups';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('SafetyScreen');

@@ -1,1 +1,3 @@
-export { ListScreen as default } from '@/features/lists';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('ListScreen');

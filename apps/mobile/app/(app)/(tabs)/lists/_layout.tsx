@@ -1,3 +1,5 @@
-export { ListsLayout as default } from '@/features/lists';
+import { laterScreen } from '@/later/laterScreen';
 
 export const unstable_settings = { anchor: 'index' };
+
+export default laterScreen('ListsLayout');

@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/features/reading';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('PlanScreen');

@@ -1,3 +1,5 @@
-export { ReadingLayout as default } from '@/features/reading';
+import { laterScreen } from '@/later/laterScreen';
 
 export const unstable_settings = { anchor: 'index' };
+
+export default laterScreen('ReadingLayout');

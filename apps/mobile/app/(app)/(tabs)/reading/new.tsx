@@ -1,1 +1,3 @@
-export { NewPlanScreen as default } from '@/features/reading';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('NewPlanScreen');

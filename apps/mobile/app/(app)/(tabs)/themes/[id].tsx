@@ -1,1 +1,3 @@
-export { ThemeScreen as default } from '@/features/themes';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('ThemeScreen');

@@ -1,3 +1,5 @@
-export { ThemesLayout as default } from '@/features/themes';
+import { laterScreen } from '@/later/laterScreen';
 
 export const unstable_settings = { anchor: 'index' };
+
+export default laterScreen('ThemesLayout');

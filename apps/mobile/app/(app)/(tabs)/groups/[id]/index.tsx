@@ -1,1 +1,3 @@
-export { GroupScreen as default } from '@/features/groups';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('GroupScreen');

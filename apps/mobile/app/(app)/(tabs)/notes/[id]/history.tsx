@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/history';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('HistoryScreen');

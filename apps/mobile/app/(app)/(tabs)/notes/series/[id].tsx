@@ -1,1 +1,3 @@
-export { SeriesScreen as default } from '@/features/series';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('SeriesScreen');

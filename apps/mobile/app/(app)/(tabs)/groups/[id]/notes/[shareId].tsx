@@ -1,1 +1,3 @@
-export { SharedNoteScreen as default } from '@/features/groups';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('SharedNoteScreen');

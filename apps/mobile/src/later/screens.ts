@@ -1,0 +1,11 @@
+// All that the Notebook works without. It is one script: Metro would put whatever two scripts
+// have in common before the first screen.
+export * from '@/features/groups';
+export * from '@/features/history';
+export * from '@/features/lists';
+export * from '@/features/profile';
+export * from '@/features/reading';
+export * from '@/features/series';
+export * from '@/features/themes';
+export * from '@/features/tools';
+export * from '@/features/transfer';
