@@ -7,8 +7,8 @@ export default function Layout(): ReactNode {
   return (
     <LastPlaceProvider>
       <RootLayout Boundary={CrashBoundary}>
-<LoadLaterScreens />
-</RootLayout>
+        <LoadLaterScreens />
+      </RootLayout>
     </LastPlaceProvider>
   );
 }

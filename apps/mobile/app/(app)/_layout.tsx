@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { MissingAppPrompt, WhichBible } from '@/components/bibleApp';
-import { AwaitedPhoto } from '@/features/editor';
-// These two features' indexes would bring their screens into the first script.
+// Not through these features' indexes, which would load their screens before the list is drawn.
+import { AwaitedPhoto } from '@/features/editor/photos/AwaitedPhoto';
 import { UndoDeletion } from '@/features/history/UndoDeletion';
 import { ReadingCompanion } from '@/features/reading/ReadingCompanion';
 import { WorkspaceLayout } from '@/features/shell';

@@ -9,3 +9,6 @@ export * from '@/features/series';
 export * from '@/features/themes';
 export * from '@/features/tools';
 export * from '@/features/transfer';
+
+// A note's screen is in the first script. This only starts its modules before the first tap.
+export * from '@/features/editor';

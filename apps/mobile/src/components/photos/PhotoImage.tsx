@@ -24,7 +24,12 @@ export const PhotoImage = observer(function PhotoImage({
   return (
     <View style={styles.fill}>
       {uri && (
-        <Picture id={id} uri={uri} fit={use === 'thumbnail' ? 'cover' : 'contain'} whole={use === 'zoomable'} />
+        <Picture
+          id={id}
+          uri={uri}
+          fit={use === 'thumbnail' ? 'cover' : 'contain'}
+          whole={use === 'zoomable'}
+        />
       )}
       {notice && <Icon icon={ImageIcon} color="muted" />}
       {notice && use !== 'thumbnail' && (

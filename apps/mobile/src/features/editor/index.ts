@@ -1,2 +1,1 @@
 export * from './NoteScreen';
-export * from './photos/AwaitedPhoto';

@@ -18,15 +18,16 @@ function StillItems({ items, actions }: ItemsViewProps): ReactNode {
 export const ItemsViewContext = createContext<ComponentType<ItemsViewProps>>(StillItems);
 
 /** The animation libraries that dragging needs are large, so a browser fetches them on demand. */
-export function useLoadedItemsView(): ComponentType<ItemsViewProps> {
+export function useLoadedItemsView(isNeeded: boolean): ComponentType<ItemsViewProps> {
   const [view, setView] = useState<ComponentType<ItemsViewProps>>(() => StillItems);
   useEffect(() => {
+    if (!isNeeded) return;
     import('./DraggableItems').then(
       ({ DraggableItems }) => setView(() => DraggableItems),
       () => {
         // Offline before the app was stored on the device.
       },
     );
-  }, []);
+  }, [isNeeded]);
   return view;
 }

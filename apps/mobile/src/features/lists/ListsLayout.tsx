@@ -2,14 +2,14 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { SplitView } from '@/components/layout/SplitView';
 import { useTranslation } from '@/i18n/useTranslation';
-import { EmptyState } from '@/ui';
+import { EmptyState, usePainted } from '@/ui';
 import { ItemsViewContext, useLoadedItemsView } from './ItemsView';
 import { ListsScreen } from './ListsScreen';
 
 export function ListsLayout(): ReactNode {
   const { t } = useTranslation();
   return (
-    <ItemsViewContext value={useLoadedItemsView()}>
+    <ItemsViewContext value={useLoadedItemsView(usePainted())}>
       <SplitView
         list={<ListsScreen />}
         placeholder={

@@ -20,7 +20,12 @@ export function LanguageProvider({ language, ...props }: LanguageProviderProps):
   return atHand && <InLanguage {...props} {...atHand} />;
 }
 
-function InLanguage({ language, words, psalms = 'hebrew', children }: LanguageProviderProps & LanguageWords): ReactNode {
+function InLanguage({
+  language,
+  words,
+  psalms = 'hebrew',
+  children,
+}: LanguageProviderProps & LanguageWords): ReactNode {
   const translation = useMemo(() => ({ t: createTranslator(language, words) }), [language, words]);
   const { t } = translation;
   const dates = useMemo(() => createDateFormats(language, t), [language, t]);

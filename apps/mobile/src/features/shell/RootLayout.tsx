@@ -39,7 +39,10 @@ interface RootLayoutProps {
   children: ReactNode;
 }
 
-export const RootLayout = observer(function RootLayout({ Boundary, children }: RootLayoutProps): ReactNode {
+export const RootLayout = observer(function RootLayout({
+  Boundary,
+  children,
+}: RootLayoutProps): ReactNode {
   const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const navigationTheme = useMemo(() => navigationThemeFor(appearance), [appearance]);
   const fontsReady = useBundledFonts();
@@ -71,9 +74,9 @@ export const RootLayout = observer(function RootLayout({ Boundary, children }: R
                         </Boundary>
                         <WebAppNotices />
                         <AfterFirstScreen>
-<PushCompanion />
-{children}
-</AfterFirstScreen>
+                          <PushCompanion />
+                          {children}
+                        </AfterFirstScreen>
                       </EdgesProvider>
                     </ToastProvider>
                   </SingleTaps>

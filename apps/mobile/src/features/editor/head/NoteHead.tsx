@@ -4,11 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { NoteAudience } from '@/components/NoteAudience';
 import { useTranslation } from '@/i18n/useTranslation';
-import { centeredColumn, useColorStyles } from '@/ui';
+import { centeredColumn, touchTarget, useColorStyles } from '@/ui';
 import { ReferenceChips } from '../chips/ReferenceChips';
 import { BacklinkCount } from '../links/BacklinkCount';
 import { TitleField, type TextSource } from '../surface';
 import { useNoteField } from '../useNoteField';
+import { useToolsShown } from '../useToolsShown';
 import { NoteDetails } from './NoteDetails';
 
 interface NoteHeadProps {
@@ -46,12 +47,17 @@ export const NoteHead = observer(function NoteHead({
         />
         <NoteDetails draft={draft} />
         <NoteAudience noteId={useNoteField(draft, 'id')} onPress={onShare} />
-        <ReferenceChips draft={draft} />
+        <References draft={draft} />
         <BacklinkCount id={draft.id} />
       </View>
     </ScrollView>
   );
 });
+
+/** They need the whole note read, which its first lines do not wait for. */
+function References({ draft }: { draft: NoteDraft }): ReactNode {
+  return useToolsShown() ? <ReferenceChips draft={draft} /> : <View style={styles.keptRow} />;
+}
 
 function titleOf(draft: NoteDraft): TextSource {
   return {
@@ -65,5 +71,6 @@ function titleOf(draft: NoteDraft): TextSource {
 const styles = StyleSheet.create({
   shown: { flexGrow: 0 },
   folded: { display: 'none' },
+  keptRow: { height: touchTarget },
   head: { paddingBottom: 6, borderBottomWidth: 1 },
 });

@@ -1,16 +1,14 @@
-import type { Tally } from '@notebook/client';
 import { booksOfCanon, type Book } from '@notebook/model';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
-import { RecycledList } from '@/components/RecycledList';
 import { useLanguage } from '@/components/useLanguage';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, EmptyState, Icon, Loading, ScreenContent, Text, Touchable, useColors } from '@/ui';
-import { allBooks, useSetPlace } from '../place';
+import { useSetPlace } from '../place';
 import { useNewNote } from '../useNewNote';
 import { describeTally, totalOf } from './tally';
 
@@ -42,18 +40,24 @@ export const BookIndex = observer(function BookIndex(): ReactNode {
   }
   const most = Math.max(...rows.map(({ tally }) => totalOf(tally)));
   return (
-    <RecycledList
-      subject={allBooks}
+    // So few rows need no recycling, which would draw and measure the first ones two at a time.
+    <FlatList
       data={rows}
-      drawDistance={200}
+      windowSize={5}
       keyExtractor={({ book }) => book.code}
-      renderItem={({ item }) => <BookRow {...item} share={totalOf(item.tally) / most} />}
+      renderItem={({ item: { book, tally } }) => <BookRow book={book} tally={describeTally(tally, t)} share={totalOf(tally) / most} />}
     />
   );
 });
 
-function BookRow({ book, tally, share }: { book: Book; tally: Tally; share: number }): ReactNode {
-  const { t } = useTranslation();
+interface BookRowProps {
+  book: Book;
+  /** What was written on it, in words. */
+  tally: string;
+  share: number;
+}
+
+const BookRow = memo(function BookRow({ book, tally, share }: BookRowProps): ReactNode {
   const setPlace = useSetPlace();
   const colors = useColors();
   return (
@@ -65,7 +69,7 @@ function BookRow({ book, tally, share }: { book: Book; tally: Tally; share: numb
         <View style={styles.words}>
           <Text variant="heading">{book.names[useLanguage()]}</Text>
           <Text variant="caption" color="muted">
-            {describeTally(tally, t)}
+            {tally}
           </Text>
         </View>
         <View style={[styles.bar, { backgroundColor: colors.sunken }]}>
@@ -80,7 +84,7 @@ function BookRow({ book, tally, share }: { book: Book; tally: Tally; share: numb
       <Icon icon={ChevronRight} size={18} color="muted" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -63,7 +63,7 @@ export class Editor {
   private retry: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    parent: HTMLElement,
+    private readonly parent: HTMLElement,
     private readonly send: (message: FromEditor) => void,
   ) {
     const view = (this.view = new EditorView({ parent, extensions: betweenNotes }));
@@ -77,6 +77,7 @@ export class Editor {
   receive(message: ToEditor): void {
     const { view, note } = this;
     if (message.type === 'open') {
+      this.parent.hidden = false;
       this.note = { visit: message.visit, exchange: new ChangeExchange('editor'), waiting: [] };
       this.show(createSource(message.text), message.settings);
       return;
@@ -118,6 +119,8 @@ export class Editor {
         view.contentDOM.blur();
         this.report({ type: 'closed' });
         this.note = null;
+        // Otherwise CodeMirror lays out and measures the empty page while the list is coming back.
+        this.parent.hidden = true;
         return this.replace(Text.empty, betweenNotes);
     }
   }
@@ -156,7 +159,7 @@ export class Editor {
     const report = (said: EditorReport) => this.frames === frames && this.send({ ...said, visit });
     const frames: PhotoFrames = (this.frames = new PhotoFrames(report));
     // Nothing of the note before may linger in the state.
-    this.replace(Text.empty, betweenNotes);
+    if (this.view.state.field(source, false)) this.replace(Text.empty, betweenNotes);
     this.replace(shownDocument(markdown, chosen.showMarks), [
       source.init(() => markdown),
       changeable.of(extensionsFor(chosen)),
