@@ -100,6 +100,10 @@ export default defineConfig(
           zones: [
             { target: `${app}/ui`, from: [`${app}/components`, `${app}/features`] },
             { target: [`${app}/components`, `${app}/platform`], from: `${app}/features` },
+            {
+              target: ['ui', 'components', 'platform', 'features'].map((name) => `${app}/${name}`),
+              from: `${app}/later`,
+            },
             ...features.map((feature) => ({
               target: `${app}/features/${feature}`,
               from: `${app}/features`,

@@ -57,9 +57,10 @@ async function compress() {
     filesMatching(/\.(js|css|ttf)$/).map(async (name) => {
       const path = join(output, name);
       const content = readFileSync(path);
-      // The best quality takes seconds, which only what every visit runs is worth.
+      // The best quality takes two seconds a megabyte, too long for large files that few fetch.
+      const isWorthBest = appScripts.test(name) || content.length < 150_000;
       const params = {
-        [constants.BROTLI_PARAM_QUALITY]: appScripts.test(name) ? 11 : 9,
+        [constants.BROTLI_PARAM_QUALITY]: isWorthBest ? 11 : 9,
         [constants.BROTLI_PARAM_LGWIN]: 24,
       };
       writeFileSync(`${path}.br`, await promisify(brotliCompress)(content, { params }));

@@ -1,1 +1,3 @@
-export { ServerScreen as default } from '@/features/sign-in';
+import { laterScreen } from '@/later/laterScreen';
+
+export default laterScreen('ServerScreen');

@@ -4,7 +4,6 @@ export * from './replica';
 export * from './scheduler';
 export * from './servers/serverChoice';
 export * from './services/http/createHttpServices';
-export * from './services/local/createLocalServices';
 export * from './stores/account';
 export * from './stores/groups';
 export * from './stores/labels';

@@ -1,9 +1,4 @@
-import {
-  createHttpServices,
-  createLocalServices,
-  type Ports,
-  type Services,
-} from '@notebook/client';
+import { createHttpServices, type Ports, type Services } from '@notebook/client';
 import { clock } from './time/clock';
 import { deviceLanguage } from './language/deviceLocale';
 import { lifecycle } from './lifecycle';
@@ -32,6 +27,7 @@ export async function createPorts(): Promise<Ports> {
     deviceLanguage,
   };
   if (process.env.EXPO_PUBLIC_SERVICES === 'local') {
+    const { createLocalServices } = await import('@notebook/client/local');
     // With no server there is no mail, so the links for reset and verification go to the console.
     const services = createLocalServices(basics, (_email, path) => console.info(path));
     return { ...device, services };

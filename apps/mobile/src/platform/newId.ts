@@ -1,4 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues } from './randomValues';
 
 // `randomUUID` is missing on plain HTTP.
 export function newId(): string {

@@ -45,7 +45,9 @@ export const BookIndex = observer(function BookIndex(): ReactNode {
       data={rows}
       windowSize={5}
       keyExtractor={({ book }) => book.code}
-      renderItem={({ item: { book, tally } }) => <BookRow book={book} tally={describeTally(tally, t)} share={totalOf(tally) / most} />}
+      renderItem={({ item: { book, tally } }) => (
+        <BookRow book={book} tally={describeTally(tally, t)} share={totalOf(tally) / most} />
+      )}
     />
   );
 });

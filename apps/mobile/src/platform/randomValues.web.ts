@@ -1,0 +1,1 @@
+export const getRandomValues: Crypto['getRandomValues'] = crypto.getRandomValues.bind(crypto);
