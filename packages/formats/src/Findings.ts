@@ -5,6 +5,7 @@ import { readDate, type DateOrder } from './notes/readDate';
 import type { SourceDate, SourceNote } from './notes/SourceNote';
 import { PictureFiles } from './pictures/PictureFiles';
 import { Pictures, type TakePicture } from './pictures/Pictures';
+import type { XmlElement } from './readers/documents/XmlElement';
 import { Unreadable, type Skip, type SkipReason } from './Skip';
 
 export type SourceApp =
@@ -60,6 +61,7 @@ export class Findings {
   readonly skipped: Skip[] = [];
   readonly pictures: Pictures;
   readonly pictureFiles: PictureFiles;
+  readonly templateParts = new Map<string, XmlElement>();
   private characters = 0;
 
   constructor(readonly options: ReadOptions) {

@@ -1,4 +1,5 @@
 import { baseName, type Entry, type ImportFile } from './files/ImportFile';
+import { openAhead } from './files/openAhead';
 import { Findings, ImportTooLarge, type ImportContents, type ReadOptions } from './Findings';
 import { listEntries } from './listEntries';
 import { pathKey } from './pictures/PictureFiles';
@@ -41,14 +42,14 @@ async function readEntries(entries: Entry[], findings: Findings): Promise<void> 
   let done = 0;
   findings.pictureFiles.list(entries);
 
-  for (const entry of entries) {
+  for (const [entry, opened] of openAhead(entries)) {
     let read = 0;
     const onBytes = (count: number) => {
       findings.options.onProgress?.((done + (read += count)) / total);
       return findings.pace();
     };
     try {
-      await readEntry(entry, { findings, apple, backups, onBytes });
+      await readEntry(opened, { findings, apple, backups, onBytes });
     } catch (error) {
       const reason = error instanceof Unreadable && error.reason;
       if (reason === 'unsupported') otherFiles.push([entry, entry.zipped ? 'attachment' : reason]);

@@ -161,8 +161,8 @@ export class Replica {
   }
 
   save<C extends CollectionName>(collection: C, doc: Documents[C], options?: SaveOptions): void {
-    const updatedAt = options?.keepUpdatedAt ? doc.updatedAt : timestampOf(this.ports.clock.now());
-    this.change(collection, doc.id, { ...doc, updatedAt });
+    if (options?.keepUpdatedAt) return this.change(collection, doc.id, doc);
+    this.change(collection, doc.id, { ...doc, updatedAt: timestampOf(this.ports.clock.now()) });
   }
 
   remove(collection: CollectionName, id: string): void {

@@ -6,6 +6,7 @@ import {
   type PersonalDocument,
   type Refill,
 } from '@notebook/model';
+import isEqual from 'fast-deep-equal';
 import type { Lineage } from './lineage';
 
 /** Frozen when first sent, and resent unchanged until it is answered. A null payload deletes. */
@@ -100,6 +101,6 @@ function withServerFields<C extends CollectionName>(
   if (!serverFields) return copy;
   const fields = Object.keys(serverFields) as (keyof Documents[C])[];
   const source = base ?? serverFields;
-  if (fields.every((field) => copy[field] === source[field])) return copy;
+  if (fields.every((field) => isEqual(copy[field], source[field]))) return copy;
   return { ...copy, ...Object.fromEntries(fields.map((field) => [field, source[field]])) };
 }

@@ -58,7 +58,7 @@ export async function openWorkspace(
   const search = createSearchStores({ ...core, ...groups });
   const seriesParts = new SeriesParts({ ...core, ...notes, ...search });
   const reading = createReadingStores({ ...core, ...search }, groups.community);
-  const transfer = createTransferStores({ ...core, photos });
+  const transfer = createTransferStores({ ...core, ...search, photos });
   core.onClose(
     ports.lifecycle.subscribe((event) => event === 'background' && replica.prepareToEnd()),
   );

@@ -13,6 +13,7 @@ export function markEmphasis(
   function render(runs: TextRun[], level: number): string {
     const key = outermostFirst[level];
     if (!key) return runs.map((run) => run.text).join('');
+    if (!runs.some((run) => run[key])) return render(runs, level + 1);
     let marked = '';
     for (let start = 0, end = 1; start < runs.length; start = end++) {
       const value = runs[start]![key];

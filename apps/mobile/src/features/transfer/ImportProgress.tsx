@@ -1,4 +1,4 @@
-import { observer } from 'mobx-react-lite';
+import { Observer, observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
@@ -14,7 +14,6 @@ export const ImportProgress = observer(function ImportProgress({
 }: ImportProgressProps): ReactNode {
   const { t } = useTranslation();
   const { importer } = useWorkspace();
-  const { percent } = importer;
   const label = t(`transfer.working.${step}`);
   if (step === 'undoing') return <Loading label={label} />;
   return (
@@ -25,10 +24,10 @@ export const ImportProgress = observer(function ImportProgress({
             {label}
           </Text>
           <Text aria-hidden variant="small" color="muted">
-            {t('transfer.working.percent', { percent })}
+            <Observer>{() => <>{t('transfer.working.percent', { percent: importer.percent })}</>}</Observer>
           </Text>
         </View>
-        <ProgressBar label={label} value={percent} total={100} />
+        <Observer>{() => <ProgressBar label={label} value={importer.percent} total={100} />}</Observer>
         <Button variant="secondary" label={t('common.cancel')} onPress={() => importer.cancel()} />
       </Card>
     </ScreenContent>

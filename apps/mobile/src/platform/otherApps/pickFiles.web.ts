@@ -30,11 +30,15 @@ async function importFilesOf(picked?: FileList | null): Promise<ImportFile[]> {
 }
 
 function importFileOf(file: File): ImportFile {
+  const { size } = file;
   return {
     name: file.webkitRelativePath || file.name,
-    size: file.size,
+    size,
     modifiedAt: file.lastModified,
-    read: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    async read(offset, length) {
+      // Making a slice holds the page up until the browser has registered it.
+      const part = offset === 0 && length >= size ? file : file.slice(offset, offset + length);
+      return new Uint8Array(await part.arrayBuffer());
+    },
   };
 }

@@ -2,8 +2,7 @@ import type { DateOrder, FolderUse, ImportContents, ImportFile } from '@notebook
 import type { Language } from '@notebook/model';
 import { makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { TaskCancelled, type Task } from '../../scheduler';
-import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { PhotoStore } from '../photos';
+import type { ImportWorkspace } from './ImportWorkspace';
 import type { ImportPlan } from './ImportPlan';
 import { receiptFor, undoImport, withStoppedPart } from './ImportReceipt';
 import type { ImportReceipt, UndoResult } from './ImportReceipt';
@@ -45,7 +44,7 @@ export class ImportStore {
   private task?: Task;
   private running: Promise<void> = Promise.resolve();
 
-  constructor(private readonly workspace: WorkspaceCore & { photos: PhotoStore }) {
+  constructor(private readonly workspace: ImportWorkspace) {
     makeObservable(this, {
       step: observable,
       percent: observable,

@@ -1,5 +1,4 @@
-import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { PhotoStore } from '../photos';
+import type { ImportWorkspace } from './ImportWorkspace';
 import { ImportStore } from './ImportStore';
 
 export interface TransferStores {
@@ -8,7 +7,7 @@ export interface TransferStores {
 
 // The readers and writers are large, so this folder imports them only with `import()`.
 export function createTransferStores(
-  workspace: WorkspaceCore & { photos: PhotoStore },
+  workspace: ImportWorkspace,
 ): TransferStores {
   return { importer: new ImportStore(workspace) };
 }

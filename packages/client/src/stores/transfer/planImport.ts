@@ -1,9 +1,9 @@
 import type { FittedNote, ImportContents, Skip, SourceNote } from '@notebook/formats';
-import { isLabelCollection, isSameContent, noteReferences, noteSchema } from '@notebook/model';
+import { isLabelCollection, isSameContent, noteSchema } from '@notebook/model';
 import { photoIdsIn } from '@notebook/model';
 import type { Label, LabelCollection, Language, Note, Preferences } from '@notebook/model';
 import type { WorkspaceCore } from '../../workspace/WorkspaceCore';
-import type { PhotoStore } from '../photos';
+import type { ImportWorkspace } from './ImportWorkspace';
 import type { ImportPlan, PlannedDocument } from './ImportPlan';
 import { joinDocument } from './joinDocument';
 import { PlannedLabels } from './PlannedLabels';
@@ -15,7 +15,7 @@ type Labels = Record<LabelCollection, PlannedLabels>;
 export async function planImport(
   contents: ImportContents,
   language: Language,
-  workspace: WorkspaceCore & { photos: PhotoStore },
+  workspace: ImportWorkspace,
   step: (fraction: number) => Promise<void>,
 ): Promise<ImportPlan> {
   const { contentId, fitNote, skipScopes } = await import('@notebook/formats');
@@ -66,7 +66,8 @@ export async function planImport(
       totals.needsLanguage ||= !source.own?.language;
       for (const { value: note } of results) {
         planned.set(note.id, note);
-        totals.references += noteReferences(note).length;
+        // The index will need no second scan when the note is saved.
+        totals.references += workspace.searchables.of(note).references.length;
         await step(index / contents.notes.length);
       }
     }

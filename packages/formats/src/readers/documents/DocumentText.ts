@@ -34,7 +34,7 @@ export class DocumentText {
 
   write(written: string, format: Format): void {
     if (format.hidden || !written) return;
-    const href = /^(?:https?|mailto):/i.test(format.href ?? '') ? format.href : undefined;
+    const href = format.href && /^(?:https?|mailto):/i.test(format.href) ? format.href : undefined;
     const text = written.replace(/[\r\n]/g, ' ');
     // A note has no underline, and italics are what it stands for.
     const isStressed = format.italic || (format.underlined && format.href === undefined);
@@ -91,9 +91,10 @@ export class DocumentText {
 
   endParagraph(format: Format, item?: ListItem): void {
     const paragraph = this.paragraph.splice(0);
-    const words = paragraph.map(wordsOf).join(' ').trim();
-    if (words && format.role === 'title' && !this.title && this.lines.count < titleReach) {
-      this.title = words.replace(/\s+/g, ' ');
+    const isTitle = format.role === 'title' && !this.title && this.lines.count < titleReach;
+    const title = isTitle && paragraph.map(wordsOf).join(' ').trim();
+    if (title) {
+      this.title = title.replace(/\s+/g, ' ');
       for (const line of paragraph) if ('photo' in line) this.lines.writePhoto(line.photo);
     } else if (paragraph.length === 0) {
       if (!item) this.leaveSpace();
@@ -126,9 +127,7 @@ export class DocumentText {
         // Many outlines are indented with the Tab key.
         const tabs = marker || this.footnoteMark ? 0 : /^\t*/.exec(words)![0].length;
         const lead = lines.joint ? '' : margin + indentation(tabs, tabStop);
-        for (const { text, ...style } of line) {
-          lines.write(text.replace(/[ \t]{2,}|\t/g, ' '), style, lead);
-        }
+        for (const run of line) lines.write(singleSpaced(run.text), run, lead);
         lines.endLine();
         this.footnoteMark = '';
         if (item && line === paragraph[0]) margin += indentation(1);
@@ -172,6 +171,10 @@ function markerOf({ heading }: Format, item?: ListItem): string {
 
 function wordsOf(line: Line): string {
   return 'photo' in line ? '' : line.map(({ text }) => text).join('');
+}
+
+function singleSpaced(text: string): string {
+  return text.replace(/[ \t]{2,}|\t/g, ' ');
 }
 
 function indentation(steps: number, step = '   '): string {

@@ -15,7 +15,7 @@ export async function readOpenDocument(file: OfficeFile): Promise<ReadDocument> 
   if (!file.has('content.xml')) throw new Unreadable('damaged');
 
   const styles = new OpenStyles();
-  styles.add(childOf(await file.xml('styles.xml'), 'styles'));
+  styles.add(childOf(await file.templateXml('styles.xml'), 'styles'));
   const reader = new OpenBody(file, styles);
   await file.xml('content.xml', (element, parent) => {
     if (otherKinds.has(parent.name)) throw new Unreadable('unsupported');

@@ -49,16 +49,18 @@ export class WordBody {
   ) {}
 
   read(element: XmlElement, format: WordFormat = {}): void {
+    const { name } = element;
+    if (name === 'p') this.readParagraph(element);
+    else if (name === 't') this.text.write(textIn(element), inField(format, this.fields.at(-1)));
+    else if (name === 'r') {
+      this.readAll(element, this.parts.styles.ofRun(childOf(element, 'rPr'), format));
+    } else if (!unread.has(name)) this.readOther(element, format);
+  }
+
+  private readOther(element: XmlElement, format: WordFormat): void {
     const { name, attributes } = element;
     const { text } = this;
-    if (unread.has(name)) return;
     switch (name) {
-      case 'p':
-        return this.readParagraph(element);
-      case 'r':
-        return this.readAll(element, this.parts.styles.ofRun(childOf(element, 'rPr'), format));
-      case 't':
-        return text.write(textIn(element), inField(format, this.fields.at(-1)));
       case 'br':
       case 'cr':
         return text.breakLine(format);

@@ -18,13 +18,14 @@ export async function readWord(file: OfficeFile): Promise<ReadDocument> {
   const notes: WordParts['notes'] = new Map();
   for (const kind of ['footnote', 'endnote', 'comment']) {
     const path = pathOf(`${kind}s`);
+    if (!file.has(path)) continue;
     const { targets } = await relationsOf(path, file);
     for (const element of elementsIn(await file.xml(path), kind)) {
       notes.set(`${kind}Reference ${element.attributes.id}`, { element, targets });
     }
   }
-  const styles = new WordStyles(await file.xml(pathOf('styles')));
-  const lists = new WordLists(await file.xml(pathOf('numbering')));
+  const styles = new WordStyles(await file.templateXml(pathOf('styles')));
+  const lists = new WordLists(await file.templateXml(pathOf('numbering')));
   const reader = new WordBody({ file, styles, lists, notes }, targets);
   await file.xml(main, (element, parent) => {
     if (parent.name === 'body') reader.read(element);
