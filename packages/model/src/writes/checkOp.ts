@@ -1,3 +1,4 @@
+import type Joi from 'joi';
 import { documentLimits, patchMismatch, type Op, type Refusal } from '../api';
 import { collections, type CollectionName, type PersonalDocument } from '../documents';
 import type { Label } from '../notes';
@@ -21,6 +22,9 @@ export type CheckedOp = Op & { target: string } & (
     { content: Content; refusal?: undefined } | { content?: undefined; refusal: Refusal }
   );
 
+type Validate = (schema: Joi.Schema, value: unknown) => Joi.ValidationResult;
+
+const byJoi: Validate = (schema, value) => schema.validate(value);
 const deletion: Content = { doc: null, body: null, size: 0, lookupKey: null };
 const utf8 = new TextEncoder();
 
@@ -29,14 +33,14 @@ export function targetOf(collection: CollectionName, id: string): string {
 }
 
 /** A patch that fits has been made a payload before this. */
-export function checkOp(sent: Op): CheckedOp {
+export function checkOp(sent: Op, validate: Validate = byJoi): CheckedOp {
   const { opId, collection, docId, op, baseRev, payload } = sent;
   const target = targetOf(collection, docId);
-  const verdict = op === 'delete' ? { content: deletion } : checkPayload(sent);
+  const verdict = op === 'delete' ? { content: deletion } : checkPayload(sent, validate);
   return { opId, collection, docId, op, baseRev, payload, target, ...verdict };
 }
 
-function checkPayload({ collection, docId, payload, patch }: Op) {
+function checkPayload({ collection, docId, payload, patch }: Op, validate: Validate) {
   if (patch) {
     const message = 'The patch does not fit; send the whole document';
     return { refusal: { status: 409, code: patchMismatch, message } };
@@ -48,7 +52,7 @@ function checkPayload({ collection, docId, payload, patch }: Op) {
   if (hasMoreValuesThan(documentLimits.values, payload)) return tooLarge('values');
   const named = payload.id === undefined ? { ...payload, id: docId } : payload;
   if (named.id !== docId) return invalid('"payload.id" is not the id of the document');
-  const { value: doc, error } = schema.validate(named);
+  const { value: doc, error } = validate(schema, named);
   if (error) return invalid(error.message);
   // For the fields that the schema does not know, and so has not cleaned.
   const problem = storageProblem(doc);

@@ -17,6 +17,7 @@ class Argument {
 }
 
 const longestList = 50;
+const parameterSigns = new WeakMap<Db, string>();
 
 /**
  * For queries that run on every request, where building the SQL costs more than running it: single
@@ -29,8 +30,7 @@ export function prepared<Args extends object[], Row>(
   const templates = new Map<string, CompiledQuery<Row>>();
   return async (db, ...args) => {
     const lengths = args.map((arg) => (Array.isArray(arg) ? arg.length : 0));
-    // The two databases write a parameter differently.
-    const shape = `${sql.val(0).compile(db).sql} ${lengths}`;
+    const shape = `${parameterSignOf(db)} ${lengths}`;
     const template =
       templates.get(shape) ?? build(db, ...(placesIn(args, (all) => all) as Args)).compile();
     if (Math.max(...lengths) <= longestList) templates.set(shape, template);
@@ -39,6 +39,12 @@ export function prepared<Args extends object[], Row>(
     );
     return (await db.executeQuery<Row>({ ...template, parameters })).rows;
   };
+}
+
+/** The two databases write a parameter differently. */
+function parameterSignOf(db: Db): string {
+  if (!parameterSigns.has(db)) parameterSigns.set(db, sql.val(0).compile(db).sql);
+  return parameterSigns.get(db)!;
 }
 
 function placesIn(value: unknown, read: Argument['read']): unknown {

@@ -1,6 +1,7 @@
 import { storageProblem } from '@notebook/model';
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
+import { validate } from '../validation/validate';
 import { invalidRequest } from './errors/ApiError';
 import { parseJsonBodies } from './parseJsonBodies';
 
@@ -12,7 +13,7 @@ export function checkInput(api: FastifyInstance): void {
     // Proxies and caches add parameters of their own.
     const checker = httpPart === 'querystring' ? schema.prefs({ stripUnknown: true }) : schema;
     return (input) => {
-      const result = checker.validate(input);
+      const result = validate(checker, input);
       if (!result.error || input !== null) return result;
       const fields = schema.$_terms.keys?.map(({ key }: { key: string }) => key).join(', ') ?? '';
       return { error: invalidRequest(`This request needs a JSON body: { ${fields} }`) };

@@ -6,6 +6,8 @@ export async function compressReplies(api: FastifyInstance): Promise<void> {
   await api.register(compress, {
     encodings: ['gzip'],
     threshold: 1000,
+    // Up to here, as for a batch's results, setting up a stream costs more than compressing.
+    syncThreshold: 32_000,
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

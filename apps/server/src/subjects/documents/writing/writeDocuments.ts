@@ -1,4 +1,4 @@
-import { checkOp, collections, type PushReply, type PushRequest } from '@notebook/model';
+import { collections, type CheckedOp, type PushReply, type PushRequest } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import { hasRoom } from '../../../foundations/disk';
 import { Allowance } from '../quota/Allowance';
@@ -22,8 +22,8 @@ export function writeDocuments(
   ownerId: string,
   request: PushRequest & { device: string },
 ): Promise<PushReply> {
-  return writeInSlices(context, ownerId, request, (slice) =>
-    writeAtOnce(context, hooks, ownerId, slice),
+  return writeInSlices(context, ownerId, request, (slice, checked) =>
+    writeAtOnce(context, hooks, ownerId, slice, checked),
   );
 }
 
@@ -32,8 +32,8 @@ function writeAtOnce(
   hooks: DocumentHooks,
   ownerId: string,
   request: PushRequest & { device: string },
+  ops: CheckedOp[],
 ): Promise<PushReply> {
-  const ops = request.ops.map(checkOp);
   return context.transaction(async (tx) => {
     const log = await WriteLog.open(tx, ownerId);
     await requireKnownHead(tx, ownerId, log, request.head);

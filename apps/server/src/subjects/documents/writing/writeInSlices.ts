@@ -1,7 +1,8 @@
-import type { Op, PushReply, PushRequest } from '@notebook/model';
+import { checkOp, type CheckedOp, type Op, type PushReply, type PushRequest } from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import { ApiError } from '../../../foundations/http';
-import { sliceLimits } from '../../../foundations/limits';
+import { sliceLimits, type SliceLimits } from '../../../foundations/limits';
+import { validate } from '../../../foundations/validation/validate';
 
 const largestReply = 32_000_000;
 
@@ -10,15 +11,22 @@ export async function writeInSlices<Request extends PushRequest>(
   context: Context,
   ownerId: string,
   request: Request,
-  write: (slice: Request) => Promise<PushReply>,
+  write: (slice: Request, checked: CheckedOp[]) => Promise<PushReply>,
 ): Promise<PushReply> {
   const results: PushReply['results'] = [];
   let { head, after } = request;
   let replySize = 0;
-  for (const ops of slicesOf(request.ops)) {
-    const work = () => write({ ...request, head, after, ops });
-    if (ops.length === request.ops.length) return context.turns.take(ownerId, work);
-    const reply = await context.writeSlice(ownerId, work);
+
+  function writeNext() {
+    const left = request.ops.slice(results.length);
+    const checked = checkSlice(left, context.turns.sliceLimitsFor(ownerId));
+    return write({ ...request, head, after, ops: left.slice(0, checked.length) }, checked);
+  }
+
+  const isShort = isOneSlice(request.ops);
+  while (results.length < request.ops.length) {
+    const reply = await (isShort ? context.turns.take(ownerId, writeNext) : context.writeSlice(ownerId, writeNext));
+    if (reply.results.length === request.ops.length) return reply;
     results.push(...reply.results);
     // There is no cursor once another device has written in between.
     ({ head, cursor: after } = reply);
@@ -33,16 +41,21 @@ export function requireSmallReply(size: number): void {
   throw new ApiError(413, 'too-large', 'The reply would be too large; send fewer ops');
 }
 
-function* slicesOf(ops: Op[]): Generator<Op[]> {
-  let slice: Op[] = [];
+function isOneSlice(ops: Op[]): boolean {
+  let bytes = 0;
+  const leavesRoom = (op: Op) => (bytes += JSON.stringify(op).length) < sliceLimits.bytes;
+  return ops.length <= sliceLimits.rows && ops.slice(0, -1).every(leavesRoom);
+}
+
+/** As many of the first ops as make a slice. */
+function checkSlice(ops: Op[], limits: SliceLimits): CheckedOp[] {
+  const slice: CheckedOp[] = [];
   let bytes = 0;
   for (const op of ops) {
-    if (slice.length === sliceLimits.rows || bytes >= sliceLimits.bytes) {
-      yield slice;
-      [slice, bytes] = [[], 0];
-    }
-    slice.push(op);
-    bytes += JSON.stringify(op).length;
+    const checked = checkOp(op, validate);
+    if (slice.push(checked) === Math.min(limits.rows, ops.length)) break;
+    bytes += checked.content && !op.refill ? checked.content.size : JSON.stringify(op).length;
+    if (bytes >= limits.bytes) break;
   }
-  yield slice;
+  return slice;
 }
