@@ -25,8 +25,8 @@ export function upkeepOf(app: FastifyInstance, { DATABASE_URL, DATA_DIR }: Setti
   async function writeSlice<T>(accountId: string, work: () => Promise<T>): Promise<T> {
     const result = await turns.slice(accountId, work);
     if (sqlite && turns.isUsedByOthers(accountId)) {
- await turns.slice(accountId, async () => sqlite.copyJournal());
-}
+      await turns.slice(accountId, async () => sqlite.copyJournal());
+    }
     return result;
   }
 

@@ -24,10 +24,14 @@ export const ImportProgress = observer(function ImportProgress({
             {label}
           </Text>
           <Text aria-hidden variant="small" color="muted">
-            <Observer>{() => <>{t('transfer.working.percent', { percent: importer.percent })}</>}</Observer>
+            <Observer>
+              {() => <>{t('transfer.working.percent', { percent: importer.percent })}</>}
+            </Observer>
           </Text>
         </View>
-        <Observer>{() => <ProgressBar label={label} value={importer.percent} total={100} />}</Observer>
+        <Observer>
+          {() => <ProgressBar label={label} value={importer.percent} total={100} />}
+        </Observer>
         <Button variant="secondary" label={t('common.cancel')} onPress={() => importer.cancel()} />
       </Card>
     </ScreenContent>

@@ -6,8 +6,6 @@ export interface TransferStores {
 }
 
 // The readers and writers are large, so this folder imports them only with `import()`.
-export function createTransferStores(
-  workspace: ImportWorkspace,
-): TransferStores {
+export function createTransferStores(workspace: ImportWorkspace): TransferStores {
   return { importer: new ImportStore(workspace) };
 }

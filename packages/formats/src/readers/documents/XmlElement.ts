@@ -16,7 +16,7 @@ export class XmlElement {
   get attributes(): Record<string, string | undefined> {
     if (this.known) return this.known;
     const known: Record<string, string> = {};
-    for (let found; (found = attribute.exec(this.writtenAttributes)); ) {
+    for (let found; (found = attribute.exec(this.writtenAttributes));) {
       const name = found[1]!;
       known[name.slice(name.indexOf(':') + 1)] = decodeEntities(found[2] ?? found[3]!);
     }

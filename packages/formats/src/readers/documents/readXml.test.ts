@@ -5,7 +5,12 @@ async function* inPieces(xml: string, length: number) {
   for (let at = 0; at < xml.length; at += length) yield xml.slice(at, at + length);
 }
 
-const outline = (element) => [element.name, element.attributes, textIn(element), ...elementsIn(element).map(outline)];
+const outline = (element) => [
+  element.name,
+  element.attributes,
+  textIn(element),
+  ...elementsIn(element).map(outline),
+];
 
 test('XML reads the same wherever its pieces end', async () => {
   const xml = `<?xml version="1.0"?><!DOCTYPE a [<!ENTITY own "x">]><w:a\n w:b = '1>"0"' c="&#x1F642;&#0;"

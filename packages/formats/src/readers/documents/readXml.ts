@@ -16,7 +16,10 @@ const word = String.raw`[^\s<>/=:!?]+`;
 const attributes = String.raw`(?:\s+[^\s<>/=]+\s*=\s*(?:"[^"]*"|'[^']*')){0,999}`;
 const tag = String.raw`<(/?)(?:${word}:)?(${word})(${attributes})\s*(/?)>`;
 /** Text, and the markup that ends it. One native step for each, where a parser takes one a character. */
-const token = new RegExp(String.raw`([^<]*)(?:${plainRun}|${skipped}|${tag}|<!\[CDATA\[([^]*?)\]\]>)`, 'y');
+const token = new RegExp(
+  String.raw`([^<]*)(?:${plainRun}|${skipped}|${tag}|<!\[CDATA\[([^]*?)\]\]>)`,
+  'y',
+);
 const group = { text: 1, run: 2, closes: 3, name: 4, attributes: 5, isEmpty: 6, cdata: 7 } as const;
 
 /** The root element. Nothing that the file points to is fetched. */
@@ -42,7 +45,7 @@ export async function readXml(
 /** Adds to the `open` elements, and returns what is not yet a whole token. */
 function readTokens(xml: string, open: XmlElement[], take?: TakeElement): string {
   let current = open.at(-1)!;
-  for (let at = 0; ; ) {
+  for (let at = 0; ;) {
     token.lastIndex = at;
     const found = token.exec(xml);
     if (!found) return xml.slice(at);

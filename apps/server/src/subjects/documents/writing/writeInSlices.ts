@@ -1,4 +1,10 @@
-import { checkOp, type CheckedOp, type Op, type PushReply, type PushRequest } from '@notebook/model';
+import {
+  checkOp,
+  type CheckedOp,
+  type Op,
+  type PushReply,
+  type PushRequest,
+} from '@notebook/model';
 import type { Context } from '../../../foundations/Context';
 import { ApiError } from '../../../foundations/http';
 import { sliceLimits, type SliceLimits } from '../../../foundations/limits';
@@ -25,7 +31,9 @@ export async function writeInSlices<Request extends PushRequest>(
 
   const isShort = isOneSlice(request.ops);
   while (results.length < request.ops.length) {
-    const reply = await (isShort ? context.turns.take(ownerId, writeNext) : context.writeSlice(ownerId, writeNext));
+    const reply = await (isShort
+      ? context.turns.take(ownerId, writeNext)
+      : context.writeSlice(ownerId, writeNext));
     if (reply.results.length === request.ops.length) return reply;
     results.push(...reply.results);
     // There is no cursor once another device has written in between.
