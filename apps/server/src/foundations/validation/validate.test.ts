@@ -1,7 +1,7 @@
 import { noteSchema } from '@notebook/model';
 import fc from 'fast-check';
 import Joi from 'joi';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { validate } from './validate';
 
 const reference = { bookCode: 'ROM', chapter: 7, verseStart: 14, verseEnd: 4, chapterEnd: 8 };
@@ -53,6 +53,9 @@ test('a note as the app sends it is not even copied', () => {
 });
 
 test('a note with any field changed is refused or mended as joi does it', () => {
+  // A missing `updatedAt` becomes the present.
+  const now = vi.spyOn(Date, 'now').mockReturnValue(1e12);
+  onTestFinished(() => now.mockRestore());
   const fields = [...Object.keys(noteSchema.describe().keys), 'ownerId', 'fromNewerApp'];
   for (const value of oddValues) {
     for (const field of fields) expectAsJoi(noteSchema, { ...note, [field]: value });
