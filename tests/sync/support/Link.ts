@@ -64,10 +64,15 @@ export class Link {
     const restores = this.world.restores;
     return new Promise((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('Aborted')));
-      const answer = (status: number, raw: Buffer) => {
+      const answer = (status: number, raw: Buffer, fields = {}) => {
         this.received.push(String(raw));
         clock.after(this.timeFor(raw.length), () =>
-          resolve({ status, text: async () => String(raw), arrayBuffer: async () => raw }),
+          resolve({
+            status,
+            headers: new Map(Object.entries(fields)),
+            text: async () => String(raw),
+            arrayBuffer: async () => raw,
+          }),
         );
       };
       if (fate === 'no-network') return reject(new TypeError('Failed to fetch'));
@@ -78,7 +83,8 @@ export class Link {
         if (restores !== this.world.restores || (signal.aborted && fate !== 'late')) return;
         const reply = await server.app.inject({ method, url: path, headers, payload });
         if (reply.statusCode >= 500) throw new Error(`${method} ${path} failed: ${reply.body}`);
-        if (fate === 'delivered' && this.isUp) answer(reply.statusCode, reply.rawPayload);
+        if (fate === 'delivered' && this.isUp)
+          answer(reply.statusCode, reply.rawPayload, reply.headers);
       });
     });
   }

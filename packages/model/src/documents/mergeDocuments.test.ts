@@ -59,7 +59,17 @@ test('an edit beats a delete, and a mere new date does not', () => {
 
 test('two lists that do not fit in one are reported, never cut', () => {
   const list = (side) => {
-    const item = (_, position) => ({ id: side + position, reference: john(1), position });
+    const reference = (at) => ({
+      bookCode: side === 'ours' ? 'GEN' : 'EXO',
+      chapter: 1 + (at % 30),
+      verseStart: 1 + Math.floor(at / 30),
+      verseEnd: null,
+    });
+    const item = (_, position) => ({
+      id: side + position,
+      reference: reference(position),
+      position,
+    });
     const items = Array.from({ length: listLimits.items * 0.6 }, item);
     return listSchema.validate({ id: 'l1', name: 'Comfort', items }).value;
   };

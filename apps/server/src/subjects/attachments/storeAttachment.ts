@@ -23,7 +23,7 @@ export async function storeAttachment(
   { content, digest }: Upload,
 ): Promise<void> {
   const { db, files, clock } = context;
-  const size = chargedSize(content.size);
+  const { size } = content;
 
   /** Null if the file is there already. Otherwise the lost row that it replaces, if there is one. */
   async function admit(db: Db) {
@@ -34,7 +34,7 @@ export async function storeAttachment(
     if (rows[0]) return rows[0].is_lost ? rows : null;
     const { used, photoQuota } = await usageOf(context, db, ownerId);
     const { status, code, message } = quotaRefusal;
-    if (used + size > photoQuota) throw new ApiError(status, code, message);
+    if (used + chargedSize(size) > photoQuota) throw new ApiError(status, code, message);
     return rows;
   }
 
@@ -70,6 +70,6 @@ async function boundSpareFiles(tx: Transaction, ownerId: string, room: number) {
   await dropAttachments(
     tx,
     ownerId,
-    spare.filter(({ size }) => (room -= size) < 0),
+    spare.filter(({ size }) => (room -= chargedSize(size)) < 0),
   );
 }

@@ -14,6 +14,8 @@ export function readFileKey(key: string) {
 }
 
 /** Even the smallest file takes a block of the disk. */
+export const leastCharge = 4096;
+
 export function chargedSize(bytes: number): number {
-  return Math.max(bytes, 4096);
+  return Math.max(bytes, leastCharge);
 }

@@ -1,7 +1,7 @@
 import { timestampOf } from '@notebook/model';
 import type { Transaction } from '../../../foundations/db';
 import type { FileStore } from '../../../foundations/files';
-import { chargedSize, readFileKey } from './fileKeys';
+import { readFileKey } from './fileKeys';
 import { graceMs, loosen } from './looseFiles';
 
 /**
@@ -26,7 +26,7 @@ export async function matchStore(tx: Transaction, files: FileStore): Promise<voi
     await row.set({ is_lost: 1 }).execute();
   }
   for (const { ownerId, id, key, size } of unknown) {
-    const row = { owner_id: ownerId, id, file_key: key, size: chargedSize(size), is_lost: 0 };
+    const row = { owner_id: ownerId, id, file_key: key, size, is_lost: 0 };
     const adoption = tx
       .insertInto('attachments')
       .values({ ...row, stored_at: timestampOf(now) })

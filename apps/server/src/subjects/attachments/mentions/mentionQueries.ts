@@ -1,6 +1,7 @@
 import { expressionBuilder } from 'kysely';
 import type { Db, Tables } from '../../../foundations/db';
 import type { MentionRow } from '../AttachmentTables';
+import { leastCharge } from '../files/fileKeys';
 
 const ofAttachment = expressionBuilder<Tables, 'attachments'>();
 
@@ -21,8 +22,14 @@ export function attachmentsOf(db: Db, ownerId: string) {
 
 /** A photo that is only in History uses no quota, so that taking it out of a note makes room. */
 export async function photoBytesOf(db: Db, ownerId: string): Promise<number> {
+  const charge = ofAttachment
+    .case()
+    .when('size', '<', leastCharge)
+    .then(leastCharge)
+    .else(ofAttachment.ref('size'))
+    .end();
   const { bytes } = await attachmentsOf(db, ownerId)
-    .select(db.fn.sum<number | null>('size').as('bytes'))
+    .select(db.fn.sum<number | null>(charge).as('bytes'))
     .where(isMentionedIn('note'))
     .executeTakeFirstOrThrow();
   return bytes ?? 0;
