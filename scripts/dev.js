@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { install } from './steps/install.js';
 import { expoEnv, mobile, root, runOrExit } from './steps/run.js';
 
-install();
+await install();
 
 const port = process.env.PORT ?? '3000';
 

@@ -7,6 +7,5 @@ import { unlinkTemporaryClone } from './steps/unlinkTemporaryClone.js';
 const { npm_command: command, INIT_CWD: calledFrom = '' } = process.env;
 if (command === 'pack' || command === 'publish' || !resolve(calledFrom).startsWith(resolve(root))) {
   unlinkTemporaryClone();
-  install();
-  await import('./build.js');
+  await install(() => import('./build.js'));
 }

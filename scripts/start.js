@@ -1,5 +1,4 @@
 import { install } from './steps/install.js';
 
-install();
-await import('./build.js');
+await install(() => import('./build.js'));
 await import('../dist/cli.js');

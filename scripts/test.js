@@ -1,16 +1,17 @@
 import { existsSync } from 'node:fs';
 import { findChromium } from './steps/findChromium.js';
 import { install } from './steps/install.js';
-import { fail, mobile, run } from './steps/run.js';
+import { mobile, run, runAside } from './steps/run.js';
 
-install();
+await install(() => import('./build.js'));
+
+// Beside the other two suites, this one uses the time that they spend waiting.
+const nativePaths = runAside('npx jest --maxWorkers=50%', { cwd: mobile });
 
 const failed = [];
 if (!run('npx vitest run')) failed.push('packages, server and sync');
-if (!run('npx jest', { cwd: mobile })) failed.push('native paths');
 
 if (await haveBrowser()) {
-  await import('./build.js');
   if (!run('npx playwright test')) failed.push('browser');
 } else {
   console.warn(
@@ -20,7 +21,15 @@ if (await haveBrowser()) {
   if (process.env.CI === 'true') failed.push('browser');
 }
 
-if (failed.length > 0) fail(`Failed suites: ${failed.join('; ')}.`);
+const { succeeded, output } = await nativePaths;
+console.log(output);
+if (!succeeded) failed.push('native paths');
+
+if (failed.length > 0) {
+  console.error(`Failed suites: ${failed.join('; ')}.`);
+  // Exiting at once could cut the output short.
+  process.exitCode = 1;
+}
 
 async function haveBrowser() {
   const { chromium } = await import('@playwright/test');

@@ -9,4 +9,7 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// On two cores Metro would use only one.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;

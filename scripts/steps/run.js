@@ -1,4 +1,7 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -20,6 +23,20 @@ export function run(command, { cwd = root, env = {}, quiet = false } = {}) {
   });
   if (quiet && status !== 0) console.error(`${stdout}${stderr}`);
   return status === 0;
+}
+
+/** Starts a command beside other work. Resolves to whether it succeeded, and to what it printed. */
+export async function runAside(command, { cwd = root } = {}) {
+  // A pipe would fill up while `run` blocks this process.
+  const folder = mkdtempSync(join(tmpdir(), 'notebook-output-'));
+  const log = openSync(join(folder, 'log'), 'w');
+  const env = { ...process.env, ...localNpm };
+  const child = spawn(command, { cwd, env, shell: true, stdio: ['ignore', log, log] });
+  closeSync(log);
+  const [status] = await once(child, 'exit');
+  const output = readFileSync(join(folder, 'log'), 'utf8');
+  rmSync(folder, { recursive: true });
+  return { succeeded: status === 0, output };
 }
 
 export function runOrExit(command, options) {
