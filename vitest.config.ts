@@ -8,6 +8,9 @@ export default defineConfig({
       'apps/server/src/testing/globalSetup.ts',
     ],
     maxWorkers: '100%',
+    // Loading the product anew costs more than most files' tests. So files share a process, and a
+    // test puts back any global, clock or module that it changes.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
