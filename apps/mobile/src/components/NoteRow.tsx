@@ -119,7 +119,7 @@ export function NoteRow({
             <Marked pieces={highlight(caption, terms)} />
           </Text>
           {date !== undefined && (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" style={styles.whole}>
               {passage || caption !== '' ? dot + date : date}
             </Text>
           )}
@@ -148,6 +148,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: 9, paddingBottom: 10 },
   grows: { flex: 1 },
   shrinks: { flexShrink: 1 },
+  // In a browser text shrinks unless told not to.
+  whole: { flexShrink: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: textSize(17, 24),
   dots: { flexDirection: 'row', gap: 4 },

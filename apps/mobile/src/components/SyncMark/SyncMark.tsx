@@ -30,8 +30,10 @@ export const SyncMark = observer(function SyncMark({ noteId, compact }: SyncMark
   const words = t(`sync.mark.${kind}`);
   const [room, setRoom] = useState(Infinity);
   const scale = Math.min(useTextScale(), mostGrowth);
-  const fits = signWidth + words.length * letterWidth * scale <= room;
+  const fits = (text: string) => signWidth + text.length * letterWidth * scale <= room;
   const canShorten = kind === 'on-device' || kind === 'in-account';
+  const shown = canShorten && !fits(words) ? t(`sync.shortMark.${kind}`) : words;
+  const signOnly = fine && (compact || !fits(shown));
   useAnnouncedChange(fine ? null : words);
   return (
     <View
@@ -51,7 +53,7 @@ export const SyncMark = observer(function SyncMark({ noteId, compact }: SyncMark
           color={color}
         />
         {/* It changes at every pause in typing, so only faults are announced. */}
-        {!(compact && fine) && (
+        {!signOnly && (
           <Text
             aria-live={fine ? 'off' : 'polite'}
             variant="caption"
@@ -60,7 +62,7 @@ export const SyncMark = observer(function SyncMark({ noteId, compact }: SyncMark
             maxFontSizeMultiplier={mostGrowth}
             style={styles.words}
           >
-            {canShorten && !fits ? t(`sync.shortMark.${kind}`) : words}
+            {shown}
           </Text>
         )}
       </Touchable>
