@@ -21,9 +21,11 @@ test('Safari is offered the Home Screen once, after something was written', asyn
   server,
 }) => {
   await page.addInitScript(() => Object.assign(navigator, { standalone: false }));
-  await signIn(page, (await server.account()).email);
+  const account = await server.account();
+  await account.create('notes', [{ id: 'earlier', title: 'Written elsewhere' }]);
+  await signIn(page, account.email);
   const offer = page.getByRole('button', { name: 'Install', exact: true });
-  await expect(page.getByText('No notes yet')).toBeVisible();
+  await expect(page.getByText('Written elsewhere')).toBeVisible();
   await expect(offer).toBeHidden();
 
   await new NotebookPage(page).newNote();

@@ -21,6 +21,27 @@ async function openList(page, server) {
   return notebook;
 }
 
+test('a long series name gives way to the date, and large tabs to the menu', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const account = await server.account();
+  await account.create('series', [
+    { id: 'romans', name: 'Romans: the gospel of God for the world' },
+  ]);
+  await account.create('notes', [{ ...notes[1], seriesIds: ['romans'] }, notes[2]]);
+  await signIn(page);
+  const notebook = new NotebookPage(page);
+  const heightOf = async (title) => (await notebook.row(title).boundingBox()).height;
+  expect(await heightOf('Shepherd')).toBe(await heightOf('Verdict'));
+
+  await page.addStyleTag({ content: 'html { font-size: 175% }' });
+  const tabs = await notebook.pane.getByRole('tablist').boundingBox();
+  const menu = await page.getByRole('button', { name: 'Notebook options' }).boundingBox();
+  expect(tabs.x + tabs.width).toBeLessThanOrEqual(menu.x);
+});
+
 test('a small phone shows four notes under their month, and several are selected at once', async ({
   page,
   server,

@@ -67,9 +67,9 @@ test('someone three weeks behind picks up from today, and keeps every tick', asy
   await expect(shown(page, '2/1189')).toBeVisible();
   await expect(shown(page, 'Genesis 2')).toBeVisible();
 
-  await day(page, 10).click();
+  await day(page, 6).click();
   await button(page, 'Mark everything up to here').click();
-  await expect(day(page, 9)).toHaveAccessibleName(/, read$/);
+  await expect(day(page, 5)).toHaveAccessibleName(/, read$/);
   await button(page, 'Undo').click();
   await expect(shown(page, '2/1189')).toBeVisible();
 });

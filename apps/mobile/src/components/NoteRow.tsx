@@ -42,6 +42,7 @@ interface NoteRowProps {
 
 const shownTags = 3;
 const dot = '\u00a0·\u00a0';
+const breakingDot = '\u00a0· ';
 
 /** Three lines: the title, the first words, and what and when it was about. */
 export function NoteRow({
@@ -115,7 +116,7 @@ export function NoteRow({
             {passage && (
               <Span style={[styles.passage, ink.reference]}>{referenceLabel(passage)}</Span>
             )}
-            {passage && caption !== '' && dot}
+            {passage && caption !== '' && breakingDot}
             <Marked pieces={highlight(caption, terms)} />
           </Text>
           {date !== undefined && (

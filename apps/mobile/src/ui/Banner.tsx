@@ -4,12 +4,17 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { announce } from './announce';
 import { useColors } from './theme/appearance';
+import { useTextScale } from './theme/textScale';
 import { Button } from './controls/Button';
 import { Icon, type IconSource } from './Icon';
 import { IconButton } from './controls/IconButton';
 import { Text } from './Text';
 
 const grounds = { neutral: 'sunken', accent: 'accentSoft', danger: 'dangerSoft' } as const;
+
+// The action stands beside a message that then takes about three lines, and below a longer one.
+const widthPerLetter = 2.4;
+const leastWidth = 120;
 
 interface BannerProps {
   message: string;
@@ -32,6 +37,7 @@ export function Banner({
   const { t } = useTranslation();
   const colors = useColors();
   const ink = tone === 'danger' ? 'danger' : 'ink';
+  const flexBasis = Math.max(leastWidth, message.length * widthPerLetter) * useTextScale();
   useEffect(() => announce(message), [message]);
   return (
     <View
@@ -45,7 +51,7 @@ export function Banner({
         </View>
       )}
       <View style={styles.content}>
-        <Text variant="small" color={ink} style={styles.message}>
+        <Text variant="small" color={ink} style={[styles.message, { flexBasis }]}>
           {message}
         </Text>
         {action && <Button variant="text" {...action} />}
@@ -81,6 +87,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexBasis: 220, paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', paddingVertical: 10 },
   dismiss: { marginHorizontal: -8 },
 });

@@ -12,6 +12,7 @@ interface ReferencePickerProps {
   near?: Reference | null;
   /** On its button, in place of "Add". */
   action?: string;
+  title?: string;
 }
 
 /** Open while it is mounted. */
@@ -20,6 +21,7 @@ export function ReferencePicker({
   onClose,
   near,
   action,
+  title,
 }: ReferencePickerProps): ReactNode {
   const { t } = useTranslation();
   const add = (references: Reference[]) => {
@@ -27,7 +29,7 @@ export function ReferencePicker({
     onClose();
   };
   return (
-    <Sheet tall scroll={false} title={t('scripture.picker.title')} onClose={onClose}>
+    <Sheet tall scroll={false} title={title ?? t('scripture.picker.title')} onClose={onClose}>
       <PassageChooser
         autoFocus
         near={near}

@@ -12,7 +12,7 @@ export const InstallOffer = observer(function InstallOffer(): ReactNode {
   const { notebook, device } = useWorkspace();
   const { start, sheet } = useInstalling();
   const [hasWorked, setWorked] = useState(false);
-  useEffect(() => notebook.onWork(() => setWorked(true)), [notebook]);
+  useEffect(() => notebook.onWork((madeHere) => madeHere && setWorked(true)), [notebook]);
   const dismiss = () => device.set('installOfferSeen', true);
   return (
     <>

@@ -72,6 +72,6 @@ function FloatingNewNote(props: ButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   newNote: { paddingHorizontal: 12 },
-  tabs: { marginHorizontal: 16, marginTop: -4 },
+  tabs: { marginHorizontal: 16, marginTop: -4, paddingRight: 34 },
   menu: { position: 'absolute', top: 0, right: -10 },
 });

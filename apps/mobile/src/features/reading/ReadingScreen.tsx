@@ -15,12 +15,13 @@ import { SundaySection } from './sunday/SundaySection';
 
 export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { reading, sync } = useWorkspace();
+  const { device, reading, sync } = useWorkspace();
   const openDetail = useOpenDetail();
   const wide = useWide();
   const earlier = reading.all.filter(({ status }) => status !== 'active');
   const browse = { label: t('reading.browse'), onPress: () => openDetail('/reading/plans') };
   const awaitingPlans = reading.all.length === 0 && sync.awaitingFirstPull;
+  const hasReading = reading.active.length > 0 || !!device.get('lectionaryCalendar');
 
   return (
     <Screen>
@@ -33,7 +34,7 @@ export const ReadingScreen = observer(function ReadingScreen(): ReactNode {
           return <PlanCard key={active.plan.id} reading={active} />;
         })}
         {awaitingPlans && <Loading />}
-        {reading.active.length > 0 || awaitingPlans ? (
+        {hasReading || awaitingPlans ? (
           <Button {...browse} variant="text" icon={Plus} style={styles.browse} />
         ) : (
           <EmptyState

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   book: { paddingTop: 12, gap: 4 },
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   cell: {
-    minWidth: 20,
+    minWidth: 18,
     paddingHorizontal: 2,
     paddingVertical: 3,
     borderRadius: 5,

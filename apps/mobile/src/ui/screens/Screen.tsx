@@ -25,11 +25,18 @@ export function Screen({ ground = 'background', style, ...props }: ScreenProps):
   );
 }
 
+interface ScreenContentProps {
+  children: ReactNode;
+  /** For content that may hold no control, which a keyboard could not scroll otherwise. */
+  tabIndex?: 0;
+}
+
 /** A screen's scrolling content: a centred column, clear of the keyboard and the home bar. */
-export function ScreenContent({ children }: { children: ReactNode }): ReactNode {
+export function ScreenContent({ children, tabIndex }: ScreenContentProps): ReactNode {
   const { bottom } = usePageInsets();
   return (
     <FormScrollView
+      tabIndex={tabIndex}
       contentContainerStyle={[centeredColumn, styles.content, { paddingBottom: bottom + 24 }]}
     >
       {children}

@@ -62,10 +62,11 @@ export class NotebookStore {
   }
 
   /** Hears of changes to such work, and not of old ones being read. Returns the way to stop. */
-  onWork(listener: () => void): () => void {
-    return this.replica.onChange(
-      (name) => worked.some((own) => own === name) && this.isLoaded && listener(),
-    );
+  onWork(listener: (madeHere: boolean) => void): () => void {
+    return this.replica.onChange((name, id) => {
+      if (this.isLoaded && worked.some((own) => own === name))
+        listener(this.replica.isUnsent(name, id));
+    });
   }
 
   /** Resolves once all is in storage, open drafts included. Rejects if it is not. */

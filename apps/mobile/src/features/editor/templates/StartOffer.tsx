@@ -58,6 +58,8 @@ const NextParts = observer(function NextParts({ draft }: { draft: NoteDraft }): 
   const referenceLabel = useReferenceLabel();
   const due = seriesParts.placeOf(draft.note) ? [] : seriesParts.dueOn(draft.note.studyDate);
   if (due.length === 0) return null;
+  // A note begun on passages of its own keeps them.
+  const takesPassage = draft.note.references.length === 0;
   return (
     <Choices label={t('notebook.series.next')}>
       {due.slice(0, mostSeries).map((next) => {
@@ -66,7 +68,9 @@ const NextParts = observer(function NextParts({ draft }: { draft: NoteDraft }): 
           <Chip
             key={next.series.id}
             icon={Layers}
-            label={next.passage ? `${part} · ${referenceLabel(next.passage)}` : part}
+            label={
+              takesPassage && next.passage ? `${part} · ${referenceLabel(next.passage)}` : part
+            }
             onPress={() => seriesParts.continueIn(draft, next)}
           />
         );

@@ -16,7 +16,7 @@ export const SafetyScreen = observer(function SafetyScreen(): ReactNode {
   return (
     <Screen>
       <DetailHeader title={t('groups.safety.title')} parent="/groups" besideList />
-      <ScreenContent>
+      <ScreenContent tabIndex={0}>
         <Section title={t('groups.rules.title')}>
           <View style={{ padding: 16 }}>
             <RulesList />

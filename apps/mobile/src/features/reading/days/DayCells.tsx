@@ -14,6 +14,8 @@ const looks = {
   unread: { ground: 'sunken', ink: 'muted' },
 } as const;
 
+const unbreakingDash = '–\u2060';
+
 type DayState = keyof typeof looks;
 
 function stateOf({ day, chapters }: PlanDay, reading: PlanReading | undefined): DayState {
@@ -39,6 +41,11 @@ function useDayWords() {
   );
 }
 
+function columnsFor(windowWidth: number): number {
+  if (windowWidth >= 1150) return 7;
+  return windowWidth >= 360 ? 3 : 2;
+}
+
 interface DayCellsProps {
   days: PlanDay[];
   /** Absent for a plan that has not been started. */
@@ -52,7 +59,7 @@ export const DayCells = observer(function DayCells({
   onOpen,
 }: DayCellsProps): ReactNode {
   const words = useDayWords();
-  const columns = useWindowDimensions().width < 360 * useTextScale() ? 2 : 3;
+  const columns = columnsFor(useWindowDimensions().width / useTextScale());
   const today = reading?.status === 'active' ? reading.todayNumber : null;
   return (
     <View style={styles.grid}>
@@ -94,8 +101,8 @@ const DayCell = memo(function DayCell({
   const passages = chaptersLabel(chapters, words.language, words.psalms);
   const label = [
     words.day.replace('#', `${day}`),
-    isToday && words.today,
     passages,
+    isToday && words.today,
     words.states[state],
   ];
   const outline = colors[state === 'read' ? 'ink' : 'accent'];
@@ -113,7 +120,7 @@ const DayCell = memo(function DayCell({
           {day}
         </Text>
         <Text variant="caption" color={ink} numberOfLines={6}>
-          {passages.replaceAll('; ', '\n')}
+          {passages.replaceAll('; ', '\n').replaceAll('–', unbreakingDash)}
         </Text>
       </Touchable>
     </View>

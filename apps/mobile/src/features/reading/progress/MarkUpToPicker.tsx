@@ -29,5 +29,12 @@ export function MarkUpToPicker({
     else toast({ message: t('reading.plan.lacks', { chapter }) });
   }
 
-  return <ReferencePicker action={t('reading.grid.markUpTo')} onPick={mark} onClose={onClose} />;
+  return (
+    <ReferencePicker
+      title={t('reading.plan.markUpTo')}
+      action={t('reading.grid.markUpTo')}
+      onPick={mark}
+      onClose={onClose}
+    />
+  );
 }

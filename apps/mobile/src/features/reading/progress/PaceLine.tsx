@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: touchTarget,
     marginTop: -10,
-    paddingVertical: 2,
+    paddingVertical: 6,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  pickUp: { marginHorizontal: -8, marginVertical: -2 },
+  pickUp: { marginHorizontal: -8, marginVertical: -6 },
 });

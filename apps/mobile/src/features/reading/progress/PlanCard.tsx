@@ -20,13 +20,16 @@ interface PlanCardProps {
   reading: PlanReading;
 }
 
-/** The plan that was read last: what comes next, and the three weeks around it. */
+const daysPerRow = 3;
+
+/** The plan that was read last: what comes next, and two rows of days around it. */
 export function FeaturedPlanCard({ reading }: PlanCardProps): ReactNode {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
   const [openDay, setOpenDay] = useState<number | null>(null);
   const { plan, standing } = reading;
-  const weeksBefore = Math.max(0, Math.ceil((standing.next?.day ?? 1) / 7) - 2);
+  const lastRead = (standing.next?.day ?? 1) - 1;
+  const rowsBefore = Math.max(0, Math.ceil(lastRead / daysPerRow) - 1);
   return (
     <Card style={styles.card}>
       <CardHeading reading={reading} />
@@ -35,7 +38,7 @@ export function FeaturedPlanCard({ reading }: PlanCardProps): ReactNode {
       <View>
         <PaceLine reading={reading} />
         <DayCells
-          days={plan.days.slice(weeksBefore * 7, (weeksBefore + 3) * 7)}
+          days={plan.days.slice(rowsBefore * daysPerRow, (rowsBefore + 2) * daysPerRow)}
           reading={reading}
           onOpen={setOpenDay}
         />
