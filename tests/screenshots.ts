@@ -11,7 +11,7 @@ const tags = ['Sermon', 'Study', 'Small group'].map((name, at) => ({
   color: tagColors[at],
 }));
 
-const sermon = `The chapter opens with a verdict and closes with a promise. Read Rom 8:1-4 slowly.
+const sermon = `The chapter opens with ==a verdict== and closes with a promise. Read Rom 8:1-17 slowly, then v. 15 again.
 ## Three things that changed
 1. A new **standing**, as in Jn 3.16-18
 2. A new freedom: Gal 5:1
@@ -40,6 +40,7 @@ const notes = [
   studyDate: addDays(today, -5 * at),
   updatedAt: new Date(Date.now() - at * 1000).toISOString(),
   tagIds: [`tag-${at % tags.length}`],
+  seriesIds: [0, 4, 5].includes(at) ? ['romans'] : [],
   speakerIds: at % 3 === 0 ? ['guest'] : [],
 }));
 
@@ -51,6 +52,7 @@ try {
   const gospels = bundledPlans.find(({ id }) => id === 'gospels')!;
   await account.create('tags', tags);
   await account.create('speakers', [{ id: 'guest', name: 'Guest preacher' }]);
+  await account.create('series', [{ id: 'romans', name: 'Romans' }]);
   await account.create('notes', notes);
   await account.create('planProgress', [
     {
@@ -73,18 +75,20 @@ try {
   await page.getByText('No condemnation').waitFor();
   const phone = { width: 390, height: 780 };
   const shots = [
-    ['tablet', '/notes/note-0', 'light', { width: 1194, height: 720 }],
-    ['notebook', '/notes', 'light', phone],
-    ['note', '/notes/note-0', 'light', phone],
-    ['passages', '/notes?passage=ROM%208', 'light', phone],
-    ['reading', '/reading', 'dark', phone],
-    ['themes', '/themes', 'dark', phone],
-    ['group', `/groups/${group.id}`, 'dark', phone],
+    ['tablet', '/notes/note-0', 'light', { width: 1194, height: 720 }, 'Shared with'],
+    ['notebook', '/notes', 'light', phone, 'Romans, part 3'],
+    ['note', '/notes/note-0', 'light', phone, 'Shared with'],
+    ['passages', '/notes?passage=ROM%208', 'light', phone, 'Groaning and glory'],
+    ['reading', '/reading', 'dark', phone, 'All days'],
+    ['themes', '/themes', 'dark', phone, 'Advent'],
+    ['group', `/groups/${group.id}`, 'dark', phone, 'No condemnation'],
   ] as const;
-  for (const [name, path, colorScheme, viewport] of shots) {
+  for (const [name, path, colorScheme, viewport, words] of shots) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.goto(path, { waitUntil: 'networkidle' });
+    await page.getByText(words).filter({ visible: true }).first().waitFor();
+    await page.evaluate('document.fonts.ready');
     await page.screenshot({ path: `docs/images/${name}.png` });
   }
 } finally {
