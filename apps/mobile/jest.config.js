@@ -3,13 +3,16 @@ const untransformed =
 
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const scripts = '\\.[jt]sx?$';
+  const [, babelOptions] = transform[scripts];
+  const babel = ['<rootDir>/src/testing/transformOnce.js', babelOptions];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [untransformed],
+    transform: { '\\.mjs$': babel, [scripts]: babel },
+    transformIgnorePatterns: [untransformed, 'ReactFabric-dev\\.js$'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The router's test library swaps in a mock that the reorderable list cannot run on.
@@ -23,5 +26,7 @@ function project(platform) {
 module.exports = {
   projects: [project('ios'), project('android')],
   maxWorkers: '100%',
+  // Every file loads React Native anew, and a worker does not get all of that memory back.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
 };
