@@ -1,5 +1,6 @@
 import type { Language } from '@notebook/model';
 import { useEffect, useState } from 'react';
+import { afterPaint } from '../../ui/afterPaint';
 import { deviceLanguage } from './deviceLocale';
 import type { LanguageWords } from './useWords';
 
@@ -14,6 +15,11 @@ const atHand: Partial<Record<Language, LanguageWords>> = {};
 async function load(language: Language): Promise<LanguageWords> {
   const words = await scripts[language]();
   return (atHand[language] ??= { language, words });
+}
+
+/** So that the language can be changed after the signal is lost, even with no offline copy. */
+function loadAll(): void {
+  for (const fetchWords of Object.values(scripts)) fetchWords().catch(() => {});
 }
 
 // The likeliest is fetched while the notebook, which knows the chosen one, is being opened.
@@ -31,5 +37,6 @@ export function useWords(wanted: Language): LanguageWords | undefined {
     );
     return () => void (isWanted = false);
   }, [wanted, failures]);
+  useEffect(() => last && afterPaint(loadAll), [last]);
   return last;
 }

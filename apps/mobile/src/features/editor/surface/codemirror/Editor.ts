@@ -174,10 +174,12 @@ export class Editor {
 
   /** Not with `setState`, which would leave Android's keyboard with the old text. */
   private replace(doc: Text, extensions: Extension) {
+    // Even a hidden editor is measured if it is asked to scroll.
+    const toTop = this.note ? [EditorView.scrollIntoView(0, { y: 'end' })] : [];
     this.view.dispatch({
       changes: { from: 0, to: this.view.state.doc.length, insert: doc },
       selection: { anchor: doc.length },
-      effects: [StateEffect.reconfigure.of(extensions), EditorView.scrollIntoView(0, { y: 'end' })],
+      effects: [StateEffect.reconfigure.of(extensions), ...toTop],
       filter: false,
     });
   }
