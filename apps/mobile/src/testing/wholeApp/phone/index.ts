@@ -1,0 +1,3 @@
+export * from './app';
+export * from './thumb';
+export { system } from './system';
