@@ -1,7 +1,7 @@
 import { chapterReference } from '@notebook/model';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { loadEditorPage, received, say, webView } from '@/testing/editorPage';
 import { openTestApp } from '@/testing/openTestApp';
-import { injected } from '@/testing/WebViewStandIn';
 import { PhotoTools } from './photos/PhotoTools';
 import { Surface } from './surface';
 import { EditorHost } from './surface/EditorHost';
@@ -26,30 +26,18 @@ async function openNote(fields = {}) {
   close = workspace.close;
   await screen.findByLabelText('Highlight');
 
-  const webView = () => screen.getByTestId('web-view', { includeHiddenElements: true });
-  const post = (type, data) =>
-    act(() => webView().props.onMessage({ nativeEvent: { data: JSON.stringify({ type, data }) } }));
-  const received = () =>
-    injected.flatMap((script) => JSON.parse(/\.receive\((.*)\)$/.exec(script)?.[1] ?? '[]'));
-  const say = (message) =>
-    post('$$native_action', {
-      actionId: 'send',
-      args: [{ visit: received().findLast(({ type }) => type === 'open')?.visit, ...message }],
-    });
-  post('$$register_dom_imperative_handle_props', ['receive']);
-  say({ type: 'ready' });
+  loadEditorPage();
   const leave = () => screen.rerender(page(false));
-  return { workspace, draft, webView, received, say, leave };
+  return { workspace, draft, leave };
 }
 
 const status = (fields) => ({ type: 'status', status: { focused: true, styles: [], ...fields } });
 
-beforeEach(() => void injected.splice(0));
 afterEach(() => act(close));
 
 describe('writing on a phone', () => {
   it('hands the web view its text in a message, and lets it load nothing else', async () => {
-    const { webView, received } = await openNote({ body: 'By grace' });
+    await openNote({ body: 'By grace' });
     expect(received()[0]).toMatchObject({ type: 'open', text: 'By grace' });
     expect(JSON.stringify(webView().props.injectedJavaScriptObject)).not.toContain('grace');
     const mayLoad = webView().props.onShouldStartLoadWithRequest;
@@ -58,14 +46,14 @@ describe('writing on a phone', () => {
   });
 
   it('opens a new note in its title, and goes on to the text', async () => {
-    const { received } = await openNote();
+    await openNote();
     expect(screen.getByLabelText('Title')).toHaveProp('autoFocus', true);
     fireEvent(screen.getByLabelText('Title'), 'submitEditing');
     expect(received().at(-1).type).toBe('focus');
   });
 
   it("sends the bar's commands, and shows what is at the caret", async () => {
-    const { received, say } = await openNote({ body: 'By grace' });
+    await openNote({ body: 'By grace' });
     fireEvent.press(screen.getByLabelText('Highlight'));
     expect(received().at(-1)).toMatchObject({ type: 'command', name: 'highlight' });
 
@@ -76,7 +64,7 @@ describe('writing on a phone', () => {
   });
 
   it('stores what was typed when the text loses focus', async () => {
-    const { workspace, draft, say } = await openNote();
+    const { workspace, draft } = await openNote();
     say(status());
     say({ type: 'changes', seen: 0, changes: [[0, 'Amen']] });
     expect(draft.body).toBe('Amen');
@@ -85,7 +73,7 @@ describe('writing on a phone', () => {
   });
 
   it('keeps the editor alive, and the draft open for its last key, when the note is left', async () => {
-    const { workspace, draft, webView, say, leave } = await openNote({ body: 'Ame' });
+    const { workspace, draft, leave } = await openNote({ body: 'Ame' });
     const before = webView();
     leave();
     act(draft.close);

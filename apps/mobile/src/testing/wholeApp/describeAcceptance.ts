@@ -29,7 +29,6 @@ export function describeAcceptance() {
     setOnline(false);
     await tap('New note');
     await type('Title', 'Sermon notes');
-    await tap(/^Details: /);
     await tap('Add speaker');
     await type('Speaker name', 'Guest preacher', { submit: true });
     await tap('Add reference');
@@ -59,7 +58,7 @@ export function describeAcceptance() {
   });
 
   test('4. a chip whose Bible app is missing shows the prompt, and opens it once it is there', async () => {
-    await launchWith({ notes: [{ ...sermon, bibleAppId: 'blue-letter-bible' }] });
+    await launchWith({ notes: [sermon], preferences: [{ id: 'me', bibleAppId: 'blue-letter-bible' }] });
     await tap(sermon.title);
     await control('Add reference');
     await tap('John 3:16');

@@ -4,10 +4,12 @@
  */
 import './phone/nativeModules';
 import { format } from 'node:util';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { describeAcceptance } from './describeAcceptance';
+import { describeBack } from './describeBack';
 import { describeRoutes } from './describeRoutes';
-import { kill, system } from './phone';
+import { describeSystem } from './describeSystem';
+import { kill, phone, setDisplay, system } from './phone';
 
 const complaints = [];
 
@@ -19,12 +21,18 @@ beforeAll(() => {
   }
 });
 
+beforeEach(() => {
+  system.reset();
+  setDisplay(phone);
+  jest.mocked(useColorScheme).mockReturnValue('light');
+});
+
 afterEach(async () => {
   await kill();
-  system.reset();
-  jest.mocked(useColorScheme).mockReturnValue('light');
   expect(complaints.splice(0)).toEqual([]);
 });
 
 describe('acceptance', describeAcceptance);
 describe('routes', describeRoutes);
+describe('with the system', describeSystem);
+if (Platform.OS === 'android') describe("Android's Back", describeBack);

@@ -3,6 +3,7 @@ import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { resolve } from 'node:path';
+import { Dimensions } from 'react-native';
 import { system } from './system';
 
 // Only watched, so that a killed app's timers and socket can be stopped.
@@ -25,8 +26,9 @@ export function followLink(path) {
   system.events.emit('url', { url: linkTo(path) });
 }
 
-/** Without warning: nothing more reaches the disk or the server. */
+/** After the task that is running, nothing more reaches the disk or the server. */
 export async function kill() {
+  await new Promise(setImmediate);
   const { online } = system;
   system.kills++;
   system.online = false;
@@ -45,6 +47,13 @@ export function setOnline(online) {
 
 export function setInFront(inFront) {
   system.events.emit('change', inFront ? 'active' : 'background');
+}
+
+export const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const tablet = { width: 1194, height: 834, scale: 2, fontScale: 1 };
+
+export function setDisplay(display) {
+  Dimensions.set({ window: display, screen: display });
 }
 
 export function textOnDevice() {

@@ -1,4 +1,4 @@
-import { AppState, Dimensions, Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import './network';
 import { subscribe as mockSubscribe, system as mockSystem } from './system';
 
@@ -68,9 +68,6 @@ Object.assign(Linking, {
   },
 });
 Object.assign(AppState, { currentState: 'active', addEventListener: mockSubscribe });
-
-const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
-Dimensions.set({ window: display, screen: display });
 
 // What React Native has and Node lacks, and the other way round.
 Object.assign(globalThis, { requestIdleCallback: setImmediate, cancelIdleCallback: clearImmediate });
