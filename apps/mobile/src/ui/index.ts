@@ -1,5 +1,6 @@
 export * from './afterPaint';
 export * from './announce';
+export * from './back/useAndroidBack';
 export * from './back/useBack';
 export * from './back/useInnerSteps';
 export * from './Banner';

@@ -9,7 +9,15 @@ import { useWorkspace } from '@/components/client';
 import { useNames, useRules } from '@/components/community';
 import { goTo } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
-import { afterOverlayCloses, Button, Dialog, IconButton, Text, useColors } from '@/ui';
+import {
+  afterOverlayCloses,
+  Button,
+  Dialog,
+  IconButton,
+  Text,
+  useAndroidBack,
+  useColors,
+} from '@/ui';
 
 interface PostBarProps {
   draft: NoteDraft;
@@ -32,6 +40,7 @@ export const PostBar = observer(function PostBar({ draft, onDone }: PostBarProps
   const { underRules, rulesDialog } = useRules();
   const [asking, setAsking] = useState(false);
   const groupId = posting.destinationOf(draft.id);
+  useAndroidBack(groupId ? () => returnToGroup(groupId) : null);
   if (!groupId) return null;
 
   function post() {

@@ -3,7 +3,15 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AsideView } from '@/components/aside';
 import { useWorkspace } from '@/components/client';
-import { Cover, OverlayCard, Screen, usePageInsets, useWide, type OverlayCardProps } from '@/ui';
+import {
+  Cover,
+  OverlayCard,
+  Screen,
+  useAndroidBack,
+  usePageInsets,
+  useWide,
+  type OverlayCardProps,
+} from '@/ui';
 
 /** On a tablet another note takes the list's column, so that no line of the draft moves. */
 export const ListOrAside = observer(function ListOrAside({
@@ -22,6 +30,7 @@ export const ListOrAside = observer(function ListOrAside({
 });
 
 function Column(card: OverlayCardProps): ReactNode {
+  useAndroidBack(card.onBack ?? card.onClose);
   return (
     <Screen
       role="complementary"

@@ -10,7 +10,20 @@ import {
   sermon,
   submitCredentials,
 } from './accounts';
-import { control, eventually, inFront, launch, see, seeNo, setInFront, setOnline, system, tap, textOnDevice, type } from './phone';
+import {
+  control,
+  eventually,
+  inFront,
+  launch,
+  see,
+  seeNo,
+  setInFront,
+  setOnline,
+  system,
+  tap,
+  textOnDevice,
+  type,
+} from './phone';
 
 /** Numbered as in the browser. The eighth is about layout, which jest does not compute. */
 export function describeAcceptance() {
@@ -58,7 +71,10 @@ export function describeAcceptance() {
   });
 
   test('4. a chip whose Bible app is missing shows the prompt, and opens it once it is there', async () => {
-    await launchWith({ notes: [sermon], preferences: [{ id: 'me', bibleAppId: 'blue-letter-bible' }] });
+    await launchWith({
+      notes: [sermon],
+      preferences: [{ id: 'me', bibleAppId: 'blue-letter-bible' }],
+    });
     await tap(sermon.title);
     await control('Add reference');
     await tap('John 3:16');

@@ -12,7 +12,7 @@ export function describeBack() {
     await launchWith();
     expect(await pressBack()).toBe('left');
     await tap('Profile');
-    await tap(/^Sign out/);
+    await tap('Sign out');
     await see('Sign out?');
     await tap('Sign out');
     await see('Start writing');
@@ -50,6 +50,7 @@ export function describeBack() {
     await see(sermon.title);
     followLink('/notes?passage=ROM%208');
     expect(await control('Romans 8, 1 note')).toBeSelected();
+    await see(sermon.title);
     await backTo(en.notebook.chooseChapter);
     await backTo('John');
     await backTo(sermon.title);

@@ -1,7 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { en } from '@/i18n/en';
 import { launchWith, newGroup, records, sermon } from './accounts';
-import { followLink, kill, launch, pressBack, routeFiles, see, setDisplay, system, tablet } from './phone';
+import {
+  followLink,
+  kill,
+  launch,
+  pressBack,
+  routeFiles,
+  see,
+  setDisplay,
+  system,
+  tablet,
+} from './phone';
 
 const inTabs = '(app)/(tabs)';
 
@@ -36,7 +47,7 @@ const visits = ({ group = '', shareId = '', inviteCode = '', reset = '' } = {}) 
   'reset-password': [reset, 'Choose a new password'],
   'sign-in': ['/sign-in?mode=forgot', 'Reset your password'],
   'signing-in': ['/signing-in', 'Sign-in was not finished'],
-  'verify-email': ['/verify-email#token=old', 'Open the Notebook'],
+  'verify-email': ['/verify-email#token=old', en.account.verify.expiredTitle],
   '+not-found': ['/nowhere', 'There is no such page'],
 });
 

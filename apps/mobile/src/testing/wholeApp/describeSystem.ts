@@ -1,10 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TabsLayout } from '@/features/shell';
 import { loadEditorPage, received, say } from '../editorPage';
 import { launchWith, newGroup, records, sermon } from './accounts';
-import { control, eventually, field, followLink, kill, launch, see, setInFront, setOnline, setDisplay, system, tablet, tap } from './phone';
+import {
+  control,
+  eventually,
+  field,
+  followLink,
+  kill,
+  launch,
+  see,
+  setInFront,
+  setOnline,
+  setDisplay,
+  system,
+  tablet,
+  tap,
+} from './phone';
 
-const copiesOfTabs = () =>
-  screen.getAllByRole('tab', { name: 'Notebook', includeHiddenElements: true }).length;
+const copiesOfTabs = () => screen.UNSAFE_getAllByType(TabsLayout).length;
 
 export function describeSystem() {
   test('words typed offline, and the session, outlive the app being killed from the switcher', async () => {

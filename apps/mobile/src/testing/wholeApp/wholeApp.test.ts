@@ -8,6 +8,7 @@ import { Platform, useColorScheme } from 'react-native';
 import { describeAcceptance } from './describeAcceptance';
 import { describeBack } from './describeBack';
 import { describeRoutes } from './describeRoutes';
+import { describeScreens } from './describeScreens';
 import { describeSystem } from './describeSystem';
 import { kill, phone, setDisplay, system } from './phone';
 
@@ -34,5 +35,6 @@ afterEach(async () => {
 
 describe('acceptance', describeAcceptance);
 describe('routes', describeRoutes);
+describe('screens', describeScreens);
 describe('with the system', describeSystem);
 if (Platform.OS === 'android') describe("Android's Back", describeBack);

@@ -21,6 +21,8 @@ import { useFocusReturn } from './useFocusReturn';
 interface OverlayProps {
   label: string;
   onClose(): void;
+  /** What Android's Back does in place of closing. */
+  onBack?(): void;
   /** Places the content on the screen. */
   style: StyleProp<ViewStyle>;
   dim?: boolean;
@@ -40,6 +42,7 @@ export function Overlay(props: OverlayProps): ReactNode {
 function ShownOverlay({
   label,
   onClose,
+  onBack = onClose,
   style,
   dim = true,
   presented,
@@ -73,7 +76,7 @@ function ShownOverlay({
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       aria-hidden={covered && Platform.OS === 'web'}
-      onRequestClose={onClose}
+      onRequestClose={Platform.OS === 'android' ? onBack : onClose}
     >
       {content}
     </Modal>

@@ -21,6 +21,7 @@ export function Sheet({ tall, ...card }: SheetProps): ReactNode {
     <Overlay
       label={card.title}
       onClose={card.onClose}
+      onBack={card.onBack}
       toastAtTop={!wide && !tall}
       style={wide ? styles.middle : [styles.bottom, { paddingTop: top + 24 }]}
     >

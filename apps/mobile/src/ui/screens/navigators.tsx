@@ -1,6 +1,10 @@
 import { Stack as RouterStack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useNavigationState, type NavigationState } from 'expo-router/react-navigation';
+import {
+  CommonActions,
+  useNavigationState,
+  type NavigationState,
+} from 'expo-router/react-navigation';
 import type { ComponentProps, ComponentType, ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Cover } from './Cover';
@@ -33,7 +37,25 @@ const seeThrough = {
 // other tabs within the keyboard's reach. So there every screen is see-through, and `Cover` hides.
 const inBrowser = Platform.OS === 'web';
 
-export function Stack({ panels, slides = true, screenListeners }: StackProps): ReactNode {
+/**
+ * Sent to the tabs from a screen above them, as by a link or an alert, the router stacks a second
+ * copy of them, with its own editor and prompts. The first goes, with all that lay over it.
+ */
+const keepOneCopy: StackProps['screenListeners'] = ({ route, navigation }) => ({
+  focus() {
+    const state = navigation.getState();
+    const first = state.routes.findIndex(({ name }) => name === route.name);
+    if (inBrowser || !route.name.startsWith('(') || first === state.index) return;
+    const routes = [...state.routes.slice(0, first), state.routes[state.index]!];
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: first }));
+  },
+});
+
+export function Stack({
+  panels,
+  slides = true,
+  screenListeners = keepOneCopy,
+}: StackProps): ReactNode {
   const isBeneath = ({ routes }: NavigationState, key: string) =>
     routes.findIndex((route) => route.key === key) <
     routes.findLastIndex(({ name }) => !panels?.test(name));

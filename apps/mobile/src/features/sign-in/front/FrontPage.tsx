@@ -3,7 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
-import { Button, FormScrollView, IconButton, Screen, Text, usePageInsets, useWide } from '@/ui';
+import {
+  Button,
+  FormScrollView,
+  IconButton,
+  Screen,
+  Text,
+  useAndroidBack,
+  usePageInsets,
+  useWide,
+} from '@/ui';
 import { BookCover } from './BookCover';
 import { LanguageButton } from './LanguageButton';
 
@@ -20,6 +29,7 @@ interface FrontPageProps {
 export function FrontPage({ onBack, compact, coverFills, children }: FrontPageProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
+  useAndroidBack(onBack);
   const paddingBottom = usePageInsets().bottom + (wide ? 16 : 8);
   return (
     <Screen>

@@ -1,5 +1,5 @@
 import { createClient } from '@notebook/client';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { resolve } from 'node:path';
@@ -14,7 +14,7 @@ jest.mock('@notebook/client', () => {
 
 export const routeFiles = requireContext(resolve(__dirname, '../../../../app'));
 
-const linkTo = (path) => `biblestudynotebook:/${path}`;
+const linkTo = (path) => process.env.EXPO_PUBLIC_SERVER_URL + path;
 
 /** From the home screen, or by a link. */
 export function launch(path?) {
@@ -32,7 +32,7 @@ export async function kill() {
   const { online } = system;
   system.kills++;
   system.online = false;
-  cleanup();
+  await cleanupAsync();
   for (const { value } of jest.mocked(createClient).mock.results.splice(0)) {
     await (await value).session.close();
   }

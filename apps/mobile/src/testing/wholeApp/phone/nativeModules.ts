@@ -70,7 +70,10 @@ Object.assign(Linking, {
 Object.assign(AppState, { currentState: 'active', addEventListener: mockSubscribe });
 
 // What React Native has and Node lacks, and the other way round.
-Object.assign(globalThis, { requestIdleCallback: setImmediate, cancelIdleCallback: clearImmediate });
+Object.assign(globalThis, {
+  requestIdleCallback: setImmediate,
+  cancelIdleCallback: clearImmediate,
+});
 delete globalThis.crypto;
 const inHermes = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
 for (const name of Object.getOwnPropertyNames(Intl)) {

@@ -1,6 +1,12 @@
 import NodeSocket from 'ws';
 import { subscribe, system } from './system';
 
+function onLoopback(url) {
+  const { host, pathname, search } = new URL(url);
+  if (host !== new URL(process.env.EXPO_PUBLIC_SERVER_URL).host) throw new Error('Unknown host');
+  return server.url + pathname + search;
+}
+
 // Expo's own `fetch` runs. These are the two classes that it expects from the native side.
 class NativeResponse extends globalThis.expo.SharedObject {
   get _rawHeaders() {
@@ -23,9 +29,9 @@ class NativeRequest {
   constructor(private readonly response) {}
 
   async start(url, { method, headers }, body) {
-    if (!system.online || !url.startsWith(`${server.url}/`)) throw new Error('No connection');
+    if (!system.online) throw new Error('No connection');
     const { signal } = this.abort;
-    this.response.reply = await nodeFetch(url, { method, headers, body, signal });
+    this.response.reply = await nodeFetch(onLoopback(url), { method, headers, body, signal });
   }
 
   cancel() {
@@ -36,7 +42,7 @@ class NativeRequest {
 globalThis.expo.modules.ExpoFetchModule = { NativeRequest, NativeResponse };
 
 globalThis.WebSocket = function WebSocket(url) {
-  const socket = new NodeSocket(url).on('error', () => {});
+  const socket = new NodeSocket(onLoopback(url)).on('error', () => {});
   const dropIfOffline = () => system.online || socket.terminate();
   socket.on('close', subscribe('network', dropIfOffline).remove);
   dropIfOffline();
