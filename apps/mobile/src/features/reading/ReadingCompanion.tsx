@@ -1,13 +1,13 @@
 import type { PromptStep } from '@notebook/client';
-import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { goTo } from '@/components/navigation';
 import { useReferenceLabel } from '@/components/references/useReferenceLabel';
 import { useLanguage } from '@/components/useLanguage';
+import { useNotificationTaps } from '@/components/useNotificationTaps';
 import { useTranslation } from '@/i18n/useTranslation';
 import { afterOverlayCloses, announce, Dialog, type ButtonProps } from '@/ui';
 import { NotesOnChapter } from './NotesOnChapter';
@@ -15,7 +15,7 @@ import { NotesOnChapter } from './NotesOnChapter';
 /** The part of Reading that is there on every screen: "Mark as read?", and taps on the alert. */
 export const ReadingCompanion = observer(function ReadingCompanion(): ReactNode {
   const { alerts, readingPrompt } = useWorkspace();
-  useEffect(() => alerts.onTap(() => router.navigate('/reading')), [alerts]);
+  useNotificationTaps((open) => alerts.onTap(() => open('/reading')));
   const { step } = readingPrompt;
   return step && <PromptStepDialog step={step} />;
 });

@@ -6,7 +6,7 @@ import { useAccountAction } from '@/components/account/useAccountAction';
 import { useClient } from '@/components/client';
 import { goBack } from '@/components/navigation';
 import { useTranslation } from '@/i18n/useTranslation';
-import { afterPaint, Banner, Button, Screen, Tabs } from '@/ui';
+import { afterPaint, Banner, Button, Screen, Tabs, useAndroidBack } from '@/ui';
 import { CredentialsForm } from './CredentialsForm';
 import { enterApp, safeRoute } from './enterApp';
 import { FrontPage, Lead } from './front/FrontPage';
@@ -33,7 +33,9 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
   const [email, setEmail] = useState(account?.user.email ?? '');
   const [givingUp, setGivingUp] = useState(account?.standing === 'gone');
   // Whoever came by a link, or from inside the notebook, came for the form.
-  const [welcoming, setWelcoming] = useState(!workspace && !params.mode && !params.next);
+  const [hasWelcome] = useState(!workspace && !params.mode && !params.next);
+  const [welcoming, setWelcoming] = useState(hasWelcome);
+  useAndroidBack(hasWelcome && !welcoming && !forgot ? () => setWelcoming(true) : null);
   const starting = useAccountAction();
 
   useEffect(() => {

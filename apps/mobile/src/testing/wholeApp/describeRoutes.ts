@@ -45,6 +45,7 @@ const visits = ({ group = '', shareId = '', inviteCode = '', reset = '' } = {}) 
   'join/[code]': [`/join/${inviteCode}`, /Wednesday group/],
   privacy: ['/privacy', 'On your device'],
   'reset-password': [reset, 'Choose a new password'],
+  server: ['/server?link=church.example', 'This link is for another server'],
   'sign-in': ['/sign-in?mode=forgot', 'Reset your password'],
   'signing-in': ['/signing-in', 'Sign-in was not finished'],
   'verify-email': ['/verify-email#token=old', en.account.verify.expiredTitle],

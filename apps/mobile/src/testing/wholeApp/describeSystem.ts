@@ -65,7 +65,17 @@ export function describeSystem() {
     await kill();
     system.lastAlertTapped = { notification: { request } };
     launch();
-    await control(/^Continue/);
+    await see('The Gospels');
+    expect(system.lastAlertTapped).toBeNull();
+  });
+
+  test("a group's notification launches the app at that group", async () => {
+    const { path } = await newGroup(await launchWith());
+    await kill();
+    const request = { identifier: 'news', trigger: { type: 'push' }, content: { data: { path } } };
+    system.lastAlertTapped = { notification: { request } };
+    launch();
+    await see('Nothing shared yet');
   });
 
   test('an invitation that reaches the open app leads to its group, in the one app', async () => {

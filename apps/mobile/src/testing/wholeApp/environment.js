@@ -17,6 +17,7 @@ module.exports = class WithServer extends NativeEnvironment {
     const server = (this.server = await RunningServer.start({ PUBLIC_URL, RATE_LIMIT: 'off' }));
     this.global.server = Object.assign(server, { password, text: () => textOnServer(server) });
     this.global.process.env.EXPO_PUBLIC_SERVER_URL = PUBLIC_URL;
+    this.global.process.env.EXPO_PUBLIC_PUSH_PROJECT_ID = 'project';
     this.global.nodeFetch = fetch;
   }
 

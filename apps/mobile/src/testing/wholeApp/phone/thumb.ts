@@ -5,15 +5,16 @@ const patienceMs = Number(process.env.PATIENCE ?? 30_000);
 
 const hostsOf = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
 const topModal = () => hostsOf('Modal').at(-1);
-const pause = () => new Promise((resolve) => setTimeout(resolve, 30));
+const pause = (ms = 30) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Queries for what can be reached: a modal hides all that is beneath it. */
 export const inFront = () => within(topModal() ?? screen.UNSAFE_root);
 
 export async function eventually(check) {
   const deadline = Date.now() + patienceMs;
-  for (;;) {
-    await pause();
+  // Ever more rarely, since looking takes the thread from the app.
+  for (let ms = 30; ; ms = Math.min(ms * 2, 500)) {
+    await pause(ms);
     try {
       return await check();
     } catch (error) {
