@@ -1,6 +1,7 @@
 import { useSegments } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { afterPaint } from '@/ui';
+import { useEffectEvent } from '@/ui/useEffectEvent';
 import { goTo, leaveFor } from './navigation';
 
 /** Calls `open` for each tap, and returns the way to stop. */

@@ -1,7 +1,8 @@
 import type { Landed } from '@notebook/client';
 import type { ScannedNote } from '@notebook/model';
 import { reaction } from 'mobx';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import { useEffectEvent } from '@/ui/useEffectEvent';
 import { useWorkspace } from '../client';
 
 /** Tells a note where its search result matched, also when it was open beside the list already. */

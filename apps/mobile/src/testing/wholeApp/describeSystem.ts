@@ -78,12 +78,22 @@ export function describeSystem() {
     await see('Nothing shared yet');
   });
 
-  test('an invitation that reaches the open app leads to its group, in the one app', async () => {
+  test('links that reach the open app lead to their group, and stack no second app', async () => {
     await launchWith();
-    const { inviteCode } = await newGroup();
+    const { inviteCode, path } = await newGroup();
     followLink(`/join/${inviteCode}`);
     await tap('Join group');
     await see('Nothing shared yet');
     await eventually(() => expect(copiesOfTabs()).toBe(1));
+    await tap('Back');
+    await control('Wednesday group');
+
+    await tap('Profile');
+    await see('Sign out');
+    followLink(path);
+    await see('Nothing shared yet');
+    await tap('Back');
+    await control('Wednesday group');
+    expect(copiesOfTabs()).toBe(1);
   });
 }

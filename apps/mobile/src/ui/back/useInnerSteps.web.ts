@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { useEffectEvent } from '../useEffectEvent';
 import type { InnerSteps } from './useInnerSteps';
 
 /** The router gives a change of parameters no entry in the browser's history, so this does. */

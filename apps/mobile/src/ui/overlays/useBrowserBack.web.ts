@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import { useEffectEvent } from '../useEffectEvent';
 
 /** Calls `run` in place of going back, in a browser that has the Navigation API. */
 export function useBrowserBack(run: (() => void) | null): void {

@@ -39,14 +39,16 @@ const inBrowser = Platform.OS === 'web';
 
 /**
  * Sent to the tabs from a screen above them, as by a link or an alert, the router stacks a second
- * copy of them, with its own editor and prompts. The first goes, with all that lay over it.
+ * copy of them, with its own editor and prompts. This sends the first there instead.
  */
 const keepOneCopy: StackProps['screenListeners'] = ({ route, navigation }) => ({
   focus() {
     const state = navigation.getState();
     const first = state.routes.findIndex(({ name }) => name === route.name);
     if (inBrowser || !route.name.startsWith('(') || first === state.index) return;
-    const routes = [...state.routes.slice(0, first), state.routes[state.index]!];
+    // Copied, because the router marks the parameters that it has followed.
+    const kept = { ...state.routes[first]!, params: structuredClone(route.params) };
+    const routes = [...state.routes.slice(0, first), kept];
     navigation.dispatch(CommonActions.reset({ ...state, routes, index: first }));
   },
 });

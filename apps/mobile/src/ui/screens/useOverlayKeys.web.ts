@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { useEffectEvent } from '../useEffectEvent';
 import type { KeyActions } from './useOverlayKeys';
 
 export function useOverlayKeys(view: RefObject<View | null>, actions: KeyActions): void {

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Button, TextField } from '@/ui';
+import { useEffectEvent } from '@/ui/useEffectEvent';
 
 interface CaptionFieldProps {
   caption: string;

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWorkspace } from '@/components/client';
 import { useTranslation } from '@/i18n/useTranslation';
 import { pendingPictures } from '@/platform/pictures/pickPictures';
 import { useToast } from '@/ui';
+import { useEffectEvent } from '@/ui/useEffectEvent';
 import { Surface } from '../surface';
 import { NotePhotos, type PhotoTrouble } from './NotePhotos';
 

@@ -1,8 +1,9 @@
 'use dom';
 
 import { useDOMImperativeHandle, type DOMImperativeFactory, type DOMProps } from 'expo/dom';
-import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { useBundledFonts } from '@/ui/theme/useBundledFonts';
+import { useEffectEvent } from '@/ui/useEffectEvent';
 import type { FromEditor, ToEditor } from './bridge/messages';
 import { Editor } from './codemirror/Editor';
 

@@ -1,13 +1,14 @@
 import type { BlockedPost, Page } from '@notebook/model';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '@/components/client';
 import { useNames } from '@/components/community';
 import { useDateFormats } from '@/components/dateFormats';
 import { useTranslation } from '@/i18n/useTranslation';
 import { Banner, Button, IconButton, Loading, Sheet, Text } from '@/ui';
+import { useEffectEvent } from '@/ui/useEffectEvent';
 import { useCommand } from '../useCommand';
 import { useConfirmation } from '../useConfirmation';
 
