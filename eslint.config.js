@@ -82,6 +82,13 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks, i18next },
     rules: {
       'no-restricted-properties': ['error', noReplica],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=react] > [imported.name=useEffectEvent]',
+          message: 'It goes stale inside an observer. Use ui/useEffectEvent.',
+        },
+      ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'i18next/no-literal-string': [
