@@ -1,6 +1,6 @@
 import { en } from '@/i18n/en';
 import { launchWith, newGroup, sermon } from './accounts';
-import { control, followLink, hold, launch, pressBack, see, seeNo, tap } from './phone';
+import { control, followLink, hold, pressBack, see, seeNo, tap } from './phone';
 
 async function backTo(words) {
   expect(await pressBack()).toBe('stayed');

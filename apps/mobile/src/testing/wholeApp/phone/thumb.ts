@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
-const patienceMs = Number(process.env.PATIENCE ?? 30_000);
+const patienceMs = 30_000;
 
 const hostsOf = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
 const topModal = () => hostsOf('Modal').at(-1);
