@@ -7,7 +7,10 @@ import { ownServerUrl } from '@/platform/server/ownServerUrl';
 import * as nativeIntent from '../../../../app/+native-intent';
 import { JoinScreen } from '../../groups/join/JoinScreen';
 import { RootLayout } from '../../shell/RootLayout';
-import { PrivacyScreen, ResetPasswordScreen, ServerScreen, SignInScreen } from '..';
+import { ResetPasswordScreen } from '../mail/ResetPasswordScreen';
+import { PrivacyScreen } from '../PrivacyScreen';
+import { SignInScreen } from '../SignInScreen';
+import { ServerScreen } from './ServerScreen';
 
 let mockStorage, mockSecrets, requests, answer;
 jest.mock('@/platform/storage/storage', () => ({ createStorage: () => mockStorage }));
