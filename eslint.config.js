@@ -18,6 +18,7 @@ const subjects =
 const features = readdirSync(new URL(`${app}/features`, import.meta.url));
 const platformCode = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'];
 const noReplica = { property: 'replica', message: 'Screens go through a store.' };
+const noLocaleCompare = { property: 'localeCompare', message: 'Slow on Hermes: use compareNames.' };
 
 function forbidImports(folder, group) {
   return {
@@ -81,7 +82,7 @@ export default defineConfig(
     ignores: tests,
     plugins: { 'react-hooks': reactHooks, i18next },
     rules: {
-      'no-restricted-properties': ['error', noReplica],
+      'no-restricted-properties': ['error', noReplica, noLocaleCompare],
       'no-restricted-syntax': [
         'error',
         {
@@ -125,8 +126,13 @@ export default defineConfig(
     files: ['apps/mobile/**/*.{ts,tsx}'],
     ignores: [...tests, `${app}/{platform,ui}/**`, `${app}/features/editor/surface/**`],
     rules: {
-      'no-restricted-properties': ['error', { object: 'Platform' }, noReplica],
+      'no-restricted-properties': ['error', { object: 'Platform' }, noReplica, noLocaleCompare],
     },
+  },
+  {
+    files: ['packages/**'],
+    ignores: tests,
+    rules: { 'no-restricted-properties': ['error', noLocaleCompare] },
   },
   {
     files: ['packages/client/src/{stores,workspace}/**'],

@@ -62,7 +62,7 @@ const collectedData = [
 const config: ExpoConfig = {
   name: names.en,
   slug: 'bible-study-notebook',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'biblestudynotebook',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
