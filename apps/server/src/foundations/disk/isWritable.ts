@@ -7,14 +7,23 @@ export function freeBytes(folder: string): number {
   return bavail * bsize;
 }
 
+const foundFull = new WeakSet<Settings>();
+
 /** Whether more than the reserve is free on the disk of `DATA_DIR`. */
-export function hasRoom({ DATA_DIR, DISK_RESERVE_MB }: Settings): boolean {
+export function hasRoom(settings: Settings): boolean {
   try {
-    return freeBytes(DATA_DIR) >= DISK_RESERVE_MB * 1_000_000;
+    const isFull = freeBytes(settings.DATA_DIR) < settings.DISK_RESERVE_MB * 1_000_000;
+    if (isFull) foundFull.add(settings);
+    return !isFull;
   } catch {
     // With PostgreSQL the folder is made only for the first photo.
     return true;
   }
+}
+
+/** True once after any check found the disk full, however briefly, and there is room again. */
+export function hasRegainedRoom(settings: Settings): boolean {
+  return hasRoom(settings) && foundFull.delete(settings);
 }
 
 /** Tries a real write, since a database that is read-only or full still answers queries. */

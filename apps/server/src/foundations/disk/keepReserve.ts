@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { cannotStore } from '../http';
 import type { Context } from '../Context';
-import { hasRoom } from './isWritable';
+import { hasRegainedRoom, hasRoom } from './isWritable';
 
 /** What the reserve is for: signing in, reading, protecting oneself and deleting. */
 const mayUseReserve = [
@@ -15,11 +15,8 @@ const mayUseReserve = [
 
 export function keepReserve(api: FastifyInstance, { settings, live }: Context): void {
   // Devices then send what was refused.
-  let hadRoom = true;
   const watch = setInterval(() => {
-    const isRoom = hasRoom(settings);
-    if (isRoom && !hadRoom) live.deliverToAll({ type: 'account' });
-    hadRoom = isRoom;
+    if (hasRegainedRoom(settings)) live.deliverToAll({ type: 'account' });
   }, 1000).unref();
   api.addHook('onClose', async () => clearInterval(watch));
 
