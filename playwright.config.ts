@@ -10,8 +10,14 @@ const unwantedFeatures = [
   'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch',
 ];
 
+const acceptanceCheck = / \d+\. [A-Z]/;
+
 export default defineConfig({
   testDir: 'tests/acceptance',
+  projects: [
+    { name: 'acceptance', grep: acceptanceCheck },
+    { name: 'features', grepInvert: acceptanceCheck },
+  ],
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,

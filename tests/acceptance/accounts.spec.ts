@@ -68,8 +68,8 @@ test('Sign-in says why it refuses, in the language chosen there', async ({ page,
 
 test('10. Export: the JSON holds every record, offline too', async ({ page, server }) => {
   const account = await signInToFullAccount(page, server);
-  // Sent replies are on the server alone.
-  const { replies: _, ...fromServer } = await account.call('GET', '/account/export');
+  // Sent replies and prayer requests are on the server alone.
+  const { replies: _, prayers: __, ...fromServer } = await account.call('GET', '/account/export');
   await page.context().setOffline(true);
   await writeNote(page, 'Never sent');
   const exported = await (await new ProfilePage(page).open()).export();
