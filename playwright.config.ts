@@ -10,7 +10,8 @@ const unwantedFeatures = [
   'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch',
 ];
 
-const acceptanceCheck = / \d+\. [A-Z]/;
+// Their names start with a number.
+const acceptanceCheck = / \d+\. /;
 
 export default defineConfig({
   testDir: 'tests/acceptance',
