@@ -143,7 +143,7 @@ test('the app contacts no host but its server, until the user picks a provider',
     await expect(page.getByRole('heading', { name, exact: true }).first()).toBeVisible();
   }
   await (await new ProfilePage(page).open()).choose('Privacy');
-  await expect(page.getByText('talks to its own server and to no one else')).toBeVisible();
+  await expect(page.getByText('unless you turn notifications on, to no one else')).toBeVisible();
   await expectAccessible(page);
   expect([...hosts]).toEqual([new URL(server.url).host]);
 

@@ -94,6 +94,8 @@ async function settle(world: World, users: Map<string, User>) {
     device.app.sync.resume();
   }
   await world.pass(45_000);
+  // Photos go one at a time, after the words.
+  if (world.devices.some(({ app }) => app.photos?.unsentCount > 0)) await world.pass(45_000);
   for (const device of world.devices) {
     device.onKill = () => {};
     device.link.isUp = false;
