@@ -19,7 +19,8 @@ export const NoteAside = observer(function NoteAside({ surface }: { surface: Sur
       ),
       reaction(
         () => aside.isOpen,
-        (isOpen) => !isOpen && aside.returnsToCaret && surface.hasCaret && focusAfterPicker(surface),
+        (isOpen) =>
+          !isOpen && aside.returnsToCaret && surface.hasCaret && focusAfterPicker(surface),
       ),
     ];
     return () => {
